@@ -1,0 +1,4 @@
+export * from './connectLiveUpdates';
+export * from './createApiClient';
+export * from './errors';
+export * from './types';

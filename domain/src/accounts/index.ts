@@ -1,0 +1,4 @@
+export * from './incidentRoutes';
+export * from './municipalityRoutes';
+export * from './sessionRoutes';
+export * from './userRoutes';

@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './routeDefinition';
+export * from './routes';

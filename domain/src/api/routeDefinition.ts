@@ -1,0 +1,26 @@
+import type { z } from 'zod';
+import type { Role } from '../enums';
+
+export const AUTHOR_ROLES: readonly Role[] = ['assessor', 'admin'];
+export const OVERSIGHT_ROLES: readonly Role[] = ['reviewer', 'admin'];
+export const ADMIN_ROLES: readonly Role[] = ['admin'];
+
+/** One HTTP route. The server, the API client and the OpenAPI document all derive from it. */
+export interface RouteDefinition {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Parameters have the form `:name`. */
+  path: string;
+  summary: string;
+  /** `public`: no session. `session`: any session. A role list also requires an active license. */
+  access: 'public' | 'session' | readonly Role[];
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Media type of a request body that is not JSON. */
+  uploadType?: string;
+  response?: z.ZodType;
+  /** Media types of a response body that is not JSON. */
+  downloadTypes?: readonly string[];
+}
+
+export type RouteCatalog = Record<string, RouteDefinition>;

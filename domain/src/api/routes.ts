@@ -1,0 +1,25 @@
+import { incidentRoutes } from '../accounts/incidentRoutes';
+import { municipalityRoutes } from '../accounts/municipalityRoutes';
+import { sessionRoutes } from '../accounts/sessionRoutes';
+import { userRoutes } from '../accounts/userRoutes';
+import { addressRoutes } from '../addresses/addressRoutes';
+import { assessmentRoutes } from '../assessments/assessmentRoutes';
+import { duplicateRoutes } from '../duplicates/duplicateRoutes';
+import { photoRoutes } from '../photos/photoRoutes';
+import { syncRoutes } from '../sync/syncRoutes';
+
+/** Every route of the HTTP API, by operation name. */
+export const ROUTES = {
+  ...sessionRoutes,
+  ...userRoutes,
+  ...municipalityRoutes,
+  ...incidentRoutes,
+  ...assessmentRoutes,
+  ...duplicateRoutes,
+  ...syncRoutes,
+  ...photoRoutes,
+  ...addressRoutes,
+} as const;
+
+export type Routes = typeof ROUTES;
+export type RouteName = keyof Routes;

@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import {
+  ADDRESS_STATUSES,
+  DESIGNATIONS,
+  DWELLING_TYPES,
+  ENVIRONMENTAL_ISSUES,
+  INSURANCE_ANSWERS,
+  LOCATION_SOURCES,
+  LOSS_SOURCES,
+  PUBLIC_ASSISTANCE_CATEGORIES,
+  SPECIAL_NEEDS_CATEGORIES,
+  STRUCTURE_TYPES,
+  UTILITIES,
+} from '../enums';
+import { LIMITS } from '../limits';
+import { formatInteger, formatMoney } from '../presentation/format';
+import { createOptionalTextSchema, idSchema, latitudeSchema, longitudeSchema } from '../primitives';
+import { contactEmailSchema, phoneNumberSchema, postalCodeSchema } from './contactSchemas';
+
+const MONEY_MESSAGE = `Enter an amount from $0 to ${formatMoney(LIMITS.enteredMoneyCents)}.`;
+
+function defaultToNull<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
+
+function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
+  return z
+    .int(`Enter a whole number from ${minimum} to ${formatInteger(maximum)}.`)
+    .min(minimum)
+    .max(maximum);
+}
+
+/** A subset of `options`, without repeats and in the order of `options`. */
+function createSubsetSchema<const Option extends string>(
+  options: readonly Option[],
+): z.ZodType<Option[], Option[] | null | undefined> {
+  return z
+    .array(z.enum(options))
+    .nullish()
+    .transform(selection =>
+      options.filter(option => (selection as string[] | null)?.includes(option)),
+    ) as z.ZodType<Option[], Option[] | null | undefined>;
+}
+
+const centsSchema = z.int(MONEY_MESSAGE).min(0);
+
+/** The fields that an assessor enters. Unknown is `null`; only `incidentId` is required in a draft. */
+export const assessmentFieldsSchema = z.object({
+  incidentId: idSchema,
+  municipalityId: defaultToNull(idSchema),
+  street: createOptionalTextSchema(LIMITS.streetLength),
+  unit: createOptionalTextSchema(LIMITS.unitLength),
+  postalCode: postalCodeSchema,
+  lat: defaultToNull(latitudeSchema),
+  lng: defaultToNull(longitudeSchema),
+  locationAccuracyM: defaultToNull(z.number().min(0)),
+  locationSource: z.enum(LOCATION_SOURCES).default('gps'),
+  addressPointId: createOptionalTextSchema(LIMITS.unitLength),
+  addressStatus: defaultToNull(z.enum(ADDRESS_STATUSES)),
+
+  structureType: defaultToNull(z.enum(STRUCTURE_TYPES)),
+  designation: defaultToNull(z.enum(DESIGNATIONS)),
+  dwellingType: defaultToNull(z.enum(DWELLING_TYPES)),
+  dwellingUnitCount: defaultToNull(createIntegerSchema(1, LIMITS.dwellingUnitCount)),
+  primaryResidence: defaultToNull(z.boolean()),
+  publicAssistanceCategory: defaultToNull(z.enum(PUBLIC_ASSISTANCE_CATEGORIES)),
+
+  damagePercent: defaultToNull(createIntegerSchema(0, 100)),
+  estimatedLoss: defaultToNull(centsSchema),
+  lossSource: defaultToNull(z.enum(LOSS_SOURCES)),
+  utilities: createSubsetSchema(UTILITIES),
+  environmentalIssues: createSubsetSchema(ENVIRONMENTAL_ISSUES),
+  environmentalNote: createOptionalTextSchema(LIMITS.noteLength),
+  waterDepthInches: defaultToNull(createIntegerSchema(0, LIMITS.waterDepthInches)),
+  damageDescription: createOptionalTextSchema(LIMITS.noteLength),
+
+  structureValue: defaultToNull(centsSchema.max(LIMITS.enteredMoneyCents)),
+  contentsValue: defaultToNull(centsSchema.max(LIMITS.enteredMoneyCents)),
+
+  insured: z.enum(INSURANCE_ANSWERS).default('unknown'),
+  floodInsured: z.enum(INSURANCE_ANSWERS).default('unknown'),
+  carrier: createOptionalTextSchema(LIMITS.nameLength),
+  policyNumber: createOptionalTextSchema(LIMITS.nameLength),
+
+  contactName: createOptionalTextSchema(LIMITS.nameLength),
+  contactPhone: phoneNumberSchema,
+  contactEmail: contactEmailSchema,
+  ownerOccupied: defaultToNull(z.boolean()),
+
+  specialNeeds: z.boolean().default(false),
+  specialNeedsCategories: createSubsetSchema(SPECIAL_NEEDS_CATEGORIES),
+  specialNeedsNote: createOptionalTextSchema(LIMITS.noteLength),
+
+  confirmedSeparateIds: z.array(idSchema).max(LIMITS.idsPerList).default([]),
+});
+
+export type AssessmentFields = z.output<typeof assessmentFieldsSchema>;
+export type AssessmentFieldName = keyof AssessmentFields;
+
+export const ASSESSMENT_FIELD_NAMES = assessmentFieldsSchema.keyof().options;
+
+const POSITION_MESSAGE = 'Use your location or move the pin.';
+
+const REQUIRED_FIELD_MESSAGES = {
+  street: 'Enter the street address.',
+  municipalityId: 'Choose a municipality.',
+  lat: POSITION_MESSAGE,
+  lng: POSITION_MESSAGE,
+  structureType: 'Choose a structure type.',
+  designation: 'Choose a damage designation.',
+} as const;
+
+type RequiredFieldName = keyof typeof REQUIRED_FIELD_MESSAGES;
+const REQUIRED_FIELD_NAMES = Object.keys(REQUIRED_FIELD_MESSAGES) as RequiredFieldName[];
+
+/** The fields that are never `null` in a Submitted, Returned or Approved record on the server. */
+export type RequiredFields = { [Name in RequiredFieldName]: NonNullable<AssessmentFields[Name]> };
+
+export function hasRequiredFields<Fields extends AssessmentFields>(
+  fields: Fields,
+): fields is Fields & RequiredFields {
+  return REQUIRED_FIELD_NAMES.every(name => fields[name] !== null);
+}
+
+/** The rules that apply at submit in addition to `assessmentFieldsSchema`. */
+export function checkSubmissionRules(fields: AssessmentFields, context: z.RefinementCtx): void {
+  const addIssue = (name: AssessmentFieldName, message: string): void =>
+    context.addIssue({ code: 'custom', path: [name], message });
+
+  for (const name of REQUIRED_FIELD_NAMES) {
+    if (fields[name] === null) addIssue(name, REQUIRED_FIELD_MESSAGES[name]);
+  }
+  if (fields.specialNeeds === true && fields.specialNeedsCategories?.length === 0) {
+    addIssue('specialNeedsCategories', 'Choose at least one category.');
+  }
+  const isLossEntered =
+    fields.lossSource !== 'computed' && typeof fields.estimatedLoss === 'number';
+  if (isLossEntered && Number(fields.estimatedLoss) > LIMITS.enteredMoneyCents) {
+    addIssue('estimatedLoss', MONEY_MESSAGE);
+  }
+}
+
+/** Refinement option: also run after a field has failed, so that one attempt reports every error. */
+export const WHEN_VALUE_IS_OBJECT = {
+  when: ({ value }: { value: unknown }): boolean => typeof value === 'object' && value !== null,
+};
+
+export const submissionFieldsSchema = assessmentFieldsSchema.superRefine(
+  checkSubmissionRules,
+  WHEN_VALUE_IS_OBJECT,
+);
+
+export function createEmptyFields(incidentId: string): AssessmentFields {
+  return assessmentFieldsSchema.parse({ incidentId });
+}

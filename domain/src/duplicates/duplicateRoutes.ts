@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
+import { assessmentSchema } from '../assessments/assessmentSchemas';
+import { DUPLICATE_LEVELS, DUPLICATE_REASONS, DUPLICATE_RESOLUTIONS } from '../enums';
+import { cursorSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
+
+export const duplicatePairSchema = z.object({
+  earlier: assessmentSchema,
+  later: assessmentSchema,
+  level: z.enum(DUPLICATE_LEVELS),
+  reason: z.enum(DUPLICATE_REASONS),
+  /** `null` when either pin is an unmoved municipality center. */
+  distanceM: z.number().nullable(),
+  resolution: z.enum(DUPLICATE_RESOLUTIONS),
+  primaryAssessmentId: idSchema.nullable(),
+  resolvedByName: z.string().nullable(),
+  resolvedAt: timestampSchema.nullable(),
+});
+export type DuplicatePair = z.output<typeof duplicatePairSchema>;
+
+export const duplicateRoutes = {
+  resolveDuplicate: {
+    method: 'post',
+    path: '/duplicates/resolve',
+    summary: 'Decide whether two records are one property; `unresolved` undoes a decision',
+    access: OVERSIGHT_ROLES,
+    body: z.object({
+      primaryAssessmentId: idSchema,
+      otherAssessmentId: idSchema,
+      resolution: z.enum(DUPLICATE_RESOLUTIONS),
+    }),
+    response: z.object({ assessments: z.array(assessmentSchema) }),
+  },
+  listDuplicatePairs: {
+    method: 'get',
+    path: '/incidents/:id/duplicates',
+    summary: 'List the duplicate pairs of an incident, without neighbors',
+    access: OVERSIGHT_ROLES,
+    params: idParamsSchema,
+    query: z.strictObject({
+      view: z.enum(['likely', 'possible', 'resolved']).default('likely'),
+      cursor: cursorSchema.optional(),
+    }),
+    response: z.object({ pairs: z.array(duplicatePairSchema), cursor: z.string().nullable() }),
+  },
+  listAssessmentMatches: {
+    method: 'get',
+    path: '/assessments/:id/matches',
+    summary: 'List the pairs that include a record, neighbors too',
+    access: OVERSIGHT_ROLES,
+    params: idParamsSchema,
+    response: z.object({ pairs: z.array(duplicatePairSchema) }),
+  },
+} as const satisfies RouteCatalog;

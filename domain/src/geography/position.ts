@@ -1,0 +1,39 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Great-circle distance by the haversine formula. */
+export function getDistanceM(from: Position, to: Position): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const scale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return (
+    2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + scale * longitudeTerm)))
+  );
+}
+
+/** Planar approximation, valid for offsets of a few kilometers. */
+export function offsetPosition(origin: Position, eastM: number, northM: number): Position {
+  return {
+    lat: origin.lat + northM / METERS_PER_DEGREE,
+    lng: origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+  };
+}
+
+export function getBoundsAround(center: Position, radiusM: number): Bounds {
+  const southWest = offsetPosition(center, -radiusM, -radiusM);
+  const northEast = offsetPosition(center, radiusM, radiusM);
+  return { south: southWest.lat, west: southWest.lng, north: northEast.lat, east: northEast.lng };
+}

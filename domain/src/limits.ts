@@ -1,0 +1,21 @@
+/** Every limit of size, nesting and rate. docs/limits.md lists the same values. */
+export const LIMITS = {
+  nameLength: 200,
+  streetLength: 300,
+  unitLength: 100,
+  emailLength: 254,
+  captionLength: 500,
+  noteLength: 10_000,
+  searchLength: 200,
+  cursorLength: 1_000,
+  enteredMoneyCents: 100_000_000 * 100,
+  waterDepthInches: 1_200,
+  dwellingUnitCount: 10_000,
+  photosPerAssessment: 20,
+  photoBytes: 5 * 1024 * 1024,
+  photoEdgePx: 8_192,
+  assessmentsPerBatch: 100,
+  idsPerList: 1_000,
+  statusEventsPerAssessment: 1_000,
+  pageSize: 1_000,
+} as const;

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { AUTHOR_ROLES, type RouteCatalog } from '../api/routeDefinition';
+import { ROLES } from '../enums';
+import { idParamsSchema } from '../primitives';
+
+export const photoRoutes = {
+  uploadPhoto: {
+    method: 'post',
+    path: '/photos/:id',
+    summary: 'Upload one JPEG in the multipart part `file`',
+    access: AUTHOR_ROLES,
+    params: idParamsSchema,
+    uploadType: 'multipart/form-data',
+    response: z.object({ remoteKey: z.string() }),
+  },
+  downloadPhoto: {
+    method: 'get',
+    path: '/photos/:id',
+    summary: 'Download a photo or its thumbnail',
+    access: ROLES,
+    params: idParamsSchema,
+    query: z.strictObject({ size: z.literal('thumbnail').optional() }),
+    downloadTypes: ['image/jpeg'],
+  },
+} as const satisfies RouteCatalog;

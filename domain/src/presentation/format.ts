@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { Position } from '../geography';
+
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
+const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(value);
+}
+
+/** "1 photo", "1,200 photos". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "$31,200", or "$31,200.50" when `cents` is not a whole number of dollars. */
+export function formatMoney(cents: number): string {
+  return `$${(cents % 100 === 0 ? INTEGER_FORMAT : DECIMAL_FORMAT).format(cents / 100)}`;
+}
+
+/** Formats up to 10 `digits` as "(802) 555-0142"; a partial number gives a prefix of that form. */
+export function formatPhoneNumber(digits: string): string {
+  if (digits.length <= 3) return digits;
+  const prefix = `(${digits.slice(0, 3)}) ${digits.slice(3, 6)}`;
+  return digits.length <= 6 ? prefix : `${prefix}-${digits.slice(6)}`;
+}
+
+/** "112 Orchard Ave, Apt 2". A bare unit identifier such as "2B" gets the prefix "Unit". */
+export function formatAddress({
+  street,
+  unit,
+}: {
+  street: string | null;
+  unit: string | null;
+}): string {
+  if (!street) return 'No address yet';
+  if (!unit) return street;
+  return `${street}, ${/^([a-z]?-?\d+-?[a-z]?|[a-z])$/i.test(unit) ? `Unit ${unit}` : unit}`;
+}
+
+export function formatDistance(distanceM: number): string {
+  const meters = Math.round(distanceM);
+  return meters < 1_000 ? `${meters} m` : `${(distanceM / 1_000).toFixed(1)} km`;
+}
+
+export function formatPosition({ lat, lng }: Position, fractionDigits = 5): string {
+  return `${lat.toFixed(fractionDigits)}, ${lng.toFixed(fractionDigits)}`;
+}
+
+/** "Jun 30, 2028", from an ISO 8601 date or timestamp, in the local time zone. */
+export function formatDate(isoText: string): string {
+  return format(parseISO(isoText), 'MMM d, yyyy');
+}
+
+export function formatTime(timestamp: string): string {
+  return format(parseISO(timestamp), 'h:mm a');
+}
+
+export function formatDateTime(timestamp: string): string {
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** "just now", "42 min ago", "3 hr ago", "2 days ago"; the date after a week. */
+export function formatRelativeTime(timestamp: string, nowMs: number): string {
+  const minutes = Math.floor((nowMs - Date.parse(timestamp)) / 60_000);
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
+  if (minutes < 1) return 'just now';
+  if (hours < 1) return `${minutes} min ago`;
+  if (days < 1) return `${hours} hr ago`;
+  return days <= 7 ? `${formatCount(days, 'day')} ago` : formatDate(timestamp);
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+// PostgreSQL rejects NUL in text and unpaired surrogates in JSON; XLSX rejects the other controls.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/gu;
+
+/** Removes control characters (except tab and line breaks), unpaired surrogates and outer spaces. */
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+/** Sanitized text of at most `maxLength` characters, possibly empty. */
+export function createTextSchema(maxLength: number, typeMessage?: string): z.ZodString {
+  return z
+    .string(typeMessage)
+    .overwrite(sanitizeText)
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`);
+}
+
+export function createRequiredTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
+  return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);
+}
+
+/** Text in which an absent, null or blank value becomes `null`. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string | null, string | null | undefined> {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform(text => text || null);
+}
+
+export const idSchema = z.guid('Expected a UUID.').toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const cursorSchema = z.string().min(1).max(LIMITS.cursorLength);
+export const emptyResponseSchema = z.object({});
+
+const STORABLE_YEAR = /^[12]\d{3}-/;
+const YEAR_MESSAGE = 'Enter a year from 1000 to 2999.';
+
+export const timestampSchema = z.iso.datetime({ offset: true }).regex(STORABLE_YEAR, YEAR_MESSAGE);
+export const dateSchema = z.iso.date('Enter a valid date.').regex(STORABLE_YEAR, YEAR_MESSAGE);
+
+const LATITUDE_MESSAGE = 'Enter a latitude from -90 to 90.';
+const LONGITUDE_MESSAGE = 'Enter a longitude from -180 to 180.';
+
+export const latitudeSchema = z.number(LATITUDE_MESSAGE).min(-90).max(90);
+export const longitudeSchema = z.number(LONGITUDE_MESSAGE).min(-180).max(180);
+
+export const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
+export const EMAIL_PATTERN =
+  /^[^\s@<>()[\]\\,;:"]+@([^\s@<>()[\]\\,;:"./]+\.)+[^\s@<>()[\]\\,;:"./]{2,}$/;
+
+/** An account's e-mail address, in lower case. */
+export const accountEmailSchema = createTextSchema(LIMITS.emailLength, EMAIL_MESSAGE)
+  .toLowerCase()
+  .pipe(z.string().regex(EMAIL_PATTERN, EMAIL_MESSAGE));
+
+/** Applies `schema` to a query parameter, which arrives as decimal text. */
+export function createQueryNumberSchema(
+  schema: z.ZodType<number, number>,
+): z.ZodType<number, number | string> {
+  return z
+    .union([z.number(), z.string().regex(/^-?\d+(\.\d+)?(e-?\d+)?$/)], 'Expected a number.')
+    .transform(Number)
+    .pipe(schema);
+}
+
+export const queryBooleanSchema = z.union([
+  z.boolean(),
+  z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+]);
+
+/** The first message for each field, keyed by its dotted path, such as `photos.0.sha256`. */
+export type FieldErrors = Record<string, string>;
+
+export function getFieldErrors(error: z.ZodError): FieldErrors {
+  const messagesByPath = new Map<string, string>();
+  for (const issue of error.issues) {
+    const unknownKey = issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
+    const path = [...issue.path, ...unknownKey].join('.');
+    if (!messagesByPath.has(path)) messagesByPath.set(path, issue.message);
+  }
+  return Object.fromEntries(messagesByPath);
+}
