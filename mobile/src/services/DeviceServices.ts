@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import type { CameraService } from './CameraService';
+import type { Clock } from './Clock';
+import type { DeviceInfo } from './DeviceInfo';
+import type { ErrorReporter } from './ErrorReporter';
+import type { FileService } from './FileService';
+import type { IdGenerator } from './IdGenerator';
+import type { ImageResizer } from './ImageResizer';
+import type { ImageViewProps } from './ImageView';
+import type { KeyValueStore } from './KeyValueStore';
+import type { LifecycleService } from './LifecycleService';
+import type { LocationService } from './LocationService';
+import type { NetworkService } from './NetworkService';
+import type { PhotoPicker } from './PhotoPicker';
+import type { SharingService } from './SharingService';
+import type { SignInBrowser } from './SignInBrowser';
+import type { SqlDriver } from './SqlDriver';
+import type { TileMapViewProps } from './TileMapView';
+
+/** Every device capability that the app uses. The entry point provides the implementations. */
+export interface DeviceServices {
+  sql: SqlDriver;
+  keychain: KeyValueStore;
+  preferences: KeyValueStore;
+  files: FileService;
+  location: LocationService;
+  camera: CameraService;
+  photoPicker: PhotoPicker;
+  imageResizer: ImageResizer;
+  ImageView: ComponentType<ImageViewProps>;
+  /** `null` in a build without a Google Maps key. */
+  TileMapView: ComponentType<TileMapViewProps> | null;
+  network: NetworkService;
+  lifecycle: LifecycleService;
+  signInBrowser: SignInBrowser;
+  sharing: SharingService;
+  deviceInfo: DeviceInfo;
+  errorReporter: ErrorReporter;
+  clock: Clock;
+  ids: IdGenerator;
+}

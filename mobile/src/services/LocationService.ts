@@ -1,0 +1,18 @@
+import type { Position } from '@aftermark/domain';
+import type { PermissionStatus } from './common';
+
+export interface LocationFix extends Position {
+  accuracyM: number;
+  timestampMs: number;
+}
+
+export type LocationResult =
+  { status: 'success'; fix: LocationFix } | { status: 'denied' | 'unavailable' | 'timeout' };
+
+export interface LocationService {
+  /** Never shows a prompt. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Concurrent calls share one request to the operating system. */
+  getCurrentLocation(): Promise<LocationResult>;
+}

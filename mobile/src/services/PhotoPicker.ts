@@ -1,0 +1,12 @@
+export interface PickedPhoto {
+  /** A temporary copy, which the caller deletes. */
+  uri: string;
+  fileName: string | null;
+  /** The photo library's ISO 8601 capture time, for a file without EXIF. */
+  takenAt: string | null;
+}
+
+export interface PhotoPicker {
+  /** Returns an empty list when the user cancels. */
+  pickPhotos(selectionLimit: number): Promise<PickedPhoto[]>;
+}

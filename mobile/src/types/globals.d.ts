@@ -1,0 +1,11 @@
+/// <reference types="react-native" />
+
+// Hermes and Expo's runtime provide these; React Native's type definitions omit them.
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}
+
+declare class TextDecoder {
+  decode(bytes: ArrayBuffer | Uint8Array): string;
+}
