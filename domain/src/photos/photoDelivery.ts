@@ -1,0 +1,39 @@
+import { formatCount } from '../presentation/format';
+import type { Photo } from './photoSchemas';
+
+export const PHOTO_LONG_EDGE_PX = 1_600;
+export const PHOTO_JPEG_QUALITY = 0.7;
+export const THUMBNAIL_LONG_EDGE_PX = 320;
+
+/** The multipart part that holds the JPEG of an upload. */
+export const PHOTO_PART_NAME = 'file';
+
+/** After this many failures a photo waits for a manual retry. */
+export const MAX_UPLOAD_ATTEMPTS = 10;
+
+const INITIAL_RETRY_DELAYS_MS = [30_000, 2 * 60_000, 10 * 60_000];
+const FINAL_RETRY_DELAY_MS = 60 * 60_000;
+
+/** The backoff after failure number `failureCount`, which starts at 1. */
+export function getUploadRetryDelayMs(failureCount: number): number {
+  return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? FINAL_RETRY_DELAY_MS;
+}
+
+export interface PhotoCounts {
+  photoCount: number;
+  receivedPhotoCount: number;
+}
+
+export function countPhotos(photos: readonly Pick<Photo, 'remoteKey'>[]): PhotoCounts {
+  return {
+    photoCount: photos.length,
+    receivedPhotoCount: photos.filter(photo => photo.remoteKey !== null).length,
+  };
+}
+
+/** "No photos", "3 photos", or "2 of 3 photos received" while the server lacks some. */
+export function formatPhotoDelivery({ photoCount, receivedPhotoCount }: PhotoCounts): string {
+  if (photoCount === 0) return 'No photos';
+  const total = formatCount(photoCount, 'photo');
+  return receivedPhotoCount < photoCount ? `${receivedPhotoCount} of ${total} received` : total;
+}

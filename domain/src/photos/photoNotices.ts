@@ -1,0 +1,54 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { AssessmentFields } from '../assessments/assessmentFields';
+import { getDistanceM, type Position } from '../geography/position';
+import { formatDate, formatDistance } from '../presentation/format';
+import type { PhotoEntry } from './photoSchemas';
+
+/** Allows for the GPS error of both positions and for a photo taken from across the street. */
+export const FAR_FROM_PIN_DISTANCE_M = 100;
+
+type OptionalPosition = Pick<PhotoEntry, 'lat' | 'lng'>;
+export type PinFields = Pick<AssessmentFields, 'lat' | 'lng' | 'locationSource'>;
+
+export interface PhotoNotice {
+  kind: 'far_from_pin' | 'before_incident';
+  message: string;
+}
+
+export function getPhotoPosition({ lat, lng }: OptionalPosition): Position | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Returns `null` for an unmoved default pin, which does not locate the property. */
+export function getPinPosition(assessment: PinFields): Position | null {
+  return assessment.locationSource === 'municipality_center' ? null : getPhotoPosition(assessment);
+}
+
+export function getPhotoDistanceM(photo: OptionalPosition, assessment: PinFields): number | null {
+  const photoPosition = getPhotoPosition(photo);
+  const pinPosition = getPinPosition(assessment);
+  return photoPosition && pinPosition ? getDistanceM(photoPosition, pinPosition) : null;
+}
+
+/** Lists the signs that `photo` shows another property or an earlier event. */
+export function getPhotoNotices(
+  photo: Pick<PhotoEntry, 'lat' | 'lng' | 'takenAt'>,
+  assessment: PinFields,
+  incidentStartDate: string | null,
+): PhotoNotice[] {
+  const notices: PhotoNotice[] = [];
+  const distanceM = getPhotoDistanceM(photo, assessment);
+  if (distanceM !== null && distanceM > FAR_FROM_PIN_DISTANCE_M) {
+    notices.push({
+      kind: 'far_from_pin',
+      message: `Taken ${formatDistance(distanceM)} from the pin.`,
+    });
+  }
+  if (incidentStartDate !== null && parseISO(photo.takenAt) < parseISO(incidentStartDate)) {
+    notices.push({
+      kind: 'before_incident',
+      message: `Taken on ${formatDate(photo.takenAt)}, before the incident began.`,
+    });
+  }
+  return notices;
+}
