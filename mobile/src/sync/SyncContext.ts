@@ -1,0 +1,18 @@
+import type { ApiClient } from '@aftermark/api-client';
+import type { Session } from '@aftermark/domain';
+import type { Database } from '../database/Database';
+import type { DeviceServices } from '../services/DeviceServices';
+import type { Preferences } from '../types/preferences';
+
+/** The dependencies of one signed-in user. */
+export interface SyncContext {
+  services: DeviceServices;
+  database: Database;
+  api: ApiClient;
+  /** The bearer token, for requests that do not go through `api`, such as an image source. */
+  token: string;
+  getSession(): Session;
+  /** Reads the user's role and the organization's license from the server, and stores them. */
+  refreshSession(): Promise<void>;
+  getPreferences(): Preferences;
+}

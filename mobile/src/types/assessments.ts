@@ -1,0 +1,77 @@
+import type {
+  Assessment,
+  AssessmentFieldName,
+  AssessmentStatus,
+  Designation,
+  FieldErrors,
+  StructureType,
+  SyncState,
+} from '@aftermark/domain';
+import type { PhotoSummary } from './photos';
+
+/** Text that failed to parse, as typed. The field itself is empty, and the text is never sent. */
+export type InvalidInputs = Partial<Record<AssessmentFieldName, string>>;
+
+export interface Refusal {
+  message: string;
+  fieldErrors: FieldErrors;
+}
+
+/** What the phone stores about a record in addition to the server's fields. */
+export interface SyncMetadata {
+  /** `local`: edited and not queued. A pull overwrites only a `synced` record. */
+  syncState: SyncState;
+  /** Assigned when the current revision is first sent. */
+  mutationId: string | null;
+  /** Earlier revisions that were sent and may or may not be stored on the server. */
+  previousMutationIds: string[];
+  unsentEventIds: string[];
+  /** The user deleted the record, and the server has yet to confirm. */
+  isDeleted: boolean;
+  invalidInputs: InvalidInputs;
+  refusal: Refusal | null;
+  /** The server's version, while `syncState` is `conflict`. */
+  serverAssessment: Assessment | null;
+}
+
+/** `version` is the server version that the record was edited from. Photos have their own table. */
+export interface LocalAssessment extends Omit<Assessment, 'photos' | 'receivedAt'>, SyncMetadata {
+  /** `null` until the server has acknowledged the record. */
+  receivedAt: string | null;
+}
+
+export interface AssessmentListItem extends LocalAssessment, PhotoSummary {
+  municipalityName: string | null;
+}
+
+/** The sort key of the last item of a page. */
+export interface PageCursor {
+  timestamp: string;
+  id: string;
+}
+
+export interface AssessmentPage {
+  items: AssessmentListItem[];
+  nextCursor: PageCursor | null;
+}
+
+export interface OwnAssessmentFilter {
+  incidentId: string;
+  status?: AssessmentStatus;
+  search?: string;
+}
+
+export interface ReviewQueueFilter {
+  incidentId: string;
+  municipalityId?: string;
+  designation?: Designation;
+  /** Defaults to `submitted`. */
+  status?: Exclude<AssessmentStatus, 'draft'>;
+}
+
+export interface AssessmentCounts {
+  totalCount: number;
+  countByStatus: Record<AssessmentStatus, number>;
+  countByDesignation: Record<Designation, number>;
+  countByStructureType: Record<StructureType, number>;
+}

@@ -1,0 +1,25 @@
+import type { Assessment, ErrorCode, FieldErrors } from '@aftermark/domain';
+
+export type AppErrorCode = ErrorCode | 'offline' | 'not_editable';
+
+/** The serializable error of every store endpoint. `message` is written for the user. */
+export interface AppError {
+  code: AppErrorCode;
+  message: string;
+  fieldErrors?: FieldErrors;
+  /** Present with `version_conflict`. */
+  currentAssessment?: Assessment;
+}
+
+/** An expected refusal of a user action. It reaches the screen as an `AppError`, unreported. */
+export class ActionError extends Error {
+  override readonly name = 'ActionError';
+  readonly code: AppErrorCode;
+  readonly fieldErrors: FieldErrors | undefined;
+
+  constructor(code: AppErrorCode, message: string, fieldErrors?: FieldErrors) {
+    super(message);
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}

@@ -1,0 +1,12 @@
+import type { Organization, User } from '@aftermark/domain';
+
+/** `check_overdue`: the last successful check is more than 7 days old, so sync waits for another. */
+export type LicenseState = 'active' | 'check_overdue' | 'expired';
+
+export type SessionState =
+  | { phase: 'starting' }
+  /** The keychain or the database failed to open. Nothing was deleted, so a retry may succeed. */
+  | { phase: 'storage_error' }
+  /** `wasRevoked`: the server answered 401. */
+  | { phase: 'signed_out'; wasRevoked: boolean }
+  | { phase: 'signed_in'; user: User; organization: Organization };
