@@ -4,6 +4,7 @@ export * from './api';
 export * from './assessments';
 export * from './duplicates';
 export * from './enums';
+export * from './form';
 export * from './geography';
 export * from './limits';
 export * from './photos';

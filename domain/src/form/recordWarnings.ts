@@ -1,0 +1,51 @@
+import type { AssessmentFields } from '../assessments/assessmentFields';
+import { countPhotos, formatPhotoDelivery } from '../photos/photoDelivery';
+import { getPhotoNotices } from '../photos/photoNotices';
+import type { Photo } from '../photos/photoSchemas';
+import { formatDistance } from '../presentation/format';
+import { listDesignationWarnings } from './designationWarnings';
+
+const MAX_RELIABLE_ACCURACY_M = 50;
+
+export interface RecordWarning {
+  /** Unique within one record. */
+  code: string;
+  message: string;
+}
+
+export function isPositionInaccurate({
+  locationSource,
+  locationAccuracyM,
+}: Pick<AssessmentFields, 'locationSource' | 'locationAccuracyM'>): boolean {
+  return locationSource === 'gps' && (locationAccuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M;
+}
+
+/** Lists what a reviewer should check before approving `record`. Duplicate matches are separate. */
+export function listRecordWarnings(
+  record: AssessmentFields & { photos: Photo[] },
+  incidentStartDate: string | null,
+): RecordWarning[] {
+  const warnings: RecordWarning[] = listDesignationWarnings(record);
+  const addWarning = (code: string, message: string): void => void warnings.push({ code, message });
+
+  if (record.locationSource === 'municipality_center') {
+    addWarning('default_pin', 'The pin was not moved from the center of the municipality.');
+  }
+  if (isPositionInaccurate(record)) {
+    const accuracy = formatDistance(record.locationAccuracyM ?? 0);
+    addWarning('low_accuracy', `The GPS position may be off by ${accuracy}.`);
+  }
+  if (record.addressStatus === 'to_verify') {
+    addWarning('address_to_verify', 'The address still needs to be verified.');
+  }
+  const photoCounts = countPhotos(record.photos);
+  if (photoCounts.receivedPhotoCount < photoCounts.photoCount) {
+    addWarning('photos_outstanding', `Only ${formatPhotoDelivery(photoCounts)} so far.`);
+  }
+  record.photos.forEach((photo, index) => {
+    for (const { kind, message } of getPhotoNotices(photo, record, incidentStartDate)) {
+      addWarning(`${kind}:${photo.id}`, `Photo ${index + 1}: ${message}`);
+    }
+  });
+  return warnings;
+}
