@@ -29,6 +29,8 @@ export const writeResultSchema = errorResponseSchema.partial().extend({
   id: z.string(),
   statusCode: z.int(),
   assessment: assessmentSchema.optional(),
+  /** Set when the write is a replay and the record has been deleted since. */
+  isDeleted: z.boolean().optional(),
 });
 export type WriteResult = z.output<typeof writeResultSchema>;
 

@@ -19,6 +19,8 @@ import {
 
 const statusSchema = z.enum(ASSESSMENT_STATUSES);
 export const versionSchema = z.int32().min(0);
+/** Leaves room in an `integer` column for the versions that follow a write. */
+const MAXIMUM_BASE_VERSION = 2 ** 30;
 
 export const statusEventWriteSchema = z.object({
   id: idSchema,
@@ -42,7 +44,7 @@ export const assessmentWriteSchema = assessmentFieldsSchema
     /** Earlier revisions of this record that the server has not acknowledged. */
     previousMutationIds: z.array(idSchema).max(LIMITS.idsPerList).default([]),
     /** The version that this revision was edited from; 0 for a new record. */
-    version: versionSchema,
+    version: versionSchema.max(MAXIMUM_BASE_VERSION),
     status: statusSchema,
     createdAt: timestampSchema.optional(),
     updatedAt: timestampSchema.optional(),

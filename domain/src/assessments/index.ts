@@ -4,3 +4,6 @@ export * from './assessmentRoutes';
 export * from './assessmentSchemas';
 export * from './contactSchemas';
 export * from './loss';
+export * from './normalizeFields';
+export * from './statusRules';
+export * from './teamAssessment';

@@ -1,1 +1,7 @@
+export * from './batchWrites';
+export * from './decideChange';
+export * from './decideWrite';
+export * from './recovery';
+export * from './storedAssessment';
+export * from './syncPage';
 export * from './syncRoutes';
