@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { AssessmentFields } from '@aftermark/domain';
+
+/** A flooded home with a value in every field that the form shows for it. */
+export function createCompleteFields(overrides: Partial<AssessmentFields> = {}): AssessmentFields {
+  return {
+    incidentId: randomUUID(),
+    municipalityId: randomUUID(),
+    street: '112 Orchard Ave',
+    unit: 'Apt 2',
+    postalCode: '05999-1234',
+    lat: 44.2595,
+    lng: -72.574,
+    locationAccuracyM: 5,
+    locationSource: 'gps',
+    addressPointId: null,
+    addressStatus: 'entered',
+    structureType: 'residential',
+    designation: 'major',
+    dwellingType: 'multi_family',
+    dwellingUnitCount: 2,
+    primaryResidence: true,
+    publicAssistanceCategory: null,
+    damagePercent: 45,
+    estimatedLoss: 9_450_050,
+    lossSource: 'entered',
+    utilities: ['electric', 'water'],
+    environmentalIssues: ['mold', 'other'],
+    environmentalNote: 'Propane tank in the yard',
+    waterDepthInches: 30,
+    damageDescription: 'Kitchen floor buckled.\nFurnace under water.',
+    structureValue: 21_000_000,
+    contentsValue: 4_000_000,
+    insured: 'yes',
+    floodInsured: 'no',
+    carrier: 'Granite Mutual',
+    policyNumber: 'HO-004417',
+    contactName: 'Rosa Peña',
+    contactPhone: '8025550142',
+    contactEmail: 'rosa@example.com',
+    ownerOccupied: true,
+    specialNeeds: true,
+    specialNeedsCategories: ['oxygen', 'language'],
+    specialNeedsNote: 'Prefers Spanish',
+    confirmedSeparateIds: [],
+    ...overrides,
+  };
+}
