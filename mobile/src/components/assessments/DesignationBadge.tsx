@@ -1,0 +1,54 @@
+import {
+  DESIGNATION_COLORS,
+  DESIGNATION_LABELS,
+  DESIGNATIONS,
+  type Designation,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING } from '../../theme';
+import { AppText, Row } from '../ui';
+
+interface DesignationBadgeProps {
+  designation: Designation;
+  /** Shows only the bars, for a row that already names the designation. */
+  isLabelHidden?: boolean;
+}
+
+export function DesignationBadge({ designation, isLabelHidden }: DesignationBadgeProps): ReactNode {
+  const { background, text } = DESIGNATION_COLORS[designation];
+  const severityIndex = DESIGNATIONS.indexOf(designation);
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: background }]}>
+      <View style={styles.bars}>
+        {DESIGNATIONS.map((barDesignation, index) => (
+          <View
+            key={barDesignation}
+            style={[
+              styles.bar,
+              index > severityIndex && styles.emptyBar,
+              { height: SIZES.severityBar * (index + 1), backgroundColor: text },
+            ]}
+          />
+        ))}
+      </View>
+      {!isLabelHidden && (
+        <AppText variant="smallStrong" style={{ color: text }}>
+          {DESIGNATION_LABELS[designation]}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: SIZES.badge,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.badge,
+  },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: BORDER_WIDTHS.thin },
+  bar: { width: SIZES.severityBar, borderRadius: BORDER_WIDTHS.thin },
+  emptyBar: { opacity: OPACITIES.faint },
+});

@@ -1,0 +1,26 @@
+import { STATUS_LABELS, type AssessmentStatus, type SyncState } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import type { Tone } from '../../theme';
+import { Badge, type BadgeProps } from '../ui';
+
+export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
+  draft: 'neutral',
+  submitted: 'info',
+  returned: 'warning',
+  approved: 'success',
+};
+
+const SYNC_STATE_BADGES: Record<SyncState, BadgeProps> = {
+  local: { label: 'On this phone', tone: 'neutral', icon: 'phone-portrait-outline' },
+  pending: { label: 'Waiting to sync', tone: 'warning', icon: 'cloud-upload-outline' },
+  synced: { label: 'Synced', tone: 'success', icon: 'cloud-done-outline' },
+  conflict: { label: 'Conflict', tone: 'error', icon: 'git-compare-outline' },
+};
+
+export function StatusBadge({ status }: { status: AssessmentStatus }): ReactNode {
+  return <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
+export function SyncStateBadge({ syncState }: { syncState: SyncState }): ReactNode {
+  return <Badge {...SYNC_STATE_BADGES[syncState]} />;
+}

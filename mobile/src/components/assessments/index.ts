@@ -1,0 +1,4 @@
+export * from './AssessmentCard';
+export * from './DesignationBadge';
+export * from './DesignationTiles';
+export * from './StatusBadge';

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  'aria-label'?: string;
+}
+
+interface ChipRowProps {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  children: ReactNode;
+}
+
+export function Chip({
+  label,
+  role = 'button',
+  isSelected = false,
+  icon,
+  trailingIcon,
+  ...touchableProps
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      aria-label={label}
+      {...touchableProps}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size="sm" color={color} />}
+      <AppText variant="captionStrong" color={color}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size="xs" color={color} />}
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls to the edges of the screen. */
+export function ChipRow({ label, role = 'group', children }: ChipRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.inset,
+  },
+  selected: { backgroundColor: colors.accent },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps {
+  label: string;
+  description?: string;
+  isChecked: boolean;
+  onPress: () => void;
+  /** Replaces the radio or checkbox mark. */
+  icon?: IconName;
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function ChoiceRow({
+  role,
+  label,
+  description,
+  isChecked,
+  onPress,
+  icon,
+  trailing,
+  isDisabled,
+  style,
+}: ChoiceProps & { role: 'radio' | 'checkbox'; icon: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, isChecked && styles.checked, style]}
+    >
+      <Icon name={icon} color={isChecked ? 'accent' : 'mutedText'} />
+      <Column style={styles.labels}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        {description ? (
+          <AppText variant="small" color="mutedText">
+            {description}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing}
+    </Touchable>
+  );
+}
+
+export function RadioRow(props: ChoiceProps): ReactNode {
+  const mark = props.isChecked ? 'radio-button-on' : 'radio-button-off';
+  return <ChoiceRow {...props} role="radio" icon={props.icon ?? mark} />;
+}
+
+export function CheckboxRow(props: ChoiceProps): ReactNode {
+  const mark = props.isChecked ? 'checkbox' : 'square-outline';
+  return <ChoiceRow {...props} role="checkbox" icon={props.icon ?? mark} />;
+}
+
+const useStyles = createStylesHook(({ colors, tones }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.input,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+    backgroundColor: colors.page,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: tones.accent.background },
+  labels: { flexGrow: 1, flexShrink: 1 },
+}));

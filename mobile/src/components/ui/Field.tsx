@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export function createOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+): Option<Value>[] {
+  return values.map(value => ({ value, label: labels[value] }));
+}
+
+export interface FieldProps {
+  label: string;
+  isRequired?: boolean;
+  /** Shown under the control while there is no `error`. */
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label, hint and error around a control. `role` makes it a named group of controls. */
+export function Field({
+  label,
+  isRequired,
+  hint,
+  error,
+  role,
+  style,
+  children,
+}: FieldProps & { role?: 'group' | 'radiogroup'; children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" role={role} aria-label={role && label} style={style}>
+      <AppText variant="overline" color="mutedText">
+        {label}
+        {isRequired && (
+          <AppText variant="overline" color="error">
+            {' *'}
+          </AppText>
+        )}
+      </AppText>
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="mutedText">
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name="alert-circle" size="sm" color="error" />
+      <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+/** The frame that text fields and selects share. */
+export const useInputFrameStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    minHeight: SIZES.input,
+    paddingHorizontal: SPACING.md,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.inputBorder,
+    borderRadius: RADII.card,
+    backgroundColor: colors.page,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: BORDER_WIDTHS.thin,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+}));

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SIZES, useTheme, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+
+interface IconCircleProps {
+  icon: IconName;
+  tone?: Tone;
+  isLarge?: boolean;
+}
+
+export function IconCircle({ icon, tone = 'accent', isLarge }: IconCircleProps): ReactNode {
+  const { background, solid } = useTheme().tones[tone];
+  const size = isLarge ? SIZES.illustration : SIZES.avatar;
+  return (
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: background }]}>
+      <Icon name={icon} size={isLarge ? 'xl' : 'md'} style={{ color: solid }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+});

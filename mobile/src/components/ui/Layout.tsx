@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { BORDER_WIDTHS, createStylesHook, SPACING } from '../../theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the free space of the parent. */
+  isFlexible?: boolean;
+}
+
+interface RowProps extends ColumnProps {
+  isWrapping?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...viewProps }: ColumnProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      {...viewProps}
+      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+/** Children are centered vertically. */
+export function Row({ gap = 'sm', isWrapping, style, ...columnProps }: RowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column {...columnProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  divider: { height: BORDER_WIDTHS.thin, backgroundColor: colors.border },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZES, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Column, Row } from './Layout';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Marks a row whose card opens another screen. */
+  hasChevron?: boolean;
+  trailing?: ReactNode;
+  /** Badges under the description. */
+  children?: ReactNode;
+}
+
+/** The standard content of a card: icon, title and description. */
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  hasChevron,
+  trailing,
+  children,
+}: ListRowProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.row}>
+      {icon && <IconCircle icon={icon} tone={tone} />}
+      <Column gap="xs" isFlexible>
+        <Column>
+          <AppText variant="largeStrong">{title}</AppText>
+          {description ? (
+            <AppText variant="caption" color="mutedText">
+              {description}
+            </AppText>
+          ) : null}
+        </Column>
+        {children ? <Row isWrapping>{children}</Row> : null}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size="sm" />}
+    </Row>
+  );
+}
+
+/** A label and its value, on one line when both fit. */
+export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Row isWrapping style={styles.valueRow}>
+      <AppText color="mutedText">{label}</AppText>
+      <AppText variant="bodyStrong" selectable>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.avatar },
+  valueRow: { justifyContent: 'space-between' },
+});

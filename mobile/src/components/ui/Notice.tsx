@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonProps;
+}
+
+export function Notice({ message, title, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
+  const { solid, text, background } = useTheme().tones[tone];
+  return (
+    <Card
+      role={tone === 'error' ? 'alert' : undefined}
+      stripeColor={solid}
+      style={{ backgroundColor: background }}
+    >
+      <Row style={styles.content}>
+        {icon && <Icon name={icon} style={{ color: solid }} />}
+        <Column gap="xs" isFlexible>
+          {title ? (
+            <AppText variant="overline" style={{ color: text }}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText>{message}</AppText>
+        </Column>
+      </Row>
+      {action && <Button variant="secondary" isCompact {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ content: { alignItems: 'flex-start' } });

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { createStylesHook, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+export function OfflineBanner({ message }: { message: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline" size="sm" color="white" />
+      <AppText variant="captionStrong" color="white">
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: { justifyContent: 'center', padding: SPACING.sm, backgroundColor: colors.banner },
+}));

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+interface PageTitleProps {
+  overline: string;
+  title: string;
+  /** Makes the title a button with a chevron. */
+  onPress?: () => void;
+}
+
+/** The bar of a stack screen, with its back button. */
+export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        color="text"
+        onPress={() => navigation.goBack()}
+      />
+      <Row gap="xs" isFlexible isWrapping>
+        <Column style={styles.titles}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="small" color="mutedText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+    </Row>
+  );
+}
+
+/** The title of a tab screen, which scrolls with the content. */
+export function PageTitle({ overline, title, onPress }: PageTitleProps): ReactNode {
+  const content = (
+    <Column>
+      <AppText variant="overline" color="mutedText">
+        {overline}
+      </AppText>
+      <Row gap="xs">
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {onPress && <Icon name="chevron-down" size="sm" />}
+      </Row>
+    </Column>
+  );
+  return onPress ? (
+    <Touchable aria-label={`${overline}: ${title}`} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  header: {
+    minHeight: SIZES.header,
+    padding: SPACING.xs,
+    paddingRight: SPACING.md,
+    borderBottomWidth: BORDER_WIDTHS.thin,
+    borderBottomColor: colors.border,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Field, type FieldProps, type Option } from './Field';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field {...fieldProps} role="radiogroup">
+      <View style={styles.track}>
+        {options.map(option => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-checked={isChecked}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isChecked && styles.checked]}
+            >
+              <AppText variant="bodyStrong" color={isChecked ? 'onAccent' : 'text'} isCentered>
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+    backgroundColor: colors.inset,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: '25%',
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    padding: SPACING.sm,
+    borderRadius: RADII.card - BORDER_WIDTHS.thin,
+  },
+  checked: { backgroundColor: colors.accent },
+}));
