@@ -34,7 +34,7 @@ const CLOCK_OFFSETS_MS = Array.from({ length: 25 }, (_, index) => (index - 12) *
 // Scores are relative likelihoods, 1 at the pin and during the visit. Each has a narrow term for
 // measurement error, and a wide term for a large lot or a walk-around before the form is opened.
 const POSITION_KERNEL = { narrowScale: 15, wideScale: 50, wideWeight: 0.02 };
-const TIME_KERNEL = { narrowScale: 20_000, wideScale: 240_000, wideWeight: 0.05 };
+const TIME_KERNEL = { narrowScale: 20_000, wideScale: 240_000, wideWeight: 0.03 };
 /** Time score of a photo from a return to the property, such as on the next day. */
 const RETURN_VISIT_SCORE = 0.002;
 /** Score of one measurement under the hypothesis that the property has no assessment. */
