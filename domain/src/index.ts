@@ -7,6 +7,7 @@ export * from './enums';
 export * from './form';
 export * from './geography';
 export * from './limits';
+export * from './overview';
 export * from './photos';
 export * from './presentation';
 export * from './primitives';

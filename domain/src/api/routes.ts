@@ -5,6 +5,7 @@ import { userRoutes } from '../accounts/userRoutes';
 import { addressRoutes } from '../addresses/addressRoutes';
 import { assessmentRoutes } from '../assessments/assessmentRoutes';
 import { duplicateRoutes } from '../duplicates/duplicateRoutes';
+import { overviewRoutes } from '../overview/overviewRoutes';
 import { photoRoutes } from '../photos/photoRoutes';
 import { syncRoutes } from '../sync/syncRoutes';
 
@@ -19,6 +20,7 @@ export const ROUTES = {
   ...syncRoutes,
   ...photoRoutes,
   ...addressRoutes,
+  ...overviewRoutes,
 } as const;
 
 export type Routes = typeof ROUTES;

@@ -1,0 +1,4 @@
+export * from './followUp';
+export * from './incidentSummary';
+export * from './mapGrid';
+export * from './overviewRoutes';
