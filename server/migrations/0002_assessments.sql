@@ -1,5 +1,3 @@
--- Up Migration
-
 -- A deleted record stays as a tombstone: a draft with is_deleted and without its fields, so that
 -- pulls carry the deletion and a late replay is recognized.
 --
@@ -19,6 +17,8 @@ CREATE TABLE assessments (
   is_deleted boolean NOT NULL,
   -- The result of the counting rule. Totals and exports filter on this column alone.
   is_counted boolean NOT NULL,
+  -- Left out of the totals as a likely duplicate that no reviewer has confirmed.
+  is_likely_duplicate boolean NOT NULL,
   status text NOT NULL,
   municipality_id uuid,
 
@@ -147,3 +147,10 @@ CREATE TABLE duplicate_decisions (
 );
 
 CREATE INDEX duplicate_decisions_later_index ON duplicate_decisions (later_assessment_id);
+
+-- The schema that @socket.io/postgres-adapter requires.
+CREATE TABLE socket_io_attachments (
+  id bigserial UNIQUE,
+  created_at timestamptz DEFAULT now(),
+  payload bytea
+);
