@@ -3,6 +3,7 @@ export * from './assessmentFilters';
 export * from './assessmentRoutes';
 export * from './assessmentSchemas';
 export * from './contactSchemas';
+export * from './fieldApplicability';
 export * from './loss';
 export * from './normalizeFields';
 export * from './statusRules';

@@ -1,4 +1,5 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
+import { isFieldApplicable } from '../assessments/fieldApplicability';
 import type { LocationSource } from '../enums';
 import {
   formatDistance,
@@ -21,7 +22,6 @@ import {
   FIELD_LABELS,
   FORM_SECTION_IDS,
   FORM_SECTIONS,
-  isFieldApplicable,
   type FormSectionId,
   type VisibleFieldName,
 } from './formSections';

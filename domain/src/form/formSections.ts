@@ -97,23 +97,3 @@ export const FORM_SECTIONS: Record<FormSectionId, FormSection> = {
   },
   photos: { title: 'Photos', fieldNames: [] },
 };
-
-/** Whether the form shows the field `name`, given the answers that it depends on. */
-export function isFieldApplicable(
-  name: keyof AssessmentFields,
-  { structureType, specialNeeds }: Pick<AssessmentFields, 'structureType' | 'specialNeeds'>,
-): boolean {
-  switch (name) {
-    case 'dwellingType':
-    case 'dwellingUnitCount':
-    case 'primaryResidence':
-      return structureType === 'residential';
-    case 'publicAssistanceCategory':
-      return structureType === 'public_infrastructure';
-    case 'specialNeedsCategories':
-    case 'specialNeedsNote':
-      return specialNeeds;
-    default:
-      return true;
-  }
-}

@@ -8,9 +8,9 @@ import {
   type AssessmentFieldName,
   type AssessmentFields,
 } from '../assessments/assessmentFields';
-import { resolveLoss } from '../assessments/loss';
+import { isFieldApplicable } from '../assessments/fieldApplicability';
+import { normalizeFields } from '../assessments/normalizeFields';
 import { formatMoney, formatPhoneNumber } from '../presentation/format';
-import { isFieldApplicable } from './formSections';
 import {
   countInputSchema,
   depthInputSchema,
@@ -57,7 +57,7 @@ export function formatMoneyInput(cents: number | null): string {
 
 export function toFormValues({ fields, invalidInputs }: DraftContent): AssessmentFormValues {
   const values: AssessmentFormValues = {
-    ...assessmentFieldsSchema.parse(fields),
+    ...normalizeFields(fields),
     dwellingUnitCount: String(fields.dwellingUnitCount ?? ''),
     damagePercent: String(fields.damagePercent ?? ''),
     waterDepthInches: String(fields.waterDepthInches ?? ''),
@@ -80,14 +80,12 @@ function clearHiddenValues(values: AssessmentFormValues): AssessmentFormValues {
   return { ...values, ...Object.fromEntries(hiddenNames.map(name => [name, emptyValues[name]])) };
 }
 
-function fillLoss(fields: AssessmentFields): AssessmentFields {
-  return { ...fields, ...resolveLoss(fields) };
-}
-
 /** Validates the form at submit and converts it to the record's fields. */
 export const assessmentFormSchema = z.preprocess(
   clearHiddenValues,
-  typedFieldsSchema.superRefine(checkSubmissionRules, WHEN_VALUE_IS_OBJECT).transform(fillLoss),
+  typedFieldsSchema
+    .superRefine(checkSubmissionRules, WHEN_VALUE_IS_OBJECT)
+    .transform(normalizeFields),
 );
 
 /** Converts one form value to its stored form. Only text can be invalid, and then gives `null`. */
@@ -108,5 +106,5 @@ export function toDraftContent(values: AssessmentFormValues): DraftContent {
     fields[name] = result.data ?? null;
     if (!result.success) invalidInputs[name] = String(visibleValues[name]);
   }
-  return { fields: fillLoss(fields as AssessmentFields), invalidInputs };
+  return { fields: normalizeFields(fields as AssessmentFields), invalidInputs };
 }
