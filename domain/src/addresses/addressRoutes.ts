@@ -3,7 +3,7 @@ import type { RouteCatalog } from '../api/routeDefinition';
 import { ROLES } from '../enums';
 import { createQueryNumberSchema, idSchema, latitudeSchema, longitudeSchema } from '../primitives';
 
-export const addressCandidateSchema = z.object({
+export const addressPointSchema = z.object({
   addressPointId: z.string(),
   street: z.string(),
   unit: z.string().nullable(),
@@ -11,8 +11,12 @@ export const addressCandidateSchema = z.object({
   municipalityId: idSchema.nullable(),
   lat: z.number(),
   lng: z.number(),
-  distanceM: z.number(),
+  /** The county's value of the parcel's structures, in cents. */
+  structureValue: z.int().nullable(),
 });
+export type AddressPoint = z.output<typeof addressPointSchema>;
+
+export const addressCandidateSchema = addressPointSchema.extend({ distanceM: z.number() });
 export type AddressCandidate = z.output<typeof addressCandidateSchema>;
 
 export const addressRoutes = {

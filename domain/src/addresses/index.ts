@@ -1,1 +1,3 @@
 export * from './addressRoutes';
+export * from './normalizeAddress';
+export * from './nearbyAddresses';

@@ -1,1 +1,3 @@
 export * from './position';
+export * from './states';
+export * from './tiles';

@@ -1,0 +1,120 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- dependents compile this file from source
+/// <reference path="./street-types.d.ts" />
+import streetTypes from 'street-types';
+
+/** A word with its USPS abbreviation. */
+export interface StandardWord {
+  abbreviation: string;
+  fullName: string;
+}
+
+const DIRECTIONAL_NAMES = {
+  N: 'NORTH',
+  S: 'SOUTH',
+  E: 'EAST',
+  W: 'WEST',
+  NE: 'NORTHEAST',
+  NW: 'NORTHWEST',
+  SE: 'SOUTHEAST',
+  SW: 'SOUTHWEST',
+};
+
+/** Abbreviations that are in common use and absent from the USPS table. */
+const INFORMAL_SUFFIX_SPELLINGS: Record<string, string[]> = {
+  BLVD: ['BL', 'BLV'],
+  CT: ['CRT'],
+  HTS: ['HGTS'],
+  LOOP: ['LP'],
+  RTE: ['RT'],
+  TPKE: ['TPK'],
+  TRL: ['TR'],
+};
+
+/** Suffixes that, unlike HILL or PARK, are seldom part of a street's name. */
+const PRIMARY_SUFFIXES = new Set('AVE BLVD CIR CT DR HWY LN PKWY PL RD ST TER TRL WAY'.split(' '));
+
+function indexSpellings(entries: [StandardWord, string[]][]): Map<string, StandardWord> {
+  return new Map(
+    entries.flatMap(([word, spellings]) =>
+      [word.abbreviation, word.fullName, ...spellings].map(text => [text.trim(), word] as const),
+    ),
+  );
+}
+
+const DIRECTIONALS = indexSpellings(
+  Object.entries(DIRECTIONAL_NAMES).map(([abbreviation, fullName]) => [
+    { abbreviation, fullName },
+    [],
+  ]),
+);
+
+// Reversed, so that a spelling listed under both singular and plural (PARK, MDW) is the singular.
+const SUFFIXES = indexSpellings(
+  [...streetTypes]
+    .reverse()
+    .map(({ suffix, abbrs, standardAbbr }) => [
+      { abbreviation: standardAbbr.trim(), fullName: suffix.trim() },
+      [...abbrs, ...(INFORMAL_SUFFIX_SPELLINGS[standardAbbr] ?? [])],
+    ]),
+);
+
+export function findDirectional(word = ''): StandardWord | undefined {
+  return DIRECTIONALS.get(word);
+}
+
+export function findSuffix(word = ''): StandardWord | undefined {
+  return SUFFIXES.get(word);
+}
+
+export function isPrimarySuffix(word = ''): boolean {
+  return PRIMARY_SUFFIXES.has(findSuffix(word)?.abbreviation ?? '');
+}
+
+const ORDINALS = (
+  'FIRST SECOND THIRD FOURTH FIFTH SIXTH SEVENTH EIGHTH NINTH TENTH ELEVENTH TWELFTH THIRTEENTH ' +
+  'FOURTEENTH FIFTEENTH SIXTEENTH SEVENTEENTH EIGHTEENTH NINETEENTH'
+).split(' ');
+const TENS_STEMS = 'TWENT THIRT FORT FIFT SIXT SEVENT EIGHT NINET'.split(' ');
+const ORDINAL_PATTERN = new RegExp(
+  `\\b(?:(\\d+)(?:ST|ND|RD|TH)|(${TENS_STEMS.join('|')})IETH|` +
+    `(?:(${TENS_STEMS.join('|')})Y ?)?(${ORDINALS.join('|')}))\\b`,
+  'g',
+);
+
+/** Replaces "21ST" and "TWENTY FIRST" with "21". */
+export function replaceOrdinals(text: string): string {
+  return text.replace(
+    ORDINAL_PATTERN,
+    (_match, digits?: string, wholeTensStem?: string, tensStem?: string, ordinal?: string) => {
+      if (digits) return digits;
+      const stem = wholeTensStem ?? tensStem;
+      const tens = stem ? (TENS_STEMS.indexOf(stem) + 2) * 10 : 0;
+      return String(tens + (ordinal ? ORDINALS.indexOf(ordinal) + 1 : 0));
+    },
+  );
+}
+
+const PLAIN_TEXT = /^[A-Z\d]+( [A-Z\d]+)*$/;
+
+/** Upper case without accents, with single spaces and no punctuation except `#`, `,`, `-` and `/`. */
+export function foldText(text: string): string {
+  const upperCaseText = text.toUpperCase();
+  if (PLAIN_TEXT.test(upperCaseText)) return upperCaseText;
+  return text
+    .replace(/[¼-¾]/g, ' $&')
+    .replace(/['`´‘’ʻ]/g, '')
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\u2044/g, '/')
+    .replace(/&/g, ' AND ')
+    .replace(/#/g, ' # ')
+    .replace(/[^A-Z\d#,/\u00c0-\u1fff\u3040-\ud7ff-]+/g, ' ')
+    .trim();
+}
+
+/** Splits the result of `foldText` at spaces and punctuation. */
+export function splitWords(foldedText: string): string[] {
+  return foldedText.match(/\d\/\d\b|[^ ,/-]+/g) ?? [];
+}

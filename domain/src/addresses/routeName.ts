@@ -1,0 +1,47 @@
+import { STATE_NAMES_BY_CODE } from '../geography/states';
+
+/** The authority that numbers a route. `unspecified` ("Route 2") is compatible with any other. */
+export type RouteSystem = keyof typeof ROUTE_SYSTEMS;
+
+const HIGHWAY = '(?:ROUTE|RTE|RT|HIGHWAY|HWY)';
+const ROAD_TYPE = `(?: (?:${HIGHWAY}|ROAD|RD))?`;
+const STATES = Object.entries(STATE_NAMES_BY_CODE).flat().join('|').toUpperCase();
+
+/** US and state routes share a `keyword`, because residents call both "Route 2". */
+const ROUTE_SYSTEMS = {
+  interstate: { keyword: 'INTERSTATE', pattern: `(?:INTERSTATE|IH|I)(?: ${HIGHWAY})?` },
+  federal: { keyword: 'ROUTE', pattern: `(?:US|U S|USH|UNITED STATES)${ROAD_TYPE}` },
+  county: { keyword: 'COUNTY ROAD', pattern: `(?:COUNTY|CNTY|CTY|CO|CR|C R|CTH)${ROAD_TYPE}` },
+  town: { keyword: 'TOWNSHIP ROAD', pattern: `(?:TOWNSHIP|TOWN|TWP|TR|TH)${ROAD_TYPE}` },
+  farm: { keyword: 'FARM ROAD', pattern: `(?:FARM TO MARKET|FARM|FM)${ROAD_TYPE}` },
+  private: { keyword: 'PRIVATE ROAD', pattern: `(?:PRIVATE|PVT|PR)${ROAD_TYPE}` },
+  state: {
+    keyword: 'ROUTE',
+    pattern: `(?:STATE|SR|S R|SH|STH)${ROAD_TYPE}|ST (?:${HIGHWAY}|RD)|(?!NE \\d)(?:${STATES})(?: STATE)?(?: ${HIGHWAY})?`,
+  },
+  unspecified: { keyword: 'ROUTE', pattern: HIGHWAY },
+};
+
+const SYSTEM_NAMES = Object.keys(ROUTE_SYSTEMS) as RouteSystem[];
+const MODIFIERS = '(?:(?:OLD|[NSEW]|[NS][EW]|NORTH|SOUTH|EAST|WEST) )*?';
+const ROUTE_TYPES = SYSTEM_NAMES.map(name => `(${ROUTE_SYSTEMS[name].pattern})`).join('|');
+const ROUTE_TYPE_ONLY = new RegExp(`^${MODIFIERS}(?:${ROUTE_TYPES})(?: #| NO)?$`);
+const ROUTE_NAME = new RegExp(
+  `^(${MODIFIERS})(?:${ROUTE_TYPES})(?: #| NO)?` +
+    '( ?\\d+(?:[A-Z]| [A-D]$)?| (?!ST|RD|DR|LN|CT|PL|AV|RT)[A-Z]{1,2})\\b(.*)$',
+);
+
+/** True when the word after `words` would be a route number, as after "N COUNTY ROAD". */
+export function endsWithRouteType(words: string[]): boolean {
+  return ROUTE_TYPE_ONLY.test(words.join(' '));
+}
+
+/** Rewrites a numbered route in one spelling: "VT 14 N" and "STATE HWY 14 N" give "ROUTE 14 N". */
+export function parseRouteName(text: string): { text: string; system: RouteSystem } | null {
+  const match = ROUTE_NAME.exec(text);
+  if (!match) return null;
+  const system = SYSTEM_NAMES.find((_name, index) => match[index + 2] !== undefined)!;
+  const [routeNumber, remainder] = match.slice(-2) as [string, string];
+  const number = routeNumber.replace(/ /g, '').replace(/(\d)([NSEW])$/, '$1 $2');
+  return { text: `${match[1]}${ROUTE_SYSTEMS[system].keyword} ${number}${remainder}`, system };
+}

@@ -1,0 +1,84 @@
+import type { DuplicateReason } from '../enums';
+import { getMatchKeys, getSearchKeys, type SearchKeys } from './matchKeys';
+import {
+  createMatchProfile,
+  matchProfiles,
+  type Match,
+  type MatchProfile,
+  type MatchRecord,
+} from './matchRecords';
+
+export interface RecordMatch<Source extends MatchRecord = MatchRecord> extends Match {
+  /** The other record. */
+  record: Source;
+}
+
+const RANK_BY_REASON: Record<DuplicateReason, number> = {
+  same_address: 0,
+  similar_address: 1,
+  same_position: 2,
+  same_photo: 3,
+  confirmed_separate: 4,
+  other_structure: 5,
+  other_unit: 6,
+  distant_address: 7,
+  neighbor: 8,
+  reviewer_decision: 9,
+};
+
+/** Sorts the best match first: by reason, then by distance. */
+export function compareMatches(left: Match, right: Match): number {
+  return (
+    RANK_BY_REASON[left.reason] - RANK_BY_REASON[right.reason] ||
+    (left.distanceM ?? Number.MAX_VALUE) - (right.distanceM ?? Number.MAX_VALUE)
+  );
+}
+
+function collectMatches<Source extends MatchRecord>(
+  profile: MatchProfile,
+  candidates: Iterable<MatchProfile<Source>>,
+): RecordMatch<Source>[] {
+  const matches: RecordMatch<Source>[] = [];
+  for (const candidate of candidates) {
+    const match = candidate.record.id !== profile.record.id && matchProfiles(profile, candidate);
+    if (match) matches.push(Object.assign(match, { record: candidate.record }));
+  }
+  return matches;
+}
+
+/** The matches of `record` among `candidates` of the same incident, best first. */
+export function findMatches<Source extends MatchRecord>(
+  record: MatchRecord,
+  candidates: readonly Source[],
+): RecordMatch<Source>[] {
+  return collectMatches(createMatchProfile(record), candidates.map(createMatchProfile)).sort(
+    compareMatches,
+  );
+}
+
+/** Indexes `profiles` by the keys that the databases index, and returns a lookup of unsorted matches. */
+export function createMatchFinder<Source extends MatchRecord>(
+  profiles: readonly MatchProfile<Source>[],
+): (profile: MatchProfile) => RecordMatch<Source>[] {
+  // One map serves all kinds of key: a collision only adds a candidate that the matcher rejects.
+  const profilesByKey = new Map<string | number, MatchProfile<Source>[]>();
+  for (const profile of profiles) {
+    const { streetKey, cellKey, numberKey } = getMatchKeys(profile);
+    const { addressPointId, photoHashes = [] } = profile.record;
+    for (const key of [streetKey, cellKey, numberKey, addressPointId, ...photoHashes]) {
+      if (key === null) continue;
+      const bucket = profilesByKey.get(key);
+      if (bucket) bucket.push(profile);
+      else profilesByKey.set(key, [profile]);
+    }
+  }
+
+  return profile => {
+    const candidates = new Set<MatchProfile<Source>>();
+    for (const keys of Object.values(getSearchKeys([profile])) as SearchKeys[keyof SearchKeys][]) {
+      for (const key of keys)
+        profilesByKey.get(key)?.forEach(candidate => candidates.add(candidate));
+    }
+    return collectMatches(profile, candidates);
+  };
+}

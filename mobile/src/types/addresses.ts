@@ -1,0 +1,42 @@
+import type {
+  AddressCandidate,
+  AssessmentStatus,
+  Designation,
+  MatchRecord,
+  NearbyAddress,
+  RecordMatch,
+} from '@aftermark/domain';
+import type { PhotoReference } from './photos';
+
+/** An own or a teammate's record, with what its card shows. */
+export interface ExistingAssessment extends MatchRecord {
+  designation: Designation | null;
+  status: AssessmentStatus;
+  municipalityName: string | null;
+  assessorName: string;
+  isOwn: boolean;
+  /** Time of the submission; for a draft, of the last change. */
+  assessedAt: string;
+  photoCount: number;
+  coverPhoto: PhotoReference | null;
+}
+
+export type DuplicateMatch = RecordMatch<ExistingAssessment>;
+
+export interface DuplicateCheckInput extends MatchRecord {
+  incidentId: string;
+}
+
+export interface MarkedAddressCandidate extends AddressCandidate {
+  /** The newest record of the incident at this address and unit. */
+  assessment: ExistingAssessment | null;
+}
+
+export type MarkedNearbyAddress = NearbyAddress<MarkedAddressCandidate>;
+
+export interface AddressAvailability {
+  /** `unknown`: the server has not answered yet. `none`: the county has imported no points. */
+  state: 'unknown' | 'none' | 'downloading' | 'ready';
+  downloadedCount: number;
+  totalCount: number;
+}
