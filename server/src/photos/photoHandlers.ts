@@ -1,0 +1,83 @@
+import { getVisibility, PHOTO_PART_NAME } from '@aftermark/domain';
+import { readFile } from 'node:fs/promises';
+import { createGroupCommitQueue } from '../database/groupCommit';
+import { runInTransaction } from '../database/transaction';
+import { createFieldError, HttpError, requireFound } from '../http/httpError';
+import type { RouteHandlers } from '../http/routeHandlers';
+import type { ServerContext } from '../serverContext';
+import { assertValidJpeg } from './jpeg';
+import { buildRemoteKey, createMediaStore } from './mediaStore';
+import { findListedPhoto, saveReceipts, type PhotoReceipt } from './photoQueries';
+import { receiveUpload } from './receiveUpload';
+
+const MAX_RECEIPTS_PER_COMMIT = 100;
+
+export function createPhotoHandlers(
+  context: ServerContext,
+): Pick<RouteHandlers, 'uploadPhoto' | 'downloadPhoto'> {
+  const { pool, settings } = context;
+  const mediaStore = createMediaStore(settings.mediaDirectory);
+  const commitReceipt = createGroupCommitQueue<PhotoReceipt, boolean>({
+    maximumGroupSize: MAX_RECEIPTS_PER_COMMIT,
+    async commitGroup(organizationId, receipts) {
+      const results = await runInTransaction(pool, client =>
+        saveReceipts(client, organizationId, receipts),
+      );
+      context.notifyChanges(organizationId);
+      return results;
+    },
+  });
+
+  return {
+    async uploadPhoto({ session: { user }, params, request }) {
+      const photo = requireFound(await findListedPhoto(pool, user.orgId, params.id));
+      if (photo.assessorId !== user.id) {
+        throw new HttpError('forbidden', "Only an assessment's creator can upload its photos.");
+      }
+
+      // A repeated upload is stored again, which also restores a file that a backup lacked.
+      const remoteKey = buildRemoteKey(user.orgId, photo.sha256);
+      await mediaStore.storePhoto(remoteKey, async temporaryPath => {
+        const file = await receiveUpload(request, temporaryPath);
+        if (file.sha256 !== photo.sha256) {
+          throw createFieldError(
+            PHOTO_PART_NAME,
+            "The file's SHA-256 differs from the one in the assessment.",
+          );
+        }
+        await assertValidJpeg(temporaryPath, file);
+      });
+
+      if (photo.remoteKey === null) {
+        const isListed = await commitReceipt(user.orgId, {
+          photoId: params.id,
+          sha256: photo.sha256,
+          remoteKey,
+        });
+        if (!isListed)
+          throw new HttpError('not_found', 'The assessment no longer lists this photo.');
+      }
+      return { remoteKey };
+    },
+
+    async downloadPhoto({ session: { user }, params, query, response }) {
+      const photo = requireFound(await findListedPhoto(pool, user.orgId, params.id));
+      const isThumbnail = query.size === 'thumbnail';
+      const visibility = getVisibility(photo, user);
+      if (visibility === 'none') throw new HttpError('not_found');
+      if (visibility === 'summary' && !(photo.isCover && isThumbnail))
+        throw new HttpError('forbidden');
+      if (photo.remoteKey === null)
+        throw new HttpError('not_found', 'This photo has not been received yet.');
+
+      const bytes = await readFile(
+        isThumbnail
+          ? await mediaStore.getThumbnailPath(photo.remoteKey)
+          : mediaStore.getPhotoPath(photo.remoteKey),
+      );
+      // `no-cache` makes a browser revalidate, so a cached photo still needs a valid session.
+      response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${photo.sha256}"` });
+      response.type('image/jpeg').send(bytes);
+    },
+  };
+}
