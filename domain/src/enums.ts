@@ -94,6 +94,7 @@ export const DUPLICATE_REASONS = [
   'other_structure',
   'distant_address',
   'confirmed_separate',
+  'reviewer_decision',
   'same_photo',
   'neighbor',
 ] as const;

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient, type ApiClient } from '@aftermark/api-client';
+import type { Role } from '@aftermark/domain';
+import { addMonths, formatISO } from 'date-fns';
+import type { Pool } from 'pg';
+import { hashPassword } from '../../server/src/auth/passwords';
+import { createSession } from '../../server/src/auth/sessionQueries';
+import { insertOrganization } from '../../server/src/organizations/organizationQueries';
+import { insertMember } from '../../test/support/testMembers';
+import { DEMO_MUNICIPALITIES, generateDemoAddresses } from './demoCounty';
+import type { SamplePhotoSource } from './samplePhotos';
+import { seedAssessments, SURVEY_DURATION_MS } from './seedAssessments';
+import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
+
+export const DEMO_ORGANIZATION_NAME = 'Alder County Emergency Management';
+const COUNTY_NAME = 'Alder County';
+
+/** Real files that replace the generated data. */
+export interface DemoSources {
+  addressFile?: string;
+  photoDirectory?: string;
+}
+
+interface SeedOptions extends DemoSources {
+  pool: Pool;
+  serverUrl: string;
+  directory: string;
+  getSamplePhoto: SamplePhotoSource;
+}
+
+async function seedMembers(
+  { pool, serverUrl }: SeedOptions,
+  orgId: string,
+): Promise<Record<Role, ApiClient[]>> {
+  const passwordHash = await hashPassword(TEST_PASSWORD);
+  const clientsByRole: Record<Role, ApiClient[]> = { assessor: [], reviewer: [], admin: [] };
+  for (const login of TEST_LOGINS) {
+    const user = await insertMember(pool, { ...login, orgId, passwordHash });
+    const token = await createSession(pool, user.id, 'phone');
+    clientsByRole[login.role].push(createApiClient({ baseUrl: serverUrl, getToken: () => token }));
+  }
+  return clientsByRole;
+}
+
+async function seedDevices(assessors: ApiClient[]): Promise<void> {
+  for (const [index, model] of ['iPhone 15', 'Pixel 8', 'Galaxy XCover7', 'iPhone SE'].entries()) {
+    await assessors[index]?.reportDevice({
+      params: { id: randomUUID() },
+      body: {
+        model,
+        appVersion: '1.0.0',
+        draftCount: index % 2,
+        unsentAssessmentCount: 0,
+        unsentPhotoCount: 2 * index,
+      },
+    });
+  }
+}
+
+export async function seedDemo(options: SeedOptions): Promise<void> {
+  const { id: organizationId } = await insertOrganization(options.pool, {
+    name: DEMO_ORGANIZATION_NAME,
+    jurisdictionName: COUNTY_NAME,
+    licenseExpiresAt: addMonths(new Date(), 18).toISOString(),
+  });
+  const clients = await seedMembers(options, organizationId);
+  const admin = clients.admin[0]!;
+  const startDate = formatISO(Date.now() - 1.5 * SURVEY_DURATION_MS, { representation: 'date' });
+  const incident = await admin.createIncident({
+    body: {
+      name: 'Mill River Flood',
+      hazardType: 'flood',
+      startDate,
+      population: 58_400,
+      perCapitaIndicator: 472,
+    },
+  });
+
+  const addresses = generateDemoAddresses();
+  const municipalityIdsByName = new Map<string, string>();
+  for (const municipality of DEMO_MUNICIPALITIES) {
+    const { id } = await admin.createMunicipality({
+      body: { ...municipality, county: COUNTY_NAME },
+    });
+    municipalityIdsByName.set(municipality.name, id);
+  }
+  // Real addresses get no invented damage.
+  if (options.addressFile) return;
+
+  await seedAssessments(
+    {
+      incidentId: incident.id,
+      municipalityIdsByName,
+      assessors: clients.assessor,
+      reviewer: clients.reviewer[0]!,
+      getSamplePhoto: options.getSamplePhoto,
+    },
+    addresses,
+  );
+  await seedDevices(clients.assessor);
+}

@@ -1,0 +1,55 @@
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import type { CameraService, CameraViewProps } from '../../../mobile/src/services/CameraService';
+import { CONTROL_API_PATH } from '../../devPaths';
+import type { PhoneControlStore } from '../phoneControls';
+import type { BrowserFileService } from './fileService';
+import { createPermissionMethods } from './permission';
+
+/** Share of the frame that a shot may crop, so that no two shots have the same hash. */
+const MAX_CROP_FRACTION = 0.04;
+
+function captureFrame(image: HTMLImageElement): Promise<Blob> {
+  const { naturalWidth: width, naturalHeight: height } = image;
+  const cropX = Math.random() * MAX_CROP_FRACTION * width;
+  const cropY = Math.random() * MAX_CROP_FRACTION * height;
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')!.drawImage(image, -cropX, -cropY, width + cropX, height + cropY);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 });
+}
+
+/** A camera that points at the next sample photo after each shot. */
+export function createCameraService(
+  controlStore: PhoneControlStore,
+  files: BrowserFileService,
+): CameraService {
+  let shotCount = 0;
+
+  function CameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps): ReactElement {
+    const imageRef = useRef<HTMLImageElement>(null);
+    const [sampleIndex, setSampleIndex] = useState(shotCount);
+
+    useImperativeHandle(ref, () => ({
+      capturePhoto: async () => {
+        const image = imageRef.current!;
+        await image.decode();
+        const uri = await files.writeTemporaryFile(await captureFrame(image));
+        setSampleIndex(++shotCount);
+        return uri;
+      },
+    }));
+
+    return (
+      <img
+        ref={imageRef}
+        className="fill-parent"
+        src={`${CONTROL_API_PATH}/sample-photos/${sampleIndex}`}
+        alt=""
+        style={{ objectFit: 'cover', filter: isTorchOn ? 'brightness(1.25)' : undefined }}
+        onLoad={() => onReady({ hasTorch: true })}
+        onError={() => onError(new Error(`Sample photo ${sampleIndex} did not load`))}
+      />
+    );
+  }
+
+  return { ...createPermissionMethods(controlStore, 'cameraPermission'), CameraView };
+}

@@ -1,0 +1,16 @@
+import type { LifecycleService } from '../../../mobile/src/services/LifecycleService';
+
+export function createLifecycleService(): LifecycleService {
+  let backgroundTimer: ReturnType<typeof setInterval> | undefined;
+  return {
+    subscribeToForeground: listener => {
+      const notifyListener = (): void => listener(!document.hidden);
+      document.addEventListener('visibilitychange', notifyListener);
+      return () => document.removeEventListener('visibilitychange', notifyListener);
+    },
+    scheduleBackgroundTask: async (intervalMinutes, task) => {
+      clearInterval(backgroundTimer);
+      backgroundTimer = setInterval(task, intervalMinutes * 60_000);
+    },
+  };
+}

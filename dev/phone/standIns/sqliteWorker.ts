@@ -1,0 +1,34 @@
+import sqlite3InitModule, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { SqlRow, SqlValue } from '../../../mobile/src/services/SqlDriver';
+
+/** Pool slots for one more database, its journal and its temporary files. */
+const SLOTS_PER_DATABASE = 6;
+
+let pool: SAHPoolUtil;
+const databases: Database[] = [];
+
+const sqliteWorker = {
+  async openPool(poolName: string): Promise<void> {
+    const sqlite = await sqlite3InitModule();
+    pool = await sqlite.installOpfsSAHPoolVfs({ name: poolName });
+  },
+  hasDatabase(fileName: string): boolean {
+    return pool.getFileNames().includes(`/${fileName}`);
+  },
+  async openDatabase(fileName: string): Promise<number> {
+    await pool.reserveMinimumCapacity(pool.getFileCount() + SLOTS_PER_DATABASE);
+    return databases.push(new pool.OpfsSAHPoolDb(`/${fileName}`)) - 1;
+  },
+  executeStatement(databaseIndex: number, sql: string, parameters: readonly SqlValue[]): SqlRow[] {
+    const bind = parameters.length > 0 ? parameters : undefined;
+    return databases[databaseIndex]!.selectObjects(sql, bind) as SqlRow[];
+  },
+  closeDatabase(databaseIndex: number): void {
+    databases[databaseIndex]!.close();
+  },
+};
+
+export type SqliteWorker = typeof sqliteWorker;
+
+expose(sqliteWorker);
