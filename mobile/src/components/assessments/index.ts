@@ -1,4 +1,5 @@
 export * from './AssessmentCard';
 export * from './DesignationBadge';
 export * from './DesignationTiles';
+export * from './FieldComparisonTable';
 export * from './StatusBadge';

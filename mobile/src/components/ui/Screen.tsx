@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../store/hooks';
 import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
 
