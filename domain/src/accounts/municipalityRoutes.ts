@@ -70,6 +70,9 @@ export const municipalityRoutes = {
     body: municipalityInputSchema.extend({ active: z.boolean() }).partial(),
     response: municipalitySchema,
   },
+} as const satisfies RouteCatalog;
+
+export const placeRoutes = {
   searchPlaces: {
     method: 'get',
     path: '/places',

@@ -1,5 +1,5 @@
 import { incidentRoutes } from '../accounts/incidentRoutes';
-import { municipalityRoutes } from '../accounts/municipalityRoutes';
+import { municipalityRoutes, placeRoutes } from '../accounts/municipalityRoutes';
 import { sessionRoutes } from '../accounts/sessionRoutes';
 import { userRoutes } from '../accounts/userRoutes';
 import { addressRoutes } from '../addresses/addressRoutes';
@@ -14,6 +14,7 @@ export const ROUTES = {
   ...sessionRoutes,
   ...userRoutes,
   ...municipalityRoutes,
+  ...placeRoutes,
   ...incidentRoutes,
   ...assessmentRoutes,
   ...duplicateRoutes,

@@ -1,0 +1,65 @@
+import type { Organization, Session, User } from '@aftermark/domain';
+import type { Queryable } from '../database/pool';
+import { USER_COLUMNS } from '../users/userQueries';
+import { generateToken, hashToken } from './tokens';
+
+/** A session ends after this long without a request. Phones stay offline for weeks. */
+const IDLE_TIMEOUTS = { phone: '90 days', dashboard: '24 hours' };
+
+export type SessionKind = keyof typeof IDLE_TIMEOUTS;
+
+export interface AuthenticatedSession extends Session {
+  tokenHash: Buffer;
+}
+
+type SessionRow = User & Omit<Organization, 'id'> & { isRenewalDue: boolean };
+
+/** Returns the session's token. */
+export async function createSession(
+  database: Queryable,
+  userId: string,
+  kind: SessionKind,
+): Promise<string> {
+  const token = generateToken();
+  await database.query(
+    'INSERT INTO sessions (token_hash, user_id, idle_timeout) VALUES ($1, $2, $3)',
+    [hashToken(token), userId, IDLE_TIMEOUTS[kind]],
+  );
+  return token;
+}
+
+/** Finds the unexpired session of an active member, and renews it at most once an hour. */
+export async function findSession(
+  database: Queryable,
+  token: string,
+): Promise<AuthenticatedSession | undefined> {
+  const tokenHash = hashToken(token);
+  const { rows } = await database.query<SessionRow>({
+    name: 'find-session',
+    text: `SELECT ${USER_COLUMNS}, organizations.name, jurisdiction_name AS "jurisdictionName",
+             CASE WHEN license_status = 'active' AND license_expires_at <= now() THEN 'expired'
+                  ELSE license_status END AS "licenseStatus",
+             license_expires_at AS "licenseExpiresAt",
+             last_used_at < now() - interval '1 hour' AS "isRenewalDue"
+           FROM sessions
+           JOIN users ON users.id = sessions.user_id
+           JOIN accounts ON accounts.id = users.account_id
+           JOIN organizations ON organizations.id = users.org_id
+           WHERE token_hash = $1 AND last_used_at + idle_timeout > now() AND users.active`,
+    values: [tokenHash],
+  });
+  if (!rows[0]) return undefined;
+  const { name, jurisdictionName, licenseStatus, licenseExpiresAt, isRenewalDue, ...user } =
+    rows[0];
+  if (isRenewalDue) {
+    await database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [
+      tokenHash,
+    ]);
+  }
+  const organization = { id: user.orgId, name, jurisdictionName, licenseStatus, licenseExpiresAt };
+  return { tokenHash, user, organization };
+}
+
+export async function deleteSession(database: Queryable, tokenHash: Buffer): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}

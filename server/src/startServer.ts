@@ -1,0 +1,80 @@
+import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { format } from 'node:url';
+import type { Logger } from 'pino';
+import { createApp, type AppOptions } from './app';
+import { assertDatabaseMigrated, assertDatabaseReachable } from './database/databaseChecks';
+import { createPool } from './database/pool';
+import { closeHttpServer } from './http/closeHttpServer';
+import type { ServerContext } from './serverContext';
+import type { Settings } from './settings';
+
+// A photo on a weak cellular link, or a county's address file, takes minutes to upload.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+// Longer than the 60 s for which load balancers reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+export interface ServerOptions extends AppOptions {
+  settings: Settings;
+  logger: Logger;
+}
+
+export interface RunningServer {
+  /** The URL on which this instance listens. */
+  url: string;
+  /** Finishes the open requests, then releases every resource. */
+  close(): Promise<void>;
+}
+
+async function prepareMediaDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch (cause) {
+    throw new Error(`MEDIA_DIRECTORY is not a writable directory: ${directory}`, { cause });
+  }
+}
+
+async function startListening(server: Server, { host, port }: Settings): Promise<string> {
+  await once(server.listen({ host, port, backlog: 4_096 }), 'listening').catch((cause: Error) => {
+    throw new Error(`Cannot listen on PORT ${port}: ${cause.message}`, { cause });
+  });
+  const address = server.address() as AddressInfo;
+  return format({ protocol: 'http', hostname: host ?? 'localhost', port: address.port });
+}
+
+export async function startServer({
+  settings,
+  logger,
+  ...appOptions
+}: ServerOptions): Promise<RunningServer> {
+  const pool = createPool({
+    databaseUrl: settings.databaseUrl,
+    size: settings.databasePoolSize,
+    onConnectionError: error => logger.warn({ err: error }, 'Database connection lost'),
+  });
+  const cleanupSteps: (() => Promise<unknown>)[] = [() => pool.end()];
+  async function close(): Promise<void> {
+    while (cleanupSteps.length > 0) await cleanupSteps.pop()!();
+  }
+
+  try {
+    await prepareMediaDirectory(settings.mediaDirectory);
+    await assertDatabaseReachable(pool);
+    await assertDatabaseMigrated(pool);
+
+    const context: ServerContext = { pool, settings, logger, notifyChanges: () => {} };
+    const httpServer = createServer(
+      { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+      createApp(context, appOptions),
+    );
+    cleanupSteps.push(() => closeHttpServer(httpServer));
+
+    return { url: await startListening(httpServer, settings), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
