@@ -19,6 +19,7 @@ export const DUPLICATE_REASON_LABELS: Record<DuplicateReason, string> = {
   other_structure: 'Another structure',
   distant_address: 'Same address, far apart',
   confirmed_separate: 'Marked separate',
+  reviewer_decision: 'Linked by a reviewer',
   same_photo: 'Same photo',
   neighbor: 'Neighbor',
 };
@@ -31,6 +32,7 @@ export const DUPLICATE_REASON_DESCRIPTIONS: Record<DuplicateReason, string> = {
   other_structure: 'The records are for different kinds of structure at one location.',
   distant_address: 'The address is the same, but in another municipality.',
   confirmed_separate: 'The assessor confirmed that these are separate units.',
+  reviewer_decision: 'A reviewer compared these records.',
   same_photo: 'The same photo is attached to both records.',
   neighbor: 'The pins are close together, but the addresses differ.',
 };

@@ -6,6 +6,7 @@ export * from './fieldDisplay';
 export * from './formSections';
 export * from './formValues';
 export * from './inputSchemas';
+export * from './locationRules';
 export * from './recordWarnings';
 export * from './returnReasons';
 export * from './sectionSummaries';

@@ -4,20 +4,12 @@ import { getPhotoNotices } from '../photos/photoNotices';
 import type { Photo } from '../photos/photoSchemas';
 import { formatDistance } from '../presentation/format';
 import { listDesignationWarnings } from './designationWarnings';
-
-const MAX_RELIABLE_ACCURACY_M = 50;
+import { isPositionInaccurate } from './locationRules';
 
 export interface RecordWarning {
   /** Unique within one record. */
   code: string;
   message: string;
-}
-
-export function isPositionInaccurate({
-  locationSource,
-  locationAccuracyM,
-}: Pick<AssessmentFields, 'locationSource' | 'locationAccuracyM'>): boolean {
-  return locationSource === 'gps' && (locationAccuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M;
 }
 
 /** Lists what a reviewer should check before approving `record`. Duplicate matches are separate. */
