@@ -75,17 +75,19 @@ CREATE TABLE assessments (
   duplicate_level text,
   duplicate_reason text,
   duplicate_resolution text,
-  -- The id of the first record of the group that counts as one property. NULL in that record.
+  -- In a record left out as a duplicate, the id of the record of its group that counts.
   duplicate_group_id uuid,
   -- Orders the records by first arrival: the later record of a pair carries the flag.
   arrival_order bigint NOT NULL,
 
-  -- Derived from the address by server/src/duplicates/lookupKeys.ts. The hashes are NULL in drafts.
+  -- Derived from the address by server/src/duplicates/lookupKeys.ts. The hashes are NULL in drafts
+  -- and excluded records, which match nothing.
   street_key text COLLATE "C",
+  unit_key text COLLATE "C" NOT NULL,
   address_sort_key text COLLATE "C" NOT NULL,
   address_hash integer,
   address_point_hash integer,
-  latitude_band_hash integer,
+  cell_hash integer,
   unit_hash integer,
   house_number_hash integer,
 
@@ -104,16 +106,14 @@ CREATE INDEX assessments_list_index
 
 -- Each leading hash includes the incident id, so a candidate lookup has one usable index and keeps
 -- its plan while the statistics do not know a new incident.
-CREATE INDEX assessments_address_index ON assessments (address_hash, lat);
+CREATE INDEX assessments_address_index ON assessments (address_hash);
 CREATE INDEX assessments_address_point_index ON assessments (address_point_hash)
   WHERE address_point_hash IS NOT NULL;
-CREATE INDEX assessments_position_index
-  ON assessments (latitude_band_hash, lng, lat, unit_hash, house_number_hash);
+CREATE INDEX assessments_house_number_index ON assessments (house_number_hash, lat, lng);
+CREATE INDEX assessments_cell_index ON assessments (cell_hash, unit_hash, house_number_hash);
 
 CREATE INDEX assessments_duplicate_of_index ON assessments (duplicate_of_id)
   WHERE duplicate_of_id IS NOT NULL;
-CREATE INDEX assessments_duplicate_group_index ON assessments (duplicate_group_id)
-  WHERE duplicate_group_id IS NOT NULL;
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY,
@@ -141,7 +141,7 @@ CREATE TABLE duplicate_decisions (
   resolution text NOT NULL CHECK (resolution IN ('duplicate', 'separate')),
   primary_assessment_id uuid NOT NULL,
   resolved_by uuid NOT NULL REFERENCES users,
-  resolved_at timestamptz(3) NOT NULL,
+  resolved_at timestamptz NOT NULL,
   PRIMARY KEY (earlier_assessment_id, later_assessment_id),
   CHECK (primary_assessment_id IN (earlier_assessment_id, later_assessment_id))
 );

@@ -1,5 +1,7 @@
 import express, { type Express } from 'express';
+import { createAssessmentHandlers } from './assessments/assessmentHandlers';
 import { createSessionHandlers } from './auth/sessionHandlers';
+import { createDuplicateHandlers } from './duplicates/duplicateHandlers';
 import { handleErrors } from './http/handleErrors';
 import { HttpError } from './http/httpError';
 import { logRequests } from './http/logRequests';
@@ -10,6 +12,7 @@ import { createIncidentHandlers } from './incidents/incidentHandlers';
 import { createMunicipalityHandlers } from './municipalities/municipalityHandlers';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import type { ServerContext } from './serverContext';
+import { createSyncHandlers } from './sync/syncHandlers';
 
 export interface AppOptions {
   /** The URIs to which the sign-in page may send an authorization code. */
@@ -31,6 +34,9 @@ export function createApp(
     ...createSessionHandlers(context),
     ...createMunicipalityHandlers(context),
     ...createIncidentHandlers(context),
+    ...createAssessmentHandlers(context),
+    ...createDuplicateHandlers(context),
+    ...createSyncHandlers(context),
     ...createPhotoHandlers(context),
   });
   if (dashboardDirectory) app.use(serveDashboard(dashboardDirectory));

@@ -8,6 +8,7 @@ import { createApp, type AppOptions } from './app';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './database/databaseChecks';
 import { createPool } from './database/pool';
 import { closeHttpServer } from './http/closeHttpServer';
+import { startLiveUpdates } from './live/liveUpdates';
 import type { ServerContext } from './serverContext';
 import type { Settings } from './settings';
 
@@ -65,12 +66,20 @@ export async function startServer({
     await assertDatabaseReachable(pool);
     await assertDatabaseMigrated(pool);
 
-    const context: ServerContext = { pool, settings, logger, notifyChanges: () => {} };
+    const liveUpdates = await startLiveUpdates({ pool, settings, logger });
+    cleanupSteps.push(liveUpdates.close);
+
+    const { notifyChanges } = liveUpdates;
+    const context: ServerContext = { pool, settings, logger, notifyChanges };
     const httpServer = createServer(
       { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
       createApp(context, appOptions),
     );
-    cleanupSteps.push(() => closeHttpServer(httpServer));
+    liveUpdates.attachServer(httpServer);
+    cleanupSteps.push(() => {
+      liveUpdates.disconnectClients();
+      return closeHttpServer(httpServer);
+    });
 
     return { url: await startListening(httpServer, settings), close };
   } catch (error) {

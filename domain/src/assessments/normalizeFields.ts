@@ -1,4 +1,5 @@
-import type { AssessmentFields } from './assessmentFields';
+import type { AssessmentFieldName, AssessmentFields } from './assessmentFields';
+import { isFieldApplicable } from './fieldApplicability';
 import { resolveLoss } from './loss';
 
 /**
@@ -6,9 +7,9 @@ import { resolveLoss } from './loss';
  * that do not apply, and with a blank loss computed. The phone calls it at submit.
  */
 export function normalizeFields(fields: AssessmentFields): AssessmentFields {
-  const isResidential = fields.structureType === 'residential';
-  const isHome = isResidential && fields.dwellingType !== 'outbuilding';
-  const isPublic = fields.structureType === 'public_infrastructure';
+  const keepApplicable = <Name extends AssessmentFieldName>(
+    name: Name,
+  ): AssessmentFields[Name] | null => (isFieldApplicable(name, fields) ? fields[name] : null);
   const { estimatedLoss, lossSource } = resolveLoss(fields);
   return {
     incidentId: fields.incidentId,
@@ -24,10 +25,10 @@ export function normalizeFields(fields: AssessmentFields): AssessmentFields {
     addressStatus: fields.addressStatus,
     structureType: fields.structureType,
     designation: fields.designation,
-    dwellingType: isResidential ? fields.dwellingType : null,
-    dwellingUnitCount: isHome ? fields.dwellingUnitCount : null,
-    primaryResidence: isHome ? fields.primaryResidence : null,
-    publicAssistanceCategory: isPublic ? fields.publicAssistanceCategory : null,
+    dwellingType: keepApplicable('dwellingType'),
+    dwellingUnitCount: keepApplicable('dwellingUnitCount'),
+    primaryResidence: keepApplicable('primaryResidence'),
+    publicAssistanceCategory: keepApplicable('publicAssistanceCategory'),
     damagePercent: fields.damagePercent,
     estimatedLoss,
     lossSource,
@@ -47,8 +48,8 @@ export function normalizeFields(fields: AssessmentFields): AssessmentFields {
     contactEmail: fields.contactEmail,
     ownerOccupied: fields.ownerOccupied,
     specialNeeds: fields.specialNeeds,
-    specialNeedsCategories: fields.specialNeeds ? fields.specialNeedsCategories : [],
-    specialNeedsNote: fields.specialNeeds ? fields.specialNeedsNote : null,
+    specialNeedsCategories: keepApplicable('specialNeedsCategories') ?? [],
+    specialNeedsNote: keepApplicable('specialNeedsNote'),
     confirmedSeparateIds: fields.confirmedSeparateIds,
   };
 }

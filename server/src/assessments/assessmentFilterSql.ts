@@ -13,7 +13,12 @@ export const FLAG_CONDITIONS: Record<AssessmentFlag, string> = {
   environmental_issue: `assessments.environmental_issues <> '{}'`,
   photos_outstanding: `EXISTS (
     SELECT FROM photos WHERE photos.assessment_id = assessments.id AND photos.remote_key IS NULL)`,
-  address_to_verify: `assessments.address_status = 'to_verify'`,
+  address_to_verify: `assessments.address_point_id IS NULL
+    AND assessments.org_id IN (SELECT org_id FROM address_sets WHERE point_count > 0)
+    AND NOT EXISTS (
+      SELECT FROM address_points
+      WHERE address_points.org_id = assessments.org_id
+        AND address_points.street_key = assessments.street_key)`,
   no_value: 'assessments.estimated_loss IS NULL',
 };
 

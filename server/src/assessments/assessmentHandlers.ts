@@ -1,0 +1,93 @@
+import {
+  decideDeletion,
+  decideExclusion,
+  decideReview,
+  parseBatchItem,
+  toWriteResult,
+  type Actor,
+  type Assessment,
+  type assessmentRoutes,
+  type ChangeContext,
+  type ChangeDecision,
+  type StoredAssessment,
+  type WriteResult,
+} from '@aftermark/domain';
+import { toHttpError } from '../http/httpError';
+import type { HandlersFor } from '../http/routeHandlers';
+import type { ServerContext } from '../serverContext';
+import {
+  changeAssessments,
+  createChangeContext,
+  readAssessment,
+  requireRecord,
+} from './changeAssessments';
+import { listAssessments } from './listAssessments';
+import { createWriteQueue } from './writeQueue';
+
+export function createAssessmentHandlers(
+  context: ServerContext,
+): HandlersFor<typeof assessmentRoutes> {
+  const { pool, logger } = context;
+  const saveWrite = createWriteQueue(context);
+
+  async function changeAssessment(
+    id: string,
+    actor: Actor,
+    decideChange: (stored: StoredAssessment | undefined, context: ChangeContext) => ChangeDecision,
+  ): Promise<Assessment> {
+    const [decision] = await changeAssessments(context, actor.orgId, [id], recordsById => [
+      decideChange(recordsById.get(id), createChangeContext(actor)),
+    ]);
+    return requireRecord(decision!).assessment;
+  }
+
+  async function saveBatchItem(item: unknown, actor: Actor): Promise<WriteResult> {
+    const request = parseBatchItem(item);
+    if ('statusCode' in request) return request;
+    try {
+      return toWriteResult(request.id, await saveWrite(request, actor));
+    } catch (error) {
+      // An outage fails the request; any other failure belongs to this item alone.
+      const httpError = toHttpError(error);
+      if (httpError.code !== 'internal_error') throw error;
+      logger.error({ err: error, assessmentId: request.id }, 'Batch item failed');
+      return toWriteResult(request.id, {
+        outcome: 'refused',
+        response: httpError.toResponseBody(),
+      });
+    }
+  }
+
+  return {
+    async saveAssessment({ session, params, body }) {
+      return requireRecord(await saveWrite({ id: params.id, write: body }, session.user))
+        .assessment;
+    },
+
+    async saveAssessments({ session, body }) {
+      const results = await Promise.all(
+        body.assessments.map(item => saveBatchItem(item, session.user)),
+      );
+      return { results };
+    },
+
+    listAssessments: ({ session, query }) => listAssessments(pool, session.user, query),
+
+    getAssessment: ({ session, params }) => readAssessment(pool, params.id, session.user),
+
+    async deleteAssessment({ session, params }) {
+      const { id } = await changeAssessment(params.id, session.user, decideDeletion);
+      return { id };
+    },
+
+    reviewAssessment: ({ session, params, body }) =>
+      changeAssessment(params.id, session.user, (stored, changeContext) =>
+        decideReview(body, stored, changeContext),
+      ),
+
+    setExclusion: ({ session, params, body }) =>
+      changeAssessment(params.id, session.user, (stored, changeContext) =>
+        decideExclusion(body.reason, stored, changeContext),
+      ),
+  };
+}

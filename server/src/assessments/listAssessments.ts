@@ -1,0 +1,66 @@
+import {
+  DESIGNATIONS,
+  idSchema,
+  timestampSchema,
+  type Actor,
+  type Assessment,
+  type AssessmentSortKey,
+} from '@aftermark/domain';
+import { z } from 'zod';
+import type { Queryable } from '../database/pool';
+import { decodeCursor, splitPage } from '../http/pageCursor';
+import type { RouteRequest } from '../http/routeHandlers';
+import { addParameter, buildFilterCondition } from './assessmentFilterSql';
+import { ASSESSMENT_COLUMNS } from './assessmentQueries';
+
+type ListQuery = RouteRequest<'listAssessments'>['query'];
+
+/** Keeps the cursor of the longest address within `LIMITS.cursorLength`. */
+const ADDRESS_PREFIX_LENGTH = 150;
+
+/** No expression is null, so that a row comparison can continue after the last row of a page. */
+const SORTS: Record<AssessmentSortKey, { expression: string; valueSchema: z.ZodType }> = {
+  receivedAt: { expression: 'received_at', valueSchema: timestampSchema.endsWith('Z') },
+  address: {
+    expression: `left(address_sort_key, ${ADDRESS_PREFIX_LENGTH})`,
+    valueSchema: z.string().refine(text => !text.includes('\0')),
+  },
+  designation: {
+    expression: `coalesce(array_position('{${DESIGNATIONS.join()}}', designation), 0)`,
+    valueSchema: z.int32(),
+  },
+  estimatedLoss: { expression: 'coalesce(estimated_loss, -1)', valueSchema: z.int() },
+};
+
+export async function listAssessments(
+  database: Queryable,
+  reader: Actor,
+  { sort, order, limit, cursor, ...filters }: ListQuery,
+): Promise<{ assessments: Assessment[]; cursor: string | null }> {
+  const { expression, valueSchema } = SORTS[sort];
+  const values: unknown[] = [limit + 1];
+  const conditions = [buildFilterCondition(reader, filters, values)];
+  if (cursor) {
+    const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, idSchema]);
+    const [, , ...lastRow] = decodeCursor(positionSchema, cursor);
+    const placeholders = lastRow.map(value => addParameter(values, value));
+    conditions.push(`(${expression}, id) ${order === 'asc' ? '>' : '<'} (${placeholders.join()})`);
+  }
+
+  const ordering = `ORDER BY sort_value ${order}, assessments.id ${order} LIMIT $1`;
+  const selectPage = (condition = 'true'): string =>
+    `(SELECT *, ${expression} AS sort_value FROM assessments
+      WHERE ${[...conditions, condition].join(' AND ')} ${ordering}) AS assessments`;
+  // The list index starts with the incident, so a list across incidents merges one page of each.
+  const source = filters.incidentId
+    ? selectPage()
+    : `incidents, LATERAL ${selectPage('incident_id = incidents.id')}
+       WHERE incidents.org_id = ${addParameter(values, reader.orgId)}`;
+  const { rows } = await database.query<Assessment & { sortValue: unknown }>(
+    `SELECT ${ASSESSMENT_COLUMNS}, sort_value AS "sortValue" FROM ${source} ${ordering}`,
+    values,
+  );
+  const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.id]);
+  const assessments = page.pageRows.map(({ sortValue, ...assessment }) => assessment);
+  return { assessments, cursor: page.cursor };
+}
