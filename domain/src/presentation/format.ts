@@ -74,3 +74,11 @@ export function formatRelativeTime(timestamp: string, nowMs: number): string {
   if (days < 1) return `${hours} hr ago`;
   return days <= 7 ? `${formatCount(days, 'day')} ago` : formatDate(timestamp);
 }
+
+/** "840 KB", "12.5 MB", "3.1 GB", in the decimal units that phones show. */
+export function formatBytes(byteCount: number): string {
+  if (byteCount < 999_500) return `${Math.round(byteCount / 1e3)} KB`;
+  return byteCount < 999_950_000
+    ? `${(byteCount / 1e6).toFixed(1)} MB`
+    : `${(byteCount / 1e9).toFixed(1)} GB`;
+}

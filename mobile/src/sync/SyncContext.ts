@@ -1,4 +1,4 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { ApiClient, RequestOptions } from '@aftermark/api-client';
 import type { Session } from '@aftermark/domain';
 import type { Database } from '../database/Database';
 import type { DeviceServices } from '../services/DeviceServices';
@@ -13,6 +13,6 @@ export interface SyncContext {
   token: string;
   getSession(): Session;
   /** Reads the user's role and the organization's license from the server, and stores them. */
-  refreshSession(): Promise<void>;
+  refreshSession(options?: RequestOptions): Promise<void>;
   getPreferences(): Preferences;
 }

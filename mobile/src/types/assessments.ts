@@ -1,16 +1,13 @@
 import type {
   Assessment,
-  AssessmentFieldName,
   AssessmentStatus,
   Designation,
   FieldErrors,
+  InvalidInputs,
   StructureType,
   SyncState,
 } from '@aftermark/domain';
 import type { PhotoSummary } from './photos';
-
-/** Text that failed to parse, as typed. The field itself is empty, and the text is never sent. */
-export type InvalidInputs = Partial<Record<AssessmentFieldName, string>>;
 
 export interface Refusal {
   message: string;
@@ -19,6 +16,8 @@ export interface Refusal {
 
 /** What the phone stores about a record in addition to the server's fields. */
 export interface SyncMetadata {
+  /** Whether the signed-in user created the record. */
+  isOwn: boolean;
   /** `local`: edited and not queued. A pull overwrites only a `synced` record. */
   syncState: SyncState;
   /** Assigned when the current revision is first sent. */
@@ -28,6 +27,7 @@ export interface SyncMetadata {
   unsentEventIds: string[];
   /** The user deleted the record, and the server has yet to confirm. */
   isDeleted: boolean;
+  /** Never sent. The corresponding fields are empty. */
   invalidInputs: InvalidInputs;
   refusal: Refusal | null;
   /** The server's version, while `syncState` is `conflict`. */

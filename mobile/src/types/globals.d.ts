@@ -9,3 +9,5 @@ declare class TextEncoder {
 declare class TextDecoder {
   decode(bytes: ArrayBuffer | Uint8Array): string;
 }
+
+declare function btoa(binaryText: string): string;

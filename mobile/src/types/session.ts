@@ -10,3 +10,11 @@ export type SessionState =
   /** `wasRevoked`: the server answered 401. */
   | { phase: 'signed_out'; wasRevoked: boolean }
   | { phase: 'signed_in'; user: User; organization: Organization };
+
+export interface LicenseCache {
+  isExpired: boolean;
+  /** Time between the last check and `observedAtMs`. It only increases until the next check. */
+  ageMs: number;
+  /** Wall-clock time at which `ageMs` was last updated. */
+  observedAtMs: number;
+}

@@ -1,0 +1,18 @@
+import type { AppConfig } from '../config/AppConfig';
+import type { DeviceServices } from '../services/DeviceServices';
+import type { SessionManager } from '../usecases/SessionManager';
+import type { AppStore } from './createStore';
+
+/** Everything below the screens. A process has one, shared by the app and the headless task. */
+export interface AppRuntime {
+  store: AppStore;
+  sessions: SessionManager;
+  services: DeviceServices;
+  config: AppConfig;
+  /** Restores the session without a network request, and starts the sync triggers. */
+  start(): Promise<void>;
+  /** Stops sync and closes the database. The user stays signed in. */
+  stop(): Promise<void>;
+  /** Runs a complete sync cycle, also in a process where `start` was never called. */
+  runBackgroundSync(): Promise<void>;
+}

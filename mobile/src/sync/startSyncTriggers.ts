@@ -1,0 +1,68 @@
+import { OVERSIGHT_ROLES } from '@aftermark/domain';
+import type { Unsubscribe } from '../services/common';
+import { createThrottle } from '../utils/createThrottle';
+import type { SyncContext } from './SyncContext';
+import type { SyncEngine } from './SyncEngine';
+
+export const SYNC_INTERVAL_MINUTES = 15;
+
+/** The minimum time between two pulls for notifications. Assessors outnumber reviewers by far. */
+const OVERSIGHT_PULL_INTERVAL_MS = 1_000;
+const ASSESSOR_PULL_INTERVAL_MS = 3_000;
+
+/** Syncs now, and on each change of connection, foreground, server notification and interval. */
+export function startSyncTriggers(
+  { services: { clock, lifecycle, network }, token, getSession }: SyncContext,
+  engine: SyncEngine,
+  serverUrl: string,
+): Unsubscribe {
+  const pullIntervalMs = OVERSIGHT_ROLES.includes(getSession().user.role)
+    ? OVERSIGHT_PULL_INTERVAL_MS
+    : ASSESSOR_PULL_INTERVAL_MS;
+  const pullThrottle = createThrottle(clock, pullIntervalMs, engine.requestPull);
+  let closeSocket: Unsubscribe | undefined;
+  let cancelInterval: Unsubscribe | undefined;
+  let isForeground = true;
+  let isConnected = true;
+
+  // A new socket connects at once, whereas the old one would first wait out its backoff.
+  function handleDeviceChange(): void {
+    closeSocket?.();
+    closeSocket =
+      isForeground && isConnected
+        ? network.connectLiveUpdates({
+            baseUrl: serverUrl,
+            token,
+            onChanges: pullThrottle.requestCall,
+          })
+        : undefined;
+    engine.requestSync();
+  }
+
+  function scheduleInterval(): void {
+    cancelInterval = clock.startTimer(() => {
+      engine.requestPull();
+      scheduleInterval();
+    }, SYNC_INTERVAL_MINUTES * 60_000);
+  }
+
+  const subscriptions = [
+    network.subscribeToConnection(state => {
+      isConnected = state.isConnected;
+      handleDeviceChange();
+    }),
+    lifecycle.subscribeToForeground(isNowForeground => {
+      isForeground = isNowForeground;
+      handleDeviceChange();
+    }),
+  ];
+  handleDeviceChange();
+  scheduleInterval();
+
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    closeSocket?.();
+    cancelInterval?.();
+    pullThrottle.cancelCall();
+  };
+}

@@ -1,0 +1,63 @@
+import { isEditableStatus, normalizeFields, type Assessment } from '@aftermark/domain';
+import {
+  acceptServerVersion,
+  applyReconciliations,
+  keepLocalVersion,
+} from '../sync/reconciliation';
+import {
+  changeStatus,
+  queueAssessment,
+  reviseAssessment,
+  toLocalAssessment,
+} from '../sync/revisions';
+import type { LocalAssessment } from '../types/assessments';
+import { ActionError } from '../types/errors';
+import { canKeepLocalVersion } from '../utils/assessmentPermissions';
+import { requireAssessment } from './editAssessment';
+import type { UserContext } from './UserContext';
+
+export interface ConflictResolution {
+  id: string;
+  choice: 'local' | 'server';
+}
+
+/** Applies the local fields on top of the server's version and status history. */
+function rebaseAssessment(
+  context: UserContext,
+  local: LocalAssessment,
+  remote: Assessment,
+): LocalAssessment {
+  if (!canKeepLocalVersion(local)) {
+    throw new ActionError(
+      'not_editable',
+      'This assessment has been reviewed, so your version can’t replace it.',
+    );
+  }
+  const rebased = reviseAssessment(
+    toLocalAssessment(remote, context.getSession().user),
+    { ...normalizeFields(local), invalidInputs: local.invalidInputs },
+    local.updatedAt,
+  );
+  const isStillBeingEdited = local.status === 'draft' && isEditableStatus(remote.status);
+  return isStillBeingEdited
+    ? rebased
+    : queueAssessment(changeStatus(context, rebased, local.status));
+}
+
+/** With the server's version, unsent photos that it does not list stay on the phone as detached. */
+export async function resolveConflict(
+  context: UserContext,
+  { id, choice }: ConflictResolution,
+): Promise<void> {
+  await context.database.runTransaction(async transaction => {
+    const local = await requireAssessment(transaction, id);
+    const remote = local.serverAssessment;
+    if (!remote) return;
+    await applyReconciliations(transaction, [
+      choice === 'server'
+        ? acceptServerVersion(remote, context.getSession().user)
+        : keepLocalVersion(rebaseAssessment(context, local, remote), remote.photos),
+    ]);
+  });
+  context.sync.requestSync();
+}

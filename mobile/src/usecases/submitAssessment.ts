@@ -1,0 +1,46 @@
+import {
+  getFieldErrors,
+  normalizeFields,
+  submissionFieldsSchema,
+  type AssessmentFields,
+} from '@aftermark/domain';
+import { saveAssessments } from '../repositories/assessmentRepository';
+import { changeStatus, queueAssessment } from '../sync/revisions';
+import { ActionError } from '../types/errors';
+import { findOrBuildDraft, requireEditable } from './editAssessment';
+import type { UserContext } from './UserContext';
+
+export interface SubmissionInput {
+  id: string;
+  fields: AssessmentFields;
+}
+
+function validateFields(fields: AssessmentFields): AssessmentFields {
+  const result = submissionFieldsSchema.safeParse(fields);
+  if (result.success) return normalizeFields(result.data);
+  throw new ActionError(
+    'validation_failed',
+    'Some fields need attention.',
+    getFieldErrors(result.error),
+  );
+}
+
+/** Commits the fields, the status event and the pending mark as one row. A repeat does nothing. */
+export async function submitAssessment(
+  context: UserContext,
+  input: SubmissionInput,
+): Promise<void> {
+  const fields = validateFields(input.fields);
+  await context.database.runTransaction(async transaction => {
+    const assessment = await findOrBuildDraft(context, transaction, input.id, fields);
+    const isRepeat =
+      assessment.status === 'submitted' &&
+      JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);
+    if (isRepeat) return;
+    const edited = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
+    await saveAssessments(transaction, [
+      queueAssessment(changeStatus(context, edited, 'submitted')),
+    ]);
+  });
+  context.sync.requestSync();
+}
