@@ -1,5 +1,7 @@
 import express, { type Express } from 'express';
+import { createAddressHandlers } from './addresses/addressHandlers';
 import { createAssessmentHandlers } from './assessments/assessmentHandlers';
+import { createHostedPages } from './auth/pages/hostedPages';
 import { createSessionHandlers } from './auth/sessionHandlers';
 import { createDuplicateHandlers } from './duplicates/duplicateHandlers';
 import { handleErrors } from './http/handleErrors';
@@ -11,8 +13,10 @@ import { setSecurityHeaders } from './http/setSecurityHeaders';
 import { createIncidentHandlers } from './incidents/incidentHandlers';
 import { createMunicipalityHandlers } from './municipalities/municipalityHandlers';
 import { createPhotoHandlers } from './photos/photoHandlers';
+import { createPlaceHandlers } from './places/placeHandlers';
 import type { ServerContext } from './serverContext';
 import { createSyncHandlers } from './sync/syncHandlers';
+import { createUserHandlers } from './users/userHandlers';
 
 export interface AppOptions {
   /** The URIs to which the sign-in page may send an authorization code. */
@@ -32,13 +36,17 @@ export function createApp(
 
   registerRoutes(app, context, {
     ...createSessionHandlers(context),
+    ...createUserHandlers(context),
     ...createMunicipalityHandlers(context),
+    ...createPlaceHandlers(context),
     ...createIncidentHandlers(context),
+    ...createAddressHandlers(context),
     ...createAssessmentHandlers(context),
     ...createDuplicateHandlers(context),
     ...createSyncHandlers(context),
     ...createPhotoHandlers(context),
   });
+  app.use('/auth', createHostedPages(context, redirectUris));
   if (dashboardDirectory) app.use(serveDashboard(dashboardDirectory));
 
   app.use((_request, _response, next) => next(new HttpError('not_found', 'No such route.')));

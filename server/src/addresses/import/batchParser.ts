@@ -1,0 +1,88 @@
+import {
+  formatCount,
+  SKIP_REASON_LABELS,
+  type AddressImportOptions,
+  type AddressImportReport,
+  type SkippedRows,
+  type SkipReason,
+} from '@aftermark/domain';
+import { AddressImportError } from './AddressImportError';
+import { parsePoint, type ParsedPoint } from './parsePoint';
+import type { RowBatch } from './readRowBatches';
+import { assertColumnsSufficient } from './resolveColumns';
+
+export const LISTED_ROW_COUNT = 5;
+
+/** Reasons that describe the whole file when they apply to more rows than were read correctly. */
+const COORDINATE_MESSAGES: Partial<Record<SkipReason, string>> = {
+  projected_position:
+    'The coordinates are projected (feet or meters, as in State Plane), not latitude and longitude. Export the file again in WGS 84 (EPSG:4326).',
+  swapped_axes:
+    'Latitude and longitude are swapped. Name each column as the other, or export the file again with longitude as X.',
+  unsigned_longitude: 'The longitudes have no minus sign, which places the points in Asia.',
+  invalid_position: 'The coordinates are not decimal degrees such as 44.2008 and -72.4923.',
+};
+
+/** Turns the rows of one file into points, and tallies the rows that it skips. */
+export interface BatchParser {
+  parseBatch(batch: RowBatch): ParsedPoint[];
+  /** Returns the tally, or throws when the rows so far show that the file or its columns are wrong. */
+  finishParsing(): Pick<AddressImportReport, 'skippedRows' | 'ignoredValueCount'>;
+}
+
+export function createBatchParser(options: AddressImportOptions): BatchParser {
+  const skippedRowsByReason = new Map<SkipReason, SkippedRows>();
+  let pointCount = 0;
+  let ignoredValueCount = 0;
+  let hasHouseNumbers = false;
+
+  function skipRow(reason: SkipReason, rowNumber: number): void {
+    const entry = skippedRowsByReason.get(reason) ?? { reason, count: 0, rowNumbers: [] };
+    if (++entry.count <= LISTED_ROW_COUNT) entry.rowNumbers.push(rowNumber);
+    skippedRowsByReason.set(reason, entry);
+  }
+
+  return {
+    parseBatch({ headers, columnIndexes, rows }) {
+      assertColumnsSufficient(headers, columnIndexes, options);
+      hasHouseNumbers ||= columnIndexes.houseNumber !== undefined;
+      const points: ParsedPoint[] = [];
+      for (const row of rows) {
+        const result = parsePoint(row, columnIndexes);
+        if (typeof result === 'string') skipRow(result, row.rowNumber);
+        else points.push(result);
+      }
+      pointCount += points.length;
+      ignoredValueCount += points.filter(point => point.isValueIgnored).length;
+      hasHouseNumbers ||= points.some(point => point.hasHouseNumber);
+      return points;
+    },
+
+    finishParsing() {
+      const skippedRows = [...skippedRowsByReason.values()].sort(
+        (left, right) => right.count - left.count,
+      );
+      for (const { reason, count, rowNumbers } of skippedRows) {
+        const extent = `This affects ${formatCount(count, 'row')}, first row ${rowNumbers[0]}.`;
+        if (COORDINATE_MESSAGES[reason] && count > pointCount) {
+          throw new AddressImportError(`${COORDINATE_MESSAGES[reason]} ${extent}`, [
+            'latitude',
+            'longitude',
+          ]);
+        }
+        if (pointCount === 0) {
+          throw new AddressImportError(
+            `No row is a usable address. ${SKIP_REASON_LABELS[reason]}. ${extent}`,
+          );
+        }
+      }
+      if (!hasHouseNumbers) {
+        throw new AddressImportError(
+          'No house number column was recognized, and no address begins with a number.',
+          ['houseNumber'],
+        );
+      }
+      return { skippedRows, ignoredValueCount };
+    },
+  };
+}

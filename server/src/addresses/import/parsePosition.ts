@@ -1,0 +1,43 @@
+import type { Position, SkipReason } from '@aftermark/domain';
+
+/** About 1 cm. Rounding makes the CSV and GeoJSON exports of one layer equal. */
+const COORDINATE_SCALE = 1e7;
+
+const COORDINATE = /^([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?) ?°? ?([NSEW])?$/i;
+const WKT_POINT = /^(?:SRID=\d+;)?(?:MULTI)?POINT ?Z?M? ?\(+ ?([^ ]+) ([^ ),]+)/i;
+
+/** Accepts a decimal comma, which is unambiguous because degrees have no thousands. */
+function parseCoordinate(text: string): number {
+  const decimalText = text.includes('.') ? text.replace(/,(?=\d{3})/g, '') : text.replace(',', '.');
+  const match = COORDINATE.exec(decimalText.replace(/^[−–]/, '-').replace(/^\((.+)\)$/, '-$1'));
+  if (!match) return NaN;
+  return /[SW]/i.test(match[2] ?? '') ? -Math.abs(Number(match[1])) : Number(match[1]);
+}
+
+/** A generous box around the states and territories. */
+function isInUnitedStates(lat: number, lng: number): boolean {
+  return lat >= -15 && lat <= 72 && Math.abs(lng) <= 180 && (lng <= -64 || lng >= 144);
+}
+
+export function parsePosition(latitudeText: string, longitudeText: string): Position | SkipReason {
+  if (latitudeText === '' || longitudeText === '') return 'no_position';
+  const [lat, lng] = [parseCoordinate(latitudeText), parseCoordinate(longitudeText)];
+  if (Number.isNaN(lat) || Number.isNaN(lng)) return 'invalid_position';
+  if (lat === 0 || lng === 0) return 'no_position';
+  if (!isInUnitedStates(lat, lng)) {
+    if (isInUnitedStates(lng, lat)) return 'swapped_axes';
+    if (isInUnitedStates(lat, -lng)) return 'unsigned_longitude';
+    if (Math.abs(lat) > 90 || Math.abs(lng) > 180) return 'projected_position';
+  }
+  return {
+    lat: Math.round(lat * COORDINATE_SCALE) / COORDINATE_SCALE,
+    lng: Math.round(lng * COORDINATE_SCALE) / COORDINATE_SCALE,
+  };
+}
+
+/** Parses well-known text such as "POINT (-72.49 44.20)". */
+export function parseGeometry(text: string): Position | SkipReason {
+  if (text === '') return 'no_position';
+  const match = WKT_POINT.exec(text);
+  return match ? parsePosition(match[2]!, match[1]!) : 'invalid_position';
+}

@@ -1,0 +1,81 @@
+import {
+  createMunicipalityResolver,
+  type AddressSummary,
+  type MunicipalityMapping,
+  type MunicipalityResolver,
+} from '@aftermark/domain';
+import type { Queryable } from '../database/pool';
+import { listMunicipalities } from '../municipalities/municipalityQueries';
+
+export async function listMappings(
+  database: Queryable,
+  organizationId: string,
+): Promise<MunicipalityMapping[]> {
+  const { rows } = await database.query<MunicipalityMapping>(
+    `SELECT name, municipality_id AS "municipalityId" FROM address_municipality_names
+     WHERE org_id = $1 AND municipality_id IS NOT NULL`,
+    [organizationId],
+  );
+  return rows;
+}
+
+export async function loadMunicipalityResolver(
+  database: Queryable,
+  organizationId: string,
+): Promise<MunicipalityResolver> {
+  return createMunicipalityResolver(
+    await listMunicipalities(database, organizationId),
+    await listMappings(database, organizationId),
+  );
+}
+
+/** Returns false when the organization's address points have never had `name`. */
+export async function saveMapping(
+  database: Queryable,
+  organizationId: string,
+  name: string,
+  municipalityId: string | null,
+): Promise<boolean> {
+  // The new sequence number makes phones download the mappings again.
+  const { rowCount } = await database.query(
+    `WITH address_set AS (
+       UPDATE address_sets SET last_sequence = last_sequence + 1 WHERE org_id = $1 RETURNING org_id
+     )
+     UPDATE address_municipality_names SET municipality_id = $3
+     WHERE org_id = (SELECT org_id FROM address_set) AND name = $2`,
+    [organizationId, name, municipalityId],
+  );
+  return rowCount === 1;
+}
+
+export async function getAddressSummary(
+  database: Queryable,
+  organizationId: string,
+): Promise<AddressSummary> {
+  const resolveMunicipality = await loadMunicipalityResolver(database, organizationId);
+  const { rows: sets } = await database.query<{ pointCount: number; importedAt: string }>(
+    'SELECT point_count AS "pointCount", imported_at AS "importedAt" FROM address_sets WHERE org_id = $1',
+    [organizationId],
+  );
+  const { rows: names } = await database.query<{
+    name: string;
+    pointCount: number;
+    mappedId: string | null;
+  }>(
+    `SELECT name, point_count AS "pointCount", municipality_id AS "mappedId"
+     FROM address_municipality_names WHERE org_id = $1 AND point_count > 0 ORDER BY name`,
+    [organizationId],
+  );
+  return {
+    ...(sets[0] ?? { pointCount: 0, importedAt: null }),
+    municipalityNames: names.map(({ name, pointCount, mappedId }) => {
+      const municipalityId = resolveMunicipality(name);
+      return {
+        name,
+        pointCount,
+        municipalityId,
+        isMapped: mappedId !== null && mappedId === municipalityId,
+      };
+    }),
+  };
+}
