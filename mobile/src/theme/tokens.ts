@@ -20,13 +20,23 @@ export const SIZES = {
   illustration: 72,
   logo: 88,
   multilineInput: 104,
+  addressPoint: 6,
+  positionDot: 18,
+  mapPin: 28,
+  mapCluster: 40,
+  miniMapHeight: 160,
+  shutter: 76,
+  photoTileWidth: 144,
+  photoTileImageHeight: 116,
+  photoPreviewHeight: 160,
+  narrowScreenWidth: 360,
   maxDialogWidth: 420,
   maxContentWidth: 720,
 } as const;
 
 export const OPACITIES = { pressed: 0.65, disabled: 0.45, faint: 0.35 } as const;
 
-export const DURATIONS_MS = { transition: 200, pulse: 800 } as const;
+export const DURATIONS_MS = { transition: 200, typingPause: 400, pulse: 800 } as const;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

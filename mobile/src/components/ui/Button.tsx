@@ -11,6 +11,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -72,6 +73,18 @@ export function Button({
   );
 }
 
+/** Buttons side by side. They stack when their labels do not fit. */
+export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row isWrapping>
+      {buttons.map(button => (
+        <Button key={button.label} {...button} style={styles.rowItem} />
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => {
   const outlined = { borderWidth: BORDER_WIDTHS.thin, backgroundColor: colors.page };
   return {
@@ -87,6 +100,7 @@ const useStyles = createStylesHook(({ colors }) => {
       borderRadius: RADII.card,
     },
     compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+    rowItem: { flexGrow: 1, minWidth: '40%' },
     primary: { backgroundColor: colors.accent },
     secondary: { ...outlined, borderColor: colors.accent },
     text: { minHeight: SIZES.touchTarget },

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useSyncStatus } from '../../store/hooks';
+import { useUnsentCountsQuery } from '../../store/syncEndpoints';
+import { SPACING, type Tone } from '../../theme';
+import { summarizeSync, type SyncSummary } from '../../utils/syncSummary';
+import { Card, ListRow, type IconName } from '../ui';
+
+const STATE_ICONS: Record<SyncSummary['state'], { icon: IconName; tone: Tone }> = {
+  attention: { icon: 'alert-circle-outline', tone: 'error' },
+  waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
+  paused: { icon: 'cloud-outline', tone: 'neutral' },
+  synced: { icon: 'cloud-done-outline', tone: 'success' },
+};
+
+const UNKNOWN_SUMMARY: SyncSummary = { state: 'paused', title: 'Sync status', description: '' };
+
+export function SyncSummaryCard({ onPress }: { onPress?: () => void }): ReactNode {
+  const status = useSyncStatus();
+  const nowMs = useNowMs();
+  const { data: counts } = useUnsentCountsQuery();
+  const { state, title, description } = counts
+    ? summarizeSync(status, counts, nowMs)
+    : UNKNOWN_SUMMARY;
+  const isSending = status.isSyncing && status.isOnline && state === 'waiting';
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow
+        {...STATE_ICONS[state]}
+        title={title}
+        description={isSending ? 'Sending now…' : description}
+        hasChevron={Boolean(onPress)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.sm } });

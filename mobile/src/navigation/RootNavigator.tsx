@@ -1,0 +1,71 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { IncidentFormScreen } from '../screens/admin/IncidentFormScreen';
+import { IncidentsScreen } from '../screens/admin/IncidentsScreen';
+import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen';
+import { MemberDetailScreen } from '../screens/admin/MemberDetailScreen';
+import { MunicipalitiesScreen } from '../screens/admin/MunicipalitiesScreen';
+import { MunicipalityFormScreen } from '../screens/admin/MunicipalityFormScreen';
+import { PlaceImportScreen } from '../screens/admin/PlaceImportScreen';
+import { UsersScreen } from '../screens/admin/UsersScreen';
+import { IncidentPickerScreen } from '../screens/home/IncidentPickerScreen';
+import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen';
+import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
+import { ConflictScreen } from '../screens/sync/ConflictScreen';
+import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
+import { useSession } from '../store/hooks';
+import { useTheme, type Theme } from '../theme';
+import type { RootStackParamList } from '../types/navigation';
+import { renderScreenLayout } from './renderScreenLayout';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+  const { accent, page, card, text, border, error } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary: accent, background: page, card, text, border, notification: error },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotion();
+  const { role } = useSession().user;
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="LicenseRequired" component={LicenseRequiredScreen} />
+        <Stack.Screen name="IncidentPicker" component={IncidentPickerScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="Conflict" component={ConflictScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        {role === 'admin' && (
+          <Stack.Group>
+            <Stack.Screen name="Municipalities" component={MunicipalitiesScreen} />
+            <Stack.Screen name="MunicipalityForm" component={MunicipalityFormScreen} />
+            <Stack.Screen name="PlaceImport" component={PlaceImportScreen} />
+            <Stack.Screen name="Incidents" component={IncidentsScreen} />
+            <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />
+            <Stack.Screen name="Users" component={UsersScreen} />
+            <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
+            <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { LaunchScreen } from '../screens/session/LaunchScreen';
+import { SignInScreen } from '../screens/session/SignInScreen';
+import { StorageErrorScreen } from '../screens/session/StorageErrorScreen';
+import { useSessionState } from '../store/hooks';
+import { RootNavigator } from './RootNavigator';
+
+export function SessionRouter(): ReactNode {
+  const session = useSessionState();
+  switch (session.phase) {
+    case 'starting':
+      return <LaunchScreen />;
+    case 'storage_error':
+      return <StorageErrorScreen />;
+    case 'signed_out':
+      return <SignInScreen wasRevoked={session.wasRevoked} />;
+    case 'signed_in':
+      return <RootNavigator key={session.user.id} />;
+  }
+}

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui';
+import { AdminScreen } from '../screens/admin/AdminScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useSession } from '../store/hooks';
+import { SIZES, TYPOGRAPHY, useTheme } from '../theme';
+import type { TabParamList } from '../types/navigation';
+import { renderScreenLayout } from './renderScreenLayout';
+import { useLicenseRedirect } from './useLicenseRedirect';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Home: 'home',
+  Review: 'checkmark-done-circle',
+  Map: 'map',
+  Admin: 'people',
+  Settings: 'settings',
+} as const satisfies Record<keyof TabParamList, string>;
+
+export function TabNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { role } = useSession().user;
+  useLicenseRedirect();
+  return (
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: name,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.mutedText,
+        tabBarLabelStyle: { ...TYPOGRAPHY.smallStrong },
+        tabBarStyle: { height: SIZES.tabBar + insets.bottom },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} style={{ color }} />
+        ),
+      })}
+    >
+      {role !== 'reviewer' && <Tab.Screen name="Home" component={HomeScreen} />}
+      {role === 'admin' && <Tab.Screen name="Admin" component={AdminScreen} />}
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  HAZARD_TYPE_LABELS,
+  HAZARD_TYPES,
+  incidentFormSchema,
+  toIncidentFormValues,
+  type Incident,
+  type IncidentFormValues,
+} from '@aftermark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { QueryFallback } from '../../components/QueryFallback';
+import { createOptions, Notice, Select } from '../../components/ui';
+import { useServices } from '../../hooks/useRuntime';
+import { useCreateIncidentMutation, useUpdateIncidentMutation } from '../../store/adminEndpoints';
+import { useIncidentsQuery } from '../../store/referenceEndpoints';
+import type { RootScreenProps } from '../../types/navigation';
+import { ActionButton } from './ActionButton';
+import { AdminForm, AdminTextField } from './AdminForm';
+import { AdminScreenFrame } from './AdminScreenFrame';
+
+const HAZARD_OPTIONS = createOptions(HAZARD_TYPES, HAZARD_TYPE_LABELS);
+
+export function IncidentFormScreen({ route }: RootScreenProps<'IncidentForm'>): ReactNode {
+  const query = useIncidentsQuery();
+  return query.data ? (
+    <IncidentForm incident={query.data.find(({ id }) => id === route.params?.incidentId)} />
+  ) : (
+    <AdminScreenFrame title="Incident">
+      <QueryFallback query={query} />
+    </AdminScreenFrame>
+  );
+}
+
+function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNode {
+  const { clock } = useServices();
+  const [createIncident] = useCreateIncidentMutation();
+  const [updateIncident] = useUpdateIncidentMutation();
+  const form = useForm<IncidentFormValues, unknown, z.output<typeof incidentFormSchema>>({
+    resolver: zodResolver(incidentFormSchema),
+    defaultValues: toIncidentFormValues(incident, clock.getTimeMs()),
+  });
+  return (
+    <AdminForm
+      title={incident ? 'Edit incident' : 'New incident'}
+      form={form}
+      submitLabel={incident ? 'Save changes' : 'Open incident'}
+      saveValues={async body => {
+        const request = incident
+          ? updateIncident({ params: { id: incident.id }, body })
+          : createIncident({ body });
+        await request.unwrap();
+        return `${body.name} was ${incident ? 'saved' : 'opened'}.`;
+      }}
+      secondaryAction={incident && <OpenStateButton incident={incident} />}
+    >
+      {incident?.open === false && (
+        <Notice title="Closed" message="Assessors cannot start assessments for this incident." />
+      )}
+      <AdminTextField
+        name="name"
+        label="Name"
+        isRequired
+        autoCapitalize="words"
+        hint="Assessors see it on Home, and it heads the report."
+      />
+      <Controller
+        control={form.control}
+        name="hazardType"
+        render={({ field, fieldState }) => (
+          <Select
+            label="Hazard"
+            isRequired
+            options={HAZARD_OPTIONS}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <AdminTextField
+        name="startDate"
+        label="Start date"
+        isRequired
+        placeholder="MM/DD/YYYY"
+        keyboardType="numbers-and-punctuation"
+      />
+      <AdminTextField
+        name="population"
+        label="Population"
+        placeholder="Optional"
+        inputMode="numeric"
+      />
+      <AdminTextField
+        name="perCapitaIndicator"
+        label="Per-capita indicator"
+        prefix="$"
+        placeholder="Optional"
+        inputMode="decimal"
+        hint="With the population, the report compares public damage with FEMA’s county threshold."
+      />
+    </AdminForm>
+  );
+}
+
+function OpenStateButton({ incident: { id, name, open } }: { incident: Incident }): ReactNode {
+  const [updateIncident] = useUpdateIncidentMutation();
+  const confirmation = {
+    title: `Close ${name}?`,
+    message:
+      'Assessors can no longer start assessments for it. Work already on their phones is still accepted, and you can reopen it.',
+  };
+  return (
+    <ActionButton
+      label={open ? 'Close incident' : 'Reopen incident'}
+      icon={open ? 'lock-closed-outline' : 'lock-open-outline'}
+      confirmation={open ? confirmation : undefined}
+      runAction={() => updateIncident({ params: { id }, body: { open: !open } })}
+      successMessage={`${name} was ${open ? 'closed' : 'reopened'}.`}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  describeUnsentWork,
+  formatDate,
+  formatRelativeTime,
+  getMemberStatus,
+  MEMBER_STATUS_LABELS,
+  ROLE_LABELS,
+  type Member,
+  type MemberStatus,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { Badge, Card, ListRow } from '../../components/ui';
+import { useSession } from '../../store/hooks';
+import { useTheme, type Tone } from '../../theme';
+
+interface MemberCardProps {
+  member: Member;
+  nowMs: number;
+  onPress?: () => void;
+}
+
+const MEMBER_STATUS_TONES: Record<MemberStatus, Tone> = {
+  active: 'accent',
+  invited: 'info',
+  invitation_expired: 'error',
+  deactivated: 'neutral',
+};
+
+function describeActivity(member: Member, nowMs: number): string {
+  const {
+    email,
+    invitationExpiresAt,
+    devices: [lastDevice],
+  } = member;
+  if (invitationExpiresAt !== null) {
+    return getMemberStatus(member, nowMs) === 'invited'
+      ? `The link works until ${formatDate(invitationExpiresAt)}`
+      : 'Resend the invitation for a new link';
+  }
+  const lastSync = lastDevice
+    ? `Last synced ${formatRelativeTime(lastDevice.lastSyncAt, nowMs)}`
+    : 'No phone has synced yet';
+  return `${email}\n${lastSync}`;
+}
+
+export function MemberCard({ member, nowMs, onPress }: MemberCardProps): ReactNode {
+  const { tones } = useTheme();
+  const { user } = useSession();
+  const status = getMemberStatus(member, nowMs);
+  const tone = MEMBER_STATUS_TONES[status];
+  const name = member.invitationExpiresAt === null ? member.displayName : member.email;
+  const unsentWork = describeUnsentWork(member.devices);
+  return (
+    <Card stripeColor={tones[tone].solid} onPress={onPress}>
+      <ListRow
+        title={member.id === user.id ? `${name} (you)` : name}
+        description={describeActivity(member, nowMs)}
+        hasChevron={Boolean(onPress)}
+      >
+        <Badge label={ROLE_LABELS[member.role]} tone="accent" />
+        {status !== 'active' && <Badge label={MEMBER_STATUS_LABELS[status]} tone={tone} />}
+        {unsentWork !== null && (
+          <Badge label={`Unsent: ${unsentWork}`} tone="warning" icon="cloud-upload-outline" />
+        )}
+      </ListRow>
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { QueryFallback } from '../../components/QueryFallback';
+import {
+  Badge,
+  ButtonRow,
+  Card,
+  CardList,
+  EmptyState,
+  ListRow,
+  SearchField,
+} from '../../components/ui';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useTheme } from '../../theme';
+import type { RootScreenProps } from '../../types/navigation';
+import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { AdminScreenFrame } from './AdminScreenFrame';
+
+export function MunicipalitiesScreen({ navigation }: RootScreenProps<'Municipalities'>): ReactNode {
+  const { colors } = useTheme();
+  const query = useMunicipalitiesQuery();
+  const refreshProps = usePullToSync();
+  const [search, setSearch] = useState('');
+  const hasMunicipalities = Boolean(query.data?.length);
+  const searchText = normalizeSearchText(search);
+  return (
+    <AdminScreenFrame
+      title="Municipalities"
+      layout="list"
+      footer={
+        <ButtonRow
+          buttons={[
+            {
+              label: 'Import',
+              icon: 'download-outline',
+              variant: 'secondary',
+              onPress: () => navigation.navigate('PlaceImport'),
+            },
+            {
+              label: 'Add',
+              icon: 'add-circle',
+              onPress: () => navigation.navigate('MunicipalityForm'),
+            },
+          ]}
+        />
+      }
+    >
+      <CardList
+        {...refreshProps}
+        header={
+          hasMunicipalities && (
+            <SearchField label="Search municipalities" value={search} onChangeText={setSearch} />
+          )
+        }
+        data={query.data?.filter(({ name }) => normalizeSearchText(name).includes(searchText))}
+        keyExtractor={municipality => municipality.id}
+        renderItem={({ item: { id, name, county, active } }) => (
+          <Card
+            stripeColor={active ? colors.accent : colors.inputBorder}
+            onPress={() => navigation.navigate('MunicipalityForm', { municipalityId: id })}
+          >
+            <ListRow title={name} description={county} hasChevron>
+              {!active && <Badge label="Deactivated" />}
+            </ListRow>
+          </Card>
+        )}
+        ListEmptyComponent={
+          <QueryFallback query={query}>
+            {hasMunicipalities ? (
+              <EmptyState
+                icon="search-outline"
+                tone="neutral"
+                title="No municipality matches"
+                message="Check the spelling, or add it."
+              />
+            ) : (
+              <EmptyState
+                icon="business-outline"
+                title="No municipalities yet"
+                message="Assessors choose one for each property. Import your whole county, or add them one by one."
+              />
+            )}
+          </QueryFallback>
+        }
+      />
+    </AdminScreenFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Row } from '../../components/ui';
+import { useAddressAvailabilityQuery } from '../../store/addressEndpoints';
+import { SPACING } from '../../theme';
+
+export function AddressAvailability(): ReactNode {
+  const { data: availability } = useAddressAvailabilityQuery();
+  if (!availability) return <Row />;
+  const { state, downloadedCount, totalCount } = availability;
+  const isReady = state === 'ready';
+  const labels: Record<typeof state, string> = {
+    unknown: 'Addresses not downloaded',
+    none: 'No county address list',
+    downloading: `Addresses ${Math.floor((100 * downloadedCount) / Math.max(totalCount, 1))}% downloaded`,
+    ready: 'Addresses ready offline',
+  };
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Icon
+        name={isReady ? 'checkmark-circle' : 'information-circle-outline'}
+        size="sm"
+        color={isReady ? 'success' : 'mutedText'}
+      />
+      <AppText variant="caption" color="mutedText">
+        {labels[state]}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%', paddingVertical: SPACING.sm } });

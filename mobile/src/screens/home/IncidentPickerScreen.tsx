@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { IncidentRow } from '../../components/incidents/IncidentRow';
+import { NoIncidentState } from '../../components/incidents/NoIncidentState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Card, CardList, Screen, ScreenHeader } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import { useSession, useUpdatePreferences } from '../../store/hooks';
+import { useTheme } from '../../theme';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPicker'>): ReactNode {
+  const { colors } = useTheme();
+  const { organization } = useSession();
+  const { incident: activeIncident, openIncidents, ...query } = useActiveIncident();
+  const updatePreferences = useUpdatePreferences();
+  const refreshProps = usePullToSync();
+
+  function selectIncident(activeIncidentId: string): void {
+    updatePreferences({ activeIncidentId });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      layout="list"
+      header={<ScreenHeader title="Choose incident" subtitle={organization.name} />}
+    >
+      <CardList
+        {...refreshProps}
+        data={openIncidents}
+        keyExtractor={incident => incident.id}
+        renderItem={({ item: incident }) => {
+          const isActive = incident.id === activeIncident?.id;
+          return (
+            <Card
+              stripeColor={isActive ? colors.accent : colors.border}
+              onPress={() => selectIncident(incident.id)}
+            >
+              <IncidentRow incident={incident} isActive={isActive} />
+            </Card>
+          );
+        }}
+        ListEmptyComponent={
+          <QueryFallback query={query}>
+            <NoIncidentState />
+          </QueryFallback>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,141 @@
+import { formatCount, type AssessmentStatus, type Incident } from '@aftermark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { DesignationTiles } from '../../components/assessments';
+import { QueryFallback } from '../../components/QueryFallback';
+import {
+  Button,
+  Card,
+  CardList,
+  Column,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PageTitle,
+  Row,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { useNowMs } from '../../hooks/useNowMs';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import {
+  useOwnAssessmentCountsQuery,
+  useOwnAssessmentsInfiniteQuery,
+} from '../../store/assessmentEndpoints';
+import { createStylesHook, SPACING } from '../../theme';
+import { OwnAssessmentCard } from './OwnAssessmentCard';
+import { StatusFilter } from './StatusFilter';
+
+interface OwnAssessmentListProps {
+  incident: Incident;
+  /** Shown under the title. A search hides it, so that the results stay above the keyboard. */
+  children: ReactNode;
+}
+
+export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const nowMs = useNowMs();
+  const refreshProps = usePullToSync();
+  const [status, setStatus] = useState<AssessmentStatus>();
+  const [search, setSearch] = useState<string>();
+  const { data: counts } = useOwnAssessmentCountsQuery(incident.id);
+  const query = useOwnAssessmentsInfiniteQuery({ incidentId: incident.id, status, search });
+  const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+  const hasAssessments = counts !== undefined && counts.totalCount > 0;
+  const returnedCount = counts?.countByStatus.returned ?? 0;
+
+  function clearFilters(): void {
+    setStatus(undefined);
+    setSearch(undefined);
+  }
+
+  const overview = (
+    <>
+      <Row>
+        <Column isFlexible>
+          <PageTitle
+            overline="Active incident"
+            title={incident.name}
+            onPress={() => navigation.navigate('IncidentPicker')}
+          />
+        </Column>
+        {hasAssessments && (
+          <IconButton
+            icon="search"
+            label="Search"
+            variant="outlined"
+            onPress={() => setSearch('')}
+          />
+        )}
+      </Row>
+      {children}
+      {returnedCount > 0 && (
+        <Card onPress={() => setStatus('returned')} style={styles.returnedCard}>
+          <ListRow
+            icon="arrow-undo"
+            tone="warning"
+            title={`${formatCount(returnedCount, 'assessment')} to fix`}
+            hasChevron
+          />
+        </Card>
+      )}
+      {hasAssessments && <DesignationTiles counts={counts.countByDesignation} />}
+    </>
+  );
+  const searchBar = search !== undefined && (
+    <Row gap="xs">
+      <Column isFlexible>
+        <SearchField label="Search by address" autoFocus value={search} onChangeText={setSearch} />
+      </Column>
+      <Button label="Cancel" variant="text" isCompact onPress={() => setSearch(undefined)} />
+    </Row>
+  );
+
+  return (
+    <Screen layout="list">
+      <CardList
+        {...refreshProps}
+        header={
+          <>
+            {searchBar || overview}
+            {hasAssessments && <StatusFilter counts={counts} value={status} onChange={setStatus} />}
+          </>
+        }
+        data={query.isError ? [] : assessments}
+        keyExtractor={assessment => assessment.id}
+        renderItem={({ item }) => <OwnAssessmentCard assessment={item} nowMs={nowMs} />}
+        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        ListEmptyComponent={
+          <QueryFallback query={query}>
+            {status || search ? (
+              <EmptyState
+                icon="search-outline"
+                tone="neutral"
+                title="No assessments match"
+                message="Try another address or status."
+                action={{ label: 'Show all', onPress: clearFilters }}
+              />
+            ) : (
+              !hasAssessments && (
+                <EmptyState
+                  icon="clipboard-outline"
+                  title={'No assessments yet.\nTap New assessment.'}
+                  message="It works without a signal, and every change is saved as you go."
+                />
+              )
+            )}
+          </QueryFallback>
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ tones }) => ({
+  returnedCard: {
+    paddingVertical: SPACING.xs,
+    borderColor: tones.warning.border,
+    backgroundColor: tones.warning.background,
+  },
+}));

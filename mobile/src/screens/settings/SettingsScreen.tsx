@@ -1,0 +1,86 @@
+import { ROLE_LABELS } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { OrganizationCard } from '../../components/license/OrganizationCard';
+import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  PageTitle,
+  Screen,
+  SectionTitle,
+  SegmentedControl,
+  type Option,
+} from '../../components/ui';
+import { useManualSync } from '../../hooks/useManualSync';
+import { useServices } from '../../hooks/useRuntime';
+import { usePreferences, useSession, useUpdatePreferences } from '../../store/hooks';
+import type { TabScreenProps } from '../../types/navigation';
+import type { Preferences } from '../../types/preferences';
+import { SignOutButton } from './SignOutButton';
+import { StorageCard } from './StorageCard';
+
+const PHOTO_UPLOAD_OPTIONS: Option<Preferences['photoUpload']>[] = [
+  { value: 'any_network', label: 'Any network' },
+  { value: 'wifi_only', label: 'Wi-Fi only' },
+];
+
+const THEME_OPTIONS: Option<Preferences['theme']>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
+  const { user, organization } = useSession();
+  const { deviceInfo } = useServices();
+  const preferences = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const { isSyncing, startSync } = useManualSync();
+  return (
+    <Screen>
+      <PageTitle overline={organization.jurisdictionName} title="Settings" />
+      <Card>
+        <ListRow icon="person" title={user.displayName} description={user.email}>
+          <Badge label={ROLE_LABELS[user.role]} tone="accent" />
+        </ListRow>
+      </Card>
+      <OrganizationCard />
+
+      <SectionTitle>Sync</SectionTitle>
+      <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
+      <Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={startSync} />
+      <SegmentedControl
+        label="Upload photos on"
+        hint="Assessments are small and are always sent on any network."
+        options={PHOTO_UPLOAD_OPTIONS}
+        value={preferences.photoUpload}
+        onChange={photoUpload => updatePreferences({ photoUpload })}
+      />
+
+      <SegmentedControl
+        label="Theme"
+        options={THEME_OPTIONS}
+        value={preferences.theme}
+        onChange={theme => updatePreferences({ theme })}
+      />
+
+      <SectionTitle>This phone</SectionTitle>
+      <StorageCard />
+      <Card onPress={() => navigation.navigate('Diagnostics')}>
+        <ListRow
+          icon="pulse"
+          title="Diagnostics"
+          description="Details to share with support"
+          hasChevron
+        />
+      </Card>
+      <SignOutButton />
+      <AppText variant="caption" color="mutedText" isCentered>
+        Aftermark {deviceInfo.appVersion} (build {deviceInfo.buildNumber})
+      </AppText>
+    </Screen>
+  );
+}

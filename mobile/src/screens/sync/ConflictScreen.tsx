@@ -1,0 +1,138 @@
+import { formatAddress } from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
+import { FieldComparisonTable } from '../../components/assessments';
+import { QueryFallback } from '../../components/QueryFallback';
+import {
+  ButtonRow,
+  ConfirmDialog,
+  EmptyState,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useToast,
+} from '../../components/ui';
+import { getErrorMessage } from '../../store/appError';
+import { useAssessmentQuery, useResolveConflictMutation } from '../../store/assessmentEndpoints';
+import { usePhotosQuery } from '../../store/photoEndpoints';
+import { useIncidentsQuery, useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import type { RootScreenProps } from '../../types/navigation';
+import { canKeepLocalVersion } from '../../utils/assessmentPermissions';
+import { compareVersions } from './compareVersions';
+
+const CHOICE_TEXTS = {
+  local: {
+    title: 'Keep this phone’s version?',
+    message: 'Its values replace the ones on the server.',
+    toast: 'This phone’s version was kept.',
+  },
+  server: {
+    title: 'Keep the server’s version?',
+    message: 'Your changes on this phone are discarded. Unsent photos stay, listed in Sync status.',
+    toast: 'The server’s version was kept.',
+  },
+};
+
+type Choice = keyof typeof CHOICE_TEXTS;
+
+export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'>): ReactNode {
+  const { assessmentId } = route.params;
+  const showToast = useToast();
+  const query = useAssessmentQuery(assessmentId);
+  const photosQuery = usePhotosQuery(assessmentId);
+  const { data: incidents = [] } = useIncidentsQuery();
+  const { data: municipalities = [] } = useMunicipalitiesQuery();
+  const [resolveConflict, { isLoading, error }] = useResolveConflictMutation();
+  const [pendingChoice, setPendingChoice] = useState<Choice | null>(null);
+  const local = query.data;
+  const server = local?.serverAssessment;
+  const header = (
+    <ScreenHeader title="Choose a version" subtitle={local ? formatAddress(local) : undefined} />
+  );
+
+  async function applyChoice(choice: Choice): Promise<void> {
+    const result = await resolveConflict({ id: assessmentId, choice });
+    if (result.error) return;
+    setPendingChoice(null);
+    showToast(CHOICE_TEXTS[choice].toast);
+    navigation.goBack();
+  }
+
+  if (!local || !server || !photosQuery.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={server ? photosQuery : query}>
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title="No conflict"
+            message="There is only one version of this assessment now."
+          />
+        </QueryFallback>
+      </Screen>
+    );
+  }
+
+  const canKeepLocal = canKeepLocalVersion(local);
+  return (
+    <Screen
+      header={header}
+      footer={
+        <ButtonRow
+          buttons={[
+            {
+              label: 'Keep mine',
+              variant: 'secondary',
+              isDisabled: !canKeepLocal,
+              onPress: () => setPendingChoice('local'),
+            },
+            {
+              label: 'Keep server’s',
+              variant: canKeepLocal ? 'secondary' : 'primary',
+              onPress: () => setPendingChoice('server'),
+            },
+          ]}
+        />
+      }
+    >
+      {canKeepLocal ? (
+        <Notice
+          icon="git-compare-outline"
+          message="This assessment changed on the server while you were changing it here. Choose the version to keep. No unsent photo is lost either way."
+        />
+      ) : (
+        <Notice
+          tone="info"
+          title="Already reviewed"
+          message={
+            server.status === 'approved'
+              ? 'A reviewer approved the server’s version before your change arrived, so it stays. To change it, ask an administrator to reopen it.'
+              : 'This assessment has been reviewed, so it can no longer be withdrawn. The server’s version stays.'
+          }
+        />
+      )}
+      {server.status === 'returned' && server.reviewComment !== null && (
+        <Notice tone="warning" title="Reviewer’s comment" message={server.reviewComment} />
+      )}
+      <FieldComparisonTable
+        leftTitle="On this phone"
+        rightTitle="On the server"
+        comparisons={compareVersions({ ...local, photos: photosQuery.data }, server, [
+          ...incidents,
+          ...municipalities,
+        ])}
+      />
+      {pendingChoice && (
+        <ConfirmDialog
+          isOpen
+          title={CHOICE_TEXTS[pendingChoice].title}
+          message={CHOICE_TEXTS[pendingChoice].message}
+          confirmLabel="Keep this version"
+          isLoading={isLoading}
+          error={error && getErrorMessage(error)}
+          onConfirm={() => applyChoice(pendingChoice)}
+          onClose={() => setPendingChoice(null)}
+        />
+      )}
+    </Screen>
+  );
+}
