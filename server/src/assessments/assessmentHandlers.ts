@@ -15,12 +15,9 @@ import {
 import { toHttpError } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
-import {
-  changeAssessments,
-  createChangeContext,
-  readAssessment,
-  requireRecord,
-} from './changeAssessments';
+import { readAssessment } from './assessmentQueries';
+import { changeAssessments } from './changeAssessments';
+import { createChangeContext, requireRecord } from './decisions';
 import { listAssessments } from './listAssessments';
 import { createWriteQueue } from './writeQueue';
 

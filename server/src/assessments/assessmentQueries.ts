@@ -1,6 +1,8 @@
 import {
   assessmentSchema,
+  decideRead,
   photoSchema,
+  type Actor,
   type Assessment,
   type AssessmentWrite,
   type StoredAssessment,
@@ -8,6 +10,7 @@ import {
 } from '@aftermark/domain';
 import { selectProperties } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
+import { requireRecord } from './decisions';
 
 export interface AssessmentRecord extends StoredAssessment {
   arrivalOrder: number;
@@ -47,6 +50,16 @@ export async function findAssessments(
       { assessment, isDeleted, arrivalOrder, mutationIds, versionMutationId },
     ]),
   );
+}
+
+/** Throws `not_found` or `forbidden` unless `reader` may read the whole record. */
+export async function readAssessment(
+  database: Queryable,
+  id: string,
+  reader: Actor,
+): Promise<Assessment> {
+  const recordsById = await findAssessments(database, [id]);
+  return requireRecord(decideRead(recordsById.get(id), reader)).assessment;
 }
 
 export async function findWriteReferences(

@@ -2,7 +2,8 @@ import { decideWrite, type Actor, type ChangeDecision, type WriteRequest } from 
 import { createGroupCommitQueue } from '../database/groupCommit';
 import type { ServerContext } from '../serverContext';
 import { findWriteReferences } from './assessmentQueries';
-import { changeAssessments, createChangeContext } from './changeAssessments';
+import { changeAssessments } from './changeAssessments';
+import { createChangeContext } from './decisions';
 
 /** Bounds the time for which one transaction locks its organization's change counter. */
 const WRITES_PER_TRANSACTION = 400;

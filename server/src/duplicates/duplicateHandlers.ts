@@ -7,8 +7,9 @@ import {
   type StoredAssessment,
 } from '@aftermark/domain';
 import { z } from 'zod';
-import { findAssessments } from '../assessments/assessmentQueries';
-import { changeAssessments, readAssessment, requireRecord } from '../assessments/changeAssessments';
+import { findAssessments, readAssessment } from '../assessments/assessmentQueries';
+import { changeAssessments } from '../assessments/changeAssessments';
+import { requireRecord } from '../assessments/decisions';
 import type { Queryable } from '../database/pool';
 import { createFieldError, requireFound } from '../http/httpError';
 import { decodeCursor, splitPage } from '../http/pageCursor';

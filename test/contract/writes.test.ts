@@ -1,0 +1,358 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, it } from 'vitest';
+import {
+  createPhotoEntry,
+  createRevision,
+  createTransitions,
+  createWrite,
+  fetchAssessment,
+  sendReview,
+  sendWrite,
+  submitAssessment,
+  type TestWrite,
+} from '../support/assessmentWrites';
+import { createCompleteFields } from '../support/completeFields';
+import { describeContract, type ContractOrganization } from './contractTargets';
+
+describeContract(createOrganization => {
+  let organization: ContractOrganization;
+  const saveWrite = (write: TestWrite) => sendWrite(organization.assessor, write);
+  const saveBatch = async (assessments: unknown[]) =>
+    (await organization.assessor.client.saveAssessments({ body: { assessments } })).results;
+  const deleteRecord = ({ id }: { id: string }) =>
+    organization.assessor.client.deleteAssessment({ params: { id } });
+
+  beforeAll(async () => {
+    organization = await createOrganization();
+  });
+
+  it('stores every field, and reads back what the write returned', async () => {
+    const { incident, municipality, assessor, reviewer } = organization;
+    const fields = createCompleteFields({
+      incidentId: incident.id,
+      municipalityId: municipality.id,
+      structureValue: 10_000_000_000,
+      damageDescription: 'Tab\t, line\r\nbreak, \\N, \\., "quote", {brace}, NULL and 🌊',
+    });
+    const photos = [
+      { ...createPhotoEntry(), caption: 'Front "door"\\', lat: 44.25951, lng: -72.57402 },
+      createPhotoEntry(),
+    ];
+
+    const saved = await submitAssessment(organization, {
+      ...fields,
+      photos,
+      createdAt: '2024-07-11T08:30:00-04:00',
+    });
+
+    expect(saved).toMatchObject({
+      ...fields,
+      photos,
+      version: 1,
+      assessorId: assessor.user.id,
+      assessorName: assessor.user.displayName,
+      createdAt: '2024-07-11T12:30:00.000Z',
+      isCounted: true,
+      statusEvents: [{ fromStatus: 'draft', toStatus: 'submitted', userId: assessor.user.id }],
+    });
+    expect(await fetchAssessment(reviewer, saved)).toEqual(saved);
+  });
+
+  it('normalizes input, computes a blank loss and clears fields that do not apply', async () => {
+    const saved = await submitAssessment(organization, {
+      structureType: 'business',
+      dwellingType: 'single_family',
+      damagePercent: 50,
+      structureValue: 20_000_000,
+      contactName: ' Rosa\u0000 \ud800',
+      contactPhone: '+1 (802) 555-0142',
+      specialNeedsNote: 'Left over',
+    });
+
+    expect(await fetchAssessment(organization.assessor, saved)).toMatchObject({
+      dwellingType: null,
+      estimatedLoss: 10_000_000,
+      lossSource: 'computed',
+      contactName: 'Rosa',
+      contactPhone: '8025550142',
+      specialNeedsNote: null,
+    });
+  });
+
+  it('ignores the fields that only the server sets', async () => {
+    const forged = {
+      orgId: randomUUID(),
+      reviewerId: randomUUID(),
+      duplicateOfId: randomUUID(),
+      isCounted: false,
+    };
+
+    const saved = await saveWrite({ ...createWrite(organization), ...forged });
+
+    expect(saved).toMatchObject({
+      orgId: organization.id,
+      reviewerId: null,
+      duplicateOfId: null,
+      isCounted: true,
+    });
+  });
+
+  const repeatedPhoto = createPhotoEntry();
+  it.each<[string, Partial<TestWrite>]>([
+    ['designation', { designation: null }],
+    ['damagePercent', { damagePercent: 101 }],
+    ['specialNeedsCategories', { specialNeeds: true }],
+    ['incidentId', { incidentId: randomUUID() }],
+    ['municipalityId', { municipalityId: randomUUID() }],
+    ['photos', { photos: [repeatedPhoto, repeatedPhoto] }],
+    ['status', { status: 'approved' }],
+    ['status', { statusEvents: createTransitions('returned', 'submitted') }],
+    ['status', { statusEvents: createTransitions('draft', 'submitted', 'draft') }],
+  ])(
+    'refuses an invalid %s with a field error and stores nothing',
+    async (fieldName, overrides) => {
+      const write = createWrite(organization, overrides);
+
+      await expect(saveWrite(write)).rejects.toMatchObject({
+        statusCode: 422,
+        fieldErrors: { [fieldName]: expect.any(String) },
+      });
+      await expect(fetchAssessment(organization.assessor, write)).rejects.toMatchObject({
+        statusCode: 404,
+      });
+    },
+  );
+
+  it("refuses a photo id from another record's list", async () => {
+    const { photos } = await submitAssessment(organization, { photos: [createPhotoEntry()] });
+
+    await expect(submitAssessment(organization, { photos })).rejects.toMatchObject({
+      statusCode: 422,
+    });
+  });
+
+  it('keeps one record, one event and no conflict when the response is lost', async () => {
+    const write = createWrite(organization);
+    const saved = await saveWrite(write);
+
+    expect(await saveWrite(write)).toEqual(saved);
+  });
+
+  it('sees no conflict when the record is edited before the retry of a lost response', async () => {
+    const statusEvents = createTransitions('draft', 'submitted', 'draft', 'submitted');
+    const first = createWrite(organization, { statusEvents: statusEvents.slice(0, 1) });
+    await saveWrite(first);
+
+    const edit = {
+      mutationId: randomUUID(),
+      previousMutationIds: [first.mutationId],
+      statusEvents,
+    };
+    const saved = await saveWrite({ ...first, ...edit, designation: 'major' });
+
+    expect(saved).toMatchObject({ designation: 'major', version: 2, statusEvents });
+  });
+
+  it('treats a superseded write that arrives late as a replay', async () => {
+    const delayed = createWrite(organization);
+    const edit = { mutationId: randomUUID(), previousMutationIds: [delayed.mutationId] };
+    const saved = await saveWrite({ ...delayed, ...edit, designation: 'major' });
+
+    expect(await saveWrite(delayed)).toEqual(saved);
+  });
+
+  it('answers 200 to eight identical concurrent writes and stores one row', async () => {
+    const write = createWrite(organization, { photos: [createPhotoEntry()] });
+
+    const responses = await Promise.all(Array.from({ length: 8 }, () => saveWrite(write)));
+
+    const stored = await fetchAssessment(organization.assessor, write);
+    expect(stored).toMatchObject({ version: 1, statusEvents: [{}], photos: [{}] });
+    expect(responses).toEqual(Array(8).fill(stored));
+  });
+
+  it('saves the rest of a batch when some records are refused', async () => {
+    const existing = await submitAssessment(organization);
+    const [first, last] = [createWrite(organization), createWrite(organization)];
+    const invalid = createWrite(organization, { street: '' });
+
+    const results = await saveBatch([
+      first,
+      invalid,
+      null,
+      createRevision(existing, { version: 0 }),
+      last,
+      first,
+    ]);
+
+    expect(results).toMatchObject([
+      { id: first.id, statusCode: 200, assessment: { version: 1 } },
+      { id: invalid.id, statusCode: 422, error: { message: 'Enter the street address.' } },
+      { id: '', statusCode: 422 },
+      { id: existing.id, statusCode: 409, currentAssessment: existing },
+      { id: last.id, statusCode: 200, assessment: { version: 1 } },
+      { id: first.id, statusCode: 200, assessment: { version: 1 } },
+    ]);
+  });
+
+  it("stores its own receipt time when the phone's clock is wrong", async () => {
+    const phoneTime = '2001-01-01T00:00:00.000Z';
+    const startTimeMs = Date.now();
+    const statusEvents = createTransitions('draft', 'submitted').map(event => ({
+      ...event,
+      at: phoneTime,
+    }));
+
+    const saved = await submitAssessment(organization, { statusEvents });
+
+    expect(saved.submittedAt).toBe(phoneTime);
+    expect(Date.parse(saved.receivedAt)).toBeGreaterThanOrEqual(startTimeMs);
+  });
+
+  it('checks ownership before replay', async () => {
+    const write = createWrite(organization);
+    await saveWrite(write);
+
+    await expect(sendWrite(organization.admin, write)).rejects.toMatchObject({
+      statusCode: 403,
+      currentAssessment: undefined,
+    });
+  });
+
+  it('refuses an edit of a submitted or approved record', async () => {
+    const submitted = await submitAssessment(organization);
+    await expect(saveWrite(createRevision(submitted))).rejects.toMatchObject({ statusCode: 422 });
+
+    const approved = await sendReview(organization.reviewer, submitted, 'approve');
+    await expect(
+      saveWrite(createRevision(approved, { status: 'submitted' })),
+    ).rejects.toMatchObject({ statusCode: 422 });
+  });
+
+  it('reports a conflict when a review arrives before a withdrawal, also after a lost response', async () => {
+    const write = createWrite(organization);
+    const approved = await sendReview(organization.reviewer, await saveWrite(write), 'approve');
+
+    const withdrawal = saveWrite({
+      ...write,
+      status: 'draft',
+      mutationId: randomUUID(),
+      previousMutationIds: [write.mutationId],
+    });
+
+    await expect(withdrawal).rejects.toMatchObject({
+      code: 'version_conflict',
+      currentAssessment: approved,
+    });
+  });
+
+  it('refuses the withdrawal of a record that has been reviewed before', async () => {
+    const returned = await sendReview(
+      organization.reviewer,
+      await submitAssessment(organization),
+      'return',
+    );
+    const resubmitted = await saveWrite(createRevision(returned, { status: 'submitted' }));
+
+    await expect(saveWrite(createRevision(resubmitted, { status: 'draft' }))).rejects.toMatchObject(
+      { statusCode: 422 },
+    );
+  });
+
+  it("lets the assessor resolve a conflict by replacing their other phone's submission", async () => {
+    const returned = await sendReview(
+      organization.reviewer,
+      await submitAssessment(organization),
+      'return',
+    );
+    const current = await saveWrite(
+      createRevision(returned, { status: 'submitted', designation: 'major' }),
+    );
+    const competing = createRevision(returned, { status: 'submitted', designation: 'destroyed' });
+    await expect(saveWrite(competing)).rejects.toMatchObject({
+      statusCode: 409,
+      currentAssessment: current,
+    });
+
+    const statusEvents = createTransitions('submitted', 'submitted');
+    const saved = await saveWrite({ ...competing, version: current.version, statusEvents });
+
+    expect(saved).toMatchObject({ designation: 'destroyed', status: 'submitted', version: 4 });
+  });
+
+  it('deletes only a draft, and only for its creator', async () => {
+    const submitted = await submitAssessment(organization);
+    await expect(deleteRecord(submitted)).rejects.toMatchObject({ statusCode: 422 });
+    const params = { id: submitted.id };
+    await expect(organization.admin.client.deleteAssessment({ params })).rejects.toMatchObject({
+      statusCode: 403,
+    });
+
+    await saveWrite(createRevision(submitted, { status: 'draft' }));
+
+    expect([await deleteRecord(submitted), await deleteRecord(submitted)]).toEqual([
+      params,
+      params,
+    ]);
+    await expect(deleteRecord({ id: randomUUID() })).rejects.toMatchObject({ statusCode: 404 });
+  });
+
+  it('answers a replay after deletion with 200, and recreates the record only for a new mutation', async () => {
+    const write = createWrite(organization, { contactName: 'Rosa Peña' });
+    const draft = await saveWrite(createRevision(await saveWrite(write), { status: 'draft' }));
+    await deleteRecord(draft);
+
+    expect(await saveBatch([write])).toMatchObject([
+      { statusCode: 200, isDeleted: true, assessment: { contactName: null } },
+    ]);
+    await expect(fetchAssessment(organization.assessor, write)).rejects.toMatchObject({
+      statusCode: 404,
+    });
+
+    await saveWrite(createRevision(draft, { status: 'submitted' }));
+    expect(await fetchAssessment(organization.reviewer, write)).toMatchObject({
+      contactName: 'Rosa Peña',
+      isCounted: true,
+    });
+  });
+
+  it('accepts a reviewed record that a restore lost, and asks for a new review', async () => {
+    const statusEvents = createTransitions(
+      'draft',
+      'submitted',
+      'returned',
+      'submitted',
+      'approved',
+    );
+
+    const saved = await submitAssessment(organization, {
+      version: 4,
+      status: 'approved',
+      statusEvents,
+      photos: [createPhotoEntry()],
+    });
+
+    expect(saved).toMatchObject({
+      status: 'submitted',
+      version: 5,
+      photos: [{ remoteKey: null }],
+      statusEvents: [{ id: statusEvents[2]!.id, fromStatus: 'draft', toStatus: 'submitted' }],
+    });
+  });
+
+  it('accepts a revision that is ahead of the stored one, unless that is approved', async () => {
+    const submitted = await submitAssessment(organization);
+    const createAheadWrite = (version: number) =>
+      createRevision(submitted, {
+        version,
+        designation: 'major',
+        statusEvents: createTransitions('returned', 'submitted'),
+      });
+
+    const recovered = await saveWrite(createAheadWrite(3));
+    expect(recovered).toMatchObject({ designation: 'major', version: 4 });
+
+    await sendReview(organization.reviewer, recovered, 'approve');
+    await expect(saveWrite(createAheadWrite(9))).rejects.toMatchObject({ statusCode: 409 });
+  });
+});
