@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   FormProvider,
@@ -7,14 +7,8 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import {
-  Button,
-  ConfirmDialog,
-  Notice,
-  TextField,
-  useToast,
-  type TextFieldProps,
-} from '../../components/ui';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Button, Notice, TextField, useToast, type TextFieldProps } from '../../components/ui';
 import { getErrorMessage, isAppError } from '../../store/appError';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
@@ -40,18 +34,18 @@ export function AdminForm<Values extends FieldValues, Output>({
 }: AdminFormProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
-  const [phase, setPhase] = useState<'editing' | 'confirming_discard' | 'closing'>('editing');
+  const [isSaved, setIsSaved] = useState(false);
   const { errors, isDirty, isSubmitting } = form.formState;
 
-  usePreventRemove(isDirty && phase !== 'closing', () => setPhase('confirming_discard'));
+  // Runs after the render that disables the guard.
   useEffect(() => {
-    if (phase === 'closing') navigation.goBack();
-  }, [navigation, phase]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const submitForm = form.handleSubmit(async values => {
     try {
       showToast(await saveValues(values));
-      setPhase('closing');
+      setIsSaved(true);
     } catch (error) {
       const fieldErrors = Object.entries((isAppError(error) && error.fieldErrors) || {}).filter(
         ([name]) => name in form.getValues(),
@@ -71,15 +65,9 @@ export function AdminForm<Values extends FieldValues, Output>({
       ) : null}
       <Button label={submitLabel} isLoading={isSubmitting} onPress={() => submitForm()} />
       {secondaryAction}
-      <ConfirmDialog
-        isOpen={phase === 'confirming_discard'}
-        title="Discard your changes?"
+      <DiscardGuard
+        hasUnsavedChanges={isDirty && !isSaved}
         message="What you entered has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => setPhase('closing')}
-        onClose={() => setPhase('editing')}
       />
     </AdminScreenFrame>
   );
