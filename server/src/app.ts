@@ -12,6 +12,7 @@ import { serveDashboard } from './http/serveDashboard';
 import { setSecurityHeaders } from './http/setSecurityHeaders';
 import { createIncidentHandlers } from './incidents/incidentHandlers';
 import { createMunicipalityHandlers } from './municipalities/municipalityHandlers';
+import { createOverviewHandlers } from './overview/overviewHandlers';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import { createPlaceHandlers } from './places/placeHandlers';
 import type { ServerContext } from './serverContext';
@@ -45,6 +46,7 @@ export function createApp(
     ...createDuplicateHandlers(context),
     ...createSyncHandlers(context),
     ...createPhotoHandlers(context),
+    ...createOverviewHandlers(context),
   });
   app.use('/auth', createHostedPages(context, redirectUris));
   if (dashboardDirectory) app.use(serveDashboard(dashboardDirectory));

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { DESIGNATIONS, STRUCTURE_TYPES } from '../enums';
 import { idSchema, timestampSchema } from '../primitives';
 
+/** The statuses of a record that has been submitted and not withdrawn. */
+export const SUBMITTED_STATUSES = ['submitted', 'returned', 'approved'] as const;
+
 const countSchema = z.int().min(0);
 
 /** Totals of counted records. */
@@ -21,7 +24,7 @@ export const incidentSummarySchema = totalsSchema.extend({
   /** Records left out for any reason: likely duplicate, confirmed duplicate or excluded. */
   uncountedTotal: countSchema,
   /** Includes uncounted records, as the review queue does. */
-  countByStatus: z.record(z.enum(['submitted', 'returned', 'approved']), countSchema),
+  countByStatus: z.record(z.enum(SUBMITTED_STATUSES), countSchema),
 
   /** The next four cover counted records. */
   noValueCount: countSchema,
@@ -44,3 +47,9 @@ export const incidentSummarySchema = totalsSchema.extend({
     .nullable(),
 });
 export type IncidentSummary = z.output<typeof incidentSummarySchema>;
+
+/** `estimatedLossTotal` covers the counted records among the `recordCount` matching ones. */
+export const assessmentCountsSchema = totalsSchema
+  .pick({ countedTotal: true, estimatedLossTotal: true })
+  .extend({ recordCount: countSchema });
+export type AssessmentCounts = z.output<typeof assessmentCountsSchema>;

@@ -3,7 +3,7 @@ import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
 import { assessmentFiltersSchema } from '../assessments/assessmentFilters';
 import { idParamsSchema, idSchema } from '../primitives';
 import { FOLLOW_UP_LISTS, followUpEntrySchema } from './followUp';
-import { incidentSummarySchema } from './incidentSummary';
+import { assessmentCountsSchema, incidentSummarySchema } from './incidentSummary';
 import { overviewMapCellSchema, viewportQuerySchema } from './mapGrid';
 
 export const overviewRoutes = {
@@ -22,12 +22,7 @@ export const overviewRoutes = {
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
     query: assessmentFiltersSchema,
-    /** `estimatedLossTotal` covers the counted records among them. */
-    response: z.object({
-      recordCount: z.int(),
-      countedTotal: z.int(),
-      estimatedLossTotal: z.number(),
-    }),
+    response: assessmentCountsSchema,
   },
   listMapCells: {
     method: 'get',

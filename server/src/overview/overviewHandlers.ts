@@ -1,0 +1,46 @@
+import type { Incident, overviewRoutes, Session } from '@aftermark/domain';
+import { listAddressPositions } from '../addresses/addressQueries';
+import { requireFound } from '../http/httpError';
+import type { HandlersFor } from '../http/routeHandlers';
+import { findIncident } from '../incidents/incidentQueries';
+import type { ServerContext } from '../serverContext';
+import { countAssessments } from './countQueries';
+import { listFollowUpEntries } from './followUpQueries';
+import { listMapCells } from './mapQueries';
+import { getIncidentSummary } from './summaryQueries';
+
+export function createOverviewHandlers({
+  pool,
+  settings,
+}: ServerContext): HandlersFor<typeof overviewRoutes> {
+  async function requireIncident({ user }: Session, incidentId: string): Promise<Incident> {
+    return requireFound(await findIncident(pool, user.orgId, incidentId));
+  }
+
+  return {
+    async getIncidentSummary({ session, params }) {
+      return getIncidentSummary(pool, await requireIncident(session, params.id));
+    },
+
+    async countAssessments({ session, params, query }) {
+      const incident = await requireIncident(session, params.id);
+      return countAssessments(pool, session.user, { ...query, incidentId: incident.id });
+    },
+
+    async listMapCells({ session, params, query }) {
+      const incident = await requireIncident(session, params.id);
+      return { cells: await listMapCells(pool, incident.id, query) };
+    },
+
+    async getBaseMap({ session, query }) {
+      if (settings.mapTileUrl) return { tileUrl: settings.mapTileUrl, addressPoints: [] };
+      const positions = await listAddressPositions(pool, session.user.orgId, query);
+      return { tileUrl: null, addressPoints: positions.map(({ lat, lng }) => [lat, lng]) };
+    },
+
+    async listFollowUpEntries({ session, params, query }) {
+      const incident = await requireIncident(session, params.id);
+      return listFollowUpEntries(pool, incident.id, query);
+    },
+  };
+}
