@@ -49,6 +49,7 @@ export function createAppRuntime(services: DeviceServices, config: AppConfig): A
     sessions,
     services,
     config,
+    restoreState,
     runBackgroundSync,
     async start() {
       sessions.enableSyncTriggers();

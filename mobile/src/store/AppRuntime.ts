@@ -9,7 +9,9 @@ export interface AppRuntime {
   sessions: SessionManager;
   services: DeviceServices;
   config: AppConfig;
-  /** Restores the session without a network request, and starts the sync triggers. */
+  /** Loads the preferences and the session, without a network request. A repeat does nothing. */
+  restoreState(): Promise<void>;
+  /** Restores the state and starts the sync triggers. */
   start(): Promise<void>;
   /** Stops sync and closes the database. The user stays signed in. */
   stop(): Promise<void>;
