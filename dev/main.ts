@@ -63,7 +63,6 @@ async function main(): Promise<void> {
       ...sources,
       pool,
       serverUrl: server.url,
-      directory: storage.directory,
       getSamplePhoto,
     });
     await storage.markSeeded();

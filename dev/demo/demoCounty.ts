@@ -2,6 +2,8 @@ import { offsetPosition, type Position, type StructureType } from '@aftermark/do
 import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
 import { DEMO_ORIGIN } from './demoPositions';
 
+export const DEMO_COUNTY_NAME = 'Alder County';
+
 const BLOCK_LENGTH_M = 170;
 const LOT_WIDTH_M = 28;
 const SETBACK_M = 14;
@@ -59,11 +61,6 @@ function getValleyPosition(eastM: number, northOfRiverM: number): Position {
     riverNorthM + northOfRiverM,
   );
 }
-
-export const DEMO_MUNICIPALITIES = TOWN_PLANS.map(({ name, eastM }) => ({
-  name,
-  ...getValleyPosition(eastM, 0),
-}));
 
 function chooseStructureType(random: RandomGenerator, streetName: string): StructureType {
   const fraction = random.getFraction();

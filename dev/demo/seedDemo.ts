@@ -3,17 +3,18 @@ import { createApiClient, type ApiClient } from '@aftermark/api-client';
 import type { Role } from '@aftermark/domain';
 import { addMonths, formatISO } from 'date-fns';
 import type { Pool } from 'pg';
+import { importAddressFile } from '../../server/src/addresses/import/importAddresses';
 import { hashPassword } from '../../server/src/auth/passwords';
 import { createSession } from '../../server/src/auth/sessionQueries';
 import { insertOrganization } from '../../server/src/organizations/organizationQueries';
 import { insertMember } from '../../test/support/testMembers';
-import { DEMO_MUNICIPALITIES, generateDemoAddresses } from './demoCounty';
+import { DEMO_COUNTY_NAME, generateDemoAddresses } from './demoCounty';
 import type { SamplePhotoSource } from './samplePhotos';
+import { importDemoAddresses, seedMunicipalities } from './seedAddresses';
 import { seedAssessments, SURVEY_DURATION_MS } from './seedAssessments';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
 export const DEMO_ORGANIZATION_NAME = 'Alder County Emergency Management';
-const COUNTY_NAME = 'Alder County';
 
 /** Real files that replace the generated data. */
 export interface DemoSources {
@@ -24,7 +25,6 @@ export interface DemoSources {
 interface SeedOptions extends DemoSources {
   pool: Pool;
   serverUrl: string;
-  directory: string;
   getSamplePhoto: SamplePhotoSource;
 }
 
@@ -60,7 +60,7 @@ async function seedDevices(assessors: ApiClient[]): Promise<void> {
 export async function seedDemo(options: SeedOptions): Promise<void> {
   const { id: organizationId } = await insertOrganization(options.pool, {
     name: DEMO_ORGANIZATION_NAME,
-    jurisdictionName: COUNTY_NAME,
+    jurisdictionName: DEMO_COUNTY_NAME,
     licenseExpiresAt: addMonths(new Date(), 18).toISOString(),
   });
   const clients = await seedMembers(options, organizationId);
@@ -76,17 +76,16 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
     },
   });
 
-  const addresses = generateDemoAddresses();
-  const municipalityIdsByName = new Map<string, string>();
-  for (const municipality of DEMO_MUNICIPALITIES) {
-    const { id } = await admin.createMunicipality({
-      body: { ...municipality, county: COUNTY_NAME },
-    });
-    municipalityIdsByName.set(municipality.name, id);
+  if (options.addressFile) {
+    // Real addresses get no invented damage.
+    await importAddressFile(options.pool, organizationId, options.addressFile);
+    await seedMunicipalities(options.pool, admin);
+    return;
   }
-  // Real addresses get no invented damage.
-  if (options.addressFile) return;
 
+  const addresses = generateDemoAddresses();
+  await importDemoAddresses(options.pool, organizationId, addresses);
+  const municipalityIdsByName = await seedMunicipalities(options.pool, admin);
   await seedAssessments(
     {
       incidentId: incident.id,
