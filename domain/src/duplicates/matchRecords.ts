@@ -119,6 +119,10 @@ function findSiteReason(
   return relation === 'unrelated' ? positionReason : null;
 }
 
+export function isSameSite(left: MatchProfile, right: MatchProfile): boolean {
+  return findSiteReason(left, right, getProfileDistanceM(left, right) ?? Infinity) !== null;
+}
+
 /** Why two records at one site are still two properties; else `null`. */
 function findSeparationReason(left: MatchProfile, right: MatchProfile): DuplicateReason | null {
   if (left.unitKey !== right.unitKey) return 'other_unit';

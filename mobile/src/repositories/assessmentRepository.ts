@@ -1,4 +1,9 @@
-import { formatAddress, type TeamAssessment } from '@aftermark/domain';
+import {
+  createMatchProfile,
+  formatAddress,
+  getMatchKeys,
+  type TeamAssessment,
+} from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import { JSON_VALUES, queryRecords } from '../database/queryRecords';
 import type { LocalAssessment } from '../types/assessments';
@@ -17,14 +22,18 @@ function writeRows(
   const rows = records.map(record => ({
     isSummary: !('syncState' in record),
     searchText: 'syncState' in record && record.isOwn ? getSearchText(record) : null,
+    ...getMatchKeys(createMatchProfile(record)),
     record,
   }));
   return transaction.execute(
-    `INSERT INTO assessments (id, is_summary, search_text, record)
-    SELECT value ->> '$.record.id', value ->> 'isSummary', value ->> 'searchText', value -> 'record'
+    `INSERT INTO assessments (id, is_summary, search_text, street_key, cell_key, number_key, record)
+    SELECT value ->> '$.record.id', value ->> 'isSummary', value ->> 'searchText',
+      value ->> 'streetKey', value ->> 'cellKey', value ->> 'numberKey', value -> 'record'
     FROM json_each(?) WHERE true
     ON CONFLICT DO UPDATE SET
-      is_summary = excluded.is_summary, search_text = excluded.search_text, record = excluded.record`,
+      is_summary = excluded.is_summary, search_text = excluded.search_text,
+      street_key = excluded.street_key, cell_key = excluded.cell_key,
+      number_key = excluded.number_key, record = excluded.record`,
     [JSON.stringify(rows)],
   );
 }

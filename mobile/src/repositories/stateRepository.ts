@@ -1,8 +1,10 @@
 import type { SqlReader, Transaction } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
+import type { AddressDownloadState } from '../types/addresses';
 import type { LicenseCache } from '../types/session';
 
 interface StoredState {
+  addressDownload: AddressDownloadState;
   deviceId: string;
   lastSyncAt: string;
   licenseCache: LicenseCache;

@@ -3,6 +3,7 @@ import type {
   AssessmentStatus,
   Designation,
   MatchRecord,
+  MunicipalityMapping,
   NearbyAddress,
   RecordMatch,
 } from '@aftermark/domain';
@@ -33,6 +34,15 @@ export interface MarkedAddressCandidate extends AddressCandidate {
 }
 
 export type MarkedNearbyAddress = NearbyAddress<MarkedAddressCandidate>;
+
+export interface AddressDownloadState {
+  cursor: string;
+  /** The phone has had every point once. Later changes may still be downloading. */
+  isComplete: boolean;
+  downloadedCount: number;
+  totalCount: number;
+  mappings: MunicipalityMapping[];
+}
 
 export interface AddressAvailability {
   /** `unknown`: the server has not answered yet. `none`: the county has imported no points. */

@@ -1,0 +1,67 @@
+import { ApiError, NetworkError } from '@aftermark/api-client';
+import {
+  getAddressFields,
+  selectNearbyAddresses,
+  type NearbyAddress,
+  type Position,
+} from '@aftermark/domain';
+import { getAddressAvailability } from '../repositories/addressDownloadRepository';
+import {
+  listPointsAround,
+  listUnaddressedDrafts,
+  resolveMunicipalities,
+} from '../repositories/addressRepository';
+import { saveAssessments } from '../repositories/assessmentRepository';
+import { getTimestamp } from '../utils/getTimestamp';
+import { reviseAssessment } from './revisions';
+import type { SyncContext } from './SyncContext';
+
+/** The assessor is waiting, and "to verify" is a usable answer. */
+const GEOCODE_TIMEOUT_MS = 8_000;
+
+/**
+ * Looks `position` up in the downloaded points, or on the server until the download is complete.
+ * Returns `null` when neither is available.
+ */
+export async function findNearbyAddresses(
+  { database, api }: SyncContext,
+  { lat, lng }: Position,
+): Promise<NearbyAddress[] | null> {
+  const position = { lat, lng };
+  const { state } = await getAddressAvailability(database);
+  if (state === 'ready' || state === 'none') {
+    const points = await listPointsAround(database, position);
+    return selectNearbyAddresses(position, await resolveMunicipalities(database, points));
+  }
+  try {
+    return (await api.reverseGeocode({ query: position, timeoutMs: GEOCODE_TIMEOUT_MS }))
+      .candidates;
+  } catch (error) {
+    if (error instanceof NetworkError || error instanceof ApiError) return null;
+    throw error;
+  }
+}
+
+/** Gives each draft marked "to verify" its nearest address, or clears the mark if there is none. */
+export async function fillUnverifiedAddresses(context: SyncContext): Promise<void> {
+  const { database, services } = context;
+  for (const { id, lat, lng } of await listUnaddressedDrafts(database)) {
+    const addresses = await findNearbyAddresses(context, { lat, lng });
+    if (addresses === null) return;
+
+    await database.runTransaction(async transaction => {
+      // The assessor may have typed a street or moved the pin during the lookup.
+      const draft = (await listUnaddressedDrafts(transaction)).find(current => current.id === id);
+      if (draft?.lat !== lat || draft.lng !== lng) return;
+      const fields = addresses[0] ? getAddressFields(addresses[0]) : { addressStatus: null };
+      const changes = {
+        ...fields,
+        ...(draft.unit !== null && { unit: draft.unit }),
+        ...(draft.postalCode !== null && { postalCode: draft.postalCode }),
+      };
+      await saveAssessments(transaction, [
+        reviseAssessment(draft, changes, getTimestamp(services.clock)),
+      ]);
+    });
+  }
+}

@@ -1,0 +1,76 @@
+import {
+  createMatchProfile,
+  getSearchKeys,
+  matchProfiles,
+  type AddressCandidate,
+  type MatchProfile,
+  type Position,
+} from '@aftermark/domain';
+import {
+  describeCandidates,
+  listCandidates,
+  type CandidateRecord,
+} from '../repositories/duplicateRepository';
+import { findNearbyAddresses } from '../sync/addressLookup';
+import type { MarkedAddressCandidate, MarkedNearbyAddress } from '../types/addresses';
+import type { UserContext } from './UserContext';
+
+export interface NearbyAddressesInput {
+  position: Position;
+  incidentId: string;
+  /** The record being edited, which does not mark its own address. */
+  assessmentId: string;
+}
+
+function createPointProfile(point: AddressCandidate): MatchProfile {
+  return createMatchProfile({
+    ...point,
+    id: '',
+    locationSource: 'address_point',
+    structureType: null,
+    dwellingType: null,
+  });
+}
+
+function hasSameAddress(point: MatchProfile, record: MatchProfile): boolean {
+  const reason = point.unitKey === record.unitKey && matchProfiles(point, record)?.reason;
+  return reason === 'same_address' || reason === 'similar_address';
+}
+
+function compareNewestFirst(left: CandidateRecord, right: CandidateRecord): number {
+  return (left.submittedAt ?? '') > (right.submittedAt ?? '') ? -1 : 1;
+}
+
+/** The nearest addresses, each with the record that has assessed it; `null` if none can be looked up. */
+export async function listNearbyAddresses(
+  context: UserContext,
+  { position, incidentId, assessmentId }: NearbyAddressesInput,
+): Promise<MarkedNearbyAddress[] | null> {
+  const addresses = await findNearbyAddresses(context, position);
+  if (addresses === null) return null;
+
+  const keys = getSearchKeys(addresses.map(createPointProfile));
+  const records = await listCandidates(context.database, incidentId, { ...keys, cellKeys: [] });
+  const profiles = records
+    .filter(record => record.id !== assessmentId)
+    .sort(compareNewestFirst)
+    .map(createMatchProfile);
+
+  const recordByPoint = new Map<AddressCandidate, CandidateRecord>();
+  for (const point of profiles.length > 0
+    ? addresses.flatMap(address => [address, ...address.units])
+    : []) {
+    const pointProfile = createPointProfile(point);
+    const profile = profiles.find(other => hasSameAddress(pointProfile, other));
+    if (profile) recordByPoint.set(point, profile.record);
+  }
+
+  const assessmentsById = await describeCandidates(context.database, [...recordByPoint.values()]);
+  function markPoint(point: AddressCandidate): MarkedAddressCandidate {
+    return {
+      ...point,
+      assessment: assessmentsById.get(recordByPoint.get(point)?.id ?? '') ?? null,
+    };
+  }
+  return addresses.map(address => ({ ...markPoint(address), units: address.units.map(markPoint) }));
+}
