@@ -1,0 +1,12 @@
+import type { ApiClient, RequestInput, ResponseBody } from '@aftermark/api-client';
+import type { RouteName } from '@aftermark/domain';
+
+/** TypeScript cannot correlate `client[routeName]` with its input while `routeName` is generic. */
+export function callRoute<Name extends RouteName>(
+  client: ApiClient,
+  routeName: Name,
+  input: RequestInput<Name>,
+): Promise<ResponseBody<Name>> {
+  const method = client[routeName] as (input: unknown) => Promise<ResponseBody<Name>>;
+  return method(input);
+}

@@ -1,0 +1,30 @@
+import type { RequestInput, ResponseBody } from '@aftermark/api-client';
+import type { RouteName } from '@aftermark/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useApiClient } from './ApiContext';
+import { callRoute } from './callRoute';
+import { showError, showSuccess } from './feedback';
+
+interface ApiMutationOptions<Name extends RouteName> {
+  getSuccessMessage?: (response: ResponseBody<Name>, input: RequestInput<Name>) => string;
+  /** Suppresses the error notification, for a caller that renders the error itself. */
+  hasInlineError?: boolean;
+  /** Also runs when a live update has unmounted the caller before the response arrives. */
+  onSuccess?: () => void;
+}
+
+/** Writes through a route and notifies the user of the outcome. */
+export function useApiMutation<Name extends RouteName>(
+  routeName: Name,
+  { getSuccessMessage, hasInlineError, onSuccess }: ApiMutationOptions<Name> = {},
+): UseMutationResult<ResponseBody<Name>, Error, RequestInput<Name>> {
+  const client = useApiClient();
+  return useMutation({
+    mutationFn: input => callRoute(client, routeName, input),
+    onSuccess: (response, input) => {
+      if (getSuccessMessage) showSuccess(getSuccessMessage(response, input));
+      onSuccess?.();
+    },
+    onError: hasInlineError ? undefined : showError,
+  });
+}

@@ -1,0 +1,5 @@
+.active {
+  border-color: var(--color-accent);
+  background: color-mix(in srgb, var(--color-accent) 10%, var(--color-page));
+  font-weight: 600;
+}

@@ -1,0 +1,33 @@
+import { NativeSelect } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { createOptions } from './createOptions';
+import classes from './FilterSelect.module.css';
+
+interface FilterSelectProps<Value extends string> {
+  label: string;
+  /** Label of the option that clears the filter. */
+  anyLabel: string;
+  labelsByValue: Record<Value, string>;
+  value: string | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterSelect<Value extends string>({
+  label,
+  anyLabel,
+  labelsByValue,
+  value,
+  onChange,
+}: FilterSelectProps<Value>): ReactNode {
+  return (
+    <NativeSelect
+      aria-label={label}
+      flex="1 1 auto"
+      maw={{ xs: '15rem' }}
+      classNames={{ input: value && classes.active }}
+      data={[{ value: '', label: anyLabel }, ...createOptions(labelsByValue)]}
+      value={value ?? ''}
+      onChange={event => onChange((event.currentTarget.value as Value) || undefined)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { Button, Skeleton } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { use, type ReactNode } from 'react';
+import { ConnectionContext } from '../api/useLiveUpdates';
+import { ErrorState } from './ErrorState';
+import { Notice } from './Notice';
+
+interface QueryStateProps<Data> {
+  query: UseQueryResult<Data>;
+  skeletonHeight?: number;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a skeleton, an error with Retry, or the data. Data stays visible when a refetch fails. */
+export function QueryState<Data>({
+  query,
+  skeletonHeight = 320,
+  children,
+}: QueryStateProps<Data>): ReactNode {
+  const isOffline = use(ConnectionContext) === 'offline';
+  if (query.data === undefined) {
+    return query.isError ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <Skeleton height={skeletonHeight} role="progressbar" aria-label="Loading" />
+    );
+  }
+  return (
+    <>
+      {query.isError && !isOffline && (
+        <Notice
+          tone="warning"
+          action={
+            <Button size="compact-sm" variant="default" onClick={() => query.refetch()}>
+              Retry
+            </Button>
+          }
+        >
+          The latest changes didn't load, so this may be out of date.
+        </Notice>
+      )}
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Eyebrow } from './Eyebrow';
+import classes from './StatCard.module.css';
+import { TextLink } from './TextLink';
+
+interface StatCardProps {
+  label: string;
+  value: string;
+  /** CSS color of the top edge. */
+  color: string;
+  to: string;
+  caption: ReactNode;
+}
+
+export function StatCard({ label, value, color, to, caption }: StatCardProps): ReactNode {
+  return (
+    <div className={classes.card} style={{ borderTopColor: color }}>
+      <TextLink to={to} isStretched display="block">
+        <Eyebrow>{label}</Eyebrow>
+        <Text fz="h1" lh={1.25} fw={700}>
+          {value}
+        </Text>
+      </TextLink>
+      <Text size="sm" c="dimmed">
+        {caption}
+      </Text>
+    </div>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Assessment } from '@aftermark/domain';
+import { Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { MatchList } from '../duplicates/MatchList';
+import { PositionMap } from '../map/PositionMap';
+import { PhotoGallery } from '../photos/PhotoGallery';
+import classes from './RecordDetail.module.css';
+import { RecordFields } from './RecordFields';
+import { RecordNotices } from './RecordNotices';
+import { RecordSummary } from './RecordSummary';
+import { StatusHistory } from './StatusHistory';
+
+/** The full record, with fields and photos side by side. Printed, it is the property sheet. */
+export function RecordDetail({ assessment }: { assessment: Assessment }): ReactNode {
+  return (
+    <>
+      <RecordSummary assessment={assessment} />
+      <RecordNotices assessment={assessment} />
+      <div className={classes.columns}>
+        <Stack>
+          <PhotoGallery assessment={assessment} />
+          <Stack className="screen-only">
+            <MatchList assessmentId={assessment.id} />
+            <PositionMap assessments={[assessment]} />
+          </Stack>
+          <StatusHistory events={assessment.statusEvents} />
+        </Stack>
+        <RecordFields assessment={assessment} />
+      </div>
+    </>
+  );
+}

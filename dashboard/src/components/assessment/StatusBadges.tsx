@@ -1,0 +1,38 @@
+import {
+  DUPLICATE_LEVEL_LABELS,
+  STATUS_LABELS,
+  type Assessment,
+  type AssessmentStatus,
+} from '@aftermark/domain';
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCopyOutline } from 'react-icons/io5';
+import type { Tone } from '../../theme/theme';
+import { getOpenDuplicateLevel } from './getOpenDuplicateLevel';
+
+export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
+  draft: 'mutedText',
+  submitted: 'info',
+  returned: 'warning',
+  approved: 'success',
+};
+
+/** The record's status, followed by its flags. */
+export function StatusBadges({ assessment }: { assessment: Assessment }): ReactNode {
+  const { status, isCounted, exclusionReason, specialNeeds } = assessment;
+  const duplicateLevel = getOpenDuplicateLevel(assessment);
+  return (
+    <>
+      <Badge color={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Badge>
+      {duplicateLevel && (
+        <Badge color="warning" leftSection={<IoCopyOutline />}>
+          {DUPLICATE_LEVEL_LABELS[duplicateLevel]}
+        </Badge>
+      )}
+      {!isCounted && (
+        <Badge color="mutedText">{exclusionReason ? 'Excluded' : 'Not counted'}</Badge>
+      )}
+      {specialNeeds && <Badge color="error">Special needs</Badge>}
+    </>
+  );
+}

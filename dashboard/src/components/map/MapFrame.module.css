@@ -1,0 +1,60 @@
+.frame {
+  position: relative;
+  isolation: isolate;
+  overflow: hidden;
+  border: var(--border);
+  border-radius: var(--mantine-radius-md);
+
+  & .map {
+    position: absolute;
+    inset: 0;
+    z-index: 0;
+    background: var(--color-inset);
+    font: inherit;
+  }
+
+  :global([data-mantine-color-scheme='dark']) & .map {
+    background: var(--color-card);
+  }
+
+  &:has(.map:focus-visible) {
+    outline: 2px solid var(--color-accent);
+  }
+
+  & .map :global(.leaflet-bar) {
+    margin: var(--mantine-spacing-sm);
+    overflow: hidden;
+    border: var(--border);
+    border-radius: var(--mantine-radius-md);
+    box-shadow: none;
+
+    & a {
+      width: var(--target-size);
+      height: var(--target-size);
+      border-color: var(--color-border);
+      outline-offset: -4px;
+      background: var(--color-page);
+      color: var(--color-text);
+      font: var(--mantine-h2-font-size) / var(--target-size) var(--mantine-font-family);
+
+      &:hover {
+        background: var(--color-inset);
+      }
+
+      &[aria-disabled='true'] {
+        color: var(--color-input-border);
+      }
+    }
+  }
+}
+
+.pin {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  height: 100%;
+  border: 2px solid var(--color-page);
+  border-radius: 50%;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+}

@@ -1,0 +1,36 @@
+import { DESIGNATION_LABELS, type AssessmentFilters } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { useMunicipalityNames } from '../hooks/useMunicipalityNames';
+import { FilterSelect } from './FilterSelect';
+
+interface FilterProps<Name extends keyof AssessmentFilters> {
+  filters: Pick<AssessmentFilters, Name>;
+  onChange: (changes: Pick<AssessmentFilters, Name>) => void;
+}
+
+export function MunicipalityFilter({
+  filters,
+  onChange,
+}: FilterProps<'municipalityId'>): ReactNode {
+  return (
+    <FilterSelect
+      label="Municipality"
+      anyLabel="All municipalities"
+      labelsByValue={useMunicipalityNames()}
+      value={filters.municipalityId}
+      onChange={municipalityId => onChange({ municipalityId })}
+    />
+  );
+}
+
+export function DesignationFilter({ filters, onChange }: FilterProps<'designation'>): ReactNode {
+  return (
+    <FilterSelect
+      label="Designation"
+      anyLabel="Any designation"
+      labelsByValue={DESIGNATION_LABELS}
+      value={filters.designation}
+      onChange={designation => onChange({ designation })}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  COMMON_RETURN_REASONS,
+  formatAddress,
+  reviewSchema,
+  toggleReturnReason,
+  type Assessment,
+} from '@aftermark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Chip, Group, Textarea } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useApiMutation } from '../../api/useApiMutation';
+import { FormDialog, getFieldProps } from '../FormDialog';
+
+const WORDING = {
+  return: { verb: 'Return', result: 'Returned' },
+  reopen: { verb: 'Reopen', result: 'Reopened' },
+};
+
+export type ReturnAction = keyof typeof WORDING;
+
+interface ReturnDialogProps {
+  assessment: Assessment;
+  action: ReturnAction;
+  onReturned?: () => void;
+  onClose: () => void;
+}
+
+export function ReturnDialog({
+  assessment,
+  action,
+  onReturned,
+  onClose,
+}: ReturnDialogProps): ReactNode {
+  const { verb, result } = WORDING[action];
+  const address = formatAddress(assessment);
+  const form = useForm({
+    resolver: zodResolver(reviewSchema),
+    defaultValues: { action, comment: '', version: assessment.version },
+  });
+  const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
+  const { mutateAsync } = useApiMutation('reviewAssessment', {
+    hasInlineError: true,
+    getSuccessMessage: () => `${result} ${address}.`,
+    onSuccess: onReturned,
+  });
+
+  return (
+    <FormDialog
+      title={`${verb} ${address}`}
+      submitLabel={verb}
+      form={form}
+      onSubmit={body => mutateAsync({ params: { id: assessment.id }, body })}
+      onClose={onClose}
+    >
+      <Textarea
+        data-autofocus
+        label="Comment"
+        description={`The record goes back to ${assessment.assessorName} with this comment.`}
+        rows={4}
+        onKeyDown={event =>
+          getHotkeyHandler([['mod+Enter', () => event.currentTarget.form?.requestSubmit()]])(event)
+        }
+        {...getFieldProps(form, 'comment')}
+      />
+      <Group gap="xs" role="group" aria-label="Common reasons">
+        {COMMON_RETURN_REASONS.map(reason => (
+          <Chip
+            key={reason.label}
+            size="md"
+            variant="light"
+            checked={comment.includes(reason.comment)}
+            onChange={() =>
+              form.setValue('comment', toggleReturnReason(comment, reason), {
+                shouldDirty: true,
+                shouldValidate: form.formState.isSubmitted,
+              })
+            }
+          >
+            {reason.label}
+          </Chip>
+        ))}
+      </Group>
+    </FormDialog>
+  );
+}

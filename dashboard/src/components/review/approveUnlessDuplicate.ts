@@ -1,0 +1,22 @@
+import type { ApiClient } from '@aftermark/api-client';
+import type { Assessment, DuplicatePair } from '@aftermark/domain';
+
+/**
+ * Approves the record and returns `null`, or returns the unresolved likely pair that blocks it.
+ * The matches are fetched because only the later record of a pair carries the duplicate flag.
+ */
+export async function approveUnlessDuplicate(
+  client: ApiClient,
+  { id, version }: Assessment,
+): Promise<DuplicatePair | null> {
+  const { pairs } = await client.listAssessmentMatches({ params: { id } });
+  const blockingPair = pairs.find(
+    ({ level, resolution }) => level === 'likely' && resolution === 'unresolved',
+  );
+  if (blockingPair) return blockingPair;
+  await client.reviewAssessment({
+    params: { id },
+    body: { action: 'approve', comment: null, version },
+  });
+  return null;
+}

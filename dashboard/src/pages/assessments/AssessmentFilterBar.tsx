@@ -1,0 +1,71 @@
+import {
+  STATUS_LABELS,
+  STRUCTURE_TYPE_SHORT_LABELS,
+  type AssessmentFilters,
+  type AssessmentFlag,
+} from '@aftermark/domain';
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { FilterSelect } from '../../components/FilterSelect';
+import { DesignationFilter, MunicipalityFilter } from '../../components/recordFilters';
+import type { UrlStateUpdater } from '../../hooks/useUrlState';
+import { SearchInput } from './SearchInput';
+
+const FLAG_LABELS: Record<AssessmentFlag, string> = {
+  likely_duplicate: 'Likely duplicate',
+  excluded: 'Excluded',
+  special_needs: 'Special needs',
+  environmental_issue: 'Environmental issue',
+  photos_outstanding: 'Photos uploading',
+  address_to_verify: 'Address to verify',
+  no_value: 'No value',
+};
+
+const COUNTED_LABELS = { true: 'Counted', false: 'Left out' };
+const { draft, ...SUBMITTED_STATUS_LABELS } = STATUS_LABELS;
+
+interface AssessmentFilterBarProps {
+  filters: AssessmentFilters;
+  onChange: UrlStateUpdater<AssessmentFilters>;
+}
+
+export function AssessmentFilterBar({ filters, onChange }: AssessmentFilterBarProps): ReactNode {
+  return (
+    <Group gap="xs" role="search">
+      <SearchInput
+        value={filters.search ?? ''}
+        onChange={search => onChange({ search: search || undefined }, { replace: true })}
+      />
+      <MunicipalityFilter filters={filters} onChange={onChange} />
+      <DesignationFilter filters={filters} onChange={onChange} />
+      <FilterSelect
+        label="Structure type"
+        anyLabel="Any type"
+        labelsByValue={STRUCTURE_TYPE_SHORT_LABELS}
+        value={filters.structureType}
+        onChange={structureType => onChange({ structureType })}
+      />
+      <FilterSelect
+        label="Status"
+        anyLabel="Any status"
+        labelsByValue={SUBMITTED_STATUS_LABELS}
+        value={filters.status}
+        onChange={status => onChange({ status })}
+      />
+      <FilterSelect
+        label="Flag"
+        anyLabel="Any flag"
+        labelsByValue={FLAG_LABELS}
+        value={filters.flag}
+        onChange={flag => onChange({ flag })}
+      />
+      <FilterSelect
+        label="In the totals"
+        anyLabel="All records"
+        labelsByValue={COUNTED_LABELS}
+        value={filters.counted?.toString()}
+        onChange={value => onChange({ counted: value && value === 'true' })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,21 @@
+.card {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(max(13rem, 40%), 1fr));
+  align-items: center;
+  gap: var(--mantine-spacing-xs) var(--mantine-spacing-md);
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border: var(--border);
+  border-left: 4px solid var(--color-input-border);
+  border-radius: var(--mantine-radius-md);
+  background: var(--color-card);
+  overflow-wrap: anywhere;
+  break-inside: avoid;
+
+  &[data-urgent] {
+    border-left-color: var(--color-error);
+  }
+
+  @media print, (min-width: 75em) {
+    grid-template-columns: 3fr 5fr 17rem 10rem;
+  }
+}

@@ -1,0 +1,70 @@
+import {
+  formatInteger,
+  STATUS_LABELS,
+  STRUCTURE_TYPE_LABELS,
+  STRUCTURE_TYPES,
+  SUBMITTED_STATUSES,
+  type IncidentSummary,
+} from '@aftermark/domain';
+import { Group, Progress, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { STATUS_TONES } from '../../components/assessment/StatusBadges';
+import { Panel } from '../../components/Panel';
+import { TextLink } from '../../components/TextLink';
+import { useAssessmentsUrl } from '../../hooks/usePageUrl';
+import type { Tone } from '../../theme/theme';
+
+interface ShareRowProps {
+  label: string;
+  count: number;
+  total: number;
+  tone: Tone;
+  to: string;
+}
+
+function ShareRow({ label, count, total, tone, to }: ShareRowProps): ReactNode {
+  return (
+    <TextLink to={to} display="block" py="xxs">
+      <Group gap="sm" wrap="nowrap">
+        <Text flex="0 0 9.5rem">{label}</Text>
+        <Progress flex={1} value={(100 * count) / total} color={tone} aria-hidden />
+        <Text fw={600} miw="3.5rem" ta="right">
+          {formatInteger(count)}
+        </Text>
+      </Group>
+    </TextLink>
+  );
+}
+
+export function RecordBreakdown({ summary }: { summary: IncidentSummary }): ReactNode {
+  const { countedTotal, uncountedTotal, countByStatus, countByStructureType } = summary;
+  const getAssessmentsUrl = useAssessmentsUrl();
+  return (
+    <Stack display="grid">
+      <Panel title="By structure type">
+        {STRUCTURE_TYPES.map(structureType => (
+          <ShareRow
+            key={structureType}
+            label={STRUCTURE_TYPE_LABELS[structureType]}
+            count={countByStructureType[structureType]}
+            total={countedTotal}
+            tone="accent"
+            to={getAssessmentsUrl({ counted: true, structureType })}
+          />
+        ))}
+      </Panel>
+      <Panel title="Review status of all records">
+        {SUBMITTED_STATUSES.map(status => (
+          <ShareRow
+            key={status}
+            label={STATUS_LABELS[status]}
+            count={countByStatus[status]}
+            total={countedTotal + uncountedTotal}
+            tone={STATUS_TONES[status]}
+            to={getAssessmentsUrl({ status })}
+          />
+        ))}
+      </Panel>
+    </Stack>
+  );
+}

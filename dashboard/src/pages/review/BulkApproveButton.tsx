@@ -1,0 +1,58 @@
+import { formatCount, type Assessment } from '@aftermark/domain';
+import { Button, Text } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useApiClient } from '../../api/ApiContext';
+import { getErrorMessage, showSuccess, showWarning } from '../../api/feedback';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { approveSelection } from './approveSelection';
+
+interface BulkApproveButtonProps {
+  selection: Assessment[];
+  onApproved: (approved: Assessment[]) => void;
+}
+
+export function BulkApproveButton({ selection, onApproved }: BulkApproveButtonProps): ReactNode {
+  const client = useApiClient();
+  // A snapshot, because live updates shrink `selection` while the approvals run.
+  const [pendingSelection, setPendingSelection] = useState<Assessment[] | null>(null);
+  const { mutateAsync } = useMutation({
+    mutationFn: (assessments: Assessment[]) => approveSelection(client, assessments),
+    onSuccess: ({ approved, error }, assessments) => {
+      const result = `Approved ${formatCount(approved.length, 'assessment')}.`;
+      const skippedCount = assessments.length - approved.length;
+      const cause = error
+        ? getErrorMessage(error)
+        : 'A likely duplicate needs your decision first, or someone else changed the record.';
+      if (skippedCount === 0) showSuccess(result);
+      else
+        showWarning(`${result} ${formatCount(skippedCount, 'was', 'were')} not approved. ${cause}`);
+      onApproved(approved);
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant="light"
+        flex="none"
+        disabled={selection.length === 0}
+        onClick={() => setPendingSelection(selection)}
+      >
+        Approve {selection.length}
+      </Button>
+      {pendingSelection && (
+        <ConfirmDialog
+          title={`Approve ${formatCount(pendingSelection.length, 'assessment')}?`}
+          submitLabel="Approve"
+          onSubmit={() => mutateAsync(pendingSelection)}
+          onClose={() => setPendingSelection(null)}
+        >
+          <Text>
+            The selection has no warnings. Only an administrator can reopen an approved assessment.
+          </Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  canReviewAssessment,
+  formatAddress,
+  STATUS_LABELS,
+  type Assessment,
+} from '@aftermark/domain';
+import { Group, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoInformationCircleOutline } from 'react-icons/io5';
+import { hasErrorCode } from '../../api/feedback';
+import { useApiQuery } from '../../api/useApiQuery';
+import { RecordDetail } from '../../components/assessment/RecordDetail';
+import { HotkeyButton } from '../../components/HotkeyButton';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { ReviewActions } from '../../components/review/ReviewActions';
+import { useSession } from '../../session/SessionContext';
+import classes from './CurrentRecord.module.css';
+import type { ReviewQueue } from './useReviewQueue';
+
+const HOTKEYS = { approve: 'A', return: 'R', next: 'N', previous: 'P' };
+
+interface CurrentRecordProps {
+  assessmentId: string;
+  queue: ReviewQueue;
+}
+
+function ReviewabilityNotice({ assessment }: { assessment: Assessment }): ReactNode {
+  const { user } = useSession();
+  const { status, statusEvents } = assessment;
+  if (canReviewAssessment(assessment, user, 'approve')) return null;
+  return (
+    <Notice tone="info" icon={IoInformationCircleOutline}>
+      {status === 'submitted'
+        ? 'Only a reviewer can approve or return an assessment.'
+        : `${statusEvents.at(-1)?.userName} has already changed this assessment to ${STATUS_LABELS[status]}.`}
+    </Notice>
+  );
+}
+
+export function CurrentRecord({ assessmentId, queue }: CurrentRecordProps): ReactNode {
+  const { assessments, previousId, nextId, openRecord, removeReviewed } = queue;
+  const listedRecord = assessments.find(({ id }) => id === assessmentId);
+  const recordQuery = useApiQuery(
+    'getAssessment',
+    { params: { id: assessmentId } },
+    { placeholderData: listedRecord },
+  );
+  const isWithdrawn = hasErrorCode(recordQuery.error, 'not_found');
+  const record = isWithdrawn ? undefined : recordQuery.data;
+
+  return (
+    <>
+      <Group justify="space-between" gap="xs" className={classes.toolbar}>
+        <Title order={2}>{record ? formatAddress(record) : 'Assessment'}</Title>
+        <Group gap="xs">
+          <HotkeyButton
+            hotkey={HOTKEYS.previous}
+            variant="subtle"
+            color="mutedText"
+            disabled={!previousId}
+            onClick={() => openRecord(previousId)}
+          >
+            Back
+          </HotkeyButton>
+          <HotkeyButton
+            hotkey={HOTKEYS.next}
+            variant="subtle"
+            color="mutedText"
+            disabled={listedRecord && !nextId}
+            onClick={() => openRecord(nextId)}
+          >
+            Next
+          </HotkeyButton>
+          {record && (
+            <ReviewActions
+              assessment={record}
+              hotkeys={HOTKEYS}
+              onReviewed={() => removeReviewed([record])}
+            />
+          )}
+        </Group>
+      </Group>
+      {isWithdrawn ? (
+        <Notice tone="info" icon={IoInformationCircleOutline}>
+          This assessment was withdrawn or is no longer available.
+        </Notice>
+      ) : (
+        <QueryState query={recordQuery}>
+          {assessment => (
+            <>
+              <ReviewabilityNotice assessment={assessment} />
+              <RecordDetail assessment={assessment} />
+            </>
+          )}
+        </QueryState>
+      )}
+    </>
+  );
+}

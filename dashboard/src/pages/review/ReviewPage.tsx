@@ -1,0 +1,51 @@
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
+import { EmptyState } from '../../components/EmptyState';
+import { Pager } from '../../components/Pager';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { DesignationFilter, MunicipalityFilter } from '../../components/recordFilters';
+import { Page } from '../../shell/Page';
+import { ReviewWorkspace } from './ReviewWorkspace';
+import { useReviewQueue } from './useReviewQueue';
+
+export function ReviewPage(): ReactNode {
+  const queue = useReviewQueue();
+  const { filters, setFilters } = queue;
+  return (
+    <Page
+      title="Review"
+      actions={
+        <Group gap="xs">
+          <MunicipalityFilter filters={filters} onChange={setFilters} />
+          <DesignationFilter filters={filters} onChange={setFilters} />
+        </Group>
+      }
+    >
+      <QueryState query={queue.query}>
+        {({ cursor }) =>
+          queue.assessments.length > 0 || queue.currentId ? (
+            <ReviewWorkspace queue={queue} pager={<Pager nextCursor={cursor} isCompact />} />
+          ) : (
+            <>
+              <Panel>
+                <EmptyState
+                  icon={IoCheckmarkDoneOutline}
+                  tone="success"
+                  title="Nothing to review here"
+                  description={
+                    Object.keys(filters).length > 0
+                      ? 'No submitted assessment matches these filters.'
+                      : 'New submissions appear as they arrive.'
+                  }
+                />
+              </Panel>
+              <Pager nextCursor={cursor} />
+            </>
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}

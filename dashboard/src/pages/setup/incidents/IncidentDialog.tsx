@@ -1,0 +1,75 @@
+import {
+  HAZARD_TYPE_LABELS,
+  incidentFormSchema,
+  toIncidentFormValues,
+  type Incident,
+  type IncidentFormValues,
+} from '@aftermark/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { formatISO } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { createOptions } from '../../../components/createOptions';
+import { FormDialog, getFieldProps } from '../../../components/FormDialog';
+
+const HAZARD_OPTIONS = [{ value: '', label: 'Choose' }, ...createOptions(HAZARD_TYPE_LABELS)];
+const MUTATION_OPTIONS = { hasInlineError: true, getSuccessMessage: () => 'Incident saved.' };
+
+interface IncidentDialogProps {
+  /** Omit to create an incident. */
+  incident?: Incident;
+  onClose: () => void;
+}
+
+export function IncidentDialog({ incident, onClose }: IncidentDialogProps): ReactNode {
+  const creation = useApiMutation('createIncident', MUTATION_OPTIONS);
+  const update = useApiMutation('updateIncident', MUTATION_OPTIONS);
+  const form = useForm<IncidentFormValues, unknown, z.output<typeof incidentFormSchema>>({
+    resolver: zodResolver(incidentFormSchema),
+    defaultValues: {
+      ...toIncidentFormValues(incident, Date.now()),
+      // A date input requires ISO 8601.
+      startDate: incident?.startDate ?? formatISO(Date.now(), { representation: 'date' }),
+    },
+  });
+
+  return (
+    <FormDialog
+      title={incident ? 'Edit incident' : 'New incident'}
+      submitLabel="Save"
+      form={form}
+      onSubmit={body =>
+        incident
+          ? update.mutateAsync({ params: { id: incident.id }, body })
+          : creation.mutateAsync({ body })
+      }
+      onClose={onClose}
+    >
+      <TextInput data-autofocus label="Name" autoComplete="off" {...getFieldProps(form, 'name')} />
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <NativeSelect label="Hazard" data={HAZARD_OPTIONS} {...getFieldProps(form, 'hazardType')} />
+        <TextInput label="Start date" type="date" {...getFieldProps(form, 'startDate')} />
+        <TextInput
+          label="Population"
+          placeholder="Optional"
+          inputMode="numeric"
+          {...getFieldProps(form, 'population')}
+        />
+        <TextInput
+          label="Per-capita indicator"
+          placeholder="Optional"
+          inputMode="decimal"
+          leftSection="$"
+          {...getFieldProps(form, 'perCapitaIndicator')}
+        />
+      </SimpleGrid>
+      <Text size="sm" c="dimmed">
+        The report compares public damage per resident with the indicator, which FEMA changes each
+        October.
+      </Text>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  formatDate,
+  formatInteger,
+  formatMoney,
+  HAZARD_TYPE_LABELS,
+  type Incident,
+} from '@aftermark/domain';
+import { Badge, Button, Menu, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import {
+  IoAdd,
+  IoCreateOutline,
+  IoLockClosedOutline,
+  IoLockOpenOutline,
+  IoThunderstormOutline,
+} from 'react-icons/io5';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { ActionMenu } from '../../../components/ActionMenu';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ACTIONS_COLUMN, DataTable, type Column } from '../../../components/DataTable';
+import { EmptyState } from '../../../components/EmptyState';
+import { Panel } from '../../../components/Panel';
+import { QueryState } from '../../../components/QueryState';
+import { IncidentDialog } from './IncidentDialog';
+
+function ClosureDialog({
+  incident: { id, name },
+  onClose,
+}: {
+  incident: Incident;
+  onClose: () => void;
+}): ReactNode {
+  const { mutateAsync } = useApiMutation('updateIncident', {
+    hasInlineError: true,
+    getSuccessMessage: () => `${name} is closed.`,
+  });
+  return (
+    <ConfirmDialog
+      title={`Close ${name}?`}
+      submitLabel="Close incident"
+      onSubmit={() => mutateAsync({ params: { id }, body: { open: false } })}
+      onClose={onClose}
+    >
+      <Text>
+        Assessors can no longer choose it. Its records and reports stay, and work that is still on
+        phones is accepted.
+      </Text>
+    </ConfirmDialog>
+  );
+}
+
+function IncidentActions({ incident }: { incident: Incident }): ReactNode {
+  const { id, name, open } = incident;
+  const [isEditing, editDialog] = useDisclosure();
+  const [isClosing, closureDialog] = useDisclosure();
+  const reopening = useApiMutation('updateIncident', {
+    getSuccessMessage: () => `${name} is open again.`,
+  });
+  return (
+    <>
+      <ActionMenu label={`Actions for ${name}`} variant="subtle">
+        <Menu.Item leftSection={<IoCreateOutline />} onClick={editDialog.open}>
+          Edit
+        </Menu.Item>
+        {open ? (
+          <Menu.Item leftSection={<IoLockClosedOutline />} onClick={closureDialog.open}>
+            Close incident
+          </Menu.Item>
+        ) : (
+          <Menu.Item
+            leftSection={<IoLockOpenOutline />}
+            onClick={() => reopening.mutate({ params: { id }, body: { open: true } })}
+          >
+            Reopen incident
+          </Menu.Item>
+        )}
+      </ActionMenu>
+      {isEditing && <IncidentDialog incident={incident} onClose={editDialog.close} />}
+      {isClosing && <ClosureDialog incident={incident} onClose={closureDialog.close} />}
+    </>
+  );
+}
+
+const NOT_SET = <Text c="dimmed">Not set</Text>;
+
+const COLUMNS: Column<Incident>[] = [
+  {
+    header: 'Incident',
+    renderCell: ({ name, hazardType, startDate }) => (
+      <>
+        <Text fw={600}>{name}</Text>
+        <Text size="sm" c="dimmed">
+          {HAZARD_TYPE_LABELS[hazardType]} · Began {formatDate(startDate)}
+        </Text>
+      </>
+    ),
+  },
+  {
+    header: 'Status',
+    renderCell: ({ open }) => (
+      <Badge color={open ? 'success' : 'mutedText'}>{open ? 'Open' : 'Closed'}</Badge>
+    ),
+  },
+  {
+    header: 'Population',
+    align: 'right',
+    visibleFrom: 'md',
+    renderCell: ({ population }) => (population ? formatInteger(population) : NOT_SET),
+  },
+  {
+    header: 'Per-capita indicator',
+    align: 'right',
+    visibleFrom: 'md',
+    renderCell: ({ perCapitaIndicator }) =>
+      perCapitaIndicator ? formatMoney(perCapitaIndicator) : NOT_SET,
+  },
+  { ...ACTIONS_COLUMN, renderCell: incident => <IncidentActions incident={incident} /> },
+];
+
+export function IncidentsPanel(): ReactNode {
+  const incidentsQuery = useApiQuery('listIncidents', {});
+  const [isCreating, creationDialog] = useDisclosure();
+  return (
+    <Panel
+      title="Incidents"
+      isFlush
+      actions={
+        <Button leftSection={<IoAdd />} onClick={creationDialog.open}>
+          New incident
+        </Button>
+      }
+    >
+      <QueryState query={incidentsQuery}>
+        {({ incidents }) =>
+          incidents.length === 0 ? (
+            <EmptyState
+              icon={IoThunderstormOutline}
+              title="No incidents yet"
+              description="Choose New incident so that assessors can start."
+            />
+          ) : (
+            <DataTable
+              label="Incidents"
+              columns={COLUMNS}
+              rows={incidents}
+              getRowKey={incident => incident.id}
+            />
+          )
+        }
+      </QueryState>
+      {isCreating && <IncidentDialog onClose={creationDialog.close} />}
+    </Panel>
+  );
+}

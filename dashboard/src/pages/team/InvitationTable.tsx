@@ -1,0 +1,82 @@
+import {
+  formatDate,
+  getMemberStatus,
+  MEMBER_STATUS_LABELS,
+  ROLE_LABELS,
+  type Member,
+} from '@aftermark/domain';
+import { Badge, Menu, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCloseCircleOutline, IoMailOutline } from 'react-icons/io5';
+import { useApiMutation } from '../../api/useApiMutation';
+import { ActionMenu } from '../../components/ActionMenu';
+import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
+import { Panel } from '../../components/Panel';
+
+function InvitationMenu({ invitee: { id, email } }: { invitee: Member }): ReactNode {
+  const resending = useApiMutation('resendInvitation', {
+    getSuccessMessage: () => `New invitation sent to ${email}.`,
+  });
+  const revocation = useApiMutation('revokeInvitation', {
+    getSuccessMessage: () => `Invitation to ${email} revoked.`,
+  });
+  return (
+    <ActionMenu label={`Actions for ${email}`} variant="subtle">
+      <Menu.Item
+        leftSection={<IoMailOutline />}
+        onClick={() => resending.mutate({ params: { id } })}
+      >
+        Resend invitation
+      </Menu.Item>
+      <Menu.Item
+        color="error"
+        leftSection={<IoCloseCircleOutline />}
+        onClick={() => revocation.mutate({ params: { id } })}
+      >
+        Revoke invitation
+      </Menu.Item>
+    </ActionMenu>
+  );
+}
+
+export function InvitationTable({
+  invitees,
+  nowMs,
+}: {
+  invitees: Member[];
+  nowMs: number;
+}): ReactNode {
+  if (invitees.length === 0) return null;
+  const columns: Column<Member>[] = [
+    { header: 'E-mail', width: '30%', renderCell: ({ email }) => <Text fw={600}>{email}</Text> },
+    {
+      header: 'Role',
+      width: '16%',
+      visibleFrom: 'xs',
+      renderCell: ({ role }) => ROLE_LABELS[role],
+    },
+    {
+      header: 'Link works until',
+      visibleFrom: 'xs',
+      renderCell: invitee => {
+        const status = getMemberStatus(invitee, nowMs);
+        return status === 'invited' && invitee.invitationExpiresAt ? (
+          formatDate(invitee.invitationExpiresAt)
+        ) : (
+          <Badge color="warning">{MEMBER_STATUS_LABELS[status]}</Badge>
+        );
+      },
+    },
+    { ...ACTIONS_COLUMN, renderCell: invitee => <InvitationMenu invitee={invitee} /> },
+  ];
+  return (
+    <Panel title="Open invitations" isFlush>
+      <DataTable
+        label="Invitations"
+        columns={columns}
+        rows={invitees}
+        getRowKey={invitee => invitee.id}
+      />
+    </Panel>
+  );
+}

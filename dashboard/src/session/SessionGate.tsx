@@ -1,0 +1,77 @@
+import { OVERSIGHT_ROLES } from '@aftermark/domain';
+import { Button, Center, Loader } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoLogIn, IoRefresh } from 'react-icons/io5';
+import { getErrorMessage, hasErrorCode } from '../api/feedback';
+import { useApiQuery } from '../api/useApiQuery';
+import { GateScreen } from './GateScreen';
+import { SessionContext } from './SessionContext';
+import { useSignOut } from './useSignOut';
+
+function getSignInUrl(): string {
+  const { pathname, search } = window.location;
+  return `/auth/dashboard?${new URLSearchParams({ return_to: pathname + search })}`;
+}
+
+/** Renders its children only for a reviewer or admin of an organization with an active license. */
+export function SessionGate({ children }: { children: ReactNode }): ReactNode {
+  const { data: session, error, isFetching, refetch } = useApiQuery('getSession', {});
+  const endSession = useSignOut();
+  const retryButton = (
+    <Button leftSection={<IoRefresh />} loading={isFetching} onClick={() => refetch()}>
+      Retry
+    </Button>
+  );
+  const signOutButton = (
+    <Button variant="default" onClick={endSession}>
+      Sign out
+    </Button>
+  );
+
+  if (hasErrorCode(error, 'unauthenticated')) {
+    return (
+      <GateScreen
+        title="Aftermark"
+        description="Sign in to see live damage totals, review assessments and issue your report."
+      >
+        <Button component="a" href={getSignInUrl()} leftSection={<IoLogIn />}>
+          Sign in
+        </Button>
+      </GateScreen>
+    );
+  }
+  if (!session) {
+    return error ? (
+      <GateScreen title="Aftermark didn't load" description={getErrorMessage(error)}>
+        {retryButton}
+      </GateScreen>
+    ) : (
+      <Center mih="100dvh">
+        <Loader role="progressbar" aria-label="Loading" />
+      </Center>
+    );
+  }
+  if (!OVERSIGHT_ROLES.includes(session.user.role)) {
+    return (
+      <GateScreen
+        title="Use the phone app"
+        description={`The dashboard is for reviewers and administrators. You're signed in as ${session.user.displayName}, an assessor.`}
+      >
+        {signOutButton}
+      </GateScreen>
+    );
+  }
+  if (session.organization.licenseStatus !== 'active') {
+    const { name, licenseStatus } = session.organization;
+    return (
+      <GateScreen
+        title="License required"
+        description={`The license for ${name} is ${licenseStatus}. Your records are safe. Ask whoever runs your Aftermark server to renew it.`}
+      >
+        {retryButton}
+        {signOutButton}
+      </GateScreen>
+    );
+  }
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

@@ -1,0 +1,9 @@
+import { useApiMutation } from '../api/useApiMutation';
+
+/** Returns a function that ends the session and reloads, which discards every cached record. */
+export function useSignOut(): () => void {
+  const { mutate } = useApiMutation('endSession', {
+    onSuccess: () => window.location.assign(import.meta.env.BASE_URL),
+  });
+  return () => mutate({});
+}

@@ -1,0 +1,120 @@
+/* Mantine's styles are in a cascade layer, so these rules take precedence at any specificity. */
+
+svg {
+  flex-shrink: 0;
+}
+
+.mantine-Button-root[data-size='md'] {
+  height: var(--target-size);
+  padding-inline: var(--mantine-spacing-md);
+}
+
+.mantine-Button-section > svg,
+.mantine-ActionIcon-icon > svg,
+.mantine-Menu-itemSection > svg,
+.mantine-Alert-icon > svg {
+  font-size: 1.25em;
+}
+
+.mantine-Input-wrapper {
+  --input-height-md: var(--target-size);
+  --input-bg: var(--color-page);
+
+  &:not([data-error]) {
+    --input-bd: var(--color-input-border);
+  }
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: var(--mantine-spacing-xxs);
+}
+
+.mantine-Badge-root {
+  flex-shrink: 0;
+  height: 1.5rem;
+  padding-inline: var(--mantine-spacing-xs);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+  cursor: inherit;
+}
+
+.mantine-Badge-label {
+  overflow: visible;
+}
+
+.mantine-Menu-item {
+  min-height: var(--target-size);
+  font-size: var(--mantine-font-size-md);
+}
+
+.mantine-Modal-content {
+  border: var(--border);
+}
+
+.mantine-Modal-title {
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 700;
+  line-height: 1.3;
+  overflow-wrap: anywhere;
+}
+
+.mantine-Table-table {
+  font-size: var(--mantine-font-size-md);
+}
+
+.mantine-Table-thead th {
+  color: var(--color-muted-text);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.mantine-Tabs-tab {
+  min-height: var(--target-size);
+  color: var(--color-muted-text);
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+
+  &[data-active] {
+    color: var(--color-accent);
+  }
+}
+
+@media screen {
+  .print-only {
+    display: none;
+  }
+}
+
+@media print {
+  @page {
+    margin: 0.5in;
+  }
+
+  /* Overrides the color scheme's variables, so that paper is white in both schemes. */
+  :root {
+    --color-page: white !important;
+    --color-card: white !important;
+    --color-inset: white !important;
+    --color-text: black !important;
+    --color-muted-text: dimgray !important;
+    --color-border: lightgray !important;
+    --mantine-color-body: white !important;
+    --mantine-color-text: black !important;
+    --mantine-color-dimmed: dimgray !important;
+    color-scheme: light;
+    font-size: 75%;
+    print-color-adjust: exact;
+  }
+
+  .screen-only {
+    display: none !important;
+  }
+
+  .mantine-AppShell-main {
+    min-height: 0;
+    padding: 0;
+  }
+}
