@@ -1,0 +1,67 @@
+import type { PhotoEntry } from '@aftermark/domain';
+import type { Transaction } from '../database/Database';
+import { RESET_BACKOFF } from './photoUploadRepository';
+
+export interface NewPhoto extends Omit<PhotoEntry, 'caption'> {
+  relativePath: string;
+  sizeBytes: number;
+}
+
+const NEXT_LIST_INDEX =
+  '(SELECT coalesce(max(list_index) + 1, 0) FROM photos WHERE assessment_id = ?)';
+
+export async function appendPhoto(
+  transaction: Transaction,
+  assessmentId: string,
+  photo: NewPhoto,
+): Promise<void> {
+  const { id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes } = photo;
+  const values = [id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes];
+  await transaction.execute(
+    `INSERT INTO photos (id, sha256, taken_at, width_px, height_px, lat, lng, relative_path,
+       size_bytes, assessment_id, list_index)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${NEXT_LIST_INDEX})`,
+    [...values, assessmentId, assessmentId],
+  );
+  transaction.markChanged('Photos');
+}
+
+/** Appends the photo to `assessmentId` as `newPhotoId`, because the server binds an id to one record. */
+export async function reassignPhoto(
+  transaction: Transaction,
+  photoId: string,
+  { assessmentId, newPhotoId }: { assessmentId: string; newPhotoId: string },
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE photos SET id = ?, assessment_id = ?, list_index = ${NEXT_LIST_INDEX},
+       remote_key = NULL, is_listed = 0, is_detached = 0, is_uploading = 0, ${RESET_BACKOFF}
+     WHERE id = ?`,
+    [newPhotoId, assessmentId, assessmentId, photoId],
+  );
+  transaction.markChanged('Photos');
+}
+
+export async function updateCaption(
+  transaction: Transaction,
+  photoId: string,
+  caption: string | null,
+): Promise<void> {
+  await transaction.execute('UPDATE photos SET caption = ? WHERE id = ?', [caption, photoId]);
+  transaction.markChanged('Photos');
+}
+
+export async function movePhotoToFront(transaction: Transaction, photoId: string): Promise<void> {
+  await transaction.execute(
+    `UPDATE photos SET list_index = (
+       SELECT min(list_index) - 1 FROM photos AS siblings
+       WHERE siblings.assessment_id = photos.assessment_id
+     ) WHERE id = ?`,
+    [photoId],
+  );
+  transaction.markChanged('Photos');
+}
+
+export async function deletePhoto(transaction: Transaction, photoId: string): Promise<void> {
+  await transaction.execute('DELETE FROM photos WHERE id = ?', [photoId]);
+  transaction.markChanged('Photos');
+}

@@ -1,0 +1,132 @@
+import { ApiError, NetworkError } from '@aftermark/api-client';
+import { getUploadRetryDelayMs, MAX_UPLOAD_ATTEMPTS, PHOTO_PART_NAME } from '@aftermark/domain';
+import {
+  findNextUpload,
+  findNextUploadDelayMs,
+  saveUploadFailure,
+  saveUploadReceipt,
+  setUploading,
+  type QueuedPhoto,
+  type UploadConditions,
+} from '../repositories/photoUploadRepository';
+import type { ConnectionState } from '../services/NetworkService';
+import type { UploadFailureReason } from '../types/photos';
+import type { Preferences } from '../types/preferences';
+import type { SyncContext } from './SyncContext';
+
+/** Enough for 500 KB at 16 kbit/s. */
+export const PHOTO_UPLOAD_TIMEOUT_MS = 5 * 60_000;
+
+/** A hotspot is Wi-Fi to the phone and cellular data to its owner, so it does not count as Wi-Fi. */
+export function isUploadAllowed(
+  setting: Preferences['photoUpload'],
+  { isWifi, isMetered }: ConnectionState,
+): boolean {
+  return setting === 'any_network' || (isWifi && !isMetered);
+}
+
+/** Whether the local file is the cause, so that another attempt cannot succeed. */
+export function isFileFailure(reason: UploadFailureReason | null): boolean {
+  return reason === 'missing_file' || reason === 'damaged_file';
+}
+
+async function getUploadConditions({
+  services,
+  getPreferences,
+}: SyncContext): Promise<UploadConditions> {
+  const connection = await services.network.getConnectionState();
+  return {
+    nowMs: services.clock.getTimeMs(),
+    isNetworkAllowed: isUploadAllowed(getPreferences().photoUpload, connection),
+  };
+}
+
+/** Returns the remote key. */
+async function sendPhoto(
+  { api, services: { files } }: SyncContext,
+  photo: QueuedPhoto,
+  signal: AbortSignal,
+): Promise<string> {
+  async function sendRequest(): Promise<string> {
+    const { remoteKey } = await api.uploadPhoto({
+      params: { id: photo.id },
+      body: await files.createJpegFormData(
+        PHOTO_PART_NAME,
+        files.getDocumentUri(photo.relativePath),
+      ),
+      timeoutMs: PHOTO_UPLOAD_TIMEOUT_MS,
+      signal,
+    });
+    return remoteKey;
+  }
+  // A weak signal drops single connections, so the request is repeated once before the backoff.
+  return sendRequest().catch((error: unknown) => {
+    if (error instanceof NetworkError && error.reason === 'unreachable') return sendRequest();
+    throw error;
+  });
+}
+
+/** Returns `null` when `error` concerns the session or the connection, and not this photo. */
+async function diagnoseFailure(
+  { api, services: { files } }: SyncContext,
+  photo: QueuedPhoto,
+  error: unknown,
+  signal: AbortSignal,
+): Promise<UploadFailureReason | null> {
+  if (signal.aborted) return null;
+  // React Native reports an unreadable file as a network error, so the file is checked first.
+  const uri = files.getDocumentUri(photo.relativePath);
+  if (!(await files.hasFile(uri))) return 'missing_file';
+  if ((await files.computeSha256(uri).catch(() => null)) !== photo.sha256) return 'damaged_file';
+
+  if (error instanceof NetworkError) {
+    return api.getLicense({ signal }).then(
+      () => 'interrupted',
+      () => null,
+    );
+  }
+  if (!(error instanceof ApiError) || [401, 403].includes(error.statusCode)) return null;
+  if (error.code === 'storage_full') return 'server_full';
+  if (error.code === 'validation_failed') return 'interrupted';
+  return error.statusCode >= 500 ? 'server_error' : 'refused';
+}
+
+/**
+ * Uploads the next due photo. An attempt is counted only after it has failed, so process death
+ * counts none. Rejects, also without counting, when the phone is offline or the session has ended.
+ */
+export async function uploadNextPhoto(
+  context: SyncContext,
+  signal: AbortSignal,
+): Promise<'uploaded' | 'failed' | 'idle'> {
+  const { database, services } = context;
+  const photo = await findNextUpload(database, await getUploadConditions(context));
+  if (!photo) return 'idle';
+
+  await database.runTransaction(transaction => setUploading(transaction, photo.id, true));
+  try {
+    const remoteKey = await sendPhoto(context, photo, signal);
+    await database.runTransaction(transaction =>
+      saveUploadReceipt(transaction, photo.id, remoteKey),
+    );
+    return 'uploaded';
+  } catch (error) {
+    const reason = await diagnoseFailure(context, photo, error, signal);
+    if (reason === null) {
+      await database.runTransaction(transaction => setUploading(transaction, photo.id, false));
+      throw error;
+    }
+    const attempts = isFileFailure(reason) ? MAX_UPLOAD_ATTEMPTS : photo.attempts + 1;
+    const failedAtMs = services.clock.getTimeMs();
+    const retryAtMs = failedAtMs + getUploadRetryDelayMs(attempts);
+    await database.runTransaction(transaction =>
+      saveUploadFailure(transaction, photo.id, { reason, attempts, failedAtMs, retryAtMs }),
+    );
+    return 'failed';
+  }
+}
+
+/** The time until an upload is due, or `null` when none waits for a timer. */
+export async function getNextUploadDelayMs(context: SyncContext): Promise<number | null> {
+  return findNextUploadDelayMs(context.database, await getUploadConditions(context));
+}

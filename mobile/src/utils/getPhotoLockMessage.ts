@@ -1,0 +1,14 @@
+import { isAuthorTransitionAllowed, isEditableStatus } from '@aftermark/domain';
+import type { PhotoDestination } from '../types/photos';
+
+/** Says why the photos of an own record cannot change, or returns `null` when they can. */
+export function getPhotoLockMessage(
+  record: Pick<PhotoDestination, 'status' | 'reviewerId' | 'syncState'>,
+): string | null {
+  if (record.syncState === 'conflict')
+    return 'This assessment has a conflict. Resolve it in Sync status first.';
+  if (isEditableStatus(record.status) || isAuthorTransitionAllowed(record, 'draft')) return null;
+  return record.status === 'approved'
+    ? 'This assessment is approved. Ask an administrator to reopen it.'
+    : 'This assessment is back in review. Ask the reviewer to return it.';
+}
