@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useSession } from '../store/hooks';
 import { SIZES, TYPOGRAPHY, useTheme } from '../theme';
@@ -42,6 +43,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       {role !== 'reviewer' && <Tab.Screen name="Home" component={HomeScreen} />}
+      <Tab.Screen name="Map" component={MapScreen} />
       {role === 'admin' && <Tab.Screen name="Admin" component={AdminScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

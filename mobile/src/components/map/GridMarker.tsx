@@ -1,0 +1,74 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { MapMarker } from '../../services/TileMapView';
+import { SIZES } from '../../theme';
+import { projectPosition, unprojectPoint, type MapProjection } from '../../utils/mapProjection';
+import { Touchable } from '../ui';
+
+const NO_OFFSET = { x: 0, y: 0 };
+
+interface GridMarkerProps {
+  marker: MapMarker;
+  projection: MapProjection;
+}
+
+export const GridMarker = memo(function GridMarker({
+  marker,
+  projection,
+}: GridMarkerProps): ReactNode {
+  const { content, accessibilityLabel, onPress, onDragEnd } = marker;
+  const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const { x, y } = projectPosition(projection, marker.position);
+  const style = [
+    styles.marker,
+    {
+      left: x + dragOffset.x - SIZES.touchTarget / 2,
+      top: y + dragOffset.y - SIZES.touchTarget / (marker.anchor === 'bottom' ? 1 : 2),
+    },
+  ];
+
+  if (onPress) {
+    return (
+      <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+        {content}
+      </Touchable>
+    );
+  }
+  const image = (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[style, !onDragEnd && styles.inert]}
+    >
+      {content}
+    </View>
+  );
+  if (!onDragEnd) return image;
+
+  // The short distance lets the drag start before the map's pan or the form's scroll can.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(1)
+    .onUpdate(({ translationX, translationY }) =>
+      setDragOffset({ x: translationX, y: translationY }),
+    )
+    .onEnd(({ translationX, translationY }, isCompleted) => {
+      if (isCompleted)
+        onDragEnd(unprojectPoint(projection, { x: x + translationX, y: y + translationY }));
+      setDragOffset(NO_OFFSET);
+    });
+  return <GestureDetector gesture={drag}>{image}</GestureDetector>;
+});
+
+const styles = StyleSheet.create({
+  marker: {
+    position: 'absolute',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inert: { pointerEvents: 'none' },
+});

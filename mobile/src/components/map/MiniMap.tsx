@@ -1,0 +1,81 @@
+import {
+  formatDistance,
+  formatPosition,
+  MAX_RELIABLE_ACCURACY_M,
+  type Designation,
+  type Position,
+} from '@aftermark/domain';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { MapMarker } from '../../services/TileMapView';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES } from '../../theme';
+import { getVisibleBounds } from '../../utils/mapProjection';
+import { Badge } from '../ui';
+import { MapCanvas } from './MapCanvas';
+import { DesignationPin, LocationPin } from './MapPins';
+import { useMapController } from './useMapController';
+
+const INITIAL_METERS_PER_POINT = 0.75;
+
+interface MiniMapProps {
+  position: Position;
+  accuracyM?: number | null;
+  designation?: Designation | null;
+  /** Makes the map interactive: the user drags the pin, or taps its new position. */
+  onPinMove?: (position: Position) => void;
+}
+
+export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMapProps): ReactNode {
+  const styles = useStyles();
+  const controller = useMapController(() => ({
+    center: position,
+    metersPerPoint: INITIAL_METERS_PER_POINT,
+  }));
+  const { lat, lng } = position;
+
+  const revealPin = useEffectEvent(() => {
+    const { projection, setCamera } = controller;
+    if (!projection) return;
+    const { south, west, north, east } = getVisibleBounds(projection, -SIZES.touchTarget);
+    const isVisible = lat >= south && lat <= north && lng >= west && lng <= east;
+    if (!isVisible) setCamera({ center: position, metersPerPoint: projection.metersPerPoint });
+  });
+  useEffect(() => revealPin(), [lat, lng]);
+
+  const hasDesignationPin = designation && !onPinMove;
+  const marker: MapMarker = {
+    key: hasDesignationPin ? designation : 'location',
+    position,
+    content: hasDesignationPin ? <DesignationPin designation={designation} /> : <LocationPin />,
+    anchor: hasDesignationPin ? 'center' : 'bottom',
+    accessibilityLabel: `Pin at ${formatPosition(position)}`,
+    onDragEnd: onPinMove,
+  };
+  return (
+    <MapCanvas
+      controller={controller}
+      markers={[marker]}
+      accuracy={accuracyM ? { center: position, radiusM: accuracyM } : undefined}
+      isCompact
+      isInteractive={onPinMove !== undefined}
+      onPress={onPinMove}
+      style={styles.map}
+    >
+      {accuracyM ? (
+        <Badge
+          icon="locate-outline"
+          tone={accuracyM > MAX_RELIABLE_ACCURACY_M ? 'warning' : 'success'}
+          label={`GPS within ${formatDistance(accuracyM)}`}
+        />
+      ) : null}
+    </MapCanvas>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  map: {
+    height: SIZES.miniMapHeight,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+  },
+}));

@@ -1,0 +1,187 @@
+import { getDistanceM, type Bounds } from '@aftermark/domain';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import { OwnPositionDot } from '../../components/map/MapPins';
+import { useMapController } from '../../components/map/useMapController';
+import {
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  Notice,
+  SwitchRow,
+  useToast,
+} from '../../components/ui';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useSession } from '../../store/hooks';
+import { useMapClustersQuery } from '../../store/mapEndpoints';
+import { SIZES } from '../../theme';
+import type { MapCluster, MapRecord, MapScope } from '../../types/map';
+import type { Size } from '../../utils/geometry';
+import {
+  fitRegion,
+  getVisibleBounds,
+  MIN_METERS_PER_POINT,
+  toRegion,
+  zoomCamera,
+  type MapCamera,
+} from '../../utils/mapProjection';
+import { ClusterSheet } from './ClusterSheet';
+import { createClusterMarker } from './createClusterMarker';
+import { MapLegend } from './MapLegend';
+
+const STREET_METERS_PER_POINT = 0.5;
+const CLUSTER_ZOOM_STEP = 4;
+/** The share of the view that the controls and the legend leave uncovered. */
+const UNCOVERED_SHARE = 0.7;
+/** Markers this close overlap even at the closest zoom. */
+const INSEPARABLE_DISTANCE_M = SIZES.touchTarget * MIN_METERS_PER_POINT;
+
+interface AssessmentMapProps {
+  scope: MapScope;
+  /** The area of the scope's records. The camera fits it on mount. */
+  extent: Bounds;
+  isEmpty: boolean;
+  /** Absent for a reviewer, who has no records of their own. */
+  onTeamChange?: (includesTeam: boolean) => void;
+}
+
+function fitExtent(extent: Bounds, size: Size): MapCamera {
+  const { center, metersPerPoint } = fitRegion(toRegion(extent), size);
+  return {
+    center,
+    metersPerPoint: Math.max(metersPerPoint / UNCOVERED_SHARE, STREET_METERS_PER_POINT),
+  };
+}
+
+export function AssessmentMap({
+  scope,
+  extent,
+  isEmpty,
+  onTeamChange,
+}: AssessmentMapProps): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const showToast = useToast();
+  const { role } = useSession().user;
+  const { fix, requestPosition } = useOwnPosition();
+  const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
+  const controller = useMapController(size => fitExtent(extent, size));
+  const { projection, setCamera } = controller;
+  const viewport = projection && {
+    bounds: getVisibleBounds(projection),
+    metersPerPoint: projection.metersPerPoint,
+  };
+  const {
+    data: clusters = [],
+    isError,
+    refetch,
+  } = useMapClustersQuery(viewport && isFocused ? { scope, viewport } : skipToken);
+
+  function openRecord({ id }: MapRecord): void {
+    setListedRecords(null);
+    navigation.navigate(role === 'reviewer' ? 'ReviewDetail' : 'AssessmentDetail', {
+      assessmentId: id,
+    });
+  }
+
+  function handleClusterPress({ lat, lng, records }: MapCluster): void {
+    const center = { lat, lng };
+    const isInseparable = records.every(
+      record => getDistanceM(record, center) <= INSEPARABLE_DISTANCE_M,
+    );
+    if (records.length === 1) openRecord(records[0]!);
+    else if (records.length > 1 && isInseparable) setListedRecords(records);
+    else if (projection) setCamera(zoomCamera({ ...projection, center }, CLUSTER_ZOOM_STEP));
+  }
+
+  async function showOwnPosition(): Promise<void> {
+    const result = await requestPosition();
+    if (result.status === 'success') {
+      setCamera({ center: result.fix, metersPerPoint: STREET_METERS_PER_POINT });
+    } else {
+      const isDenied = result.status === 'denied';
+      showToast(
+        isDenied
+          ? 'Allow location in Settings to see your position.'
+          : 'No GPS position yet. Try again outdoors.',
+        'error',
+      );
+    }
+  }
+
+  const markers = clusters.map(cluster =>
+    createClusterMarker(cluster, () => handleClusterPress(cluster)),
+  );
+  if (fix) {
+    markers.unshift({
+      key: 'own-position',
+      position: fix,
+      content: <OwnPositionDot />,
+      anchor: 'center',
+      accessibilityLabel: 'Your position',
+    });
+  }
+
+  return (
+    <MapCanvas
+      controller={controller}
+      markers={markers}
+      isInteractive
+      controls={
+        <IconButton
+          icon="locate"
+          label="Show my position"
+          variant="outlined"
+          onPress={() => void showOwnPosition()}
+        />
+      }
+      style={styles.map}
+    >
+      <Column gap="sm" style={styles.panel}>
+        {isError && (
+          <Notice
+            tone="error"
+            message="The assessments could not be loaded."
+            action={{ label: 'Retry', onPress: refetch }}
+          />
+        )}
+        {isEmpty && (
+          <Notice
+            icon="location-outline"
+            message="No assessments on the map yet. Each appears here once it has a position."
+          />
+        )}
+        <Card style={styles.legend}>
+          {onTeamChange && (
+            <>
+              <SwitchRow
+                label="Show the team’s assessments"
+                value={scope.includesTeam}
+                onChange={onTeamChange}
+              />
+              <Divider />
+            </>
+          )}
+          <MapLegend />
+        </Card>
+      </Column>
+      {listedRecords && (
+        <ClusterSheet
+          records={listedRecords}
+          onSelect={openRecord}
+          onClose={() => setListedRecords(null)}
+        />
+      )}
+    </MapCanvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  panel: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxDialogWidth },
+  legend: { gap: 0, paddingVertical: 0 },
+});

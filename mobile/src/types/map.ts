@@ -1,0 +1,29 @@
+import type { Assessment, Bounds, Designation, Position } from '@aftermark/domain';
+
+export interface MapScope {
+  incidentId: string;
+  includesTeam: boolean;
+}
+
+export interface MapExtent {
+  incidentId: string;
+  /** The area in which the markers lie, or `null` when no record has a position. */
+  bounds: Bounds | null;
+}
+
+export interface MapViewport {
+  bounds: Bounds;
+  /** The ground distance of one layout point. */
+  metersPerPoint: number;
+}
+
+export interface MapRecord
+  extends Position, Pick<Assessment, 'id' | 'street' | 'unit' | 'designation' | 'status'> {}
+
+/** One marker: a single record, or the records too close together to draw apart. */
+export interface MapCluster extends Position {
+  recordCount: number;
+  countByDesignation: Record<Designation, number>;
+  /** The members, or an empty list when the cluster comes from aggregated cells. */
+  records: MapRecord[];
+}
