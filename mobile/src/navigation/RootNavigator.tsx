@@ -15,6 +15,9 @@ import { MunicipalityFormScreen } from '../screens/admin/MunicipalityFormScreen'
 import { PlaceImportScreen } from '../screens/admin/PlaceImportScreen';
 import { UsersScreen } from '../screens/admin/UsersScreen';
 import { IncidentPickerScreen } from '../screens/home/IncidentPickerScreen';
+import { CameraScreen } from '../screens/photos/CameraScreen';
+import { MatchPhotosScreen } from '../screens/photos/MatchPhotosScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { ConflictScreen } from '../screens/sync/ConflictScreen';
@@ -50,6 +53,13 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="LicenseRequired" component={LicenseRequiredScreen} />
         <Stack.Screen name="IncidentPicker" component={IncidentPickerScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="MatchPhotos" component={MatchPhotosScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

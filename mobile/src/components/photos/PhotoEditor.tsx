@@ -1,0 +1,133 @@
+import { LIMITS } from '@aftermark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
+import { useSetCoverPhotoMutation, useSetPhotoCaptionMutation } from '../../store/photoEndpoints';
+import { SPACING } from '../../theme';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  Chip,
+  ChipRow,
+  Column,
+  IconButton,
+  Notice,
+  Row,
+  TextField,
+} from '../ui';
+import { MovePhotoSheet } from './MovePhotoSheet';
+import { PhotoImage } from './PhotoImage';
+import { PhotoErrors } from './PhotoMessages';
+import { describeCapture } from './photoText';
+import { PhotoFrame } from './PhotoThumbnail';
+import { RemovePhotosDialog } from './RemovePhotosDialog';
+
+const CAPTION_SUGGESTIONS = ['Front', 'Roof', 'Interior', 'Water line'];
+
+interface PhotoEditorProps {
+  photo: AnnotatedPhoto;
+  incidentId: string;
+  isCover: boolean;
+  onClose: () => void;
+}
+
+/** Every change is saved at once, so closing the sheet in any way loses nothing. */
+export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditorProps): ReactNode {
+  const navigation = useNavigation();
+  const [step, setStep] = useState<'edit' | 'move' | 'remove'>('edit');
+  const [caption, setCaption] = useState(photo.caption ?? '');
+  const [saveCaption, captionSave] = useSetPhotoCaptionMutation();
+  const [setCoverPhoto, coverSave] = useSetCoverPhotoMutation();
+
+  function changeCaption(text: string): void {
+    setCaption(text);
+    void saveCaption({ photoId: photo.id, caption: text });
+  }
+
+  function openViewer(): void {
+    onClose();
+    navigation.navigate('PhotoViewer', { assessmentId: photo.assessmentId, photoId: photo.id });
+  }
+
+  if (step === 'move')
+    return (
+      <MovePhotoSheet photo={photo} incidentId={incidentId} onCancel={() => setStep('edit')} />
+    );
+  if (step === 'remove')
+    return <RemovePhotosDialog photoIds={[photo.id]} onCancel={() => setStep('edit')} />;
+  return (
+    <BottomSheet isOpen title={isCover ? 'Cover photo' : photo.label} onClose={onClose}>
+      <Column gap="xs">
+        <PhotoFrame>
+          <PhotoImage photo={photo} contentFit="cover" />
+          <IconButton
+            icon="expand"
+            label="View full screen"
+            variant="overlay"
+            onPress={openViewer}
+            style={styles.expandButton}
+          />
+        </PhotoFrame>
+        <AppText variant="caption" color="mutedText">
+          {describeCapture(photo)}
+        </AppText>
+      </Column>
+      {photo.notices.map(({ kind, message }) => (
+        <Notice key={kind} tone="warning" icon="warning" message={message} />
+      ))}
+      <TextField
+        label="Caption"
+        placeholder="Optional"
+        value={caption}
+        maxLength={LIMITS.captionLength}
+        enterKeyHint="done"
+        onChangeText={changeCaption}
+      />
+      <ChipRow label="Suggestions">
+        {CAPTION_SUGGESTIONS.map(suggestion => (
+          <Chip
+            key={suggestion}
+            label={suggestion}
+            isSelected={caption === suggestion}
+            onPress={() => changeCaption(suggestion)}
+          />
+        ))}
+      </ChipRow>
+      <PhotoErrors error={captionSave.error ?? coverSave.error} />
+      <Row isWrapping>
+        {!isCover && (
+          <Button
+            label="Make cover"
+            variant="secondary"
+            isCompact
+            onPress={() => void setCoverPhoto(photo.id)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label="Move"
+          aria-label="Move to another assessment"
+          variant="secondary"
+          isCompact
+          onPress={() => setStep('move')}
+          style={styles.action}
+        />
+        <Button
+          label="Remove"
+          variant="dangerSecondary"
+          isCompact
+          onPress={() => setStep('remove')}
+          style={styles.action}
+        />
+      </Row>
+      <Button label="Done" onPress={onClose} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  expandButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  action: { flexGrow: 1 },
+});

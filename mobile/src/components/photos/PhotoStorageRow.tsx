@@ -1,0 +1,45 @@
+import { formatBytes, formatCount } from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
+import { getErrorMessage } from '../../store/appError';
+import { useFreePhotoSpaceMutation, usePhotoStorageQuery } from '../../store/photoEndpoints';
+import { Button, ConfirmDialog, ValueRow } from '../ui';
+
+export function PhotoStorageRow(): ReactNode {
+  const { data: usage, isError } = usePhotoStorageQuery();
+  const [freePhotoSpace, { error, isLoading }] = useFreePhotoSpaceMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!usage) return <ValueRow label="Photos" value={isError ? 'Unknown' : '…'} />;
+
+  async function handleConfirm(): Promise<void> {
+    const result = await freePhotoSpace();
+    if (!result.error) setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <ValueRow
+        label={formatCount(usage.photoCount, 'photo')}
+        value={formatBytes(usage.totalBytes)}
+      />
+      {usage.uploadedBytes > 0 && (
+        <Button
+          label="Free up space"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        icon="cloud-done-outline"
+        title={`Free up ${formatBytes(usage.uploadedBytes)}?`}
+        message="Photos that the server has received are removed from this phone. You can still view them online. Unsent photos stay."
+        confirmLabel="Remove uploaded photos"
+        isLoading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={() => void handleConfirm()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatDateTime, formatDistance } from '@aftermark/domain';
+import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
+import type { UploadFailureReason } from '../../types/photos';
+
+export const UPLOAD_FAILURE_MESSAGES: Record<UploadFailureReason, string> = {
+  missing_file: 'The file is missing from this phone.',
+  damaged_file: 'The file on this phone is damaged.',
+  interrupted: 'The upload was interrupted.',
+  refused: 'The server did not accept the file.',
+  server_error: 'The server had a problem.',
+  server_full: 'The server’s storage is full. Tell your administrator.',
+};
+
+/** "Jul 11, 2026, 10:42 AM · 12 m from the pin". */
+export function describeCapture({ takenAt, distanceM }: AnnotatedPhoto): string {
+  const time = formatDateTime(takenAt);
+  return distanceM === null ? time : `${time} · ${formatDistance(distanceM)} from the pin`;
+}

@@ -1,0 +1,172 @@
+import {
+  DESIGNATION_COLORS,
+  formatAddress,
+  formatCount,
+  formatDateTime,
+  formatTime,
+  getPhotoNotices,
+  LIMITS,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DesignationBadge } from '../../components/assessments';
+import { DestinationBadge } from '../../components/photos/DestinationList';
+import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
+import {
+  AppText,
+  Card,
+  CheckboxRow,
+  Icon,
+  ListRow,
+  Notice,
+  Row,
+  Touchable,
+} from '../../components/ui';
+import { useServices } from '../../hooks/useRuntime';
+import { SIZES, useTheme } from '../../theme';
+import type { BatchPhoto, PhotoSource } from '../../types/photos';
+import type { BatchGroup } from './groupBatchPhotos';
+
+interface PhotoGridProps {
+  photos: BatchPhoto[];
+  onPhotoPress: (photo: BatchPhoto) => void;
+}
+
+interface BatchGroupCardProps extends Pick<PhotoGridProps, 'onPhotoPress'> {
+  group: BatchGroup;
+  incidentStartDate: string;
+  onSelect: (isSelected: boolean) => void;
+}
+
+function getTimestamp({ takenAtMs }: PhotoSource): string | null {
+  return takenAtMs === null ? null : new Date(takenAtMs).toISOString();
+}
+
+export function describeSource(source: PhotoSource): string {
+  const timestamp = getTimestamp(source);
+  const parts = [
+    source.fileName,
+    timestamp ? formatDateTime(timestamp) : 'No time',
+    !source.position && 'No position',
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Fills a `PhotoFrame` with a picked file. */
+export function SourceImage({ source }: { source: PhotoSource }): ReactNode {
+  const { ImageView } = useServices();
+  return (
+    <>
+      <Icon name="image-outline" size="lg" />
+      <View style={StyleSheet.absoluteFill}>
+        <ImageView source={{ uri: source.uri }} contentFit="cover" />
+      </View>
+    </>
+  );
+}
+
+function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps): ReactNode {
+  return (
+    <Row isWrapping>
+      {photos.map(photo => {
+        const timestamp = getTimestamp(photo.source);
+        return (
+          <Touchable
+            key={photo.source.uri}
+            aria-label={describeSource(photo.source)}
+            onPress={() => onPhotoPress(photo)}
+          >
+            <PhotoFrame style={styles.thumbnail}>
+              <SourceImage source={photo.source} />
+            </PhotoFrame>
+            <AppText variant="small" color="mutedText" isCentered>
+              {timestamp ? formatTime(timestamp) : 'No time'}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+function listWarnings({ destination, photos }: BatchGroup, incidentStartDate: string): string[] {
+  const notices = photos.flatMap(({ source }) => {
+    const takenAt = getTimestamp(source) ?? incidentStartDate;
+    return getPhotoNotices(
+      { lat: null, lng: null, ...source.position, takenAt },
+      destination,
+      incidentStartDate,
+    );
+  });
+  const countNotices = (kind: string): number =>
+    notices.filter(notice => notice.kind === kind).length;
+  const warnings = [
+    [countNotices('far_from_pin'), 'taken far from this address.'],
+    [countNotices('before_incident'), 'taken before the incident began.'],
+    [
+      destination.photoCount + photos.length - LIMITS.photosPerAssessment,
+      `over the limit of ${LIMITS.photosPerAssessment}.`,
+    ],
+  ] as const;
+  return warnings
+    .filter(([count]) => count > 0)
+    .map(([count, text]) => `${formatCount(count, 'photo')} ${text}`);
+}
+
+export function BatchGroupCard({
+  group,
+  incidentStartDate,
+  onSelect,
+  onPhotoPress,
+}: BatchGroupCardProps): ReactNode {
+  const { colors } = useTheme();
+  const { destination, photos, lockMessage, isSelected } = group;
+  const { designation, newDraftFields, status } = destination;
+  const photoCount = formatCount(photos.length, 'photo');
+  const warnings = listWarnings(group, incidentStartDate);
+  const title =
+    newDraftFields && !newDraftFields.street ? 'Unknown address' : formatAddress(destination);
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      stripeColor={designation ? DESIGNATION_COLORS[designation].background : colors.inputBorder}
+    >
+      <ListRow title={title}>
+        {designation && <DesignationBadge designation={designation} />}
+        <DestinationBadge destination={destination} />
+      </ListRow>
+      <PhotoGrid photos={photos} onPhotoPress={onPhotoPress} />
+      {warnings.length > 0 && <Notice tone="warning" icon="warning" message={warnings.join(' ')} />}
+      {lockMessage ? (
+        <Notice icon="lock-closed" message={lockMessage} />
+      ) : (
+        <CheckboxRow
+          label={newDraftFields ? `Start a draft with ${photoCount}` : `Add ${photoCount}`}
+          description={
+            status === 'submitted' ? 'The assessment is withdrawn and submitted again.' : undefined
+          }
+          isChecked={isSelected}
+          onPress={() => onSelect(!isSelected)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function UnassignedCard(props: PhotoGridProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Card role="group" aria-label="Unassigned photos" stripeColor={colors.inputBorder}>
+      <ListRow
+        title={`${formatCount(props.photos.length, 'photo')} unassigned`}
+        description="No address is a clear match. Tap a photo to choose one."
+      />
+      <PhotoGrid {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: SIZES.thumbnail, height: SIZES.thumbnail },
+});

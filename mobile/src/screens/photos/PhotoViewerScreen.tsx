@@ -1,0 +1,122 @@
+import { formatAddress } from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeCapture } from '../../components/photos/photoText';
+import {
+  AppText,
+  Column,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Notice,
+  Row,
+} from '../../components/ui';
+import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { SPACING } from '../../theme';
+import type { RootScreenProps } from '../../types/navigation';
+import { IDENTITY_TRANSFORM } from '../../utils/geometry';
+import { DarkScreen } from './DarkScreen';
+import { PhotoPager, ZOOMED_SCALE } from './PhotoPager';
+
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PhotoViewer'>): ReactNode {
+  const { assessmentId, photoId } = route.params;
+  const { assessment, photos, isLoading, isError, refetch } = useAssessmentPhotos(assessmentId);
+  const [size, handleLayout] = useLayoutSize();
+  const [zoom, setZoom] = useState(IDENTITY_TRANSFORM);
+  const index = photos.findIndex(({ id }) => id === photoId);
+  const photo = photos[index];
+  const isZoomed = zoom.scale > 1;
+  const frameProps = {
+    title: assessment ? formatAddress(assessment) : 'Photos',
+    onClose: () => navigation.goBack(),
+  };
+
+  function showPhoto(nextIndex: number): void {
+    setZoom(IDENTITY_TRANSFORM);
+    navigation.setParams({ photoId: photos[nextIndex]!.id });
+  }
+
+  if (!photo) {
+    return (
+      <DarkScreen {...frameProps} subtitle="">
+        {isError && <ErrorState onRetry={refetch} />}
+        {!isError && !isLoading && (
+          <EmptyState icon="image-outline" title="This photo has been removed" />
+        )}
+      </DarkScreen>
+    );
+  }
+  return (
+    <DarkScreen
+      {...frameProps}
+      subtitle={`${photo.label} of ${photos.length}`}
+      trailing={
+        <IconButton
+          icon={isZoomed ? 'contract' : 'expand'}
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          color="white"
+          onPress={() => setZoom({ ...IDENTITY_TRANSFORM, scale: isZoomed ? 1 : ZOOMED_SCALE })}
+        />
+      }
+    >
+      <View onLayout={handleLayout} style={styles.pager}>
+        {size && (
+          <PhotoPager
+            photos={photos}
+            index={index}
+            size={size}
+            zoom={zoom}
+            onIndexChange={showPhoto}
+            onZoomChange={setZoom}
+          />
+        )}
+      </View>
+      <Column gap="md" style={styles.details}>
+        {photo.notices.length > 0 && (
+          <Notice
+            tone="warning"
+            icon="warning"
+            message={photo.notices.map(notice => notice.message).join(' ')}
+          />
+        )}
+        <Row>
+          <IconButton
+            icon="chevron-back"
+            label="Previous photo"
+            variant="outlined"
+            color="white"
+            isDisabled={index === 0}
+            onPress={() => showPhoto(index - 1)}
+          />
+          <Column isFlexible>
+            {photo.caption && (
+              <AppText variant="largeStrong" color="white" isCentered>
+                {photo.caption}
+              </AppText>
+            )}
+            <AppText variant="caption" color="mutedText" isCentered>
+              {describeCapture(photo)}
+            </AppText>
+          </Column>
+          <IconButton
+            icon="chevron-forward"
+            label="Next photo"
+            variant="outlined"
+            color="white"
+            isDisabled={index === photos.length - 1}
+            onPress={() => showPhoto(index + 1)}
+          />
+        </Row>
+      </Column>
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1, overflow: 'hidden' },
+  details: { padding: SPACING.lg },
+});
