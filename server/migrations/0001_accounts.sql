@@ -131,6 +131,7 @@ CREATE TABLE places (
   state text NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
+  population integer,
   name_key text NOT NULL,
   county_key text NOT NULL,
   state_name_key text NOT NULL,

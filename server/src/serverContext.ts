@@ -9,4 +9,6 @@ export interface ServerContext {
   logger: Logger;
   /** Tells the organization's connected clients to pull. Call it after the commit. */
   notifyChanges(organizationId: string): void;
+  /** Starts delivery of the mail outbox. Call it after the commit. */
+  sendQueuedMail(): void;
 }

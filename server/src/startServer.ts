@@ -5,17 +5,22 @@ import type { AddressInfo } from 'node:net';
 import { format } from 'node:url';
 import type { Logger } from 'pino';
 import { createApp, type AppOptions } from './app';
+import { deleteExpiredCredentials } from './auth/deleteExpiredCredentials';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './database/databaseChecks';
 import { createPool } from './database/pool';
 import { closeHttpServer } from './http/closeHttpServer';
 import { startLiveUpdates } from './live/liveUpdates';
+import { startMailSender } from './mail/startMailSender';
+import { createMediaStore } from './photos/mediaStore';
 import type { ServerContext } from './serverContext';
 import type { Settings } from './settings';
+import { startPeriodicTask } from './startPeriodicTask';
 
 // A photo on a weak cellular link, or a county's address file, takes minutes to upload.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 // Longer than the 60 s for which load balancers reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const CREDENTIAL_CLEANUP_INTERVAL_MS = 60 * 60_000;
 
 export interface ServerOptions extends AppOptions {
   settings: Settings;
@@ -33,6 +38,7 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
   try {
     await mkdir(directory, { recursive: true, mode: 0o700 });
     await access(directory, constants.W_OK);
+    await createMediaStore(directory).initialize();
   } catch (cause) {
     throw new Error(`MEDIA_DIRECTORY is not a writable directory: ${directory}`, { cause });
   }
@@ -69,8 +75,21 @@ export async function startServer({
     const liveUpdates = await startLiveUpdates({ pool, settings, logger });
     cleanupSteps.push(liveUpdates.close);
 
-    const { notifyChanges } = liveUpdates;
-    const context: ServerContext = { pool, settings, logger, notifyChanges };
+    const mailSender = startMailSender({ pool, settings, logger });
+    const credentialCleanup = startPeriodicTask({
+      intervalMs: CREDENTIAL_CLEANUP_INTERVAL_MS,
+      run: () => deleteExpiredCredentials(pool),
+      onError: error => logger.warn({ err: error }, 'Deleting expired credentials failed'),
+    });
+    cleanupSteps.push(mailSender.stop, credentialCleanup.stop);
+
+    const context: ServerContext = {
+      pool,
+      settings,
+      logger,
+      notifyChanges: liveUpdates.notifyChanges,
+      sendQueuedMail: mailSender.trigger,
+    };
     const httpServer = createServer(
       { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
       createApp(context, appOptions),

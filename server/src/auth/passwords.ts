@@ -1,4 +1,13 @@
+import { LIMITS } from '@aftermark/domain';
 import { hash, verify } from '@node-rs/argon2';
+import { z } from 'zod';
+
+export const PASSWORD_HINT = `Use at least ${LIMITS.passwordMinimumLength} characters.`;
+
+export const newPasswordSchema = z
+  .string(PASSWORD_HINT)
+  .min(LIMITS.passwordMinimumLength)
+  .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters.`);
 
 /** Keyboards encode an accented letter in different ways; NFKC makes them equal. */
 function normalizePassword(password: string): string {

@@ -63,3 +63,12 @@ export async function findSession(
 export async function deleteSession(database: Queryable, tokenHash: Buffer): Promise<void> {
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
+
+/** Also deletes the member's authorization codes, each of which would become a session. */
+export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+  await database.query(
+    `WITH codes AS (DELETE FROM one_time_tokens WHERE user_id = $1 AND purpose = 'authorization_code')
+     DELETE FROM sessions WHERE user_id = $1`,
+    [userId],
+  );
+}

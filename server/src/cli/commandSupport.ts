@@ -1,8 +1,10 @@
+import type { Organization } from '@aftermark/domain';
 import { InvalidArgumentError } from 'commander';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 import { assertDatabaseMigrated, assertDatabaseReachable } from '../database/databaseChecks';
-import { createPool } from '../database/pool';
+import { createPool, type Queryable } from '../database/pool';
+import { findOrganization } from '../organizations/organizationQueries';
 import { parseSetting } from '../settings';
 
 /** Runs `operation` with a pool for `DATABASE_URL`, whatever the state of its schema. */
@@ -34,4 +36,16 @@ export function createOptionParser<Output>(schema: z.ZodType<Output>): (value: s
     if (!result.success) throw new InvalidArgumentError(result.error.issues[0]!.message);
     return result.data;
   };
+}
+
+export async function requireOrganization(
+  database: Queryable,
+  organizationId: string,
+): Promise<Organization> {
+  const organization = await findOrganization(database, organizationId);
+  if (!organization)
+    throw new Error(
+      `No organization has the id ${organizationId}. Run list-organizations to see the ids.`,
+    );
+  return organization;
 }

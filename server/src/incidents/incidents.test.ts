@@ -1,11 +1,7 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../../test/support/testServer';
+import { expect, test } from 'vitest';
+import { useTestServer } from '../../../test/support/useTestServer';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await useTestServer();
 
 test('lists only the incidents of the organization, newest first', async () => {
   const { admin, assessor, incident } = await server.createOrganization();

@@ -1,9 +1,21 @@
-import type { Role, User } from '@aftermark/domain';
+import type { Member, Role, User } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 
 /** Selects a `User` from `users` joined with `accounts`. */
 export const USER_COLUMNS = `users.id, users.account_id AS "authSubject", users.org_id AS "orgId",
   accounts.email, users.display_name AS "displayName", users.role, users.active`;
+
+const SELECT_MEMBERS = `SELECT ${USER_COLUMNS},
+    (SELECT max(expires_at) FROM one_time_tokens WHERE user_id = users.id AND purpose = 'invitation')
+      AS "invitationExpiresAt",
+    (SELECT coalesce(json_agg(device ORDER BY "lastSyncAt" DESC), '[]') FROM (
+       SELECT id, model, app_version AS "appVersion", draft_count AS "draftCount",
+         unsent_assessment_count AS "unsentAssessmentCount", unsent_photo_count AS "unsentPhotoCount",
+         to_char(last_sync_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSyncAt"
+       FROM devices WHERE user_id = users.id
+     ) AS device) AS devices
+  FROM users JOIN accounts ON accounts.id = users.account_id
+  WHERE users.org_id = $1`;
 
 export interface NewUser {
   orgId: string;
@@ -39,4 +51,40 @@ export async function markUserJoined(
     userId,
     displayName,
   ]);
+}
+
+export async function listMembers(database: Queryable, organizationId: string): Promise<Member[]> {
+  const { rows } = await database.query<Member>(
+    `${SELECT_MEMBERS} ORDER BY lower(display_name), email`,
+    [organizationId],
+  );
+  return rows;
+}
+
+export async function findMember(
+  database: Queryable,
+  organizationId: string,
+  userId: string,
+): Promise<Member | undefined> {
+  const { rows } = await database.query<Member>(`${SELECT_MEMBERS} AND users.id = $2`, [
+    organizationId,
+    userId,
+  ]);
+  return rows[0];
+}
+
+export async function updateUser(database: Queryable, { id, role, active }: User): Promise<void> {
+  await database.query('UPDATE users SET role = $2, active = $3 WHERE id = $1', [id, role, active]);
+}
+
+/** An admin who has not accepted the invitation does not count. */
+export async function hasActiveAdmin(
+  database: Queryable,
+  organizationId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    "SELECT FROM users WHERE org_id = $1 AND role = 'admin' AND active AND joined_at IS NOT NULL LIMIT 1",
+    [organizationId],
+  );
+  return rowCount === 1;
 }

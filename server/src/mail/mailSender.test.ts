@@ -1,0 +1,59 @@
+import { createApiClient } from '@aftermark/api-client';
+import { expect, onTestFinished, test } from 'vitest';
+import { startSmtpInbox } from '../../../test/support/smtpInbox';
+import {
+  startTestServer,
+  type TestServer,
+  type TestServerOptions,
+} from '../../../test/support/testServer';
+
+const POLL_OPTIONS = { timeout: 30_000 };
+
+async function startServer(options?: TestServerOptions) {
+  const server = await startTestServer(options);
+  onTestFinished(server.close);
+  return server;
+}
+
+async function listAttemptCounts({ pool }: TestServer): Promise<number[]> {
+  return (await pool.query('SELECT attempt_count FROM mail_outbox')).rows.map(
+    row => row.attempt_count,
+  );
+}
+
+test('an SMTP outage loses no invitation', async () => {
+  const server = await startServer();
+  const { admin } = await server.createOrganization('Doña Ana County');
+  await server.inbox.close();
+  await admin.client.inviteUser({ body: { email: 'ana@example.org', role: 'assessor' } });
+  await expect
+    .poll(async () => (await listAttemptCounts(server))[0], POLL_OPTIONS)
+    .toBeGreaterThan(1);
+
+  const inbox = await startSmtpInbox(server.inbox.port);
+  onTestFinished(inbox.close);
+  const message = await inbox.waitForMessage('ana@example.org');
+  expect(message.subject).toBe('Join Doña Ana County on Aftermark');
+  expect((await fetch(message.link)).status).toBe(200);
+});
+
+test('two instances deliver each message once and keep no copy of its link', async () => {
+  const server = await startServer();
+  const second = await startServer({
+    database: server.database,
+    settings: { smtpUrl: server.inbox.url },
+  });
+  const { admin } = await server.createOrganization();
+  const clients = [
+    admin.client,
+    createApiClient({ baseUrl: second.url, getToken: () => admin.token }),
+  ];
+  const emails = Array.from({ length: 10 }, (_, index) => `member${index}@example.org`);
+  await Promise.all(
+    emails.map((email, index) =>
+      clients[index % 2]!.inviteUser({ body: { email, role: 'assessor' } }),
+    ),
+  );
+  await expect.poll(() => listAttemptCounts(server), POLL_OPTIONS).toEqual([]);
+  expect(server.inbox.messages.map(({ to }) => to).sort()).toEqual(emails);
+});

@@ -1,0 +1,70 @@
+import { createTransport } from 'nodemailer';
+import type { ServerContext } from '../serverContext';
+import { startPeriodicTask, type PeriodicTask } from '../startPeriodicTask';
+import {
+  claimNextMessage,
+  deleteMessage,
+  rescheduleMessage,
+  type QueuedMessage,
+} from './outboxQueries';
+
+/** Polling finds retries, and the messages that the CLI queued. */
+const POLL_INTERVAL_MS = 2_000;
+const SMTP_TIMEOUT_MS = 20_000;
+const MAXIMUM_BACKOFF_SECONDS = 30;
+/** A 5xx reply is retried too, since the operator may correct the relay or `SMTP_URL`. */
+const REFUSAL_BACKOFF_SECONDS = 15 * 60;
+
+interface SmtpError {
+  code?: string;
+  responseCode?: number;
+}
+
+export function startMailSender({
+  pool,
+  settings,
+  logger,
+}: Pick<ServerContext, 'pool' | 'settings' | 'logger'>): PeriodicTask {
+  const transport = createTransport({
+    url: settings.smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  async function deliverMessage({
+    id,
+    recipient,
+    subject,
+    body,
+    attemptCount,
+  }: QueuedMessage): Promise<void> {
+    try {
+      await transport.sendMail({ from: settings.mailFrom, to: recipient, subject, text: body });
+    } catch (error) {
+      const { code, responseCode = 0, message } = error as Error & SmtpError;
+      // A reply from the relay may quote the recipient, so only its code is logged.
+      const reason = responseCode || message;
+      logger.warn({ messageId: id, attemptCount, code, reason }, 'Mail delivery failed');
+      const backoffSeconds = Math.min(2 ** (attemptCount - 1), MAXIMUM_BACKOFF_SECONDS);
+      return rescheduleMessage(
+        pool,
+        id,
+        responseCode >= 500 ? REFUSAL_BACKOFF_SECONDS : backoffSeconds,
+      );
+    }
+    await deleteMessage(pool, id);
+  }
+
+  return startPeriodicTask({
+    intervalMs: POLL_INTERVAL_MS,
+    async run(signal) {
+      while (!signal.aborted) {
+        const message = await claimNextMessage(pool);
+        if (!message) return;
+        await deliverMessage(message);
+      }
+    },
+    onError: error => logger.warn({ err: error }, 'Reading the mail outbox failed'),
+  });
+}

@@ -1,0 +1,64 @@
+import { LIMITS, type Place } from '@aftermark/domain';
+import type { Queryable } from '../database/pool';
+import type { CountyPlace } from './joinCensusRows';
+import { toPlaceKey } from './placeKeys';
+
+/** "District of Columbia" has the most words. */
+const STATE_WORD_COUNTS = [1, 2, 3];
+
+/** Replaces the stored places of every state that occurs in `places`. */
+export async function replacePlaces(transaction: Queryable, places: CountyPlace[]): Promise<void> {
+  const states = [...new Set(places.map(place => place.state))];
+  const rows = places.map(({ externalPlaceId, countyId, stateName, ...place }) => ({
+    ...place,
+    external_place_id: externalPlaceId,
+    county_id: countyId,
+    name_key: toPlaceKey(place.name),
+    county_key: toPlaceKey(place.county),
+    state_name_key: toPlaceKey(stateName),
+  }));
+  await transaction.query('DELETE FROM places WHERE state = ANY($1)', [states]);
+  await transaction.query(
+    'INSERT INTO places SELECT * FROM json_populate_recordset(NULL::places, $1)',
+    [JSON.stringify(rows)],
+  );
+  await transaction.query('ANALYZE places');
+}
+
+export async function hasPlaces(database: Queryable): Promise<boolean> {
+  return (await database.query('SELECT FROM places LIMIT 1')).rowCount === 1;
+}
+
+/** Lists each way to read `text` as a name and an optional state, since the comma is optional. */
+function listInterpretations(text: string): { name: string; state?: string }[] {
+  const words = toPlaceKey(text).split(' ');
+  const withState = STATE_WORD_COUNTS.map(count => ({
+    name: words.slice(0, -count).join(' ').replace(/ co$/, ' county'),
+    state: words.slice(-count).join(' '),
+  }));
+  return [{ name: words.join(' ') }, ...withState]
+    .filter(({ name }) => name)
+    .map(search => ({
+      ...search,
+      name: search.name.replace(/^(city|town|village|borough|twp) of (.+)/, '$2 $1'),
+    }));
+}
+
+/** Finds the places whose name starts with `text`, and every place of a county named `text`. */
+export async function searchPlaces(database: Queryable, text: string): Promise<Place[]> {
+  const { rows } = await database.query<Place>(
+    `SELECT external_place_id AS "externalPlaceId", name, county, state, lat, lng FROM (
+       SELECT DISTINCT ON (external_place_id) places.*,
+         county_key = search.name OR starts_with(name_key || ' ', search.name || ' ') AS is_whole_word
+       FROM json_to_recordset($1) AS search (name text, state text)
+       JOIN places ON county_key = search.name
+         OR (name_key ~>=~ search.name AND name_key ~<~ (search.name || '~'))
+       WHERE search.state IS NULL OR search.state IN (lower(places.state), state_name_key)
+       ORDER BY external_place_id, county_key = search.name DESC, population DESC
+     ) AS matches
+     ORDER BY is_whole_word DESC, state, county, external_place_id = county_id, name
+     LIMIT $2`,
+    [JSON.stringify(listInterpretations(text)), LIMITS.idsPerList],
+  );
+  return rows;
+}

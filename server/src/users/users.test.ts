@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { signIn, submitForm } from '../../../test/support/signIn';
+import { useTestServer } from '../../../test/support/useTestServer';
+import { findAccountByEmail } from '../auth/accountQueries';
+import { generateToken } from '../auth/tokens';
+
+const server = await useTestServer();
+
+async function inviteToNewOrganization(email = `${randomUUID()}@example.org`) {
+  const { admin } = await server.createOrganization();
+  const member = await admin.client.inviteUser({ body: { email, role: 'admin' } });
+  const { link } = await server.inbox.waitForMessage(email);
+  return { admin, email, member, link, params: { id: member.id } };
+}
+
+describe('invitations', () => {
+  test('the mailed link sets name and password, once', async () => {
+    const { admin, email, member, link } = await inviteToNewOrganization();
+    expect(member.invitationExpiresAt).not.toBeNull();
+    const page = await fetch(link);
+    const fields = { name: ' Ana Peña ', password: generateToken() };
+    expect((await submitForm(page, fields)).status).toBe(200);
+    expect((await submitForm(page, fields)).status).toBe(410);
+
+    await expect(signIn(server.url, { email, ...fields })).resolves.toBeTypeOf('string');
+    const { users } = await admin.client.listUsers();
+    expect(users).toContainEqual({ ...member, displayName: 'Ana Peña', invitationExpiresAt: null });
+  });
+
+  test('a refused form keeps the name and the link', async () => {
+    const { link } = await inviteToNewOrganization();
+    const refusal = await submitForm(await fetch(link), { name: 'Ana', password: '' });
+    expect(refusal.status).toBe(422);
+    expect(await refusal.text()).toContain('value="Ana"');
+    expect((await fetch(link)).status).toBe(200);
+  });
+
+  test('an existing account joins another organization and keeps its password', async () => {
+    const { user } = (await server.createOrganization()).reviewer;
+    const account = await findAccountByEmail(server.pool, user.email);
+    const { member, link } = await inviteToNewOrganization(user.email);
+    expect(member).toMatchObject({ authSubject: user.authSubject, displayName: user.email });
+
+    const page = await fetch(link);
+    expect((await submitForm(page, { name: 'Ana', password: generateToken() })).status).toBe(200);
+    expect(await page.text()).not.toContain('type="password"');
+    expect(await findAccountByEmail(server.pool, user.email)).toEqual(account);
+  });
+
+  test('an address that is invalid, or already invited in any letter case, is refused', async () => {
+    const { admin, email } = await inviteToNewOrganization();
+    const invite = (address: string) =>
+      admin.client.inviteUser({ body: { email: address, role: 'assessor' } });
+    await expect(invite(email.toUpperCase())).rejects.toMatchObject({
+      fieldErrors: { email: expect.stringContaining('already in the list') },
+    });
+    await expect(invite('a@example.org\r\nBcc: b@example.org')).rejects.toThrow(
+      'Enter an e-mail address',
+    );
+  });
+
+  test('an expired link says what to do, and resending replaces it', async () => {
+    const { admin, email, link, params } = await inviteToNewOrganization();
+    await server.pool.query(
+      "UPDATE one_time_tokens SET expires_at = expires_at - interval '7 days'",
+    );
+    expect(await (await fetch(link)).text()).toContain(
+      'ask your administrator to send a new invitation',
+    );
+
+    const links = [];
+    for (let index = 0; index < 2; index++) {
+      await admin.client.resendInvitation({ params });
+      links.push((await server.inbox.waitForMessage(email)).link);
+    }
+    const pages = await Promise.all(links.map(url => fetch(url)));
+    expect(pages.map(page => page.status)).toEqual([410, 200]);
+  });
+
+  test('revoking removes the invitation, but never a member who has joined', async () => {
+    const { admin, email, link, params } = await inviteToNewOrganization();
+    await admin.client.revokeInvitation({ params });
+    expect((await fetch(link)).status).toBe(410);
+    expect((await admin.client.listUsers()).users.map(user => user.email)).not.toContain(email);
+    await expect(admin.client.revokeInvitation({ params: admin.user })).rejects.toThrow(
+      'already joined',
+    );
+  });
+});
+
+describe('members', () => {
+  test('a role change takes effect on the next request', async () => {
+    const { admin, assessor } = await server.createOrganization();
+    await admin.client.updateUser({ params: assessor.user, body: { role: 'admin' } });
+    await assessor.client.updateUser({ params: admin.user, body: { role: 'reviewer' } });
+    await expect(admin.client.listUsers()).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  test('deactivation ends the sessions, and reactivation allows a new sign-in', async () => {
+    const { admin, assessor } = await server.createOrganization();
+    const credentials = { email: assessor.user.email, password: assessor.password };
+    await admin.client.updateUser({ params: assessor.user, body: { active: false } });
+    await expect(signIn(server.url, credentials)).rejects.toThrow('403');
+    await admin.client.updateUser({ params: assessor.user, body: { active: true } });
+    await expect(assessor.client.getSession()).rejects.toMatchObject({ statusCode: 401 });
+    await expect(signIn(server.url, credentials)).resolves.toBeTypeOf('string');
+  });
+
+  test('an admin can sign a member out everywhere', async () => {
+    const { admin, assessor } = await server.createOrganization();
+    await admin.client.revokeSessions({ params: assessor.user });
+    await expect(assessor.client.getSession()).rejects.toMatchObject({ statusCode: 401 });
+  });
+
+  test.each([{ active: false }, { role: 'reviewer' as const }])(
+    'the last admin cannot be changed to %o while another is only invited',
+    async body => {
+      const { admin } = await inviteToNewOrganization();
+      await expect(admin.client.updateUser({ params: admin.user, body })).rejects.toThrow(
+        'last administrator',
+      );
+      expect((await admin.client.getSession()).user).toEqual(admin.user);
+    },
+  );
+
+  test('of two admins who deactivate each other at once, one remains', async () => {
+    const { id, admin } = await server.createOrganization();
+    const second = await server.createMember(id, 'admin');
+    const results = await Promise.allSettled([
+      admin.client.updateUser({ params: second.user, body: { active: false } }),
+      second.client.updateUser({ params: admin.user, body: { active: false } }),
+    ]);
+    expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  test("the list has each phone's latest report, most recent first", async () => {
+    const { admin, assessor } = await server.createOrganization();
+    async function reportDevice(id: string, unsentAssessmentCount: number) {
+      const body = {
+        model: 'Pixel 8',
+        appVersion: '1.0.0',
+        draftCount: 1,
+        unsentAssessmentCount,
+        unsentPhotoCount: 2,
+      };
+      return { id, ...body, ...(await assessor.client.reportDevice({ params: { id }, body })) };
+    }
+    const { id } = await reportDevice(randomUUID(), 5);
+    const tablet = await reportDevice(randomUUID(), 3);
+    const phone = await reportDevice(id, 0);
+    const { users } = await admin.client.listUsers();
+    expect(users.find(user => user.id === assessor.user.id)?.devices).toEqual([phone, tablet]);
+  });
+});
