@@ -4,10 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Aftermark development</title>
-    <link rel="icon" href="../docs/images/logo.svg" />
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./panel/main.tsx"></script>
+    <script type="module" src="/panel/main.tsx"></script>
   </body>
 </html>

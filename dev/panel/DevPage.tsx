@@ -1,7 +1,7 @@
 import { Button, Group, Paper, Stack, Switch, Text, Title } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import type { ReactElement } from 'react';
-import logoUrl from '../../docs/images/logo.svg';
+import logoUrl from '../../dashboard/src/assets/logo.svg';
 import { ServerControls } from './ServerControls';
 import { SimulatedPhone } from './SimulatedPhone';
 import { TestLoginList } from './TestLoginList';

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Aftermark</title>
-    <link rel="icon" href="../../docs/images/logo.svg" />
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="root"></div>
@@ -14,6 +14,6 @@
         <iframe title="Sign-in page"></iframe>
       </section>
     </template>
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="/phone/main.tsx"></script>
   </body>
 </html>
