@@ -1,6 +1,6 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { isFieldApplicable } from '../assessments/fieldApplicability';
-import type { LocationSource } from '../enums';
+import type { LocationSource, PublicAssistanceCategory } from '../enums';
 import {
   formatDistance,
   formatInteger,
@@ -68,6 +68,10 @@ export function formatLocationSource({
     : LOCATION_SOURCE_LABELS[locationSource];
 }
 
+export function formatPublicAssistanceCategory(category: PublicAssistanceCategory): string {
+  return `${category}: ${PUBLIC_ASSISTANCE_CATEGORY_LABELS[category]}`;
+}
+
 function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
@@ -95,8 +99,7 @@ const FIELD_FORMATTERS: FieldFormatters = {
   dwellingType: type => DWELLING_TYPE_LABELS[type],
   dwellingUnitCount: formatInteger,
   primaryResidence: formatBoolean,
-  publicAssistanceCategory: category =>
-    `${category}: ${PUBLIC_ASSISTANCE_CATEGORY_LABELS[category]}`,
+  publicAssistanceCategory: formatPublicAssistanceCategory,
   damagePercent: percent => `${percent}%`,
   waterDepthInches: inches => `${formatInteger(inches)} in`,
   estimatedLoss: (cents, { lossSource }) =>

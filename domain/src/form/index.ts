@@ -10,3 +10,4 @@ export * from './locationRules';
 export * from './recordWarnings';
 export * from './returnReasons';
 export * from './sectionSummaries';
+export * from './statusEventWording';

@@ -5,7 +5,7 @@ import type { LocationSource } from '../enums';
 import { getDistanceM, type Position } from '../geography/position';
 import { getPinPosition } from '../photos/photoNotices';
 
-const MAX_RELIABLE_ACCURACY_M = 50;
+export const MAX_RELIABLE_ACCURACY_M = 50;
 
 export type LocationFields = Pick<
   AssessmentFields,

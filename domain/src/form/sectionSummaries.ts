@@ -4,15 +4,19 @@ import { formatAddress, formatCount, formatMoney } from '../presentation/format'
 import { formatFieldValue, type DisplayableFields } from './fieldDisplay';
 import type { FormSectionId } from './formSections';
 
-type FieldSectionId = Exclude<FormSectionId, 'photos'>;
 type SummaryPart = string | null | false;
 
 function describeAnswer(answer: InsuranceAnswer, yes: string, no: string): SummaryPart {
   return { yes, no, unknown: null }[answer];
 }
 
+export function describeOccupancy(ownerOccupied: boolean | null): string | null {
+  if (ownerOccupied === null) return null;
+  return ownerOccupied ? 'Owner lives here' : 'Owner lives elsewhere';
+}
+
 /** Each list is in order of importance. */
-const SUMMARY_PARTS: Record<FieldSectionId, (record: DisplayableFields) => SummaryPart[]> = {
+const SUMMARY_PARTS: Record<FormSectionId, (record: DisplayableFields) => SummaryPart[]> = {
   location: record => [
     record.street && [formatAddress(record), record.municipalityName].filter(Boolean).join(', '),
   ],
@@ -43,14 +47,14 @@ const SUMMARY_PARTS: Record<FieldSectionId, (record: DisplayableFields) => Summa
     record.contactName,
     formatFieldValue('contactPhone', record),
     record.contactEmail,
-    record.ownerOccupied !== null &&
-      (record.ownerOccupied ? 'Owner lives here' : 'Owner lives elsewhere'),
+    describeOccupancy(record.ownerOccupied),
   ],
   specialNeeds: record => [formatFieldValue('specialNeedsCategories', record)],
+  photos: () => [],
 };
 
 /** The line under the title of a closed section, or `null` when the section is blank. */
-export function summarizeSection(id: FieldSectionId, record: DisplayableFields): string | null {
+export function summarizeSection(id: FormSectionId, record: DisplayableFields): string | null {
   return SUMMARY_PARTS[id](record).filter(Boolean).slice(0, 2).join(' · ') || null;
 }
 

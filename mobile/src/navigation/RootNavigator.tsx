@@ -14,10 +14,14 @@ import { MunicipalitiesScreen } from '../screens/admin/MunicipalitiesScreen';
 import { MunicipalityFormScreen } from '../screens/admin/MunicipalityFormScreen';
 import { PlaceImportScreen } from '../screens/admin/PlaceImportScreen';
 import { UsersScreen } from '../screens/admin/UsersScreen';
+import { AssessmentDetailScreen } from '../screens/detail/AssessmentDetailScreen';
+import { AssessmentFormScreen } from '../screens/form/AssessmentFormScreen';
 import { IncidentPickerScreen } from '../screens/home/IncidentPickerScreen';
 import { CameraScreen } from '../screens/photos/CameraScreen';
 import { MatchPhotosScreen } from '../screens/photos/MatchPhotosScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { CompareDuplicatesScreen } from '../screens/review/CompareDuplicatesScreen';
+import { ReviewDetailScreen } from '../screens/review/ReviewDetailScreen';
 import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { ConflictScreen } from '../screens/sync/ConflictScreen';
@@ -60,9 +64,17 @@ export function RootNavigator(): ReactNode {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="MatchPhotos" component={MatchPhotosScreen} />
+        <Stack.Screen name="AssessmentForm" component={AssessmentFormScreen} />
+        <Stack.Screen name="AssessmentDetail" component={AssessmentDetailScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        {role !== 'assessor' && (
+          <>
+            <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
+            <Stack.Screen name="CompareDuplicates" component={CompareDuplicatesScreen} />
+          </>
+        )}
         {role === 'admin' && (
           <Stack.Group>
             <Stack.Screen name="Municipalities" component={MunicipalitiesScreen} />

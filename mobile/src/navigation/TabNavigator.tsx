@@ -5,6 +5,7 @@ import { Icon } from '../components/ui';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useSession } from '../store/hooks';
 import { SIZES, TYPOGRAPHY, useTheme } from '../theme';
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       {role !== 'reviewer' && <Tab.Screen name="Home" component={HomeScreen} />}
+      {role !== 'assessor' && <Tab.Screen name="Review" component={ReviewQueueScreen} />}
       <Tab.Screen name="Map" component={MapScreen} />
       {role === 'admin' && <Tab.Screen name="Admin" component={AdminScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />

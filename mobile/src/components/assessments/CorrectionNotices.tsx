@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { LocalAssessment } from '../../types/assessments';
+import { Notice } from '../ui';
+
+/** What the reviewer or the server asked the assessor to correct. */
+export function CorrectionNotices({ assessment }: { assessment: LocalAssessment }): ReactNode {
+  const { status, reviewComment, refusal } = assessment;
+  return (
+    <>
+      {refusal && (
+        <Notice
+          tone="error"
+          title="Not accepted by the server"
+          message={[...new Set([refusal.message, ...Object.values(refusal.fieldErrors)])].join(' ')}
+        />
+      )}
+      {status === 'returned' && reviewComment !== null && (
+        <Notice tone="warning" title="Reviewer’s comment" message={reviewComment} />
+      )}
+    </>
+  );
+}

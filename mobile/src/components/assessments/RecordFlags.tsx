@@ -1,0 +1,23 @@
+import { DUPLICATE_LEVEL_LABELS } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import type { LocalAssessment } from '../../types/assessments';
+import { Badge } from '../ui';
+
+/** Badges for what a reviewer should know at a glance. A neighbor never gets one. */
+export function RecordFlags({ assessment }: { assessment: LocalAssessment }): ReactNode {
+  const { duplicateLevel, duplicateReason, duplicateResolution } = assessment;
+  const isUndecided = duplicateResolution === 'unresolved' && duplicateReason !== 'neighbor';
+  return (
+    <>
+      {duplicateLevel && isUndecided && (
+        <Badge
+          label={DUPLICATE_LEVEL_LABELS[duplicateLevel]}
+          icon="copy-outline"
+          tone={duplicateLevel === 'likely' ? 'warning' : 'neutral'}
+        />
+      )}
+      {assessment.specialNeeds && <Badge label="Special needs" tone="info" />}
+      {assessment.exclusionReason && <Badge label="Excluded" icon="remove-circle-outline" />}
+    </>
+  );
+}

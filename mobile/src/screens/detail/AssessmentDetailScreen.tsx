@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { CorrectionNotices, SyncStateBadge } from '../../components/assessments';
+import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Button, Notice, Screen, ScreenHeader } from '../../components/ui';
+import { useAssessmentQuery, useTeamAssessmentQuery } from '../../store/assessmentEndpoints';
+import { useSession } from '../../store/hooks';
+import type { LocalAssessment } from '../../types/assessments';
+import type { RootScreenProps } from '../../types/navigation';
+import { AuthorActions } from './AuthorActions';
+import { MissingRecordState } from './MissingRecordState';
+import { RecordFields } from './RecordFields';
+import { RecordHeading } from './RecordHeading';
+import { TeamSummary } from './TeamSummary';
+
+function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode {
+  const navigation = useNavigation();
+  const isOwn = useSession().user.id === assessment.assessorId;
+  const params = { assessmentId: assessment.id };
+  const footer = isOwn ? (
+    <AuthorActions assessment={assessment} />
+  ) : (
+    <Button
+      label="Open in Review"
+      variant="secondary"
+      onPress={() => navigation.navigate('ReviewDetail', params)}
+    />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Assessment" />} footer={footer}>
+      <RecordHeading record={assessment}>
+        {isOwn && <SyncStateBadge syncState={assessment.syncState} />}
+      </RecordHeading>
+      {assessment.syncState === 'conflict' && (
+        <Notice
+          tone="error"
+          title="Changed elsewhere"
+          message="This assessment changed on the server before your changes arrived. Both versions are kept until you choose."
+        />
+      )}
+      <CorrectionNotices assessment={assessment} />
+      <PhotoGallery assessmentId={assessment.id} />
+      <RecordFields assessment={assessment} />
+    </Screen>
+  );
+}
+
+export function AssessmentDetailScreen({ route }: RootScreenProps<'AssessmentDetail'>): ReactNode {
+  const { assessmentId } = route.params;
+  const recordQuery = useAssessmentQuery(assessmentId);
+  const summaryQuery = useTeamAssessmentQuery(assessmentId);
+  if (recordQuery.data) return <FullRecord assessment={recordQuery.data} />;
+  return (
+    <Screen header={<ScreenHeader title="Assessment" />}>
+      {summaryQuery.data ? (
+        <TeamSummary summary={summaryQuery.data} />
+      ) : (
+        <QueryFallback query={recordQuery.isSuccess ? summaryQuery : recordQuery}>
+          <MissingRecordState />
+        </QueryFallback>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { DeleteDraftButton } from '../../components/assessments';
+import { AppText, Button, ConfirmDialog } from '../../components/ui';
+import { getErrorMessage } from '../../store/appError';
+import { useWithdrawAssessmentMutation } from '../../store/assessmentEndpoints';
+import { useSession } from '../../store/hooks';
+import type { LocalAssessment } from '../../types/assessments';
+import { getAssessmentPermissions } from '../../utils/assessmentPermissions';
+
+function WithdrawButton({ assessmentId }: { assessmentId: string }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [withdrawAssessment, { isLoading, error }] = useWithdrawAssessmentMutation();
+  return (
+    <>
+      <Button
+        label="Withdraw to edit"
+        icon="arrow-undo-outline"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Withdraw this assessment?"
+        message="It becomes a draft, and leaves the review queue and the totals until you submit it again."
+        confirmLabel="Withdraw"
+        isLoading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={() => withdrawAssessment(assessmentId)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** What the creator of a record can do with it in its current status. */
+export function AuthorActions({ assessment }: { assessment: LocalAssessment }): ReactNode {
+  const navigation = useNavigation();
+  const { id: assessmentId, status, syncState } = assessment;
+  const { canEdit, canWithdraw, canDelete } = getAssessmentPermissions(
+    assessment,
+    useSession().user,
+  );
+  if (syncState === 'conflict') {
+    return (
+      <Button
+        label="Compare versions"
+        icon="git-compare"
+        onPress={() => navigation.navigate('Conflict', { assessmentId })}
+      />
+    );
+  }
+  if (canWithdraw) return <WithdrawButton assessmentId={assessmentId} />;
+  if (!canEdit) {
+    return (
+      <AppText variant="caption" color="mutedText" isCentered>
+        {status === 'approved'
+          ? 'An approved assessment is final. An administrator can reopen it.'
+          : 'This assessment can’t be edited while it is in review.'}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={status === 'returned' ? 'Edit and resubmit' : 'Edit draft'}
+        icon="create"
+        onPress={() => navigation.navigate('AssessmentForm', { assessmentId })}
+      />
+      {canDelete && <DeleteDraftButton assessmentId={assessmentId} />}
+    </>
+  );
+}

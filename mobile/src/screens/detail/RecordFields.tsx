@@ -1,0 +1,67 @@
+import {
+  describeLossArithmetic,
+  describeSections,
+  NOT_RECORDED_LABEL,
+  type SectionDescription,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { MiniMap } from '../../components/map/MiniMap';
+import { AppText, Card, ValueRow } from '../../components/ui';
+import { useIncident, useMunicipalityName } from '../../hooks/useReferenceData';
+import type { LocalAssessment } from '../../types/assessments';
+import { ContactCard } from './ContactCard';
+import { StatusHistory } from './StatusHistory';
+
+function Footnote({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <AppText variant="caption" color="mutedText">
+      {children}
+    </AppText>
+  );
+}
+
+/** Blank fields share one line, so that the recorded ones stand out. */
+function FieldList({ fields }: Pick<SectionDescription, 'fields'>): ReactNode {
+  const blankLabels = fields.filter(({ value }) => value === null).map(({ label }) => label);
+  return (
+    <>
+      {fields.map(
+        ({ name, label, value }) =>
+          value !== null && <ValueRow key={name} label={label} value={value} />,
+      )}
+      {blankLabels.length > 0 && (
+        <Footnote>
+          {NOT_RECORDED_LABEL}: {blankLabels.join(', ')}
+        </Footnote>
+      )}
+    </>
+  );
+}
+
+/** The contact, the status history and every field of a record. */
+export function RecordFields({ assessment }: { assessment: LocalAssessment }): ReactNode {
+  const { lat, lng, designation } = assessment;
+  const municipalityName = useMunicipalityName(assessment.municipalityId);
+  const incident = useIncident(assessment.incidentId);
+  const sections = describeSections({ ...assessment, municipalityName });
+  return (
+    <>
+      <ContactCard contact={assessment} />
+      <StatusHistory events={assessment.statusEvents} />
+      {sections
+        .filter(({ id }) => id !== 'contact')
+        .map(({ id, title, fields }) => (
+          <Card key={id} title={title} role="group" aria-label={title}>
+            {id === 'location' && lat !== null && lng !== null && (
+              <MiniMap position={{ lat, lng }} designation={designation} />
+            )}
+            {id === 'damage' && incident && <ValueRow label="Incident" value={incident.name} />}
+            <FieldList fields={fields} />
+            {id === 'values' && assessment.lossSource === 'computed' && (
+              <Footnote>Calculated loss: {describeLossArithmetic(assessment)}</Footnote>
+            )}
+          </Card>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  formatAddress,
+  formatMoney,
+  STRUCTURE_TYPE_LABELS,
+  type TeamAssessment,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { DesignationBadge, RecordFlags, StatusBadge } from '../../components/assessments';
+import { AppText, Column, Row } from '../../components/ui';
+import { useMunicipalityName } from '../../hooks/useReferenceData';
+import type { LocalAssessment } from '../../types/assessments';
+
+interface RecordHeadingProps {
+  record: LocalAssessment | TeamAssessment;
+  /** Badges after the status. */
+  children?: ReactNode;
+}
+
+export function RecordHeading({ record, children }: RecordHeadingProps): ReactNode {
+  const municipalityName = useMunicipalityName(record.municipalityId);
+  const assessment = 'syncState' in record ? record : null;
+  const estimatedLoss = assessment?.estimatedLoss ?? null;
+  const details = [
+    municipalityName,
+    record.structureType && STRUCTURE_TYPE_LABELS[record.structureType],
+    estimatedLoss !== null && `${formatMoney(estimatedLoss)} estimated loss`,
+  ];
+  return (
+    <Column gap="sm">
+      <Column>
+        <AppText role="heading" variant="title" selectable>
+          {formatAddress(record)}
+        </AppText>
+        <AppText variant="caption" color="mutedText">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      </Column>
+      <Row isWrapping>
+        {record.designation && <DesignationBadge designation={record.designation} />}
+        <StatusBadge status={record.status} />
+        {children}
+        {assessment && <RecordFlags assessment={assessment} />}
+      </Row>
+    </Column>
+  );
+}

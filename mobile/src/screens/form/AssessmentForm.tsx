@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CorrectionNotices } from '../../components/assessments';
+import { Screen } from '../../components/ui';
+import { SPACING } from '../../theme';
+import type { InitialForm } from '../../usecases/openAssessmentForm';
+import { FormActions } from './FormActions';
+import { FormContext } from './FormContext';
+import { FormHeader } from './FormHeader';
+import { LocationSection } from './location/LocationSection';
+import { ContactSection } from './sections/ContactSection';
+import { DamageSection } from './sections/DamageSection';
+import { InsuranceSection } from './sections/InsuranceSection';
+import { PhotosFormSection } from './sections/PhotosFormSection';
+import { SpecialNeedsSection } from './sections/SpecialNeedsSection';
+import { StructureSection } from './sections/StructureSection';
+import { ValuesSection } from './sections/ValuesSection';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useFormEditor } from './useFormEditor';
+import { useSectionNavigation } from './useSectionNavigation';
+
+interface AssessmentFormProps {
+  title: string;
+  initialForm: InitialForm;
+}
+
+export function AssessmentForm({ title, initialForm }: AssessmentFormProps): ReactNode {
+  const editor = useFormEditor(initialForm);
+  const navigation = useSectionNavigation(editor.commitValues);
+  const { storedAssessment } = initialForm;
+  const isReturned = storedAssessment?.status === 'returned';
+  return (
+    <FormContext value={{ ...editor, ...navigation }}>
+      <Screen
+        header={<FormHeader title={title} isReturned={isReturned} />}
+        scrollRef={navigation.scrollRef}
+        offlineMessage={null}
+      >
+        <View ref={navigation.contentRef} collapsable={false} style={styles.content}>
+          {storedAssessment && <CorrectionNotices assessment={storedAssessment} />}
+          <LocationSection />
+          <StructureSection />
+          <DamageSection />
+          <ValuesSection />
+          <InsuranceSection />
+          <ContactSection />
+          <SpecialNeedsSection />
+          <PhotosFormSection />
+          <FormActions isReturned={isReturned} />
+        </View>
+      </Screen>
+      <UnsavedChangesGuard />
+    </FormContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react';
+import { ErrorState, Screen, ScreenHeader, Skeleton } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
+import { useServices } from '../../hooks/useRuntime';
+import { getErrorMessage } from '../../store/appError';
+import { useInitialFormQuery } from '../../store/formEndpoints';
+import type { RootScreenProps } from '../../types/navigation';
+import { AssessmentForm } from './AssessmentForm';
+
+export function AssessmentFormScreen({
+  route: { params },
+}: RootScreenProps<'AssessmentForm'>): ReactNode {
+  const { ids } = useServices();
+  const { incident } = useActiveIncident();
+  const [request] = useState(() => ({
+    assessmentId: params?.assessmentId ?? ids.createUuid(),
+    activeIncidentId: incident?.id ?? null,
+    template: params?.template,
+  }));
+  const { data: initialForm, error, refetch } = useInitialFormQuery(request);
+  const title = params?.assessmentId ? 'Edit assessment' : 'New assessment';
+
+  if (initialForm) return <AssessmentForm title={title} initialForm={initialForm} />;
+  return (
+    <Screen header={<ScreenHeader title={title} subtitle={incident?.name} />} offlineMessage={null}>
+      {error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge, IconButton, Notice, Row, ScreenHeader } from '../../components/ui';
+import { useOpenCamera } from '../../hooks/useOpenCamera';
+import { useIncident } from '../../hooks/useReferenceData';
+import { getErrorMessage } from '../../store/appError';
+import { SIZES, SPACING } from '../../theme';
+import { useAssessmentForm } from './FormContext';
+
+interface FormHeaderProps {
+  title: string;
+  isReturned: boolean;
+}
+
+export function FormHeader({ title, isReturned }: FormHeaderProps): ReactNode {
+  const { assessmentId, fields, autosaver } = useAssessmentForm();
+  const autosave = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
+  const incident = useIncident(fields.incidentId);
+  const openCamera = useOpenCamera(assessmentId, autosaver.save);
+  const isNarrow = useWindowDimensions().width < SIZES.narrowScreenWidth;
+  const savedLabel = isReturned || isNarrow ? 'Saved' : 'Draft saved';
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={incident?.name}
+        trailing={
+          <Row gap={isNarrow ? 'xs' : 'sm'} aria-live="polite">
+            {autosave.status === 'saved' && (
+              <Badge label={savedLabel} tone="success" icon={isNarrow ? undefined : 'checkmark'} />
+            )}
+            <IconButton icon="camera" label="Open camera" variant="outlined" onPress={openCamera} />
+          </Row>
+        }
+      />
+      {autosave.status === 'failed' && (
+        <View style={styles.failure}>
+          <Notice
+            tone="error"
+            icon="alert-circle"
+            title="Not saved"
+            message={getErrorMessage(autosave.error)}
+            action={{ label: 'Retry', icon: 'refresh', onPress: autosaver.requestSave }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

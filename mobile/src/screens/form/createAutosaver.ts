@@ -1,0 +1,70 @@
+export type AutosaveState =
+  { status: 'untouched' | 'saved' } | { status: 'failed'; error: unknown };
+
+export interface Autosaver {
+  getState(): AutosaveState;
+  subscribe(listener: () => void): () => void;
+  /** Resolves once the current values are stored, and rejects when the write fails. */
+  save(): Promise<void>;
+  /** Like `save`, for a caller that does not wait. A failure appears in the state. */
+  requestSave(): void;
+  /** Whether the record is stored or a save was requested. */
+  hasDraft(): boolean;
+  /** Ignores later saves, which would otherwise recreate a deleted draft. */
+  stop(): void;
+  resume(): void;
+  isStopped(): boolean;
+}
+
+/**
+ * `writeDraft` stores the values that the form holds when it is called. One write runs at a time,
+ * and all changes made during it share the next write.
+ */
+export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: boolean): Autosaver {
+  const listeners = new Set<() => void>();
+  let state: AutosaveState = { status: isStored ? 'saved' : 'untouched' };
+  let hasDraft = isStored;
+  let isStopped = false;
+  let lastWrite = Promise.resolve();
+  let queuedWrite: Promise<void> | null = null;
+
+  function setState(nextState: AutosaveState): void {
+    if (nextState.status === state.status) return;
+    state = nextState;
+    listeners.forEach(listener => listener());
+  }
+
+  async function runWrite(): Promise<void> {
+    queuedWrite = null;
+    if (isStopped) return;
+    await writeDraft();
+    setState({ status: 'saved' });
+  }
+
+  function save(): Promise<void> {
+    hasDraft = true;
+    if (!queuedWrite) {
+      queuedWrite = lastWrite.then(runWrite);
+      lastWrite = queuedWrite.catch(error => setState({ status: 'failed', error }));
+    }
+    return queuedWrite;
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    save,
+    requestSave: () => void save(),
+    hasDraft: () => hasDraft,
+    stop() {
+      isStopped = true;
+    },
+    resume() {
+      isStopped = false;
+    },
+    isStopped: () => isStopped,
+  };
+}

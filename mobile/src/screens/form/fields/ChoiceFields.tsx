@@ -1,0 +1,91 @@
+import {
+  INSURANCE_ANSWER_LABELS,
+  INSURANCE_ANSWERS,
+  type AssessmentFormValues,
+  type InsuranceAnswer,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  CheckboxRow,
+  createOptions,
+  Field,
+  Row,
+  SegmentedControl,
+  type Option,
+} from '../../../components/ui';
+import { FormField, type FieldNameOf } from './FormField';
+
+const BOOLEAN_OPTIONS: Option<boolean | null>[] = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+  { value: null, label: 'Unknown' },
+];
+const INSURANCE_OPTIONS = createOptions(INSURANCE_ANSWERS, INSURANCE_ANSWER_LABELS);
+
+interface CheckboxGroupFieldProps<Name extends FieldNameOf<string[]>> {
+  name: Name;
+  options: readonly Option<AssessmentFormValues[Name][number]>[];
+  isRequired?: boolean;
+}
+
+export function BooleanField({ name }: { name: 'primaryResidence' | 'ownerOccupied' }): ReactNode {
+  return (
+    <FormField name={name}>
+      {(props, { onChoose }) => (
+        <SegmentedControl {...props} options={BOOLEAN_OPTIONS} onChange={onChoose} />
+      )}
+    </FormField>
+  );
+}
+
+export function InsuranceField({ name }: { name: FieldNameOf<InsuranceAnswer> }): ReactNode {
+  return (
+    <FormField name={name}>
+      {(props, { onChoose }) => (
+        <SegmentedControl {...props} options={INSURANCE_OPTIONS} onChange={onChoose} />
+      )}
+    </FormField>
+  );
+}
+
+export function CheckboxGroupField<Name extends FieldNameOf<string[]>>({
+  name,
+  options,
+  isRequired,
+}: CheckboxGroupFieldProps<Name>): ReactNode {
+  return (
+    <FormField name={name}>
+      {({ value, ...fieldProps }, { onChoose }) => {
+        const selection: string[] = value;
+        const toggleOption = (option: string): void => {
+          const nextSelection = selection.includes(option)
+            ? selection.filter(other => other !== option)
+            : [...selection, option];
+          onChoose(nextSelection as AssessmentFormValues[Name]);
+        };
+        return (
+          <Field {...fieldProps} role="group" isRequired={isRequired}>
+            <Row isWrapping style={gridStyles.grid}>
+              {options.map(option => (
+                <CheckboxRow
+                  key={option.value}
+                  label={option.label}
+                  isChecked={selection.includes(option.value)}
+                  onPress={() => toggleOption(option.value)}
+                  style={gridStyles.cell}
+                />
+              ))}
+            </Row>
+          </Field>
+        );
+      }}
+    </FormField>
+  );
+}
+
+/** Two equal columns. A cell whose label needs more than its half takes a row of its own. */
+export const gridStyles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  cell: { flexGrow: 1, minWidth: '48%' },
+});

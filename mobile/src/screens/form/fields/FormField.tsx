@@ -1,0 +1,88 @@
+import {
+  FIELD_LABELS,
+  isFieldApplicable,
+  type AssessmentFormValues,
+  type VisibleFieldName,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../components/ui';
+import { useAssessmentForm } from '../FormContext';
+
+/** The names of the fields whose form value is assignable to `Value`. */
+export type FieldNameOf<Value> = {
+  [Name in VisibleFieldName]: AssessmentFormValues[Name] extends Value ? Name : never;
+}[VisibleFieldName];
+
+interface ControlProps<Value> {
+  label: string;
+  value: Value;
+  error: string | undefined;
+}
+
+interface ControlHandlers<Value> {
+  onChoose(value: Value): void;
+  onType(text: string): void;
+  onBlur(): void;
+}
+
+interface FormFieldProps<Name extends VisibleFieldName> {
+  name: Name;
+  /** Shares a `FieldRow` with another field while both fit. */
+  isInRow?: boolean;
+  children(
+    props: ControlProps<AssessmentFormValues[Name]>,
+    handlers: ControlHandlers<AssessmentFormValues[Name]>,
+  ): ReactNode;
+}
+
+/** Connects a control to the form: value, label, error, autosave and scroll anchor. */
+export function FormField<Name extends VisibleFieldName>({
+  name,
+  isInRow,
+  children: renderControl,
+}: FormFieldProps<Name>): ReactNode {
+  const { form, fields, autosaver, changeValues, commitValues, setAnchor } = useAssessmentForm();
+  const { field, fieldState } = useController({ control: form.control, name });
+  if (!isFieldApplicable(name, fields)) return null;
+  return (
+    <View
+      ref={view => setAnchor(`field:${name}`, view)}
+      collapsable={false}
+      style={isInRow && styles.rowField}
+    >
+      {renderControl(
+        {
+          label: FIELD_LABELS[name],
+          value: field.value as AssessmentFormValues[Name],
+          error: fieldState.error?.message,
+        },
+        {
+          onChoose: value => changeValues({ [name]: value }),
+          onType(text) {
+            void field.onChange(text);
+            autosaver.requestSave();
+          },
+          onBlur() {
+            void field.onBlur();
+            commitValues();
+          },
+        },
+      )}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row gap="md" isWrapping style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  rowField: { flexGrow: 1, flexBasis: '40%' },
+});

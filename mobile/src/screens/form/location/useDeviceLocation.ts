@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useServices } from '../../../hooks/useRuntime';
+import type { LocationFix, LocationResult } from '../../../services/LocationService';
+import { readCurrentLocation } from '../../../usecases/readCurrentLocation';
+
+export type DeviceLocationStatus = 'idle' | 'locating' | LocationResult['status'];
+
+export interface DeviceLocation {
+  status: DeviceLocationStatus;
+  /** May show the permission prompt. Resolves to `null` without a fix, or after unmounting. */
+  requestFix(): Promise<LocationFix | null>;
+}
+
+/** When the permission exists, reads the position on mount and passes it to `onInitialFix`. */
+export function useDeviceLocation(onInitialFix: (fix: LocationFix) => void): DeviceLocation {
+  const services = useServices();
+  const [status, setStatus] = useState<DeviceLocationStatus>('idle');
+  const isMounted = useRef(false);
+
+  const handleInitialResult = useEffectEvent((result: LocationResult) => {
+    if (!isMounted.current) return;
+    if (result.status === 'success') onInitialFix(result.fix);
+    if (result.status === 'denied') setStatus('denied');
+  });
+
+  useEffect(() => {
+    isMounted.current = true;
+    void readCurrentLocation(services, { canPrompt: false }).then(handleInitialResult);
+    return () => {
+      isMounted.current = false;
+    };
+  }, [services]);
+
+  return {
+    status,
+    async requestFix() {
+      setStatus('locating');
+      const result = await readCurrentLocation(services, { canPrompt: true });
+      setStatus(result.status);
+      return result.status === 'success' && isMounted.current ? result.fix : null;
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  getAddressChanges,
+  getMunicipalityChanges,
+  getPinChanges,
+  getPinPosition,
+  hasTypedStreet,
+  type AddressPoint,
+  type LocationChanges,
+  type Municipality,
+} from '@aftermark/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { addressApi, useNearbyAddressesQuery } from '../../../store/addressEndpoints';
+import { useAppDispatch } from '../../../store/hooks';
+import type { MarkedNearbyAddress } from '../../../types/addresses';
+import { selectData, useAssessmentForm } from '../FormContext';
+import { useDeviceLocation, type DeviceLocationStatus } from './useDeviceLocation';
+
+export interface LocationEditor {
+  deviceStatus: DeviceLocationStatus;
+  /** `null` when they cannot be looked up now; `undefined` until the pin has been placed. */
+  nearbyAddresses: MarkedNearbyAddress[] | null | undefined;
+  /** False while the municipality is only the form's default. */
+  isMunicipalityConfirmed: boolean;
+  locateDevice(): Promise<void>;
+  chooseAddress(point: AddressPoint): void;
+  chooseMunicipality(municipality: Municipality): void;
+}
+
+export function useLocationEditor(): LocationEditor {
+  const { assessmentId, form, fields, autosaver, changeValues, prefillValues } =
+    useAssessmentForm();
+  const dispatch = useAppDispatch();
+  // A draft may be reopened far from its property.
+  const [isNewForm] = useState(() => !autosaver.hasDraft());
+  const [isMunicipalityConfirmed, setIsMunicipalityConfirmed] = useState(fields.street !== null);
+  const { incidentId } = fields;
+  const pin = getPinPosition(fields);
+  const { data: nearbyAddresses } = useNearbyAddressesQuery(
+    pin ? { position: pin, incidentId, assessmentId } : skipToken,
+    { selectFromResult: selectData },
+  );
+
+  const { status: deviceStatus, requestFix } = useDeviceLocation(fix => {
+    if (isNewForm && !getPinPosition(form.getValues())) prefillValues(getPinChanges(fix, 'gps'));
+  });
+
+  const verifyBlankAddress = useEffectEvent((addresses: typeof nearbyAddresses) => {
+    const values = form.getValues();
+    if (values.street) return;
+    if (addresses === null) prefillValues({ addressStatus: 'to_verify' });
+    if (addresses?.[0] && values.addressStatus === 'to_verify') {
+      prefillValues(getAddressChanges(values, addresses[0]));
+    }
+  });
+  useEffect(() => verifyBlankAddress(nearbyAddresses), [nearbyAddresses]);
+
+  function chooseAddress(point: AddressPoint, pinChanges?: LocationChanges): void {
+    changeValues({ ...getAddressChanges(form.getValues(), point), ...pinChanges });
+    setIsMunicipalityConfirmed(point.municipalityId !== null);
+  }
+
+  async function locateDevice(): Promise<void> {
+    const fix = await requestFix();
+    if (!fix) return;
+    const pinChanges = getPinChanges(fix, 'gps');
+    changeValues(pinChanges);
+    const query = { position: { lat: fix.lat, lng: fix.lng }, incidentId, assessmentId };
+    const { data: addresses } = await dispatch(
+      addressApi.endpoints.nearbyAddresses.initiate(query, { subscribe: false }),
+    );
+    if (addresses?.[0] && !hasTypedStreet(form.getValues()))
+      chooseAddress(addresses[0], pinChanges);
+  }
+
+  return {
+    deviceStatus,
+    nearbyAddresses,
+    isMunicipalityConfirmed,
+    locateDevice,
+    chooseAddress,
+    chooseMunicipality(municipality) {
+      changeValues(getMunicipalityChanges(form.getValues(), municipality));
+      setIsMunicipalityConfirmed(true);
+    },
+  };
+}

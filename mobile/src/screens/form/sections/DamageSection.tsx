@@ -1,0 +1,54 @@
+import {
+  ENVIRONMENTAL_ISSUE_LABELS,
+  ENVIRONMENTAL_ISSUES,
+  UTILITIES,
+  UTILITY_LABELS,
+} from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { createOptions } from '../../../components/ui';
+import { CheckboxGroupField } from '../fields/ChoiceFields';
+import { FieldRow } from '../fields/FormField';
+import { FormTextField } from '../fields/FormTextField';
+import { useAssessmentForm } from '../FormContext';
+import { FormSection } from '../FormSection';
+import { DesignationWarnings } from './DesignationWarnings';
+import { LossField } from './LossEstimate';
+
+const UTILITY_OPTIONS = createOptions(UTILITIES, UTILITY_LABELS);
+const ISSUE_OPTIONS = createOptions(ENVIRONMENTAL_ISSUES, ENVIRONMENTAL_ISSUE_LABELS);
+
+export function DamageSection(): ReactNode {
+  const { fields, openSectionId } = useAssessmentForm();
+  const hasNoteField = fields.environmentalIssues.length > 0 || fields.environmentalNote !== null;
+  return (
+    <>
+      <FormSection id="damage">
+        <FieldRow>
+          <FormTextField
+            name="damagePercent"
+            isInRow
+            inputMode="numeric"
+            suffix="%"
+            hint="Of the structure"
+          />
+          <FormTextField
+            name="waterDepthInches"
+            isInRow
+            inputMode="numeric"
+            suffix="in"
+            hint="Above the main floor"
+          />
+        </FieldRow>
+        <DesignationWarnings />
+        <LossField />
+        <CheckboxGroupField name="utilities" options={UTILITY_OPTIONS} />
+        <CheckboxGroupField name="environmentalIssues" options={ISSUE_OPTIONS} />
+        {hasNoteField && (
+          <FormTextField name="environmentalNote" multiline placeholder="What is it, and where?" />
+        )}
+        <FormTextField name="damageDescription" multiline placeholder="Describe the damage" />
+      </FormSection>
+      {openSectionId !== 'damage' && openSectionId !== 'structure' && <DesignationWarnings />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { SPECIAL_NEEDS_CATEGORIES, SPECIAL_NEEDS_CATEGORY_LABELS } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { createOptions, SwitchRow } from '../../../components/ui';
+import { CheckboxGroupField } from '../fields/ChoiceFields';
+import { FormField } from '../fields/FormField';
+import { FormTextField } from '../fields/FormTextField';
+import { FormSection } from '../FormSection';
+import { PrivacyNote } from './PrivacyNote';
+
+const CATEGORY_OPTIONS = createOptions(SPECIAL_NEEDS_CATEGORIES, SPECIAL_NEEDS_CATEGORY_LABELS);
+
+export function SpecialNeedsSection(): ReactNode {
+  return (
+    <FormSection id="specialNeeds">
+      <FormField name="specialNeeds">
+        {({ label, value }, { onChoose }) => (
+          <SwitchRow
+            label={label}
+            description="Adds this address to the follow-up list."
+            value={value}
+            onChange={onChoose}
+          />
+        )}
+      </FormField>
+      <CheckboxGroupField name="specialNeedsCategories" options={CATEGORY_OPTIONS} isRequired />
+      <FormTextField name="specialNeedsNote" multiline placeholder="What help is needed?" />
+      <PrivacyNote />
+    </FormSection>
+  );
+}

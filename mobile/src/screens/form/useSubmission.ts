@@ -1,0 +1,82 @@
+import type { AssessmentFields } from '@aftermark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { addressApi } from '../../store/addressEndpoints';
+import { getErrorMessage } from '../../store/appError';
+import { useSubmitAssessmentMutation } from '../../store/assessmentEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import type { DuplicateMatch } from '../../types/addresses';
+import type { RootScreenProps } from '../../types/navigation';
+import { getDuplicateCheckInput } from './duplicates/duplicateCheckInput';
+import type { DuplicateSheetProps } from './duplicates/DuplicateSheet';
+import { useAssessmentForm } from './FormContext';
+
+interface Submission {
+  isSubmitting: boolean;
+  errorMessage: string | null;
+  /** Set while the submission waits for the assessor's answer to a duplicate warning. */
+  duplicatePrompt: DuplicateSheetProps | null;
+  checkAndSubmit(): void;
+}
+
+export function useSubmission(): Submission {
+  const { assessmentId, form, autosaver, commitValues, changeValues, showFirstError } =
+    useAssessmentForm();
+  const navigation = useNavigation<RootScreenProps<'AssessmentForm'>['navigation']>();
+  const dispatch = useAppDispatch();
+  const [submitAssessment, { isLoading, error }] = useSubmitAssessmentMutation();
+  const [matches, setMatches] = useState<DuplicateMatch[]>([]);
+
+  /** The server repeats the check, so a failed lookup does not block the submission. */
+  async function findUnconfirmedMatches(fields: AssessmentFields): Promise<DuplicateMatch[]> {
+    const input = getDuplicateCheckInput(assessmentId, fields);
+    const options = { subscribe: false, forceRefetch: true };
+    const { data = [] } = await dispatch(
+      addressApi.endpoints.duplicateMatches.initiate(input, options),
+    );
+    return data.filter(({ record }) => !fields.confirmedSeparateIds.includes(record.id));
+  }
+
+  /** Submits unless the form is invalid or `shouldWarn` accepts a match. */
+  function submitUnlessMatched(shouldWarn: (match: DuplicateMatch) => boolean): void {
+    Keyboard.dismiss();
+    commitValues();
+    setMatches([]);
+    void form.handleSubmit(async fields => {
+      const warnings = (await findUnconfirmedMatches(fields)).filter(shouldWarn);
+      if (warnings.length > 0) {
+        setMatches(warnings.filter(({ level }) => level === warnings[0]?.level));
+        return;
+      }
+      const result = await submitAssessment({ id: assessmentId, fields });
+      if (result.error || !navigation.isFocused()) return;
+      autosaver.stop();
+      navigation.popTo('Tabs', { screen: 'Home', params: { submittedAssessmentId: assessmentId } });
+    }, showFirstError)();
+  }
+
+  function confirmSeparate(unit?: string): void {
+    const matchIds = matches.map(({ record }) => record.id);
+    const confirmedSeparateIds = [...form.getValues('confirmedSeparateIds'), ...matchIds];
+    changeValues({ confirmedSeparateIds, ...(unit && { unit }) });
+    // The new unit label can be that of yet another record.
+    submitUnlessMatched(({ level }) => level === 'likely');
+  }
+
+  const [bestMatch, ...otherMatches] = matches;
+  return {
+    isSubmitting: isLoading,
+    errorMessage: error ? getErrorMessage(error) : null,
+    checkAndSubmit: () => submitUnlessMatched(() => true),
+    duplicatePrompt: bestMatch
+      ? {
+          bestMatch,
+          otherMatches,
+          onConfirmSeparate: confirmSeparate,
+          onConfirmSecondVisit: () => submitUnlessMatched(() => false),
+          onClose: () => setMatches([]),
+        }
+      : null,
+  };
+}

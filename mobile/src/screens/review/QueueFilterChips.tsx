@@ -1,0 +1,47 @@
+import { DESIGNATION_LABELS, DESIGNATIONS, STATUS_LABELS } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { ChipRow, createOptions, SelectChip } from '../../components/ui';
+import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import type { ReviewQueueFilter } from '../../types/assessments';
+
+const DESIGNATION_OPTIONS = createOptions(DESIGNATIONS, DESIGNATION_LABELS);
+const REVIEWED_STATUS_OPTIONS = createOptions(['returned', 'approved'] as const, {
+  returned: STATUS_LABELS.returned,
+  approved: STATUS_LABELS.approved,
+});
+
+export type QueueFilters = Omit<ReviewQueueFilter, 'incidentId'>;
+
+interface QueueFilterChipsProps {
+  filters: QueueFilters;
+  onChange: (filters: QueueFilters) => void;
+}
+
+export function QueueFilterChips({ filters, onChange }: QueueFilterChipsProps): ReactNode {
+  const { data: municipalities = [] } = useMunicipalitiesQuery();
+  return (
+    <ChipRow label="Filters">
+      <SelectChip
+        label="Municipality"
+        placeholder="All municipalities"
+        options={municipalities.map(({ id, name }) => ({ value: id, label: name }))}
+        value={filters.municipalityId ?? null}
+        onChange={value => onChange({ ...filters, municipalityId: value ?? undefined })}
+      />
+      <SelectChip
+        label="Designation"
+        placeholder="Any designation"
+        options={DESIGNATION_OPTIONS}
+        value={filters.designation ?? null}
+        onChange={value => onChange({ ...filters, designation: value ?? undefined })}
+      />
+      <SelectChip
+        label="Status"
+        placeholder={STATUS_LABELS.submitted}
+        options={REVIEWED_STATUS_OPTIONS}
+        value={filters.status ?? null}
+        onChange={value => onChange({ ...filters, status: value ?? undefined })}
+      />
+    </ChipRow>
+  );
+}
