@@ -1,4 +1,5 @@
 import {
+  normalizeAddress,
   OVERSIGHT_ROLES,
   type AssessmentFilters,
   type AssessmentFlag,
@@ -45,9 +46,13 @@ function toContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
+/** Matches every word as typed, or the normalized address: "9 Elm Street" finds "9 Elm St". */
 function buildSearchCondition(search: string, values: unknown[]): string {
   const patterns = search.split(/[\s,]+/).map(toContainsPattern);
-  return `${SEARCHED_TEXT} ILIKE ALL (${addParameter(values, patterns)})`;
+  const { streetKey, unitKey } = normalizeAddress(search);
+  const hasWords = `${SEARCHED_TEXT} ILIKE ALL (${addParameter(values, patterns)})`;
+  if (streetKey === '' || unitKey !== '') return hasWords;
+  return `${hasWords} OR ' ' || assessments.street_key || ' ' LIKE ${addParameter(values, toContainsPattern(` ${streetKey} `))}`;
 }
 
 /**

@@ -44,10 +44,13 @@ const CANDIDATE_COLUMNS = selectProperties('assessments', [
 
 function buildDistanceCondition(radiusM: number): string {
   const radiusDegrees = (radiusM + DISTANCE_TOLERANCE_M) / METERS_PER_DEGREE;
-  const scale = 'cos(radians(lookup.lat))';
+  const scale = 'cosd(lookup.lat)';
+  // The offset prevents a floating-point underflow error at coordinates next to 0.
+  const toPoint = (prefix: string): string =>
+    `point((${prefix}lng + 360) * ${scale}, ${prefix}lat + 360)`;
   return `lat BETWEEN lookup.lat - ${radiusDegrees} AND lookup.lat + ${radiusDegrees}
     AND lng BETWEEN lookup.lng - ${radiusDegrees} / ${scale} AND lookup.lng + ${radiusDegrees} / ${scale}
-    AND point(lng * ${scale}, lat) <-> point(lookup.lng * ${scale}, lookup.lat) <= ${radiusDegrees}`;
+    AND ${toPoint('')} <-> ${toPoint('lookup.')} <= ${radiusDegrees}`;
 }
 
 const CANDIDATE_QUERY = `

@@ -27,7 +27,7 @@ function getRoomName(organizationId: string, role: Role): string {
 }
 
 export async function startLiveUpdates(
-  context: Omit<ServerContext, 'notifyChanges'>,
+  context: Pick<ServerContext, 'pool' | 'settings' | 'logger'>,
 ): Promise<LiveUpdates> {
   const io = new Server({
     serveClient: false,

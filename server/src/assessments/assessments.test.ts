@@ -1,0 +1,72 @@
+import { beforeAll, expect, it } from 'vitest';
+import {
+  createRevision,
+  createWrite,
+  fetchAssessment,
+  sendReview,
+  sendWrite,
+  submitAssessment,
+} from '../../../test/support/assessmentWrites';
+import type { TestOrganization } from '../../../test/support/testServer';
+import { useTestServer } from '../../../test/support/useTestServer';
+import { createLogger } from '../logger';
+
+// test/contract covers the rules that the server shares with the fake API.
+
+const server = await useTestServer({ logger: createLogger('silent') });
+let organization: TestOrganization;
+
+beforeAll(async () => {
+  organization = await server.createOrganization();
+});
+
+it("answers 404 for another organization's record, and 422 for its incident", async () => {
+  const saved = await submitAssessment(organization);
+  const outsiders = await server.createOrganization();
+  const params = { id: saved.id };
+
+  const results = await Promise.allSettled([
+    fetchAssessment(outsiders.admin, saved),
+    sendWrite(outsiders.admin, createRevision(saved, { status: 'draft' })),
+    sendReview(outsiders.reviewer, saved, 'approve'),
+    outsiders.admin.client.deleteAssessment({ params }),
+    outsiders.admin.client.setExclusion({ params, body: { reason: 'practice' } }),
+    outsiders.admin.client.listAssessmentMatches({ params }),
+    outsiders.admin.client.listDuplicatePairs({ params: { id: saved.incidentId } }),
+  ]);
+
+  for (const result of results) expect(result).toMatchObject({ reason: { statusCode: 404 } });
+  await expect(submitAssessment(outsiders, { incidentId: saved.incidentId })).rejects.toMatchObject(
+    { statusCode: 422 },
+  );
+  expect(
+    await outsiders.admin.client.listAssessments({ query: { incidentId: saved.incidentId } }),
+  ).toEqual({ assessments: [], cursor: null });
+  expect(await fetchAssessment(organization.admin, saved)).toEqual(saved);
+});
+
+it('saves the other records of a transaction when the database refuses one', async () => {
+  await server.pool.query(`ALTER TABLE assessments ADD CHECK (street <> 'Refused St')`);
+  const assessments = [
+    createWrite(organization),
+    createWrite(organization, { street: 'Refused St' }),
+    createWrite(organization),
+  ];
+
+  const { results } = await organization.assessor.client.saveAssessments({ body: { assessments } });
+
+  expect(results.map(result => result.statusCode)).toEqual([200, 500, 200]);
+});
+
+it.each([
+  { lat: 90, lng: 180 },
+  { lat: -90, lng: -180 },
+  { lat: 5e-324, lng: 5e-324, locationAccuracyM: Number.MAX_VALUE },
+  { street: 'ﷺ'.repeat(300), unit: '🏠'.repeat(50) },
+  { street: '#', createdAt: '2999-12-31T23:59:59-23:59', updatedAt: '1000-01-01T00:00:00+23:59' },
+])('stores and reads back extreme values %#', async overrides => {
+  await submitAssessment(organization, overrides);
+  const saved = await submitAssessment(organization, overrides);
+
+  expect(await fetchAssessment(organization.reviewer, saved)).toEqual(saved);
+});

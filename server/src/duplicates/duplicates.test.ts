@@ -1,0 +1,171 @@
+import { createApiClient } from '@aftermark/api-client';
+import { offsetPosition, type Assessment, type DuplicateResolution } from '@aftermark/domain';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
+import {
+  createPhotoEntry,
+  createRevision,
+  createWrite,
+  fetchAssessment,
+  sendReview,
+  sendWrite,
+  sendWrites,
+  submitAssessment,
+} from '../../../test/support/assessmentWrites';
+import { pullAllChanges } from '../../../test/support/pullChanges';
+import { startTestServer, type TestOrganization } from '../../../test/support/testServer';
+import { useTestServer } from '../../../test/support/useTestServer';
+
+const HOUSE = { street: '12 Main St', lat: 44.1, lng: -72.6 };
+
+const server = await useTestServer();
+let organization: TestOrganization;
+
+beforeEach(async () => {
+  organization = await server.createOrganization();
+});
+
+async function listCountedIds(): Promise<Set<string>> {
+  const { assessments } = await pullAllChanges(organization.reviewer);
+  return new Set(assessments.filter(assessment => assessment.isCounted).map(({ id }) => id));
+}
+
+function resolvePair(primary: Assessment, other: Assessment, resolution: DuplicateResolution) {
+  return organization.reviewer.client.resolveDuplicate({
+    body: { primaryAssessmentId: primary.id, otherAssessmentId: other.id, resolution },
+  });
+}
+
+function listPairs(view: 'likely' | 'possible' | 'resolved', cursor?: string) {
+  return organization.reviewer.client.listDuplicatePairs({
+    params: { id: organization.incident.id },
+    query: { view, cursor },
+  });
+}
+
+it('flags one of two uploads that run their checks at once on two instances', async () => {
+  const secondInstance = await startTestServer({ database: server.database });
+  onTestFinished(secondInstance.close);
+  const client = createApiClient({
+    baseUrl: secondInstance.url,
+    getToken: () => organization.admin.token,
+  });
+  const houseCount = 20;
+
+  for (let index = 0; index < houseCount; index++) {
+    const write = createWrite(organization);
+    const pair = await Promise.all([
+      sendWrite(organization.assessor, write),
+      sendWrite({ client }, createWrite(organization, { street: write.street })),
+    ]);
+    expect(pair.filter(assessment => assessment.duplicateLevel === 'likely')).toHaveLength(1);
+  }
+
+  expect((await listCountedIds()).size).toBe(houseCount);
+});
+
+it('counts the last submitted record, then the approved one, then the chosen primary', async () => {
+  const first = await submitAssessment(organization, HOUSE);
+  const second = await submitAssessment(organization, HOUSE);
+  expect(await listCountedIds()).toEqual(new Set([second.id]));
+
+  await sendReview(organization.reviewer, first, 'approve');
+  expect(await listCountedIds()).toEqual(new Set([first.id]));
+
+  await resolvePair(second, first, 'duplicate');
+  expect(await listCountedIds()).toEqual(new Set([second.id]));
+
+  await resolvePair(first, second, 'unresolved');
+  expect(await listCountedIds()).toEqual(new Set([first.id]));
+});
+
+it('clears the flag when the earlier record is withdrawn, and sets it again at resubmission', async () => {
+  const first = await submitAssessment(organization, HOUSE);
+  const neighbor = await submitAssessment(organization, {
+    street: '14 Main St',
+    ...offsetPosition(HOUSE, 14.9, 0),
+  });
+  expect(neighbor).toMatchObject({
+    duplicateOfId: first.id,
+    duplicateReason: 'neighbor',
+    isCounted: true,
+  });
+
+  const draft = await sendWrite(organization.assessor, createRevision(first, { status: 'draft' }));
+  expect(await fetchAssessment(organization.reviewer, neighbor)).toMatchObject({
+    duplicateOfId: null,
+    duplicateLevel: null,
+  });
+
+  await sendWrite(organization.assessor, createRevision(draft, { status: 'submitted' }));
+  expect(await fetchAssessment(organization.reviewer, neighbor)).toEqual(neighbor);
+});
+
+it('counts and flags every unit of a tower, and finds the second visit to one', async () => {
+  const writes = Array.from({ length: 120 }, (_, index) =>
+    createWrite(organization, { ...HOUSE, unit: `Apt ${index + 1}` }),
+  );
+  const units = await sendWrites(organization.assessor, writes);
+
+  const secondVisit = await submitAssessment(organization, { ...HOUSE, unit: '#77' });
+
+  expect(secondVisit).toMatchObject({ duplicateOfId: units[76]!.id, duplicateLevel: 'likely' });
+  expect((await listCountedIds()).size).toBe(120);
+  const laterIds: string[] = [];
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await listPairs('possible', cursor);
+    laterIds.push(...page.pairs.map(pair => pair.later.id));
+    cursor = page.cursor;
+  }
+  expect(laterIds).toEqual(units.slice(1).map(({ id }) => id));
+});
+
+it("lists pairs by view, and a neighbor only among its record's matches", async () => {
+  const photo = createPhotoEntry();
+  const first = await submitAssessment(organization, { ...HOUSE, photos: [photo] });
+  const neighbor = await submitAssessment(organization, {
+    street: '10 Main St',
+    ...offsetPosition(HOUSE, -12, 0),
+  });
+  const second = await submitAssessment(organization, {
+    street: '12 Main Street',
+    ...offsetPosition(HOUSE, 30, 0),
+  });
+  const distant = await submitAssessment(organization, {
+    photos: [{ ...createPhotoEntry(), sha256: photo.sha256 }],
+  });
+
+  const { pairs } = await organization.reviewer.client.listAssessmentMatches({
+    params: { id: first.id },
+  });
+  expect(pairs).toMatchObject([
+    {
+      earlier: { id: first.id },
+      later: second,
+      level: 'likely',
+      distanceM: expect.closeTo(30, 1),
+      resolution: 'unresolved',
+    },
+    { later: distant, level: 'possible', reason: 'same_photo' },
+    { later: neighbor, level: 'possible', reason: 'neighbor' },
+  ]);
+  expect((await listPairs('likely')).pairs).toEqual([pairs[0]]);
+  expect((await listPairs('possible')).pairs).toEqual([pairs[1]]);
+
+  await resolvePair(second, first, 'duplicate');
+
+  expect((await listPairs('likely')).pairs).toEqual([]);
+  expect((await listPairs('resolved')).pairs).toMatchObject([
+    {
+      earlier: { id: first.id },
+      resolution: 'duplicate',
+      primaryAssessmentId: second.id,
+      resolvedByName: organization.reviewer.user.displayName,
+    },
+  ]);
+});
+
+it('refuses a decision on a record and itself', async () => {
+  const saved = await submitAssessment(organization);
+
+  await expect(resolvePair(saved, saved, 'duplicate')).rejects.toMatchObject({ statusCode: 422 });
+});
