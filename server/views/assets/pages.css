@@ -13,12 +13,8 @@ body {
   padding-top: 24px;
   background: var(--card);
   color: var(--text);
-  font:
-    1rem/1.45 system-ui,
-    -apple-system,
-    'Segoe UI',
-    Roboto,
-    sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, sans-serif;
+  line-height: 1.45;
   overflow-wrap: anywhere;
 }
 
