@@ -10,10 +10,12 @@ export interface Autosaver {
   requestSave(): void;
   /** Whether the record is stored or a save was requested. */
   hasDraft(): boolean;
+  /** Whether the last write failed, unless the form has since been submitted or deleted. */
+  hasUnsavedChanges(): boolean;
   /** Ignores later saves, which would otherwise recreate a deleted draft. */
   stop(): void;
+  /** Undoes `stop`, and saves what it skipped. */
   resume(): void;
-  isStopped(): boolean;
 }
 
 /**
@@ -31,6 +33,11 @@ export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: bo
   function setState(nextState: AutosaveState): void {
     if (nextState.status === state.status) return;
     state = nextState;
+    listeners.forEach(listener => listener());
+  }
+
+  function setStopped(nextIsStopped: boolean): void {
+    isStopped = nextIsStopped;
     listeners.forEach(listener => listener());
   }
 
@@ -59,12 +66,11 @@ export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: bo
     save,
     requestSave: () => void save(),
     hasDraft: () => hasDraft,
-    stop() {
-      isStopped = true;
-    },
+    hasUnsavedChanges: () => state.status === 'failed' && !isStopped,
+    stop: () => setStopped(true),
     resume() {
-      isStopped = false;
+      setStopped(false);
+      void save();
     },
-    isStopped: () => isStopped,
   };
 }

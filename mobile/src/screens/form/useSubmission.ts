@@ -49,9 +49,10 @@ export function useSubmission(): Submission {
         setMatches(warnings.filter(({ level }) => level === warnings[0]?.level));
         return;
       }
-      const result = await submitAssessment({ id: assessmentId, fields });
-      if (result.error || !navigation.isFocused()) return;
       autosaver.stop();
+      const result = await submitAssessment({ id: assessmentId, fields });
+      if (result.error) autosaver.resume();
+      if (result.error || !navigation.isFocused()) return;
       navigation.popTo('Tabs', { screen: 'Home', params: { submittedAssessmentId: assessmentId } });
     }, showFirstError)();
   }

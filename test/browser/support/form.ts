@@ -1,0 +1,82 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export interface HouseInput {
+  street: string;
+  structureType?: string;
+  designation?: string;
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getTextField(phone: Page, label: string): Locator {
+  return phone.getByRole('textbox', { name: label, exact: true });
+}
+
+/** Screens under the top one stay in the DOM, so a text query has to exclude them. */
+export function getVisibleText(phone: Page, text: string | RegExp): Locator {
+  return phone.getByText(text).filter({ visible: true });
+}
+
+/** The card of a record on Home, in the review queue or in a duplicate warning. */
+export function getAssessmentCard(scope: Page | Locator, address: string): Locator {
+  return scope.getByRole('button', { name: new RegExp(`^${address}\\b(?!,)`) });
+}
+
+export function getSection(phone: Page, title: string): Locator {
+  return phone.getByRole('group', { name: `${title} section` });
+}
+
+export function getSectionHeader(phone: Page, title: string): Locator {
+  return getSection(phone, title).getByRole('button').first();
+}
+
+export async function openSection(phone: Page, title: string): Promise<void> {
+  const header = getSectionHeader(phone, title);
+  if ((await header.getAttribute('aria-expanded')) === 'false') await header.click();
+}
+
+export async function openNewAssessment(phone: Page): Promise<void> {
+  await getButton(phone, 'New assessment').click();
+  await expect(getSection(phone, 'Location')).toBeVisible();
+}
+
+export async function chooseStructure(
+  phone: Page,
+  { structureType = 'Residential', designation = 'Major' }: Partial<HouseInput> = {},
+): Promise<void> {
+  await openSection(phone, 'Structure');
+  await phone.getByRole('radio', { name: structureType }).click();
+  await phone.getByRole('radio', { name: new RegExp(`^${designation}`) }).click();
+}
+
+/** Opens a new form from Home and fills its required fields. The pin is at the phone's position. */
+export async function startAssessment(phone: Page, house: HouseInput): Promise<void> {
+  await openNewAssessment(phone);
+  await getButton(phone, 'Use my location').click();
+  await expect(getVisibleText(phone, /Nearest addresses|Type the address/)).toBeVisible();
+  await getTextField(phone, 'Street address').fill(house.street);
+  await chooseStructure(phone, house);
+}
+
+export async function takePhotos(phone: Page, count: number): Promise<void> {
+  await getButton(phone, 'Open camera').click();
+  for (let index = 0; index < count; index++) await getButton(phone, 'Shutter').click();
+  await getButton(phone, 'Done').click();
+  await expect(getSectionHeader(phone, 'Photos')).toContainText(`${count} photo`);
+}
+
+export async function tapSubmit(phone: Page): Promise<void> {
+  await phone.getByRole('button', { name: /^(Submit|Resubmit)$/ }).click();
+}
+
+export async function expectHome(phone: Page): Promise<void> {
+  await expect(getButton(phone, 'New assessment')).toBeVisible();
+}
+
+/** Submits a form that matches no other record, and waits for Home. */
+export async function submitAssessmentForm(phone: Page): Promise<void> {
+  await tapSubmit(phone);
+  await expectHome(phone);
+}
