@@ -1,5 +1,5 @@
-import measureEditDistance from 'damerau-levenshtein';
 import { findDirectional, findSuffix, isPrimarySuffix, type StandardWord } from './addressWords';
+import { isWithinTypos } from './isWithinTypos';
 import type { StreetName } from './streetName';
 
 /**
@@ -11,6 +11,8 @@ export type StreetRelation = 'similar' | 'distinct' | 'unrelated';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 3;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+/** The edit distance takes quadratic time, and no real name is this long. */
+const MAX_LENGTH_FOR_TYPOS = 50;
 
 export function hasOtherRouteSystem(left: StreetName, right: StreetName): boolean {
   const systems = [left.routeSystem, right.routeSystem];
@@ -37,15 +39,10 @@ function hasOtherDirectional(left: StreetName, right: StreetName): boolean {
   );
 }
 
-function isWithinTypos(left: string, right: string, nameLength: number): boolean {
-  if (left === right) return true;
-  if (nameLength < MIN_LENGTH_FOR_ONE_TYPO) return false;
+function getTypoLimit(left: string, right: string, nameLength: number): number {
+  if (nameLength < MIN_LENGTH_FOR_ONE_TYPO || nameLength > MAX_LENGTH_FOR_TYPOS) return 0;
   // The first letter keeps "Northfield" apart from "Southfield".
-  const typoLimit = nameLength >= MIN_LENGTH_FOR_TWO_TYPOS && left[0] === right[0] ? 2 : 1;
-  return (
-    Math.abs(left.length - right.length) <= typoLimit &&
-    measureEditDistance(left, right).steps <= typoLimit
-  );
+  return nameLength >= MIN_LENGTH_FOR_TWO_TYPOS && left[0] === right[0] ? 2 : 1;
 }
 
 /** The name spelled out, abbreviated and as typed. */
@@ -80,27 +77,44 @@ function listSpellings(street: StreetName, other: StreetName): string[] {
 }
 
 function hasSimilarName(left: StreetName, right: StreetName): boolean {
-  const nameLengths = [left, right].map(street => street.nameWords.join('').length);
+  const nameLengths = [left, right].map(street =>
+    Math.max(0, ...listNameSpellings(street).map(text => text.length)),
+  );
   // One more than the shorter name, which may have lost a letter.
   const nameLength = Math.min(Math.max(...nameLengths), Math.min(...nameLengths) + 1);
   const rightSpellings = listSpellings(right, left);
   return listSpellings(left, right).some(leftText =>
-    rightSpellings.some(rightText => isWithinTypos(leftText, rightText, nameLength)),
+    rightSpellings.some(rightText =>
+      isWithinTypos(leftText, rightText, getTypoLimit(leftText, rightText, nameLength)),
+    ),
   );
 }
 
 /** True for "Spring Hill" against "Spring Hill Rd": the apparent suffix ends the name. */
 function isMissingSuffix(street: StreetName, other: StreetName): boolean {
-  const { suffix, nameWords } = street;
-  if (
-    !suffix ||
-    (isPrimarySuffix(suffix.abbreviation) && !isPrimarySuffix(other.suffix?.abbreviation))
-  ) {
-    return false;
-  }
-  return hasSimilarName(
-    { ...street, nameWords: [...nameWords, suffix.fullName], typedWords: [] },
-    other,
+  const { fullName } = street.suffix!;
+  return (
+    isWithinTypos(fullName, other.nameWords[other.nameWords.length - 1]!, 1) &&
+    hasSimilarName(
+      {
+        ...street,
+        nameWords: [...street.nameWords, fullName],
+        typedWords: [...street.typedWords, ''],
+      },
+      other,
+    )
+  );
+}
+
+/** True for "Fair Rad" against "Fair Rd": the typo happens to spell a rare suffix. */
+function isMisspelledSuffix(street: StreetName, other: StreetName): boolean {
+  const typedSuffix =
+    street.typedWords[street.typedWords.length - (street.postDirectional ? 2 : 1)] ?? '';
+  const { fullName } = other.suffix!;
+  return (
+    !isPrimarySuffix(typedSuffix) &&
+    isPrimarySuffix(fullName) &&
+    isWithinTypos(typedSuffix, fullName, 1)
   );
 }
 
@@ -116,7 +130,10 @@ export function compareStreets(left: StreetName, right: StreetName): StreetRelat
   }
   if (left.suffix && right.suffix && left.suffix.abbreviation !== right.suffix.abbreviation) {
     if (isMissingSuffix(left, right) || isMissingSuffix(right, left)) return relationIfSameName;
-    return hasSimilarName(left, right) ? 'distinct' : 'unrelated';
+    if (!hasSimilarName(left, right)) return 'unrelated';
+    return isMisspelledSuffix(left, right) || isMisspelledSuffix(right, left)
+      ? relationIfSameName
+      : 'distinct';
   }
   return hasSimilarName(left, right) ? relationIfSameName : 'unrelated';
 }

@@ -1,7 +1,7 @@
-import { STATE_NAMES_BY_CODE } from '../geography/states';
-import { findDirectional, foldText, isPrimarySuffix, splitWords } from './addressWords';
+import { findDirectional, foldText, splitWords } from './addressWords';
 import { splitHouseNumber } from './houseNumber';
-import { endsWithRouteType } from './routeName';
+import { removeLocality } from './removeLocality';
+import { correctRouteType } from './routeName';
 import { formatStreetKey, parseStreetName, type StreetName } from './streetName';
 import { isUnitPhrase, moveLeadingUnit, normalizeUnit, splitUnit } from './unit';
 
@@ -15,41 +15,22 @@ export interface NormalizedAddress {
   unitKey: string;
 }
 
-const STATE_AND_ZIP = new RegExp(
-  ` (?:${Object.keys(STATE_NAMES_BY_CODE).join('|')}) \\d{5}(?:-\\d{4})?$`,
-);
-
-/** Removes "BARRE VT 05641" from a line without commas. The city begins after the suffix or unit. */
-function removeLocality(text: string): string[] {
-  const words = splitWords(text);
-  if (!STATE_AND_ZIP.test(text)) return words;
-  const lastIndex = words.findIndex(
-    (word, index) =>
-      index > 0 &&
-      !endsWithRouteType(words.slice(0, index + 1)) &&
-      (isPrimarySuffix(word) || endsWithRouteType(words.slice(0, index))),
-  );
-  if (lastIndex < 0) return splitWords(text.replace(STATE_AND_ZIP, ''));
-
-  let endIndex = lastIndex + 1;
-  if (findDirectional(words[endIndex])?.abbreviation === words[endIndex]) endIndex++;
-  if (isUnitPhrase(words.slice(endIndex, endIndex + 2))) endIndex += 2;
-  return words.slice(0, endIndex);
-}
-
 /** Reduces a street line and a unit, as a person or a county file spells them, to comparable parts. */
 export function normalizeAddress(
   streetLine: string | null,
   unit: string | null = null,
 ): NormalizedAddress {
   const split = splitHouseNumber(moveLeadingUnit(foldText(streetLine ?? '')));
-  const [streetText = '', ...trailingPhrases] = split.remainder.split(',');
-  const { streetWords, unitWords } = splitUnit(removeLocality(streetText));
-  for (const words of trailingPhrases.map(splitWords)) {
-    const isDirectional = words.length === 1 && findDirectional(words[0]);
-    if (isDirectional && trailingPhrases[0]!.trim() === words[0]) streetWords.push(...words);
+  const [firstPhrase = [], ...trailingPhrases] = removeLocality(split.remainder)
+    .split(',')
+    .map(splitWords);
+  const { streetWords, unitWords } = splitUnit(correctRouteType(firstPhrase));
+  trailingPhrases.forEach((words, index) => {
+    // A quadrant may follow a comma ("Cox Ave., S.W."); a single letter there is a unit.
+    const text = words.join('');
+    if (index === 0 && text.length > 1 && findDirectional(text)) streetWords.push(text);
     else if (isUnitPhrase(words)) unitWords.push(...words);
-  }
+  });
 
   const embeddedKey = unitWords.length > 0 ? normalizeUnit(unitWords.join(' ')) : '';
   const fieldKey = unit ? normalizeUnit(unit) : '';

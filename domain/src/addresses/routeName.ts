@@ -1,4 +1,5 @@
 import { STATE_NAMES_BY_CODE } from '../geography/states';
+import { isWithinTypos } from './isWithinTypos';
 
 /** The authority that numbers a route. `unspecified` ("Route 2") is compatible with any other. */
 export type RouteSystem = keyof typeof ROUTE_SYSTEMS;
@@ -34,6 +35,25 @@ const ROUTE_NAME = new RegExp(
 /** True when the word after `words` would be a route number, as after "N COUNTY ROAD". */
 export function endsWithRouteType(words: string[]): boolean {
   return ROUTE_TYPE_ONLY.test(words.join(' '));
+}
+
+const ROUTE_TYPE_WORDS =
+  'ROUTE ROAD HIGHWAY STATE COUNTY TOWNSHIP INTERSTATE NORTH SOUTH EAST WEST'.split(' ');
+/** As in "NORTH COUNTY ROAD". */
+const MAX_ROUTE_TYPE_WORD_COUNT = 3;
+
+/** Corrects "COUTNY ROAD 47", whose number would otherwise be read as a unit. */
+export function correctRouteType(words: string[]): string[] {
+  const numberIndex = words.findIndex(word => /^\d/.test(word));
+  const typedWords = words.slice(0, numberIndex);
+  if (numberIndex < 1 || numberIndex > MAX_ROUTE_TYPE_WORD_COUNT || endsWithRouteType(typedWords))
+    return words;
+  const correctedWords = typedWords.map(
+    word => ROUTE_TYPE_WORDS.find(other => isWithinTypos(word, other, 1)) ?? word,
+  );
+  return endsWithRouteType(correctedWords)
+    ? [...correctedWords, ...words.slice(numberIndex)]
+    : words;
 }
 
 /** Rewrites a numbered route in one spelling: "VT 14 N" and "STATE HWY 14 N" give "ROUTE 14 N". */

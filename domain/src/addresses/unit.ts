@@ -61,7 +61,8 @@ export function isUnitPhrase(words: string[]): boolean {
 function isCompleteStreet(words: string[], isSuffix: (word?: string) => unknown): boolean {
   const coreWords = findDirectional(words[words.length - 1]) ? words.slice(0, -1) : words;
   const lastWord = coreWords[coreWords.length - 1];
-  if (coreWords.length < 2) return false;
+  if (coreWords.slice(0, -1).every(word => word.length === 1 && findDirectional(word)))
+    return false;
   return (
     Boolean(isSuffix(lastWord)) ||
     (isIdentifier(lastWord) && endsWithRouteType(coreWords.slice(0, -1)))
@@ -70,13 +71,14 @@ function isCompleteStreet(words: string[], isSuffix: (word?: string) => unknown)
 
 function isUnitStart(words: string[], index: number): boolean {
   const word = words[index]!;
+  const isFloor = index === words.length - 2 && /^FL(OO)?R?$/.test(words[index + 1]!);
+  if (isFloor && index > 0) return isIdentifier(replaceOrdinals(word)) || word === 'GROUND';
   if (!DESIGNATORS.has(word) && !LABELS.has(word) && !isIdentifier(word)) return false;
 
   const streetWords = words.slice(0, index);
   if (streetWords.every(findDirectional) || endsWithRouteType(streetWords)) return false;
   if (DESIGNATORS.has(word)) return index < words.length - 1;
   if (findDirectional(word) || !isUnitPhrase(words.slice(index))) return false;
-  if (/^FL(OO)?R?$/.test(words.slice(index + 1).join(' '))) return true;
   return isCompleteStreet(streetWords, LABELS.has(word) ? isPrimarySuffix : findSuffix);
 }
 
