@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { formatCount } from '../presentation/format';
 import { createTextSchema } from '../primitives';
 
 /** What a column of an address file can hold. Each name is also an option of the import. */
@@ -71,12 +70,6 @@ const skippedRowsSchema = z.object({
   rowNumbers: z.array(z.int()),
 });
 export type SkippedRows = z.output<typeof skippedRowsSchema>;
-
-/** "2 rows: No coordinates (rows 14, 90)". */
-export function describeSkippedRows({ reason, count, rowNumbers }: SkippedRows): string {
-  const examples = rowNumbers.join(', ') + (count > rowNumbers.length ? ', …' : '');
-  return `${formatCount(count, 'row')}: ${SKIP_REASON_LABELS[reason]} (${count === 1 ? 'row' : 'rows'} ${examples})`;
-}
 
 export const addressImportReportSchema = z.object({
   addedCount: z.int(),

@@ -1,10 +1,10 @@
 import {
   ADDRESS_COLUMN_LABELS,
   ADDRESS_COLUMNS,
-  describeSkippedRows,
+  describeImportChanges,
   formatCount,
-  formatInteger,
   idSchema,
+  listImportWarnings,
   type AddressImportOptions,
   type AddressImportReport,
   type AddressSummary,
@@ -14,7 +14,7 @@ import { Command, Option } from 'commander';
 import { AddressImportError } from '../addresses/import/AddressImportError';
 import { importAddressFile } from '../addresses/import/importAddresses';
 import { getAddressSummary } from '../addresses/municipalityNameQueries';
-import { createOptionParser, runWithDatabase } from './commandSupport';
+import { createOptionParser, requireOrganization, runWithDatabase } from './commandSupport';
 
 function toFlag(optionName: string): string {
   return `--${optionName.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`)}`;
@@ -22,16 +22,9 @@ function toFlag(optionName: string): string {
 
 function printReport(report: AddressImportReport, summary: AddressSummary): void {
   console.log(
-    `${formatCount(summary.pointCount, 'address point')}: ${formatInteger(report.addedCount)} added, ` +
-      `${formatInteger(report.updatedCount)} updated, ${formatInteger(report.unchangedCount)} unchanged, ` +
-      `${formatInteger(report.removedCount)} removed.`,
+    `${formatCount(summary.pointCount, 'address point')}: ${describeImportChanges(report)}`,
   );
-  for (const rows of report.skippedRows) console.log(`Skipped ${describeSkippedRows(rows)}`);
-  if (report.ignoredValueCount > 0) {
-    console.log(
-      `Ignored ${formatCount(report.ignoredValueCount, 'structure value')}: unreadable or above the limit.`,
-    );
-  }
+  for (const warning of listImportWarnings(report)) console.log(warning);
   const unmatchedNames = summary.municipalityNames.filter(entry => entry.municipalityId === null);
   if (unmatchedNames.length > 0) {
     console.log(
@@ -46,6 +39,7 @@ async function runImport(
   { organization, ...options }: AddressImportOptions & { organization: string },
 ): Promise<void> {
   await runWithDatabase(async pool => {
+    await requireOrganization(pool, organization);
     // The bar goes to standard error, and only on a terminal.
     const progressBar = new SingleBar(
       { format: '{bar} {percentage}% {phase}', clearOnComplete: true },

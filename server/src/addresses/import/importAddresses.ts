@@ -15,12 +15,10 @@ import { deleteRepeatedPoints, stagePoints } from './stagePoints';
 /** An import holds a connection for as long as its upload lasts, so an organization gets only one. */
 async function lockImport(transaction: Queryable, organizationId: string): Promise<void> {
   const { rows } = await transaction.query<{ isLocked: boolean }>(
-    `SELECT pg_try_advisory_xact_lock(hashtextextended('address import ' || id, 0)) AS "isLocked"
-     FROM organizations WHERE id = $1`,
+    `SELECT pg_try_advisory_xact_lock(hashtextextended('address import ' || $1, 0)) AS "isLocked"`,
     [organizationId],
   );
-  if (!rows[0]) throw new AddressImportError(`Organization ${organizationId} does not exist.`);
-  if (!rows[0].isLocked)
+  if (!rows[0]!.isLocked)
     throw new AddressImportError(
       'Another address import is running. Try again when it has finished.',
     );
