@@ -8,7 +8,7 @@ import {
 import type { RandomGenerator } from '../../test/support/random';
 import type { DemoAddress } from './demoCounty';
 
-type Fields = Partial<AssessmentFields>;
+type Fields = Partial<Omit<AssessmentFields, 'designation'>>;
 
 const FIRST_NAMES = [
   'Ruth',

@@ -22,10 +22,14 @@ export function createRequiredTextSchema(maxLength: number, requiredMessage: str
   return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);
 }
 
+/** A field that the input may omit and that the output always has. */
+export type OptionalInputSchema<Output> = z.ZodPipe<
+  z.ZodOptional<z.ZodType<Output | null, Output | null>>,
+  z.ZodType<Output>
+>;
+
 /** Text in which an absent, null or blank value becomes `null`. */
-export function createOptionalTextSchema(
-  maxLength: number,
-): z.ZodType<string | null, string | null | undefined> {
+export function createOptionalTextSchema(maxLength: number): OptionalInputSchema<string | null> {
   return createTextSchema(maxLength)
     .nullish()
     .transform(text => text || null);

@@ -14,7 +14,13 @@ import {
 } from '../enums';
 import { LIMITS } from '../limits';
 import { formatInteger, formatMoney } from '../presentation/format';
-import { createOptionalTextSchema, idSchema, latitudeSchema, longitudeSchema } from '../primitives';
+import {
+  createOptionalTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  type OptionalInputSchema,
+} from '../primitives';
 import { contactEmailSchema, phoneNumberSchema, postalCodeSchema } from './contactSchemas';
 
 const MONEY_MESSAGE = `Enter an amount from $0 to ${formatMoney(LIMITS.enteredMoneyCents)}.`;
@@ -35,13 +41,13 @@ function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
 /** A subset of `options`, without repeats and in the order of `options`. */
 function createSubsetSchema<const Option extends string>(
   options: readonly Option[],
-): z.ZodType<Option[], Option[] | null | undefined> {
+): OptionalInputSchema<Option[]> {
   return z
     .array(z.enum(options))
     .nullish()
     .transform(selection =>
       options.filter(option => (selection as string[] | null)?.includes(option)),
-    ) as z.ZodType<Option[], Option[] | null | undefined>;
+    );
 }
 
 const centsSchema = z.int(MONEY_MESSAGE).min(0);

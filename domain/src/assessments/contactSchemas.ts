@@ -1,6 +1,10 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { createOptionalTextSchema, EMAIL_MESSAGE, EMAIL_PATTERN } from '../primitives';
+import {
+  createTextSchema,
+  EMAIL_MESSAGE,
+  EMAIL_PATTERN,
+  type OptionalInputSchema,
+} from '../primitives';
 
 /** Returns the 10 digits of a US number, or `null` when `text` is not one. */
 export function normalizePhoneNumber(text: string): string | null {
@@ -21,13 +25,15 @@ function createNormalizedSchema(
   maxLength: number,
   normalizeText: (text: string) => string | null,
   message: string,
-): z.ZodType<string | null, string | null | undefined> {
-  return createOptionalTextSchema(maxLength).transform((text, context) => {
-    if (text === null) return null;
-    const normalizedText = normalizeText(text);
-    if (normalizedText === null) context.issues.push({ code: 'custom', message, input: text });
-    return normalizedText;
-  });
+): OptionalInputSchema<string | null> {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform((text, context) => {
+      if (!text) return null;
+      const normalizedText = normalizeText(text);
+      if (normalizedText === null) context.issues.push({ code: 'custom', message, input: text });
+      return normalizedText;
+    });
 }
 
 export const phoneNumberSchema = createNormalizedSchema(
