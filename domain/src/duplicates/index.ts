@@ -5,3 +5,4 @@ export * from './groupDuplicates';
 export { matchDecidedProfiles } from './matchGraph';
 export * from './matchKeys';
 export * from './matchRecords';
+export * from './openDuplicateLevel';

@@ -1,3 +1,4 @@
+export * from './contactUrls';
 export * from './format';
 export * from './labels';
 export * from './palette';
