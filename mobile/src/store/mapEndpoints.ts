@@ -1,14 +1,12 @@
-import type { MapCluster, MapExtent, MapScope, MapViewport } from '../types/map';
+import type { Bounds } from '@aftermark/domain';
+import type { MapCluster, MapScope, MapViewport } from '../types/map';
 import { loadMapClusters, loadMapExtent } from '../usecases/loadMap';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const mapApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    mapExtent: build.query<MapExtent, MapScope>({
-      queryFn: createQueryFn(async ({ database }, scope) => ({
-        incidentId: scope.incidentId,
-        bounds: await loadMapExtent(database, scope),
-      })),
+    mapExtent: build.query<Bounds | null, MapScope>({
+      queryFn: createQueryFn(({ database }, scope) => loadMapExtent(database, scope)),
       providesTags: ['Assessments'],
     }),
     mapClusters: build.query<MapCluster[], { scope: MapScope; viewport: MapViewport }>({

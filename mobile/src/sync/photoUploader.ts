@@ -12,6 +12,7 @@ import {
 import type { ConnectionState } from '../services/NetworkService';
 import type { UploadFailureReason } from '../types/photos';
 import type { Preferences } from '../types/preferences';
+import type { CycleContext } from './CycleContext';
 import type { SyncContext } from './SyncContext';
 
 /** Enough for 500 KB at 16 kbit/s. */
@@ -41,46 +42,31 @@ async function getUploadConditions({
   };
 }
 
-/** Returns the remote key. */
-async function sendPhoto(
-  { api, services: { files } }: SyncContext,
+function sendPhoto(
+  { api, services: { files }, sendRequest }: CycleContext,
   photo: QueuedPhoto,
-  signal: AbortSignal,
-): Promise<string> {
-  async function sendRequest(): Promise<string> {
-    const { remoteKey } = await api.uploadPhoto({
-      params: { id: photo.id },
-      body: await files.createJpegFormData(
-        PHOTO_PART_NAME,
-        files.getDocumentUri(photo.relativePath),
-      ),
-      timeoutMs: PHOTO_UPLOAD_TIMEOUT_MS,
-      signal,
-    });
-    return remoteKey;
-  }
-  // A weak signal drops single connections, so the request is repeated once before the backoff.
-  return sendRequest().catch((error: unknown) => {
-    if (error instanceof NetworkError && error.reason === 'unreachable') return sendRequest();
-    throw error;
-  });
+): Promise<{ remoteKey: string }> {
+  const uri = files.getDocumentUri(photo.relativePath);
+  return sendRequest(async options => {
+    const body = await files.createJpegFormData(PHOTO_PART_NAME, uri);
+    return api.uploadPhoto({ ...options, params: { id: photo.id }, body });
+  }, PHOTO_UPLOAD_TIMEOUT_MS);
 }
 
 /** Returns `null` when `error` concerns the session or the connection, and not this photo. */
 async function diagnoseFailure(
-  { api, services: { files } }: SyncContext,
+  { api, services: { files }, sendRequest }: CycleContext,
   photo: QueuedPhoto,
   error: unknown,
-  signal: AbortSignal,
 ): Promise<UploadFailureReason | null> {
-  if (signal.aborted) return null;
   // React Native reports an unreadable file as a network error, so the file is checked first.
   const uri = files.getDocumentUri(photo.relativePath);
   if (!(await files.hasFile(uri))) return 'missing_file';
   if ((await files.computeSha256(uri).catch(() => null)) !== photo.sha256) return 'damaged_file';
 
   if (error instanceof NetworkError) {
-    return api.getLicense({ signal }).then(
+    // When a small request succeeds, the phone is online and this upload is at fault.
+    return sendRequest(api.getLicense).then(
       () => 'interrupted',
       () => null,
     );
@@ -96,7 +82,7 @@ async function diagnoseFailure(
  * counts none. Rejects, also without counting, when the phone is offline or the session has ended.
  */
 export async function uploadNextPhoto(
-  context: SyncContext,
+  context: CycleContext,
   signal: AbortSignal,
 ): Promise<'uploaded' | 'failed' | 'idle'> {
   const { database, services } = context;
@@ -105,13 +91,13 @@ export async function uploadNextPhoto(
 
   await database.runTransaction(transaction => setUploading(transaction, photo.id, true));
   try {
-    const remoteKey = await sendPhoto(context, photo, signal);
+    const { remoteKey } = await sendPhoto(context, photo);
     await database.runTransaction(transaction =>
       saveUploadReceipt(transaction, photo.id, remoteKey),
     );
     return 'uploaded';
   } catch (error) {
-    const reason = await diagnoseFailure(context, photo, error, signal);
+    const reason = signal.aborted ? null : await diagnoseFailure(context, photo, error);
     if (reason === null) {
       await database.runTransaction(transaction => setUploading(transaction, photo.id, false));
       throw error;

@@ -5,12 +5,6 @@ export interface MapScope {
   includesTeam: boolean;
 }
 
-export interface MapExtent {
-  incidentId: string;
-  /** The area in which the markers lie, or `null` when no record has a position. */
-  bounds: Bounds | null;
-}
-
 export interface MapViewport {
   bounds: Bounds;
   /** The ground distance of one layout point. */

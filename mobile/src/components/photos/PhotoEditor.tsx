@@ -9,13 +9,14 @@ import {
   AppText,
   BottomSheet,
   Button,
+  ButtonRow,
   Chip,
   ChipRow,
   Column,
   IconButton,
   Notice,
-  Row,
   TextField,
+  type ButtonProps,
 } from '../ui';
 import { MovePhotoSheet } from './MovePhotoSheet';
 import { PhotoImage } from './PhotoImage';
@@ -25,6 +26,7 @@ import { PhotoFrame } from './PhotoThumbnail';
 import { RemovePhotosDialog } from './RemovePhotosDialog';
 
 const CAPTION_SUGGESTIONS = ['Front', 'Roof', 'Interior', 'Water line'];
+const SECONDARY_BUTTON = { variant: 'secondary', isCompact: true } as const;
 
 interface PhotoEditorProps {
   photo: AnnotatedPhoto;
@@ -57,6 +59,21 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
     );
   if (step === 'remove')
     return <RemovePhotosDialog photoIds={[photo.id]} onCancel={() => setStep('edit')} />;
+
+  const coverAction = {
+    ...SECONDARY_BUTTON,
+    label: 'Make cover',
+    onPress: () => void setCoverPhoto(photo.id),
+  };
+  const actions: ButtonProps[] = [
+    { ...SECONDARY_BUTTON, label: 'Move', onPress: () => setStep('move') },
+    {
+      label: 'Remove',
+      variant: 'dangerSecondary',
+      isCompact: true,
+      onPress: () => setStep('remove'),
+    },
+  ];
   return (
     <BottomSheet isOpen title={isCover ? 'Cover photo' : photo.label} onClose={onClose}>
       <Column gap="xs">
@@ -96,32 +113,7 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
         ))}
       </ChipRow>
       <PhotoErrors error={captionSave.error ?? coverSave.error} />
-      <Row isWrapping>
-        {!isCover && (
-          <Button
-            label="Make cover"
-            variant="secondary"
-            isCompact
-            onPress={() => void setCoverPhoto(photo.id)}
-            style={styles.action}
-          />
-        )}
-        <Button
-          label="Move"
-          aria-label="Move to another assessment"
-          variant="secondary"
-          isCompact
-          onPress={() => setStep('move')}
-          style={styles.action}
-        />
-        <Button
-          label="Remove"
-          variant="dangerSecondary"
-          isCompact
-          onPress={() => setStep('remove')}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow buttons={isCover ? actions : [coverAction, ...actions]} />
       <Button label="Done" onPress={onClose} />
     </BottomSheet>
   );
@@ -129,5 +121,4 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
 
 const styles = StyleSheet.create({
   expandButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
-  action: { flexGrow: 1 },
 });

@@ -2,13 +2,13 @@ import { formatBytes, formatCount } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/appError';
 import { useFreePhotoSpaceMutation, usePhotoStorageQuery } from '../../store/photoEndpoints';
-import { Button, ConfirmDialog, ValueRow } from '../ui';
+import { Button, ConfirmDialog, ListRow } from '../ui';
 
 export function PhotoStorageRow(): ReactNode {
-  const { data: usage, isError } = usePhotoStorageQuery();
+  const { data: usage } = usePhotoStorageQuery();
   const [freePhotoSpace, { error, isLoading }] = useFreePhotoSpaceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!usage) return <ValueRow label="Photos" value={isError ? 'Unknown' : '…'} />;
+  if (!usage) return <ListRow icon="images" title="Photos" />;
 
   async function handleConfirm(): Promise<void> {
     const result = await freePhotoSpace();
@@ -17,9 +17,14 @@ export function PhotoStorageRow(): ReactNode {
 
   return (
     <>
-      <ValueRow
-        label={formatCount(usage.photoCount, 'photo')}
-        value={formatBytes(usage.totalBytes)}
+      <ListRow
+        icon="images"
+        title="Photos"
+        description={
+          usage.photoCount === 0
+            ? 'None on this phone'
+            : `${formatCount(usage.photoCount, 'photo')}, ${formatBytes(usage.totalBytes)} on this phone`
+        }
       />
       {usage.uploadedBytes > 0 && (
         <Button

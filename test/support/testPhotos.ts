@@ -1,0 +1,65 @@
+import type { ApiClient } from '@aftermark/api-client';
+import { PHOTO_PART_NAME, type Position } from '@aftermark/domain';
+import { randomBytes } from 'node:crypto';
+import sharp, { type Exif } from 'sharp';
+
+export interface TestJpegOptions {
+  widthPx?: number;
+  heightPx?: number;
+  takenAtMs?: number;
+  position?: Position;
+}
+
+function toExifDegrees(degrees: number): string {
+  return `${Math.round(Math.abs(degrees) * 1e7)}/10000000 0/1 0/1`;
+}
+
+function buildExif({ takenAtMs, position }: TestJpegOptions): Exif {
+  const exif: Exif = {};
+  if (takenAtMs !== undefined) {
+    const isoTime = new Date(takenAtMs).toISOString().slice(0, 19);
+    exif.IFD2 = {
+      DateTimeOriginal: isoTime.replaceAll('-', ':').replace('T', ' '),
+      OffsetTimeOriginal: '+00:00',
+    };
+  }
+  if (position) {
+    exif.IFD3 = {
+      GPSLatitudeRef: position.lat < 0 ? 'S' : 'N',
+      GPSLatitude: toExifDegrees(position.lat),
+      GPSLongitudeRef: position.lng < 0 ? 'W' : 'E',
+      GPSLongitude: toExifDegrees(position.lng),
+    };
+  }
+  return exif;
+}
+
+/** A JPEG of random pixels, so that no two have the same hash. */
+export function createTestJpeg(options: TestJpegOptions = {}): Promise<Buffer> {
+  const { widthPx: width = 64, heightPx: height = 48 } = options;
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } })
+    .withExif(buildExif(options))
+    .jpeg()
+    .toBuffer();
+}
+
+export function uploadPhoto(
+  { client }: { client: ApiClient },
+  id: string,
+  bytes: Uint8Array,
+  partName = PHOTO_PART_NAME,
+) {
+  const body = new FormData();
+  body.append(partName, new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
+  return client.uploadPhoto({ params: { id }, body });
+}
+
+/** The multipart encoding of an upload, for a caller that writes the request itself. */
+export function encodeUpload(bytes: Uint8Array): { contentType: string; body: Buffer } {
+  const boundary = 'aftermark-test-boundary-0123456789';
+  const header = `--${boundary}\r\nContent-Disposition: form-data; name="${PHOTO_PART_NAME}"; filename="photo.jpg"\r\n\r\n`;
+  return {
+    contentType: `multipart/form-data; boundary=${boundary}`,
+    body: Buffer.concat([Buffer.from(header), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
+  };
+}
