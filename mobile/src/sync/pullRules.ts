@@ -40,7 +40,7 @@ export function reconcileServerRecord(
   remote: Assessment,
   user: User,
 ): Reconciliation {
-  if (local && remote.version < local.version) return IGNORE;
+  if (local && remote.version < (local.serverAssessment ?? local).version) return IGNORE;
   if (local && local.syncState !== 'synced') return keepUnsentChanges(local, remote);
   return acceptServerVersion(remote, user);
 }

@@ -1,0 +1,177 @@
+import { LIMITS } from '@aftermark/domain';
+import { expect } from 'vitest';
+import { createWrite, sendWrites } from '../../../test/support/assessmentWrites';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { test } from '../../../test/support/phoneFixtures';
+import {
+  attachPhoto,
+  countRequests,
+  interceptRoute,
+  PULL_ROUTE,
+  reconnectPhone,
+  reviewRecord,
+  submitAndSync,
+} from '../../../test/support/phoneScenarios';
+import { createFields } from '../../../test/support/testPhone';
+import { countOwnAssessments } from '../repositories/assessmentCountRepository';
+import { findTeamAssessment } from '../repositories/assessmentRepository';
+import { listPhotos } from '../repositories/photoRepository';
+import { listMunicipalities } from '../repositories/referenceRepository';
+import { withdrawAssessment } from '../usecases/withdrawAssessment';
+
+test('a row that commits after the cursor passed its timestamp is still delivered', async ({
+  phone,
+  secondPhone,
+  organization,
+}) => {
+  secondPhone.network.setConnection({ isConnected: false });
+  secondPhone.clock.shiftWallClock(-3_600_000);
+  const earlierId = await secondPhone.submitAssessment(createFields(organization));
+  await submitAndSync(phone, organization);
+
+  await reconnectPhone(secondPhone);
+  await phone.runSync();
+
+  expect(await phone.findAssessment(earlierId)).toMatchObject({ status: 'submitted' });
+});
+
+test('no row is skipped when a pull is interrupted between or inside pages', async ({
+  phone,
+  organization,
+}) => {
+  const recordCount = LIMITS.pageSize + 1;
+  await sendWrites(
+    organization.assessor,
+    Array.from({ length: recordCount }, () => createWrite(organization)),
+  );
+  const countLocalRecords = async () =>
+    (await countOwnAssessments(phone.context.database, organization.incident.id)).totalCount;
+  phone.network.sentRoutes = [];
+  interceptRoute(phone, PULL_ROUTE, ({ forwardRequest }) =>
+    countRequests(phone, PULL_ROUTE) === 1 ? forwardRequest() : dropConnection(),
+  );
+
+  expect(await phone.runSync()).toBe('offline');
+  const firstPageCount = await countLocalRecords();
+  expect(firstPageCount).toBeGreaterThan(0);
+  expect(firstPageCount).toBeLessThan(recordCount);
+
+  phone.storageInterceptor = operation => {
+    if (operation.startsWith('UPDATE photos')) phone.process.kill();
+  };
+  await reconnectPhone(phone);
+  await phone.restartApp();
+  expect(await countLocalRecords()).toBe(firstPageCount);
+
+  await phone.runSync();
+  expect(await countLocalRecords()).toBe(recordCount);
+});
+
+test('unsent edits, photo rows and files survive a pull that updates the record', async ({
+  phone,
+  secondPhone,
+  organization,
+}) => {
+  const { id, fields } = await submitAndSync(phone, organization);
+  await reviewRecord(organization, id, 'return');
+  await Promise.all([phone.runSync(), secondPhone.runSync()]);
+  await phone.saveDraft({ ...fields, waterDepthInches: 18 }, id);
+  const photo = await attachPhoto(phone, id);
+  await secondPhone.submitAssessment({ ...fields, waterDepthInches: 40 }, id);
+  await secondPhone.runSync();
+
+  await phone.runSync();
+
+  const { files } = phone.services;
+  expect(await phone.findAssessment(id)).toMatchObject({
+    status: 'returned',
+    waterDepthInches: 18,
+  });
+  expect(await listPhotos(phone.context.database, id)).toEqual([photo]);
+  expect(await files.computeSha256(files.getDocumentUri(photo.relativePath!))).toBe(photo.sha256);
+});
+
+test('a change that keeps the version is applied', async ({ phone, organization }) => {
+  const { id } = await submitAndSync(phone, organization);
+  await organization.reviewer.client.setExclusion({ params: { id }, body: { reason: 'practice' } });
+
+  await phone.runSync();
+
+  expect(await phone.findAssessment(id)).toMatchObject({ version: 1, exclusionReason: 'practice' });
+});
+
+test('a teammate gets a summary without contact fields, and loses it at withdrawal', async ({
+  server,
+  phone,
+  createPhone,
+  organization,
+}) => {
+  const { id } = await submitAndSync(phone, organization, { contactName: 'Rosa Peña' });
+  const teammatePhone = await createPhone({
+    member: await server.createMember(organization.id, 'assessor'),
+  });
+  const { database } = teammatePhone.context;
+
+  const summary = await findTeamAssessment(database, id);
+  expect(summary).toMatchObject({ designation: 'minor' });
+  expect(JSON.stringify(summary)).not.toContain('Rosa');
+  expect(await teammatePhone.findAssessment(id)).toBeNull();
+
+  await withdrawAssessment(phone.context, id);
+  await phone.runSync();
+  await teammatePhone.runSync();
+  expect(await findTeamAssessment(database, id)).toBeNull();
+});
+
+test('a former reviewer drops the records that they may no longer read', async ({
+  phone,
+  createPhone,
+  organization,
+}) => {
+  const { admin, reviewer } = organization;
+  const { id } = await submitAndSync(phone, organization);
+  const reviewerPhone = await createPhone({ member: reviewer });
+  expect(await reviewerPhone.findAssessment(id)).toMatchObject({ isOwn: false });
+
+  await admin.client.updateUser({ params: { id: reviewer.user.id }, body: { role: 'assessor' } });
+  await reviewerPhone.runSync();
+
+  expect(reviewerPhone.runtime.store.getState().session).toMatchObject({
+    user: { role: 'assessor' },
+  });
+  expect(await reviewerPhone.findAssessment(id)).toBeNull();
+  expect(await findTeamAssessment(reviewerPhone.context.database, id)).not.toBeNull();
+});
+
+test('unsent work of a member who became a reviewer waits until the role returns', async ({
+  phone,
+  organization,
+}) => {
+  const { admin, assessor } = organization;
+  const params = { id: assessor.user.id };
+  await admin.client.updateUser({ params, body: { role: 'reviewer' } });
+  const id = await phone.submitAssessment(createFields(organization));
+
+  expect(await phone.runSync()).toBe('forbidden');
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'pending' });
+
+  await admin.client.updateUser({ params, body: { role: 'assessor' } });
+  await phone.runSync();
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced' });
+});
+
+test('added and deactivated municipalities arrive with the pull', async ({
+  phone,
+  organization,
+}) => {
+  const { admin, municipality } = organization;
+  await admin.client.createMunicipality({ body: { ...municipality, name: 'Adamant' } });
+  await admin.client.updateMunicipality({ params: municipality, body: { active: false } });
+
+  await phone.runSync();
+
+  expect(await listMunicipalities(phone.context.database)).toMatchObject([
+    { name: 'Adamant', active: true },
+    { id: municipality.id, active: false },
+  ]);
+});

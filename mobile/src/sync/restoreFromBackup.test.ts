@@ -1,0 +1,184 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { createFakeApi } from '../../../test/fake-api/createFakeApi';
+import { fetchAssessment } from '../../../test/support/assessmentWrites';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import {
+  attachPhoto,
+  countRequests,
+  interceptRoute,
+  PULL_ROUTE,
+  PUSH_ROUTE,
+  reconnectPhone,
+  reviewRecord,
+  submitAndSync,
+} from '../../../test/support/phoneScenarios';
+import { createTestDatabase } from '../../../test/support/testDatabase';
+import {
+  createFields,
+  createTestPhone,
+  type TestPhoneOptions,
+} from '../../../test/support/testPhone';
+import { startTestServer, type TestServer } from '../../../test/support/testServer';
+import { listUnsentItems } from '../repositories/assessmentListRepository';
+import { listIncidents } from '../repositories/referenceRepository';
+import { withdrawAssessment } from '../usecases/withdrawAssessment';
+
+const runProgram = promisify(execFile);
+
+async function startPhone(options: TestPhoneOptions) {
+  const phone = await createTestPhone(options);
+  onTestFinished(phone.close);
+  return phone;
+}
+
+/** Returns the function that replaces `server` with one restored from this backup. */
+async function backUpServer(server: TestServer): Promise<() => Promise<void>> {
+  const backupDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-backup-'));
+  onTestFinished(() => rm(backupDirectory, { recursive: true }));
+  const dumpPath = path.join(backupDirectory, 'database.dump');
+  const mediaDirectory = path.join(backupDirectory, 'media');
+  await runProgram('pg_dump', ['--format=custom', '--file', dumpPath, server.database.url]);
+  await cp(server.settings.mediaDirectory, mediaDirectory, { recursive: true });
+
+  return async () => {
+    const database = await createTestDatabase();
+    onTestFinished(database.drop);
+    await runProgram('pg_restore', ['--no-owner', '--dbname', database.url, dumpPath]);
+    await server.close();
+    const settings = { port: server.settings.port, mediaDirectory };
+    onTestFinished((await startTestServer({ database, settings })).close);
+  };
+}
+
+async function startWithFakeApi() {
+  const api = createFakeApi({ changesPerPull: 2 });
+  const { organization, url: serverUrl, httpAdapter } = api;
+  const phone = await startPhone({ serverUrl, httpAdapter, member: organization.assessor });
+  return { api, organization, phone };
+}
+
+test('after pg_restore, phones that synced since the backup send again what the server lacks', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const organization = await server.createOrganization();
+  const { assessor, reviewer } = organization;
+  const phone = await startPhone({ serverUrl: server.url, member: assessor });
+  const unchanged = await submitAndSync(phone, organization);
+  const revised = await submitAndSync(phone, organization);
+  const withdrawn = await submitAndSync(phone, organization);
+  const approved = await submitAndSync(phone, organization);
+  const restoreServer = await backUpServer(server);
+
+  await reviewRecord(organization, approved.id, 'approve');
+  await reviewRecord(organization, revised.id, 'return');
+  await withdrawAssessment(phone.context, withdrawn.id);
+  await phone.runSync();
+  await phone.submitAssessment({ ...revised.fields, designation: 'destroyed' }, revised.id);
+  const newFields = createFields(organization);
+  const newId = await phone.saveDraft(newFields);
+  const photo = await attachPhoto(phone, newId);
+  await phone.submitAssessment(newFields, newId);
+  await phone.runSync();
+  const reviewerPhone = await startPhone({ serverUrl: server.url, member: reviewer });
+
+  await restoreServer();
+  await reviewerPhone.runSync();
+  expect(await reviewerPhone.findAssessment(newId)).toBeNull();
+  expect(await phone.runSync()).toBeNull();
+
+  for (const [id, expected] of [
+    [unchanged.id, { status: 'submitted', version: 1 }],
+    [revised.id, { status: 'submitted', designation: 'destroyed' }],
+    [withdrawn.id, { status: 'draft' }],
+    [approved.id, { status: 'submitted', version: 1 }],
+    [newId, { status: 'submitted', street: newFields.street }],
+  ] as const) {
+    expect(await fetchAssessment(assessor, { id })).toMatchObject(expected);
+    expect(await phone.findAssessment(id)).toMatchObject({ ...expected, syncState: 'synced' });
+  }
+  const { files } = phone.services;
+  expect(await reviewer.client.downloadPhoto({ params: { id: photo.id } })).toEqual(
+    await files.readBytes(files.getDocumentUri(photo.relativePath!)),
+  );
+});
+
+test('a complete pull that process death interrupts sends only the lost record', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  for (let index = 0; index < 4; index++) await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await submitAndSync(phone, organization);
+  restoreBackup();
+  phone.network.sentRoutes = [];
+  interceptRoute(phone, PULL_ROUTE, ({ forwardRequest }) =>
+    countRequests(phone, PULL_ROUTE) <= 2 ? forwardRequest() : dropConnection(),
+  );
+
+  expect(await phone.runSync()).toBe('offline');
+  await phone.restartApp();
+  await reconnectPhone(phone);
+
+  expect(countRequests(phone, PUSH_ROUTE)).toBe(1);
+  expect([...api.state.records.values()].map(record => record.assessment.version)).toEqual([
+    1, 1, 1, 1, 2,
+  ]);
+});
+
+test('a resubmission that is pushed before the phone notices the restore is accepted', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const restoreBackup = api.createBackup();
+  const { id, fields } = await submitAndSync(phone, organization);
+  await reviewRecord(organization, id, 'return');
+  await phone.runSync();
+  restoreBackup();
+
+  await phone.submitAssessment({ ...fields, designation: 'major' }, id);
+  await phone.runSync();
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    status: 'submitted',
+    designation: 'major',
+  });
+  expect(await listUnsentItems(phone.context.database)).toEqual([]);
+});
+
+test('a lost revision is a conflict when the older one was approved after the restore', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const { id, fields } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await withdrawAssessment(phone.context, id);
+  await phone.submitAssessment({ ...fields, designation: 'major' }, id);
+  await phone.runSync();
+  restoreBackup();
+  await reviewRecord(organization, id, 'approve');
+
+  await phone.runSync();
+
+  expect(await phone.findAssessment(id)).toMatchObject({
+    syncState: 'conflict',
+    designation: 'major',
+    serverAssessment: { status: 'approved', designation: 'minor' },
+  });
+});
+
+test('a record whose incident the backup lacks becomes a draft with the reason', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const restoreBackup = api.createBackup();
+  const incident = await organization.admin.client.createIncident({
+    body: { ...organization.incident, name: 'August Flood' },
+  });
+  const { id } = await submitAndSync(phone, organization, { incidentId: incident.id });
+  restoreBackup();
+
+  await phone.runSync();
+
+  const { database } = phone.context;
+  expect(await listIncidents(database)).toEqual([organization.incident]);
+  expect(await listUnsentItems(database)).toMatchObject([
+    { id, status: 'draft', refusal: { fieldErrors: { incidentId: expect.any(String) } } },
+  ]);
+});
