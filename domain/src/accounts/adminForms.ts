@@ -44,6 +44,10 @@ function createCoordinateInputSchema(
     .pipe(rangeSchema);
 }
 
+function formatCoordinateInput(degrees: number | undefined): string {
+  return degrees === undefined ? '' : String(Number(degrees.toFixed(6)));
+}
+
 export const municipalityFormSchema = municipalityInputSchema.extend({
   lat: createCoordinateInputSchema(latitudeSchema, 'NS'),
   lng: createCoordinateInputSchema(longitudeSchema, 'EW'),
@@ -56,7 +60,7 @@ export function toMunicipalityFormValues({
   lat,
   lng,
 }: Partial<Municipality>): MunicipalityFormValues {
-  return { name, county, lat: String(lat ?? ''), lng: String(lng ?? '') };
+  return { name, county, lat: formatCoordinateInput(lat), lng: formatCoordinateInput(lng) };
 }
 
 export const incidentFormSchema = incidentSchema.pick({ name: true, hazardType: true }).extend({

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/ui';
+import { AppText, Icon } from '../components/ui';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useSession } from '../store/hooks';
-import { SIZES, TYPOGRAPHY, useTheme } from '../theme';
+import { SIZES } from '../theme';
 import type { TabParamList } from '../types/navigation';
 import { renderScreenLayout } from './renderScreenLayout';
 import { useLicenseRedirect } from './useLicenseRedirect';
@@ -24,7 +24,6 @@ const TAB_ICONS = {
 } as const satisfies Record<keyof TabParamList, string>;
 
 export function TabNavigator(): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { role } = useSession().user;
   useLicenseRedirect();
@@ -34,12 +33,22 @@ export function TabNavigator(): ReactNode {
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: name,
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.mutedText,
-        tabBarLabelStyle: { ...TYPOGRAPHY.smallStrong },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ focused }) => (
+          <AppText
+            variant="smallStrong"
+            color={focused ? 'accent' : 'mutedText'}
+            allowFontScaling={false}
+          >
+            {name}
+          </AppText>
+        ),
         tabBarStyle: { height: SIZES.tabBar + insets.bottom },
-        tabBarIcon: ({ focused, color }) => (
-          <Icon name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} style={{ color }} />
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+            color={focused ? 'accent' : 'mutedText'}
+          />
         ),
       })}
     >

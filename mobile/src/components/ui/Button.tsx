@@ -100,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => {
       borderRadius: RADII.card,
     },
     compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
-    rowItem: { flexGrow: 1, minWidth: '40%' },
+    rowItem: { flexGrow: 1, minWidth: '45%' },
     primary: { backgroundColor: colors.accent },
     secondary: { ...outlined, borderColor: colors.accent },
     text: { minHeight: SIZES.touchTarget },

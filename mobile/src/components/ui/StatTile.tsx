@@ -34,6 +34,7 @@ export function StatTile({ label, value, stripeColor, isLarge }: StatTileProps):
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.sm, borderTopWidth: BORDER_WIDTHS.stripe },
-  compact: { minWidth: '18%', paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  // The minimum widths make the tiles equal, and let large text wrap them onto more lines.
+  compact: { minWidth: '21.5%', paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   large: { minWidth: '45%' },
 });

@@ -18,6 +18,7 @@ export * from './Notice';
 export * from './Overlay';
 export * from './Screen';
 export * from './ScreenHeader';
+export * from './Section';
 export * from './SectionTitle';
 export * from './SegmentedControl';
 export * from './Select';

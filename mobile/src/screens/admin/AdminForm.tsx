@@ -8,7 +8,14 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { Button, Notice, TextField, useToast, type TextFieldProps } from '../../components/ui';
+import {
+  Button,
+  Column,
+  Notice,
+  TextField,
+  useToast,
+  type TextFieldProps,
+} from '../../components/ui';
 import { getErrorMessage, isAppError } from '../../store/appError';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
@@ -59,12 +66,18 @@ export function AdminForm<Values extends FieldValues, Output>({
 
   return (
     <AdminScreenFrame title={title}>
-      <FormProvider {...form}>{children}</FormProvider>
-      {errors.root?.message ? (
-        <Notice tone="error" title="Not saved" message={errors.root.message} />
-      ) : null}
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={() => submitForm()} />
-      {secondaryAction}
+      <Column gap="xl">
+        <Column gap="lg">
+          <FormProvider {...form}>{children}</FormProvider>
+        </Column>
+        <Column gap="md">
+          {errors.root?.message ? (
+            <Notice tone="error" title="Not saved" message={errors.root.message} />
+          ) : null}
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={() => submitForm()} />
+          {secondaryAction}
+        </Column>
+      </Column>
       <DiscardGuard
         hasUnsavedChanges={isDirty && !isSaved}
         message="What you entered has not been saved."

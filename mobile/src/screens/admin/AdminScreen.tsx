@@ -1,7 +1,7 @@
 import { formatInteger } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
-import { Card, ListRow, PageTitle, SectionTitle } from '../../components/ui';
+import { Card, ListRow, PageTitle, Section } from '../../components/ui';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../store/hooks';
 import { useIncidentsQuery, useMunicipalitiesQuery } from '../../store/referenceEndpoints';
@@ -17,44 +17,46 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
     <AdminScreenFrame>
       <PageTitle overline={organization.jurisdictionName} title="Administration" />
       <OrganizationCard />
-      <SectionTitle>Manage</SectionTitle>
-      <Card onPress={() => navigation.navigate('Municipalities')}>
-        <ListRow
-          icon="business"
-          title="Municipalities"
-          description={
-            activeCount ? `${formatInteger(activeCount)} active` : 'Add the towns that you assess'
-          }
-          hasChevron
-        />
-      </Card>
-      <Card onPress={() => navigation.navigate('Incidents')}>
-        <ListRow
-          icon="thunderstorm"
-          title="Incidents"
-          description={
-            openCount ? `${formatInteger(openCount)} open` : 'Open one to start assessing'
-          }
-          hasChevron
-        />
-      </Card>
-      <Card onPress={() => navigation.navigate('Users')}>
-        <ListRow
-          icon="people"
-          title="Users"
-          description="Invitations, roles and unsent work"
-          hasChevron
-        />
-      </Card>
-      <SectionTitle>On a computer</SectionTitle>
-      <Card>
-        <ListRow
-          icon="desktop-outline"
-          tone="neutral"
-          title="Dashboard"
-          description={`Totals, reports and the address import are at ${serverUrl}/dashboard/`}
-        />
-      </Card>
+      <Section title="Manage">
+        <Card onPress={() => navigation.navigate('Municipalities')}>
+          <ListRow
+            icon="business"
+            title="Municipalities"
+            description={
+              activeCount ? `${formatInteger(activeCount)} active` : 'Add the towns that you assess'
+            }
+            hasChevron
+          />
+        </Card>
+        <Card onPress={() => navigation.navigate('Incidents')}>
+          <ListRow
+            icon="thunderstorm"
+            title="Incidents"
+            description={
+              openCount ? `${formatInteger(openCount)} open` : 'Open one to start assessing'
+            }
+            hasChevron
+          />
+        </Card>
+        <Card onPress={() => navigation.navigate('Users')}>
+          <ListRow
+            icon="people"
+            title="Users"
+            description="Invitations, roles and unsent work"
+            hasChevron
+          />
+        </Card>
+      </Section>
+      <Section title="On a computer">
+        <Card>
+          <ListRow
+            icon="desktop-outline"
+            tone="neutral"
+            title="Dashboard"
+            description={`Totals, reports and the address import are at ${serverUrl}/dashboard/`}
+          />
+        </Card>
+      </Section>
     </AdminScreenFrame>
   );
 }

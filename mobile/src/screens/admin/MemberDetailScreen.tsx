@@ -68,7 +68,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
               icon="phone-portrait-outline"
               tone="neutral"
               title={device.model}
-              description={`Version ${device.appVersion} · Synced ${formatRelativeTime(device.lastSyncAt, nowMs)} · ${describeUnsentWork([device]) ?? 'Nothing'} unsent`}
+              description={`Version ${device.appVersion} · Synced ${formatRelativeTime(device.lastSyncAt, nowMs)}\nUnsent: ${describeUnsentWork([device]) ?? 'nothing'}`}
             />
           ))}
         </Card>

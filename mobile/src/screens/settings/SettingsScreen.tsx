@@ -10,7 +10,7 @@ import {
   ListRow,
   PageTitle,
   Screen,
-  SectionTitle,
+  Section,
   SegmentedControl,
   type Option,
 } from '../../components/ui';
@@ -49,38 +49,44 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       </Card>
       <OrganizationCard />
 
-      <SectionTitle>Sync</SectionTitle>
-      <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
-      <Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={startSync} />
-      <SegmentedControl
-        label="Upload photos on"
-        hint="Assessments are small and are always sent on any network."
-        options={PHOTO_UPLOAD_OPTIONS}
-        value={preferences.photoUpload}
-        onChange={photoUpload => updatePreferences({ photoUpload })}
-      />
-
-      <SegmentedControl
-        label="Theme"
-        options={THEME_OPTIONS}
-        value={preferences.theme}
-        onChange={theme => updatePreferences({ theme })}
-      />
-
-      <SectionTitle>This phone</SectionTitle>
-      <StorageCard />
-      <Card onPress={() => navigation.navigate('Diagnostics')}>
-        <ListRow
-          icon="pulse"
-          title="Diagnostics"
-          description="Details to share with support"
-          hasChevron
+      <Section title="Sync">
+        <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
+        <Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={startSync} />
+      </Section>
+      <Section>
+        <SegmentedControl
+          label="Upload photos on"
+          hint="Assessments are small and are always sent on any network."
+          options={PHOTO_UPLOAD_OPTIONS}
+          value={preferences.photoUpload}
+          onChange={photoUpload => updatePreferences({ photoUpload })}
         />
-      </Card>
-      <SignOutButton />
-      <AppText variant="caption" color="mutedText" isCentered>
-        Aftermark {deviceInfo.appVersion} (build {deviceInfo.buildNumber})
-      </AppText>
+      </Section>
+      <Section>
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={preferences.theme}
+          onChange={theme => updatePreferences({ theme })}
+        />
+      </Section>
+      <Section title="This phone">
+        <StorageCard />
+        <Card onPress={() => navigation.navigate('Diagnostics')}>
+          <ListRow
+            icon="pulse"
+            title="Diagnostics"
+            description="Details to share with support"
+            hasChevron
+          />
+        </Card>
+      </Section>
+      <Section>
+        <SignOutButton />
+        <AppText variant="caption" color="mutedText" isCentered>
+          Aftermark {deviceInfo.appVersion} (build {deviceInfo.buildNumber})
+        </AppText>
+      </Section>
     </Screen>
   );
 }

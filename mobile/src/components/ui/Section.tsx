@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+import { Column } from './Layout';
+import { SectionTitle } from './SectionTitle';
+
+/** A group of a screen's content, set apart from the content above it. */
+export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" style={styles.section}>
+      {title ? <SectionTitle>{title}</SectionTitle> : null}
+      <Column gap="md">{children}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.md } });
