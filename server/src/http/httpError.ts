@@ -31,6 +31,15 @@ const CONNECTION_ERROR_CODE =
 const CONNECTION_ERROR_MESSAGE = /^Connection terminated|is not queryable$|trying to connect$/;
 const DISK_FULL_ERROR_CODE = /^(ENOSPC|EDQUOT|53100)$/;
 
+interface LibraryError {
+  /** A Node.js error code or a SQLSTATE. */
+  code?: string;
+  /** Express and its middleware set a 4xx status on errors that the request caused. */
+  status?: number;
+  /** PostgreSQL reports `FATAL` when it ends or refuses the connection. */
+  severity?: string;
+}
+
 interface HttpErrorDetails {
   fieldErrors?: FieldErrors;
   currentAssessment?: Assessment;
@@ -84,14 +93,14 @@ export function requireFound<Value>(value: Value | null | undefined): Value {
 export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (!(error instanceof Error)) return new HttpError('internal_error');
-  // Express and its middleware put a 4xx `status` on errors that the request caused.
-  const { code = '', status = 500 } = error as { code?: string; status?: number };
+  const { code = '', status = 500, severity } = error as LibraryError;
   if (status === 404) return new HttpError('not_found');
   if (status === 413) return new HttpError('payload_too_large');
   if (status < 500) return new HttpError('validation_failed', 'The URL or body is malformed.');
   if (DISK_FULL_ERROR_CODE.test(code)) return new HttpError('storage_full');
-  if (CONNECTION_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(error.message)) {
-    return new HttpError('unavailable');
-  }
-  return new HttpError('internal_error');
+  const isConnectionError =
+    severity === 'FATAL' ||
+    CONNECTION_ERROR_CODE.test(code) ||
+    CONNECTION_ERROR_MESSAGE.test(error.message);
+  return new HttpError(isConnectionError ? 'unavailable' : 'internal_error');
 }

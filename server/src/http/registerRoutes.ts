@@ -43,7 +43,7 @@ function countPathParameters(name: RouteName): number {
 export function registerRoutes(
   app: Express,
   context: ServerContext,
-  handlers: Partial<RouteHandlers>,
+  handlers: RouteHandlers,
 ): void {
   const compress = compressResponses();
   // Literal paths are registered first, so that `/items/:id` does not shadow `/items/count`.

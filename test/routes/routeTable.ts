@@ -1,0 +1,201 @@
+import type { ApiClient, RequestInput } from '@aftermark/api-client';
+import type { Role, RouteName } from '@aftermark/domain';
+import { randomUUID } from 'node:crypto';
+import { sendReview, submitAssessment } from '../support/assessmentWrites';
+import { uploadPhoto } from '../support/testPhotos';
+import type { TestMember, TestOrganization } from '../support/testServer';
+import {
+  createAssessmentParams,
+  createEmptyInput,
+  createInvitationInput,
+  createInvitationParams,
+  createResubmission,
+  createWithdrawnDraft,
+  getIncidentParams,
+  requestCode,
+  submitPhotoEntry,
+  toIdParams,
+  type RouteFixture,
+} from './routeInputs';
+
+interface RouteRow<Input> {
+  /** Stated here, independently of the route catalog, so that a wrong catalog entry fails. */
+  allowed: 'anonymous' | 'any session' | Role[];
+  /** Creates the data that the route needs, and returns a request that succeeds when allowed. */
+  createInput(fixture: RouteFixture): Input | Promise<Input>;
+}
+
+const MEMBERS: Role[] = ['assessor', 'reviewer', 'admin'];
+const AUTHORS: Role[] = ['assessor', 'admin'];
+const OVERSIGHT: Role[] = ['reviewer', 'admin'];
+const ADMINS: Role[] = ['admin'];
+
+const POSITION = { lat: 44.2, lng: -72.5 };
+const BOUNDS = { south: 44, west: -73, north: 45, east: -72 };
+const PLACE = { name: 'Berlin town', county: 'Washington County', ...POSITION };
+const ADDRESS_FILE = new Blob(['address,city,latitude,longitude\n31 Onward St,Barre,44.2,-72.5\n']);
+
+/** One row for each route of the catalog. The access test and the malformed input test read it. */
+export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } = {
+  getHealth: { allowed: 'anonymous', createInput: createEmptyInput },
+  exchangeCode: {
+    allowed: 'anonymous',
+    createInput: ({ serverUrl, reviewer }) => requestCode(serverUrl, reviewer),
+  },
+  getSession: { allowed: 'any session', createInput: createEmptyInput },
+  endSession: { allowed: 'any session', createInput: createEmptyInput },
+  getLicense: { allowed: MEMBERS, createInput: createEmptyInput },
+
+  listUsers: { allowed: ADMINS, createInput: createEmptyInput },
+  inviteUser: { allowed: ADMINS, createInput: createInvitationInput },
+  updateUser: {
+    allowed: ADMINS,
+    createInput: ({ reviewer }) => ({ ...toIdParams(reviewer.user), body: { active: true } }),
+  },
+  resendInvitation: { allowed: ADMINS, createInput: createInvitationParams },
+  revokeInvitation: { allowed: ADMINS, createInput: createInvitationParams },
+  revokeSessions: { allowed: ADMINS, createInput: ({ assessor }) => toIdParams(assessor.user) },
+
+  listMunicipalities: { allowed: MEMBERS, createInput: createEmptyInput },
+  createMunicipality: { allowed: ADMINS, createInput: () => ({ body: PLACE }) },
+  importMunicipalities: { allowed: ADMINS, createInput: () => ({ body: { places: [PLACE] } }) },
+  updateMunicipality: {
+    allowed: ADMINS,
+    createInput: ({ municipality }) => ({ ...toIdParams(municipality), body: POSITION }),
+  },
+  searchPlaces: { allowed: ADMINS, createInput: () => ({ query: { q: 'Barre' } }) },
+
+  listIncidents: { allowed: MEMBERS, createInput: createEmptyInput },
+  createIncident: {
+    allowed: ADMINS,
+    createInput: () => ({
+      body: { name: 'Ice Storm', hazardType: 'winter', startDate: '2025-01-09' },
+    }),
+  },
+  updateIncident: {
+    allowed: ADMINS,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), body: { population: 60_000 } }),
+  },
+
+  saveAssessment: {
+    allowed: AUTHORS,
+    async createInput(fixture) {
+      const { id, ...body } = await createResubmission(fixture);
+      return { params: { id }, body };
+    },
+  },
+  saveAssessments: {
+    allowed: AUTHORS,
+    createInput: async fixture => ({ body: { assessments: [await createResubmission(fixture)] } }),
+  },
+  listAssessments: { allowed: MEMBERS, createInput: () => ({ query: { limit: 1 } }) },
+  getAssessment: { allowed: MEMBERS, createInput: createAssessmentParams },
+  deleteAssessment: {
+    allowed: AUTHORS,
+    createInput: async fixture => toIdParams(await createWithdrawnDraft(fixture)),
+  },
+  reviewAssessment: {
+    allowed: OVERSIGHT,
+    async createInput(fixture) {
+      const submitted = await submitAssessment(fixture);
+      const isReopening = fixture.callerRole === 'admin';
+      const { id, version } = isReopening
+        ? await sendReview(fixture.reviewer, submitted, 'approve')
+        : submitted;
+      return { params: { id }, body: { action: isReopening ? 'reopen' : 'approve', version } };
+    },
+  },
+  setExclusion: {
+    allowed: OVERSIGHT,
+    createInput: async fixture => ({
+      ...(await createAssessmentParams(fixture)),
+      body: { reason: 'practice' },
+    }),
+  },
+
+  resolveDuplicate: {
+    allowed: OVERSIGHT,
+    async createInput(fixture) {
+      const { id, street } = await submitAssessment(fixture);
+      const other = await submitAssessment(fixture, { street });
+      return {
+        body: { primaryAssessmentId: id, otherAssessmentId: other.id, resolution: 'duplicate' },
+      };
+    },
+  },
+  listDuplicatePairs: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  listAssessmentMatches: { allowed: OVERSIGHT, createInput: createAssessmentParams },
+
+  pullChanges: { allowed: MEMBERS, createInput: createEmptyInput },
+  reportDevice: {
+    allowed: MEMBERS,
+    createInput: () => ({
+      params: { id: randomUUID() },
+      body: {
+        model: 'Pixel 8',
+        appVersion: '1.0.0',
+        draftCount: 0,
+        unsentAssessmentCount: 1,
+        unsentPhotoCount: 2,
+      },
+    }),
+  },
+
+  uploadPhoto: {
+    allowed: AUTHORS,
+    async createInput(fixture) {
+      const { photo, bytes } = await submitPhotoEntry(fixture);
+      const body = new FormData();
+      body.append('file', new Blob([bytes]));
+      return { ...toIdParams(photo), body };
+    },
+  },
+  downloadPhoto: {
+    allowed: MEMBERS,
+    async createInput(fixture) {
+      const { photo, bytes } = await submitPhotoEntry(fixture);
+      await uploadPhoto(fixture.assessor, photo.id, bytes);
+      return toIdParams(photo);
+    },
+  },
+
+  importAddresses: { allowed: ADMINS, createInput: () => ({ body: ADDRESS_FILE }) },
+  previewAddressImport: { allowed: ADMINS, createInput: () => ({ body: ADDRESS_FILE }) },
+  reverseGeocode: { allowed: MEMBERS, createInput: () => ({ query: POSITION }) },
+  pullAddresses: { allowed: MEMBERS, createInput: createEmptyInput },
+  getAddressSummary: { allowed: OVERSIGHT, createInput: createEmptyInput },
+  mapMunicipalityName: {
+    allowed: ADMINS,
+    async createInput({ admin, municipality }) {
+      await admin.client.importAddresses({ body: ADDRESS_FILE });
+      return { body: { name: 'Barre', municipalityId: municipality.id } };
+    },
+  },
+
+  getIncidentSummary: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  countAssessments: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  listMapCells: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), query: BOUNDS }),
+  },
+  getBaseMap: { allowed: OVERSIGHT, createInput: () => ({ query: BOUNDS }) },
+  listFollowUpEntries: { allowed: OVERSIGHT, createInput: getIncidentParams },
+};
+
+export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];
+
+export function callRoute(client: ApiClient, name: RouteName, input: object): Promise<unknown> {
+  return (client[name] as (input: object) => Promise<unknown>)(input);
+}
+
+/** A valid request of `caller` to the route `name`. A caller who can author owns the records. */
+export async function createRouteInput(
+  name: RouteName,
+  serverUrl: string,
+  organization: TestOrganization,
+  caller: TestMember,
+): Promise<object> {
+  const callerRole = caller.user.role;
+  const assessor = AUTHORS.includes(callerRole) ? caller : organization.assessor;
+  return ROUTE_TABLE[name].createInput({ ...organization, assessor, serverUrl, callerRole });
+}
