@@ -53,11 +53,15 @@ describe('incidentFormSchema', () => {
 });
 
 describe('isPlaceListed', () => {
-  const place = { name: 'Barre city', externalPlaceId: '1' };
+  const place = { name: 'Barre city', county: 'Washington County', externalPlaceId: '1' };
 
-  it('matches a renamed import by id and a manual entry by name', () => {
-    expect(isPlaceListed(place, [{ name: 'Barre', externalPlaceId: '1' }])).toBe(true);
-    expect(isPlaceListed(place, [{ name: 'BARRE CITY', externalPlaceId: null }])).toBe(true);
-    expect(isPlaceListed(place, [{ name: 'Barre town', externalPlaceId: '2' }])).toBe(false);
+  it('matches a renamed import by id, and a manual entry by name and county', () => {
+    expect(isPlaceListed(place, [{ ...place, name: 'Barre' }])).toBe(true);
+    expect(isPlaceListed(place, [{ ...place, name: 'BARRE CITY', externalPlaceId: null }])).toBe(
+      true,
+    );
+    expect(
+      isPlaceListed(place, [{ ...place, county: 'Orange County', externalPlaceId: '2' }]),
+    ).toBe(false);
   });
 });

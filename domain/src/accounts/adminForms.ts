@@ -6,7 +6,7 @@ import { countInputSchema, moneyInputSchema } from '../form/inputSchemas';
 import { formatInteger } from '../presentation/format';
 import { dateSchema, latitudeSchema, longitudeSchema } from '../primitives';
 import { incidentSchema, type Incident } from './incidentRoutes';
-import { municipalityInputSchema, type Municipality, type Place } from './municipalityRoutes';
+import { municipalityInputSchema, type Municipality } from './municipalityRoutes';
 
 const US_DATE_PATTERN = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d{2}|\d{4})$/;
 const COORDINATE_PATTERN = /^([+\-−–]?)\s*(\d+(?:[.,]\d*)?)\s*°?\s*([NSEW]?)$/;
@@ -84,13 +84,20 @@ export function toIncidentFormValues(
   };
 }
 
+type PlaceIdentity = Pick<Municipality, 'name' | 'county' | 'externalPlaceId'>;
+
+function getQualifiedName({ name, county }: PlaceIdentity): string {
+  return `${name}, ${county}`.toLowerCase();
+}
+
 export function isPlaceListed(
-  place: Pick<Place, 'name' | 'externalPlaceId'>,
-  municipalities: ReadonlyArray<Pick<Municipality, 'name' | 'externalPlaceId'>>,
+  place: PlaceIdentity,
+  municipalities: readonly PlaceIdentity[],
 ): boolean {
-  const placeName = place.name.toLowerCase();
+  const qualifiedName = getQualifiedName(place);
   return municipalities.some(
-    ({ name, externalPlaceId }) =>
-      externalPlaceId === place.externalPlaceId || name.toLowerCase() === placeName,
+    municipality =>
+      municipality.externalPlaceId === place.externalPlaceId ||
+      getQualifiedName(municipality) === qualifiedName,
   );
 }

@@ -36,6 +36,7 @@ export function TabNavigator(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarLabel: ({ focused }) => (
           <AppText
+            aria-hidden
             variant="smallStrong"
             color={focused ? 'accent' : 'mutedText'}
             allowFontScaling={false}

@@ -16,6 +16,7 @@ export const SIZES = {
   button: 54,
   header: 56,
   tabBar: 56,
+  minStatTileWidth: 64,
   thumbnail: 68,
   illustration: 72,
   logo: 88,
@@ -30,6 +31,7 @@ export const SIZES = {
   photoTileImageHeight: 116,
   photoPreviewHeight: 160,
   narrowScreenWidth: 360,
+  minHalfWidth: 128,
   maxDialogWidth: 420,
   maxContentWidth: 720,
 } as const;

@@ -22,7 +22,7 @@ export function ActiveIncidentGate({ title, children }: ActiveIncidentGateProps)
   if (incident) return <Fragment key={incident.id}>{children(incident)}</Fragment>;
   return (
     <Screen>
-      <PageTitle overline={organization.name} title={title} />
+      <PageTitle overline={organization.jurisdictionName} title={title} />
       <LicenseNotice />
       <QueryFallback query={query}>
         {openIncidents.length === 0 ? (

@@ -11,7 +11,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Row, useEqualWidthStyle } from './Layout';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -75,11 +75,11 @@ export function Button({
 
 /** Buttons side by side. They stack when their labels do not fit. */
 export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactNode {
-  const styles = useStyles();
+  const widthStyle = useEqualWidthStyle(SIZES.minHalfWidth);
   return (
     <Row isWrapping>
       {buttons.map(button => (
-        <Button key={button.label} {...button} style={styles.rowItem} />
+        <Button key={button.label} {...button} style={widthStyle} />
       ))}
     </Row>
   );
@@ -100,7 +100,6 @@ const useStyles = createStylesHook(({ colors }) => {
       borderRadius: RADII.card,
     },
     compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
-    rowItem: { flexGrow: 1, minWidth: '45%' },
     primary: { backgroundColor: colors.accent },
     secondary: { ...outlined, borderColor: colors.accent },
     text: { minHeight: SIZES.touchTarget },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { BORDER_WIDTHS, createStylesHook, SPACING } from '../../theme';
 
 interface ColumnProps extends ViewProps {
@@ -28,6 +28,11 @@ export function Row({ gap = 'sm', isWrapping, style, ...columnProps }: RowProps)
   return (
     <Column {...columnProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
   );
+}
+
+/** For the children of a wrapping `Row`: equal widths, and fewer on a line as the text grows. */
+export function useEqualWidthStyle(minWidth: number): ViewStyle {
+  return { flexGrow: 1, flexBasis: minWidth * useWindowDimensions().fontScale, minWidth: 'auto' };
 }
 
 export function Divider(): ReactNode {

@@ -1,9 +1,10 @@
 import { formatInteger } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTHS, SPACING } from '../../theme';
+import { BORDER_WIDTHS, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useEqualWidthStyle } from './Layout';
 
 interface StatTileProps {
   label: string;
@@ -14,27 +15,24 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, stripeColor, isLarge }: StatTileProps): ReactNode {
+  const widthStyle = useEqualWidthStyle(isLarge ? SIZES.minHalfWidth : SIZES.minStatTileWidth);
   return (
     <Card
       role="group"
       aria-label={`${label}: ${formatInteger(value)}`}
-      style={[
-        styles.tile,
-        isLarge ? styles.large : styles.compact,
-        { borderTopColor: stripeColor },
-      ]}
+      style={[styles.tile, !isLarge && styles.compact, widthStyle, { borderTopColor: stripeColor }]}
     >
-      <AppText variant="smallStrong" color="mutedText">
+      <AppText variant="smallStrong" color="mutedText" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
-      <AppText variant={isLarge ? 'display' : 'title'}>{formatInteger(value)}</AppText>
+      <AppText variant={isLarge ? 'display' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+        {formatInteger(value)}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.sm, borderTopWidth: BORDER_WIDTHS.stripe },
-  // The minimum widths make the tiles equal, and let large text wrap them onto more lines.
-  compact: { minWidth: '21.5%', paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
-  large: { minWidth: '45%' },
+  compact: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
 });

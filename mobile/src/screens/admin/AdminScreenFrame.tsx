@@ -15,7 +15,11 @@ export function AdminScreenFrame({ title, ...screenProps }: AdminScreenFrameProp
   return (
     <Screen
       {...screenProps}
-      header={title !== undefined && <ScreenHeader title={title} subtitle={organization.name} />}
+      header={
+        title !== undefined && (
+          <ScreenHeader title={title} subtitle={organization.jurisdictionName} />
+        )
+      }
       offlineMessage="Offline. Changes here need a connection."
     />
   );

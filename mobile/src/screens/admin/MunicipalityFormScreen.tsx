@@ -59,7 +59,7 @@ function MunicipalityForm({ municipality, defaultCounty }: MunicipalityFormProps
       saveValues={async body => {
         const request = municipality
           ? updateMunicipality({ params: { id: municipality.id }, body })
-          : createMunicipality({ body: { ...body, externalPlaceId: null } });
+          : createMunicipality({ body });
         await request.unwrap();
         return `${body.name} was ${municipality ? 'saved' : 'added'}.`;
       }}

@@ -24,7 +24,7 @@ export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPi
   return (
     <Screen
       layout="list"
-      header={<ScreenHeader title="Choose incident" subtitle={organization.name} />}
+      header={<ScreenHeader title="Choose incident" subtitle={organization.jurisdictionName} />}
     >
       <CardList
         {...refreshProps}

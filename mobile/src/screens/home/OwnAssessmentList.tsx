@@ -86,7 +86,12 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
   const searchBar = search !== undefined && (
     <Row gap="xs">
       <Column isFlexible>
-        <SearchField label="Search by address" autoFocus value={search} onChangeText={setSearch} />
+        <SearchField
+          label="Address or contact name"
+          autoFocus
+          value={search}
+          onChangeText={setSearch}
+        />
       </Column>
       <Button label="Cancel" variant="text" isCompact onPress={() => setSearch(undefined)} />
     </Row>

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxDialogWidth,
     padding: SPACING.sm,
   },
-  brand: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  brand: { alignItems: 'center', paddingBottom: SPACING.xl },
   card: { gap: SPACING.md, padding: SPACING.lg },
 });
