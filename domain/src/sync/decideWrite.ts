@@ -43,10 +43,16 @@ function selectUnstoredEvents(write: AssessmentWrite, current?: Assessment): Tra
   return (write.statusEvents ?? []).filter(({ id }) => !knownIds.has(id) && knownIds.add(id));
 }
 
-function isBasedOnStoredVersion(write: AssessmentWrite, stored: StoredAssessment): boolean {
+function isBasedOnStoredVersion(
+  write: AssessmentWrite,
+  [firstEvent]: Transition[],
+  { assessment, versionMutationId }: StoredAssessment,
+): boolean {
+  // A restored server reuses version numbers, so an equal version can have another status.
+  if (firstEvent && firstEvent.fromStatus !== assessment.status) return false;
   return (
-    write.version === stored.assessment.version ||
-    write.previousMutationIds.some(id => id === stored.versionMutationId)
+    write.version === assessment.version ||
+    write.previousMutationIds.some(id => id === versionMutationId)
   );
 }
 
@@ -192,7 +198,7 @@ export function decideWrite(
   if (stored) {
     const isCompatible = isRecovery
       ? fromStatus === 'draft' || isAuthorTransitionAllowed(stored.assessment, toStatus)
-      : isBasedOnStoredVersion(write, stored);
+      : isBasedOnStoredVersion(write, transitions, stored);
     if (!isCompatible) {
       return createConflict('This assessment has changed since you edited it.', stored.assessment);
     }
