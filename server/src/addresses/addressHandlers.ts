@@ -5,6 +5,7 @@ import {
   type addressRoutes,
 } from '@aftermark/domain';
 import type { Request } from 'express';
+import { finished } from 'node:stream/promises';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import { listMunicipalities } from '../municipalities/municipalityQueries';
@@ -20,22 +21,25 @@ import {
 } from './municipalityNameQueries';
 import { readAddressPage } from './readAddressPage';
 
-/** Discards the part of the body that `readFile` leaves, so that the client receives the response. */
+/**
+ * Discards the part of the body that `readFile` leaves before it settles, because an upload stalls
+ * behind some proxies when the response arrives first.
+ */
 async function readUpload<Result>(
   request: Request,
   readFile: (bytes: AsyncIterable<Buffer>) => Promise<Result>,
 ): Promise<Result> {
+  if (Number(request.get('Content-Length')) > LIMITS.addressFileBytes)
+    throw new HttpError('payload_too_large');
   const bytes = request.iterator({ destroyOnReturn: false });
   try {
-    if (Number(request.get('Content-Length')) > LIMITS.addressFileBytes)
-      throw new HttpError('payload_too_large');
     return await readFile(bytes);
   } catch (error) {
     if (!(error instanceof AddressImportError)) throw error;
     throw createFieldError(error.optionNames[0] ?? 'file', error.message);
   } finally {
     await bytes.return?.();
-    request.resume();
+    await finished(request.resume());
   }
 }
 

@@ -25,6 +25,7 @@ function MunicipalitySelect({
   return (
     <NativeSelect
       aria-label={`Municipality for ${name}`}
+      miw={150}
       data={options}
       value={municipalityId ?? ''}
       onChange={event =>
