@@ -1,5 +1,10 @@
-.active {
-  border-color: var(--color-accent);
-  background: color-mix(in srgb, var(--color-accent) 10%, var(--color-page));
-  font-weight: 600;
+.input {
+  padding-right: var(--mantine-spacing-xl);
+  text-overflow: ellipsis;
+
+  &:has(option:checked:not([value=''])) {
+    border-color: var(--color-accent);
+    background: color-mix(in srgb, var(--color-accent) 10%, var(--color-page));
+    font-weight: 600;
+  }
 }

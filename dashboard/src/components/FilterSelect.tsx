@@ -22,9 +22,7 @@ export function FilterSelect<Value extends string>({
   return (
     <NativeSelect
       aria-label={label}
-      flex="1 1 auto"
-      maw={{ xs: '15rem' }}
-      classNames={{ input: value && classes.active }}
+      classNames={{ input: classes.input }}
       data={[{ value: '', label: anyLabel }, ...createOptions(labelsByValue)]}
       value={value ?? ''}
       onChange={event => onChange((event.currentTarget.value as Value) || undefined)}

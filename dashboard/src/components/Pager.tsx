@@ -34,6 +34,7 @@ export function Pager({ nextCursor, isLoading, isCompact }: PagerProps): ReactNo
     <Group component="nav" aria-label="Pages" justify="space-between" gap="xs">
       <Button
         variant="default"
+        aria-label={isPageNumberKnown ? 'Previous page' : undefined}
         leftSection={<IoChevronBack />}
         disabled={cursor === null}
         onClick={() => openPage(previousCursors.at(-1) ?? null, previousCursors.slice(0, -1))}
@@ -47,11 +48,12 @@ export function Pager({ nextCursor, isLoading, isCompact }: PagerProps): ReactNo
       )}
       <Button
         variant="default"
+        aria-label="Next page"
         rightSection={<IoChevronForward />}
         disabled={nextCursor === null}
         onClick={() => openPage(nextCursor, [...previousCursors, cursor])}
       >
-        Next page
+        Next
       </Button>
     </Group>
   );

@@ -1,7 +1,7 @@
 import { useSearchParams, type NavigateOptions } from 'react-router';
 import type { z } from 'zod';
 
-export type UrlStateUpdater<State> = (changes: Partial<State>, options?: NavigateOptions) => void;
+type UrlStateUpdater<State> = (changes: Partial<State>, options?: NavigateOptions) => void;
 
 /**
  * State in the URL's search parameters, for a `schema` whose keys are all optional. An invalid

@@ -9,6 +9,13 @@ svg {
   padding-inline: var(--mantine-spacing-md);
 }
 
+.mantine-Button-root:disabled:not([data-loading]) {
+  border: var(--button-bd, none);
+  background: var(--button-bg, var(--color-accent));
+  color: var(--button-color);
+  opacity: 0.45;
+}
+
 .mantine-Button-section > svg,
 .mantine-ActionIcon-icon > svg,
 .mantine-Menu-itemSection > svg,

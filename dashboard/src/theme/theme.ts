@@ -26,12 +26,13 @@ function resolveVariantColors({
   color,
   variant,
 }: VariantColorsResolverInput): VariantColorResolverResult {
-  const toneColor = getCssColor(TONES.find(tone => tone === color) ?? 'mutedText');
+  const tone = TONES.find(name => name === color) ?? 'mutedText';
+  const toneColor = getCssColor(tone);
   const mixTone = (percent: number, paletteKey: keyof Palette): string =>
     `color-mix(in srgb, ${toneColor} ${percent}%, ${getCssColor(paletteKey)})`;
   // On its own tint, a tone reaches AA contrast only when mixed with the text color.
   const tinted = {
-    background: mixTone(10, 'page'),
+    background: tone === 'mutedText' ? getCssColor('inset') : mixTone(10, 'page'),
     hover: mixTone(15, 'page'),
     color: mixTone(75, 'text'),
     border: '1px solid transparent',
@@ -115,7 +116,7 @@ export const THEME = createTheme({
   components: {
     ActionIcon: { defaultProps: { size: 44, variant: 'default' } },
     Badge: { defaultProps: { variant: 'light' } },
-    Button: { defaultProps: { size: 'md' } },
+    Button: { defaultProps: { size: 'md', variant: 'filled' } },
     Checkbox: { defaultProps: { radius: 'sm', iconColor: getCssColor('onAccent') } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: { defaultProps: { size: 'md' } },
@@ -131,6 +132,7 @@ export const THEME = createTheme({
     Notification: {
       defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } },
     },
+    Radio: { defaultProps: { iconColor: getCssColor('onAccent') } },
     Table: { defaultProps: { horizontalSpacing: 'md', verticalSpacing: 'xs', tabularNums: true } },
   },
 });

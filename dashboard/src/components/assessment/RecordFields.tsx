@@ -1,8 +1,10 @@
 import {
   describeSections,
+  getMailtoUrl,
+  getTelephoneUrl,
   NOT_RECORDED_LABEL,
   type Assessment,
-  type FieldDescription,
+  type VisibleFieldName,
 } from '@aftermark/domain';
 import { Anchor, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
@@ -11,25 +13,23 @@ import { Eyebrow } from '../Eyebrow';
 import { Panel } from '../Panel';
 import classes from './RecordFields.module.css';
 
-function FieldValue({ name, value }: FieldDescription): ReactNode {
+function FieldValue({ value, url }: { value: string | null; url?: string | null }): ReactNode {
   if (value === null)
     return (
       <Text span c="dimmed">
         {NOT_RECORDED_LABEL}
       </Text>
     );
-  if (name === 'contactPhone')
-    return <Anchor href={`tel:${value.replace(/\D/g, '')}`}>{value}</Anchor>;
-  if (name === 'contactEmail') {
-    return (
-      <Anchor href={`mailto:${value.split('@').map(encodeURIComponent).join('@')}`}>{value}</Anchor>
-    );
-  }
-  return value;
+  return url ? <Anchor href={url}>{value}</Anchor> : value;
 }
 
 export function RecordFields({ assessment }: { assessment: Assessment }): ReactNode {
   const { municipalityName } = useRecordContext(assessment);
+  const { contactPhone, contactEmail } = assessment;
+  const urlsByField: Partial<Record<VisibleFieldName, string | null>> = {
+    contactPhone: contactPhone && getTelephoneUrl(contactPhone),
+    contactEmail: contactEmail && getMailtoUrl(contactEmail),
+  };
   return (
     <Panel isFlush>
       {describeSections({ ...assessment, municipalityName }).map(({ id, title, fields }) => (
@@ -40,7 +40,7 @@ export function RecordFields({ assessment }: { assessment: Assessment }): ReactN
               <Fragment key={field.name}>
                 <dt>{field.label}</dt>
                 <dd>
-                  <FieldValue {...field} />
+                  <FieldValue value={field.value} url={urlsByField[field.name]} />
                 </dd>
               </Fragment>
             ))}

@@ -1,20 +1,26 @@
 import {
   DUPLICATE_LEVEL_LABELS,
+  getOpenDuplicateLevel,
   STATUS_LABELS,
   type Assessment,
   type AssessmentStatus,
+  type DuplicateLevel,
 } from '@aftermark/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCopyOutline } from 'react-icons/io5';
 import type { Tone } from '../../theme/theme';
-import { getOpenDuplicateLevel } from './getOpenDuplicateLevel';
 
 export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
   draft: 'mutedText',
   submitted: 'info',
   returned: 'warning',
   approved: 'success',
+};
+
+export const DUPLICATE_TONES: Record<DuplicateLevel, Tone> = {
+  likely: 'warning',
+  possible: 'mutedText',
 };
 
 /** The record's status, followed by its flags. */
@@ -25,7 +31,7 @@ export function StatusBadges({ assessment }: { assessment: Assessment }): ReactN
     <>
       <Badge color={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Badge>
       {duplicateLevel && (
-        <Badge color="warning" leftSection={<IoCopyOutline />}>
+        <Badge color={DUPLICATE_TONES[duplicateLevel]} leftSection={<IoCopyOutline />}>
           {DUPLICATE_LEVEL_LABELS[duplicateLevel]}
         </Badge>
       )}

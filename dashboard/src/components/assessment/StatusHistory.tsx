@@ -1,6 +1,6 @@
 import {
   formatDateTime,
-  STATUS_LABELS,
+  getStatusEventLabel,
   type AssessmentStatus,
   type StatusEvent,
 } from '@aftermark/domain';
@@ -35,7 +35,7 @@ export function StatusHistory({ events }: { events: StatusEvent[] }): ReactNode 
                 <Icon />
               </ThemeIcon>
               <Box miw={0}>
-                <Text fw={600}>{STATUS_LABELS[event.toStatus]}</Text>
+                <Text fw={600}>{getStatusEventLabel(event)}</Text>
                 <Text size="sm" c="dimmed">
                   {event.userName} · {formatDateTime(event.at)}
                 </Text>

@@ -5,6 +5,7 @@ import {
 } from '@aftermark/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { DUPLICATE_TONES } from '../assessment/StatusBadges';
 
 export function PairBadge({
   pair: { level, reason, resolution },
@@ -13,5 +14,9 @@ export function PairBadge({
 }): ReactNode {
   if (resolution !== 'unresolved')
     return <Badge color="success">{DUPLICATE_RESOLUTION_LABELS[resolution]}</Badge>;
-  return reason !== 'neighbor' && <Badge color="warning">{DUPLICATE_LEVEL_LABELS[level]}</Badge>;
+  return (
+    reason !== 'neighbor' && (
+      <Badge color={DUPLICATE_TONES[level]}>{DUPLICATE_LEVEL_LABELS[level]}</Badge>
+    )
+  );
 }

@@ -33,7 +33,7 @@ export class AddressPointLayer extends GridLayer {
     }
 
     const scale = 2 ** tile.z;
-    const sizePx = Math.max(2.5, tile.z - 11.5);
+    const sizePx = Math.max(3, tile.z - 11.5);
     context.fillStyle = this.palette.inputBorder;
     for (const point of this.projectedPoints) {
       const left = point.x * scale - tile.x * TILE_SIZE_PX - sizePx / 2;

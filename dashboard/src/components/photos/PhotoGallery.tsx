@@ -17,7 +17,7 @@ export function PhotoGallery({ assessment }: { assessment: Assessment }): ReactN
         )
       }
     >
-      <PhotoGrid assessment={assessment} />
+      <PhotoGrid assessment={assessment} hasLargeCover />
     </Panel>
   );
 }

@@ -15,7 +15,7 @@
   cursor: zoom-in;
   break-inside: avoid;
 
-  &:first-child {
+  [data-large-cover='true'] > &:first-child {
     grid-column: 1 / -1;
   }
 

@@ -5,14 +5,20 @@ import classes from './PhotoGrid.module.css';
 import { PhotoImage } from './PhotoImage';
 import { PhotoViewer } from './PhotoViewer';
 
-/** The cover photo above thumbnails of the others. Each opens the viewer. */
-export function PhotoGrid({ assessment }: { assessment: Assessment }): ReactNode {
+interface PhotoGridProps {
+  assessment: Assessment;
+  /** Shows the cover photo at full width. */
+  hasLargeCover?: boolean;
+}
+
+/** Thumbnails that open the viewer. */
+export function PhotoGrid({ assessment, hasLargeCover }: PhotoGridProps): ReactNode {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (assessment.photos.length === 0)
     return <PhotoImage photo={undefined} size="thumbnail" h={120} bdrs="md" />;
 
   return (
-    <div className={classes.grid}>
+    <div className={classes.grid} data-large-cover={hasLargeCover}>
       {assessment.photos.map((photo, index) => (
         <UnstyledButton
           key={photo.id}
@@ -22,7 +28,7 @@ export function PhotoGrid({ assessment }: { assessment: Assessment }): ReactNode
         >
           <PhotoImage
             photo={photo}
-            size={index === 0 ? 'full' : 'thumbnail'}
+            size={hasLargeCover && index === 0 ? 'full' : 'thumbnail'}
             className={classes.image}
           />
           {photo.caption && (

@@ -4,12 +4,10 @@ import {
   type AssessmentFilters,
   type AssessmentFlag,
 } from '@aftermark/domain';
-import { Group } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FilterSelect } from '../../components/FilterSelect';
 import { DesignationFilter, MunicipalityFilter } from '../../components/recordFilters';
-import type { UrlStateUpdater } from '../../hooks/useUrlState';
-import { SearchInput } from './SearchInput';
 
 const FLAG_LABELS: Record<AssessmentFlag, string> = {
   likely_duplicate: 'Likely duplicate',
@@ -26,16 +24,12 @@ const { draft, ...SUBMITTED_STATUS_LABELS } = STATUS_LABELS;
 
 interface AssessmentFilterBarProps {
   filters: AssessmentFilters;
-  onChange: UrlStateUpdater<AssessmentFilters>;
+  onChange: (changes: AssessmentFilters) => void;
 }
 
 export function AssessmentFilterBar({ filters, onChange }: AssessmentFilterBarProps): ReactNode {
   return (
-    <Group gap="xs" role="search">
-      <SearchInput
-        value={filters.search ?? ''}
-        onChange={search => onChange({ search: search || undefined }, { replace: true })}
-      />
+    <SimpleGrid cols={{ base: 2, xs: 3, lg: 6 }} spacing="xs" role="group" aria-label="Filters">
       <MunicipalityFilter filters={filters} onChange={onChange} />
       <DesignationFilter filters={filters} onChange={onChange} />
       <FilterSelect
@@ -66,6 +60,6 @@ export function AssessmentFilterBar({ filters, onChange }: AssessmentFilterBarPr
         value={filters.counted?.toString()}
         onChange={value => onChange({ counted: value && value === 'true' })}
       />
-    </Group>
+    </SimpleGrid>
   );
 }

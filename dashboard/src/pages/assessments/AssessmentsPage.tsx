@@ -24,6 +24,7 @@ import { useIncident } from '../../incident/IncidentContext';
 import { Page } from '../../shell/Page';
 import { AssessmentFilterBar } from './AssessmentFilterBar';
 import { AssessmentTable } from './AssessmentTable';
+import { SearchInput } from './SearchInput';
 
 const urlStateSchema = assessmentFiltersSchema.extend({
   sort: z.enum(ASSESSMENT_SORT_KEYS).default('receivedAt'),
@@ -75,7 +76,15 @@ export function AssessmentsPage(): ReactNode {
   );
 
   return (
-    <Page title="Assessments">
+    <Page
+      title="Assessments"
+      actions={
+        <SearchInput
+          value={filters.search ?? ''}
+          onChange={search => updateUrlState({ search: search || undefined }, { replace: true })}
+        />
+      }
+    >
       <AssessmentFilterBar filters={filters} onChange={updateUrlState} />
       <Group justify="space-between" gap="xs" mih={30} my={-4}>
         <ResultCount filters={filters} />

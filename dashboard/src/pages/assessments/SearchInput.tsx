@@ -20,7 +20,7 @@ export function SearchInput({ value, onChange }: SearchInputProps): ReactNode {
       type="search"
       aria-label="Search"
       placeholder="Address, ZIP or name"
-      flex="100 1 13rem"
+      w={{ base: '13rem', md: '20rem' }}
       maxLength={LIMITS.searchLength}
       leftSection={<IoSearchOutline size={18} />}
       value={typedText ?? value}

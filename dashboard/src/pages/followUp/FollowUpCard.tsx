@@ -2,6 +2,7 @@ import {
   ENVIRONMENTAL_ISSUE_LABELS,
   formatAddress,
   formatPhoneNumber,
+  getTelephoneUrl,
   SPECIAL_NEEDS_CATEGORY_LABELS,
   type FollowUpEntry,
   type FollowUpList,
@@ -76,7 +77,7 @@ export function FollowUpCard({ list, entry }: FollowUpCardProps): ReactNode {
       </Group>
       <div>
         {contactPhone ? (
-          <Anchor href={`tel:${contactPhone}`} fw={600}>
+          <Anchor href={getTelephoneUrl(contactPhone)} fw={600}>
             {formatPhoneNumber(contactPhone)}
           </Anchor>
         ) : (

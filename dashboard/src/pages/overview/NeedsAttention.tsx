@@ -1,13 +1,15 @@
-import { formatCount, type IncidentSummary } from '@aftermark/domain';
+import { formatCount, formatInteger, type IncidentSummary } from '@aftermark/domain';
 import { Stack } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 import {
+  IoCheckmarkDoneCircleOutline,
   IoCheckmarkDoneOutline,
   IoCopyOutline,
   IoImagesOutline,
   IoLocationOutline,
   IoMedkitOutline,
   IoPhonePortraitOutline,
+  IoWarningOutline,
 } from 'react-icons/io5';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
@@ -16,6 +18,9 @@ import { useMembersQuery } from '../../hooks/useMembersQuery';
 import { useAssessmentsUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
 import { isSyncOverdue, OVERDUE_SYNC_HOURS } from '../team/isSyncOverdue';
+
+/** The number of rows that fit beside the map. */
+const MAX_ITEM_COUNT = 5;
 
 function useOverduePhoneCount(): number {
   const { data, dataUpdatedAt } = useMembersQuery();
@@ -66,8 +71,22 @@ export function NeedsAttention({ summary }: { summary: IncidentSummary }): React
       description: 'No matching county address',
       to: getAssessmentsUrl({ counted: true, flag: 'address_to_verify' }),
     },
+    summary.environmentalIssueCount > 0 && {
+      icon: IoWarningOutline,
+      tone: 'warning',
+      title: `${formatCount(summary.environmentalIssueCount, 'property', 'properties')} with hazards`,
+      description: 'Spills, asbestos, mold and others',
+      to: getPageUrl('/follow-up', { list: 'environmental_issue' }),
+    },
+    summary.countByStatus.submitted > 0 && {
+      icon: IoCheckmarkDoneCircleOutline,
+      tone: 'accent',
+      title: `${formatInteger(summary.countByStatus.submitted)} waiting for review`,
+      description: 'Totals do not wait for approval',
+      to: getPageUrl('/review'),
+    },
   ];
-  const items = candidates.filter(item => item !== false);
+  const items = candidates.filter(item => item !== false).slice(0, MAX_ITEM_COUNT);
 
   return (
     <Panel title="Needs attention">

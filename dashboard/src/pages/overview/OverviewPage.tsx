@@ -20,7 +20,7 @@ import { NeedsAttention } from './NeedsAttention';
 import { RecordBreakdown } from './RecordBreakdown';
 import { TotalCards } from './TotalCards';
 
-const CHART_HEIGHT_PX = 260;
+const CHART_HEIGHT_PX = 284;
 const WIDE_COLUMN = { span: { base: 12, lg: 8 }, display: 'grid' } as const;
 const NARROW_COLUMN = { span: { base: 12, lg: 4 }, display: 'grid' } as const;
 

@@ -6,7 +6,7 @@ import {
   SUBMITTED_STATUSES,
   type IncidentSummary,
 } from '@aftermark/domain';
-import { Group, Progress, Stack, Text } from '@mantine/core';
+import { Group, Progress, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { STATUS_TONES } from '../../components/assessment/StatusBadges';
 import { Panel } from '../../components/Panel';
@@ -28,7 +28,7 @@ function ShareRow({ label, count, total, tone, to }: ShareRowProps): ReactNode {
       <Group gap="sm" wrap="nowrap">
         <Text flex="0 0 9.5rem">{label}</Text>
         <Progress flex={1} value={(100 * count) / total} color={tone} aria-hidden />
-        <Text fw={600} miw="3.5rem" ta="right">
+        <Text fw={600} miw="3rem" ta="right">
           {formatInteger(count)}
         </Text>
       </Group>
@@ -40,7 +40,7 @@ export function RecordBreakdown({ summary }: { summary: IncidentSummary }): Reac
   const { countedTotal, uncountedTotal, countByStatus, countByStructureType } = summary;
   const getAssessmentsUrl = useAssessmentsUrl();
   return (
-    <Stack display="grid">
+    <SimpleGrid cols={{ base: 1, md: 2, lg: 1 }}>
       <Panel title="By structure type">
         {STRUCTURE_TYPES.map(structureType => (
           <ShareRow
@@ -65,6 +65,6 @@ export function RecordBreakdown({ summary }: { summary: IncidentSummary }): Reac
           />
         ))}
       </Panel>
-    </Stack>
+    </SimpleGrid>
   );
 }

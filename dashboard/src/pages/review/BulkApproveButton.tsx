@@ -33,14 +33,11 @@ export function BulkApproveButton({ selection, onApproved }: BulkApproveButtonPr
 
   return (
     <>
-      <Button
-        variant="light"
-        flex="none"
-        disabled={selection.length === 0}
-        onClick={() => setPendingSelection(selection)}
-      >
-        Approve {selection.length}
-      </Button>
+      {selection.length > 0 && (
+        <Button variant="light" onClick={() => setPendingSelection(selection)}>
+          Approve {selection.length} selected
+        </Button>
+      )}
       {pendingSelection && (
         <ConfirmDialog
           title={`Approve ${formatCount(pendingSelection.length, 'assessment')}?`}

@@ -61,7 +61,7 @@ export function CurrentRecord({ assessmentId, queue }: CurrentRecordProps): Reac
             disabled={!previousId}
             onClick={() => openRecord(previousId)}
           >
-            Back
+            Previous
           </HotkeyButton>
           <HotkeyButton
             hotkey={HOTKEYS.next}

@@ -1,14 +1,14 @@
 import {
   formatAddress,
   formatCount,
+  getOpenDuplicateLevel,
   listRecordWarnings,
   REVIEW_RULES,
   type Assessment,
 } from '@aftermark/domain';
-import { Badge, Box, Center, Checkbox, Group, Text } from '@mantine/core';
+import { Badge, Box, Center, Checkbox, Flex, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
-import { getOpenDuplicateLevel } from '../../components/assessment/getOpenDuplicateLevel';
 import { MasterDetail, MasterItem } from '../../components/MasterDetail';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { useIncident } from '../../incident/IncidentContext';
@@ -42,9 +42,10 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
   const selection = selectable.filter(({ id }) => selectedIds.includes(id));
 
   const selectionBar = (
-    <Group justify="space-between" gap="xs" wrap="nowrap">
+    <Flex direction="row-reverse" justify="space-between" align="center" mih={44} pr="sm">
       <Checkbox
-        label="Select all without warnings"
+        label={selection.length > 0 ? 'Clear' : 'Select all without warnings'}
+        labelPosition="left"
         disabled={selectable.length === 0}
         checked={selection.length > 0}
         indeterminate={selection.length > 0 && selection.length < selectable.length}
@@ -57,7 +58,7 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
           queue.removeReviewed(approved);
         }}
       />
-    </Group>
+    </Flex>
   );
 
   const items = queue.assessments.map(assessment => {

@@ -8,6 +8,7 @@ import {
 } from '@aftermark/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useLocation } from 'react-router';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useUrlState } from '../../hooks/useUrlState';
 import { useIncident } from '../../incident/IncidentContext';
@@ -40,6 +41,7 @@ function getRevisionKey({ id, version }: Assessment): string {
  */
 export function useReviewQueue(): ReviewQueue {
   const incidentId = useIncident().id;
+  const pagerState: unknown = useLocation().state;
   const [{ assessmentId: currentId, cursor, ...filters }, updateUrlState] =
     useUrlState(urlStateSchema);
   const [reviewedKeys, setReviewedKeys] = useState<ReadonlySet<string>>(new Set());
@@ -53,7 +55,10 @@ export function useReviewQueue(): ReviewQueue {
   const currentIndex = assessments.findIndex(({ id }) => id === currentId);
 
   function openRecord(assessmentId: string | undefined): void {
-    updateUrlState({ assessmentId, cursor }, { replace: true, preventScrollReset: false });
+    updateUrlState(
+      { assessmentId, cursor },
+      { replace: true, preventScrollReset: false, state: pagerState },
+    );
   }
 
   function removeReviewed(reviewed: Assessment[]): void {

@@ -1,0 +1,50 @@
+import { fetchAssessment } from '../../support/assessmentWrites';
+import {
+  expectAccessible,
+  getBodyRows,
+  getButton,
+  getSidebarLink,
+  submitLikelyPair,
+} from '../support/dashboard';
+import { expect, test } from '../support/fixtures';
+
+test('compares a pair, counts the chosen record and undoes the decision', async ({
+  organization,
+  openDashboard,
+}) => {
+  const page = await openDashboard(organization.reviewer, 'duplicates');
+  await expect(page.getByText('No likely duplicates')).toBeVisible();
+  const [earlier] = await submitLikelyPair(organization);
+  await expect(getBodyRows(page, 'Fields of both records').getByRole('cell')).toHaveText([
+    'Damage designation',
+    'Minor',
+    'Major',
+  ]);
+  await expectAccessible(page);
+
+  await getButton(page, 'Same property, count A').click();
+  await expect(page.getByText('No likely duplicates')).toBeVisible();
+  expect(await fetchAssessment(organization.reviewer, earlier)).toMatchObject({ isCounted: true });
+
+  await getButton(page, 'Undo last decision').click();
+  await expect(getButton(page, 'Separate properties')).toBeEnabled();
+  expect(await fetchAssessment(organization.reviewer, earlier)).toMatchObject({ isCounted: false });
+});
+
+test('counts both records after "separate", until that is undone from the Decided tab', async ({
+  organization,
+  openDashboard,
+}) => {
+  await submitLikelyPair(organization);
+  const overview = await openDashboard(organization.reviewer);
+  const page = await openDashboard(organization.admin, 'duplicates');
+
+  await getButton(page, 'Separate properties').click();
+  await expect(overview.getByRole('link', { name: 'Properties counted 2' })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Decided' }).click();
+  await expect(page.getByText(`Decided by ${organization.admin.user.displayName}`)).toBeVisible();
+  await getButton(page, 'Undo decision').click();
+  await expect(overview.getByRole('link', { name: 'Properties counted 1' })).toBeVisible();
+  await expect(getSidebarLink(page, 'Duplicates')).toHaveText('Duplicates 1');
+});

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { expectAccessible, getBodyRows, getButton, selectMenuItem } from '../support/dashboard';
+import { expect, test } from '../support/fixtures';
+
+test('invites by keyboard, keeps a refused address and revokes the invitation', async ({
+  server,
+  organization,
+  openDashboard,
+}) => {
+  const email = `${randomUUID()}@example.org`;
+  const page = await openDashboard(organization.admin, 'team');
+  await expect(getBodyRows(page, 'Members')).toHaveCount(3);
+
+  // The first Tab stop is "Skip to content", and the first one after it is "Invite member".
+  for (const key of ['Tab', 'Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByLabel('E-mail')).toBeFocused();
+  await page.keyboard.type(organization.assessor.user.email.toUpperCase());
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/already/);
+  await expect(page.getByLabel('E-mail')).toHaveValue(
+    organization.assessor.user.email.toUpperCase(),
+  );
+  await expectAccessible(page);
+
+  await page.getByLabel('E-mail').fill(email);
+  for (const key of ['Tab', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(getBodyRows(page, 'Invitations')).toContainText([`${email}Reviewer`]);
+  await expect(getButton(page, 'Invite member')).toBeFocused();
+  expect((await server.inbox.waitForMessage(email)).link).toContain('/auth/invitation');
+
+  await selectMenuItem(page, `Actions for ${email}`, 'Revoke invitation');
+  await expect(getBodyRows(page, 'Invitations')).toHaveCount(0);
+});
+
+test('warns of unsent work before deactivating a member, and reactivates them', async ({
+  organization: { admin, assessor },
+  openDashboard,
+}) => {
+  await assessor.client.reportDevice({
+    params: { id: randomUUID() },
+    body: {
+      model: 'iPhone 15',
+      appVersion: '1.0.0',
+      draftCount: 1,
+      unsentAssessmentCount: 2,
+      unsentPhotoCount: 5,
+    },
+  });
+  const page = await openDashboard(admin, 'team');
+  const menuName = `Actions for ${assessor.user.displayName}`;
+  const row = page.getByRole('row', { name: assessor.user.email });
+  await expect(row).toContainText('Unsent: 2 assessments, 5 photos, 1 draft');
+  await expectAccessible(page);
+
+  await selectMenuItem(page, menuName, 'Deactivate');
+  await expect(page.getByRole('dialog')).toContainText(
+    'unsent work (2 assessments, 5 photos, 1 draft)',
+  );
+  await getButton(page, 'Deactivate').click();
+  await expect(row).toContainText('Deactivated');
+
+  await selectMenuItem(page, menuName, 'Reactivate');
+  await expect(row).not.toContainText('Deactivated');
+});
+
+test("changes a role, but not the last admin's", async ({
+  organization: { admin, assessor },
+  openDashboard,
+}) => {
+  const page = await openDashboard(admin, 'team');
+
+  for (const { user } of [assessor, admin]) {
+    await selectMenuItem(page, `Actions for ${user.displayName}`, 'Change role');
+    await page.getByRole('radio', { name: 'Reviewer' }).check();
+    await getButton(page, 'Save').click();
+  }
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/administrator/i);
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, `Actions for ${admin.user.displayName}`)).toBeFocused();
+  await expect(page.getByRole('row', { name: assessor.user.email })).toContainText('Reviewer');
+});
