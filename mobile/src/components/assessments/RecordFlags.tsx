@@ -1,15 +1,14 @@
-import { DUPLICATE_LEVEL_LABELS } from '@aftermark/domain';
+import { DUPLICATE_LEVEL_LABELS, getOpenDuplicateLevel } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Badge } from '../ui';
 
 /** Badges for what a reviewer should know at a glance. A neighbor never gets one. */
 export function RecordFlags({ assessment }: { assessment: LocalAssessment }): ReactNode {
-  const { duplicateLevel, duplicateReason, duplicateResolution } = assessment;
-  const isUndecided = duplicateResolution === 'unresolved' && duplicateReason !== 'neighbor';
+  const duplicateLevel = getOpenDuplicateLevel(assessment);
   return (
     <>
-      {duplicateLevel && isUndecided && (
+      {duplicateLevel && (
         <Badge
           label={DUPLICATE_LEVEL_LABELS[duplicateLevel]}
           icon="copy-outline"

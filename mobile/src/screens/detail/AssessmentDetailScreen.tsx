@@ -9,10 +9,21 @@ import { useSession } from '../../store/hooks';
 import type { LocalAssessment } from '../../types/assessments';
 import type { RootScreenProps } from '../../types/navigation';
 import { AuthorActions } from './AuthorActions';
+import { ContactCard } from './ContactCard';
 import { MissingRecordState } from './MissingRecordState';
-import { RecordFields } from './RecordFields';
 import { RecordHeading } from './RecordHeading';
+import { SectionCards } from './SectionCards';
+import { StatusHistory } from './StatusHistory';
 import { TeamSummary } from './TeamSummary';
+
+const SECTION_IDS = [
+  'location',
+  'structure',
+  'damage',
+  'values',
+  'insurance',
+  'specialNeeds',
+] as const;
 
 function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode {
   const navigation = useNavigation();
@@ -41,7 +52,9 @@ function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode 
       )}
       <CorrectionNotices assessment={assessment} />
       <PhotoGallery assessmentId={assessment.id} />
-      <RecordFields assessment={assessment} />
+      <ContactCard contact={assessment} />
+      <StatusHistory events={assessment.statusEvents} />
+      <SectionCards assessment={assessment} sectionIds={SECTION_IDS} />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import {
   describeOccupancy,
   formatPhoneNumber,
+  getMailtoUrl,
+  getTelephoneUrl,
   NOT_RECORDED_LABEL,
   type AssessmentFields,
 } from '@aftermark/domain';
@@ -16,11 +18,6 @@ import {
   useToast,
 } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
-
-/** Escaping keeps a "?" or "&" in the address from adding header fields to the message. */
-function getMailUrl(address: string): string {
-  return `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
-}
 
 export function ContactCard({ contact }: { contact: AssessmentFields }): ReactNode {
   const { contactName, contactPhone, contactEmail, ownerOccupied } = contact;
@@ -59,7 +56,9 @@ export function ContactCard({ contact }: { contact: AssessmentFields }): ReactNo
               icon="call"
               label="Call"
               variant="outlined"
-              onPress={() => openUrl(`tel:+1${contactPhone}`, 'This device can’t make calls.')}
+              onPress={() =>
+                openUrl(getTelephoneUrl(contactPhone), 'This device can’t make calls.')
+              }
             />
           )}
           {contactEmail !== null && (
@@ -67,7 +66,7 @@ export function ContactCard({ contact }: { contact: AssessmentFields }): ReactNo
               icon="mail"
               label="Send e-mail"
               variant="outlined"
-              onPress={() => openUrl(getMailUrl(contactEmail), 'This device has no e-mail app.')}
+              onPress={() => openUrl(getMailtoUrl(contactEmail), 'This device has no e-mail app.')}
             />
           )}
         </Row>

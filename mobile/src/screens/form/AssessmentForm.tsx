@@ -24,9 +24,15 @@ interface AssessmentFormProps {
   initialForm: InitialForm;
 }
 
+/** A reopened record resumes at its first unfinished section, or shows all the summaries. */
+function getInitialSectionId({ storedAssessment, fields }: InitialForm): FormSectionId | null {
+  if (!storedAssessment || fields.street === null) return 'location';
+  return fields.structureType && fields.designation ? null : 'structure';
+}
+
 export function AssessmentForm({ title, initialForm }: AssessmentFormProps): ReactNode {
   const editor = useFormEditor(initialForm);
-  const navigation = useSectionNavigation(editor.commitValues);
+  const navigation = useSectionNavigation(getInitialSectionId(initialForm), editor.commitValues);
   const { storedAssessment } = initialForm;
   const isReturned = storedAssessment?.status === 'returned';
   return (

@@ -1,10 +1,11 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, IconButton, Notice, Row, ScreenHeader } from '../../components/ui';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useIncident } from '../../hooks/useReferenceData';
 import { getErrorMessage } from '../../store/appError';
-import { SIZES, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { useAssessmentForm } from './FormContext';
 
 interface FormHeaderProps {
@@ -17,7 +18,7 @@ export function FormHeader({ title, isReturned }: FormHeaderProps): ReactNode {
   const autosave = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
   const incident = useIncident(fields.incidentId);
   const openCamera = useOpenCamera(assessmentId, autosaver.save);
-  const isNarrow = useWindowDimensions().width < SIZES.narrowScreenWidth;
+  const isNarrow = useIsNarrowScreen();
   const savedLabel = isReturned || isNarrow ? 'Saved' : 'Draft saved';
   return (
     <>

@@ -26,7 +26,7 @@ interface FormSectionProps {
 
 const MARKER_COLORS = {
   open: 'accent',
-  blank: 'inset',
+  blank: 'border',
   complete: 'success',
   invalid: 'error',
 } as const;
@@ -42,7 +42,7 @@ function SectionMarker({ id, status }: { id: FormSectionId; status: SectionStatu
         <AppText
           aria-hidden
           variant="captionStrong"
-          color={status === 'open' ? 'onAccent' : 'mutedText'}
+          color={status === 'open' ? 'onAccent' : 'text'}
           allowFontScaling={false}
         >
           {FORM_SECTION_IDS.indexOf(id) + 1}

@@ -7,10 +7,12 @@ import {
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard, type ScrollView, type View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { SIZES } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 
 /** Keeps the section's title or the previous field in view above an invalid field. */
-const ERROR_SCROLL_MARGIN = SIZES.header * 3;
+const ERROR_SCROLL_MARGIN = SIZES.header * 4;
+/** The screen's padding exceeds the gap between sections, and would show the edge of the one above. */
+const SECTION_SCROLL_MARGIN = SPACING.md - SPACING.lg;
 
 type AnchorKey = `section:${FormSectionId}` | `field:${VisibleFieldName}`;
 
@@ -32,12 +34,15 @@ export function getAdjacentSectionId(id: FormSectionId, offset: 1 | -1): FormSec
 }
 
 /** One section is open at a time. `onSectionChange` runs whenever that section changes. */
-export function useSectionNavigation(onSectionChange: () => void): SectionNavigation {
+export function useSectionNavigation(
+  initialSectionId: FormSectionId | null,
+  onSectionChange: () => void,
+): SectionNavigation {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [anchors] = useState(() => new Map<AnchorKey, View | null>());
-  const [openSectionId, setOpenSectionId] = useState<FormSectionId | null>('location');
+  const [openSectionId, setOpenSectionId] = useState(initialSectionId);
   const [scrollTarget, setScrollTarget] = useState<{ key: AnchorKey; margin: number } | null>(null);
 
   useEffect(() => {
@@ -59,7 +64,11 @@ export function useSectionNavigation(onSectionChange: () => void): SectionNaviga
     Keyboard.dismiss();
     onSectionChange();
     setOpenSectionId(id);
-    if (id) setScrollTarget({ key: `section:${getAdjacentSectionId(id, -1) ?? id}`, margin: 0 });
+    if (id)
+      setScrollTarget({
+        key: `section:${getAdjacentSectionId(id, -1) ?? id}`,
+        margin: SECTION_SCROLL_MARGIN,
+      });
   }
 
   return {

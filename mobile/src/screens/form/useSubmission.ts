@@ -2,15 +2,14 @@ import type { AssessmentFields } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { addressApi } from '../../store/addressEndpoints';
+import { useLazyDuplicateMatchesQuery } from '../../store/addressEndpoints';
 import { getErrorMessage } from '../../store/appError';
 import { useSubmitAssessmentMutation } from '../../store/assessmentEndpoints';
-import { useAppDispatch } from '../../store/hooks';
 import type { DuplicateMatch } from '../../types/addresses';
 import type { RootScreenProps } from '../../types/navigation';
 import { getDuplicateCheckInput } from './duplicates/duplicateCheckInput';
 import type { DuplicateSheetProps } from './duplicates/DuplicateSheet';
-import { useAssessmentForm } from './FormContext';
+import { selectData, useAssessmentForm } from './FormContext';
 
 interface Submission {
   isSubmitting: boolean;
@@ -24,17 +23,13 @@ export function useSubmission(): Submission {
   const { assessmentId, form, autosaver, commitValues, changeValues, showFirstError } =
     useAssessmentForm();
   const navigation = useNavigation<RootScreenProps<'AssessmentForm'>['navigation']>();
-  const dispatch = useAppDispatch();
+  const [checkDuplicates] = useLazyDuplicateMatchesQuery({ selectFromResult: selectData });
   const [submitAssessment, { isLoading, error }] = useSubmitAssessmentMutation();
   const [matches, setMatches] = useState<DuplicateMatch[]>([]);
 
   /** The server repeats the check, so a failed lookup does not block the submission. */
   async function findUnconfirmedMatches(fields: AssessmentFields): Promise<DuplicateMatch[]> {
-    const input = getDuplicateCheckInput(assessmentId, fields);
-    const options = { subscribe: false, forceRefetch: true };
-    const { data = [] } = await dispatch(
-      addressApi.endpoints.duplicateMatches.initiate(input, options),
-    );
+    const { data = [] } = await checkDuplicates(getDuplicateCheckInput(assessmentId, fields));
     return data.filter(({ record }) => !fields.confirmedSeparateIds.includes(record.id));
   }
 

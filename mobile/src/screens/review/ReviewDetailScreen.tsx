@@ -7,14 +7,26 @@ import { useAssessmentQuery } from '../../store/assessmentEndpoints';
 import { useLazyNextReviewQuery } from '../../store/nextReviewEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import type { RootScreenProps } from '../../types/navigation';
+import { ContactCard } from '../detail/ContactCard';
 import { MissingRecordState } from '../detail/MissingRecordState';
-import { RecordFields } from '../detail/RecordFields';
 import { RecordHeading } from '../detail/RecordHeading';
+import { SectionCards } from '../detail/SectionCards';
+import { StatusHistory } from '../detail/StatusHistory';
 import { ExclusionCard } from './ExclusionCard';
 import { MatchList } from './MatchList';
 import { ReviewActions } from './ReviewActions';
 import { PreviousReviewNotice, RecordWarnings } from './ReviewNotices';
 import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+
+/** The evidence for the designation comes first. */
+const SECTION_IDS = [
+  'damage',
+  'structure',
+  'values',
+  'location',
+  'insurance',
+  'specialNeeds',
+] as const;
 
 interface ReviewedRecordProps {
   assessment: LocalAssessment;
@@ -42,7 +54,9 @@ function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode 
       <PhotoGallery assessmentId={assessment.id} />
       <RecordWarnings assessment={assessment} />
       <MatchList assessmentId={assessment.id} />
-      <RecordFields assessment={assessment} />
+      <SectionCards assessment={assessment} sectionIds={SECTION_IDS} />
+      <ContactCard contact={assessment} />
+      <StatusHistory events={assessment.statusEvents} />
       <ExclusionCard assessment={assessment} />
     </Screen>
   );

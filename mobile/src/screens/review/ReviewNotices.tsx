@@ -14,7 +14,7 @@ interface NoticeProps {
 export function PreviousReviewNotice({ assessment }: NoticeProps): ReactNode {
   if (assessment.status === 'draft') return null;
   if (assessment.status !== 'submitted') {
-    return <Notice tone="info" title="Already reviewed" message={describeLastEvent(assessment)} />;
+    return <Notice tone="info" title="Latest decision" message={describeLastEvent(assessment)} />;
   }
   const lastReturn = assessment.statusEvents.filter(event => event.toStatus === 'returned').pop();
   return lastReturn?.comment ? (

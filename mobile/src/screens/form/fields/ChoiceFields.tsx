@@ -5,15 +5,14 @@ import {
   type InsuranceAnswer,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   CheckboxRow,
   createOptions,
   Field,
-  Row,
   SegmentedControl,
   type Option,
 } from '../../../components/ui';
+import { ChoiceGrid } from './FieldLayout';
 import { FormField, type FieldNameOf } from './FormField';
 
 const BOOLEAN_OPTIONS: Option<boolean | null>[] = [
@@ -66,26 +65,19 @@ export function CheckboxGroupField<Name extends FieldNameOf<string[]>>({
         };
         return (
           <Field {...fieldProps} role="group" isRequired={isRequired}>
-            <Row isWrapping style={gridStyles.grid}>
+            <ChoiceGrid>
               {options.map(option => (
                 <CheckboxRow
                   key={option.value}
                   label={option.label}
                   isChecked={selection.includes(option.value)}
                   onPress={() => toggleOption(option.value)}
-                  style={gridStyles.cell}
                 />
               ))}
-            </Row>
+            </ChoiceGrid>
           </Field>
         );
       }}
     </FormField>
   );
 }
-
-/** Two equal columns. A cell whose label needs more than its half takes a row of its own. */
-export const gridStyles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  cell: { flexGrow: 1, minWidth: '48%' },
-});

@@ -6,8 +6,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/ui';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAssessmentForm } from '../FormContext';
 
 /** The names of the fields whose form value is assignable to `Value`. */
@@ -29,8 +28,7 @@ interface ControlHandlers<Value> {
 
 interface FormFieldProps<Name extends VisibleFieldName> {
   name: Name;
-  /** Shares a `FieldRow` with another field while both fit. */
-  isInRow?: boolean;
+  style?: StyleProp<ViewStyle>;
   children(
     props: ControlProps<AssessmentFormValues[Name]>,
     handlers: ControlHandlers<AssessmentFormValues[Name]>,
@@ -40,18 +38,14 @@ interface FormFieldProps<Name extends VisibleFieldName> {
 /** Connects a control to the form: value, label, error, autosave and scroll anchor. */
 export function FormField<Name extends VisibleFieldName>({
   name,
-  isInRow,
+  style,
   children: renderControl,
 }: FormFieldProps<Name>): ReactNode {
   const { form, fields, autosaver, changeValues, commitValues, setAnchor } = useAssessmentForm();
   const { field, fieldState } = useController({ control: form.control, name });
   if (!isFieldApplicable(name, fields)) return null;
   return (
-    <View
-      ref={view => setAnchor(`field:${name}`, view)}
-      collapsable={false}
-      style={isInRow && styles.rowField}
-    >
+    <View ref={view => setAnchor(`field:${name}`, view)} collapsable={false} style={style}>
       {renderControl(
         {
           label: FIELD_LABELS[name],
@@ -73,16 +67,3 @@ export function FormField<Name extends VisibleFieldName>({
     </View>
   );
 }
-
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row gap="md" isWrapping style={styles.row}>
-      {children}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  rowField: { flexGrow: 1, flexBasis: '40%' },
-});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '../../../components/ui';
+import { fieldRowStyles } from './FieldLayout';
 import { FormField, type FieldNameOf } from './FormField';
 
 interface FormTextFieldProps extends Omit<TextFieldProps, 'label' | 'value' | 'error' | 'onBlur'> {
@@ -24,7 +25,7 @@ export function FormTextField({
   ...inputProps
 }: FormTextFieldProps): ReactNode {
   return (
-    <FormField name={name} isInRow={isInRow}>
+    <FormField name={name} style={isInRow && fieldRowStyles.half}>
       {({ value, ...fieldProps }, { onType, onBlur }) => (
         <TextField
           {...NO_AUTOFILL}

@@ -9,6 +9,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DesignationBadge } from '../../../components/assessments';
 import { AppText, Chip, Field, RadioRow, Row } from '../../../components/ui';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useNowMs } from '../../../hooks/useNowMs';
 import type { MarkedNearbyAddress } from '../../../types/addresses';
 import { useLiveFields } from '../useLiveFields';
@@ -39,6 +40,7 @@ export function NearbyAddressList({
 }: NearbyAddressListProps): ReactNode {
   const fields = useLiveFields(['street', 'unit']);
   const nowMs = useNowMs();
+  const isNarrow = useIsNarrowScreen();
   const isChosen = (point: AddressPoint): boolean => point.addressPointId === fields.addressPointId;
   return (
     <Field label="Nearest addresses" role="radiogroup">
@@ -54,7 +56,7 @@ export function NearbyAddressList({
               onPress={() => (units.length > 0 ? onChooseBuilding(address) : onChoose(address))}
               trailing={
                 assessment?.designation ? (
-                  <DesignationBadge designation={assessment.designation} />
+                  <DesignationBadge designation={assessment.designation} isLabelHidden={isNarrow} />
                 ) : (
                   <AppText variant="caption" color="mutedText" style={styles.distance}>
                     {formatDistance(distanceM)}

@@ -10,8 +10,10 @@ import {
 } from '@aftermark/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { addressApi, useNearbyAddressesQuery } from '../../../store/addressEndpoints';
-import { useAppDispatch } from '../../../store/hooks';
+import {
+  useLazyNearbyAddressesQuery,
+  useNearbyAddressesQuery,
+} from '../../../store/addressEndpoints';
 import type { MarkedNearbyAddress } from '../../../types/addresses';
 import { selectData, useAssessmentForm } from '../FormContext';
 import { useDeviceLocation, type DeviceLocationStatus } from './useDeviceLocation';
@@ -30,7 +32,7 @@ export interface LocationEditor {
 export function useLocationEditor(): LocationEditor {
   const { assessmentId, form, fields, autosaver, changeValues, prefillValues } =
     useAssessmentForm();
-  const dispatch = useAppDispatch();
+  const [lookUpAddresses] = useLazyNearbyAddressesQuery({ selectFromResult: selectData });
   // A draft may be reopened far from its property.
   const [isNewForm] = useState(() => !autosaver.hasDraft());
   const [isMunicipalityConfirmed, setIsMunicipalityConfirmed] = useState(fields.street !== null);
@@ -45,15 +47,19 @@ export function useLocationEditor(): LocationEditor {
     if (isNewForm && !getPinPosition(form.getValues())) prefillValues(getPinChanges(fix, 'gps'));
   });
 
-  const verifyBlankAddress = useEffectEvent((addresses: typeof nearbyAddresses) => {
+  const prefillBlankAddress = useEffectEvent((addresses: typeof nearbyAddresses) => {
     const values = form.getValues();
+    const nearest = addresses?.[0];
     if (values.street) return;
-    if (addresses === null) prefillValues({ addressStatus: 'to_verify' });
-    if (addresses?.[0] && values.addressStatus === 'to_verify') {
-      prefillValues(getAddressChanges(values, addresses[0]));
+    if (addresses === null) {
+      prefillValues({ addressStatus: 'to_verify' });
+    } else if (nearest && values.addressStatus === 'to_verify') {
+      prefillValues(getAddressChanges(values, nearest));
+    } else if (nearest?.municipalityId && isNewForm && !isMunicipalityConfirmed) {
+      prefillValues({ municipalityId: nearest.municipalityId });
     }
   });
-  useEffect(() => verifyBlankAddress(nearbyAddresses), [nearbyAddresses]);
+  useEffect(() => prefillBlankAddress(nearbyAddresses), [nearbyAddresses]);
 
   function chooseAddress(point: AddressPoint, pinChanges?: LocationChanges): void {
     changeValues({ ...getAddressChanges(form.getValues(), point), ...pinChanges });
@@ -66,9 +72,7 @@ export function useLocationEditor(): LocationEditor {
     const pinChanges = getPinChanges(fix, 'gps');
     changeValues(pinChanges);
     const query = { position: { lat: fix.lat, lng: fix.lng }, incidentId, assessmentId };
-    const { data: addresses } = await dispatch(
-      addressApi.endpoints.nearbyAddresses.initiate(query, { subscribe: false }),
-    );
+    const { data: addresses } = await lookUpAddresses(query);
     if (addresses?.[0] && !hasTypedStreet(form.getValues()))
       chooseAddress(addresses[0], pinChanges);
   }

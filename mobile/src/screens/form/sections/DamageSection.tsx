@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { createOptions } from '../../../components/ui';
 import { CheckboxGroupField } from '../fields/ChoiceFields';
-import { FieldRow } from '../fields/FormField';
+import { FieldRow } from '../fields/FieldLayout';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';

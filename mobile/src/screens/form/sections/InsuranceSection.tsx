@@ -8,7 +8,7 @@ export function InsuranceSection(): ReactNode {
     <FormSection id="insurance">
       <InsuranceField name="insured" />
       <InsuranceField name="floodInsured" />
-      <FormTextField name="carrier" autoCapitalize="words" placeholder="Insurance company" />
+      <FormTextField name="carrier" autoCapitalize="words" placeholder="Company" />
       <FormTextField name="policyNumber" autoCapitalize="characters" />
     </FormSection>
   );

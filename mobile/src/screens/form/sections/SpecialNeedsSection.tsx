@@ -4,14 +4,19 @@ import { createOptions, SwitchRow } from '../../../components/ui';
 import { CheckboxGroupField } from '../fields/ChoiceFields';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
+import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
 import { PrivacyNote } from './PrivacyNote';
 
 const CATEGORY_OPTIONS = createOptions(SPECIAL_NEEDS_CATEGORIES, SPECIAL_NEEDS_CATEGORY_LABELS);
 
 export function SpecialNeedsSection(): ReactNode {
+  const { specialNeeds, specialNeedsCategories } = useAssessmentForm().fields;
   return (
-    <FormSection id="specialNeeds">
+    <FormSection
+      id="specialNeeds"
+      isIncomplete={specialNeeds && specialNeedsCategories.length === 0}
+    >
       <FormField name="specialNeeds">
         {({ label, value }, { onChoose }) => (
           <SwitchRow

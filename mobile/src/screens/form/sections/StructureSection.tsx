@@ -20,12 +20,12 @@ import {
   createOptions,
   Field,
   RadioRow,
-  Row,
   Select,
   type IconName,
 } from '../../../components/ui';
-import { BooleanField, gridStyles } from '../fields/ChoiceFields';
-import { FieldRow, FormField } from '../fields/FormField';
+import { BooleanField } from '../fields/ChoiceFields';
+import { ChoiceGrid, FieldRow, fieldRowStyles } from '../fields/FieldLayout';
+import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
@@ -47,16 +47,17 @@ const CATEGORY_OPTIONS = PUBLIC_ASSISTANCE_CATEGORIES.map(value => ({
 
 function StructureTypeField(): ReactNode {
   const { form, changeValues } = useAssessmentForm();
-  const chooseType = (structureType: StructureType): void =>
-    changeValues({
-      structureType,
-      dwellingType: form.getValues('dwellingType') ?? 'single_family',
-    });
+
+  function chooseType(structureType: StructureType): void {
+    const needsDefault = structureType === 'residential' && !form.getValues('dwellingType');
+    changeValues({ structureType, ...(needsDefault && { dwellingType: 'single_family' }) });
+  }
+
   return (
     <FormField name="structureType">
       {({ value, ...fieldProps }) => (
         <Field {...fieldProps} role="radiogroup" isRequired>
-          <Row isWrapping style={gridStyles.grid}>
+          <ChoiceGrid>
             {STRUCTURE_TYPES.map(type => (
               <RadioRow
                 key={type}
@@ -65,10 +66,9 @@ function StructureTypeField(): ReactNode {
                 icon={`${STRUCTURE_TYPE_ICONS[type]}${type === value ? '' : '-outline'}`}
                 isChecked={type === value}
                 onPress={() => chooseType(type)}
-                style={gridStyles.cell}
               />
             ))}
-          </Row>
+          </ChoiceGrid>
         </Field>
       )}
     </FormField>
@@ -131,7 +131,7 @@ export function StructureSection(): ReactNode {
       <StructureTypeField />
       {structureType === 'residential' && (
         <FieldRow>
-          <FormField name="dwellingType" isInRow>
+          <FormField name="dwellingType" style={fieldRowStyles.fitContent}>
             {(props, { onChoose }) => (
               <Select {...props} options={DWELLING_TYPE_OPTIONS} onChange={onChoose} />
             )}

@@ -2,6 +2,7 @@ import {
   describeLossArithmetic,
   describeSections,
   NOT_RECORDED_LABEL,
+  type FormSectionId,
   type SectionDescription,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
@@ -9,8 +10,6 @@ import { MiniMap } from '../../components/map/MiniMap';
 import { AppText, Card, ValueRow } from '../../components/ui';
 import { useIncident, useMunicipalityName } from '../../hooks/useReferenceData';
 import type { LocalAssessment } from '../../types/assessments';
-import { ContactCard } from './ContactCard';
-import { StatusHistory } from './StatusHistory';
 
 function Footnote({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -38,30 +37,29 @@ function FieldList({ fields }: Pick<SectionDescription, 'fields'>): ReactNode {
   );
 }
 
-/** The contact, the status history and every field of a record. */
-export function RecordFields({ assessment }: { assessment: LocalAssessment }): ReactNode {
+interface SectionCardsProps {
+  assessment: LocalAssessment;
+  sectionIds: readonly FormSectionId[];
+}
+
+/** One card with the fields of each section in `sectionIds`, in that order. */
+export function SectionCards({ assessment, sectionIds }: SectionCardsProps): ReactNode {
   const { lat, lng, designation } = assessment;
   const municipalityName = useMunicipalityName(assessment.municipalityId);
   const incident = useIncident(assessment.incidentId);
   const sections = describeSections({ ...assessment, municipalityName });
-  return (
-    <>
-      <ContactCard contact={assessment} />
-      <StatusHistory events={assessment.statusEvents} />
-      {sections
-        .filter(({ id }) => id !== 'contact')
-        .map(({ id, title, fields }) => (
-          <Card key={id} title={title} role="group" aria-label={title}>
-            {id === 'location' && lat !== null && lng !== null && (
-              <MiniMap position={{ lat, lng }} designation={designation} />
-            )}
-            {id === 'damage' && incident && <ValueRow label="Incident" value={incident.name} />}
-            <FieldList fields={fields} />
-            {id === 'values' && assessment.lossSource === 'computed' && (
-              <Footnote>Calculated loss: {describeLossArithmetic(assessment)}</Footnote>
-            )}
-          </Card>
-        ))}
-    </>
-  );
+  return sectionIds
+    .flatMap(id => sections.filter(section => section.id === id))
+    .map(({ id, title, fields }) => (
+      <Card key={id} title={title} role="group" aria-label={title}>
+        {id === 'location' && lat !== null && lng !== null && (
+          <MiniMap position={{ lat, lng }} designation={designation} />
+        )}
+        {id === 'damage' && incident && <ValueRow label="Incident" value={incident.name} />}
+        <FieldList fields={fields} />
+        {id === 'values' && assessment.lossSource === 'computed' && (
+          <Footnote>Calculated loss: {describeLossArithmetic(assessment)}</Footnote>
+        )}
+      </Card>
+    ));
 }
