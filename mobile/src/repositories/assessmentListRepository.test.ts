@@ -39,11 +39,12 @@ test('paging returns each record once, also when timestamps are equal', async ({
   expect(ids.sort()).toEqual(writes.map(write => write.id).sort());
 });
 
-test('Home lists the last changed first, and filters by status and search words', async ({
+test('Home lists the last edited first, and filters by status and search words', async ({
   phone,
   organization,
 }) => {
-  const { id: submittedId } = await submitAndSync(phone, organization, {
+  phone.clock.shiftWallClock(-60_000);
+  const { id: approvedId } = await submitAndSync(phone, organization, {
     street: '7 O’Neil Rd.',
     contactName: 'Rosa Peña',
   });
@@ -51,6 +52,8 @@ test('Home lists the last changed first, and filters by status and search words'
   const draftId = await phone.saveDraft(
     createFields(organization, { street: '52 Canal St', unit: '#2B' }),
   );
+  await reviewRecord(organization, approvedId, 'approve');
+  await phone.runSync();
   const listIds = (filter: Partial<OwnAssessmentFilter>) =>
     listAllIds(cursor =>
       listOwnAssessments(
@@ -60,9 +63,9 @@ test('Home lists the last changed first, and filters by status and search words'
       ),
     );
 
-  expect(await listIds({ search: ' barre ' })).toEqual([draftId, submittedId]);
-  expect(await listIds({ status: 'submitted' })).toEqual([submittedId]);
-  expect(await listIds({ search: "PENA o'neil" })).toEqual([submittedId]);
+  expect(await listIds({ search: ' barre ' })).toEqual([draftId, approvedId]);
+  expect(await listIds({ status: 'approved' })).toEqual([approvedId]);
+  expect(await listIds({ search: "PENA o'neil" })).toEqual([approvedId]);
   expect(await listIds({ search: 'canal, 2b' })).toEqual([draftId]);
   expect(await listIds({ search: '%' })).toEqual([]);
 });

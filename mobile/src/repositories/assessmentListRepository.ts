@@ -33,6 +33,7 @@ const SELECT_LIST_ROWS = `
 function toListItem(row: ListRow): AssessmentListItem {
   return Object.assign(JSON.parse(row.record) as LocalAssessment, toPhotoSummary(row), {
     municipalityName: row.municipality_name,
+    editedAt: row.updated_at,
   });
 }
 
@@ -66,7 +67,7 @@ async function queryPage(
   };
 }
 
-/** Last changed first. Each word of `search` must occur in the address, contact or municipality. */
+/** Last edited first. Each word of `search` must occur in the address, contact or municipality. */
 export function listOwnAssessments(
   reader: SqlReader,
   { incidentId, status, search = '' }: OwnAssessmentFilter,

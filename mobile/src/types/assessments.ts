@@ -42,6 +42,8 @@ export interface LocalAssessment extends Omit<Assessment, 'photos' | 'receivedAt
 
 export interface AssessmentListItem extends LocalAssessment, PhotoSummary {
   municipalityName: string | null;
+  /** Time of the author's last edit or submission. */
+  editedAt: string;
 }
 
 /** The sort key of the last item of a page. */

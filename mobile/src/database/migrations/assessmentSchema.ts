@@ -24,7 +24,6 @@ export const ASSESSMENT_SCHEMA: readonly string[] = [
     number_key TEXT,
     is_own INTEGER AS (coalesce(record ->> 'isOwn', 0)) STORED,
     incident_id TEXT AS (iif(record ->> 'isDeleted', NULL, record ->> 'incidentId')) STORED,
-    assessor_id TEXT AS (record ->> 'assessorId') STORED,
     municipality_id TEXT AS (record ->> 'municipalityId') STORED,
     status TEXT AS (record ->> 'status') STORED,
     sync_state TEXT AS (record ->> 'syncState') STORED,
@@ -34,7 +33,10 @@ export const ASSESSMENT_SCHEMA: readonly string[] = [
     lng REAL AS (record ->> 'lng') STORED,
     address_point_id TEXT AS (record ->> 'addressPointId') STORED,
     created_at TEXT AS (record ->> 'createdAt') STORED,
-    updated_at TEXT AS (record ->> 'updatedAt') STORED,
+    -- The author's last edit or submission. The record's updatedAt also changes with a review.
+    updated_at TEXT AS (
+      iif(status = 'draft' OR sync_state = 'local', record ->> 'updatedAt', submitted_at)
+    ) STORED,
     submitted_at TEXT AS (record ->> 'submittedAt') STORED,
     received_at TEXT AS (coalesce(record ->> 'receivedAt', submitted_at)) STORED,
     unsent_reason TEXT AS (CASE

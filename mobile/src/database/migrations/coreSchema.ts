@@ -4,7 +4,6 @@ export const CORE_SCHEMA: readonly string[] = [
     id TEXT PRIMARY KEY,
     name TEXT AS (record ->> 'name') STORED,
     start_date TEXT AS (record ->> 'startDate') STORED,
-    is_open INTEGER AS (record ->> 'open') STORED,
     record TEXT NOT NULL
   )`,
   `CREATE TABLE municipalities (
