@@ -1,0 +1,177 @@
+import { ApiError } from '@aftermark/api-client';
+import { normalizeFields, type AssessmentFields } from '@aftermark/domain';
+import { randomUUID } from 'node:crypto';
+import type { LocalAssessment } from '../../mobile/src/types/assessments';
+import { deleteDraft } from '../../mobile/src/usecases/deleteDraft';
+import { resolveConflict } from '../../mobile/src/usecases/resolveConflict';
+import { reviewAssessment } from '../../mobile/src/usecases/reviewAssessment';
+import { withdrawAssessment } from '../../mobile/src/usecases/withdrawAssessment';
+import {
+  canKeepLocalVersion,
+  getAssessmentPermissions,
+} from '../../mobile/src/utils/assessmentPermissions';
+import { attachPhoto } from '../support/phoneScenarios';
+import { createFields } from '../support/testPhone';
+import { listLocalRecords, listPhotoIds } from './inspectPhone';
+import type { Action } from './schedule';
+import { getRevisionKey, type Revision, type SimulatedPhone, type World } from './world';
+
+const DAY_MS = 24 * 3_600_000;
+const CLOCK_OFFSETS_MS = [-400 * DAY_MS, -DAY_MS, 8 * DAY_MS, 400 * DAY_MS];
+
+export interface StepContext {
+  world: World;
+  phone: SimulatedPhone;
+  targetIndex: number;
+  /** Resolves when the phone is idle or stalled, and restarts it if its process has died. */
+  settlePhone(): Promise<void>;
+}
+
+type ActionHandler = (step: StepContext) => Promise<unknown> | void;
+type RecordHandler = (step: StepContext, local: LocalAssessment) => Promise<unknown>;
+
+async function saveRevision(
+  { world, phone }: StepContext,
+  id: string,
+  baseFields: AssessmentFields,
+  isSubmitted: boolean,
+  municipalityId = world.backend.organization.municipality.id,
+): Promise<Revision> {
+  const revisionNumber = ++world.revisionCount;
+  const fields = {
+    ...normalizeFields(baseFields),
+    municipalityId,
+    damageDescription: `revision ${revisionNumber}`,
+    waterDepthInches: revisionNumber,
+  };
+  const revision = { fields, isSubmitted, photoIds: await listPhotoIds(phone.app, id) };
+  await (isSubmitted ? phone.app.submitAssessment : phone.app.saveDraft)(fields, id);
+  if (isSubmitted) world.recordsById.get(id)!.submissionCount++;
+  phone.unsentRevisions.set(id, revision);
+  phone.seenRevisionKeys.add(getRevisionKey(fields));
+  return revision;
+}
+
+async function addPhoto(step: StepContext, id: string, fields: AssessmentFields): Promise<void> {
+  const revision = await saveRevision(step, id, fields, false);
+  try {
+    await attachPhoto(step.phone.app, id);
+  } finally {
+    // The process can die after the commit, so the phone is asked whether the photo was added.
+    await step.settlePhone();
+    const storedIds = await listPhotoIds(step.phone.app, id);
+    revision.photoIds.push(...storedIds.slice(revision.photoIds.length));
+  }
+}
+
+async function createRecord(step: StepContext): Promise<void> {
+  const { world, phone, targetIndex } = step;
+  if (phone.app.context.sync.getStatus().licenseState === 'expired') return;
+  const id = randomUUID();
+  const fields = createFields(world.backend.organization);
+  world.recordsById.set(id, {
+    author: phone.member,
+    actorNames: new Set([phone.name]),
+    submissionCount: 0,
+    storedRevisionKey: null,
+  });
+  if (targetIndex % 2 === 1) await addPhoto(step, id, fields);
+  await saveRevision(step, id, fields, true);
+}
+
+/** Runs `handler` on one of the phone's records for which the screens offer the action. */
+function withRecord(
+  permission: 'canEdit' | 'canWithdraw' | 'canDelete' | ((local: LocalAssessment) => boolean),
+  handler: RecordHandler,
+): ActionHandler {
+  return async step => {
+    const { world, phone, targetIndex } = step;
+    const candidates = (await listLocalRecords(world, phone.app)).filter(
+      local =>
+        !local.isDeleted &&
+        (typeof permission === 'string'
+          ? getAssessmentPermissions(local, phone.member.user)[permission]
+          : permission(local)),
+    );
+    const local = candidates[targetIndex % candidates.length];
+    if (!local) return;
+    world.recordsById.get(local.id)!.actorNames.add(phone.name);
+    phone.seenRevisionKeys.add(getRevisionKey(local)).add(getRevisionKey(local.serverAssessment));
+    await handler(step, local);
+  };
+}
+
+function createReviewHandler(action: 'approve' | 'return'): ActionHandler {
+  return async ({ world, targetIndex }) => {
+    const { reviewerPhone } = world;
+    const isQueueOutdated = targetIndex === 5;
+    if (!isQueueOutdated) await reviewerPhone.runSync();
+    const queue = (await listLocalRecords(world, reviewerPhone)).filter(
+      ({ status }) => status === 'submitted',
+    );
+    if (queue.length === 0) return;
+    const { id, version } = queue[targetIndex % queue.length]!;
+    try {
+      await reviewAssessment(reviewerPhone.context, {
+        id,
+        version,
+        action,
+        comment: 'Measure it.',
+      });
+      world.recordsById.get(id)!.actorNames.add('reviewer');
+    } catch (error) {
+      if (!(error instanceof ApiError && isQueueOutdated)) throw error;
+    }
+    await reviewerPhone.context.sync.waitUntilIdle();
+  };
+}
+
+export const HANDLERS_BY_ACTION: Record<Action, ActionHandler> = {
+  create: createRecord,
+  edit: withRecord('canEdit', (step, local) => saveRevision(step, local.id, local, false)),
+  addPhoto: withRecord('canEdit', (step, local) => addPhoto(step, local.id, local)),
+  submit: withRecord('canEdit', (step, local) => saveRevision(step, local.id, local, true)),
+  submitInvalid: withRecord('canEdit', (step, local) =>
+    saveRevision(step, local.id, local, true, randomUUID()),
+  ),
+  withdraw: withRecord('canWithdraw', async ({ phone }, { id }) => {
+    await withdrawAssessment(phone.app.context, id);
+    const revision = phone.unsentRevisions.get(id);
+    if (revision) revision.isSubmitted = false;
+  }),
+  delete: withRecord('canDelete', ({ phone }, { id }) => {
+    phone.unsentRevisions.delete(id);
+    return deleteDraft(phone.app.context, id);
+  }),
+  keepLocalVersion: withRecord(canKeepLocalVersion, ({ phone }, { id }) =>
+    resolveConflict(phone.app.context, { id, choice: 'local' }),
+  ),
+  keepServerVersion: withRecord(
+    local => local.syncState === 'conflict',
+    async ({ phone }, { id }) => {
+      await resolveConflict(phone.app.context, { id, choice: 'server' });
+      phone.unsentRevisions.delete(id);
+    },
+  ),
+  approve: createReviewHandler('approve'),
+  return: createReviewHandler('return'),
+  sync({ phone: { app, injector } }) {
+    app.network.setConnection({ isConnected: true });
+    app.context.sync.requestSync();
+    injector.releaseResponse();
+  },
+  async deliverDelayedRequest({ phone: { injector }, targetIndex }) {
+    const { delayedRequests } = injector;
+    await delayedRequests.splice(targetIndex % delayedRequests.length, 1)[0]?.();
+  },
+  disconnect: ({ phone }) => phone.app.network.setConnection({ isConnected: false }),
+  shiftClock: ({ phone, targetIndex }) =>
+    phone.app.clock.shiftWallClock(CLOCK_OFFSETS_MS[targetIndex % CLOCK_OFFSETS_MS.length]!),
+  /** The phone tries to sync while the license is expired, and learns of the renewal later. */
+  async expireLicense({ world, phone, settlePhone }) {
+    await world.backend.setLicenseStatus('expired');
+    phone.app.context.sync.requestSync();
+    await settlePhone();
+    await world.backend.setLicenseStatus('active');
+  },
+};

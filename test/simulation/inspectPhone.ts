@@ -1,0 +1,26 @@
+import { findAssessments } from '../../mobile/src/repositories/assessmentRepository';
+import { listPhotoEntries } from '../../mobile/src/repositories/photoRepository';
+import type { SqlReader } from '../../mobile/src/database/Database';
+import type { LocalAssessment } from '../../mobile/src/types/assessments';
+import type { TestPhone } from '../support/testPhone';
+import type { World } from './world';
+
+/** Reads for the model, without counting toward the step's process death. */
+async function inspectPhone<Result>(
+  app: TestPhone,
+  readRows: (reader: SqlReader) => Promise<Result>,
+): Promise<Result> {
+  const { storageInterceptor } = app;
+  app.storageInterceptor = null;
+  const result = await readRows(app.context.database);
+  app.storageInterceptor = storageInterceptor;
+  return result;
+}
+
+export function listLocalRecords(world: World, app: TestPhone): Promise<LocalAssessment[]> {
+  return inspectPhone(app, reader => findAssessments(reader, [...world.recordsById.keys()]));
+}
+
+export async function listPhotoIds(app: TestPhone, id: string): Promise<string[]> {
+  return (await inspectPhone(app, reader => listPhotoEntries(reader, id))).map(photo => photo.id);
+}

@@ -1,0 +1,123 @@
+import { normalizeFields, type Assessment } from '@aftermark/domain';
+import assert from 'node:assert/strict';
+import { findTeamAssessment } from '../../mobile/src/repositories/assessmentRepository';
+import type { LocalAssessment } from '../../mobile/src/types/assessments';
+import { ProcessDeathError } from '../support/phone/appProcess';
+import { listLocalRecords, listPhotoIds } from './inspectPhone';
+import { findServerRecord, getRevisionKey, type SimulatedPhone, type World } from './world';
+
+async function checkUnsentRevisions({ name, app, unsentRevisions }: SimulatedPhone): Promise<void> {
+  for (const [id, { fields, photoIds }] of unsentRevisions) {
+    const key = getRevisionKey(fields);
+    const storedKey = getRevisionKey(await app.findAssessment(id));
+    assert.equal(storedKey, key, `${name} lost its unsent ${key}, and holds ${storedKey}`);
+    assert.deepEqual(await listPhotoIds(app, id), photoIds, `${name} lost photos of ${key}`);
+  }
+}
+
+async function checkConflictsAndRefusals(
+  world: World,
+  { name, app }: SimulatedPhone,
+): Promise<void> {
+  for (const local of await listLocalRecords(world, app)) {
+    const key = getRevisionKey(local);
+    if (local.refusal) {
+      assert(
+        local.refusal.fieldErrors.municipalityId,
+        `${name}: ${key} is valid, but was refused: ${local.refusal.message}`,
+      );
+    }
+    if (local.syncState !== 'conflict') continue;
+    const { actorNames } = world.recordsById.get(local.id)!;
+    assert(actorNames.size > 1, `${name} shows ${key} as a conflict, but nobody else changed it`);
+    const wasAccepted = local.status === 'submitted' && world.acceptedRevisionKeys.has(key);
+    assert(!wasAccepted, `${name} shows ${key} as a conflict, but the server had accepted it`);
+  }
+}
+
+/** These hold after every step. */
+export async function checkStepInvariants(world: World): Promise<void> {
+  assert.ifError(world.violations[0]);
+  for (const phone of world.phones) {
+    assert.ifError(phone.app.reportedErrors.find(error => !(error instanceof ProcessDeathError)));
+    await checkUnsentRevisions(phone);
+    await checkConflictsAndRefusals(world, phone);
+  }
+}
+
+function checkServerRecord(world: World, { id, status, statusEvents, photos }: Assessment): void {
+  const statuses = ['draft', ...statusEvents.map(event => event.toStatus)];
+  assert.deepEqual(
+    [...statusEvents.map(event => event.fromStatus), status],
+    statuses,
+    `The status history is not continuous: ${statuses}`,
+  );
+  const { submissionCount } = world.recordsById.get(id)!;
+  assert(
+    statuses.filter(toStatus => toStatus === 'submitted').length <= submissionCount &&
+      new Set(statusEvents.map(event => event.id)).size === statusEvents.length,
+    `A status event is repeated: ${statuses}, after ${submissionCount} submissions`,
+  );
+  assert(
+    photos.every(photo => photo.remoteKey),
+    'The server lacks the file of a listed photo',
+  );
+}
+
+function getContent(record: LocalAssessment | Assessment | null): object | null {
+  if (!record) return null;
+  const { status, version, statusEvents } = record;
+  return { ...normalizeFields(record), status, version, statusEvents };
+}
+
+async function checkAuthorCopy(
+  world: World,
+  phone: SimulatedPhone,
+  id: string,
+  remote: Assessment | null,
+): Promise<void> {
+  const local = await phone.app.findAssessment(id);
+  if (local?.refusal || local?.syncState === 'conflict') return;
+  const key = getRevisionKey(local);
+  assert(
+    !phone.unsentRevisions.get(id)?.isSubmitted,
+    `${phone.name} submitted ${key}, which is neither on the server nor a conflict or refusal`,
+  );
+  if (local?.syncState !== 'local') {
+    assert.deepEqual(getContent(local), getContent(remote));
+  } else if (world.recordsById.get(id)!.actorNames.size === 1) {
+    assert.notEqual(remote?.status, 'submitted', `The withdrawal on ${phone.name} did not arrive`);
+  }
+}
+
+/** These hold once the network has recovered and every phone has synced. */
+export async function checkFinalInvariants(world: World): Promise<void> {
+  for (const { name, app } of world.phones) {
+    const records = await listLocalRecords(world, app);
+    assert(
+      records.every(local => local.syncState !== 'pending'),
+      `The queue of ${name} is not empty`,
+    );
+  }
+  for (const [id, { author }] of world.recordsById) {
+    const remote = await findServerRecord(world, id);
+    if (remote) checkServerRecord(world, remote);
+    const sharedRecord = remote?.status === 'draft' ? null : remote;
+    assert.deepEqual(
+      getContent(await world.reviewerPhone.findAssessment(id)),
+      getContent(sharedRecord),
+    );
+    for (const phone of world.phones) {
+      if (phone.member === author) {
+        await checkAuthorCopy(world, phone, id, remote);
+      } else {
+        const summary = await findTeamAssessment(phone.app.context.database, id);
+        assert.equal(
+          summary?.status,
+          sharedRecord?.status,
+          `${phone.name} has an outdated summary`,
+        );
+      }
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { ProcessDeathError } from '../support/phone/appProcess';
+import { HANDLERS_BY_ACTION } from './actions';
+import { checkFinalInvariants, checkStepInvariants } from './invariants';
+import type { Step } from './schedule';
+import { createWorld, type Backend, type SimulatedPhone, type World } from './world';
+
+const LONGEST_BACKOFF_MS = 3_600_000;
+
+const FAULTLESS = { targetIndex: 0, faults: [], fatalOperationIndex: null };
+/** Both phones of the first assessor start with one submitted record. */
+const SETUP_STEPS: Step[] = [
+  { action: 'create', phoneIndex: 0, ...FAULTLESS },
+  { action: 'sync', phoneIndex: 1, ...FAULTLESS },
+];
+
+async function settlePhone({ app, injector }: SimulatedPhone): Promise<void> {
+  await Promise.race([app.context.sync.waitUntilIdle(), injector.waitUntilStalled()]);
+  if (app.process.isAlive()) return;
+  await app.restartApp();
+  injector.releaseResponse();
+}
+
+async function runStep(world: World, step: Step): Promise<void> {
+  const phone = world.phones[step.phoneIndex]!;
+  const { app, injector } = phone;
+  const appProcess = app.process;
+  let operationIndex = 0;
+  injector.setFaults(step.faults);
+  app.storageInterceptor = () => {
+    if (operationIndex++ === step.fatalOperationIndex) appProcess.kill();
+  };
+  try {
+    await HANDLERS_BY_ACTION[step.action]({
+      world,
+      phone,
+      targetIndex: step.targetIndex,
+      settlePhone: () => settlePhone(phone),
+    });
+  } catch (error) {
+    if (!(error instanceof ProcessDeathError)) throw error;
+  }
+  await settlePhone(phone);
+  app.storageInterceptor = null;
+  await checkStepInvariants(world);
+}
+
+async function syncAllPhones({ phones, reviewerPhone }: World): Promise<void> {
+  for (const { app, injector } of phones) {
+    injector.setFaults([]);
+    injector.releaseResponse();
+    await app.context.sync.waitUntilIdle();
+    app.network.setConnection({ isConnected: true });
+    app.clock.advanceTime(LONGEST_BACKOFF_MS);
+    assert.equal(await app.runSync(), null);
+  }
+  await reviewerPhone.runSync();
+}
+
+/** Runs `schedule`, lets the network recover, and throws if an invariant does not hold. */
+export async function runSchedule(backend: Backend, schedule: readonly Step[]): Promise<void> {
+  const world = await createWorld(backend);
+  try {
+    for (const step of [...SETUP_STEPS, ...schedule]) await runStep(world, step);
+    await syncAllPhones(world);
+    for (const deliverRequest of world.phones.flatMap(phone => phone.injector.delayedRequests)) {
+      await deliverRequest();
+    }
+    // A phone can push in response to its pull, so the others need a further round to receive it.
+    await syncAllPhones(world);
+    await syncAllPhones(world);
+    await checkStepInvariants(world);
+    await checkFinalInvariants(world);
+  } finally {
+    await Promise.all(
+      [world.reviewerPhone, ...world.phones.map(phone => phone.app)].map(app => app.close()),
+    );
+  }
+}
