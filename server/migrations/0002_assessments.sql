@@ -77,7 +77,7 @@ CREATE TABLE assessments (
   duplicate_resolution text,
   -- In a record left out as a duplicate, the id of the record of its group that counts.
   duplicate_group_id uuid,
-  -- Orders the records by first arrival: the later record of a pair carries the flag.
+  -- The first change sequence, unique in the organization. The later record of a pair has the flag.
   arrival_order bigint NOT NULL,
 
   -- Derived from the address by server/src/duplicates/lookupKeys.ts. The hashes are NULL in drafts
@@ -98,19 +98,21 @@ CREATE TABLE assessments (
   version_mutation_id uuid
 );
 
-CREATE INDEX assessments_pull_index ON assessments (org_id, change_sequence, id);
+-- No index has the leading column of another in a later position, so each lookup has one usable
+-- index. With a choice, a plan made while the table is small may scan the wrong index in full.
+CREATE INDEX assessments_pull_index ON assessments (org_id, change_sequence, arrival_order);
 
 -- The trailing columns let a filtered page skip rows without reading them.
-CREATE INDEX assessments_list_index
-  ON assessments (incident_id, received_at, id, municipality_id, assessor_id, status, designation);
+CREATE INDEX assessments_list_index ON assessments
+  (incident_id, received_at, arrival_order, municipality_id, assessor_id, status, designation);
 
--- Each leading hash includes the incident id, so a candidate lookup has one usable index and keeps
--- its plan while the statistics do not know a new incident.
+-- The candidate lookups of the duplicate check. Each leading hash includes the incident id.
 CREATE INDEX assessments_address_index ON assessments (address_hash);
 CREATE INDEX assessments_address_point_index ON assessments (address_point_hash)
   WHERE address_point_hash IS NOT NULL;
 CREATE INDEX assessments_house_number_index ON assessments (house_number_hash, lat, lng);
-CREATE INDEX assessments_cell_index ON assessments (cell_hash, unit_hash, house_number_hash);
+CREATE INDEX assessments_cell_index ON assessments
+  (cell_hash, unit_hash, (house_number_hash IS NULL));
 
 CREATE INDEX assessments_duplicate_of_index ON assessments (duplicate_of_id)
   WHERE duplicate_of_id IS NOT NULL;

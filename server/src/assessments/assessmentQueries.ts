@@ -33,17 +33,22 @@ export const ASSESSMENT_COLUMNS = `${selectProperties('assessments', STORED_PROP
     ) AS photo
   )) AS photos`;
 
-/** Finds records of any organization, tombstones too; the domain's decisions check access. */
+/**
+ * Finds records of any organization, tombstones too; the domain's decisions check access.
+ * `statementName` prepares the query, which is safe only under `INDEX_LOOKUP_SETTINGS`.
+ */
 export async function findAssessments(
   database: Queryable,
   ids: string[],
+  statementName?: string,
 ): Promise<Map<string, AssessmentRecord>> {
-  const { rows } = await database.query<Assessment & Omit<AssessmentRecord, 'assessment'>>(
-    `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", arrival_order AS "arrivalOrder",
-       mutation_ids AS "mutationIds", version_mutation_id AS "versionMutationId"
-     FROM assessments WHERE id = ANY ($1)`,
-    [ids],
-  );
+  const { rows } = await database.query<Assessment & Omit<AssessmentRecord, 'assessment'>>({
+    name: statementName,
+    text: `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", arrival_order AS "arrivalOrder",
+             mutation_ids AS "mutationIds", version_mutation_id AS "versionMutationId"
+           FROM assessments WHERE id = ANY ($1)`,
+    values: [ids],
+  });
   return new Map(
     rows.map(({ isDeleted, arrivalOrder, mutationIds, versionMutationId, ...assessment }) => [
       assessment.id,

@@ -99,7 +99,7 @@ export async function changeAssessments(
   const decisions = await runInTransaction(pool, async transaction => {
     await transaction.query(INDEX_LOOKUP_SETTINGS);
     const firstSequence = await reserveChangeSequences(transaction, organizationId, ids.length);
-    const previousById = await findAssessments(transaction, ids);
+    const previousById = await findAssessments(transaction, ids, 'find-assessments');
     const results = await decideChanges(previousById, transaction);
     for (const result of results) {
       if (result.outcome === 'changed') changedById.set(result.record.assessment.id, result.record);

@@ -1,6 +1,5 @@
 import {
   DESIGNATIONS,
-  idSchema,
   timestampSchema,
   type Actor,
   type Assessment,
@@ -41,13 +40,15 @@ export async function listAssessments(
   const values: unknown[] = [limit + 1];
   const conditions = [buildFilterCondition(reader, filters, values)];
   if (cursor) {
-    const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, idSchema]);
+    const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, z.int()]);
     const [, , ...lastRow] = decodeCursor(positionSchema, cursor);
     const placeholders = lastRow.map(value => addParameter(values, value));
-    conditions.push(`(${expression}, id) ${order === 'asc' ? '>' : '<'} (${placeholders.join()})`);
+    conditions.push(
+      `(${expression}, arrival_order) ${order === 'asc' ? '>' : '<'} (${placeholders.join()})`,
+    );
   }
 
-  const ordering = `ORDER BY sort_value ${order}, assessments.id ${order} LIMIT $1`;
+  const ordering = `ORDER BY sort_value ${order}, arrival_order ${order} LIMIT $1`;
   const selectPage = (condition = 'true'): string =>
     `(SELECT *, ${expression} AS sort_value FROM assessments
       WHERE ${[...conditions, condition].join(' AND ')} ${ordering}) AS assessments`;
@@ -56,11 +57,12 @@ export async function listAssessments(
     ? selectPage()
     : `incidents, LATERAL ${selectPage('incident_id = incidents.id')}
        WHERE incidents.org_id = ${addParameter(values, reader.orgId)}`;
-  const { rows } = await database.query<Assessment & { sortValue: unknown }>(
-    `SELECT ${ASSESSMENT_COLUMNS}, sort_value AS "sortValue" FROM ${source} ${ordering}`,
+  const { rows } = await database.query<Assessment & { sortValue: unknown; arrivalOrder: number }>(
+    `SELECT ${ASSESSMENT_COLUMNS}, sort_value AS "sortValue", arrival_order AS "arrivalOrder"
+     FROM ${source} ${ordering}`,
     values,
   );
-  const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.id]);
-  const assessments = page.pageRows.map(({ sortValue, ...assessment }) => assessment);
+  const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.arrivalOrder]);
+  const assessments = page.pageRows.map(({ sortValue, arrivalOrder, ...assessment }) => assessment);
   return { assessments, cursor: page.cursor };
 }

@@ -15,18 +15,39 @@ export interface AssessmentRow {
   internal: InternalColumns;
 }
 
-function serializeRows(rows: AssessmentRow[]): { columnNames: string[]; json: string } {
-  const internalNames = Object.keys(rows[0]!.internal) as (keyof InternalColumns)[];
-  const columnNames = [...STORED_PROPERTY_NAMES, ...internalNames].map(toColumnName);
+const INTERNAL_NAMES: (keyof InternalColumns)[] = [
+  'isDeleted',
+  'mutationIds',
+  'versionMutationId',
+  'approvedAt',
+  'changeSequence',
+  'arrivalOrder',
+  'isLikelyDuplicate',
+  'duplicateGroupId',
+  'streetKey',
+  'unitKey',
+  'addressSortKey',
+  'addressHash',
+  'addressPointHash',
+  'houseNumberHash',
+  'cellHash',
+  'unitHash',
+];
+const COLUMN_NAMES = [...STORED_PROPERTY_NAMES, ...INTERNAL_NAMES].map(toColumnName);
+/** Filling a copy is several times faster than adding this many properties to an empty object. */
+const EMPTY_ROW = Object.fromEntries<unknown>(COLUMN_NAMES.map(name => [name, undefined]));
+
+/** A JSON array of objects keyed by column name, without the null values. */
+function serializeRows(rows: AssessmentRow[]): string {
   const objects = rows.map(({ assessment, internal }) => {
-    const object: Record<string, unknown> = {};
+    const object = { ...EMPTY_ROW };
     let index = 0;
     for (const name of STORED_PROPERTY_NAMES)
-      object[columnNames[index++]!] = assessment[name] ?? undefined;
-    for (const name of internalNames) object[columnNames[index++]!] = internal[name] ?? undefined;
+      object[COLUMN_NAMES[index++]!] = assessment[name] ?? undefined;
+    for (const name of INTERNAL_NAMES) object[COLUMN_NAMES[index++]!] = internal[name] ?? undefined;
     return object;
   });
-  return { columnNames, json: JSON.stringify(objects) };
+  return JSON.stringify(objects);
 }
 
 const INSERT_QUERY =
@@ -40,7 +61,7 @@ export async function insertAssessments(
   await transaction.query({
     name: 'insert-assessments',
     text: INSERT_QUERY,
-    values: [serializeRows(rows).json],
+    values: [serializeRows(rows)],
   });
 }
 
@@ -49,12 +70,11 @@ export async function updateAssessments(
   rows: AssessmentRow[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { columnNames, json } = serializeRows(rows);
   await transaction.query({
     name: 'update-assessments',
     text: `${INSERT_QUERY} ON CONFLICT (id) DO UPDATE
-           SET ${columnNames.map(name => `${name} = excluded.${name}`).join(', ')}`,
-    values: [json],
+           SET ${COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join(', ')}`,
+    values: [serializeRows(rows)],
   });
 }
 

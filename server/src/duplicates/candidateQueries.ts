@@ -44,8 +44,8 @@ const CANDIDATE_COLUMNS = selectProperties('assessments', [
 
 function buildDistanceCondition(radiusM: number): string {
   const radiusDegrees = (radiusM + DISTANCE_TOLERANCE_M) / METERS_PER_DEGREE;
-  const scale = 'cosd(lookup.lat)';
-  // The offset prevents a floating-point underflow error at coordinates next to 0.
+  // The offsets prevent a division by zero at the poles, and an underflow error next to 0.
+  const scale = '(cosd(lookup.lat) + 1e-12)';
   const toPoint = (prefix: string): string =>
     `point((${prefix}lng + 360) * ${scale}, ${prefix}lat + 360)`;
   return `lat BETWEEN lookup.lat - ${radiusDegrees} AND lookup.lat + ${radiusDegrees}
@@ -53,43 +53,52 @@ function buildDistanceCondition(radiusM: number): string {
     AND ${toPoint('')} <-> ${toPoint('lookup.')} <= ${radiusDegrees}`;
 }
 
+/** Runs `query` once for each `hash` in a list. OFFSET 0 keeps the planner from merging the runs. */
+function repeatForEachHash(listName: string, query: string): string {
+  return `SELECT id FROM (SELECT unnest(${listName}) AS hash) AS hashes, LATERAL (${query} OFFSET 0) AS found`;
+}
+
+const SELECT_NEARBY = `SELECT id FROM assessments
+  WHERE cell_hash = hash AND ${buildDistanceCondition(SAME_POSITION_RADIUS_M)}`;
+
+const LOOKUP_BRANCHES = [
+  repeatForEachHash('address_hashes', 'SELECT id FROM assessments WHERE address_hash = hash'),
+  repeatForEachHash(
+    'address_point_hashes',
+    'SELECT id FROM assessments WHERE address_point_hash = hash',
+  ),
+  repeatForEachHash(
+    'house_number_hashes',
+    `SELECT id FROM assessments
+     WHERE house_number_hash = hash AND ${buildDistanceCondition(SIMILAR_ADDRESS_RADIUS_M)}`,
+  ),
+  // Position alone makes a match `likely` only when one of the two records has no house number.
+  repeatForEachHash(
+    'cell_hashes',
+    `${SELECT_NEARBY} AND unit_hash = lookup.unit_hash AND house_number_hash IS NULL
+     UNION ALL ${SELECT_NEARBY} AND unit_hash = lookup.unit_hash AND NOT lookup.has_house_number
+     UNION ALL (${SELECT_NEARBY} AND arrival_order < lookup.arrival_limit LIMIT $4)`,
+  ),
+  repeatForEachHash(
+    'photo_hashes',
+    `SELECT assessment_id AS id FROM photos
+     WHERE sha256 = hash AND (
+       SELECT incident_id = $5 AND unit_hash IS NOT NULL AND arrival_order < lookup.arrival_limit
+       FROM assessments WHERE id = photos.assessment_id
+     )
+     LIMIT $4`,
+  ),
+];
+
 const CANDIDATE_QUERY = `
   WITH candidate_ids AS (
-    SELECT unnest($1::uuid[]) AS id
-    UNION SELECT id FROM assessments WHERE duplicate_of_id = ANY ($2)
-    UNION SELECT id FROM assessments WHERE address_hash = ANY ($3)
-    UNION SELECT id FROM assessments WHERE address_point_hash = ANY ($4)
-    UNION SELECT id
-      FROM unnest($5::int[], $6::float8[], $7::float8[]) AS lookup (hash, lat, lng),
-      LATERAL (
-        SELECT id FROM assessments
-        WHERE house_number_hash = lookup.hash AND ${buildDistanceCondition(SIMILAR_ADDRESS_RADIUS_M)}
-        OFFSET 0
-      ) AS same_number
-    UNION SELECT id
-      FROM unnest($8::int[], $9::float8[], $10::float8[], $11::int[], $12::bool[], $13::bigint[])
-        AS lookup (hash, lat, lng, unit_hash, has_house_number, arrival_limit),
-      LATERAL (
-        WITH nearby AS NOT MATERIALIZED (
-          SELECT * FROM assessments
-          WHERE cell_hash = lookup.hash AND ${buildDistanceCondition(SAME_POSITION_RADIUS_M)}
-        )
-        SELECT id FROM nearby WHERE unit_hash = lookup.unit_hash AND house_number_hash IS NULL
-        UNION ALL
-        SELECT id FROM nearby WHERE unit_hash = lookup.unit_hash AND NOT lookup.has_house_number
-        UNION ALL
-        (SELECT id FROM nearby WHERE arrival_order < lookup.arrival_limit LIMIT $16)
-      ) AS same_position
-    UNION SELECT id
-      FROM unnest($14::text[], $15::bigint[]) AS lookup (sha256, arrival_limit),
-      LATERAL (
-        SELECT assessment_id AS id FROM photos
-        WHERE sha256 = lookup.sha256 AND (
-          SELECT incident_id = $17 AND unit_hash IS NOT NULL AND arrival_order < lookup.arrival_limit
-          FROM assessments WHERE id = photos.assessment_id
-        )
-        LIMIT $16
-      ) AS same_photo
+    SELECT unnest($2::uuid[]) AS id
+    UNION ALL SELECT id FROM assessments WHERE duplicate_of_id = ANY ($3)
+    UNION ALL SELECT id
+    FROM json_to_recordset($1) AS lookup (lat float8, lng float8, arrival_limit bigint,
+      has_house_number boolean, unit_hash int, address_hashes int[], address_point_hashes int[],
+      house_number_hashes int[], cell_hashes int[], photo_hashes text[]),
+    LATERAL (${LOOKUP_BRANCHES.join(' UNION ALL ')}) AS matches
   )
   SELECT ${CANDIDATE_COLUMNS},
     round(date_part('epoch', submitted_at) * 1000) AS "submittedAtMs",
@@ -97,40 +106,21 @@ const CANDIDATE_QUERY = `
     to_json(ARRAY(SELECT sha256 FROM photos WHERE assessment_id = assessments.id)) AS "photoHashes"
   FROM assessments WHERE id = ANY (ARRAY(SELECT id FROM candidate_ids))`;
 
-interface Lookup<Key> {
-  key: Key;
-  subject: Candidate;
-}
-
-function listLookups(subjects: Candidate[]): {
-  addresses: Lookup<number>[];
-  addressPoints: Lookup<number>[];
-  houseNumbers: Lookup<number>[];
-  cells: Lookup<number>[];
-  photos: Lookup<string>[];
-} {
-  const lookups: ReturnType<typeof listLookups> = {
-    addresses: [],
-    addressPoints: [],
-    houseNumbers: [],
-    cells: [],
-    photos: [],
+function createLookup(subject: Candidate, isExhaustive: boolean): object {
+  const keys = getSearchKeys([subject]);
+  const hashKey = (key: string): number => hashUnitKey(subject, key);
+  return {
+    lat: subject.record.lat,
+    lng: subject.record.lng,
+    arrival_limit: isExhaustive ? Number.MAX_SAFE_INTEGER : subject.record.arrivalOrder,
+    has_house_number: subject.houseNumber !== null,
+    unit_hash: hashKey(''),
+    address_hashes: keys.streetKeys.map(hashKey),
+    address_point_hashes: keys.addressPointIds.map(hashKey),
+    house_number_hashes: keys.numberKeys.map(hashKey),
+    cell_hashes: keys.cellKeys.map(key => hashIncidentKey(subject, key)),
+    photo_hashes: keys.photoHashes,
   };
-  for (const subject of subjects) {
-    const keys = getSearchKeys([subject]);
-    const toUnitLookup = (key: string): Lookup<number> => ({
-      key: hashUnitKey(subject, key),
-      subject,
-    });
-    lookups.addresses.push(...keys.streetKeys.map(toUnitLookup));
-    lookups.addressPoints.push(...keys.addressPointIds.map(toUnitLookup));
-    lookups.houseNumbers.push(...keys.numberKeys.map(toUnitLookup));
-    lookups.cells.push(
-      ...keys.cellKeys.map(key => ({ key: hashIncidentKey(subject, key), subject })),
-    );
-    lookups.photos.push(...keys.photoHashes.map(key => ({ key, subject })));
-  }
-  return lookups;
 }
 
 /** Returns the stored records that may match a subject. The matcher decides which do. */
@@ -138,31 +128,13 @@ export async function findCandidates(
   transaction: Queryable,
   { incidentId, subjects, isExhaustive, additionalIds }: CandidateSearch,
 ): Promise<CandidateRow[]> {
-  const { addresses, addressPoints, houseNumbers, cells, photos } = listLookups(subjects);
-  const getKey = ({ key }: Lookup<unknown>): unknown => key;
-  const getLatitude = ({ subject }: Lookup<unknown>): number | null => subject.record.lat;
-  const getLongitude = ({ subject }: Lookup<unknown>): number | null => subject.record.lng;
-  const getArrivalLimit = ({ subject }: Lookup<unknown>): number =>
-    isExhaustive ? Number.MAX_SAFE_INTEGER : subject.record.arrivalOrder;
   const { rows } = await transaction.query<CandidateRow>({
     name: 'find-duplicate-candidates',
     text: CANDIDATE_QUERY,
     values: [
+      JSON.stringify(subjects.map(subject => createLookup(subject, isExhaustive))),
       additionalIds,
       isExhaustive ? subjects.map(subject => subject.record.id) : [],
-      addresses.map(getKey),
-      addressPoints.map(getKey),
-      houseNumbers.map(getKey),
-      houseNumbers.map(getLatitude),
-      houseNumbers.map(getLongitude),
-      cells.map(getKey),
-      cells.map(getLatitude),
-      cells.map(getLongitude),
-      cells.map(({ subject }) => hashUnitKey(subject)),
-      cells.map(({ subject }) => subject.houseNumber !== null),
-      cells.map(getArrivalLimit),
-      photos.map(getKey),
-      photos.map(getArrivalLimit),
       isExhaustive ? null : POSSIBLE_MATCHES_PER_LOOKUP,
       incidentId,
     ],

@@ -106,24 +106,23 @@ async function checkIncident(
 
   // An outcome is final once the candidates of every record that it depends on are loaded.
   const searchedIds = new Set<string>();
-  let outcomes = new Map<string, DuplicateOutcome>();
+  const outcomes = new Map<string, DuplicateOutcome>();
   let pendingIds = [...seedIds];
   while (pendingIds.length > 0) {
     for (const id of pendingIds) searchedIds.add(id);
-    await loadCandidates(
-      pendingIds.map(id => candidatesById.get(id)!),
-      false,
-    );
-    outcomes = groupDuplicates(
+    const subjects = pendingIds.map(id => candidatesById.get(id)!);
+    await loadCandidates(subjects, false);
+    const reachedOutcomes = groupDuplicates(
       [...candidatesById.values()].sort(
         (left, right) => left.record.arrivalOrder - right.record.arrivalOrder,
       ),
       [...decisionsByPair.values()].sort((left, right) =>
         left.resolvedAt.localeCompare(right.resolvedAt),
       ),
-      seedIds,
+      new Set(pendingIds),
     );
-    pendingIds = [...outcomes.keys()].filter(id => !searchedIds.has(id));
+    for (const [id, outcome] of reachedOutcomes) outcomes.set(id, outcome);
+    pendingIds = [...reachedOutcomes.keys()].filter(id => !searchedIds.has(id));
   }
 
   for (const [id, outcome] of outcomes) {

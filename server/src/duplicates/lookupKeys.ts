@@ -20,7 +20,7 @@ export function hashIncidentKey({ record }: Candidate, key: string | number): nu
 }
 
 /** A hash of `key` within the incident and the unit, so that a lookup skips a tower's other units. */
-export function hashUnitKey(candidate: Candidate, key = ''): number {
+export function hashUnitKey(candidate: Candidate, key: string): number {
   return hashIncidentKey(candidate, `${candidate.unitKey}|${key}`);
 }
 

@@ -1,4 +1,4 @@
-import { idSchema, partitionChanges, ROLES, type Role, type SyncPage } from '@aftermark/domain';
+import { partitionChanges, ROLES, type Role, type SyncPage } from '@aftermark/domain';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../http/pageCursor';
 import type { RouteHandlers } from '../http/routeHandlers';
@@ -18,7 +18,7 @@ const cursorSchema = z.tuple([
   z.enum(ROLES),
   z.int().min(0),
   z.int().min(0),
-  idSchema.nullable(),
+  z.int().nullable(),
 ]);
 
 interface PullStart {
@@ -29,17 +29,21 @@ interface PullStart {
 }
 
 function startCompletePull(restartReason: SyncPage['restartReason']): PullStart {
-  return { restartReason, referenceSequence: 0, position: { sequence: 0, id: null } };
+  return { restartReason, referenceSequence: 0, position: { sequence: 0, arrivalOrder: null } };
 }
 
 function resolveCursor(since: string | undefined, head: SyncHead, currentRole: Role): PullStart {
   if (since === undefined) return startCompletePull(null);
-  const [epoch, role, referenceSequence, sequence, id] = decodeCursor(cursorSchema, since, 'since');
+  const [epoch, role, referenceSequence, sequence, arrivalOrder] = decodeCursor(
+    cursorSchema,
+    since,
+    'since',
+  );
   // A restored disk snapshot keeps the epoch, but its counter is behind the cursor.
   const isAhead = Math.max(referenceSequence, sequence) > head.lastSequence;
   if (epoch !== head.epoch || isAhead) return startCompletePull('epoch');
   if (role !== currentRole) return startCompletePull('role');
-  return { restartReason: null, referenceSequence, position: { sequence, id } };
+  return { restartReason: null, referenceSequence, position: { sequence, arrivalOrder } };
 }
 
 export function createSyncHandlers({ pool }: ServerContext): Pick<RouteHandlers, 'pullChanges'> {
@@ -53,7 +57,7 @@ export function createSyncHandlers({ pool }: ServerContext): Pick<RouteHandlers,
         head,
         user.role,
       );
-      const isIdle = position.id === null && referenceSequence === head.lastSequence;
+      const isIdle = position.arrivalOrder === null && referenceSequence === head.lastSequence;
       const records = isIdle
         ? []
         : await listChangedRecords(pool, user.orgId, position, RECORDS_PER_PULL + 1);
@@ -66,7 +70,7 @@ export function createSyncHandlers({ pool }: ServerContext): Pick<RouteHandlers,
       const lastRecord = pageRecords.at(-1);
       const lastSequence = lastRecord?.changeSequence ?? 0;
       const nextPosition = hasMore
-        ? [lastSequence, lastRecord?.assessment.id]
+        ? [lastSequence, lastRecord?.arrivalOrder]
         : [Math.max(lastSequence, head.lastSequence), null];
       return {
         ...referenceChanges,

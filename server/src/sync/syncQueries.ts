@@ -10,19 +10,18 @@ export interface SyncHead {
   lastSequence: number;
 }
 
-/** A position in commit order. A `null` id is after every record of `sequence`. */
+/** A position in commit order. A `null` arrival order is after every record of `sequence`. */
 export interface ChangePosition {
   sequence: number;
-  id: string | null;
+  arrivalOrder: number | null;
 }
 
 export interface ChangedRecord {
   assessment: Assessment;
   isDeleted: boolean;
   changeSequence: number;
+  arrivalOrder: number;
 }
-
-const MAXIMUM_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export async function getSyncHead(database: Queryable, organizationId: string): Promise<SyncHead> {
   const { rows } = await database.query<SyncHead>({
@@ -59,14 +58,16 @@ export async function listChangedRecords(
   limit: number,
 ): Promise<ChangedRecord[]> {
   const { rows } = await database.query<Assessment & Omit<ChangedRecord, 'assessment'>>(
-    `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", change_sequence AS "changeSequence"
-     FROM assessments WHERE org_id = $1 AND (change_sequence, id) > ($2, $3)
-     ORDER BY change_sequence, id LIMIT $4`,
-    [organizationId, after.sequence, after.id ?? MAXIMUM_UUID, limit],
+    `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", change_sequence AS "changeSequence",
+       arrival_order AS "arrivalOrder"
+     FROM assessments WHERE org_id = $1 AND (change_sequence, arrival_order) > ($2, $3)
+     ORDER BY change_sequence, arrival_order LIMIT $4`,
+    [organizationId, after.sequence, after.arrivalOrder ?? Number.MAX_SAFE_INTEGER, limit],
   );
-  return rows.map(({ isDeleted, changeSequence, ...assessment }) => ({
+  return rows.map(({ isDeleted, changeSequence, arrivalOrder, ...assessment }) => ({
     assessment,
     isDeleted,
     changeSequence,
+    arrivalOrder,
   }));
 }
