@@ -58,3 +58,16 @@ export function listMapRecords(
     [JSON.stringify(areas), scope.incidentId],
   );
 }
+
+/** The positions of the user's records, last changed first. */
+export function listRecentPositions(
+  reader: SqlReader,
+  incidentId: string,
+  limit: number,
+): Promise<Position[]> {
+  return reader.queryRows(
+    `SELECT lat, lng FROM assessments WHERE incident_id = ? AND is_own AND lat IS NOT NULL
+     ORDER BY updated_at DESC LIMIT ?`,
+    [incidentId, limit],
+  );
+}

@@ -1,6 +1,6 @@
-import type { Bounds } from '@aftermark/domain';
+import type { Bounds, Position } from '@aftermark/domain';
 import type { MapCluster, MapScope, MapViewport } from '../types/map';
-import { loadMapClusters, loadMapExtent } from '../usecases/loadMap';
+import { loadMapClusters, loadMapExtent, loadMapFocus } from '../usecases/loadMap';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const mapApi = baseApi.injectEndpoints({
@@ -8,6 +8,9 @@ export const mapApi = baseApi.injectEndpoints({
     mapExtent: build.query<Bounds | null, MapScope>({
       queryFn: createQueryFn(({ database }, scope) => loadMapExtent(database, scope)),
       providesTags: ['Assessments'],
+    }),
+    mapFocus: build.query<Position | null, string>({
+      queryFn: createQueryFn(({ database }, incidentId) => loadMapFocus(database, incidentId)),
     }),
     mapClusters: build.query<MapCluster[], { scope: MapScope; viewport: MapViewport }>({
       queryFn: createQueryFn(({ database }, { scope, viewport }) =>
@@ -18,4 +21,4 @@ export const mapApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useMapExtentQuery, useMapClustersQuery } = mapApi;
+export const { useMapExtentQuery, useMapFocusQuery, useMapClustersQuery } = mapApi;

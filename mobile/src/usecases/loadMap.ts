@@ -6,17 +6,24 @@ import {
   type Position,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
-import { findCellLevel, listMapCells, listMapRecords } from '../repositories/mapRepository';
+import {
+  findCellLevel,
+  listMapCells,
+  listMapRecords,
+  listRecentPositions,
+} from '../repositories/mapRepository';
 import type { MapCluster, MapRecord, MapScope, MapViewport } from '../types/map';
 import { getOffsetM } from '../utils/mapProjection';
 
 /** Up to this many records in view are read one by one; more are read as aggregated cells. */
 const MAX_INDIVIDUAL_RECORDS = 150;
 const MAX_CELL_SIZE_POINTS = 88;
-/** Markers closer than this merge, so that their touch targets do not overlap. */
-const MERGE_DISTANCE_POINTS = 44;
+/** Markers closer than this merge, so that a touch target never covers another pin. */
+const MERGE_DISTANCE_POINTS = 36;
 /** Covers the rounding error of a cell's centroid. */
 const CENTROID_TOLERANCE_M = 0.01;
+/** With more own records than this, an overview shows clusters instead of pins. */
+const MAX_OVERVIEW_RECORDS = 20;
 /** Cells of about 3 km. */
 const EXTENT_LEVEL = 5;
 
@@ -99,4 +106,13 @@ export async function loadMapExtent(reader: SqlReader, scope: MapScope): Promise
   return getEnclosingBounds(
     await listMapRecords(reader, scope, [getEnclosingBounds(cells, cellDegrees)]),
   );
+}
+
+/** Where the user last worked, or `null` when the map should open on an overview. */
+export async function loadMapFocus(
+  reader: SqlReader,
+  incidentId: string,
+): Promise<Position | null> {
+  const positions = await listRecentPositions(reader, incidentId, MAX_OVERVIEW_RECORDS + 1);
+  return positions.length > MAX_OVERVIEW_RECORDS ? positions[0]! : null;
 }

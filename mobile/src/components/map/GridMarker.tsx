@@ -1,12 +1,14 @@
-import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { MapMarker } from '../../services/TileMapView';
 import { SIZES } from '../../theme';
+import type { Point } from '../../utils/geometry';
 import { projectPosition, unprojectPoint, type MapProjection } from '../../utils/mapProjection';
 import { Touchable } from '../ui';
 
 const NO_OFFSET = { x: 0, y: 0 };
+const MAX_TAP_DISTANCE_POINTS = 16;
 
 interface GridMarkerProps {
   marker: MapMarker;
@@ -19,6 +21,7 @@ export const GridMarker = memo(function GridMarker({
 }: GridMarkerProps): ReactNode {
   const { content, accessibilityLabel, onPress, onDragEnd } = marker;
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const pressOrigin = useRef<Point | null>(null);
   const { x, y } = projectPosition(projection, marker.position);
   const style = [
     styles.marker,
@@ -28,9 +31,26 @@ export const GridMarker = memo(function GridMarker({
     },
   ];
 
+  function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    pressOrigin.current = { x: pageX, y: pageY };
+  }
+
+  // During a pan the marker stays under the finger, so lifting it also counts as a press.
+  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const origin = pressOrigin.current;
+    pressOrigin.current = null;
+    if (origin && Math.hypot(pageX - origin.x, pageY - origin.y) > MAX_TAP_DISTANCE_POINTS) return;
+    onPress?.();
+  }
+
   if (onPress) {
     return (
-      <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPressIn={handlePressIn}
+        onPress={handlePress}
+        style={style}
+      >
         {content}
       </Touchable>
     );

@@ -70,7 +70,7 @@ export function MapCanvas({
       <Row style={[styles.overlay, styles.topOverlay]}>
         {!hasTiles && (
           <View style={[styles.coordinates, isCompact && styles.compactCoordinates]}>
-            <AppText variant="small">
+            <AppText variant="small" allowFontScaling={!isCompact} aria-hidden={isCompact}>
               {isCompact ? coordinates : `${gridReason} · ${coordinates}`}
             </AppText>
           </View>

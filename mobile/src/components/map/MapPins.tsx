@@ -28,7 +28,7 @@ export function DesignationPin({ designation }: { designation: Designation | nul
   const { background, text } = DESIGNATION_COLORS[designation];
   return (
     <View style={[styles.pin, { backgroundColor: background }]}>
-      <AppText variant="smallStrong" allowFontScaling={false} style={{ color: text }}>
+      <AppText aria-hidden variant="smallStrong" allowFontScaling={false} style={{ color: text }}>
         {DESIGNATION_ABBREVIATIONS[designation]}
       </AppText>
     </View>
@@ -70,7 +70,7 @@ export function ClusterPin({
           />
         ))}
       </Svg>
-      <AppText variant="smallStrong" allowFontScaling={false}>
+      <AppText aria-hidden variant="smallStrong" allowFontScaling={false}>
         {recordCount < 1_000 ? recordCount : `${Math.round(recordCount / 1_000)}k`}
       </AppText>
     </View>

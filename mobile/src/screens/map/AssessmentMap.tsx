@@ -1,4 +1,4 @@
-import { getDistanceM, type Bounds } from '@aftermark/domain';
+import { getDistanceM, type Bounds, type Position } from '@aftermark/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +33,7 @@ import { ClusterSheet } from './ClusterSheet';
 import { createClusterMarker } from './createClusterMarker';
 import { MapLegend } from './MapLegend';
 
-const STREET_METERS_PER_POINT = 0.5;
+const STREET_METERS_PER_POINT = 0.7;
 const CLUSTER_ZOOM_STEP = 4;
 /** The share of the view that the controls and the legend leave uncovered. */
 const UNCOVERED_SHARE = 0.7;
@@ -42,8 +42,10 @@ const INSEPARABLE_DISTANCE_M = SIZES.touchTarget * MIN_METERS_PER_POINT;
 
 interface AssessmentMapProps {
   scope: MapScope;
-  /** The area of the scope's records. The camera fits it on mount. */
+  /** The area of the scope's records. */
   extent: Bounds;
+  /** The map opens at street level here; without it, on `extent`. */
+  focus?: Position | null;
   isEmpty: boolean;
   /** Absent for a reviewer, who has no records of their own. */
   onTeamChange?: (includesTeam: boolean) => void;
@@ -60,6 +62,7 @@ function fitExtent(extent: Bounds, size: Size): MapCamera {
 export function AssessmentMap({
   scope,
   extent,
+  focus,
   isEmpty,
   onTeamChange,
 }: AssessmentMapProps): ReactNode {
@@ -69,7 +72,9 @@ export function AssessmentMap({
   const { role } = useSession().user;
   const { fix, requestPosition } = useOwnPosition();
   const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
-  const controller = useMapController(size => fitExtent(extent, size));
+  const controller = useMapController(size =>
+    focus ? { center: focus, metersPerPoint: STREET_METERS_PER_POINT } : fitExtent(extent, size),
+  );
   const { projection, setCamera } = controller;
   const viewport = projection && {
     bounds: getVisibleBounds(projection),
@@ -132,12 +137,20 @@ export function AssessmentMap({
       markers={markers}
       isInteractive
       controls={
-        <IconButton
-          icon="locate"
-          label="Show my position"
-          variant="outlined"
-          onPress={() => void showOwnPosition()}
-        />
+        <>
+          <IconButton
+            icon="locate"
+            label="Show my position"
+            variant="outlined"
+            onPress={() => void showOwnPosition()}
+          />
+          <IconButton
+            icon="scan"
+            label="Show all assessments"
+            variant="outlined"
+            onPress={() => projection && setCamera(fitExtent(extent, projection))}
+          />
+        </>
       }
       style={styles.map}
     >

@@ -4,7 +4,7 @@ import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGat
 import { QueryFallback } from '../../components/QueryFallback';
 import { EmptyState, Screen } from '../../components/ui';
 import { useSession } from '../../store/hooks';
-import { useMapExtentQuery } from '../../store/mapEndpoints';
+import { useMapExtentQuery, useMapFocusQuery } from '../../store/mapEndpoints';
 import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import { AssessmentMap } from './AssessmentMap';
 
@@ -15,14 +15,17 @@ function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
   const [isTeamShown, setIsTeamShown] = useState(false);
   const scope = { incidentId, includesTeam: isReviewer || isTeamShown };
   const extentQuery = useMapExtentQuery(scope);
-  const municipality = useMunicipalitiesQuery().data?.[0];
+  const focusQuery = useMapFocusQuery(incidentId);
+  const municipalitiesQuery = useMunicipalitiesQuery();
+  const isLoading = [extentQuery, focusQuery, municipalitiesQuery].some(query => query.isLoading);
+  const municipality = municipalitiesQuery.data?.[0];
   const extent =
     extentQuery.data ?? (municipality && getBoundsAround(municipality, MUNICIPALITY_RADIUS_M));
 
-  if (extentQuery.data === undefined || !extent) {
+  if (isLoading || extentQuery.data === undefined || !extent) {
     return (
       <Screen>
-        <QueryFallback query={extentQuery}>
+        <QueryFallback query={{ ...extentQuery, isLoading }}>
           <EmptyState
             icon="map-outline"
             title="Nothing to map yet"
@@ -40,6 +43,7 @@ function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
         key={String(isEmpty)}
         scope={scope}
         extent={extent}
+        focus={focusQuery.data}
         isEmpty={isEmpty}
         onTeamChange={isReviewer ? undefined : setIsTeamShown}
       />
