@@ -15,6 +15,7 @@ import {
   Column,
   IconButton,
   Notice,
+  Row,
   TextField,
   type ButtonProps,
 } from '../ui';
@@ -26,7 +27,6 @@ import { PhotoFrame } from './PhotoThumbnail';
 import { RemovePhotosDialog } from './RemovePhotosDialog';
 
 const CAPTION_SUGGESTIONS = ['Front', 'Roof', 'Interior', 'Water line'];
-const SECONDARY_BUTTON = { variant: 'secondary', isCompact: true } as const;
 
 interface PhotoEditorProps {
   photo: AnnotatedPhoto;
@@ -60,35 +60,44 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
   if (step === 'remove')
     return <RemovePhotosDialog photoIds={[photo.id]} onCancel={() => setStep('edit')} />;
 
-  const coverAction = {
-    ...SECONDARY_BUTTON,
-    label: 'Make cover',
-    onPress: () => void setCoverPhoto(photo.id),
-  };
   const actions: ButtonProps[] = [
-    { ...SECONDARY_BUTTON, label: 'Move', onPress: () => setStep('move') },
+    {
+      label: 'Move',
+      icon: 'swap-horizontal',
+      variant: 'secondary',
+      isCompact: true,
+      onPress: () => setStep('move'),
+    },
     {
       label: 'Remove',
+      icon: 'trash-outline',
       variant: 'dangerSecondary',
       isCompact: true,
       onPress: () => setStep('remove'),
     },
   ];
   return (
-    <BottomSheet isOpen title={isCover ? 'Cover photo' : photo.label} onClose={onClose}>
+    <BottomSheet isOpen title={photo.label} onClose={onClose}>
       <Column gap="xs">
         <PhotoFrame>
           <PhotoImage photo={photo} contentFit="cover" />
-          <IconButton
-            icon="expand"
-            label="View full screen"
-            variant="overlay"
-            onPress={openViewer}
-            style={styles.expandButton}
-          />
+          <Row style={styles.imageActions}>
+            <Chip
+              label={isCover ? 'Cover' : 'Make cover'}
+              icon={isCover ? 'star' : 'star-outline'}
+              isSelected={isCover}
+              onPress={() => void setCoverPhoto(photo.id)}
+            />
+            <IconButton
+              icon="expand"
+              label="View full screen"
+              variant="overlay"
+              onPress={openViewer}
+            />
+          </Row>
         </PhotoFrame>
         <AppText variant="caption" color="mutedText">
-          {describeCapture(photo)}
+          {describeCapture(photo).join(' · ')}
         </AppText>
       </Column>
       {photo.notices.map(({ kind, message }) => (
@@ -113,12 +122,18 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
         ))}
       </ChipRow>
       <PhotoErrors error={captionSave.error ?? coverSave.error} />
-      <ButtonRow buttons={isCover ? actions : [coverAction, ...actions]} />
+      <ButtonRow buttons={actions} />
       <Button label="Done" onPress={onClose} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  expandButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  imageActions: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+  },
 });

@@ -11,8 +11,8 @@ export const UPLOAD_FAILURE_MESSAGES: Record<UploadFailureReason, string> = {
   server_full: 'The server’s storage is full. Tell your administrator.',
 };
 
-/** "Jul 11, 2026, 10:42 AM · 12 m from the pin". */
-export function describeCapture({ takenAt, distanceM }: AnnotatedPhoto): string {
+/** The time of capture and, when known, the distance from the pin. */
+export function describeCapture({ takenAt, distanceM }: AnnotatedPhoto): string[] {
   const time = formatDateTime(takenAt);
-  return distanceM === null ? time : `${time} · ${formatDistance(distanceM)} from the pin`;
+  return distanceM === null ? [time] : [time, `${formatDistance(distanceM)} from the pin`];
 }

@@ -99,7 +99,7 @@ export function PhotoViewerScreen({
               </AppText>
             )}
             <AppText variant="caption" color="mutedText" isCentered>
-              {describeCapture(photo)}
+              {describeCapture(photo).join('\n')}
             </AppText>
           </Column>
           <IconButton

@@ -1,0 +1,15 @@
+import type { Locator } from '@playwright/test';
+
+/** Drags from the center of `target` by the given number of pixels. */
+export async function dragPointer(
+  target: Locator,
+  offsetX: number,
+  offsetY: number,
+): Promise<void> {
+  const { mouse } = target.page();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
+  await mouse.up();
+}
