@@ -19,6 +19,7 @@ function Separator(): ReactNode {
 export function CardList<Item>({ header, ...listProps }: CardListProps<Item>): ReactNode {
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}

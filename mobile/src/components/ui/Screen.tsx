@@ -46,6 +46,7 @@ export function Screen({
       {layout === 'scroll' ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={[styles.column, styles.scrollContent]}

@@ -71,7 +71,7 @@ export function Select<Value extends string>({
     return (
       <Field {...fieldProps}>
         <View>
-          {picker}
+          <View style={styles.pickerClip}>{picker}</View>
           {frame}
         </View>
       </Field>
@@ -97,12 +97,6 @@ export function Select<Value extends string>({
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { justifyContent: 'space-between', paddingVertical: SPACING.sm, pointerEvents: 'none' },
   item: { color: colors.text, fontSize: TYPOGRAPHY.heading.fontSize },
-  coveredPicker: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    borderWidth: 0,
-    borderRadius: RADII.dialog,
-    backgroundColor: colors.page,
-  },
+  pickerClip: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: RADII.dialog },
+  coveredPicker: { height: '100%', backgroundColor: colors.page },
 }));

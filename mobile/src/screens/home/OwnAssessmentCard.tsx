@@ -24,7 +24,7 @@ export function OwnAssessmentCard({ assessment, nowMs }: OwnAssessmentCardProps)
       assessment={assessment}
       details={[
         assessment.municipalityName,
-        formatRelativeTime(assessment.updatedAt, nowMs),
+        formatRelativeTime(assessment.editedAt, nowMs),
         hasUnsentPhotos ? formatPhotoDelivery(assessment) : null,
       ]}
       thumbnail={<PhotoThumbnail photo={assessment.coverPhoto} size={SIZES.thumbnail} />}
