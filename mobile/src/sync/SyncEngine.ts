@@ -14,6 +14,8 @@ const CONNECTION_CHECK_TIMEOUT_MS = 5_000;
 /** Runs one cycle at a time: license, push, pull, photos, addresses. Requests are merged. */
 export interface SyncEngine {
   getStatus(): SyncStatus;
+  /** Publishes a change of connection at once. The next cycle corrects it if necessary. */
+  setOnline(isOnline: boolean): void;
   /** Starts a cycle. A running cycle yields before its next file transfer. */
   requestSync(): void;
   /** Like `requestSync`, but a running cycle first transfers a file, so that none starves. */
@@ -62,6 +64,12 @@ export async function createSyncEngine(
     cancelRetry = services.clock.startTimer(() => requestCycle(false), delayMs);
   }
 
+  async function storeSyncTime(): Promise<void> {
+    const lastSyncAt = getTimestamp(services.clock);
+    await database.runTransaction(transaction => writeState(transaction, 'lastSyncAt', lastSyncAt));
+    updateStatus({ lastSyncAt });
+  }
+
   async function runCycleSteps({ listeners }: CycleRequest): Promise<SyncFailure | null> {
     await license.updateCacheAge();
     const { isConnected } = await cycle.runStep(
@@ -72,16 +80,17 @@ export async function createSyncEngine(
 
     updateStatus({ isSyncing: true });
     await license.checkLicense();
-    await exchangeRecords(cycle);
-    const lastSyncAt = getTimestamp(services.clock);
-    await database.runTransaction(transaction => writeState(transaction, 'lastSyncAt', lastSyncAt));
-    updateStatus({ isOnline: true, failure: null, lastSyncAt });
-    for (const listener of listeners.splice(0)) listener(null);
+    const pushError = await exchangeRecords(cycle);
+    const failure = pushError && toSyncFailure(pushError);
+    if (!failure) await storeSyncTime();
+    updateStatus({ isOnline: true, failure });
+    for (const listener of listeners.splice(0)) listener(failure);
 
     await transferFiles(
       cycle,
       transferCount => nextRequest !== null && (nextRequest.isUrgent || transferCount > 0),
     );
+    if (pushError) throw pushError;
     scheduleRetry(await getNextUploadDelayMs(context));
     failedCycleCount = 0;
     return null;
@@ -121,6 +130,7 @@ export async function createSyncEngine(
 
   return {
     getStatus: () => status,
+    setOnline: isOnline => updateStatus({ isOnline, failure: isOnline ? null : 'offline' }),
     requestSync: () => requestCycle(true),
     requestPull: () => requestCycle(false),
     syncRecords: () => new Promise(resolve => requestCycle(true, resolve)),

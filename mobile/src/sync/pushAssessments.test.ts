@@ -6,6 +6,7 @@ import { createCompleteFields } from '../../../test/support/completeFields';
 import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
 import { test } from '../../../test/support/phoneFixtures';
 import {
+  attachPhoto,
   countRequests,
   holdNextRequest,
   interceptRoute,
@@ -20,6 +21,7 @@ import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { listUnsentItems } from '../repositories/assessmentListRepository';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
+const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong.' };
 const YEAR_MS = 365 * 24 * 3_600_000;
 
 function dropPushResponses(phone: TestPhone): void {
@@ -172,9 +174,8 @@ test('a server error for one record leaves it queued and does not stop the pull'
 }) => {
   const pulledRecord = await submitAndSync(secondPhone, organization);
   const id = randomUUID();
-  const error = { code: 'internal_error', message: 'Something went wrong.' };
   interceptRoute(phone, PUSH_ROUTE, async request =>
-    createResponse(request, 200, { results: [{ id, statusCode: 500, error }] }),
+    createResponse(request, 200, { results: [{ id, statusCode: 500, error: SERVER_ERROR }] }),
   );
   await phone.submitAssessment(createFields(organization), id);
 
@@ -182,6 +183,28 @@ test('a server error for one record leaves it queued and does not stop the pull'
 
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'pending', refusal: null });
   expect(await phone.findAssessment(pulledRecord.id)).not.toBeNull();
+});
+
+test('a record that the server keeps failing on does not hold back the photos of others', async ({
+  phone,
+  organization,
+}) => {
+  const { id } = await submitAndSync(phone, organization);
+  phone.network.setConnection({ isConnected: false });
+  await attachPhoto(phone, id);
+  const failingId = await phone.submitAssessment(createFields(organization));
+  interceptRoute(phone, PUSH_ROUTE, async request => {
+    const { results } = JSON.parse((await request.forwardRequest()).data);
+    const failure = { id: failingId, statusCode: 500, error: SERVER_ERROR };
+    return createResponse(request, 200, { results: [...results.slice(0, -1), failure] });
+  });
+  phone.network.setConnection({ isConnected: true });
+
+  expect(await phone.runSync()).toBe('server_error');
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    photos: [{ remoteKey: expect.any(String) }],
+  });
 });
 
 test('only the revision sent is acknowledged when a record is edited during its upload', async ({

@@ -1,5 +1,5 @@
 import { ApiError } from '@aftermark/api-client';
-import { LIMITS, STATUS_CODE_BY_ERROR_CODE, type ErrorDetail } from '@aftermark/domain';
+import { LIMITS, STATUS_CODE_BY_ERROR_CODE } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import {
   findAssessments,
@@ -57,8 +57,8 @@ function splitIntoBatches(writes: readonly QueuedWrite[]): QueuedWrite[][] {
   return batches;
 }
 
-/** Returns the errors of the writes that stay queued. */
-async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<ErrorDetail[]> {
+/** Stores every result, and then throws if a write stays queued. */
+async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<void> {
   const { results } = await cycle.sendRequest(
     options => cycle.api.saveAssessments({ body: { assessments: writes }, ...options }),
     TRANSFER_TIMEOUT_MS,
@@ -75,7 +75,8 @@ async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<Er
       ),
     );
   });
-  return results.flatMap(({ error }) => (error && isTransientError(error) ? [error] : []));
+  const error = results.flatMap(result => result.error ?? []).find(isTransientError);
+  if (error) throw new ApiError(STATUS_CODE_BY_ERROR_CODE[error.code], { error });
 }
 
 async function requestDeletion(cycle: CycleContext, id: string): Promise<Reconciliation> {
@@ -94,33 +95,35 @@ async function requestDeletion(cycle: CycleContext, id: string): Promise<Reconci
   return { action: 'delete', id };
 }
 
-async function pushDeletions(cycle: CycleContext, ids: readonly string[]): Promise<void> {
-  const assessments = await findAssessments(cycle.database, ids);
-  for (const { id } of assessments.filter(isReadyForDeleteRequest)) {
-    const reconciliation = await requestDeletion(cycle, id);
-    await cycle.database.runTransaction(transaction =>
-      applyReconciliations(transaction, [reconciliation]),
-    );
-  }
+async function pushDeletion(cycle: CycleContext, id: string): Promise<void> {
+  const reconciliation = await requestDeletion(cycle, id);
+  await cycle.database.runTransaction(transaction =>
+    applyReconciliations(transaction, [reconciliation]),
+  );
 }
 
 /**
- * Sends each queued record once. A transient error of one record does not affect the others; the
- * first one is thrown as an `ApiError` after all have been sent.
+ * Sends each queued record once. A record for which the server answers with a transient error stays
+ * queued and does not affect the others. Returns the first such error.
  */
-export async function pushAssessments(cycle: CycleContext): Promise<void> {
-  const pendingIds = await listPendingIds(cycle.database);
-  const transientErrors: ErrorDetail[] = [];
+export async function pushAssessments(cycle: CycleContext): Promise<ApiError | null> {
+  const { database } = cycle;
+  let firstError: ApiError | null = null;
+  function collectError(error: unknown): void {
+    if (!(error instanceof ApiError)) throw error;
+    firstError ??= error;
+  }
+
+  const pendingIds = await listPendingIds(database);
   while (pendingIds.length > 0) {
     const ids = pendingIds.splice(0, LIMITS.assessmentsPerBatch);
-    const writes = await cycle.database.runTransaction(transaction =>
+    const writes = await database.runTransaction(transaction =>
       prepareWrites(cycle, transaction, ids),
     );
-    for (const batch of splitIntoBatches(writes)) {
-      transientErrors.push(...(await pushBatch(cycle, batch)));
+    for (const batch of splitIntoBatches(writes)) await pushBatch(cycle, batch).catch(collectError);
+    for (const { id } of (await findAssessments(database, ids)).filter(isReadyForDeleteRequest)) {
+      await pushDeletion(cycle, id).catch(collectError);
     }
-    await pushDeletions(cycle, ids);
   }
-  const [error] = transientErrors;
-  if (error) throw new ApiError(STATUS_CODE_BY_ERROR_CODE[error.code], { error });
+  return firstError;
 }

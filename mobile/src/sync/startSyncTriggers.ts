@@ -1,5 +1,6 @@
 import { OVERSIGHT_ROLES } from '@aftermark/domain';
 import type { Unsubscribe } from '../services/common';
+import type { ConnectionState } from '../services/NetworkService';
 import { createThrottle } from '../utils/createThrottle';
 import type { SyncContext } from './SyncContext';
 import type { SyncEngine } from './SyncEngine';
@@ -23,13 +24,13 @@ export function startSyncTriggers(
   let closeSocket: Unsubscribe | undefined;
   let cancelInterval: Unsubscribe | undefined;
   let isForeground = true;
-  let isConnected = true;
+  let connection: ConnectionState | undefined;
 
   // A new socket connects at once, whereas the old one would first wait out its backoff.
   function handleDeviceChange(): void {
     closeSocket?.();
     closeSocket =
-      isForeground && isConnected
+      isForeground && connection?.isConnected !== false
         ? network.connectLiveUpdates({
             baseUrl: serverUrl,
             token,
@@ -48,7 +49,10 @@ export function startSyncTriggers(
 
   const subscriptions = [
     network.subscribeToConnection(state => {
-      isConnected = state.isConnected;
+      // The system also reports changes that do not matter here, such as signal strength.
+      if (JSON.stringify(state) === JSON.stringify(connection)) return;
+      connection = state;
+      engine.setOnline(state.isConnected);
       handleDeviceChange();
     }),
     lifecycle.subscribeToForeground(isNowForeground => {

@@ -23,17 +23,14 @@ export function toSyncFailure(error: unknown): SyncFailure {
     : 'server_error';
 }
 
-/** Pushes, pulls and reports. A push that the server refuses as a whole does not stop the pull. */
-export async function exchangeRecords(cycle: CycleContext): Promise<void> {
-  const pushError = await pushAssessments(cycle).catch((error: unknown) => {
-    if (error instanceof ApiError) return error;
-    throw error;
-  });
+/** Pushes, pulls and reports. Returns the error, if any, for which a record is still queued. */
+export async function exchangeRecords(cycle: CycleContext): Promise<ApiError | null> {
+  let pushError = await pushAssessments(cycle);
   await pullChanges(cycle);
   // The pull queues the records that a restored server lacks.
-  if (!pushError) await pushAssessments(cycle);
+  pushError ??= await pushAssessments(cycle);
   await reportDevice(cycle);
-  if (pushError) throw pushError;
+  return pushError;
 }
 
 /** Uploads photos and then downloads address pages, one at a time. */

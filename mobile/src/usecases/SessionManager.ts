@@ -49,6 +49,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   const enqueueTransition = createSerialQueue();
   let context: UserContext | null = null;
   let phase: SessionState['phase'] = 'starting';
+  let isSigningOut = false;
   let areTriggersEnabled = false;
   let stopTriggers: Unsubscribe | null = null;
 
@@ -87,7 +88,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       getSession: () => session,
       async refreshSession(requestOptions) {
         const newSession = await api.getSession(requestOptions);
-        if (context?.token !== token) return;
+        if (isSigningOut || context?.token !== token) return;
         await writeCredentials(keychain, { token, session: newSession });
         session = newSession;
         if (phase === 'signed_in') publishState({ phase, ...session });
@@ -133,7 +134,13 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   }
 
   async function endSession(wasRevoked: boolean): Promise<void> {
-    await deleteCredentials(keychain);
+    // The flag stops a concurrent `refreshSession` from storing the credentials again.
+    isSigningOut = true;
+    try {
+      await deleteCredentials(keychain);
+    } finally {
+      isSigningOut = false;
+    }
     // Sign-out works offline; the server's session then expires unused.
     if (!wasRevoked) context?.api.endSession().catch(() => undefined);
     publishState({ phase: 'signed_out', wasRevoked });

@@ -8,6 +8,7 @@ import {
   submitAndSync,
 } from '../../../test/support/phoneScenarios';
 import { findPhoto } from '../repositories/photoRepository';
+import { removePhotos } from './changePhotos';
 import { resolveConflict } from './resolveConflict';
 import { withdrawAssessment } from './withdrawAssessment';
 
@@ -119,4 +120,29 @@ test('the same change on two phones is no conflict', async ({
   const record = await phone.findAssessment(id);
   expect(record).toMatchObject({ syncState: 'synced' });
   expect(listStatuses(record)).toEqual(['submitted', 'draft']);
+});
+
+test('the local version does not list a photo whose file the other phone removed', async ({
+  phone,
+  secondPhone,
+  organization,
+}) => {
+  const { id, fields } = await submitAndSync(secondPhone, organization);
+  const photo = await attachPhoto(secondPhone, id);
+  await secondPhone.runSync();
+  await reviewRecord(organization, id, 'return');
+  await Promise.all([phone.runSync(), secondPhone.runSync()]);
+  await removePhotos(secondPhone.context, [photo.id]);
+  await secondPhone.submitAssessment(fields, id);
+  await secondPhone.runSync();
+  await phone.submitAssessment({ ...fields, waterDepthInches: 18 }, id);
+  await phone.runSync();
+
+  await resolveConflict(phone.context, { id, choice: 'local' });
+  await phone.runSync();
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    waterDepthInches: 18,
+    photos: [],
+  });
 });

@@ -1,4 +1,7 @@
 import { isEditableStatus, normalizeFields, type Assessment } from '@aftermark/domain';
+import type { Transaction } from '../database/Database';
+import { deletePhoto } from '../repositories/photoEditRepository';
+import { listPhotos } from '../repositories/photoRepository';
 import {
   acceptServerVersion,
   applyReconciliations,
@@ -44,6 +47,17 @@ function rebaseAssessment(
     : queueAssessment(changeStatus(context, rebased, local.status));
 }
 
+/** Drops the entries of photos that another phone took and has since removed: no file exists. */
+async function removeUnavailablePhotos(
+  transaction: Transaction,
+  remote: Assessment,
+): Promise<void> {
+  for (const { id, relativePath } of await listPhotos(transaction, remote.id)) {
+    const isAvailable = relativePath !== null || remote.photos.some(photo => photo.id === id);
+    if (!isAvailable) await deletePhoto(transaction, id);
+  }
+}
+
 /** With the server's version, unsent photos that it does not list stay on the phone as detached. */
 export async function resolveConflict(
   context: UserContext,
@@ -58,6 +72,7 @@ export async function resolveConflict(
         ? acceptServerVersion(remote, context.getSession().user)
         : keepLocalVersion(rebaseAssessment(context, local, remote), remote.photos),
     ]);
+    await removeUnavailablePhotos(transaction, remote);
   });
   context.sync.requestSync();
 }
