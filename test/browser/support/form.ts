@@ -34,7 +34,11 @@ export function getSectionHeader(phone: Page, title: string): Locator {
 
 export async function openSection(phone: Page, title: string): Promise<void> {
   const header = getSectionHeader(phone, title);
-  if ((await header.getAttribute('aria-expanded')) === 'false') await header.click();
+  // A list or warning that loads between press and release moves the header from under the pointer.
+  await expect(async () => {
+    if ((await header.getAttribute('aria-expanded')) === 'false') await header.click();
+    expect(await header.getAttribute('aria-expanded')).toBe('true');
+  }).toPass();
 }
 
 export async function openNewAssessment(phone: Page): Promise<void> {
@@ -79,4 +83,27 @@ export async function expectHome(phone: Page): Promise<void> {
 export async function submitAssessmentForm(phone: Page): Promise<void> {
   await tapSubmit(phone);
   await expectHome(phone);
+}
+
+/** Taps an entry of "Nearest addresses". */
+export async function chooseAddress(phone: Page, address: string): Promise<void> {
+  const list = phone.getByRole('radiogroup', { name: 'Nearest addresses' });
+  await list.getByRole('radio', { name: address }).click();
+}
+
+export async function chooseAnswer(phone: Page, label: string, answer: string): Promise<void> {
+  const group = phone.getByRole('radiogroup', { name: label, exact: true });
+  await group.getByRole('radio', { name: answer, exact: true }).click();
+}
+
+/** Opens the section `title` and enters each text in the field with that label. */
+export async function fillSection(
+  phone: Page,
+  title: string,
+  textByLabel: Record<string, string>,
+): Promise<void> {
+  await openSection(phone, title);
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await getTextField(phone, label).fill(text);
+  }
 }

@@ -100,7 +100,7 @@ export function FormSection({
         {isOpen && (
           <Column gap="md" style={styles.body}>
             {children}
-            {nextId && !isIncomplete && (
+            {nextId && (
               <Button
                 label={`Next: ${FORM_SECTIONS[nextId].title}`}
                 icon="arrow-down"
