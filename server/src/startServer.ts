@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { format } from 'node:url';
 import type { Logger } from 'pino';
@@ -9,6 +9,7 @@ import { deleteExpiredCredentials } from './auth/deleteExpiredCredentials';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './database/databaseChecks';
 import { createPool } from './database/pool';
 import { closeHttpServer } from './http/closeHttpServer';
+import { createHttpServer } from './http/createHttpServer';
 import { startLiveUpdates } from './live/liveUpdates';
 import { startMailSender } from './mail/startMailSender';
 import { createMediaStore } from './photos/mediaStore';
@@ -16,10 +17,8 @@ import type { ServerContext } from './serverContext';
 import type { Settings } from './settings';
 import { startPeriodicTask } from './startPeriodicTask';
 
-// A photo on a weak cellular link, or a county's address file, takes minutes to upload.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
-// Longer than the 60 s for which load balancers reuse an idle connection.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+// Hundreds of phones connect at once when a cell tower returns to service.
+const LISTEN_BACKLOG = 4_096;
 const CREDENTIAL_CLEANUP_INTERVAL_MS = 60 * 60_000;
 
 export interface ServerOptions extends AppOptions {
@@ -45,9 +44,11 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
 }
 
 async function startListening(server: Server, { host, port }: Settings): Promise<string> {
-  await once(server.listen({ host, port, backlog: 4_096 }), 'listening').catch((cause: Error) => {
-    throw new Error(`Cannot listen on PORT ${port}: ${cause.message}`, { cause });
-  });
+  await once(server.listen({ host, port, backlog: LISTEN_BACKLOG }), 'listening').catch(
+    (cause: Error) => {
+      throw new Error(`Cannot listen on PORT ${port}: ${cause.message}`, { cause });
+    },
+  );
   const address = server.address() as AddressInfo;
   return format({ protocol: 'http', hostname: host ?? 'localhost', port: address.port });
 }
@@ -90,10 +91,7 @@ export async function startServer({
       notifyChanges: liveUpdates.notifyChanges,
       sendQueuedMail: mailSender.trigger,
     };
-    const httpServer = createServer(
-      { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-      createApp(context, appOptions),
-    );
+    const httpServer = createHttpServer(createApp(context, appOptions));
     liveUpdates.attachServer(httpServer);
     cleanupSteps.push(() => {
       liveUpdates.disconnectClients();
