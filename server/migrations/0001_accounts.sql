@@ -138,4 +138,4 @@ CREATE TABLE places (
   PRIMARY KEY (external_place_id, county_id)
 );
 CREATE INDEX places_name_index ON places (name_key text_pattern_ops);
-CREATE INDEX places_county_index ON places (county_key);
+CREATE INDEX places_county_index ON places (county_key text_pattern_ops);

@@ -44,19 +44,26 @@ function listInterpretations(text: string): { name: string; state?: string }[] {
     }));
 }
 
-/** Finds the places whose name starts with `text`, and every place of a county named `text`. */
+/**
+ * Finds the places whose name starts with `text`, and every place of a county named `text`.
+ * A county also matches without the word "County", unless a place has that name.
+ */
 export async function searchPlaces(database: Queryable, text: string): Promise<Place[]> {
+  // The ranges are prefix matches that can use the text_pattern_ops indexes in a join.
   const { rows } = await database.query<Place>(
-    `SELECT external_place_id AS "externalPlaceId", name, county, state, lat, lng FROM (
+    `WITH matches AS (
        SELECT DISTINCT ON (external_place_id) places.*,
-         county_key = search.name OR starts_with(name_key || ' ', search.name || ' ') AS is_whole_word
+         county_key = search.name OR starts_with(name_key || ' ', search.name || ' ') AS is_exact,
+         starts_with(county_key || ' ', search.name || ' ') AS is_in_county
        FROM json_to_recordset($1) AS search (name text, state text)
-       JOIN places ON county_key = search.name
-         OR (name_key ~>=~ search.name AND name_key ~<~ (search.name || '~'))
+       JOIN places ON (name_key ~>=~ search.name AND name_key ~<~ (search.name || '~'))
+         OR (county_key ~>=~ search.name AND county_key ~<~ (search.name || ' ~'))
        WHERE search.state IS NULL OR search.state IN (lower(places.state), state_name_key)
-       ORDER BY external_place_id, county_key = search.name DESC, population DESC
-     ) AS matches
-     ORDER BY is_whole_word DESC, state, county, external_place_id = county_id, name
+       ORDER BY external_place_id, is_in_county DESC, population DESC
+     )
+     SELECT external_place_id AS "externalPlaceId", name, county, state, lat, lng FROM matches
+     WHERE is_exact OR NOT is_in_county OR NOT EXISTS (SELECT FROM matches WHERE is_exact)
+     ORDER BY is_exact DESC, state, county, external_place_id = county_id, name
      LIMIT $2`,
     [JSON.stringify(listInterpretations(text)), LIMITS.idsPerList],
   );

@@ -57,12 +57,15 @@ test('reports that nothing is imported yet', async () => {
 describe('search', () => {
   beforeAll(() => importFiles(FILES));
 
-  test.each(['Alder County, CO', 'alder county colorado', 'Alder Co., CO', 'Alder County'])(
-    '"%s" lists the county',
-    async q => {
-      expect((await searchPlaces(q)).map(place => place.name)).toEqual(ALDER_COUNTY_NAMES);
-    },
-  );
+  test.each([
+    'Alder County, CO',
+    'alder county colorado',
+    'Alder Co., CO',
+    'Alder, Colorado',
+    'Alder County',
+  ])('"%s" lists the county', async q => {
+    expect((await searchPlaces(q)).map(place => place.name)).toEqual(ALDER_COUNTY_NAMES);
+  });
 
   test.each(['St. Iñigo', 'saint inigo, CO', 'st in', 'City of St Inigo'])(
     '"%s" finds the place once, in the county of most residents',
