@@ -107,7 +107,7 @@ function generateMutations(route: RouteDefinition, valid: RawRequest): fc.Arbitr
     );
   if (!valid.body) return withInvalidValue;
   const withInvalidBytes = fc.record({
-    path: fc.constant(['body']),
+    path: fc.constant<string[]>(['body']),
     value: fc.uint8Array().map(bytes => new Blob([bytes])),
     contentType: fc.constantFrom(
       'application/json',

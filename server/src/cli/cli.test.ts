@@ -1,38 +1,30 @@
 import { createApiClient } from '@aftermark/api-client';
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
+import { runCli } from '../../../test/support/runCli';
 import { signIn, submitForm } from '../../../test/support/signIn';
 import { createTestDatabase } from '../../../test/support/testDatabase';
 import { useTestServer } from '../../../test/support/useTestServer';
 
 const server = await useTestServer();
-
-/** Runs the CLI in a child process. No argument in `commandLine` may contain a space. */
-function runCli(commandLine: string, databaseUrl = server.database.url) {
-  const scriptPath = path.join(import.meta.dirname, 'main.ts');
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', scriptPath, ...commandLine.split(' ')],
-    {
-      env: { ...process.env, DATABASE_URL: databaseUrl, PUBLIC_URL: server.url },
-    },
-  );
-}
+const settings = { DATABASE_URL: server.database.url, PUBLIC_URL: server.url };
 
 test('migrate applies each migration once', async () => {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
-  expect((await runCli('migrate', database.url)).stdout).toContain('Applied 0001_accounts');
-  expect((await runCli('migrate', database.url)).stdout).toBe('The database is up to date.\n');
+  expect((await runCli('migrate', { DATABASE_URL: database.url })).stdout).toContain(
+    'Applied 0001_accounts',
+  );
+  expect((await runCli('migrate', { DATABASE_URL: database.url })).stdout).toBe(
+    'The database is up to date.\n',
+  );
 });
 
 test('create-organization invites an admin, and set-license applies to their next request', async () => {
   const credentials = { email: 'chief@example.org', password: randomUUID() };
   const { stdout } = await runCli(
     'create-organization --name Alder --jurisdiction Alder --admin-email Chief@Example.org --license-expires 2999-06-30',
+    settings,
   );
   const { organizationId, ...rest } = JSON.parse(stdout);
   const { link } = await server.inbox.waitForMessage(credentials.email);
@@ -46,9 +38,9 @@ test('create-organization invites an admin, and set-license applies to their nex
     organization: { id: organizationId, licenseExpiresAt: '2999-06-30T23:59:59.000Z' },
   });
 
-  await runCli(`set-license --organization ${organizationId} --status suspended`);
+  await runCli(`set-license --organization ${organizationId} --status suspended`, settings);
   await expect(client.getLicense()).rejects.toMatchObject({ code: 'license_expired' });
-  expect(JSON.parse((await runCli('list-organizations')).stdout)).toContainEqual(
+  expect(JSON.parse((await runCli('list-organizations', settings)).stdout)).toContainEqual(
     (await client.getSession()).organization,
   );
 });
@@ -58,6 +50,7 @@ test('create-invitation replaces an open invitation and prints its URL', async (
   await admin.client.inviteUser({ body: { email: 'ana@example.org', role: 'assessor' } });
   const { stdout } = await runCli(
     `create-invitation --organization ${id} --email ana@example.org --role reviewer`,
+    settings,
   );
   expect(await (await fetch(stdout)).text()).toContain('<dd>Reviewer</dd>');
 });
@@ -70,7 +63,7 @@ test.each([
   ],
 ])('set-license %s fails with the cause', async (options, message) => {
   await expect(
-    runCli(`set-license --organization ${randomUUID()} ${options}`),
+    runCli(`set-license --organization ${randomUUID()} ${options}`, settings),
   ).rejects.toMatchObject({
     code: 1,
     stdout: '',
