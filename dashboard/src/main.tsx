@@ -1,9 +1,5 @@
-import '@mantine/core/styles.layer.css';
-import '@mantine/notifications/styles.layer.css';
-import './theme/global.css';
+import './configureZod';
 import { createApiClient } from '@aftermark/api-client';
-import { MantineProvider } from '@mantine/core';
-import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
@@ -12,21 +8,11 @@ import { ApiContext } from './api/ApiContext';
 import { createQueryClient } from './api/createQueryClient';
 import { createRouter } from './createRouter';
 import { SessionGate } from './session/SessionGate';
-import { resolveCssVariables, THEME } from './theme/theme';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
-    <MantineProvider
-      theme={THEME}
-      cssVariablesResolver={resolveCssVariables}
-      defaultColorScheme="auto"
-    >
-      <Notifications
-        position="bottom-left"
-        containerWidth={360}
-        limit={3}
-        className="screen-only"
-      />
+    <ThemeProvider>
       <ApiContext value={createApiClient({ baseUrl: window.location.origin })}>
         <QueryClientProvider client={createQueryClient()}>
           <SessionGate>
@@ -34,6 +20,6 @@ createRoot(document.getElementById('root')!).render(
           </SessionGate>
         </QueryClientProvider>
       </ApiContext>
-    </MantineProvider>
+    </ThemeProvider>
   </StrictMode>,
 );

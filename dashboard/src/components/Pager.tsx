@@ -1,4 +1,4 @@
-import { Button, Group, Text } from '@mantine/core';
+import { ActionIcon, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { useLocation, useSearchParams } from 'react-router';
@@ -8,19 +8,17 @@ interface PagerProps {
   nextCursor: string | null;
   /** Set while `nextCursor` still belongs to the previously shown page. */
   isLoading?: boolean;
-  /** Omits the page number, for a narrow column. */
-  isCompact?: boolean;
 }
 
 /** The `cursor` search parameter selects the page; the history state holds the preceding cursors. */
-export function Pager({ nextCursor, isLoading, isCompact }: PagerProps): ReactNode {
+export function Pager({ nextCursor, isLoading }: PagerProps): ReactNode {
   const [searchParams, setSearchParams] = useSearchParams();
   const previousCursors: (string | null)[] = useLocation().state?.previousCursors ?? [];
   const cursor = searchParams.get('cursor');
   if (cursor === null && nextCursor === null) return null;
 
   // A shared link has a cursor and no history state, so its page number is unknown.
-  const isPageNumberKnown = cursor === null || previousCursors.length > 0;
+  const isPageNumberKnown = cursor === null || previousCursors[0] === null;
 
   function openPage(pageCursor: string | null, precedingCursors: (string | null)[]): void {
     if (isLoading) return;
@@ -31,30 +29,24 @@ export function Pager({ nextCursor, isLoading, isCompact }: PagerProps): ReactNo
   }
 
   return (
-    <Group component="nav" aria-label="Pages" justify="space-between" gap="xs">
-      <Button
-        variant="default"
-        aria-label={isPageNumberKnown ? 'Previous page' : undefined}
-        leftSection={<IoChevronBack />}
+    <Group component="nav" aria-label="Pages" justify="center" className="screen-only">
+      <ActionIcon
+        aria-label="Previous page"
         disabled={cursor === null}
         onClick={() => openPage(previousCursors.at(-1) ?? null, previousCursors.slice(0, -1))}
       >
-        {isPageNumberKnown ? 'Previous' : 'First page'}
-      </Button>
-      {isPageNumberKnown && !isCompact && (
-        <Text size="sm" c="dimmed">
-          Page {previousCursors.length + 1}
-        </Text>
-      )}
-      <Button
-        variant="default"
+        <IoChevronBack />
+      </ActionIcon>
+      <Text c="dimmed">
+        {isPageNumberKnown ? `Page ${previousCursors.length + 1}` : 'Continued'}
+      </Text>
+      <ActionIcon
         aria-label="Next page"
-        rightSection={<IoChevronForward />}
         disabled={nextCursor === null}
         onClick={() => openPage(nextCursor, [...previousCursors, cursor])}
       >
-        Next
-      </Button>
+        <IoChevronForward />
+      </ActionIcon>
     </Group>
   );
 }

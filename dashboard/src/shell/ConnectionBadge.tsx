@@ -1,7 +1,7 @@
-import { Badge } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Badge, type BoxProps } from '@mantine/core';
+import { use, type ReactNode } from 'react';
 import { IoCloudOfflineOutline, IoRadioOutline } from 'react-icons/io5';
-import type { ConnectionState } from '../api/useLiveUpdates';
+import { ConnectionContext, type ConnectionState } from '../api/useLiveUpdates';
 
 const CONNECTION_LABELS: Record<ConnectionState, string> = {
   connecting: 'Connecting',
@@ -9,7 +9,8 @@ const CONNECTION_LABELS: Record<ConnectionState, string> = {
   offline: 'Offline',
 };
 
-export function ConnectionBadge({ state }: { state: ConnectionState }): ReactNode {
+export function ConnectionBadge(boxProps: BoxProps): ReactNode {
+  const state = use(ConnectionContext);
   const Icon = state === 'offline' ? IoCloudOfflineOutline : IoRadioOutline;
   return (
     <Badge
@@ -17,6 +18,7 @@ export function ConnectionBadge({ state }: { state: ConnectionState }): ReactNod
       aria-label="Connection"
       color={state === 'live' ? 'success' : 'mutedText'}
       leftSection={<Icon size={14} />}
+      {...boxProps}
     >
       {CONNECTION_LABELS[state]}
     </Badge>

@@ -9,6 +9,7 @@ import { IncidentContext } from '../incident/IncidentContext';
 import { IncidentMenu } from '../incident/IncidentMenu';
 import { useSession } from '../session/SessionContext';
 import { ConnectionBadge } from './ConnectionBadge';
+import classes from './Page.module.css';
 
 interface PageProps {
   title: string;
@@ -29,12 +30,12 @@ export function Page({ title, heading = title, eyebrow, actions, children }: Pag
   return (
     <Stack>
       <Group justify="space-between" gap="sm">
-        <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
+        <Box flex="100 1 auto" miw={0} style={{ overflowWrap: 'anywhere' }}>
           <Eyebrow>{eyebrow ?? defaultEyebrow}</Eyebrow>
           <Title size="h2">{heading}</Title>
         </Box>
-        <Group gap="sm" className="screen-only">
-          <ConnectionBadge state={connectionState} />
+        <Group gap="sm" className={`${classes.actions} screen-only`}>
+          <ConnectionBadge visibleFrom="sm" />
           {actions}
         </Group>
       </Group>

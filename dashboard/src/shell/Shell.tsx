@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { ConnectionContext, useLiveUpdates } from '../api/useLiveUpdates';
 import { Brand } from './Brand';
+import { ConnectionBadge } from './ConnectionBadge';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
 
@@ -20,8 +21,9 @@ export function Shell(): ReactNode {
         transitionDuration={0}
       >
         <AppShell.Header hiddenFrom="sm" className="screen-only">
-          <Group h="100%" pl="md" pr="xxs" justify="space-between">
+          <Group h="100%" pl="md" pr="xxs" gap="xxs" wrap="nowrap">
             <Brand />
+            <ConnectionBadge ml="auto" />
             <Burger
               size="sm"
               className={classes.burger}

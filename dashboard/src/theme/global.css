@@ -32,6 +32,11 @@ svg {
   }
 }
 
+.mantine-Checkbox-input:enabled:not(:checked),
+.mantine-Radio-radio:enabled:not(:checked) {
+  border-color: var(--color-input-border);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: var(--mantine-spacing-xxs);
 }
@@ -78,7 +83,15 @@ svg {
   white-space: nowrap;
 }
 
+.mantine-Tabs-list {
+  flex-wrap: nowrap;
+  overflow-x: auto;
+  scrollbar-width: none;
+}
+
 .mantine-Tabs-tab {
+  padding-inline: clamp(var(--mantine-spacing-xs), 2vw, var(--mantine-spacing-md));
+  outline-offset: -2px;
   min-height: var(--target-size);
   color: var(--color-muted-text);
   font-size: var(--mantine-font-size-md);
@@ -100,17 +113,7 @@ svg {
     margin: 0.5in;
   }
 
-  /* Overrides the color scheme's variables, so that paper is white in both schemes. */
   :root {
-    --color-page: white !important;
-    --color-card: white !important;
-    --color-inset: white !important;
-    --color-text: black !important;
-    --color-muted-text: dimgray !important;
-    --color-border: lightgray !important;
-    --mantine-color-body: white !important;
-    --mantine-color-text: black !important;
-    --mantine-color-dimmed: dimgray !important;
     color-scheme: light;
     font-size: 75%;
     print-color-adjust: exact;

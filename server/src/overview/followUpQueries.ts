@@ -19,23 +19,21 @@ const PRIORITY_EXPRESSIONS: Record<FollowUpList, string> = {
   environmental_issue: `CASE WHEN environmental_issues && '{${HAZARDOUS_MATERIAL_ISSUES.join()}}' THEN 0 ELSE 1 END`,
 };
 
+const PROPERTY_ID = 'coalesce(duplicate_group_id, id)';
+
 /**
- * Selects the most urgent record of each property in incident `$1`. Unlike a total, this ignores
- * `is_counted`: a need must stay listed when only an uncounted visit recorded it, or when the
- * record was excluded because the structure has no damage.
+ * Matches the records of `list` in incident `$1`. Unlike a total, this ignores `is_counted`: a need
+ * must stay listed when only an uncounted visit recorded it, or when the record was excluded
+ * because the structure has no damage.
  */
-function buildPropertyQuery(list: FollowUpList): string {
-  return `SELECT DISTINCT ON (coalesce(duplicate_group_id, id))
-      id, municipality_id, address_sort_key, ${IS_WITHOUT_POWER} AS is_without_power,
-      ${PRIORITY_EXPRESSIONS[list]} AS priority
-    FROM assessments
-    WHERE incident_id = $1 AND status <> 'draft' AND ${FLAG_CONDITIONS[list]}
-      AND (exclusion_reason IS NULL OR exclusion_reason = 'no_damage')
-    ORDER BY coalesce(duplicate_group_id, id), priority, is_counted DESC, id`;
+function buildListCondition(list: FollowUpList): string {
+  return `incident_id = $1 AND status <> 'draft' AND ${FLAG_CONDITIONS[list]}
+    AND (exclusion_reason IS NULL OR exclusion_reason = 'no_damage')`;
 }
 
-export interface FollowUpCounts {
+interface FollowUpCounts {
   total: number;
+  /** Special-needs households among `total` that have no power. */
   withoutPowerCount: number;
 }
 
@@ -45,14 +43,16 @@ export async function countFollowUpEntries(
   list: FollowUpList,
 ): Promise<FollowUpCounts> {
   const { rows } = await database.query<FollowUpCounts>(
-    `SELECT count(*) AS total, count(*) FILTER (WHERE is_without_power) AS "withoutPowerCount"
-     FROM (${buildPropertyQuery(list)}) AS properties`,
+    `SELECT count(DISTINCT ${PROPERTY_ID}) AS total,
+       count(DISTINCT ${PROPERTY_ID}) FILTER (WHERE special_needs AND ${IS_WITHOUT_POWER})
+         AS "withoutPowerCount"
+     FROM assessments WHERE ${buildListCondition(list)}`,
     [incidentId],
   );
   return rows[0]!;
 }
 
-/** `cursor` is the offset of the page. */
+/** Lists the most urgent record of each property. `cursor` is the offset of the page. */
 export async function listFollowUpEntries(
   database: Queryable,
   incidentId: string,
@@ -69,7 +69,12 @@ export async function listFollowUpEntries(
        special_needs_categories AS "specialNeedsCategories", special_needs_note AS "specialNeedsNote",
        contact_name AS "contactName", contact_phone AS "contactPhone", priority = 0 AS "isUrgent"
      FROM (
-       SELECT id, priority FROM (${buildPropertyQuery(list)}) AS properties
+       SELECT id, priority FROM (
+         SELECT DISTINCT ON (${PROPERTY_ID})
+           id, municipality_id, address_sort_key, ${PRIORITY_EXPRESSIONS[list]} AS priority
+         FROM assessments WHERE ${buildListCondition(list)}
+         ORDER BY ${PROPERTY_ID}, priority, is_counted DESC, id
+       ) AS properties
        WHERE $2::uuid IS NULL OR municipality_id = $2
        ORDER BY priority, address_sort_key, id LIMIT $3 OFFSET $4
      ) AS page JOIN assessments USING (id)

@@ -31,7 +31,7 @@ export async function listMapCells(
        ${MOST_FREQUENT_DESIGNATION} AS designation
      FROM (
        SELECT avg(lat) AS lat, avg(lng) AS lng, count(*), ${DESIGNATION_COUNTS},
-         min(id::text COLLATE "C") AS "assessmentId"
+         (array_agg(id))[1] AS "assessmentId"
        FROM assessments
        WHERE incident_id = $1 AND is_counted AND lat BETWEEN $2 AND $3 AND lng BETWEEN $4 AND $5
        GROUP BY floor(lat / $6), floor(lng / $7)

@@ -76,6 +76,7 @@ export function PairDecision({ pair, onResolved }: PairDecisionProps): ReactNode
           choices.map(({ label, resolution, primary, other }) => (
             <Button
               key={label}
+              flex={{ base: 'auto', lg: 'none' }}
               variant={resolution === 'duplicate' ? 'filled' : 'default'}
               disabled={isPending || isSuccess}
               onClick={() =>

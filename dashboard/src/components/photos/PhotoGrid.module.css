@@ -1,7 +1,13 @@
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(6rem, 30%), 1fr));
+  grid: auto / auto-flow 45%;
   gap: var(--mantine-spacing-xs);
+  overflow-x: auto;
+
+  &[data-large-cover='true'] {
+    grid: auto-flow / repeat(auto-fill, minmax(max(6rem, 30%), 1fr));
+    overflow: visible;
+  }
 }
 
 .tile {
@@ -12,6 +18,7 @@
   border: var(--border);
   border-radius: var(--mantine-radius-md);
   background: var(--color-page);
+  outline-offset: -2px;
   cursor: zoom-in;
   break-inside: avoid;
 

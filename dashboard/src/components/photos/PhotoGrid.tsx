@@ -7,7 +7,7 @@ import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoGridProps {
   assessment: Assessment;
-  /** Shows the cover photo at full width. */
+  /** Shows the cover at full width above the other photos, instead of one scrolling row. */
   hasLargeCover?: boolean;
 }
 

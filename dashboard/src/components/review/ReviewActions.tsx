@@ -41,7 +41,12 @@ export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActions
         </HotkeyButton>
       )}
       {canReviewAssessment(assessment, user, 'approve') && (
-        <ApproveButton assessment={assessment} hotkey={hotkeys?.approve} onApproved={onReviewed} />
+        <ApproveButton
+          key={assessment.version}
+          assessment={assessment}
+          hotkey={hotkeys?.approve}
+          onApproved={onReviewed}
+        />
       )}
       {dialogAction && (
         <ReturnDialog

@@ -59,11 +59,7 @@ function PairBrowser({ pairs, nextCursor, onResolved }: PairBrowserProps): React
     </MasterItem>
   ));
   return (
-    <MasterDetail
-      listLabel="Pairs"
-      items={items}
-      listFooter={<Pager nextCursor={nextCursor} isCompact />}
-    >
+    <MasterDetail listLabel="Pairs" items={items} listFooter={<Pager nextCursor={nextCursor} />}>
       <PairComparison pair={currentPair} onResolved={() => onResolved(currentPair)} />
     </MasterDetail>
   );

@@ -6,17 +6,13 @@
   @media (max-width: 74.99em) {
     & > :first-child,
     & > :last-child {
-      grid-row: 1;
+      grid-column: span 2;
+      order: -1;
     }
   }
 
-  @media (min-width: 36em) and (max-width: 74.99em) {
+  @media (min-width: 36em) {
     grid-template-columns: repeat(4, 1fr);
-
-    & > :first-child,
-    & > :last-child {
-      grid-column: span 2;
-    }
   }
 
   @media (min-width: 75em) {

@@ -73,11 +73,13 @@ export function CurrentRecord({ assessmentId, queue }: CurrentRecordProps): Reac
             Next
           </HotkeyButton>
           {record && (
-            <ReviewActions
-              assessment={record}
-              hotkeys={HOTKEYS}
-              onReviewed={() => removeReviewed([record])}
-            />
+            <Group gap="xs">
+              <ReviewActions
+                assessment={record}
+                hotkeys={HOTKEYS}
+                onReviewed={() => removeReviewed([record])}
+              />
+            </Group>
           )}
         </Group>
       </Group>

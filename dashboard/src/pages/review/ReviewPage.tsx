@@ -1,4 +1,3 @@
-import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,16 +16,16 @@ export function ReviewPage(): ReactNode {
     <Page
       title="Review"
       actions={
-        <Group gap="xs">
+        <>
           <MunicipalityFilter filters={filters} onChange={setFilters} />
           <DesignationFilter filters={filters} onChange={setFilters} />
-        </Group>
+        </>
       }
     >
       <QueryState query={queue.query}>
         {({ cursor }) =>
           queue.assessments.length > 0 || queue.currentId ? (
-            <ReviewWorkspace queue={queue} pager={<Pager nextCursor={cursor} isCompact />} />
+            <ReviewWorkspace queue={queue} pager={<Pager nextCursor={cursor} />} />
           ) : (
             <>
               <Panel>

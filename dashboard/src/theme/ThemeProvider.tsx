@@ -1,0 +1,29 @@
+import '@mantine/core/styles.layer.css';
+import '@mantine/notifications/styles.layer.css';
+import './global.css';
+import { LIGHT_PALETTE } from '@aftermark/domain';
+import { InlineStyles, MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import type { ReactNode } from 'react';
+import { createSchemeVariables, resolveCssVariables, THEME } from './theme';
+
+const PRINT_MEDIA = [{ query: 'print', styles: createSchemeVariables(LIGHT_PALETTE) }];
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <MantineProvider
+      theme={THEME}
+      cssVariablesResolver={resolveCssVariables}
+      defaultColorScheme="auto"
+    >
+      <InlineStyles selector="html:root[data-mantine-color-scheme]" media={PRINT_MEDIA} />
+      <Notifications
+        position="bottom-right"
+        containerWidth={360}
+        limit={3}
+        className="screen-only"
+      />
+      {children}
+    </MantineProvider>
+  );
+}
