@@ -94,7 +94,7 @@ function parseTable<Schema extends z.ZodObject>(
 
   function readCells(cells: string[], { lines }: { lines: number }): undefined {
     if (!columnIndexes) {
-      // Population columns end in their year; the last one is the latest.
+      // Population columns end in their year. Any year ranks a place's counties well enough.
       const header = cells.map(cell =>
         cell
           .trim()
@@ -121,6 +121,7 @@ function parseTable<Schema extends z.ZodObject>(
   parse(input, {
     ...options,
     bom: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     skip_records_with_empty_values: true,
     on_record: readCells,

@@ -100,7 +100,7 @@ describe('import', () => {
     const rows = FILES['estimates.csv'].replace(/\b0+(?=\d)/g, '').replaceAll(',', ';');
     await importFiles({
       ...FILES,
-      'estimates.csv': `\ufeffEstimates\n;;\n${rows}`.replaceAll('\n', '\r\n'),
+      'estimates.csv': `\ufeffEstimates\r\n;;\r\n${rows}`,
     });
     expect((await searchPlaces('Alder County')).map(place => place.name)).toEqual(
       ALDER_COUNTY_NAMES,
