@@ -35,7 +35,7 @@ export const ASSESSMENT_COLUMNS = `${selectProperties('assessments', STORED_PROP
 
 /**
  * Finds records of any organization, tombstones too; the domain's decisions check access.
- * `statementName` prepares the query, which is safe only under `INDEX_LOOKUP_SETTINGS`.
+ * `statementName` prepares the query, which is safe only after `forceIndexLookups`.
  */
 export async function findAssessments(
   database: Queryable,

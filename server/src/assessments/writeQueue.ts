@@ -6,7 +6,7 @@ import { changeAssessments } from './changeAssessments';
 import { createChangeContext } from './decisions';
 
 /** Bounds the time for which one transaction locks its organization's change counter. */
-const WRITES_PER_TRANSACTION = 400;
+const WRITES_PER_TRANSACTION = 300;
 
 interface QueuedWrite {
   request: WriteRequest;
