@@ -5,6 +5,8 @@ import { normalizeAddress, type NormalizedAddress } from './normalizeAddress';
 const ACRONYM = /^([NS][EW]|US|CR|SR|FM|MLK|I{2,3})$/;
 const ROUTE_CONTINUATION = /^[ -](\d|(route|rte?|highway|hwy)\b)/i;
 const AFTER_HOUSE_NUMBER = /^(\S*\d\S* )?((old|[nsew]) )?$/i;
+/** Bounds the quadratic search of `countKeyWords`. */
+const MAX_ADDRESS_WORD_COUNT = 16;
 
 /** Converts "31 O'NEIL ST NW" to "31 O'Neil St NW". A word in mixed case, such as "DeKalb", stays. */
 export function toTitleCase(text: string): string {
@@ -42,9 +44,11 @@ function countKeyWords(
   address: NormalizedAddress,
   key: 'streetKey' | 'unitKey',
 ): number {
-  const lastIndex = words.findIndex(
-    (_word, index) => normalizeAddress(words.slice(0, index + 1).join(' '))[key] === address[key],
-  );
+  const lastIndex = words
+    .slice(0, MAX_ADDRESS_WORD_COUNT)
+    .findIndex(
+      (_word, index) => normalizeAddress(words.slice(0, index + 1).join(' '))[key] === address[key],
+    );
   return lastIndex < 0 ? words.length : lastIndex + 1;
 }
 

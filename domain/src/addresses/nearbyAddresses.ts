@@ -32,7 +32,7 @@ export function selectNearbyAddresses(
   points: readonly AddressPoint[],
 ): NearbyAddress[] {
   const candidates = points
-    .map(point => ({ ...point, distanceM: getDistanceM(position, point) }))
+    .map(point => ({ distanceM: getDistanceM(position, point), ...point }))
     .filter(candidate => candidate.distanceM <= GEOCODE_RADIUS_M)
     .sort(
       (left, right) =>

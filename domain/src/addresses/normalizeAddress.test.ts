@@ -32,6 +32,7 @@ describe('normalizeAddress', () => {
     ['1234-1236 Oak St', '1234–36 Oak St', '1234 - 1236 Oak St', '1234 & 1236 Oak St'],
     ["3 O'Peña Rd", '3 O’Pena Road', '3 O Pena Rd'],
     ['8 Spring Hill Rd Ext', '8 Spring Hl Road Extension'],
+    ['4 MLK Jr Blvd', '4 Martin Luther King, Jr. Boulevard'],
     ['985 Cox Ave SW', '985 Cox Ave., S.W., Atlanta, GA 30310'],
     [
       '35 Court House Rd',

@@ -26,9 +26,10 @@ export function normalizeAddress(
     .map(splitWords);
   const { streetWords, unitWords } = splitUnit(correctRouteType(firstPhrase));
   trailingPhrases.forEach((words, index) => {
-    // A quadrant may follow a comma ("Cox Ave., S.W."); a single letter there is a unit.
+    // The street continues in "Cox Ave., S.W." and "King, Jr. Blvd"; a single letter is a unit.
     const text = words.join('');
     if (index === 0 && text.length > 1 && findDirectional(text)) streetWords.push(text);
+    else if (index === 0 && words[0] === 'JR') streetWords.push(...words);
     else if (isUnitPhrase(words)) unitWords.push(...words);
   });
 

@@ -1,14 +1,8 @@
 import type { AssessmentStatus, ExclusionReason } from '../enums';
 
 /** Whether a record is in its incident's totals (`counted`), or why it is left out. */
-export const COUNT_STATUSES = [
-  'counted',
-  'likely_duplicate',
-  'confirmed_duplicate',
-  'excluded',
-  'draft',
-] as const;
-export type CountStatus = (typeof COUNT_STATUSES)[number];
+export type CountStatus =
+  'counted' | 'likely_duplicate' | 'confirmed_duplicate' | 'excluded' | 'draft';
 
 export interface CountRecord {
   id: string;

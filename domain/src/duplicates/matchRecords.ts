@@ -7,7 +7,7 @@ import { getDistanceM, type Position } from '../geography/position';
 
 export const SAME_POSITION_RADIUS_M = 15;
 export const SIMILAR_ADDRESS_RADIUS_M = 75;
-export const SAME_ADDRESS_RADIUS_M = 500;
+const SAME_ADDRESS_RADIUS_M = 500;
 
 /** The fields that the matcher reads. A draft, a stored record and a team summary all have them. */
 export interface MatchRecord extends Pick<

@@ -83,7 +83,7 @@ export async function describeCandidates(
                   ? null
                   : { id: record.coverPhotoId, relativePath: null },
             };
-      return [row.id, { ...record, ...details, municipalityName: row.name }];
+      return [row.id, Object.assign(record, details, { municipalityName: row.name })];
     }),
   );
 }

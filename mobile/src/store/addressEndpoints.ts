@@ -7,7 +7,7 @@ import { listNearbyAddresses } from '../usecases/listNearbyAddresses';
 import { suggestAddresses } from '../usecases/suggestAddresses';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const addressApi = baseApi.injectEndpoints({
+const addressApi = baseApi.injectEndpoints({
   endpoints: build => ({
     addressAvailability: build.query({
       queryFn: createQueryFn(({ database }, _argument: void) => getAddressAvailability(database)),

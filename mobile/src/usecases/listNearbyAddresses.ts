@@ -24,11 +24,11 @@ export interface NearbyAddressesInput {
 
 function createPointProfile(point: AddressCandidate): MatchProfile {
   return createMatchProfile({
-    ...point,
     id: '',
     locationSource: 'address_point',
     structureType: null,
     dwellingType: null,
+    ...point,
   });
 }
 
@@ -51,26 +51,25 @@ export async function listNearbyAddresses(
 
   const keys = getSearchKeys(addresses.map(createPointProfile));
   const records = await listCandidates(context.database, incidentId, { ...keys, cellKeys: [] });
-  const profiles = records
-    .filter(record => record.id !== assessmentId)
-    .sort(compareNewestFirst)
-    .map(createMatchProfile);
+  const profilesByUnit = new Map<string, MatchProfile<CandidateRecord>[]>();
+  for (const record of records.filter(({ id }) => id !== assessmentId).sort(compareNewestFirst)) {
+    const profile = createMatchProfile(record);
+    profilesByUnit.set(profile.unitKey, [...(profilesByUnit.get(profile.unitKey) ?? []), profile]);
+  }
 
   const recordByPoint = new Map<AddressCandidate, CandidateRecord>();
-  for (const point of profiles.length > 0
-    ? addresses.flatMap(address => [address, ...address.units])
-    : []) {
+  for (const point of addresses.flatMap(address => [address, ...address.units])) {
     const pointProfile = createPointProfile(point);
-    const profile = profiles.find(other => hasSameAddress(pointProfile, other));
+    const profile = profilesByUnit
+      .get(pointProfile.unitKey)
+      ?.find(other => hasSameAddress(pointProfile, other));
     if (profile) recordByPoint.set(point, profile.record);
   }
 
   const assessmentsById = await describeCandidates(context.database, [...recordByPoint.values()]);
   function markPoint(point: AddressCandidate): MarkedAddressCandidate {
-    return {
-      ...point,
-      assessment: assessmentsById.get(recordByPoint.get(point)?.id ?? '') ?? null,
-    };
+    const assessment = assessmentsById.get(recordByPoint.get(point)?.id ?? '') ?? null;
+    return { assessment, ...point };
   }
   return addresses.map(address => ({ ...markPoint(address), units: address.units.map(markPoint) }));
 }

@@ -57,6 +57,10 @@ describe('equivalent files', () => {
     ['a ZIP+4 as a number', CSV.replace('05641', '56411234.0')],
     ['gzip', gzipSync(CSV)],
     [
+      'an owner, a kind of building and a location pair',
+      'Full Name,Building,Number,Street,Unit,City,Zip,Location\nAda Lee,house,12,12 N Peña St,2,Barre,05641,"(44.2, -72.5)"',
+    ],
+    [
       'Windows-1252 with the encoding option',
       Buffer.from(CSV, 'latin1'),
       { encoding: 'windows-1252' },
@@ -131,15 +135,27 @@ describe('equivalent files', () => {
     expect(points.map(point => point.unit)).toEqual([...Array(300).fill(null), '2']);
   });
 
+  it.each([
+    ['2,3,Apt,301', 'Bldg 2 Apt 301'],
+    ['Building B,,,4', 'Bldg B Unit 4'],
+    [',2nd Floor,,', 'Floor 2nd'],
+    ['0,0,,0', null],
+  ])('composes the unit from the parts %s', async (cells, unit) => {
+    const { points } = await readFile(
+      `address,y,x,building,floor,unit_type,unit\n1 Oak St,44,-72,${cells}`,
+    );
+    expect(points).toMatchObject([{ unit }]);
+  });
+
   it('reads structure values, and counts those that are ambiguous or above the limit', async () => {
-    const values = ['"$210,000"', '210000.50000000', '0', '', '210.000', '900000000'];
+    const values = ['"$210,000"', '210000.50000000', '"210.000,5"', '0', '210.000', '900000000'];
     const { points, ignoredValueCount } = await readFile(
       [`${HEADER},Bldg_Value`, ...values.map(value => `${ROW},${value}`)].join('\n'),
     );
     expect(points.map(point => point.structureValue)).toEqual([
       21_000_000,
       21_000_050,
-      null,
+      21_000_050,
       null,
       null,
       null,
@@ -189,6 +205,7 @@ describe('bad input', () => {
     [/ends unexpectedly at feature 2/, `${FEATURE}\n${FEATURE.slice(0, 50)}`],
     [/nesting is too deep/, '{"a":'.repeat(1_000)],
     [/too large/, `{"a":"${'x'.repeat(LIMITS.addressRowLength)}`],
+    [/is too long/, CSV + ','.repeat(LIMITS.addressRowLength * 2)],
     [/more than 1,000 columns/, `${HEADER}${',x'.repeat(1_000)}\n${ROW}`],
   ])('refuses a file with %s', async (message, content, options) => {
     await expect(readFile(content, options)).rejects.toMatchObject({

@@ -28,7 +28,8 @@ export const COLUMN_ALIASES: Record<AddressColumn, string> = {
   streetName: `stname streetname strname strnm stnam streetnm roadname rdname addrstreet addrsn
     basename street road rd`,
   streetType: `stpostyp stpostype streetnameposttype posttype postype streettype sttype strtype
-    roadtype suffixtype suftype streetsuffix streetsuf streetsfx stsuffix strsfxcd addrst sts suffix`,
+    roadtype suffixtype suftype streetsuffix streetsuf streetsfx stsuffix strsfxcd addrst sts
+    streettyp sttyp stsuf stsfx rdtype suffix sfx`,
   postDirectional: `stposdir stpostdir streetnamepostdirectional streetpostdir postdirectional
     postdirection postdir posdir suffixdirection suffixdir sufdir dirsuffix strsfxdircd addrsd pod
     quadrant`,
@@ -46,7 +47,7 @@ export const COLUMN_ALIASES: Record<AddressColumn, string> = {
   latitude: 'latitude lat latdd ddlat latwgs84 pointy y ycoord ycoordinate',
   longitude: `longitude long lon lng longdd londd ddlong ddlon lonwgs84 pointx x xcoord
     xcoordinate`,
-  geometry: 'geometry thegeom geom wkt shape point',
+  geometry: 'geometry thegeom geom wkt shape point geolocation location',
   structureValue: `structurevalue buildingvalue bldgvalue bldgval improvementvalue improvementsvalue
     improvedvalue improvval imprvalue imprval impvalue impval assessedimprovedvalue`,
   // Row numbers such as OBJECTID and FID are absent: they change with each export.

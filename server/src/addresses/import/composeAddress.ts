@@ -3,6 +3,8 @@ import { abbreviateStreetPart, type AddressColumn } from '@aftermark/domain';
 /** Returns the text of a row's cell; empty for a blank cell or an absent column. */
 export type CellReader = (column: AddressColumn) => string;
 
+const LEADING_HOUSE_NUMBER = /^\S?\d+(?!\d|st|nd|rd|th)/i;
+
 function joinParts(parts: string[]): string {
   return parts.filter(Boolean).join(' ');
 }
@@ -25,7 +27,9 @@ function composeHouseNumber(readCell: CellReader, numberText: string): string {
 
 function composeStreetName(readCell: CellReader): string {
   const name = readCell('streetName');
-  if (name === '') return '';
+  const fullName = readCell('fullStreetName');
+  // A column named "full name" that lacks the street name holds something else, such as the owner.
+  if (fullName.toUpperCase().includes(name.toUpperCase())) return fullName;
   const nameWords = name.split(' ');
 
   /** Empty when the name column already has the part, as `nameWord`. */
@@ -50,30 +54,37 @@ export function composeAddressLine(readCell: CellReader): string {
   const fullAddress = readCell('fullAddress');
   // In some exports, a column named "address" holds only the number, or only the street.
   if (/\p{L}{2}/u.test(fullAddress)) {
-    const houseNumber = /^\S?\d/.test(fullAddress)
+    const houseNumber = LEADING_HOUSE_NUMBER.test(fullAddress)
       ? ''
       : composeHouseNumber(readCell, readCell('houseNumber'));
     return joinParts([houseNumber, fullAddress.replace(/^0+ /, '')]);
   }
-  const streetName = readCell('fullStreetName') || composeStreetName(readCell);
-  return (
-    streetName &&
-    joinParts([composeHouseNumber(readCell, readCell('houseNumber') || fullAddress), streetName])
-  );
+  const streetName = composeStreetName(readCell);
+  const houseNumber = composeHouseNumber(readCell, readCell('houseNumber') || fullAddress);
+  const hasHouseNumber =
+    streetName.startsWith(`${houseNumber} `) && streetName.split(' ').length > 2;
+  return streetName && joinParts([hasHouseNumber ? '' : houseNumber, streetName]);
 }
 
-function addDesignator(designator: string, identifier: string): string {
-  return designator && /^(\S*\d\S*|\S)$/.test(identifier)
-    ? `${designator} ${identifier}`
-    : identifier;
+const BARE_IDENTIFIER = /^([^\s\d]*\d\S*|\S)$/;
+
+/** A numeric column of a shapefile has 0 for no value. */
+function readIdentifier(readCell: CellReader, column: AddressColumn): string {
+  return toPlainInteger(readCell(column)).replace(/^0$/, '');
+}
+
+/** "Bldg 2" for "2" or "Building 2". A name or kind, such as "Town Hall", identifies no unit. */
+function composeUnitPart(designator: 'Bldg' | 'Floor', text: string): string {
+  const identifier = text.replace(/ ?\b(bldg|building|floor|flr?)\b\.? ?/i, '');
+  return BARE_IDENTIFIER.test(identifier) ? `${designator} ${identifier}` : '';
 }
 
 /** The floor is part of the unit only without a unit number, which already implies it. */
 export function composeUnit(readCell: CellReader): string {
-  const building = addDesignator('Bldg', toPlainInteger(readCell('building')));
-  const unit = addDesignator(
-    readCell('unitType') || (building && 'Unit'),
-    toPlainInteger(readCell('unit')),
-  );
-  return joinParts([building, unit || addDesignator('Floor', toPlainInteger(readCell('floor')))]);
+  const building = composeUnitPart('Bldg', readIdentifier(readCell, 'building'));
+  const unit = readIdentifier(readCell, 'unit');
+  if (unit === '')
+    return joinParts([building, composeUnitPart('Floor', readIdentifier(readCell, 'floor'))]);
+  const designator = readCell('unitType') || (building && 'Unit');
+  return joinParts([building, BARE_IDENTIFIER.test(unit) ? designator : '', unit]);
 }

@@ -107,6 +107,9 @@ export async function mergePoints(
     [organizationId, sequence, lastPointId + addedCount, pointCount + addedCount - removedCount],
   );
   await countMunicipalityNames(transaction, organizationId);
+  // Phones download at once. Without statistics, each of their pages would sort all points.
+  if (addedCount > 0)
+    await transaction.query('ANALYZE address_points (org_id, change_sequence, position_key)');
   return {
     addedCount,
     updatedCount,

@@ -20,7 +20,7 @@ function selectKeys(expressions: string[], idColumn: string): string {
 
 /**
  * Creates two temporary tables: `point_pairs` pairs staged rows with the stored points that they
- * update, and `unpaired_points` holds the stored points (`id`) and staged rows (`row_number`) left.
+ * update, and the rows of `unpaired_points` with an `id` are the points that the file lacks.
  */
 export async function pairPoints(
   transaction: Queryable,
@@ -41,14 +41,17 @@ export async function pairPoints(
   await transaction.query('ANALYZE point_pairs');
   const keyColumns =
     'position_key, street_key, unit_key, source_id, municipality_name, postal_code';
-  await transaction.query(
-    `INSERT INTO unpaired_points (id, row_number, ${keyColumns})
-     SELECT id, NULL, ${keyColumns} FROM address_points AS stored
-     WHERE org_id = $1 AND NOT EXISTS (SELECT FROM point_pairs WHERE id = stored.id)
-     UNION ALL
-     SELECT NULL, row_number, ${keyColumns} FROM staged_points AS staged
-     WHERE NOT EXISTS (SELECT FROM point_pairs WHERE row_number = staged.row_number)`,
+  const { rowCount: unpairedCount } = await transaction.query(
+    `INSERT INTO unpaired_points (id, ${keyColumns})
+     SELECT id, ${keyColumns} FROM address_points AS stored
+     WHERE org_id = $1 AND NOT EXISTS (SELECT FROM point_pairs WHERE id = stored.id)`,
     [organizationId],
+  );
+  if (unpairedCount === 0) return;
+  await transaction.query(
+    `INSERT INTO unpaired_points (row_number, ${keyColumns})
+     SELECT row_number, ${keyColumns} FROM staged_points AS staged
+     WHERE NOT EXISTS (SELECT FROM point_pairs WHERE row_number = staged.row_number)`,
   );
   await transaction.query('ANALYZE unpaired_points (id, row_number)');
 

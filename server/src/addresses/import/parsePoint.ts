@@ -25,6 +25,9 @@ export interface ParsedPoint extends SourcePoint {
 
 /** How databases, GIS tools and spreadsheets write an absent value. */
 const NULL_TEXT = /^(<?null>?|none|nan|#?n\/a|na|\\N|-+)$/i;
+const FULL_WIDTH_TEXT = /[！-～]+/g;
+/** "210000,50" and "1.250.000", but not "210.000", which has two readings. */
+const DECIMAL_COMMA_NUMBER = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$|^\d{1,3}(\.\d{3}){2,}$/;
 
 function toCellText(value: unknown): string {
   if (typeof value === 'number') return String(value);
@@ -32,6 +35,7 @@ function toCellText(value: unknown): string {
   // Excel keeps leading zeros in cells written as ="05641" or '05641.
   const text = sanitizeText(value.replace(/\s+/g, ' '))
     .normalize()
+    .replace(FULL_WIDTH_TEXT, match => match.normalize('NFKC'))
     .replace(/^="(.*)"$|^'(?=-?\d)/, '$1');
   return NULL_TEXT.test(text) ? '' : text;
 }
@@ -53,10 +57,13 @@ function parsePostalCode(text: string): string | null {
 /** Cents, or `null` for no value; `undefined` when `text` is unreadable or above the limit. */
 function parseStructureValue(text: string): number | null | undefined {
   if (text === '') return null;
+  const dollars = DECIMAL_COMMA_NUMBER.test(text)
+    ? text.replaceAll('.', '').replace(',', '.')
+    : text;
   // A GIS tool writes a double with many decimals, which cannot be a thousands separator.
   const cents = /^\d+\.\d{4,}$/.test(text)
     ? Math.round(Number(text) * 100)
-    : moneyInputSchema.safeParse(text).data;
+    : moneyInputSchema.safeParse(dollars).data;
   return cents == null || cents < 0 || cents > LIMITS.enteredMoneyCents ? undefined : cents || null;
 }
 

@@ -3,8 +3,9 @@ import type { Position, SkipReason } from '@aftermark/domain';
 /** About 1 cm. Rounding makes the CSV and GeoJSON exports of one layer equal. */
 const COORDINATE_SCALE = 1e7;
 
-const COORDINATE = /^([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?) ?°? ?([NSEW])?$/i;
-const WKT_POINT = /^(?:SRID=\d+;)?(?:MULTI)?POINT ?Z?M? ?\(+ ?([^ ]+) ([^ ),]+)/i;
+const COORDINATE = /^([+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?) ?°? ?([NSEW])?$/i;
+const WKT_POINT = /^(?:SRID=\d+;)?(?:MULTI)?POINT ?Z?M? ?\(\(? ?([^ ]+) ([^ ),]+)/i;
+const LATITUDE_AND_LONGITUDE = /^\(?(-?[\d.]+), ?(-?[\d.]+)\)?$/;
 
 /** Accepts a decimal comma, which is unambiguous because degrees have no thousands. */
 function parseCoordinate(text: string): number {
@@ -35,9 +36,12 @@ export function parsePosition(latitudeText: string, longitudeText: string): Posi
   };
 }
 
-/** Parses well-known text such as "POINT (-72.49 44.20)". */
+/** Parses well-known text, "POINT (-72.49 44.20)", or a city portal's "(44.20, -72.49)". */
 export function parseGeometry(text: string): Position | SkipReason {
   if (text === '') return 'no_position';
-  const match = WKT_POINT.exec(text);
-  return match ? parsePosition(match[2]!, match[1]!) : 'invalid_position';
+  const [longitudeText, latitudeText] =
+    WKT_POINT.exec(text)?.slice(1) ?? LATITUDE_AND_LONGITUDE.exec(text)?.reverse() ?? [];
+  return latitudeText && longitudeText
+    ? parsePosition(latitudeText, longitudeText)
+    : 'invalid_position';
 }

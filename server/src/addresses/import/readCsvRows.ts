@@ -15,7 +15,6 @@ const PARSER_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
-  max_record_size: LIMITS.addressRowLength,
 } satisfies Options;
 
 interface Layout {
@@ -59,9 +58,28 @@ export async function* readCsvRows(
   options: AddressImportOptions,
 ): AsyncGenerator<SourceRow> {
   let rowNumber = 0;
+  let pendingLength = 0;
+  // The parser's max_record_size does not count delimiters, so it would not bound a row of them.
+  async function* limitRowLength(): AsyncGenerator<string> {
+    for await (const chunk of text) {
+      if (pendingLength > LIMITS.addressRowLength) {
+        throw new AddressImportError(
+          `Row ${rowNumber + 1} or a later one is too long, or has a quote that is never closed.`,
+        );
+      }
+      pendingLength += chunk.length;
+      yield chunk;
+    }
+  }
+
   try {
     const { delimiter, headers, headerRowNumber } = findLayout(sample, options);
-    for await (const cells of pipeline(text, parse({ ...PARSER_OPTIONS, delimiter }), () => {})) {
+    for await (const cells of pipeline(
+      limitRowLength,
+      parse({ ...PARSER_OPTIONS, delimiter }),
+      () => {},
+    )) {
+      pendingLength = 0;
       if (++rowNumber > headerRowNumber) yield { headers, cells, rowNumber };
     }
   } catch (error) {

@@ -38,7 +38,7 @@ async function* readFeatures(text: AsyncIterable<string>): AsyncGenerator<Featur
   let pendingLength = 0;
   const createError = (cause: string): Error =>
     new AddressImportError(
-      `The file is not valid GeoJSON: ${cause} at feature ${formatInteger(featureCount + 1)}.`,
+      `The file is not valid GeoJSON: ${cause} feature ${formatInteger(featureCount + 1)}.`,
     );
 
   function readTokens(chunk: string): Token[] {
@@ -47,7 +47,9 @@ async function* readFeatures(text: AsyncIterable<string>): AsyncGenerator<Featur
       return typeof result === 'object' ? result.values : [];
     } catch (error) {
       throw createError(
-        error instanceof RangeError ? 'the nesting is too deep' : 'a syntax error follows',
+        error instanceof RangeError
+          ? 'the nesting is too deep at or after'
+          : 'a syntax error, such as NaN or a trailing comma, is at or after',
       );
     }
   }
@@ -62,9 +64,9 @@ async function* readFeatures(text: AsyncIterable<string>): AsyncGenerator<Featur
       pendingLength = 0;
       yield feature;
     }
-    if (pendingLength > LIMITS.addressRowLength) throw createError('a value is too large');
+    if (pendingLength > LIMITS.addressRowLength) throw createError('a value is too large at');
   }
-  if (!assembler.done) throw createError('it ends unexpectedly');
+  if (!assembler.done) throw createError('it ends unexpectedly at');
 }
 
 /** The center of the bounding box of any geometry, as well-known text. */
