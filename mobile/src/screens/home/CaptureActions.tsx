@@ -66,6 +66,6 @@ export function CaptureActions({
 }
 
 const styles = StyleSheet.create({
-  secondaryRow: { justifyContent: 'space-between', rowGap: 0, marginVertical: -SPACING.sm },
+  secondaryRow: { justifyContent: 'flex-end', rowGap: 0, marginVertical: -SPACING.sm },
   matchButton: { paddingHorizontal: 0 },
 });
