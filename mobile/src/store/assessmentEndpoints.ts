@@ -67,7 +67,6 @@ export const {
   useOwnAssessmentCountsQuery,
   useAssessmentQuery,
   useTeamAssessmentQuery,
-  useSaveDraftMutation,
   useSubmitAssessmentMutation,
   useWithdrawAssessmentMutation,
   useDeleteDraftMutation,

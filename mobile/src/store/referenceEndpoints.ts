@@ -2,7 +2,7 @@ import type { Incident, Municipality } from '@aftermark/domain';
 import { listIncidents, listMunicipalities } from '../repositories/referenceRepository';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const referenceApi = baseApi.injectEndpoints({
+const referenceApi = baseApi.injectEndpoints({
   endpoints: build => ({
     incidents: build.query<Incident[], void>({
       queryFn: createQueryFn(({ database }) => listIncidents(database)),

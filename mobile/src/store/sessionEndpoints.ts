@@ -1,6 +1,6 @@
 import { baseApi, createSessionQueryFn } from './baseApi';
 
-export const sessionApi = baseApi.injectEndpoints({
+const sessionApi = baseApi.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation<void, void>({
       queryFn: createSessionQueryFn(sessions => sessions.signIn()),

@@ -4,8 +4,8 @@ import { readState, writeState } from '../repositories/stateRepository';
 import type { LicenseCache, LicenseState } from '../types/session';
 import type { CycleContext } from './CycleContext';
 
-export const LICENSE_TIMEOUT_MS = 15_000;
-export const LICENSE_CACHE_LIFETIME_MS = 7 * 24 * 3_600_000;
+const LICENSE_TIMEOUT_MS = 15_000;
+const LICENSE_CACHE_LIFETIME_MS = 7 * 24 * 3_600_000;
 /** A smaller step backward is a correction by network time. */
 const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60_000;
 

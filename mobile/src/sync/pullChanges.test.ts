@@ -56,8 +56,10 @@ test('no row is skipped when a pull is interrupted between or inside pages', asy
   expect(firstPageCount).toBeGreaterThan(0);
   expect(firstPageCount).toBeLessThan(recordCount);
 
+  let hasWrittenRows = false;
   phone.storageInterceptor = operation => {
-    if (operation.startsWith('UPDATE photos')) phone.process.kill();
+    if (hasWrittenRows) phone.process.kill();
+    hasWrittenRows = operation.startsWith('INSERT INTO assessments');
   };
   await reconnectPhone(phone);
   await phone.restartApp();
