@@ -24,7 +24,7 @@ export function createBrowserServices(
   return {
     clock,
     files,
-    sql: createSqlDriver(phoneId),
+    sql: createSqlDriver(phoneId, controlStore),
     keychain: createKeyValueStore(`${phoneId}:keychain`),
     preferences: createKeyValueStore(`${phoneId}:preferences`),
     location: createLocationService(controlStore, clock),

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import type { CameraService, CameraViewProps } from '../../../mobile/src/services/CameraService';
 import { CONTROL_API_PATH } from '../../devPaths';
 import type { PhoneControlStore } from '../phoneControls';
+import { encodeJpeg } from './encodeJpeg';
 import type { BrowserFileService } from './fileService';
 import { createPermissionMethods } from './permission';
 
@@ -12,9 +13,9 @@ function captureFrame(image: HTMLImageElement): Promise<Blob> {
   const { naturalWidth: width, naturalHeight: height } = image;
   const cropX = Math.random() * MAX_CROP_FRACTION * width;
   const cropY = Math.random() * MAX_CROP_FRACTION * height;
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')!.drawImage(image, -cropX, -cropY, width + cropX, height + cropY);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 });
+  return encodeJpeg({ width, height }, 0.92, context =>
+    context.drawImage(image, -cropX, -cropY, width + cropX, height + cropY),
+  );
 }
 
 /** A camera that points at the next sample photo after each shot. */

@@ -1,4 +1,5 @@
 import type { ImageResizer } from '../../../mobile/src/services/ImageResizer';
+import { encodeJpeg } from './encodeJpeg';
 import type { BrowserFileService } from './fileService';
 
 export function createImageResizer(files: BrowserFileService): ImageResizer {
@@ -8,15 +9,11 @@ export function createImageResizer(files: BrowserFileService): ImageResizer {
       const scale = Math.min(1, longEdgePx / Math.max(bitmap.width, bitmap.height));
       const widthPx = Math.round(bitmap.width * scale);
       const heightPx = Math.round(bitmap.height * scale);
-      const canvas = new OffscreenCanvas(widthPx, heightPx);
-      const context = canvas.getContext('2d')!;
-      context.imageSmoothingQuality = 'high';
-      context.drawImage(bitmap, 0, 0, widthPx, heightPx);
-      bitmap.close();
-      const uri = await files.writeTemporaryFile(
-        await canvas.convertToBlob({ type: 'image/jpeg', quality }),
+      const jpeg = await encodeJpeg({ width: widthPx, height: heightPx }, quality, context =>
+        context.drawImage(bitmap, 0, 0, widthPx, heightPx),
       );
-      return { uri, widthPx, heightPx };
+      bitmap.close();
+      return { uri: await files.writeTemporaryFile(jpeg), widthPx, heightPx };
     },
   };
 }

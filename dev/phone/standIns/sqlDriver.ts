@@ -1,9 +1,10 @@
 import { wrap } from 'comlink';
 import type { SqlDriver } from '../../../mobile/src/services/SqlDriver';
+import type { PhoneControlStore } from '../phoneControls';
 import type { SqliteWorker } from './sqliteWorker';
 
 /** SQLite in WebAssembly on the origin-private file system. It does not encrypt. */
-export function createSqlDriver(phoneId: string): SqlDriver {
+export function createSqlDriver(phoneId: string, { getControls }: PhoneControlStore): SqlDriver {
   const worker = wrap<SqliteWorker>(
     new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
   );
@@ -18,7 +19,12 @@ export function createSqlDriver(phoneId: string): SqlDriver {
       await poolOpening;
       const databaseIndex = await worker.openDatabase(fileName);
       return {
-        execute: (sql, parameters = []) => worker.executeStatement(databaseIndex, sql, parameters),
+        execute: async (sql, parameters = []) => {
+          if (getControls().isStorageFull && /^\s*INSERT/.test(sql)) {
+            throw new Error('database or disk is full');
+          }
+          return worker.executeStatement(databaseIndex, sql, parameters);
+        },
         close: () => worker.closeDatabase(databaseIndex),
       };
     },
