@@ -19,6 +19,7 @@ export const LIMITS = {
   assessmentsPerBatch: 100,
   idsPerList: 1_000,
   statusEventsPerAssessment: 1_000,
+  likelyMatchesPerAssessment: 500,
   pageSize: 1_000,
   addressFileBytes: 8 * 1024 ** 3,
   addressFileRows: 5_000_000,

@@ -46,8 +46,9 @@ export function createAssessmentHandlers(
     } catch (error) {
       // An outage fails the request; any other failure belongs to this item alone.
       const httpError = toHttpError(error);
-      if (httpError.code !== 'internal_error') throw error;
-      logger.error({ err: error, assessmentId: request.id }, 'Batch item failed');
+      if (httpError.code === 'unavailable' || httpError.code === 'storage_full') throw error;
+      if (httpError !== error)
+        logger.error({ err: error, assessmentId: request.id }, 'Batch item failed');
       return toWriteResult(request.id, {
         outcome: 'refused',
         response: httpError.toResponseBody(),

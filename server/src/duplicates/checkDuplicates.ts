@@ -3,10 +3,13 @@ import {
   createMatchProfile,
   getIneligibleStatus,
   groupDuplicates,
+  LIMITS,
+  matchProfiles,
   type DuplicateOutcome,
 } from '@aftermark/domain';
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../database/pool';
+import { createFieldError } from '../http/httpError';
 import type { Candidate, DuplicateFlags } from './candidate';
 import { findCandidates, FLAG_NAMES, type CandidateRow } from './candidateQueries';
 import { listDecisions, type StoredDecision } from './decisionQueries';
@@ -52,6 +55,19 @@ function listEditedStates(changes: CandidateChange[]): Candidate[] {
     .filter(isEligible);
 }
 
+/** Grouping takes time and memory quadratic in the size of a group, so its growth is limited. */
+function assertWithinMatchLimit(newCandidates: Candidate[], subjects: Candidate[]): void {
+  const limit = LIMITS.likelyMatchesPerAssessment;
+  if (subjects.length <= limit) return;
+  for (const candidate of newCandidates) {
+    const matches = subjects.filter(other => matchProfiles(candidate, other)?.level === 'likely');
+    if (matches.length > limit) {
+      const message = `This address already has over ${limit} assessments. Enter a unit to tell this one apart.`;
+      throw createFieldError('unit', message);
+    }
+  }
+}
+
 async function checkIncident(
   transaction: Queryable,
   incidentId: string,
@@ -63,6 +79,9 @@ async function checkIncident(
   const changedCandidates = changes.map(change => change.current).filter(isInIncident);
   const candidatesById = new Map(
     changedCandidates.map(candidate => [candidate.record.id, candidate]),
+  );
+  const newCandidates = changedCandidates.filter(
+    ({ record }) => !changesById.get(record.id)?.previous,
   );
   const rowsById = new Map<string, CandidateRow>();
   const decisionsByPair = new Map<string, StoredDecision>();
@@ -111,6 +130,7 @@ async function checkIncident(
   while (pendingIds.length > 0) {
     for (const id of pendingIds) searchedIds.add(id);
     const subjects = pendingIds.map(id => candidatesById.get(id)!);
+    assertWithinMatchLimit(newCandidates, subjects);
     await loadCandidates(subjects, false);
     const reachedOutcomes = groupDuplicates(
       [...candidatesById.values()].sort(

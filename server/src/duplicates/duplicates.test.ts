@@ -1,5 +1,10 @@
 import { createApiClient } from '@aftermark/api-client';
-import { offsetPosition, type Assessment, type DuplicateResolution } from '@aftermark/domain';
+import {
+  LIMITS,
+  offsetPosition,
+  type Assessment,
+  type DuplicateResolution,
+} from '@aftermark/domain';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import {
   createPhotoEntry,
@@ -161,6 +166,25 @@ it("lists pairs by view, and a neighbor only among its record's matches", async 
       primaryAssessmentId: second.id,
       resolvedByName: organization.reviewer.user.displayName,
     },
+  ]);
+});
+
+it('refuses a record with more likely matches than the limit, and accepts it with a unit', async () => {
+  const length = LIMITS.likelyMatchesPerAssessment + 1;
+  await sendWrites(
+    organization.assessor,
+    Array.from({ length }, () => createWrite(organization, HOUSE)),
+  );
+  const assessments = [
+    createWrite(organization, HOUSE),
+    createWrite(organization, { ...HOUSE, unit: 'Apt 2' }),
+  ];
+
+  const { results } = await organization.assessor.client.saveAssessments({ body: { assessments } });
+
+  expect(results).toMatchObject([
+    { statusCode: 422, error: { fieldErrors: { unit: expect.any(String) } } },
+    { statusCode: 200 },
   ]);
 });
 
