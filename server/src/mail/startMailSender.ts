@@ -1,6 +1,7 @@
-import { createTransport } from 'nodemailer';
 import type { ServerContext } from '../serverContext';
+import type { Settings } from '../settings';
 import { startPeriodicTask, type PeriodicTask } from '../startPeriodicTask';
+import type { MailMessage } from './messages';
 import {
   claimNextMessage,
   deleteMessage,
@@ -20,27 +21,33 @@ interface SmtpError {
   responseCode?: number;
 }
 
-export function startMailSender({
-  pool,
-  settings,
-  logger,
-}: Pick<ServerContext, 'pool' | 'settings' | 'logger'>): PeriodicTask {
+async function sendMessage(
+  settings: Settings,
+  { recipient, subject, body }: MailMessage,
+): Promise<void> {
+  // Imported on demand, which saves memory in an instance that sends no mail.
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: settings.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+  await transport.sendMail({ from: settings.mailFrom, to: recipient, subject, text: body });
+}
 
+export function startMailSender({
+  pool,
+  settings,
+  logger,
+}: Pick<ServerContext, 'pool' | 'settings' | 'logger'>): PeriodicTask {
   async function deliverMessage({
     id,
-    recipient,
-    subject,
-    body,
     attemptCount,
+    ...mailMessage
   }: QueuedMessage): Promise<void> {
     try {
-      await transport.sendMail({ from: settings.mailFrom, to: recipient, subject, text: body });
+      await sendMessage(settings, mailMessage);
     } catch (error) {
       const { code, responseCode = 0, message } = error as Error & SmtpError;
       // A reply from the relay may quote the recipient, so only its code is logged.
