@@ -3,6 +3,16 @@ import { Pool, TypeOverrides, types, type ClientBase } from 'pg';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
+const SESSION_PARAMETERS = [
+  'timezone=UTC',
+  // JIT compilation adds latency to each query whose estimated cost is high.
+  'jit=off',
+  // PostgreSQL otherwise keeps the locks of an unreachable instance for about two hours.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+];
+
 /** A pool, or the client of an open transaction. */
 export type Queryable = Pick<ClientBase, 'query'>;
 
@@ -29,8 +39,7 @@ export function createPool({ databaseUrl, size, onConnectionError }: PoolOptions
     connectionString: databaseUrl,
     max: size,
     application_name: 'aftermark',
-    // JIT compilation takes longer than it saves, even on the largest aggregates here.
-    options: '-c timezone=UTC -c jit=off',
+    options: SESSION_PARAMETERS.map(parameter => `-c ${parameter}`).join(' '),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
