@@ -1,6 +1,7 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- dependents compile this file from source
 /// <reference path="./street-types.d.ts" />
 import streetTypes from 'street-types';
+import { LIMITS } from '../limits';
 
 /** A word with its USPS abbreviation. */
 export interface StandardWord {
@@ -94,6 +95,8 @@ export function replaceOrdinals(text: string): string {
   );
 }
 
+/** NFKD expands one character to as many as 18, and a key must fit in a PostgreSQL index entry. */
+const MAX_FOLDED_LENGTH = 2 * LIMITS.streetLength;
 const PLAIN_TEXT = /^[A-Z\d]+( [A-Z\d]+)*$/;
 
 /** Upper case without accents, with single spaces and no punctuation except `#`, `,`, `-` and `/`. */
@@ -104,6 +107,7 @@ export function foldText(text: string): string {
     .replace(/[¼-¾]/g, ' $&')
     .replace(/['`´‘’ʻ]/g, '')
     .normalize('NFKD')
+    .slice(0, MAX_FOLDED_LENGTH)
     .toUpperCase()
     .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')

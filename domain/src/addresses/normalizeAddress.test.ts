@@ -93,6 +93,10 @@ describe('normalizeAddress', () => {
     expect(getKeys('12 Oak St', '1/2')).toEqual(getKeys('12 1/2 Oak St'));
   });
 
+  it('bounds the key of text that Unicode normalization expands', () => {
+    expect(normalizeAddress('\ufdfa'.repeat(300)).streetKey.length).toBeLessThanOrEqual(600);
+  });
+
   it('sorts by street, then by house number and unit as numbers', () => {
     const lines = ['9 Elm St', '10 Elm St', '10 Elm St #2', '10 Elm St #10', '1 Oak St'];
     const sortKeys = lines.map(line => getAddressSortKey(normalizeAddress(line)));
