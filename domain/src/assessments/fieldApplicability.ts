@@ -1,12 +1,9 @@
 import type { AssessmentFieldName, AssessmentFields } from './assessmentFields';
 
-/** The fields that decide which other fields apply. */
-export const CONTROLLING_FIELD_NAMES = ['structureType', 'dwellingType', 'specialNeeds'] as const;
-
 /** A field that does not apply is hidden in the form and stored empty. */
 export function isFieldApplicable(
   name: AssessmentFieldName,
-  fields: Pick<AssessmentFields, (typeof CONTROLLING_FIELD_NAMES)[number]>,
+  fields: Pick<AssessmentFields, 'structureType' | 'dwellingType' | 'specialNeeds'>,
 ): boolean {
   switch (name) {
     case 'dwellingType':

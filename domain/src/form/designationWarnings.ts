@@ -4,15 +4,15 @@ import { formatInteger } from '../presentation/format';
 import { DESIGNATION_LABELS } from '../presentation/labels';
 import { getGuideCategory, type GuideCategory } from './designationHelp';
 
-export const DESIGNATION_EVIDENCE_NAMES = [
-  'designation',
-  'structureType',
-  'dwellingType',
-  'damagePercent',
-  'waterDepthInches',
-  'environmentalIssues',
-] as const;
-type DesignationEvidence = Pick<AssessmentFields, (typeof DESIGNATION_EVIDENCE_NAMES)[number]>;
+type DesignationEvidence = Pick<
+  AssessmentFields,
+  | 'designation'
+  | 'structureType'
+  | 'dwellingType'
+  | 'damagePercent'
+  | 'waterDepthInches'
+  | 'environmentalIssues'
+>;
 
 export interface DesignationWarning {
   code: 'damage_percent' | 'water_depth';

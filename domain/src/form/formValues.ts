@@ -88,14 +88,6 @@ export const assessmentFormSchema = z.preprocess(
     .transform(normalizeFields),
 );
 
-/** Converts one form value to its stored form. Only text can be invalid, and then gives `null`. */
-export function parseFormValue<Name extends AssessmentFieldName>(
-  name: Name,
-  value: AssessmentFormValues[Name],
-): AssessmentFields[Name] {
-  return (typedFieldsSchema.shape[name].safeParse(value).data ?? null) as AssessmentFields[Name];
-}
-
 /** Never fails: invalid text goes to `invalidInputs`, and its field is `null`. */
 export function toDraftContent(values: AssessmentFormValues): DraftContent {
   const visibleValues = clearHiddenValues(values);

@@ -8,7 +8,7 @@ import type { RootScreenProps } from '../../types/navigation';
 import { AssessmentForm } from './AssessmentForm';
 
 export function AssessmentFormScreen({
-  route: { params },
+  route: { key: routeKey, params },
 }: RootScreenProps<'AssessmentForm'>): ReactNode {
   const { ids } = useServices();
   const { incident } = useActiveIncident();
@@ -16,6 +16,7 @@ export function AssessmentFormScreen({
     assessmentId: params?.assessmentId ?? ids.createUuid(),
     activeIncidentId: incident?.id ?? null,
     template: params?.template,
+    routeKey,
   }));
   const { data: initialForm, error, refetch } = useInitialFormQuery(request);
   const title = params?.assessmentId ? 'Edit assessment' : 'New assessment';
