@@ -16,7 +16,8 @@ createRoot(document.getElementById('root')!).render(
       <ApiContext value={createApiClient({ baseUrl: window.location.origin })}>
         <QueryClientProvider client={createQueryClient()}>
           <SessionGate>
-            <RouterProvider router={createRouter()} />
+            {/* As a transition, a navigation would restart its render on every query update. */}
+            <RouterProvider router={createRouter()} useTransitions={false} />
           </SessionGate>
         </QueryClientProvider>
       </ApiContext>

@@ -29,7 +29,7 @@ export function Pager({ nextCursor, isLoading }: PagerProps): ReactNode {
   }
 
   return (
-    <Group component="nav" aria-label="Pages" justify="center" className="screen-only">
+    <Group component="nav" aria-label="Pages" justify="center">
       <ActionIcon
         aria-label="Previous page"
         disabled={cursor === null}

@@ -2,12 +2,15 @@ import '@mantine/core/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './global.css';
 import { LIGHT_PALETTE } from '@aftermark/domain';
-import { InlineStyles, MantineProvider } from '@mantine/core';
+import { MantineProvider, stylesToString } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 import { createSchemeVariables, resolveCssVariables, THEME } from './theme';
 
-const PRINT_MEDIA = [{ query: 'print', styles: createSchemeVariables(LIGHT_PALETTE) }];
+const PRINT_STYLES = stylesToString({
+  selector: 'html:root[data-mantine-color-scheme]',
+  styles: createSchemeVariables(LIGHT_PALETTE),
+});
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -16,7 +19,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       cssVariablesResolver={resolveCssVariables}
       defaultColorScheme="auto"
     >
-      <InlineStyles selector="html:root[data-mantine-color-scheme]" media={PRINT_MEDIA} />
+      <style media="print">{PRINT_STYLES}</style>
       <Notifications
         position="bottom-right"
         containerWidth={360}

@@ -9,10 +9,10 @@ svg {
   padding-inline: var(--mantine-spacing-md);
 }
 
-.mantine-Button-root:disabled:not([data-loading]) {
-  border: var(--button-bd, none);
-  background: var(--button-bg, var(--color-accent));
-  color: var(--button-color);
+:is(.mantine-Button-root, .mantine-ActionIcon-root):disabled:not([data-loading]) {
+  border: var(--button-bd, var(--ai-bd));
+  background: var(--button-bg, var(--ai-bg));
+  color: var(--button-color, var(--ai-color));
   opacity: 0.45;
 }
 

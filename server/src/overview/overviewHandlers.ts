@@ -1,5 +1,6 @@
-import type { Incident, overviewRoutes, Session } from '@aftermark/domain';
+import type { Incident, IncidentSummary, overviewRoutes, Session } from '@aftermark/domain';
 import { listAddressPositions } from '../addresses/addressQueries';
+import { createGroupCommitQueue } from '../database/groupCommit';
 import { requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import { findIncident } from '../incidents/incidentQueries';
@@ -13,13 +14,23 @@ export function createOverviewHandlers({
   pool,
   settings,
 }: ServerContext): HandlersFor<typeof overviewRoutes> {
+  // Every open dashboard requests the summary after each change. The requests that arrive during
+  // one computation share the next, so they cannot exhaust the pool and never get an older result.
+  const enqueueSummaryRequest = createGroupCommitQueue<Incident, IncidentSummary>({
+    maximumGroupSize: Infinity,
+    async commitGroup(_incidentId, incidents) {
+      const summary = await getIncidentSummary(pool, incidents.at(-1)!);
+      return incidents.map(() => summary);
+    },
+  });
+
   async function requireIncident({ user }: Session, incidentId: string): Promise<Incident> {
     return requireFound(await findIncident(pool, user.orgId, incidentId));
   }
 
   return {
     async getIncidentSummary({ session, params }) {
-      return getIncidentSummary(pool, await requireIncident(session, params.id));
+      return enqueueSummaryRequest(params.id, await requireIncident(session, params.id));
     },
 
     async countAssessments({ session, params, query }) {

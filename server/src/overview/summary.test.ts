@@ -201,6 +201,19 @@ it("charts by submission time, and by receipt time when the phone's clock is wro
   ]);
 });
 
+it('includes each acknowledged write while other summaries are being computed', async () => {
+  let acknowledgedCount = 0;
+  async function submitAndVerify(): Promise<void> {
+    for (let iteration = 0; iteration < 3; iteration++) {
+      await submitAssessment(organization);
+      const minimumTotal = ++acknowledgedCount;
+      expect((await fetchSummary()).countedTotal).toBeGreaterThanOrEqual(minimumTotal);
+    }
+  }
+
+  await Promise.all(Array.from({ length: 6 }, submitAndVerify));
+});
+
 it("refuses an assessor, and hides another organization's incident", async () => {
   const otherOrganization = await server.createOrganization();
   const params = { id: organization.incident.id };

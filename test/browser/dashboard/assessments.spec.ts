@@ -104,7 +104,9 @@ test('shows the full record, its photos and a printable sheet', async ({
   await page.keyboard.press('Escape');
   await expect(coverButton).toBeFocused();
 
-  await page.emulateMedia({ media: 'print' });
+  await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
+  await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', 'dark');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
   await expect(page.getByText('Property sheet')).toBeVisible();
   await expect(getPageHeading(page)).toHaveText('3 Ferry Ln');
   await expect(page.getByRole('navigation')).toBeHidden();

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { createPhotoEntry, submitAssessment } from '../../support/assessmentWrites';
+import { findFreePort } from '../../support/findFreePort';
+import { createTestJpeg } from '../../support/testPhotos';
+import { startTestServer } from '../../support/testServer';
 import {
   expectAccessible,
   getBodyRows,
@@ -99,4 +103,34 @@ test('opens a record from its pin', async ({ organization, openDashboard }) => {
   await pin.click();
 
   await expect(getPageHeading(page)).toHaveText('3 Ferry Ln');
+});
+
+test('draws the tiles of MAP_TILE_URL', async ({ server, openPage }, { project }) => {
+  await server.buildClient('dashboard');
+  const tileOrigin = `http://127.0.0.1:${await findFreePort()}`;
+  const tiledServer = await startTestServer({
+    settings: { mapTileUrl: `${tileOrigin}/{z}/{x}/{y}.jpg` },
+    dashboardDirectory: path.join(project.outputDir, 'build', 'dashboard'),
+  });
+  try {
+    const organization = await tiledServer.createOrganization();
+    await submitAssessment(organization);
+    const page = await openPage({ baseURL: tiledServer.url });
+    const body = await createTestJpeg();
+    await page.route(`${tileOrigin}/**`, route =>
+      route.fulfill({ body, contentType: 'image/jpeg' }),
+    );
+    await page
+      .context()
+      .addCookies([
+        { name: 'aftermark_session', value: organization.reviewer.token, url: tiledServer.url },
+      ]);
+    await page.goto('/dashboard/');
+
+    await expect(
+      page.locator(`img.leaflet-tile-loaded[src^="${tileOrigin}"]`).first(),
+    ).toBeVisible();
+  } finally {
+    await tiledServer.close();
+  }
 });

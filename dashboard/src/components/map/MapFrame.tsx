@@ -45,7 +45,7 @@ interface MapFrameProps {
   label: string;
   /** Read on mount only, so that a live update does not move the map. */
   initialBounds: Bounds;
-  minHeight: number;
+  minHeight: number | string;
   /** Layers and overlays, which can call `useMapState`. */
   children: ReactNode;
 }

@@ -30,7 +30,7 @@ function RecordPage({ assessment }: { assessment: Assessment }): ReactNode {
           <span className="screen-only">
             {' '}
             /{' '}
-            <TextLink to={getPageUrl('/assessments', { incidentId })} c="accent">
+            <TextLink to={getPageUrl('/assessments', { incidentId })} td="underline">
               All assessments
             </TextLink>
           </span>

@@ -14,7 +14,7 @@ import { getCssColor } from '../../theme/theme';
 import { DamageLayer } from './DamageLayer';
 import classes from './DamageMap.module.css';
 
-export const MAP_HEIGHT_PX = 420;
+const MAP_HEIGHT = 'max(420px, 100vh - 480px)';
 
 function Legend(): ReactNode {
   const hasAddressPoints = Boolean(useBaseMap()?.addressPoints.length);
@@ -51,7 +51,7 @@ function FitButton({ bounds }: { bounds: Bounds }): ReactNode {
 
 export function DamageMap({ bounds }: { bounds: Bounds }): ReactNode {
   return (
-    <MapFrame label="Map of counted properties" initialBounds={bounds} minHeight={MAP_HEIGHT_PX}>
+    <MapFrame label="Map of counted properties" initialBounds={bounds} minHeight={MAP_HEIGHT}>
       <BaseLayer />
       <Legend />
       <FitButton bounds={bounds} />

@@ -14,7 +14,7 @@ import { useSession } from '../../session/SessionContext';
 import { Page } from '../../shell/Page';
 import { LicenseNotice } from '../setup/LicenseNotice';
 import { SetupChecklist } from '../setup/SetupChecklist';
-import { DamageMap, MAP_HEIGHT_PX } from './DamageMap';
+import { DamageMap } from './DamageMap';
 import { MunicipalityTable } from './MunicipalityTable';
 import { NeedsAttention } from './NeedsAttention';
 import { RecordBreakdown } from './RecordBreakdown';
@@ -91,7 +91,7 @@ export function OverviewPage(): ReactNode {
       }
     >
       <LicenseNotice />
-      <QueryState query={summaryQuery} skeletonHeight={MAP_HEIGHT_PX}>
+      <QueryState query={summaryQuery} skeletonHeight={540}>
         {summary => <OverviewContent summary={summary} />}
       </QueryState>
     </Page>
