@@ -1,43 +1,77 @@
 import { formatInteger, LIMITS, PHOTO_PART_NAME } from '@aftermark/domain';
-import sharp from 'sharp';
+import { imageSize } from 'image-size';
+import type { Sharp, SharpOptions } from 'sharp';
 import { createFieldError } from '../http/httpError';
 
 const START_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd8]);
 const END_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd9]);
-export const JPEG_MARKER_BYTES = 2;
 
-// Each file is read once, so the operation cache would only hold memory and file descriptors.
-sharp.cache(false);
+/** Holds the frame header of a JPEG without EXIF, as the phone writes it. */
+export const HEAD_BYTES = 8 * 1024;
+export const TAIL_BYTES = END_OF_IMAGE_MARKER.length;
 
-/** The first and last `JPEG_MARKER_BYTES` bytes of a file. */
-export interface FileMarkers {
-  startMarker: Buffer;
-  endMarker: Buffer;
+/** The first `HEAD_BYTES` and the last `TAIL_BYTES` of a file. */
+export interface FileSample {
+  head: Buffer;
+  tail: Buffer;
+}
+
+interface Dimensions {
+  width: number;
+  height: number;
+}
+
+/** sharp is imported on demand, because it adds about 17 MiB and a typical upload does not need it. */
+async function openImage(filePath: string, options: SharpOptions): Promise<Sharp> {
+  const { default: sharp } = await import('sharp');
+  // Each file is read once, so the operation cache would only hold memory and file descriptors.
+  sharp.cache(false);
+  return sharp(filePath, options);
 }
 
 function throwInvalidJpeg(): never {
   throw createFieldError(PHOTO_PART_NAME, 'The file is not a complete JPEG image.');
 }
 
+function findDimensions(head: Buffer): Dimensions | null {
+  try {
+    return imageSize(head);
+  } catch {
+    return null;
+  }
+}
+
 /** Throws `validation_failed` unless the file is a whole JPEG within `LIMITS.photoEdgePx`. */
-export async function assertValidJpeg(filePath: string, markers: FileMarkers): Promise<void> {
+export async function assertValidJpeg(filePath: string, { head, tail }: FileSample): Promise<void> {
   // Checked first, so that uploaded bytes never reach the decoder of another format.
-  if (!markers.startMarker.equals(START_OF_IMAGE_MARKER)) throwInvalidJpeg();
-  const image = sharp(filePath, { limitInputPixels: false, failOn: 'truncated' });
-  const { width, height } = await image.metadata().catch(throwInvalidJpeg);
+  if (head.indexOf(START_OF_IMAGE_MARKER) !== 0) throwInvalidJpeg();
+  const openJpeg = (): Promise<Sharp> =>
+    openImage(filePath, { limitInputPixels: false, failOn: 'truncated' });
+
+  const { width, height } =
+    findDimensions(head) ?? (await (await openJpeg()).metadata().catch(throwInvalidJpeg));
   if (Math.max(width, height) > LIMITS.photoEdgePx) {
     const message = `A photo can be up to ${formatInteger(LIMITS.photoEdgePx)} pixels on each side.`;
     throw createFieldError(PHOTO_PART_NAME, message);
   }
   // Some cameras append data after the end marker; only decoding tells that from truncation.
-  if (!markers.endMarker.equals(END_OF_IMAGE_MARKER)) {
-    await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(throwInvalidJpeg);
+  if (!tail.equals(END_OF_IMAGE_MARKER)) {
+    await (await openJpeg()).resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(throwInvalidJpeg);
   }
 }
 
 /** `quality` is from 0 to 1. */
-export function resizeJpeg(filePath: string, longEdgePx: number, quality: number): Promise<Buffer> {
-  return sharp(filePath, { autoOrient: true, failOn: 'none' })
+export async function resizeJpeg(
+  filePath: string,
+  longEdgePx: number,
+  quality: number,
+): Promise<Buffer> {
+  const image = await openImage(filePath, {
+    autoOrient: true,
+    failOn: 'none',
+    limitInputPixels: LIMITS.photoEdgePx ** 2,
+  });
+  return image
     .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: Math.round(quality * 100) })
     .toBuffer();

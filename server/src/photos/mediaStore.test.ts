@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 it('reports a full disk and leaves no partial file', async () => {
   const error = await mediaStore
-    .storePhoto('organization/ab/photo.jpg', async temporaryPath => {
+    .storePhoto('organization/2026-07-11/photo.jpg', async temporaryPath => {
       await writeFile(temporaryPath, 'partial');
       throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     })

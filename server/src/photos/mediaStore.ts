@@ -2,6 +2,7 @@ import { PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { access, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createGroupCommitQueue } from '../database/groupCommit';
 import { resizeJpeg } from './jpeg';
 
 /** Longer than any request, so that cleanup never removes another instance's open upload. */
@@ -23,9 +24,12 @@ export interface MediaStore {
 
 type TemporaryFileWriter = (temporaryPath: string) => Promise<void>;
 
-/** Keys are content addresses, so a stored file never changes. */
+/**
+ * The file name is the content's hash, so a stored file never changes. One directory per day lets
+ * concurrent uploads share a directory flush.
+ */
 export function buildRemoteKey(organizationId: string, sha256: string): string {
-  return `${organizationId}/${sha256.slice(0, 2)}/${sha256}.jpg`;
+  return `${organizationId}/${new Date().toISOString().slice(0, 10)}/${sha256}.jpg`;
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -40,6 +44,10 @@ async function syncDirectory(directory: string): Promise<void> {
 export function createMediaStore(mediaDirectory: string): MediaStore {
   const temporaryDirectory = path.join(mediaDirectory, 'incoming');
   const getPhotoPath = (remoteKey: string): string => path.join(mediaDirectory, remoteKey);
+  const flushRename = createGroupCommitQueue<void, void>({
+    maximumGroupSize: Infinity,
+    commitGroup: (directory, renames) => syncDirectory(directory).then(() => renames),
+  });
 
   async function createDurableDirectory(directory: string): Promise<void> {
     await mkdir(directory, { recursive: true });
@@ -98,7 +106,7 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
     async storePhoto(remoteKey, writeTemporaryFile) {
       const photoPath = getPhotoPath(remoteKey);
       await writeAtomically(photoPath, writeTemporaryFile);
-      await syncDirectory(path.dirname(photoPath));
+      await flushRename(path.dirname(photoPath));
     },
   };
 }

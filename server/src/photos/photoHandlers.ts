@@ -36,7 +36,7 @@ export function createPhotoHandlers(
       }
 
       // A repeated upload is stored again, which also restores a file that a backup lacked.
-      const remoteKey = buildRemoteKey(user.orgId, photo.sha256);
+      const remoteKey = photo.remoteKey ?? buildRemoteKey(user.orgId, photo.sha256);
       await mediaStore.storePhoto(remoteKey, async temporaryPath => {
         const file = await receiveUpload(request, temporaryPath);
         if (file.sha256 !== photo.sha256) {

@@ -1,5 +1,6 @@
 import type { Assessment } from '@aftermark/domain';
 import { reserveChangeSequences } from '../database/changeCounter';
+import { forceIndexLookups } from '../database/indexLookups';
 import type { Queryable } from '../database/pool';
 
 export interface ListedPhoto extends Pick<Assessment, 'assessorId' | 'status'> {
@@ -19,15 +20,16 @@ export async function findListedPhoto(
   organizationId: string,
   photoId: string,
 ): Promise<ListedPhoto | undefined> {
-  const { rows } = await database.query<ListedPhoto>({
+  const { rows } = await database.query<ListedPhoto & { orgId: string }>({
     name: 'find-listed-photo',
     text: `SELECT sha256, remote_key AS "remoteKey", list_index = 0 AS "isCover",
-             assessor_id AS "assessorId", status
+             org_id AS "orgId", assessor_id AS "assessorId", status
            FROM photos JOIN assessments ON assessments.id = assessment_id
-           WHERE photos.id = $2 AND org_id = $1`,
-    values: [organizationId, photoId],
+           WHERE photos.id = $1`,
+    values: [photoId],
   });
-  return rows[0];
+  // Compared here, because a condition on org_id can make the planner scan the organization.
+  return rows.find(row => row.orgId === organizationId);
 }
 
 /**
@@ -39,9 +41,11 @@ export async function saveReceipts(
   organizationId: string,
   receipts: PhotoReceipt[],
 ): Promise<boolean[]> {
+  await forceIndexLookups(transaction);
   const changeSequence = await reserveChangeSequences(transaction, organizationId);
-  const { rows } = await transaction.query<{ id: string; sha256: string }>(
-    `WITH received_photos AS (
+  const { rows } = await transaction.query<{ id: string; sha256: string }>({
+    name: 'save-photo-receipts',
+    text: `WITH received_photos AS (
        UPDATE photos SET remote_key = receipts.remote_key
        FROM unnest($1::uuid[], $2::text[], $3::text[]) AS receipts (id, sha256, remote_key)
        WHERE photos.id = receipts.id AND photos.sha256 = receipts.sha256
@@ -51,13 +55,13 @@ export async function saveReceipts(
        WHERE id = ANY (ARRAY(SELECT assessment_id FROM received_photos))
      )
      SELECT id, sha256 FROM received_photos`,
-    [
+    values: [
       receipts.map(receipt => receipt.photoId),
       receipts.map(receipt => receipt.sha256),
       receipts.map(receipt => receipt.remoteKey),
       changeSequence,
     ],
-  );
+  });
   const sha256ById = new Map(rows.map(row => [row.id, row.sha256]));
   return receipts.map(receipt => sha256ById.get(receipt.photoId) === receipt.sha256);
 }

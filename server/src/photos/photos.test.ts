@@ -100,6 +100,14 @@ describe('POST /photos/{id}', () => {
     );
   });
 
+  it('accepts a file whose dimensions follow a large metadata block', async () => {
+    const bytes = await sharp(jpeg)
+      .withExif({ IFD0: { Artist: 'a'.repeat(20_000) } })
+      .toBuffer();
+    const { photoIds } = await submitWithPhotos(bytes);
+    await expect(uploadPhoto(assessor, photoIds[0], bytes)).resolves.toHaveProperty('remoteKey');
+  });
+
   it('refuses a truncated upload by its checksum, and accepts the next attempt', async () => {
     const { photoIds } = await submitWithPhotos(jpeg);
     await expect(uploadPhoto(assessor, photoIds[0], jpeg.subarray(0, -100))).rejects.toMatchObject({

@@ -5,7 +5,7 @@ import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import { createFieldError, HttpError } from '../http/httpError';
-import { JPEG_MARKER_BYTES, type FileMarkers } from './jpeg';
+import { HEAD_BYTES, TAIL_BYTES, type FileSample } from './jpeg';
 
 /** Allowance for the boundaries and headers of the multipart body. */
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
@@ -13,7 +13,7 @@ const MAX_BODY_BYTES = LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES;
 /** Holds a typical photo, so that it reaches the disk in one or two system calls. */
 const WRITE_BUFFER_BYTES = 512 * 1024;
 
-export interface ReceivedFile extends FileMarkers {
+export interface ReceivedFile extends FileSample {
   sha256: string;
 }
 
@@ -74,18 +74,14 @@ export async function receiveUpload(
 ): Promise<ReceivedFile> {
   const parser = createParser(request);
   const hash = createHash('sha256');
-  let startMarker = Buffer.alloc(0);
-  let endMarker = Buffer.alloc(0);
+  let head = Buffer.alloc(0);
+  let tail = Buffer.alloc(0);
 
   function inspectChunk(chunk: Buffer): void {
     hash.update(chunk);
-    startMarker = Buffer.concat([
-      startMarker,
-      chunk.subarray(0, JPEG_MARKER_BYTES - startMarker.length),
-    ]);
-    endMarker = Buffer.concat([endMarker, chunk.subarray(-JPEG_MARKER_BYTES)]).subarray(
-      -JPEG_MARKER_BYTES,
-    );
+    if (head.length < HEAD_BYTES)
+      head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES - head.length)]);
+    tail = Buffer.concat([tail, chunk.subarray(-TAIL_BYTES)]).subarray(-TAIL_BYTES);
   }
 
   const output = createWriteStream(filePath, { flush: true, highWaterMark: WRITE_BUFFER_BYTES });
@@ -104,5 +100,5 @@ export async function receiveUpload(
     await Promise.allSettled([outputClosed]);
     throw error;
   }
-  return { sha256: hash.digest('hex'), startMarker, endMarker };
+  return { sha256: hash.digest('hex'), head, tail };
 }
