@@ -88,15 +88,16 @@ export async function listPhotoBacklog(reader: SqlReader): Promise<PhotoBacklogG
   return [...groupsById.values()].filter(group => group.photos.length > 0);
 }
 
-export async function setUploading(
+/** Marks the one upload in progress. `null` also clears a mark that a killed process left. */
+export async function setUploadingPhoto(
   transaction: Transaction,
-  photoId: string,
-  isUploading: boolean,
+  photoId: string | null,
 ): Promise<void> {
-  await transaction.execute('UPDATE photos SET is_uploading = ? WHERE id = ?', [
-    Number(isUploading),
-    photoId,
-  ]);
+  await transaction.execute(
+    `UPDATE photos ${UNSENT_INDEX} SET is_uploading = id IS ?
+     WHERE ${IS_UNSENT} AND (is_uploading OR id IS ?)`,
+    [photoId, photoId],
+  );
   transaction.markChanged('Photos');
 }
 

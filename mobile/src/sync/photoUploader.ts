@@ -5,7 +5,7 @@ import {
   findNextUploadDelayMs,
   saveUploadFailure,
   saveUploadReceipt,
-  setUploading,
+  setUploadingPhoto,
   type QueuedPhoto,
   type UploadConditions,
 } from '../repositories/photoUploadRepository';
@@ -89,7 +89,7 @@ export async function uploadNextPhoto(
   const photo = await findNextUpload(database, await getUploadConditions(context));
   if (!photo) return 'idle';
 
-  await database.runTransaction(transaction => setUploading(transaction, photo.id, true));
+  await database.runTransaction(transaction => setUploadingPhoto(transaction, photo.id));
   try {
     const { remoteKey } = await sendPhoto(context, photo);
     await database.runTransaction(transaction =>
@@ -99,7 +99,7 @@ export async function uploadNextPhoto(
   } catch (error) {
     const reason = signal.aborted ? null : await diagnoseFailure(context, photo, error);
     if (reason === null) {
-      await database.runTransaction(transaction => setUploading(transaction, photo.id, false));
+      await database.runTransaction(transaction => setUploadingPhoto(transaction, null));
       throw error;
     }
     const attempts = isFileFailure(reason) ? MAX_UPLOAD_ATTEMPTS : photo.attempts + 1;

@@ -79,7 +79,8 @@ export const GridMarker = memo(function GridMarker({
         onDragEnd(unprojectPoint(projection, { x: x + translationX, y: y + translationY }));
       setDragOffset(NO_OFFSET);
     });
-  return <GestureDetector gesture={drag}>{image}</GestureDetector>;
+  // The pin consumes a tap, which would otherwise reach the map and move the pin under the finger.
+  return <GestureDetector gesture={Gesture.Race(drag, Gesture.Tap())}>{image}</GestureDetector>;
 });
 
 const styles = StyleSheet.create({

@@ -143,9 +143,7 @@ export function BatchGroupCard({
       ) : (
         <CheckboxRow
           label={newDraftFields ? `Start a draft with ${photoCount}` : `Add ${photoCount}`}
-          description={
-            status === 'submitted' ? 'The assessment is withdrawn and submitted again.' : undefined
-          }
+          description={status === 'submitted' ? 'This submits the assessment again.' : undefined}
           isChecked={isSelected}
           onPress={() => onSelect(!isSelected)}
         />

@@ -1,12 +1,9 @@
 import { formatCount, type Incident } from '@aftermark/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
-import { DestinationList } from '../../components/photos/DestinationList';
 import { PhotoErrors } from '../../components/photos/PhotoMessages';
-import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
 import {
   AppText,
-  BottomSheet,
   Button,
   CardList,
   EmptyState,
@@ -19,7 +16,8 @@ import {
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePhotoDestinationsQuery } from '../../store/photoEndpoints';
 import type { BatchPhoto, PhotoDestination } from '../../types/photos';
-import { BatchGroupCard, describeSource, SourceImage, UnassignedCard } from './BatchCards';
+import { AssignPhotoSheet } from './AssignPhotoSheet';
+import { BatchGroupCard, UnassignedCard } from './BatchCards';
 import { usePhotoBatch, type BatchOutcome } from './usePhotoBatch';
 
 const TITLE = 'Match photos';
@@ -57,101 +55,87 @@ function BatchReview({
     setOpenPhoto(null);
   }
 
-  const footer = (
-    <>
-      {!isEmpty && errors}
-      {!isEmpty && successMessage && (
-        <Notice tone="success" icon="checkmark-circle" message={`${successMessage}.`} />
-      )}
-      {selectedCount > 0 && (
-        <Button
-          label={`Attach ${formatCount(selectedCount, 'photo')}`}
-          icon="checkmark-circle"
-          isLoading={batch.isAttaching}
-          onPress={() => void batch.attachSelectedGroups()}
-        />
-      )}
-      <Button
-        label={isEmpty && !outcome ? 'Choose photos' : 'Choose more photos'}
-        icon="images"
-        variant={isEmpty ? 'primary' : 'text'}
-        isLoading={batch.isPicking}
-        isDisabled={batch.isAttaching}
-        onPress={() => void batch.pickPhotos()}
-      />
-    </>
-  );
+  const pickButton = {
+    isLoading: batch.isPicking,
+    isDisabled: batch.isAttaching,
+    onPress: () => void batch.pickPhotos(),
+  };
 
+  if (isEmpty) {
+    return (
+      <Screen
+        header={<ScreenHeader title={TITLE} subtitle={incident.name} />}
+        footer={<Button {...pickButton} label="Choose photos" icon="images" />}
+      >
+        {errors}
+        {successMessage ? (
+          <EmptyState
+            icon="checkmark"
+            tone="success"
+            title={successMessage}
+            message="They are saved on this phone and upload with their assessments."
+          />
+        ) : (
+          <EmptyState
+            icon="images-outline"
+            title="Put each photo on its property"
+            message="Choose the day’s photos from your library. Aftermark proposes an assessment for each from where and when it was taken. Nothing is attached until you confirm."
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const addButton = <Button {...pickButton} label="Add more" variant="text" isCompact />;
+  const attachButton = selectedCount > 0 && (
+    <Button
+      label={`Attach ${formatCount(selectedCount, 'photo')}`}
+      icon="checkmark-circle"
+      isLoading={batch.isAttaching}
+      onPress={() => void batch.attachSelectedGroups()}
+    />
+  );
   return (
     <Screen
-      header={<ScreenHeader title={TITLE} subtitle={incident.name} />}
-      footer={footer}
-      layout={isEmpty ? 'scroll' : 'list'}
+      header={<ScreenHeader title={TITLE} subtitle={incident.name} trailing={addButton} />}
+      footer={attachButton}
+      layout="list"
     >
-      {isEmpty && errors}
-      {isEmpty && successMessage && (
-        <EmptyState
-          icon="checkmark"
-          tone="success"
-          title={successMessage}
-          message="They are saved on this phone and upload with their assessments."
-        />
-      )}
-      {isEmpty && !successMessage && (
-        <EmptyState
-          icon="images-outline"
-          tone="accent"
-          title="Put each photo on its property"
-          message="Choose the day’s photos from your library. Aftermark proposes an assessment for each from where and when it was taken. Nothing is attached until you confirm."
-        />
-      )}
-      {!isEmpty && (
-        <CardList
-          data={groups}
-          keyExtractor={group => group.destination.id}
-          header={
-            <>
-              <AppText color="mutedText">
-                Check the matches. Tap a photo to change its address or leave it out.
-              </AppText>
-              {unassignedPhotos.length > 0 && (
-                <UnassignedCard photos={unassignedPhotos} onPhotoPress={handlePhotoPress} />
-              )}
-            </>
-          }
-          renderItem={({ item: group }) => (
-            <BatchGroupCard
-              group={group}
-              incidentStartDate={incident.startDate}
-              onSelect={isSelected => batch.selectGroup(group.destination.id, isSelected)}
-              onPhotoPress={handlePhotoPress}
-            />
-          )}
-        />
-      )}
-      {openPhoto && (
-        <BottomSheet isOpen title="Which property?" onClose={() => setOpenPhoto(null)}>
-          <PhotoFrame>
-            <SourceImage source={openPhoto.source} />
-          </PhotoFrame>
-          <AppText variant="caption" color="mutedText">
-            {describeSource(openPhoto.source)}
-          </AppText>
-          {openPhoto.destinationId && (
-            <Button
-              label="Leave this photo out"
-              variant="secondary"
-              isCompact
-              onPress={() => assignPhoto(openPhoto, null)}
-            />
-          )}
-          <DestinationList
-            destinations={batch.destinations.filter(({ id }) => id !== openPhoto.destinationId)}
-            photoPosition={openPhoto.source.position}
-            suggestedIds={openPhoto.match.assessmentIds}
-            onSelect={destination => assignPhoto(openPhoto, destination.id)}
+      <CardList
+        // The key returns the list to its top, where the outcome appears.
+        key={String(batch.isAttaching)}
+        data={groups}
+        keyExtractor={group => group.destination.id}
+        header={
+          <>
+            {successMessage && (
+              <Notice tone="success" icon="checkmark-circle" message={`${successMessage}.`} />
+            )}
+            {errors}
+            <AppText color="mutedText">
+              Check the matches. Tap a photo to change its address or leave it out.
+            </AppText>
+            {unassignedPhotos.length > 0 && (
+              <UnassignedCard photos={unassignedPhotos} onPhotoPress={handlePhotoPress} />
+            )}
+          </>
+        }
+        renderItem={({ item: group }) => (
+          <BatchGroupCard
+            group={group}
+            incidentStartDate={incident.startDate}
+            onSelect={isSelected => batch.selectGroup(group.destination.id, isSelected)}
+            onPhotoPress={handlePhotoPress}
           />
-        </BottomSheet>
+        )}
+      />
+      {openPhoto && (
+        <AssignPhotoSheet
+          photo={openPhoto}
+          destinations={batch.destinations}
+          onAssign={destinationId => assignPhoto(openPhoto, destinationId)}
+          onClose={() => setOpenPhoto(null)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { formatAddress } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeCapture } from '../../components/photos/photoText';
 import {
   AppText,
@@ -75,7 +75,11 @@ export function PhotoViewerScreen({
           />
         )}
       </View>
-      <Column gap="md" style={styles.details}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.details}
+        contentContainerStyle={styles.detailContent}
+      >
         {photo.notices.length > 0 && (
           <Notice
             tone="warning"
@@ -111,12 +115,13 @@ export function PhotoViewerScreen({
             onPress={() => showPhoto(index + 1)}
           />
         </Row>
-      </Column>
+      </ScrollView>
     </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
   pager: { flex: 1, overflow: 'hidden' },
-  details: { padding: SPACING.lg },
+  details: { flexGrow: 0, maxHeight: '40%' },
+  detailContent: { gap: SPACING.md, padding: SPACING.lg },
 });

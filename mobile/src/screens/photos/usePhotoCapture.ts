@@ -3,12 +3,14 @@ import { useRef, useState, type RefObject } from 'react';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useServices } from '../../hooks/useRuntime';
 import type { CameraHandle } from '../../services/CameraService';
+import type { LocationFix } from '../../services/LocationService';
 import {
   useAddCapturedPhotoMutation,
   useAddPickedPhotosMutation,
 } from '../../store/photoEndpoints';
 import { ActionError } from '../../types/errors';
 import type { PhotoRejection } from '../../types/photos';
+import { MAX_FIX_AGE_MS } from '../../usecases/readCurrentLocation';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 
 interface PhotoCapture {
@@ -20,6 +22,10 @@ interface PhotoCapture {
   failure: { error?: unknown; rejections?: PhotoRejection[] } | null;
   takePhoto: () => void;
   choosePhotos: () => void;
+}
+
+function isFixReliable({ accuracyM, timestampMs }: LocationFix, nowMs: number): boolean {
+  return accuracyM <= MAX_RELIABLE_ACCURACY_M && nowMs - timestampMs <= MAX_FIX_AGE_MS;
 }
 
 export function usePhotoCapture(assessmentId: string): PhotoCapture {
@@ -47,7 +53,7 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
 
   async function captureAndSave(): Promise<PhotoRejection[]> {
     const takenAtMs = clock.getTimeMs();
-    const position = fix && fix.accuracyM <= MAX_RELIABLE_ACCURACY_M ? fix : null;
+    const position = fix && isFixReliable(fix, takenAtMs) ? fix : null;
     setIsCapturing(true);
     const uri = await cameraRef.current?.capturePhoto().catch(() => null);
     setIsCapturing(false);
