@@ -27,7 +27,7 @@ interface DestinationListProps {
 
 export function DestinationBadge({ destination }: { destination: PhotoDestination }): ReactNode {
   return destination.newDraftFields ? (
-    <Badge label="Not assessed" tone="accent" />
+    <Badge label="New draft" tone="accent" />
   ) : (
     <StatusBadge status={destination.status} />
   );
