@@ -51,7 +51,7 @@ export interface FieldComparison {
   isDifferent: boolean;
 }
 
-const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
+export const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
   gps: 'GPS',
   pin: 'Pin placed by hand',
   address_point: 'County address point',
@@ -72,7 +72,7 @@ export function formatPublicAssistanceCategory(category: PublicAssistanceCategor
   return `${category}: ${PUBLIC_ASSISTANCE_CATEGORY_LABELS[category]}`;
 }
 
-function formatBoolean(value: boolean): string {
+export function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
 

@@ -1,3 +1,4 @@
+import type { FormSectionId } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CorrectionNotices } from '../../components/assessments';

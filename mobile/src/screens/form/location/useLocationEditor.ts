@@ -67,14 +67,17 @@ export function useLocationEditor(): LocationEditor {
   }
 
   async function locateDevice(): Promise<void> {
+    const initialPointId = form.getValues('addressPointId');
     const fix = await requestFix();
     if (!fix) return;
     const pinChanges = getPinChanges(fix, 'gps');
     changeValues(pinChanges);
     const query = { position: { lat: fix.lat, lng: fix.lng }, incidentId, assessmentId };
     const { data: addresses } = await lookUpAddresses(query);
-    if (addresses?.[0] && !hasTypedStreet(form.getValues()))
-      chooseAddress(addresses[0], pinChanges);
+    // A fix can take seconds, in which the assessor may have picked an address.
+    const values = form.getValues();
+    const canFill = values.addressPointId === initialPointId && !hasTypedStreet(values);
+    if (addresses?.[0] && canFill) chooseAddress(addresses[0], pinChanges);
   }
 
   return {
