@@ -11,4 +11,5 @@ export * from './overview';
 export * from './photos';
 export * from './presentation';
 export * from './primitives';
+export * from './reports';
 export * from './sync';

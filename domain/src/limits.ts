@@ -21,6 +21,9 @@ export const LIMITS = {
   statusEventsPerAssessment: 1_000,
   likelyMatchesPerAssessment: 500,
   pageSize: 1_000,
+  // A ZIP's central directory stays in memory until its end.
+  photosPerArchive: 100_000,
+  openDownloadsPerUser: 10,
   addressFileBytes: 8 * 1024 ** 3,
   addressFileRows: 5_000_000,
   addressFileColumns: 1_000,

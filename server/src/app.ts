@@ -4,6 +4,8 @@ import { createAssessmentHandlers } from './assessments/assessmentHandlers';
 import { createHostedPages } from './auth/pages/hostedPages';
 import { createSessionHandlers } from './auth/sessionHandlers';
 import { createDuplicateHandlers } from './duplicates/duplicateHandlers';
+import { createDownloadSender } from './exports/downloadSender';
+import { createExportHandlers } from './exports/exportHandlers';
 import { handleErrors } from './http/handleErrors';
 import { HttpError } from './http/httpError';
 import { logRequests } from './http/logRequests';
@@ -15,6 +17,7 @@ import { createMunicipalityHandlers } from './municipalities/municipalityHandler
 import { createOverviewHandlers } from './overview/overviewHandlers';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import { createPlaceHandlers } from './places/placeHandlers';
+import { createReportHandlers } from './reports/reportHandlers';
 import type { ServerContext } from './serverContext';
 import { createSyncHandlers } from './sync/syncHandlers';
 import { createUserHandlers } from './users/userHandlers';
@@ -35,6 +38,7 @@ export function createApp(
   app.set('trust proxy', context.settings.trustProxy);
   app.use(logRequests(context.logger), setSecurityHeaders(context.settings, redirectUris));
 
+  const sendDownload = createDownloadSender(context);
   registerRoutes(app, context, {
     ...createSessionHandlers(context),
     ...createUserHandlers(context),
@@ -47,6 +51,8 @@ export function createApp(
     ...createSyncHandlers(context),
     ...createPhotoHandlers(context),
     ...createOverviewHandlers(context),
+    ...createExportHandlers(context, sendDownload),
+    ...createReportHandlers(context, sendDownload),
   });
   app.use('/auth', createHostedPages(context, redirectUris));
   if (dashboardDirectory) app.use(serveDashboard(dashboardDirectory));

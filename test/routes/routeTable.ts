@@ -180,6 +180,26 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   },
   getBaseMap: { allowed: OVERSIGHT, createInput: () => ({ query: BOUNDS }) },
   listFollowUpEntries: { allowed: OVERSIGHT, createInput: getIncidentParams },
+
+  exportAssessments: {
+    allowed: MEMBERS,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), query: { format: 'csv' } }),
+  },
+  downloadPropertySheet: { allowed: MEMBERS, createInput: createAssessmentParams },
+  listExportLog: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  previewReport: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  issueReport: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), body: {} }),
+  },
+  listReports: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  downloadReport: {
+    allowed: OVERSIGHT,
+    async createInput({ admin, incident }) {
+      const report = await admin.client.issueReport({ ...toIdParams(incident), body: {} });
+      return { ...toIdParams(report), query: { format: 'xlsx' } };
+    },
+  },
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];

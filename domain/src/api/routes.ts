@@ -7,6 +7,8 @@ import { assessmentRoutes } from '../assessments/assessmentRoutes';
 import { duplicateRoutes } from '../duplicates/duplicateRoutes';
 import { overviewRoutes } from '../overview/overviewRoutes';
 import { photoRoutes } from '../photos/photoRoutes';
+import { exportRoutes } from '../reports/exportRoutes';
+import { reportRoutes } from '../reports/reportRoutes';
 import { syncRoutes } from '../sync/syncRoutes';
 
 /** Every route of the HTTP API, by operation name. */
@@ -22,6 +24,8 @@ export const ROUTES = {
   ...photoRoutes,
   ...addressRoutes,
   ...overviewRoutes,
+  ...exportRoutes,
+  ...reportRoutes,
 } as const;
 
 export type Routes = typeof ROUTES;

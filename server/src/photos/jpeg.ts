@@ -62,11 +62,11 @@ export async function assertValidJpeg(filePath: string, { head, tail }: FileSamp
 
 /** `quality` is from 0 to 1. */
 export async function resizeJpeg(
-  filePath: string,
+  pathOrBytes: string | Buffer,
   longEdgePx: number,
   quality: number,
 ): Promise<Buffer> {
-  const image = await openImage(filePath, {
+  const image = await openImage(pathOrBytes, {
     autoOrient: true,
     failOn: 'none',
     limitInputPixels: LIMITS.photoEdgePx ** 2,

@@ -1,0 +1,195 @@
+import { LIGHT_PALETTE } from '@aftermark/domain';
+import type { Font } from 'fontkit';
+import { setImmediate } from 'node:timers/promises';
+import type { FileContent } from '../downloadSender';
+import { drawLogo } from './drawLogo';
+import { loadFonts, MISSING_CHARACTER_MARK, toPrintableText, type FontName } from './fonts';
+import { getLineHeight, PAGE_MARGIN, RULE_WIDTH, TEXT_STYLES, type TextStyle } from './pdfStyles';
+
+const HEADER_TOP = 30;
+const LOGO_SIZE = 18;
+const CONTENT_TOP = 68;
+const FOOTER_HEIGHT = 52;
+const MISSING_CHARACTER_NOTE = `${MISSING_CHARACTER_MARK} marks a character that this document cannot print. The Excel file has the full text.`;
+
+export interface PdfOptions {
+  title: string;
+  /** Printed opposite the logo on each page. */
+  headerText: string;
+  footerText: string;
+  createdAt: string;
+  layout?: 'portrait' | 'landscape';
+}
+
+export interface TextBox {
+  x: number;
+  y: number;
+  width: number;
+  align?: 'left' | 'center' | 'right';
+}
+
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+/** A Letter-size document with a running header and footer, written from top to bottom. */
+export class PdfWriter {
+  readonly document: PDFKit.PDFDocument;
+  readonly left = PAGE_MARGIN;
+  /** The top of the page's unused space. */
+  y = CONTENT_TOP;
+  /** Printed before the page number. */
+  sectionName = '';
+  private readonly options: PdfOptions;
+  private readonly fonts: Record<FontName, Font>;
+  private pageNumber = 0;
+  private hasMissingCharacter = false;
+
+  constructor(document: PDFKit.PDFDocument, fonts: Record<FontName, Font>, options: PdfOptions) {
+    this.document = document;
+    this.fonts = fonts;
+    this.options = options;
+  }
+
+  get width(): number {
+    return this.document.page.width - 2 * PAGE_MARGIN;
+  }
+
+  addPage(): void {
+    if (this.pageNumber > 0) this.drawFooter();
+    this.document.addPage();
+    this.pageNumber++;
+    this.hasMissingCharacter = false;
+    this.y = CONTENT_TOP;
+    const box = { x: this.left, y: HEADER_TOP + 4, width: this.width };
+    drawLogo(this.document, this.left, HEADER_TOP, LOGO_SIZE);
+    this.drawText('Aftermark', TEXT_STYLES.heading, {
+      ...box,
+      x: box.x + LOGO_SIZE + 6,
+      y: box.y - 2,
+    });
+    this.drawText(this.options.headerText, TEXT_STYLES.muted, { ...box, align: 'right' });
+  }
+
+  /** Starts a new page unless `height` fits on this one. Returns whether it did. */
+  ensureSpace(height: number): boolean {
+    const isFull = this.y + height > this.document.page.height - FOOTER_HEIGHT;
+    if (isFull) this.addPage();
+    return isFull;
+  }
+
+  measureText(text: string, style: TextStyle): number {
+    return this.document
+      .font(style.font, style.size)
+      .widthOfString(toPrintableText(text, this.fonts[style.font]), {
+        characterSpacing: style.letterSpacing,
+      });
+  }
+
+  /** Breaks `text` at spaces, and inside a word only when the word exceeds `width`. */
+  wrapText(text: string, style: TextStyle, width: number): string[] {
+    const isFitting = (line: string): boolean => this.measureText(line, style) <= width;
+    if (isFitting(text)) return [text];
+    const lines: string[] = [];
+    let line = '';
+    for (const word of text.trim().split(/\s+/)) {
+      const [firstPart, ...otherParts] = isFitting(word) ? [word] : [...word.normalize()];
+      for (const part of [line ? ` ${firstPart}` : firstPart!, ...otherParts]) {
+        if (isFitting(line + part)) {
+          line += part;
+        } else {
+          lines.push(line);
+          line = part.trimStart();
+        }
+      }
+    }
+    return [...lines, line];
+  }
+
+  /** Draws one line, in a smaller size when it exceeds the box. */
+  drawText(text: string, style: TextStyle, { x, y, width, align = 'left' }: TextBox): void {
+    const textWidth = this.measureText(text, style);
+    const size = style.size * Math.min(1, width / textWidth);
+    const offset = Math.max(0, width - textWidth) * ALIGNMENT_FRACTIONS[align];
+    this.drawLines([text], { ...style, size }, x + offset, y + style.size - size);
+  }
+
+  /** Returns the height of the lines. */
+  drawLines(lines: string[], style: TextStyle, x: number, y: number): number {
+    const lineHeight = getLineHeight(style);
+    this.document.font(style.font, style.size).fillColor(style.color);
+    lines.forEach((line, index) => {
+      const text = toPrintableText(line, this.fonts[style.font]);
+      this.hasMissingCharacter ||= text.includes(MISSING_CHARACTER_MARK);
+      this.document.text(text, x, y + index * lineHeight, {
+        lineBreak: false,
+        characterSpacing: style.letterSpacing,
+      });
+    });
+    return lines.length * lineHeight;
+  }
+
+  /** Writes text of any length at `y`, keeping its line breaks and continuing on further pages. */
+  writeParagraphs(text: string, style: TextStyle): void {
+    for (const paragraph of text.split(/[\r\n]+/)) {
+      for (const line of this.wrapText(paragraph, style, this.width)) {
+        this.ensureSpace(getLineHeight(style));
+        this.y += this.drawLines([line], style, this.left, this.y);
+      }
+    }
+  }
+
+  drawRule(color = LIGHT_PALETTE.border, y = this.y): void {
+    this.document.rect(this.left, y - RULE_WIDTH, this.width, RULE_WIDTH).fill(color);
+  }
+
+  /** Yields the finished pages, and lets other requests run. */
+  async *flushPages(): FileContent {
+    while (this.document.readableLength > 0) yield this.document.read();
+    await setImmediate();
+  }
+
+  async *endDocument(): FileContent {
+    this.drawFooter();
+    this.document.end();
+    yield* this.document;
+  }
+
+  private drawFooter(): void {
+    const { note } = TEXT_STYLES;
+    const box = {
+      x: this.left,
+      y: this.document.page.height - FOOTER_HEIGHT + 16,
+      width: this.width,
+    };
+    const truncateText = (text: string, width: number): string => {
+      const [firstLine = '', ...otherLines] = this.wrapText(text, note, width);
+      return otherLines.length > 0 ? `${firstLine}…` : firstLine;
+    };
+    const location = [truncateText(this.sectionName, this.width / 5), `Page ${this.pageNumber}`];
+    this.drawRule(LIGHT_PALETTE.border, box.y - 6);
+    this.drawText(truncateText(this.options.footerText, (this.width * 2) / 3), note, box);
+    this.drawText(location.filter(Boolean).join(' · '), note, { ...box, align: 'right' });
+    if (this.hasMissingCharacter)
+      this.drawText(MISSING_CHARACTER_NOTE, note, { ...box, y: box.y + getLineHeight(note) });
+  }
+}
+
+export async function createPdfWriter(options: PdfOptions): Promise<PdfWriter> {
+  const [{ default: PdfDocument }, fonts] = await Promise.all([import('pdfkit'), loadFonts()]);
+  const document = new PdfDocument({
+    size: 'LETTER',
+    layout: options.layout,
+    margin: 0,
+    autoFirstPage: false,
+    fontLayoutCache: false,
+    pdfVersion: '1.7',
+    lang: 'en-US',
+    displayTitle: true,
+    info: { Title: options.title, Creator: 'Aftermark', CreationDate: new Date(options.createdAt) },
+  });
+  // PDFKit accepts a fontkit font, which its type declarations omit.
+  for (const [name, font] of Object.entries(fonts))
+    document.registerFont(name, font as unknown as Buffer);
+  const writer = new PdfWriter(document, fonts, options);
+  writer.addPage();
+  return writer;
+}

@@ -1,0 +1,86 @@
+import { LIGHT_PALETTE, type TableColumn } from '@aftermark/domain';
+import { getLineHeight, TEXT_STYLES, type TextStyle } from './pdfStyles';
+import type { PdfWriter } from './PdfWriter';
+
+export const CELL_PADDING_X = 4;
+const CELL_PADDING_Y = 3;
+const MARKER = { radius: 2.75, width: 10 };
+export const ROW_HEIGHT = getLineHeight(TEXT_STYLES.body) + 2 * CELL_PADDING_Y - 1;
+
+export interface SizedColumn extends TableColumn {
+  width: number;
+}
+
+export interface Cell {
+  text: string;
+  style: TextStyle;
+  /** The color of a dot before the text. */
+  markerColor?: string;
+}
+
+export interface RowLayout {
+  height: number;
+  /** Draws the row at the writer's `y` and moves below it. */
+  drawRow(backgroundColor?: string): void;
+}
+
+/** Scales the widths of `columns` so that they fill the page. */
+export function fitColumns<Column extends SizedColumn>(
+  writer: PdfWriter,
+  columns: Column[],
+): Column[] {
+  const scale = writer.width / columns.reduce((sum, { width }) => sum + width, 0);
+  return columns.map(column => ({ ...column, width: column.width * scale }));
+}
+
+/** Text wraps and is never truncated. Numbers stay on one line, aligned to the right. */
+export function layOutRow(writer: PdfWriter, columns: SizedColumn[], cells: Cell[]): RowLayout {
+  let columnLeft = writer.left;
+  const boxes = cells.map((cell, index) => {
+    const column = columns[index]!;
+    const indent = cell.markerColor ? MARKER.width : 0;
+    const x = columnLeft + CELL_PADDING_X + indent;
+    const width = column.width - 2 * CELL_PADDING_X - indent;
+    columnLeft += column.width;
+    return {
+      cell,
+      x,
+      width,
+      lines: column.type === 'text' ? writer.wrapText(cell.text, cell.style, width) : null,
+    };
+  });
+  const lineCount = Math.max(...boxes.map(({ lines }) => lines?.length ?? 1));
+  const height = ROW_HEIGHT + (lineCount - 1) * getLineHeight(TEXT_STYLES.body);
+
+  return {
+    height,
+    drawRow(backgroundColor) {
+      const { document, y: top } = writer;
+      if (backgroundColor)
+        document.rect(writer.left, top, writer.width, height).fill(backgroundColor);
+      for (const {
+        cell: { text, style, markerColor },
+        x,
+        width,
+        lines,
+      } of boxes) {
+        const y = top + CELL_PADDING_Y + (TEXT_STYLES.body.size - style.size) / 2;
+        if (markerColor) {
+          document
+            .circle(x - MARKER.width + MARKER.radius, top + ROW_HEIGHT / 2, MARKER.radius)
+            .fill(markerColor);
+        }
+        if (lines) writer.drawLines(lines, style, x, y);
+        else writer.drawText(text, style, { x, y, width, align: 'right' });
+      }
+      writer.y += height;
+      writer.drawRule();
+    },
+  };
+}
+
+export function drawHeaderRow(writer: PdfWriter, columns: SizedColumn[]): void {
+  const cells = columns.map(({ header }) => ({ text: header, style: TEXT_STYLES.columnHeader }));
+  layOutRow(writer, columns, cells).drawRow();
+  writer.drawRule(LIGHT_PALETTE.inputBorder);
+}

@@ -1,0 +1,89 @@
+import {
+  formatCell,
+  getRowColumns,
+  LIGHT_PALETTE,
+  type ReportTable,
+  type TableColumn,
+  type TableRow,
+} from '@aftermark/domain';
+import { writeHeading } from './pdfBlocks';
+import { SECTION_GAP, TEXT_STYLES } from './pdfStyles';
+import type { PdfWriter } from './PdfWriter';
+import {
+  CELL_PADDING_X,
+  drawHeaderRow,
+  fitColumns,
+  layOutRow,
+  ROW_HEIGHT,
+  type Cell,
+  type SizedColumn,
+} from './tableRows';
+
+/** A table of up to this many rows is not split between pages. */
+const UNSPLIT_ROW_COUNT = 14;
+const MINIMUM_ROWS_BEFORE_SPLIT = 4;
+const MAXIMUM_TEXT_WIDTH = 96;
+/** Spare width goes to the columns after the first, up to this much each; the first gets the rest. */
+const MAXIMUM_EXTRA_WIDTH = 14;
+/** Tables with few columns share one width for their numbers, so that they align on the page. */
+const NARROW_TABLE = { maximumColumnCount: 4, numberWidth: 72 };
+
+function toCells(columns: TableColumn[], row: TableRow): Cell[] {
+  return getRowColumns(columns, row).map((column, index) => {
+    const value = row.cells[index] ?? null;
+    const style = value ? TEXT_STYLES.body : TEXT_STYLES.muted;
+    return { text: formatCell(value, column), style: row.isTotal ? TEXT_STYLES.strong : style };
+  });
+}
+
+function sizeColumns(writer: PdfWriter, columns: TableColumn[], rows: Cell[][]): SizedColumn[] {
+  const minimumWidth =
+    columns.length <= NARROW_TABLE.maximumColumnCount ? NARROW_TABLE.numberWidth : 0;
+  const widths = columns.map(({ header, type }, index) => {
+    const contentWidth = rows.reduce(
+      (width, cells) =>
+        Math.max(width, writer.measureText(cells[index]!.text, cells[index]!.style)),
+      Math.max(minimumWidth, writer.measureText(header, TEXT_STYLES.columnHeader)),
+    );
+    return (
+      Math.ceil(type === 'text' ? Math.min(contentWidth, MAXIMUM_TEXT_WIDTH) : contentWidth) +
+      2 * CELL_PADDING_X
+    );
+  });
+  const spareWidth = Math.max(
+    0,
+    widths.reduce((rest, width) => rest - width, writer.width),
+  );
+  const extraWidth = Math.min(MAXIMUM_EXTRA_WIDTH, spareWidth / columns.length);
+  const firstExtraWidth = spareWidth - extraWidth * (columns.length - 1);
+  return fitColumns(
+    writer,
+    columns.map((column, index) => ({
+      ...column,
+      width: widths[index]! + (index === 0 ? firstExtraWidth : extraWidth),
+    })),
+  );
+}
+
+export function writeReportTable(writer: PdfWriter, table: ReportTable): void {
+  const cellRows = table.rows.map(row => toCells(table.columns, row));
+  const columns = sizeColumns(writer, table.columns, cellRows);
+  const layouts = cellRows.map(cells => layOutRow(writer, columns, cells));
+  const leadingRows =
+    layouts.length <= UNSPLIT_ROW_COUNT ? layouts : layouts.slice(0, MINIMUM_ROWS_BEFORE_SPLIT);
+
+  writeHeading(
+    writer,
+    table,
+    leadingRows.reduce((sum, { height }) => sum + height, ROW_HEIGHT),
+  );
+  drawHeaderRow(writer, columns);
+  layouts.forEach(({ height, drawRow }, index) => {
+    if (writer.ensureSpace(height)) {
+      writeHeading(writer, { title: `${table.title}, continued` }, 0);
+      drawHeaderRow(writer, columns);
+    }
+    drawRow(table.rows[index]!.isTotal ? LIGHT_PALETTE.inset : undefined);
+  });
+  writer.y += SECTION_GAP;
+}
