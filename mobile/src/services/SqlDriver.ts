@@ -9,6 +9,6 @@ export interface SqlConnection {
 
 export interface SqlDriver {
   hasDatabase(fileName: string): Promise<boolean>;
-  /** Opens the encrypted database, creating the file when it does not exist. */
+  /** Creates the file when it does not exist. `encryptionKey` is 32 bytes in hexadecimal. */
   openDatabase(fileName: string, encryptionKey: string): Promise<SqlConnection>;
 }

@@ -11,3 +11,5 @@ declare class TextDecoder {
 }
 
 declare function btoa(binaryText: string): string;
+
+declare const performance: { now(): number };

@@ -1,0 +1,43 @@
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+
+const BUNDLE_FILE_PATTERN = /^app:\/\/\/(index\.android\.bundle|main\.jsbundle)$/;
+
+/** `Error.stack` starts with the message, and the parser can take a line of it for a frame. */
+function redactFrames(frames: StackFrame[], message: string): StackFrame[] {
+  return frames
+    .filter(({ filename = '', colno }) => BUNDLE_FILE_PATTERN.test(filename) && colno !== undefined)
+    .map(({ filename, lineno, colno, in_app, function: functionName = '' }) => ({
+      filename,
+      lineno,
+      colno,
+      in_app,
+      function: message.includes(functionName) ? undefined : functionName,
+    }));
+}
+
+function redactException({ type, value = '', mechanism, stacktrace }: Exception): Exception {
+  return {
+    type,
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+    stacktrace: stacktrace?.frames && { frames: redactFrames(stacktrace.frames, value) },
+  };
+}
+
+/** Copies an allowlist of fields. It omits the error's message, which can quote any value. */
+export function redactEvent(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, platform, level, release, dist, environment, sdk } = event;
+  return {
+    type,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    dist,
+    environment,
+    sdk,
+    user: { id: event.user?.id },
+    tags: { organizationId: event.tags?.organizationId, operation: event.tags?.operation },
+    exception: { values: event.exception?.values?.map(redactException) },
+  };
+}
