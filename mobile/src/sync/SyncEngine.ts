@@ -1,3 +1,4 @@
+import { setUploadingPhoto } from '../repositories/photoUploadRepository';
 import { readState, writeState } from '../repositories/stateRepository';
 import type { SyncFailure, SyncStatus } from '../types/sync';
 import { getTimestamp } from '../utils/getTimestamp';
@@ -39,6 +40,10 @@ export async function createSyncEngine(
   onStatusChange: (status: SyncStatus) => void,
 ): Promise<SyncEngine> {
   const { database, services } = context;
+  // Clears the mark that a killed process left. A full disk must not prevent the start-up.
+  await database
+    .runTransaction(transaction => setUploadingPhoto(transaction, null))
+    .catch((error: unknown) => services.errorReporter.reportError(error, 'sync.start'));
   const stopController = new AbortController();
   const cycle = createCycleContext(context, stopController.signal);
   let status: SyncStatus = {
