@@ -1,17 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { ApiClient } from '@aftermark/api-client';
-import { getDistanceM, type AssessmentWriteInput } from '@aftermark/domain';
+import type { AssessmentWriteInput } from '@aftermark/domain';
 import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
 import type { DemoAddress } from './demoCounty';
 import { generateDemoFields } from './demoFields';
-import { DEMO_START_POSITION } from './demoPositions';
+import { planVisits, type Visit } from './planVisits';
 import type { SamplePhotoSource } from './samplePhotos';
 
 export const SURVEY_DURATION_MS = 52 * 3_600_000;
-const FLOOD_REACH_M = 270;
-const UNASSESSED_RADIUS_M = 40;
-const VISITS_PER_ROUTE = 14;
-const SECOND_VISIT_INTERVAL = 80;
 const PHOTO_CAPTIONS = ['Front', 'Water line', 'Interior'];
 const RETURN_COMMENTS = [
   'The water line looks higher than the outlets. Please measure it.',
@@ -27,13 +23,6 @@ export interface DemoSurvey {
   getSamplePhoto: SamplePhotoSource;
 }
 
-interface Visit {
-  address: DemoAddress;
-  assessorIndex: number;
-  /** 0 at the start of the survey and 1 now. */
-  progress: number;
-}
-
 /** Adds a JPEG comment segment, because records that share a photo hash are flagged as duplicates. */
 function addJpegComment(jpeg: Buffer, comment: string): Buffer<ArrayBuffer> {
   const segmentHeader = Buffer.from([0xff, 0xfe, 0, comment.length + 2]);
@@ -43,40 +32,6 @@ function addJpegComment(jpeg: Buffer, comment: string): Buffer<ArrayBuffer> {
     Buffer.from(comment),
     jpeg.subarray(2),
   ]);
-}
-
-function planVisits(random: RandomGenerator, addresses: DemoAddress[]): Visit[] {
-  const damagedAddresses = addresses.filter(
-    address =>
-      address.riverDistanceM < FLOOD_REACH_M &&
-      getDistanceM(address, DEMO_START_POSITION) > UNASSESSED_RADIUS_M &&
-      random.getFraction() < 0.8,
-  );
-  const routeStarts = damagedAddresses.map(() => random.getFraction() * 0.95);
-  return damagedAddresses
-    .flatMap((address, index): Visit[] => {
-      const assessorIndex = Math.floor(index / VISITS_PER_ROUTE);
-      const routeStart = assessorIndex % 9 === 8 ? 0.95 : routeStarts[assessorIndex]!;
-      const visit = {
-        address,
-        assessorIndex,
-        progress: routeStart + (0.05 * (index % VISITS_PER_ROUTE)) / VISITS_PER_ROUTE,
-      };
-      if (index % SECOND_VISIT_INTERVAL !== SECOND_VISIT_INTERVAL / 2) return [visit];
-      const retypedAddress = {
-        ...address,
-        street: address.street.replace(/St$/, 'Street').replace(/Rd$/, 'Road'),
-      };
-      return [
-        visit,
-        {
-          address: retypedAddress,
-          assessorIndex: assessorIndex + 1,
-          progress: (visit.progress + 3) / 4,
-        },
-      ];
-    })
-    .sort((left, right) => left.progress - right.progress);
 }
 
 async function recordVisit(
@@ -126,6 +81,19 @@ async function recordVisit(
     await assessor.uploadPhoto({ params: { id: entry.id }, body: formData });
   }
 
+  if (progress > 0.9 && random.getFraction() < 0.12) {
+    await assessor.saveAssessment({
+      params,
+      body: {
+        ...body,
+        version,
+        mutationId: randomUUID(),
+        status: 'draft',
+        statusEvents: undefined,
+      },
+    });
+  }
+
   if (progress > 0.6 || random.getFraction() < 0.15) return;
   const isReturned = random.getFraction() < 0.06;
   await survey.reviewer.reviewAssessment({
@@ -136,7 +104,7 @@ async function recordVisit(
   });
 }
 
-/** Sends a survey of the flooded `addresses` through the API, with photos, reviews and second visits. */
+/** Sends a survey of the flooded `addresses` through the API, with photos, withdrawals and reviews. */
 export async function seedAssessments(survey: DemoSurvey, addresses: DemoAddress[]): Promise<void> {
   const random = createRandomGenerator(2);
   for (const visit of planVisits(random, addresses)) await recordVisit(survey, random, visit);

@@ -15,6 +15,8 @@ import { seedAssessments, SURVEY_DURATION_MS } from './seedAssessments';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
 export const DEMO_ORGANIZATION_NAME = 'Alder County Emergency Management';
+/** Some houses are missing from the county's file, so that there are addresses to verify. */
+const UNLISTED_ADDRESS_INTERVAL = 130;
 
 /** Real files that replace the generated data. */
 export interface DemoSources {
@@ -57,6 +59,16 @@ async function seedDevices(assessors: ApiClient[]): Promise<void> {
   }
 }
 
+/** The server stamps receipts with its own clock, so the survey's history is set afterwards. */
+async function backdateReceipts(pool: Pool): Promise<void> {
+  await pool.query(
+    'UPDATE assessments SET received_at = submitted_at WHERE submitted_at IS NOT NULL',
+  );
+  await pool.query(
+    "UPDATE devices SET last_sync_at = now() - unsent_photo_count * interval '55 minutes'",
+  );
+}
+
 export async function seedDemo(options: SeedOptions): Promise<void> {
   const { id: organizationId } = await insertOrganization(options.pool, {
     name: DEMO_ORGANIZATION_NAME,
@@ -84,7 +96,10 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   }
 
   const addresses = generateDemoAddresses();
-  await importDemoAddresses(options.pool, organizationId, addresses);
+  const listedAddresses = addresses.filter(
+    (_address, index) => index % UNLISTED_ADDRESS_INTERVAL > 0,
+  );
+  await importDemoAddresses(options.pool, organizationId, listedAddresses);
   const municipalityIdsByName = await seedMunicipalities(options.pool, admin);
   await seedAssessments(
     {
@@ -97,4 +112,5 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
     addresses,
   );
   await seedDevices(clients.assessor);
+  await backdateReceipts(options.pool);
 }
