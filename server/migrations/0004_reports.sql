@@ -13,7 +13,9 @@ CREATE TABLE reports (
 -- The street sheet of a report. report_id has no foreign key, which would cost a trigger call per row.
 CREATE TABLE report_rows (
   report_id uuid NOT NULL,
+  -- Orders by street and house number.
   row_index integer NOT NULL,
+  municipality_id uuid NOT NULL,
   municipality_name text NOT NULL,
   street text NOT NULL,
   unit text,

@@ -22,7 +22,7 @@ export const REPORT_TOTAL_LABELS: Record<ReportTotalName, string> = {
   sbaInsuranceUnknown: `${SBA_LOSS_PERCENT}% or more, insurance unknown`,
   unreviewed: 'Not yet reviewed',
   duplicates: 'Duplicates left out',
-  excluded: 'Excluded records left out',
+  excluded: 'Records excluded',
   addressesToVerify: 'Addresses to verify',
   withoutValue: 'Records without a value',
   outstandingPhotos: 'Photos outstanding',
@@ -68,7 +68,7 @@ export function buildTotalsTable(area: ReportArea): ReportTable {
 export function buildSbaTable(area: ReportArea): ReportTable {
   return {
     title: 'SBA estimate',
-    note: `The Small Business Administration looks for 25 homes or businesses in a county, each with an uninsured loss of ${SBA_LOSS_PERCENT}% or more (13 CFR 123.3). Field records give only an estimate.`,
+    note: `The threshold is 25 homes or businesses in a county, each with an uninsured loss of ${SBA_LOSS_PERCENT}% or more (13 CFR 123.3). These are estimates.`,
     ...tabulateTotals(area, SBA_TOTAL_NAMES),
   };
 }
@@ -76,7 +76,7 @@ export function buildSbaTable(area: ReportArea): ReportTable {
 export function buildQualityTable(area: ReportArea): ReportTable {
   return {
     title: 'Data quality',
-    note: 'A record without a value counts as a property and adds nothing to the loss.',
+    note: 'Duplicates and excluded records are in no total. A record without a value counts, and adds no loss.',
     ...tabulateTotals(area, QUALITY_TOTAL_NAMES),
   };
 }

@@ -156,7 +156,7 @@ export function buildPublicDamageTable(report: ReportContent, area: ReportArea):
   });
   return {
     title: 'Public damage',
-    note: `${PUBLIC_ASSISTANCE_CATEGORIES.map(formatPublicAssistanceCategory).join('. ')}.`,
+    note: `Estimated loss by Public Assistance category. ${PUBLIC_ASSISTANCE_CATEGORIES.map(formatPublicAssistanceCategory).join('. ')}.`,
     columns: [
       ...createColumns('text', 'Municipality'),
       ...createColumns('money', ...PUBLIC_ASSISTANCE_CATEGORIES, 'Uncategorized', 'Total'),

@@ -22,11 +22,11 @@ interface Dimensions {
 }
 
 /** sharp is imported on demand, because it adds about 17 MiB and a typical upload does not need it. */
-async function openImage(filePath: string, options: SharpOptions): Promise<Sharp> {
+async function openImage(pathOrBytes: string | Buffer, options: SharpOptions): Promise<Sharp> {
   const { default: sharp } = await import('sharp');
   // Each file is read once, so the operation cache would only hold memory and file descriptors.
   sharp.cache(false);
-  return sharp(filePath, options);
+  return sharp(pathOrBytes, options);
 }
 
 function throwInvalidJpeg(): never {

@@ -57,7 +57,7 @@ export function createReportHandlers(
     downloadReport: ({ session, params, query: { format }, response }) =>
       sendDownload({ session, response }, async spoolRows => {
         const report = requireFound(await findReport(pool, session.user.orgId, params.id));
-        const rows = await spoolRows<ReportRow>(buildReportRowQuery(report.id));
+        const rows = await spoolRows<ReportRow>(buildReportRowQuery(report));
         return {
           ...NO_DISCLOSURE,
           incidentId: report.incident.id,

@@ -9,15 +9,16 @@ import {
   buildTotalsTable,
   describeHazard,
   describePerilInsurance,
+  formatCell,
   formatCount,
   formatInteger,
   type Report,
   type ReportArea,
+  type ReportTable,
 } from '@aftermark/domain';
 import type { FileContent } from '../exports/downloadSender';
 import { formatZonedTime } from '../exports/formatZonedTime';
-import { writeFacts, writeTitle, writeTotalTiles } from '../exports/pdf/pdfBlocks';
-import { SECTION_GAP, TEXT_STYLES } from '../exports/pdf/pdfStyles';
+import { writeFacts, writeHeading, writeTitle, writeTotalTiles } from '../exports/pdf/pdfBlocks';
 import { createPdfWriter, type PdfWriter } from '../exports/pdf/PdfWriter';
 import { writeReportTable } from '../exports/pdf/writeReportTable';
 import { writeStreetSheet } from '../exports/pdf/writeStreetSheet';
@@ -26,11 +27,23 @@ import type { ReportRow } from './reportQueries';
 import { STREET_SHEET_COLUMNS } from './streetSheetColumns';
 
 const TITLE = 'Initial Damage Assessment';
+/** Heights in points that must fit on a page: below a heading, and for the side-by-side tables. */
+const LEADING_CONTENT_HEIGHT = 80;
+const QUALITY_TABLE_HEIGHT = 165;
 
 /** Names the current and the following pages in the footer and in the document's outline. */
 function startSection(writer: PdfWriter, name: string): void {
   writer.sectionName = name;
   writer.document.outline.addItem(name);
+}
+
+function writeTableAsFacts(writer: PdfWriter, table: ReportTable): void {
+  const facts = table.rows.map(({ cells: [label, value = null], valueType = 'integer' }) => [
+    label,
+    [formatCell(value, { type: valueType })],
+  ]);
+  writeHeading(writer, table, LEADING_CONTENT_HEIGHT);
+  writeFacts(writer, Object.fromEntries(facts));
 }
 
 function writeArea(writer: PdfWriter, report: Report, area: ReportArea): void {
@@ -41,18 +54,34 @@ function writeArea(writer: PdfWriter, report: Report, area: ReportArea): void {
     counted: `${formatInteger(totals.duplicates + totals.excluded)} left out`,
     estimatedLoss: `${formatCount(totals.withoutValue, 'record')} without a value`,
   });
-  const tables = [
-    buildSummaryTable(area),
-    isJurisdiction && buildMunicipalityTable(report),
-    buildHomesTable(area, hazardType, 'primary'),
-    buildHomesTable(area, hazardType, 'non_primary'),
-    buildPublicDamageTable(report, area),
-    isJurisdiction && buildPerCapitaTable(report),
-    buildSbaTable(area),
-    buildQualityTable(area),
-    changes && buildTotalsTable(area),
-  ];
-  for (const table of tables) if (table) writeReportTable(writer, table);
+  writeReportTable(writer, buildSummaryTable(area));
+  if (isJurisdiction) writeReportTable(writer, buildMunicipalityTable(report));
+  writeReportTable(writer, buildHomesTable(area, hazardType, 'primary'));
+  writeReportTable(writer, buildHomesTable(area, hazardType, 'non_primary'));
+  writeReportTable(writer, buildPublicDamageTable(report, area));
+  if (isJurisdiction) writeTableAsFacts(writer, buildPerCapitaTable(report));
+  writer.ensureSpace(QUALITY_TABLE_HEIGHT);
+  writer.writeSideBySide([
+    () => writeReportTable(writer, buildSbaTable(area)),
+    () => writeReportTable(writer, buildQualityTable(area)),
+  ]);
+  if (changes) writeReportTable(writer, buildTotalsTable(area));
+}
+
+/** Returns a function that reads the next `rowCount` rows of `spool`. */
+function createRowReader(
+  spool: RowSpool<ReportRow>,
+): (rowCount: number) => AsyncIterable<ReportRow[]> {
+  const batches = spool.readBatches();
+  let bufferedRows: ReportRow[] = [];
+  return async function* readRows(rowCount) {
+    for (let remainingCount = rowCount; remainingCount > 0;) {
+      if (bufferedRows.length === 0) bufferedRows = (await batches.next()).value;
+      const batch = bufferedRows.splice(0, remainingCount);
+      remainingCount -= batch.length;
+      yield batch;
+    }
+  };
 }
 
 /** Depends only on the stored report, so each download has the same content. */
@@ -78,22 +107,17 @@ export async function* renderReportPdf(report: Report, rows: RowSpool<ReportRow>
   });
   writeArea(writer, report, jurisdiction);
 
+  const readRows = createRowReader(rows);
   for (const municipality of municipalities) {
+    const { counted } = municipality.totals;
+    const note = `${formatCount(counted, 'counted record')}, by street and house number. ${describePerilInsurance(incident.hazardType)}`;
     writer.addPage();
     yield* writer.flushPages();
     startSection(writer, municipality.name);
-    writeTitle(writer, 'Municipality', municipality.name);
+    writeTitle(writer, jurisdiction.name, municipality.name);
     writeArea(writer, report, municipality);
+    writeHeading(writer, { title: 'Street sheet', note }, LEADING_CONTENT_HEIGHT);
+    yield* writeStreetSheet(writer, STREET_SHEET_COLUMNS, readRows(counted));
   }
-
-  writer.addPage();
-  startSection(writer, 'Street sheet');
-  writeTitle(writer, jurisdiction.name, 'Street sheet');
-  writer.writeParagraphs(
-    `${formatCount(rows.rowCount, 'counted record')}, by street and house number. ${describePerilInsurance(incident.hazardType)}`,
-    TEXT_STYLES.muted,
-  );
-  writer.y += SECTION_GAP / 2;
-  yield* writeStreetSheet(writer, STREET_SHEET_COLUMNS, rows.readBatches());
   yield* writer.endDocument();
 }

@@ -44,9 +44,10 @@ export async function snapshotRecords(
 ): Promise<ReportGroup[]> {
   const { rows } = await transaction.query<ReportGroup>(
     `WITH street_sheet AS (
-       INSERT INTO report_rows (report_id, row_index, municipality_name, street, unit, postal_code,
-         structure_type, dwelling_type, designation, water_depth_inches, insurance, estimated_loss)
-       SELECT $2, row_number() OVER (ORDER BY municipalities.name, address_sort_key, arrival_order),
+       INSERT INTO report_rows (report_id, row_index, municipality_id, municipality_name, street, unit,
+         postal_code, structure_type, dwelling_type, designation, water_depth_inches, insurance,
+         estimated_loss)
+       SELECT $2, row_number() OVER (ORDER BY address_sort_key, arrival_order), municipality_id,
          municipalities.name, street, unit, postal_code, structure_type, dwelling_type, designation,
          water_depth_inches, ${getInsuranceColumn(incident)}, estimated_loss
        FROM assessments JOIN municipalities ON municipalities.id = assessments.municipality_id
@@ -112,14 +113,16 @@ export async function listReports(
   return rows;
 }
 
-export function buildReportRowQuery(reportId: string): SpoolQuery {
+/** Selects the street sheet in the order of the report's municipalities. */
+export function buildReportRowQuery(report: Report): SpoolQuery {
   return {
     fields: Object.entries(ROW_PARSERS).map(([name, parseText]) => ({
       name,
       expression: toColumnName(name),
       parseText,
     })),
-    source: 'FROM report_rows WHERE report_id = $1 ORDER BY row_index',
-    values: [reportId],
+    source: `FROM report_rows WHERE report_id = $1
+      ORDER BY array_position($2::uuid[], municipality_id), row_index`,
+    values: [report.id, report.municipalities.map(({ id }) => id)],
   };
 }

@@ -62,9 +62,10 @@ function writeSectionHeading(writer: PdfWriter, title: string): void {
 function writeFieldRow(writer: PdfWriter, fields: FieldDescription[]): void {
   const { note, body, muted } = TEXT_STYLES;
   const pitch = (writer.width + FIELD_GAP) / FIELDS_PER_ROW;
-  const valueLines = fields.map(({ value }) =>
-    writer.wrapText(value ?? NOT_RECORDED_LABEL, body, pitch - FIELD_GAP),
-  );
+  const valueLines = fields.map(({ value }, index) => {
+    const columnSpan = index === fields.length - 1 ? FIELDS_PER_ROW - index : 1;
+    return writer.wrapText(value ?? NOT_RECORDED_LABEL, body, columnSpan * pitch - FIELD_GAP);
+  });
   const height =
     getLineHeight(note) + getLineHeight(body) * Math.max(...valueLines.map(lines => lines.length));
   writer.ensureSpace(height);

@@ -4,7 +4,14 @@ import { setImmediate } from 'node:timers/promises';
 import type { FileContent } from '../downloadSender';
 import { drawLogo } from './drawLogo';
 import { loadFonts, MISSING_CHARACTER_MARK, toPrintableText, type FontName } from './fonts';
-import { getLineHeight, PAGE_MARGIN, RULE_WIDTH, TEXT_STYLES, type TextStyle } from './pdfStyles';
+import {
+  getLineHeight,
+  PAGE_MARGIN,
+  RULE_WIDTH,
+  SECTION_GAP,
+  TEXT_STYLES,
+  type TextStyle,
+} from './pdfStyles';
 
 const HEADER_TOP = 30;
 const LOGO_SIZE = 18;
@@ -33,7 +40,8 @@ const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 /** A Letter-size document with a running header and footer, written from top to bottom. */
 export class PdfWriter {
   readonly document: PDFKit.PDFDocument;
-  readonly left = PAGE_MARGIN;
+  left = PAGE_MARGIN;
+  width = 0;
   /** The top of the page's unused space. */
   y = CONTENT_TOP;
   /** Printed before the page number. */
@@ -49,13 +57,10 @@ export class PdfWriter {
     this.options = options;
   }
 
-  get width(): number {
-    return this.document.page.width - 2 * PAGE_MARGIN;
-  }
-
   addPage(): void {
     if (this.pageNumber > 0) this.drawFooter();
     this.document.addPage();
+    this.width = this.document.page.width - 2 * PAGE_MARGIN;
     this.pageNumber++;
     this.hasMissingCharacter = false;
     this.y = CONTENT_TOP;
@@ -74,6 +79,18 @@ export class PdfWriter {
     const isFull = this.y + height > this.document.page.height - FOOTER_HEIGHT;
     if (isFull) this.addPage();
     return isFull;
+  }
+
+  /** Runs each function in its own column. Their content must fit on the current page. */
+  writeSideBySide(columnWriters: (() => void)[]): void {
+    const { left, width, y } = this;
+    const pitch = (width + SECTION_GAP) / columnWriters.length;
+    const bottoms = columnWriters.map((writeColumn, index) => {
+      Object.assign(this, { left: left + index * pitch, width: pitch - SECTION_GAP, y });
+      writeColumn();
+      return this.y;
+    });
+    Object.assign(this, { left, width, y: Math.max(...bottoms) });
   }
 
   measureText(text: string, style: TextStyle): number {

@@ -60,7 +60,7 @@ export function writeFacts(
   });
   writer.y += height;
   writer.drawRule();
-  writer.y += 14;
+  writer.y += SECTION_GAP;
 }
 
 /** Writes the dashboard's row of totals: the record count, each designation and the loss. */

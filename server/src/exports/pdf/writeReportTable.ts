@@ -22,11 +22,10 @@ import {
 /** A table of up to this many rows is not split between pages. */
 const UNSPLIT_ROW_COUNT = 14;
 const MINIMUM_ROWS_BEFORE_SPLIT = 4;
+const MINIMUM_CONTENT_WIDTH = 26;
 const MAXIMUM_TEXT_WIDTH = 96;
 /** Spare width goes to the columns after the first, up to this much each; the first gets the rest. */
-const MAXIMUM_EXTRA_WIDTH = 14;
-/** Tables with few columns share one width for their numbers, so that they align on the page. */
-const NARROW_TABLE = { maximumColumnCount: 4, numberWidth: 72 };
+const MAXIMUM_EXTRA_WIDTH = 18;
 
 function toCells(columns: TableColumn[], row: TableRow): Cell[] {
   return getRowColumns(columns, row).map((column, index) => {
@@ -37,13 +36,11 @@ function toCells(columns: TableColumn[], row: TableRow): Cell[] {
 }
 
 function sizeColumns(writer: PdfWriter, columns: TableColumn[], rows: Cell[][]): SizedColumn[] {
-  const minimumWidth =
-    columns.length <= NARROW_TABLE.maximumColumnCount ? NARROW_TABLE.numberWidth : 0;
   const widths = columns.map(({ header, type }, index) => {
     const contentWidth = rows.reduce(
       (width, cells) =>
         Math.max(width, writer.measureText(cells[index]!.text, cells[index]!.style)),
-      Math.max(minimumWidth, writer.measureText(header, TEXT_STYLES.columnHeader)),
+      Math.max(MINIMUM_CONTENT_WIDTH, writer.measureText(header, TEXT_STYLES.columnHeader)),
     );
     return (
       Math.ceil(type === 'text' ? Math.min(contentWidth, MAXIMUM_TEXT_WIDTH) : contentWidth) +
