@@ -136,6 +136,13 @@ CREATE TABLE photos (
 CREATE INDEX photos_assessment_index ON photos (assessment_id);
 CREATE INDEX photos_sha256_index ON photos (sha256);
 
+-- Files that a record no longer lists. A periodic task deletes those that no other record shares.
+CREATE TABLE discarded_photo_files (
+  remote_key text PRIMARY KEY,
+  sha256 text COLLATE "C" NOT NULL,
+  discarded_at timestamptz NOT NULL DEFAULT now()
+);
+
 -- A reviewer's decision on a pair. An unresolved pair has no row.
 CREATE TABLE duplicate_decisions (
   earlier_assessment_id uuid NOT NULL REFERENCES assessments,

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { access, constants, mkdir } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { format } from 'node:url';
@@ -12,14 +11,15 @@ import { closeHttpServer } from './http/closeHttpServer';
 import { createHttpServer } from './http/createHttpServer';
 import { startLiveUpdates } from './live/liveUpdates';
 import { startMailSender } from './mail/startMailSender';
-import { createMediaStore } from './photos/mediaStore';
+import { deleteDiscardedFiles } from './photos/discardedFiles';
+import { createMediaStore, type MediaStore } from './photos/mediaStore';
 import type { ServerContext } from './serverContext';
 import type { Settings } from './settings';
 import { startPeriodicTask } from './startPeriodicTask';
 
 // Hundreds of phones connect at once when a cell tower returns to service.
 const LISTEN_BACKLOG = 4_096;
-const CREDENTIAL_CLEANUP_INTERVAL_MS = 60 * 60_000;
+const CLEANUP_INTERVAL_MS = 60 * 60_000;
 
 export interface ServerOptions extends AppOptions {
   settings: Settings;
@@ -33,14 +33,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function prepareMediaDirectory(directory: string): Promise<void> {
-  try {
-    await mkdir(directory, { recursive: true, mode: 0o700 });
-    await access(directory, constants.W_OK);
-    await createMediaStore(directory).initialize();
-  } catch (cause) {
+async function openMediaStore(directory: string): Promise<MediaStore> {
+  const mediaStore = createMediaStore(directory);
+  await mediaStore.createDirectories().catch((cause: unknown) => {
     throw new Error(`MEDIA_DIRECTORY is not a writable directory: ${directory}`, { cause });
-  }
+  });
+  return mediaStore;
 }
 
 async function startListening(server: Server, { host, port }: Settings): Promise<string> {
@@ -69,7 +67,7 @@ export async function startServer({
   }
 
   try {
-    await prepareMediaDirectory(settings.mediaDirectory);
+    const mediaStore = await openMediaStore(settings.mediaDirectory);
     await assertDatabaseReachable(pool);
     await assertDatabaseMigrated(pool);
 
@@ -77,12 +75,16 @@ export async function startServer({
     cleanupSteps.push(liveUpdates.close);
 
     const mailSender = startMailSender({ pool, settings, logger });
-    const credentialCleanup = startPeriodicTask({
-      intervalMs: CREDENTIAL_CLEANUP_INTERVAL_MS,
-      run: () => deleteExpiredCredentials(pool),
-      onError: error => logger.warn({ err: error }, 'Deleting expired credentials failed'),
+    const expiredDataCleanup = startPeriodicTask({
+      intervalMs: CLEANUP_INTERVAL_MS,
+      async run(signal) {
+        await deleteExpiredCredentials(pool);
+        await mediaStore.deleteAbandonedFiles();
+        await deleteDiscardedFiles(pool, mediaStore, signal);
+      },
+      onError: error => logger.warn({ err: error }, 'Deleting expired data failed'),
     });
-    cleanupSteps.push(mailSender.stop, credentialCleanup.stop);
+    cleanupSteps.push(mailSender.stop, expiredDataCleanup.stop);
 
     const context: ServerContext = {
       pool,

@@ -7,6 +7,7 @@ import { createCandidate, getApprovalTime } from '../duplicates/candidate';
 import { updateFlags } from '../duplicates/candidateQueries';
 import { checkDuplicates } from '../duplicates/checkDuplicates';
 import { getLookupKeys } from '../duplicates/lookupKeys';
+import { discardPhotoFiles } from '../photos/discardedFiles';
 import type { ServerContext } from '../serverContext';
 import { findAssessments, type AssessmentRecord } from './assessmentQueries';
 import {
@@ -66,12 +67,33 @@ async function saveRecords(
     rows.filter(row => isStored(row.assessment.id)),
   );
   await updateFlags(transaction, affectedFlags, firstSequence);
+}
 
-  const withNewPhotoList = rows
-    .map(row => row.assessment)
+/** Replaces the photo lists that have changed, and discards the files that they no longer list. */
+async function savePhotoLists(
+  transaction: Queryable,
+  records: StoredAssessment[],
+  previousById: ReadonlyMap<string, AssessmentRecord>,
+): Promise<void> {
+  const assessments = records
+    .map(record => record.assessment)
     .filter(({ id, photos }) => photos !== previousById.get(id)?.assessment.photos);
-  await deletePhotos(transaction, withNewPhotoList.map(({ id }) => id).filter(isStored));
-  await insertPhotos(transaction, withNewPhotoList);
+  const previousPhotos = assessments.flatMap(
+    ({ id }) => previousById.get(id)?.assessment.photos ?? [],
+  );
+  await deletePhotos(
+    transaction,
+    previousPhotos.map(photo => photo.id),
+  );
+  await insertPhotos(transaction, assessments);
+
+  const listedKeys = new Set(
+    assessments.flatMap(({ photos }) => photos.map(photo => photo.remoteKey)),
+  );
+  await discardPhotoFiles(
+    transaction,
+    previousPhotos.filter(photo => !listedKeys.has(photo.remoteKey)),
+  );
 }
 
 /**
@@ -97,7 +119,9 @@ export async function changeAssessments(
     for (const result of results) {
       if (result.outcome === 'changed') changedById.set(result.record.assessment.id, result.record);
     }
-    await saveRecords(transaction, [...changedById.values()], previousById, firstSequence);
+    const changedRecords = [...changedById.values()];
+    await saveRecords(transaction, changedRecords, previousById, firstSequence);
+    await savePhotoLists(transaction, changedRecords, previousById);
     return results;
   });
   if (changedById.size > 0) notifyChanges(organizationId);

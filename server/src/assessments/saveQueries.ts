@@ -78,9 +78,9 @@ export async function updateAssessments(
   });
 }
 
-export async function deletePhotos(transaction: Queryable, assessmentIds: string[]): Promise<void> {
-  if (assessmentIds.length === 0) return;
-  await transaction.query('DELETE FROM photos WHERE assessment_id = ANY ($1)', [assessmentIds]);
+export async function deletePhotos(transaction: Queryable, photoIds: string[]): Promise<void> {
+  if (photoIds.length === 0) return;
+  await transaction.query('DELETE FROM photos WHERE id = ANY ($1)', [photoIds]);
 }
 
 export async function insertPhotos(

@@ -11,7 +11,7 @@ let mediaStore: MediaStore;
 beforeEach(async () => {
   mediaDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-media-'));
   mediaStore = createMediaStore(mediaDirectory);
-  await mediaStore.initialize();
+  await mediaStore.createDirectories();
   return () => rm(mediaDirectory, { recursive: true });
 });
 
@@ -27,13 +27,13 @@ it('reports a full disk and leaves no partial file', async () => {
   expect(await readdir(mediaDirectory, { recursive: true })).toEqual(['incoming']);
 });
 
-it("deletes abandoned temporary files at start and keeps another instance's open upload", async () => {
+it("deletes abandoned temporary files and keeps another instance's open upload", async () => {
   const temporaryDirectory = path.join(mediaDirectory, 'incoming');
   const twoHoursAgo = new Date(Date.now() - 2 * 3_600_000);
   await writeFile(path.join(temporaryDirectory, 'open'), '');
   await writeFile(path.join(temporaryDirectory, 'abandoned'), '');
   await utimes(path.join(temporaryDirectory, 'abandoned'), twoHoursAgo, twoHoursAgo);
 
-  await mediaStore.initialize();
+  await mediaStore.deleteAbandonedFiles();
   expect(await readdir(temporaryDirectory)).toEqual(['open']);
 });

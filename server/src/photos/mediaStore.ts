@@ -1,6 +1,17 @@
 import { PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
-import { access, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { createGroupCommitQueue } from '../database/groupCommit';
 import { resizeJpeg } from './jpeg';
@@ -10,16 +21,20 @@ const ABANDONED_FILE_AGE_MS = 60 * 60_000;
 
 /** The files under `MEDIA_DIRECTORY`. A file appears at its final path only when it is complete. */
 export interface MediaStore {
-  /** Creates the directories and deletes the temporary files that a killed process left. */
-  initialize(): Promise<void>;
+  /** Rejects when the media directory is not writable. */
+  createDirectories(): Promise<void>;
+  /** Deletes the temporary files that a killed process left. */
+  deleteAbandonedFiles(): Promise<void>;
   getPhotoPath(remoteKey: string): string;
-  /** Generates the thumbnail on the first call. */
-  getThumbnailPath(remoteKey: string): Promise<string>;
+  /** Generates the thumbnail on the first call. Returns `null` for a photo that cannot be decoded. */
+  readThumbnail(remoteKey: string): Promise<Buffer | null>;
   /**
    * Resolves when the photo is durable. `writeTemporaryFile` must flush the file; when it
    * rejects, nothing remains on disk.
    */
   storePhoto(remoteKey: string, writeTemporaryFile: TemporaryFileWriter): Promise<void>;
+  /** Deletes the photo and its thumbnail, if they exist. */
+  deletePhoto(remoteKey: string): Promise<void>;
 }
 
 type TemporaryFileWriter = (temporaryPath: string) => Promise<void>;
@@ -44,6 +59,8 @@ async function syncDirectory(directory: string): Promise<void> {
 export function createMediaStore(mediaDirectory: string): MediaStore {
   const temporaryDirectory = path.join(mediaDirectory, 'incoming');
   const getPhotoPath = (remoteKey: string): string => path.join(mediaDirectory, remoteKey);
+  const getThumbnailPath = (remoteKey: string): string =>
+    path.join(mediaDirectory, 'thumbnails', remoteKey);
   const flushRename = createGroupCommitQueue<void, void>({
     maximumGroupSize: Infinity,
     commitGroup: (directory, renames) => syncDirectory(directory).then(() => renames),
@@ -74,11 +91,28 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
     }
   }
 
+  async function generateThumbnail(remoteKey: string): Promise<Buffer | null> {
+    const photo = await readFile(getPhotoPath(remoteKey));
+    const thumbnail = await resizeJpeg(photo, THUMBNAIL_LONG_EDGE_PX, PHOTO_JPEG_QUALITY).catch(
+      () => null,
+    );
+    if (!thumbnail) return null;
+    await writeAtomically(getThumbnailPath(remoteKey), temporaryPath =>
+      writeFile(temporaryPath, thumbnail, { flush: true }),
+    );
+    return thumbnail;
+  }
+
   return {
     getPhotoPath,
 
-    async initialize() {
+    async createDirectories() {
+      await mkdir(mediaDirectory, { recursive: true, mode: 0o700 });
+      await access(mediaDirectory, constants.W_OK);
       await mkdir(temporaryDirectory, { recursive: true });
+    },
+
+    async deleteAbandonedFiles() {
       for (const fileName of await readdir(temporaryDirectory)) {
         const filePath = path.join(temporaryDirectory, fileName);
         // Another instance may rename the file between readdir and stat.
@@ -88,25 +122,18 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
       }
     },
 
-    async getThumbnailPath(remoteKey) {
-      const thumbnailPath = path.join(mediaDirectory, 'thumbnails', remoteKey);
-      await access(thumbnailPath).catch(async () => {
-        const bytes = await resizeJpeg(
-          getPhotoPath(remoteKey),
-          THUMBNAIL_LONG_EDGE_PX,
-          PHOTO_JPEG_QUALITY,
-        );
-        await writeAtomically(thumbnailPath, temporaryPath =>
-          writeFile(temporaryPath, bytes, { flush: true }),
-        );
-      });
-      return thumbnailPath;
-    },
+    readThumbnail: remoteKey =>
+      readFile(getThumbnailPath(remoteKey)).catch(() => generateThumbnail(remoteKey)),
 
     async storePhoto(remoteKey, writeTemporaryFile) {
       const photoPath = getPhotoPath(remoteKey);
       await writeAtomically(photoPath, writeTemporaryFile);
       await flushRename(path.dirname(photoPath));
+    },
+
+    async deletePhoto(remoteKey) {
+      await rm(getThumbnailPath(remoteKey), { force: true });
+      await rm(getPhotoPath(remoteKey), { force: true });
     },
   };
 }

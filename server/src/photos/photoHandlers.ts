@@ -5,6 +5,7 @@ import { runInTransaction } from '../database/transaction';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { RouteHandlers } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
+import { discardPhotoFiles } from './discardedFiles';
 import { assertValidJpeg } from './jpeg';
 import { buildRemoteKey, createMediaStore } from './mediaStore';
 import { findListedPhoto, saveReceipts, type PhotoReceipt } from './photoQueries';
@@ -17,7 +18,7 @@ export function createPhotoHandlers(
 ): Pick<RouteHandlers, 'uploadPhoto' | 'downloadPhoto'> {
   const { pool, settings } = context;
   const mediaStore = createMediaStore(settings.mediaDirectory);
-  const commitReceipt = createGroupCommitQueue<PhotoReceipt, boolean>({
+  const commitReceipt = createGroupCommitQueue<PhotoReceipt, string | undefined>({
     maximumGroupSize: MAX_RECEIPTS_PER_COMMIT,
     async commitGroup(organizationId, receipts) {
       const results = await runInTransaction(pool, client =>
@@ -48,16 +49,14 @@ export function createPhotoHandlers(
         await assertValidJpeg(temporaryPath, file);
       });
 
-      if (photo.remoteKey === null) {
-        const isListed = await commitReceipt(user.orgId, {
-          photoId: params.id,
-          sha256: photo.sha256,
-          remoteKey,
-        });
-        if (!isListed)
-          throw new HttpError('not_found', 'The assessment no longer lists this photo.');
-      }
-      return { remoteKey };
+      if (photo.remoteKey !== null) return { remoteKey };
+
+      const receipt = { photoId: params.id, sha256: photo.sha256, remoteKey };
+      const listedKey = await commitReceipt(user.orgId, receipt);
+      if (listedKey !== remoteKey) await discardPhotoFiles(pool, [receipt]);
+      if (!listedKey)
+        throw new HttpError('not_found', 'The assessment no longer lists this photo.');
+      return { remoteKey: listedKey };
     },
 
     async downloadPhoto({ session: { user }, params, query, response }) {
@@ -70,11 +69,10 @@ export function createPhotoHandlers(
       if (photo.remoteKey === null)
         throw new HttpError('not_found', 'This photo has not been received yet.');
 
-      const bytes = await readFile(
-        isThumbnail
-          ? await mediaStore.getThumbnailPath(photo.remoteKey)
-          : mediaStore.getPhotoPath(photo.remoteKey),
-      );
+      const bytes = await (isThumbnail
+        ? mediaStore.readThumbnail(photo.remoteKey)
+        : readFile(mediaStore.getPhotoPath(photo.remoteKey)));
+      if (!bytes) throw new HttpError('not_found', 'This photo is damaged and has no thumbnail.');
       // `no-cache` makes a browser revalidate, so a cached photo still needs a valid session.
       response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${photo.sha256}"` });
       response.type('image/jpeg').send(bytes);

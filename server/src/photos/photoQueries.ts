@@ -34,34 +34,37 @@ export async function findListedPhoto(
 
 /**
  * Marks photos as received and advances their records in the pull order, without a new version.
- * Returns for each receipt whether the record still lists that photo with that hash.
+ * Returns the stored key of each photo, which is that of its first receipt, or `undefined` when
+ * the record no longer lists the photo with that hash.
  */
 export async function saveReceipts(
   transaction: Queryable,
   organizationId: string,
   receipts: PhotoReceipt[],
-): Promise<boolean[]> {
+): Promise<(string | undefined)[]> {
   await forceIndexLookups(transaction);
   const changeSequence = await reserveChangeSequences(transaction, organizationId);
-  const { rows } = await transaction.query<{ id: string; sha256: string }>({
+  const receiptIds = receipts.map(({ photoId, sha256 }) => photoId + sha256);
+  // The receipts are not joined, because a plan for that join may scan `photos` or its hash index.
+  const { rows } = await transaction.query<{ receiptId: string; remoteKey: string }>({
     name: 'save-photo-receipts',
     text: `WITH received_photos AS (
-       UPDATE photos SET remote_key = receipts.remote_key
-       FROM unnest($1::uuid[], $2::text[], $3::text[]) AS receipts (id, sha256, remote_key)
-       WHERE photos.id = receipts.id AND photos.sha256 = receipts.sha256
-       RETURNING photos.id, photos.sha256, assessment_id
+       UPDATE photos
+       SET remote_key = coalesce(remote_key, ($3::text[])[array_position($2::text[], id || sha256)])
+       WHERE id = ANY ($1) AND id || sha256 = ANY ($2)
+       RETURNING id, sha256, remote_key, assessment_id
      ), advanced_assessments AS (
        UPDATE assessments SET change_sequence = $4
        WHERE id = ANY (ARRAY(SELECT assessment_id FROM received_photos))
      )
-     SELECT id, sha256 FROM received_photos`,
+     SELECT id || sha256 AS "receiptId", remote_key AS "remoteKey" FROM received_photos`,
     values: [
       receipts.map(receipt => receipt.photoId),
-      receipts.map(receipt => receipt.sha256),
+      receiptIds,
       receipts.map(receipt => receipt.remoteKey),
       changeSequence,
     ],
   });
-  const sha256ById = new Map(rows.map(row => [row.id, row.sha256]));
-  return receipts.map(receipt => sha256ById.get(receipt.photoId) === receipt.sha256);
+  const remoteKeysByReceiptId = new Map(rows.map(row => [row.receiptId, row.remoteKey]));
+  return receiptIds.map(receiptId => remoteKeysByReceiptId.get(receiptId));
 }

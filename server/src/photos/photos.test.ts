@@ -16,6 +16,8 @@ import {
 import { createTestJpeg, encodeUpload, uploadPhoto } from '../../../test/support/testPhotos';
 import type { TestMember, TestOrganization } from '../../../test/support/testServer';
 import { useTestServer } from '../../../test/support/useTestServer';
+import { deleteDiscardedFiles } from './discardedFiles';
+import { createMediaStore } from './mediaStore';
 
 const server = await useTestServer();
 const { mediaDirectory } = server.settings;
@@ -35,14 +37,23 @@ async function submitWithPhotos(...files: Uint8Array[]) {
   return { assessment, photoIds: assessment.photos.map(photo => photo.id) as [string, string] };
 }
 
-/** The temporary files and the current organization's photos. */
+/** The temporary files and the current organization's photos and thumbnails. */
 async function listMediaFiles(): Promise<string[]> {
   const paths = await readdir(mediaDirectory, { recursive: true });
   return paths.filter(
     filePath =>
       filePath.startsWith(`incoming${path.sep}`) ||
-      (filePath.startsWith(organization.id) && filePath.endsWith('.jpg')),
+      (filePath.includes(organization.id) && filePath.endsWith('.jpg')),
   );
+}
+
+async function runCleanupAfter(interval: string): Promise<void> {
+  await server.pool.query(
+    'UPDATE discarded_photo_files SET discarded_at = discarded_at - $1::interval',
+    [interval],
+  );
+  const { signal } = new AbortController();
+  await deleteDiscardedFiles(server.pool, createMediaStore(mediaDirectory), signal);
 }
 
 function downloadPhoto({ client }: TestMember, id: string, size?: 'thumbnail') {
@@ -183,6 +194,9 @@ describe('POST /photos/{id}', () => {
     await sendWrite(assessor, createRevision(assessment, { status: 'draft', photos: [] }));
     request.end(body.subarray(1_000));
     expect(await statusCode).toBe(404);
+
+    await runCleanupAfter('3 days');
+    expect(await listMediaFiles()).toEqual([]);
   });
 
   it("accepts only listed photos, and only from the record's creator", async () => {
@@ -247,8 +261,49 @@ describe('GET /photos/{id}', () => {
     });
   });
 
+  it('answers 404 for the thumbnail of a JPEG whose image data cannot be decoded', async () => {
+    const frameHeaderEnd = jpeg.indexOf('\xff\xc0', 0, 'latin1') + 19;
+    const bytes = Buffer.concat([jpeg.subarray(0, frameHeaderEnd), jpeg.subarray(-2)]);
+    const { photoIds } = await submitWithPhotos(bytes);
+    await uploadPhoto(assessor, photoIds[0], bytes);
+
+    await expect(downloadPhoto(assessor, photoIds[0], 'thumbnail')).rejects.toMatchObject({
+      statusCode: 404,
+    });
+  });
+
   it('says when a listed photo has not been received', async () => {
     const { photoIds } = await submitWithPhotos(jpeg);
     await expect(downloadPhoto(assessor, photoIds[0])).rejects.toThrow('not been received');
+  });
+});
+
+describe('discarded files', () => {
+  async function submitAndUpload(...files: Uint8Array[]) {
+    const { assessment, photoIds } = await submitWithPhotos(...files);
+    for (const [index, id] of photoIds.entries()) await uploadPhoto(assessor, id, files[index]!);
+    return fetchAssessment(assessor, assessment);
+  }
+
+  it('deletes a removed photo and its thumbnail after the retention interval', async () => {
+    const assessment = await submitAndUpload(jpeg, await createTestJpeg());
+    const [removedPhoto, ...photos] = assessment.photos;
+    await downloadPhoto(assessor, removedPhoto!.id, 'thumbnail');
+    await sendWrite(assessor, createRevision(assessment, { status: 'draft', photos }));
+
+    await runCleanupAfter('1 day');
+    expect(await listMediaFiles()).toHaveLength(3);
+    await runCleanupAfter('2 days');
+    expect(await listMediaFiles()).toEqual([path.normalize(photos[0]!.remoteKey!)]);
+  });
+
+  it("deletes a deleted draft's photos, except one that another record lists", async () => {
+    const assessment = await submitAndUpload(jpeg, await createTestJpeg());
+    const [sharedPhoto] = (await submitAndUpload(jpeg)).photos;
+    await sendWrite(assessor, createRevision(assessment, { status: 'draft' }));
+    await assessor.client.deleteAssessment({ params: assessment });
+
+    await runCleanupAfter('3 days');
+    expect(await listMediaFiles()).toEqual([path.normalize(sharedPhoto!.remoteKey!)]);
   });
 });
