@@ -1,7 +1,17 @@
-import { DESIGNATION_LABELS, type AssessmentFilters } from '@aftermark/domain';
+import { DESIGNATION_LABELS, type AssessmentFilters, type AssessmentFlag } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { useMunicipalityNames } from '../hooks/useMunicipalityNames';
 import { FilterSelect } from './FilterSelect';
+
+export const FLAG_LABELS: Record<AssessmentFlag, string> = {
+  likely_duplicate: 'Likely duplicate',
+  excluded: 'Excluded',
+  special_needs: 'Special needs',
+  environmental_issue: 'Environmental issue',
+  photos_outstanding: 'Photos uploading',
+  address_to_verify: 'Address to verify',
+  no_value: 'No value',
+};
 
 interface FilterProps<Name extends keyof AssessmentFilters> {
   filters: Pick<AssessmentFilters, Name>;

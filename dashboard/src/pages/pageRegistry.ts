@@ -6,6 +6,8 @@ import {
   IoCheckmarkDoneCircleOutline,
   IoCopy,
   IoCopyOutline,
+  IoDocumentText,
+  IoDocumentTextOutline,
   IoGrid,
   IoGridOutline,
   IoList,
@@ -82,6 +84,12 @@ export const PAGES: PageDefinition[] = [
       activeIcon: IoMedkit,
       getCount: summary => summary.specialNeedsCount,
     },
+  },
+  {
+    path: '/reports',
+    scope: 'incident',
+    loadComponent: async () => (await import('./reports/ReportsPage')).ReportsPage,
+    navigationItem: { label: 'Reports', icon: IoDocumentTextOutline, activeIcon: IoDocumentText },
   },
   {
     path: '/team',

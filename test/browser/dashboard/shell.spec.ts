@@ -33,6 +33,7 @@ test('fits each page on a small phone and requests nothing from another origin',
     'Review',
     'Duplicates',
     'Follow-up',
+    'Reports',
     'Team',
     'Setup',
   ]) {

@@ -2,22 +2,11 @@ import {
   STATUS_LABELS,
   STRUCTURE_TYPE_SHORT_LABELS,
   type AssessmentFilters,
-  type AssessmentFlag,
 } from '@aftermark/domain';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FilterSelect } from '../../components/FilterSelect';
-import { DesignationFilter, MunicipalityFilter } from '../../components/recordFilters';
-
-const FLAG_LABELS: Record<AssessmentFlag, string> = {
-  likely_duplicate: 'Likely duplicate',
-  excluded: 'Excluded',
-  special_needs: 'Special needs',
-  environmental_issue: 'Environmental issue',
-  photos_outstanding: 'Photos uploading',
-  address_to_verify: 'Address to verify',
-  no_value: 'No value',
-};
+import { DesignationFilter, FLAG_LABELS, MunicipalityFilter } from '../../components/recordFilters';
 
 const COUNTED_LABELS = { true: 'Counted', false: 'Left out' };
 const { draft, ...SUBMITTED_STATUS_LABELS } = STATUS_LABELS;

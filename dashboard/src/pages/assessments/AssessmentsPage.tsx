@@ -15,6 +15,7 @@ import { Link } from 'react-router';
 import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
 import { EmptyState } from '../../components/EmptyState';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -79,10 +80,13 @@ export function AssessmentsPage(): ReactNode {
     <Page
       title="Assessments"
       actions={
-        <SearchInput
-          value={filters.search ?? ''}
-          onChange={search => updateUrlState({ search: search || undefined }, { replace: true })}
-        />
+        <>
+          <SearchInput
+            value={filters.search ?? ''}
+            onChange={search => updateUrlState({ search: search || undefined }, { replace: true })}
+          />
+          <ExportButton filters={filters} />
+        </>
       }
     >
       <AssessmentFilterBar filters={filters} onChange={updateUrlState} />

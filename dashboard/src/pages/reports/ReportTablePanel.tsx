@@ -1,0 +1,44 @@
+import { formatCell, getRowColumns, type ReportTable, type TableRow } from '@aftermark/domain';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { DataTable, type Column } from '../../components/DataTable';
+import { Panel } from '../../components/Panel';
+
+const NARROW_COLUMN_COUNT = 4;
+
+export function ReportTablePanel({ table }: { table: ReportTable }): ReactNode {
+  const { title, note, rows } = table;
+  const columns = table.columns.map(({ header, type }, index): Column<TableRow> => ({
+    header,
+    // Tables with equal columns then align with each other.
+    width: index === 0 && table.columns.length > NARROW_COLUMN_COUNT ? '20%' : undefined,
+    align: type === 'text' ? undefined : 'right',
+    renderCell: row => {
+      const value = row.cells[index] ?? null;
+      const text = formatCell(value, getRowColumns(table.columns, row)[index]!);
+      if (row.isTotal) return <strong>{text}</strong>;
+      return value ? (
+        text
+      ) : (
+        <Text span inherit c="dimmed">
+          {text}
+        </Text>
+      );
+    },
+  }));
+  return (
+    <Panel title={title} isFlush>
+      <DataTable
+        label={title}
+        columns={columns}
+        rows={rows}
+        getRowKey={row => String(rows.indexOf(row))}
+      />
+      {note && (
+        <Text size="sm" c="dimmed" px="md" py="sm" style={{ borderTop: 'var(--border)' }}>
+          {note}
+        </Text>
+      )}
+    </Panel>
+  );
+}
