@@ -5,4 +5,5 @@ export * from './DesignationBadge';
 export * from './DesignationTiles';
 export * from './FieldComparisonTable';
 export * from './RecordFlags';
+export * from './ShareButtons';
 export * from './StatusBadge';

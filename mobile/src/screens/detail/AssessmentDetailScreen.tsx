@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CorrectionNotices, SyncStateBadge } from '../../components/assessments';
+import { CorrectionNotices, ShareSheetButton, SyncStateBadge } from '../../components/assessments';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Notice, Screen, ScreenHeader } from '../../components/ui';
@@ -39,7 +39,10 @@ function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode 
     />
   );
   return (
-    <Screen header={<ScreenHeader title="Assessment" />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title="Assessment" trailing={<ShareSheetButton {...params} />} />}
+      footer={footer}
+    >
       <RecordHeading record={assessment}>
         {isOwn && <SyncStateBadge syncState={assessment.syncState} />}
       </RecordHeading>

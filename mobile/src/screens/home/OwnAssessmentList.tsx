@@ -1,7 +1,8 @@
 import { formatCount, type AssessmentStatus, type Incident } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
-import { DesignationTiles } from '../../components/assessments';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { DesignationTiles, ShareListButton } from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   Button,
@@ -23,6 +24,7 @@ import {
   useOwnAssessmentsInfiniteQuery,
 } from '../../store/assessmentEndpoints';
 import { createStylesHook, SPACING } from '../../theme';
+import type { AssessmentListItem } from '../../types/assessments';
 import { OwnAssessmentCard } from './OwnAssessmentCard';
 import { StatusFilter } from './StatusFilter';
 
@@ -37,6 +39,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
   const styles = useStyles();
   const nowMs = useNowMs();
   const refreshProps = usePullToSync();
+  const listRef = useRef<FlashListRef<AssessmentListItem>>(null);
   const [status, setStatus] = useState<AssessmentStatus>();
   const [search, setSearch] = useState<string>();
   const { data: counts } = useOwnAssessmentCountsQuery(incident.id);
@@ -50,6 +53,12 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
     setSearch(undefined);
   }
 
+  function showReturnedAssessments(): void {
+    setStatus('returned');
+    // On a small screen the list starts below the visible area.
+    void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.75 });
+  }
+
   const overview = (
     <>
       <Row>
@@ -61,6 +70,9 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
           />
         </Column>
         {hasAssessments && (
+          <ShareListButton incidentId={incident.id} incidentName={incident.name} status={status} />
+        )}
+        {hasAssessments && (
           <IconButton
             icon="search"
             label="Search"
@@ -71,7 +83,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
       </Row>
       {children}
       {returnedCount > 0 && (
-        <Card onPress={() => setStatus('returned')} style={styles.returnedCard}>
+        <Card onPress={showReturnedAssessments} style={styles.returnedCard}>
           <ListRow
             icon="arrow-undo"
             tone="warning"
@@ -101,6 +113,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
     <Screen layout="list">
       <CardList
         {...refreshProps}
+        ref={listRef}
         header={
           <>
             {searchBar || overview}
