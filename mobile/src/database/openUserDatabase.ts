@@ -7,7 +7,13 @@ import { MIGRATIONS } from './migrations';
 const ENCRYPTION_KEY_BYTES = 32;
 
 // `synchronous = FULL` makes a commit survive a dead battery, which NORMAL does not in WAL mode.
-const CONNECTION_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+// On iOS it also needs `fullfsync`, because fsync there does not flush the drive's cache.
+const CONNECTION_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'fullfsync = ON',
+  'foreign_keys = ON',
+];
 
 type StorageServices = Pick<DeviceServices, 'sql' | 'keychain' | 'ids'>;
 
