@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, useTheme, type ColorName } from '../../theme';
 
@@ -8,6 +8,9 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** The largest font scale of the enclosed text. The default is no limit. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -16,9 +19,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         styles.text,
         styles[variant],
