@@ -24,7 +24,7 @@ function parseTimeMs(isoText: string): number | null {
   return timestampSchema.safeParse(time.toJSON()).success ? time.getTime() : null;
 }
 
-/** A camera without a fix, and Android without the media location permission, write 0, 0. */
+/** A camera without a fix, and Android's photo picker, write 0, 0. */
 function parsePosition(latitude: unknown, longitude: unknown): Position | null {
   const lat = latitudeSchema.safeParse(latitude).data;
   const lng = longitudeSchema.safeParse(longitude).data;
