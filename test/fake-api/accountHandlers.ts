@@ -91,6 +91,7 @@ function toPageEntry(point: AddressPoint): AddressPage['points'][number] {
 
 export function createAccountHandlers(state: FakeState): FakeHandlers {
   return {
+    getHealth: () => ({ status: 'ok' }),
     /** The fake has no sign-in page: a member's token is also their authorization code. */
     exchangeCode({ body }) {
       if (!state.userIdsByToken.has(body.code)) throw new HttpError('unauthenticated');
