@@ -50,6 +50,7 @@ test('acceptance check 2: after reconnecting, the record and both photos reach t
   await expectHome(phone);
 
   await setControls(phone, { network: 'wifi' });
+  await expect(getAssessmentCard(phone, '52 Canal St')).toContainText('Synced');
   await getAssessmentCard(phone, '52 Canal St').click();
   await expect(getVisibleText(phone, /^Synced$/)).toBeVisible();
   await expect(phone.getByRole('button', { name: /^Photo \d.*, received/ })).toHaveCount(2);

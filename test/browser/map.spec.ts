@@ -73,3 +73,21 @@ test("the mini-map's pin can be dragged", async ({ openPhone, organization }) =>
   const [lat, lng] = label!.match(/-?[\d.]+/g)!.map(Number) as [number, number];
   expect(getDistanceM({ lat, lng }, offsetPosition(CENTER, -60, 0))).toBeLessThan(8);
 });
+
+test('a mini-map that was panned away from its pin offers to show it', async ({
+  openPhone,
+  organization,
+}) => {
+  const phone = await openPhone(organization.assessor, CENTER);
+  await openNewAssessment(phone);
+  const pin = phone.getByRole('img', { name: 'Pin at 44.26000, -72.57000' });
+  await pin.hover();
+  const { x, y } = (await pin.boundingBox())!;
+  await phone.mouse.move(x - 120, y + 40);
+  await phone.mouse.down();
+  await phone.mouse.move(x + 160, y + 40, { steps: 20 });
+  await phone.mouse.up();
+  await expect(pin).not.toBeInViewport();
+  await getButton(phone, 'Show pin').click();
+  await expect(pin).toBeInViewport();
+});

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import type { LocationFix, LocationResult } from '../services/LocationService';
+import { useToast } from '../components/ui';
+import type { LocationFix } from '../services/LocationService';
 import { readCurrentLocation } from '../usecases/readCurrentLocation';
 import { useServices } from './useRuntime';
 
@@ -9,14 +10,15 @@ const REFRESH_INTERVAL_MS = 10_000;
 interface OwnPosition {
   /** The result of the last reading, or `null` when it failed. */
   fix: LocationFix | null;
-  /** Reads the position now, and asks for the permission if necessary. */
-  requestPosition: () => Promise<LocationResult>;
+  /** Reads the position now, and asks for the permission if necessary. A failure shows a toast. */
+  requestFix: () => Promise<LocationFix | null>;
 }
 
 /** Follows the device's position while the screen is focused. It never prompts by itself. */
 export function useOwnPosition(): OwnPosition {
   const services = useServices();
   const isFocused = useIsFocused();
+  const showToast = useToast();
   const [fix, setFix] = useState<LocationFix | null>(null);
 
   const readPosition = useCallback(
@@ -35,5 +37,16 @@ export function useOwnPosition(): OwnPosition {
     return () => clearInterval(interval);
   }, [isFocused, readPosition]);
 
-  return { fix, requestPosition: () => readPosition(true) };
+  async function requestFix(): Promise<LocationFix | null> {
+    const result = await readPosition(true);
+    if (result.status === 'success') return result.fix;
+    const message =
+      result.status === 'denied'
+        ? 'Location is off for Aftermark. Allow it in Settings.'
+        : 'No GPS position yet. Try again outdoors.';
+    showToast(message, 'error');
+    return null;
+  }
+
+  return { fix, requestFix };
 }

@@ -12,7 +12,7 @@ export interface ToneColors {
 
 export interface Theme {
   isDark: boolean;
-  colors: Palette & typeof FIXED_COLORS;
+  colors: Palette & typeof FIXED_COLORS & { translucentAccent: string };
   tones: Record<Tone, ToneColors>;
 }
 
@@ -44,7 +44,7 @@ function createTheme(palette: Palette, isDark: boolean): Theme {
   });
   return {
     isDark,
-    colors: { ...palette, ...FIXED_COLORS },
+    colors: { ...palette, ...FIXED_COLORS, translucentAccent: `${palette.accent}2E` },
     tones: {
       neutral: createTone(palette.mutedText),
       accent: createTone(palette.accent),

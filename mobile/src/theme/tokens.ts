@@ -19,7 +19,10 @@ export const SIZES = {
   minStatTileWidth: 64,
   thumbnail: 68,
   illustration: 72,
+  minSegmentWidth: 84,
   logo: 88,
+  minFieldWidth: 100,
+  minLargeStatTileWidth: 100,
   multilineInput: 104,
   addressPoint: 6,
   positionDot: 18,
@@ -28,6 +31,7 @@ export const SIZES = {
   miniMapHeight: 160,
   shutter: 76,
   photoTileWidth: 144,
+  widePhotoTileWidth: 216,
   photoTileImageHeight: 116,
   photoPreviewHeight: 160,
   narrowScreenWidth: 360,
@@ -38,7 +42,15 @@ export const SIZES = {
 
 export const OPACITIES = { pressed: 0.65, disabled: 0.45, faint: 0.35 } as const;
 
-export const DURATIONS_MS = { transition: 200, typingPause: 400, pulse: 800 } as const;
+export const DURATIONS_MS = {
+  transition: 200,
+  doubleTap: 350,
+  typingPause: 400,
+  pulse: 800,
+} as const;
+
+/** Toolbars limit the system's text scale, as the platforms' own bars do. */
+export const MAX_BAR_FONT_SCALE = 1.25;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

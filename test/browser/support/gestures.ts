@@ -7,8 +7,8 @@ export async function dragPointer(
   offsetY: number,
 ): Promise<void> {
   const { mouse } = target.page();
+  await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
-  await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
   await mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
   await mouse.up();

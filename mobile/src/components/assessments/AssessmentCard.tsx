@@ -1,17 +1,16 @@
-import { DESIGNATION_COLORS, formatAddress, type AssessmentFields } from '@aftermark/domain';
+import { formatAddress, type AssessmentFields } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
-import { AppText, Card, Column, Icon, Row } from '../ui';
-import { DesignationBadge } from './DesignationBadge';
+import type { PhotoReference } from '../../types/photos';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { AppText, Card, Column, Row } from '../ui';
+import { DesignationBadge, useDesignationColor } from './DesignationBadge';
 
 interface AssessmentCardProps {
   assessment: Pick<AssessmentFields, 'street' | 'unit' | 'designation'>;
   /** The parts of the second line. Empty parts are omitted. */
   details: ReadonlyArray<string | null | undefined>;
-  /** Fills the square at the left, over a placeholder icon. */
-  thumbnail?: ReactNode;
-  onPress?: () => void;
+  coverPhoto: PhotoReference | null;
+  onPress: () => void;
   /** Badges after the designation. */
   children?: ReactNode;
 }
@@ -19,23 +18,15 @@ interface AssessmentCardProps {
 export function AssessmentCard({
   assessment,
   details,
-  thumbnail,
+  coverPhoto,
   onPress,
   children,
 }: AssessmentCardProps): ReactNode {
-  const { colors } = useTheme();
-  const styles = useStyles();
   const { designation } = assessment;
   return (
-    <Card
-      stripeColor={designation ? DESIGNATION_COLORS[designation].background : colors.inputBorder}
-      onPress={onPress}
-    >
+    <Card stripeColor={useDesignationColor(designation)} onPress={onPress}>
       <Row gap="md">
-        <View aria-hidden style={styles.thumbnail}>
-          <Icon name="home-outline" size="lg" />
-          <View style={StyleSheet.absoluteFill}>{thumbnail}</View>
-        </View>
+        <PhotoThumbnail photo={coverPhoto} />
         <Column gap="xs" isFlexible>
           <Column>
             <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>
@@ -52,15 +43,3 @@ export function AssessmentCard({
     </Card>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  thumbnail: {
-    width: SIZES.thumbnail,
-    height: SIZES.thumbnail,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADII.thumbnail,
-    backgroundColor: colors.inset,
-  },
-}));

@@ -2,6 +2,13 @@ import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Notice } from '../ui';
 
+export function describeRefusal({
+  message,
+  fieldErrors,
+}: NonNullable<LocalAssessment['refusal']>): string {
+  return [...new Set([message, ...Object.values(fieldErrors)])].join(' ');
+}
+
 /** What the reviewer or the server asked the assessor to correct. */
 export function CorrectionNotices({ assessment }: { assessment: LocalAssessment }): ReactNode {
   const { status, reviewComment, refusal } = assessment;
@@ -11,7 +18,7 @@ export function CorrectionNotices({ assessment }: { assessment: LocalAssessment 
         <Notice
           tone="error"
           title="Not accepted by the server"
-          message={[...new Set([refusal.message, ...Object.values(refusal.fieldErrors)])].join(' ')}
+          message={describeRefusal(refusal)}
         />
       )}
       {status === 'returned' && reviewComment !== null && (

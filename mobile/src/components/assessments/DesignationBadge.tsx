@@ -6,13 +6,19 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING } from '../../theme';
+import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING, useTheme } from '../../theme';
 import { AppText, Row } from '../ui';
 
 interface DesignationBadgeProps {
   designation: Designation;
   /** Shows only the bars, for a row that already names the designation. */
   isLabelHidden?: boolean;
+}
+
+/** The color of a card's stripe. It is neutral for a draft without a designation. */
+export function useDesignationColor(designation: Designation | null): string {
+  const { colors } = useTheme();
+  return designation ? DESIGNATION_COLORS[designation].background : colors.inputBorder;
 }
 
 export function DesignationBadge({ designation, isLabelHidden }: DesignationBadgeProps): ReactNode {

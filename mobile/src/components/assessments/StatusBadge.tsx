@@ -10,15 +10,22 @@ export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
   approved: 'success',
 };
 
-const SYNC_STATE_BADGES: Record<SyncState, BadgeProps> = {
+export const SYNC_STATE_BADGES: Record<SyncState, BadgeProps> = {
   local: { label: 'On this phone', tone: 'neutral', icon: 'phone-portrait-outline' },
   pending: { label: 'Waiting to sync', tone: 'warning', icon: 'cloud-upload-outline' },
   synced: { label: 'Synced', tone: 'success', icon: 'cloud-done-outline' },
   conflict: { label: 'Conflict', tone: 'error', icon: 'git-compare-outline' },
 };
 
-export function StatusBadge({ status }: { status: AssessmentStatus }): ReactNode {
-  return <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+interface StatusBadgeProps {
+  status: AssessmentStatus;
+  /** Marks a status that the server has not received. */
+  isPending?: boolean;
+}
+
+export function StatusBadge({ status, isPending }: StatusBadgeProps): ReactNode {
+  const icon = isPending ? SYNC_STATE_BADGES.pending.icon : undefined;
+  return <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} icon={icon} />;
 }
 
 export function SyncStateBadge({ syncState }: { syncState: SyncState }): ReactNode {

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useIsOnline } from '../../store/hooks';
 import { BORDER_WIDTHS, createStylesHook, RADII, SPACING, useTheme } from '../../theme';
 import { zoomCamera } from '../../utils/mapProjection';
-import { AppText, Column, IconButton, Row } from '../ui';
+import { AppText, Column, DoubleTapGuard, IconButton, Toolbar } from '../ui';
 import { GridMap } from './GridMap';
 import type { MapLayerProps } from './mapLayerProps';
 import { TileMap } from './TileMap';
@@ -37,7 +37,7 @@ export function MapCanvas({
 }: MapCanvasProps): ReactNode {
   const { projection, setCamera, handleLayout } = controller;
   const { TileMapView } = useServices();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [hasTimedOut, setHasTimedOut] = useState(false);
@@ -56,8 +56,8 @@ export function MapCanvas({
     onCameraChange: setCamera,
     accuracyCircle: accuracy && {
       ...accuracy,
-      fillColor: `${colors.accent}24`,
-      strokeColor: `${colors.accent}66`,
+      fillColor: colors.translucentAccent,
+      strokeColor: tones.accent.border,
     },
   };
   return (
@@ -67,10 +67,10 @@ export function MapCanvas({
       ) : (
         <GridMap {...layerProps} />
       )}
-      <Row style={[styles.overlay, styles.topOverlay]}>
+      <Toolbar style={[styles.overlay, styles.topOverlay]}>
         {!hasTiles && (
           <View style={[styles.coordinates, isCompact && styles.compactCoordinates]}>
-            <AppText variant="small" allowFontScaling={!isCompact} aria-hidden={isCompact}>
+            <AppText variant="small">
               {isCompact ? coordinates : `${gridReason} · ${coordinates}`}
             </AppText>
           </View>
@@ -92,13 +92,14 @@ export function MapCanvas({
             />
           </Column>
         )}
-      </Row>
+      </Toolbar>
       <Column
         gap="sm"
         style={[styles.overlay, hasTiles ? styles.aboveAttribution : styles.bottomOverlay]}
       >
         {children}
       </Column>
+      {sharedProps.onPress && <DoubleTapGuard />}
     </View>
   );
 }

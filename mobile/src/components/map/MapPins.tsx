@@ -117,7 +117,7 @@ const useStyles = createStylesHook(({ colors }) => {
       backgroundColor: colors.banner,
     },
     cluster: { ...circle, width: SIZES.mapCluster, height: SIZES.mapCluster },
-    halo: { backgroundColor: `${colors.accent}33` },
+    halo: { backgroundColor: colors.translucentAccent },
     dot: { width: SIZES.positionDot, height: SIZES.positionDot, backgroundColor: colors.accent },
   };
 });

@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { MapMarker } from '../../services/TileMapView';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES } from '../../theme';
 import { getVisibleBounds } from '../../utils/mapProjection';
-import { Badge } from '../ui';
+import { Badge, Button, Toolbar } from '../ui';
 import { MapCanvas } from './MapCanvas';
 import { DesignationPin, LocationPin } from './MapPins';
 import { useMapController } from './useMapController';
@@ -32,12 +32,20 @@ export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMap
   }));
   const { lat, lng } = position;
 
+  const { projection, setCamera } = controller;
+
+  function isPinVisible(marginPoints: number): boolean {
+    if (!projection) return true;
+    const { south, west, north, east } = getVisibleBounds(projection, -marginPoints);
+    return lat >= south && lat <= north && lng >= west && lng <= east;
+  }
+
+  function centerPin(): void {
+    if (projection) setCamera({ center: position, metersPerPoint: projection.metersPerPoint });
+  }
+
   const revealPin = useEffectEvent(() => {
-    const { projection, setCamera } = controller;
-    if (!projection) return;
-    const { south, west, north, east } = getVisibleBounds(projection, -SIZES.touchTarget);
-    const isVisible = lat >= south && lat <= north && lng >= west && lng <= east;
-    if (!isVisible) setCamera({ center: position, metersPerPoint: projection.metersPerPoint });
+    if (!isPinVisible(SIZES.touchTarget)) centerPin();
   });
   useEffect(() => revealPin(), [lat, lng]);
 
@@ -50,6 +58,13 @@ export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMap
     accessibilityLabel: `Pin at ${formatPosition(position)}`,
     onDragEnd: onPinMove,
   };
+  const accuracyBadge = accuracyM ? (
+    <Badge
+      icon="locate-outline"
+      tone={accuracyM > MAX_RELIABLE_ACCURACY_M ? 'warning' : 'success'}
+      label={`GPS within ${formatDistance(accuracyM)}`}
+    />
+  ) : null;
   return (
     <MapCanvas
       controller={controller}
@@ -60,13 +75,13 @@ export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMap
       onPress={onPinMove}
       style={styles.map}
     >
-      {accuracyM ? (
-        <Badge
-          icon="locate-outline"
-          tone={accuracyM > MAX_RELIABLE_ACCURACY_M ? 'warning' : 'success'}
-          label={`GPS within ${formatDistance(accuracyM)}`}
-        />
-      ) : null}
+      <Toolbar>
+        {isPinVisible(0) ? (
+          accuracyBadge
+        ) : (
+          <Button label="Show pin" icon="location" isCompact onPress={centerPin} />
+        )}
+      </Toolbar>
     </MapCanvas>
   );
 }

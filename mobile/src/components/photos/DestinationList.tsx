@@ -13,7 +13,6 @@ import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { AssessmentCard } from '../assessments/AssessmentCard';
 import { StatusBadge } from '../assessments/StatusBadge';
 import { AppText, Badge, SearchField } from '../ui';
-import { PhotoThumbnail } from './PhotoThumbnail';
 
 const VISIBLE_COUNT = 8;
 
@@ -76,7 +75,7 @@ export function DestinationList({
             distanceM === null ? null : `${formatDistance(distanceM)} away`,
             formatCount(destination.photoCount, 'photo'),
           ]}
-          thumbnail={<PhotoThumbnail photo={destination.coverPhoto} />}
+          coverPhoto={destination.coverPhoto}
           onPress={() => onSelect(destination)}
         >
           <DestinationBadge destination={destination} />

@@ -21,7 +21,7 @@ export function MovePhotoSheet({ photo, incidentId, onCancel }: MovePhotoSheetPr
   async function handleSelect(destination: PhotoDestination): Promise<void> {
     if (move.isLoading) return;
     const { error } = await movePhotos({ photoIds: [photo.id], assessmentId: destination.id });
-    if (!error) showToast(`Photo moved to ${formatAddress(destination)}.`, 'success');
+    if (!error) showToast(`Photo moved to ${formatAddress(destination)}`);
   }
 
   return (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, SPACING } from '../../theme';
 import { AppText, Card, ErrorState, Icon, Row, Skeleton } from '../ui';
 import { FailedUploadNotice } from './FailedUploadNotice';
@@ -11,6 +12,7 @@ import { PhotoTile } from './PhotoTile';
 
 export function PhotoGallery({ assessmentId }: { assessmentId: string }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { assessment, photos, isLoading, isError, refetch } = useAssessmentPhotos(assessmentId);
   if (isError) return <ErrorState title="The photos could not be loaded" onRetry={refetch} />;
   if (isLoading) return <Skeleton cardCount={1} />;
@@ -43,7 +45,7 @@ export function PhotoGallery({ assessmentId }: { assessmentId: string }): ReactN
             key={photo.id}
             photo={photo}
             onPress={() => navigation.navigate('PhotoViewer', { assessmentId, photoId: photo.id })}
-            style={styles.tile}
+            style={isLargeText ? styles.wideTile : styles.tile}
           />
         ))}
       </ScrollView>
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
   gallery: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   tiles: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   tile: { width: SIZES.photoTileWidth },
+  wideTile: { width: SIZES.widePhotoTileWidth },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useServices } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../store/appError';
@@ -25,6 +26,7 @@ export function PhotosSection({ assessmentId, ensureDraft }: PhotosSectionProps)
   const isCameraDenied = useCameraPermission({ canPrompt: false }) === 'denied';
   const openCamera = useOpenCamera(assessmentId, ensureDraft);
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const [addPickedPhotos, picking] = useAddPickedPhotosMutation();
   const [editedPhotoId, setEditedPhotoId] = useState<string | null>(null);
   const editedPhoto = photos.find(photo => photo.id === editedPhotoId);
@@ -77,7 +79,7 @@ export function PhotosSection({ assessmentId, ensureDraft }: PhotosSectionProps)
       {photos.length > 0 && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (
-            <View key={photo.id} style={styles.cell}>
+            <View key={photo.id} style={[styles.cell, isLargeText && styles.fullCell]}>
               <PhotoTile
                 photo={photo}
                 isEditable
@@ -120,4 +122,5 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '50%', padding: SPACING.xs },
+  fullCell: { width: '100%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   BORDER_WIDTHS,
   createStylesHook,
@@ -48,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -60,7 +62,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       ) : (
-        icon && <Icon name={icon} size="sm" color={labelColor} />
+        icon && !isLargeText && <Icon name={icon} size="sm" color={labelColor} />
       )}
       <AppText
         variant={isCompact || variant === 'text' ? 'bodyStrong' : 'largeStrong'}
@@ -75,11 +77,12 @@ export function Button({
 
 /** Buttons side by side. They stack when their labels do not fit. */
 export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactNode {
+  const styles = useStyles();
   const widthStyle = useEqualWidthStyle(SIZES.minHalfWidth);
   return (
     <Row isWrapping>
       {buttons.map(button => (
-        <Button key={button.label} {...button} style={widthStyle} />
+        <Button key={button.label} {...button} style={[widthStyle, styles.rowItem]} />
       ))}
     </Row>
   );
@@ -100,6 +103,7 @@ const useStyles = createStylesHook(({ colors }) => {
       borderRadius: RADII.card,
     },
     compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+    rowItem: { minWidth: 'auto' },
     primary: { backgroundColor: colors.accent },
     secondary: { ...outlined, borderColor: colors.accent },
     text: { minHeight: SIZES.touchTarget },

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
   /** Content above the cards, spaced like them. */
   header?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 // A record that arrives at the top of a list must appear, not be scrolled out of view.

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,7 +15,6 @@ interface ChoiceProps {
   icon?: IconName;
   trailing?: ReactNode;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 function ChoiceRow({
@@ -27,20 +26,20 @@ function ChoiceRow({
   icon,
   trailing,
   isDisabled,
-  style,
 }: ChoiceProps & { role: 'radio' | 'checkbox'; icon: IconName }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role={role}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.row, isChecked && styles.checked, style]}
+      style={[styles.row, isLargeText && styles.denseRow, isChecked && styles.checked]}
     >
       <Icon name={icon} color={isChecked ? 'accent' : 'mutedText'} />
       <Column style={styles.labels}>
-        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant={isLargeText ? 'body' : 'bodyStrong'}>{label}</AppText>
         {description ? (
           <AppText variant="small" color="mutedText">
             {description}
@@ -64,6 +63,7 @@ export function CheckboxRow(props: ChoiceProps): ReactNode {
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -76,6 +76,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.page,
   },
+  denseRow: { gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   checked: { borderColor: colors.accent, backgroundColor: tones.accent.background },
   labels: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -32,7 +32,8 @@ export function Row({ gap = 'sm', isWrapping, style, ...columnProps }: RowProps)
 
 /** For the children of a wrapping `Row`: equal widths, and fewer on a line as the text grows. */
 export function useEqualWidthStyle(minWidth: number): ViewStyle {
-  return { flexGrow: 1, flexBasis: minWidth * useWindowDimensions().fontScale, minWidth: 'auto' };
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
 }
 
 export function Divider(): ReactNode {

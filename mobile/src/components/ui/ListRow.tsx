@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './Layout';
-
-const LARGE_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
@@ -30,10 +29,10 @@ export function ListRow({
   trailing,
   children,
 }: ListRowProps): ReactNode {
-  const hasSpaceForIcon = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" style={styles.row}>
-      {icon && hasSpaceForIcon && <IconCircle icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconCircle icon={icon} tone={tone} />}
       <Column gap="xs" isFlexible>
         <Column>
           <AppText variant="largeStrong">{title}</AppText>

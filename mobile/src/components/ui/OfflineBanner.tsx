@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { createStylesHook, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Toolbar } from './Toolbar';
 
 export function OfflineBanner({ message }: { message: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Row aria-live="polite" style={styles.banner}>
+    <Toolbar aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline" size="sm" color="white" />
       <AppText variant="captionStrong" color="white">
         {message}
       </AppText>
-    </Row>
+    </Toolbar>
   );
 }
 

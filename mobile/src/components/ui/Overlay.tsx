@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, RADII, SIZES, SPACING, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -85,6 +86,7 @@ function Overlay({
             </ScrollView>
           </SlideIn>
         </View>
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../store/hooks';
 import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -59,7 +60,12 @@ export function Screen({
       <View
         style={[Boolean(footer) && styles.footer, !hasTabBar && { paddingBottom: insets.bottom }]}
       >
-        {footer ? <View style={[styles.column, styles.footerContent]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.column, styles.footerContent]}>
+            {footer}
+            <DoubleTapGuard />
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

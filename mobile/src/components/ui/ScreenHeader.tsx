@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Toolbar } from './Toolbar';
 import { Touchable } from './Touchable';
 
 interface ScreenHeaderProps {
@@ -18,6 +19,7 @@ interface PageTitleProps {
   title: string;
   /** Makes the title a button with a chevron. */
   onPress?: () => void;
+  trailing?: ReactNode;
 }
 
 /** The bar of a stack screen, with its back button. */
@@ -25,32 +27,30 @@ export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps): 
   const navigation = useNavigation();
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Toolbar gap="xs" style={styles.header}>
       <IconButton
         icon="chevron-back"
         label="Back"
         color="text"
         onPress={() => navigation.goBack()}
       />
-      <Row gap="xs" isFlexible isWrapping>
-        <Column style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {title}
+      <Column isFlexible>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="mutedText" numberOfLines={2}>
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText variant="small" color="mutedText">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
-        {trailing}
-      </Row>
-    </Row>
+        ) : null}
+      </Column>
+      {trailing}
+    </Toolbar>
   );
 }
 
 /** The title of a tab screen, which scrolls with the content. */
-export function PageTitle({ overline, title, onPress }: PageTitleProps): ReactNode {
+export function PageTitle({ overline, title, onPress, trailing }: PageTitleProps): ReactNode {
   const content = (
     <Column>
       <AppText variant="overline" color="mutedText">
@@ -64,12 +64,19 @@ export function PageTitle({ overline, title, onPress }: PageTitleProps): ReactNo
       </Row>
     </Column>
   );
-  return onPress ? (
-    <Touchable aria-label={`${overline}: ${title}`} onPress={onPress}>
-      {content}
-    </Touchable>
-  ) : (
-    content
+  return (
+    <Toolbar>
+      <Column isFlexible>
+        {onPress ? (
+          <Touchable aria-label={`${overline}: ${title}`} onPress={onPress}>
+            {content}
+          </Touchable>
+        ) : (
+          content
+        )}
+      </Column>
+      {trailing}
+    </Toolbar>
   );
 }
 
@@ -81,5 +88,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: BORDER_WIDTHS.thin,
     borderBottomColor: colors.border,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
 }));

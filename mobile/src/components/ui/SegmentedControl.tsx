@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Field, type FieldProps, type Option } from './Field';
+import { useEqualWidthStyle } from './Layout';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> extends FieldProps {
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const widthStyle = useEqualWidthStyle(SIZES.minSegmentWidth);
   return (
     <Field {...fieldProps} role="radiogroup">
       <View style={styles.track}>
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>({
               role="radio"
               aria-checked={isChecked}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isChecked && styles.checked]}
+              style={[styles.segment, widthStyle, isChecked && styles.checked]}
             >
               <AppText variant="bodyStrong" color={isChecked ? 'onAccent' : 'text'} isCentered>
                 {option.label}
@@ -52,9 +54,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '25%',
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     padding: SPACING.sm,

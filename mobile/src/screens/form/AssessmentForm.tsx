@@ -23,6 +23,7 @@ import { useSectionNavigation } from './useSectionNavigation';
 interface AssessmentFormProps {
   title: string;
   initialForm: InitialForm;
+  isAnotherUnit: boolean;
 }
 
 /** A reopened record resumes at its first unfinished section, or shows all the summaries. */
@@ -31,7 +32,11 @@ function getInitialSectionId({ storedAssessment, fields }: InitialForm): FormSec
   return fields.structureType && fields.designation ? null : 'structure';
 }
 
-export function AssessmentForm({ title, initialForm }: AssessmentFormProps): ReactNode {
+export function AssessmentForm({
+  title,
+  initialForm,
+  isAnotherUnit,
+}: AssessmentFormProps): ReactNode {
   const editor = useFormEditor(initialForm);
   const navigation = useSectionNavigation(getInitialSectionId(initialForm), editor.commitValues);
   const { storedAssessment } = initialForm;
@@ -45,7 +50,7 @@ export function AssessmentForm({ title, initialForm }: AssessmentFormProps): Rea
       >
         <View ref={navigation.contentRef} collapsable={false} style={styles.content}>
           {storedAssessment && <CorrectionNotices assessment={storedAssessment} />}
-          <LocationSection />
+          <LocationSection isAnotherUnit={isAnotherUnit} />
           <StructureSection />
           <DamageSection />
           <ValuesSection />

@@ -21,7 +21,10 @@ export function AssessmentFormScreen({
   const { data: initialForm, error, refetch } = useInitialFormQuery(request);
   const title = params?.assessmentId ? 'Edit assessment' : 'New assessment';
 
-  if (initialForm) return <AssessmentForm title={title} initialForm={initialForm} />;
+  if (initialForm) {
+    const isAnotherUnit = request.template?.kind === 'another_unit';
+    return <AssessmentForm title={title} initialForm={initialForm} isAnotherUnit={isAnotherUnit} />;
+  }
   return (
     <Screen header={<ScreenHeader title={title} subtitle={incident?.name} />} offlineMessage={null}>
       {error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : <Skeleton />}

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, IconButton, Notice, Row, ScreenHeader } from '../../components/ui';
+import { Badge, Icon, IconButton, Notice, Row, ScreenHeader } from '../../components/ui';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useIncident } from '../../hooks/useReferenceData';
@@ -13,22 +13,30 @@ interface FormHeaderProps {
   isReturned: boolean;
 }
 
+function SavedIndicator({ label }: { label: string }): ReactNode {
+  return useIsNarrowScreen() ? (
+    <View accessible role="img" aria-label={label}>
+      <Icon name="checkmark-circle" color="success" />
+    </View>
+  ) : (
+    <Badge label={label} tone="success" icon="checkmark" />
+  );
+}
+
 export function FormHeader({ title, isReturned }: FormHeaderProps): ReactNode {
   const { assessmentId, fields, autosaver } = useAssessmentForm();
   const autosave = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
   const incident = useIncident(fields.incidentId);
   const openCamera = useOpenCamera(assessmentId, autosaver.save);
-  const isNarrow = useIsNarrowScreen();
-  const savedLabel = isReturned || isNarrow ? 'Saved' : 'Draft saved';
   return (
     <>
       <ScreenHeader
         title={title}
         subtitle={incident?.name}
         trailing={
-          <Row gap={isNarrow ? 'xs' : 'sm'} aria-live="polite">
+          <Row aria-live="polite">
             {autosave.status === 'saved' && (
-              <Badge label={savedLabel} tone="success" icon={isNarrow ? undefined : 'checkmark'} />
+              <SavedIndicator label={isReturned ? 'Saved' : 'Draft saved'} />
             )}
             <IconButton icon="camera" label="Open camera" variant="outlined" onPress={openCamera} />
           </Row>

@@ -5,16 +5,25 @@ import {
   type VisibleFieldName,
 } from '@aftermark/domain';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { Keyboard, type ScrollView, type View } from 'react-native';
+import { Dimensions, Keyboard, type ScrollView, type View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { SIZES, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
-/** Keeps the section's title or the previous field in view above an invalid field. */
-const ERROR_SCROLL_MARGIN = SIZES.header * 4;
 /** The screen's padding exceeds the gap between sections, and would show the edge of the one above. */
-const SECTION_SCROLL_MARGIN = SPACING.md - SPACING.lg;
+const SCROLL_OFFSET = SPACING.lg - SPACING.md;
+/** The lowest position, as a share of the window's height, of the top of a section that opens. */
+const MAX_SECTION_TOP_RATIO = 0.3;
+/** The same for the bottom of an invalid field, where its message is. */
+const MAX_ERROR_BOTTOM_RATIO = 0.75;
 
 type AnchorKey = `section:${FormSectionId}` | `field:${VisibleFieldName}`;
+
+interface ScrollTarget {
+  /** Scrolls to the top of the view. */
+  topKey: AnchorKey;
+  /** Takes precedence when the content under `topKey` would push it out of view. */
+  visibleKey?: AnchorKey;
+}
 
 export interface SectionNavigation {
   openSectionId: FormSectionId | null;
@@ -33,6 +42,13 @@ export function getAdjacentSectionId(id: FormSectionId, offset: 1 | -1): FormSec
   return FORM_SECTION_IDS[FORM_SECTION_IDS.indexOf(id) + offset];
 }
 
+function getMinScrollY(key: AnchorKey, y: number, height: number): number {
+  const windowHeight = Dimensions.get('window').height;
+  return key.startsWith('section:')
+    ? y - MAX_SECTION_TOP_RATIO * windowHeight
+    : y + height - MAX_ERROR_BOTTOM_RATIO * windowHeight;
+}
+
 /** One section is open at a time. `onSectionChange` runs whenever that section changes. */
 export function useSectionNavigation(
   initialSectionId: FormSectionId | null,
@@ -43,20 +59,32 @@ export function useSectionNavigation(
   const contentRef = useRef<View>(null);
   const [anchors] = useState(() => new Map<AnchorKey, View | null>());
   const [openSectionId, setOpenSectionId] = useState(initialSectionId);
-  const [scrollTarget, setScrollTarget] = useState<{ key: AnchorKey; margin: number } | null>(null);
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(null);
 
   useEffect(() => {
     if (!scrollTarget) return undefined;
-    // The scroll view has its new content size one frame after a section opens.
-    const frameId = requestAnimationFrame(() => {
+    const { topKey, visibleKey } = scrollTarget;
+
+    function measureAnchor(key: AnchorKey, onMeasure: (y: number, height: number) => void): void {
       if (!contentRef.current) return;
-      anchors.get(scrollTarget.key)?.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({
-          y: Math.max(0, y - scrollTarget.margin),
-          animated: !isMotionReduced,
-        }),
-      );
-    });
+      anchors
+        .get(key)
+        ?.measureLayout(contentRef.current, (_x, y, _width, height) => onMeasure(y, height));
+    }
+
+    function scrollToY(y: number): void {
+      scrollRef.current?.scrollTo({ y: y + SCROLL_OFFSET, animated: !isMotionReduced });
+    }
+
+    // The scroll view has its new content size one frame after a section opens.
+    const frameId = requestAnimationFrame(() =>
+      measureAnchor(topKey, topY => {
+        if (!visibleKey) return scrollToY(topY);
+        measureAnchor(visibleKey, (y, height) =>
+          scrollToY(Math.max(topY, getMinScrollY(visibleKey, y, height))),
+        );
+      }),
+    );
     return () => cancelAnimationFrame(frameId);
   }, [anchors, scrollTarget, isMotionReduced]);
 
@@ -64,11 +92,9 @@ export function useSectionNavigation(
     Keyboard.dismiss();
     onSectionChange();
     setOpenSectionId(id);
-    if (id)
-      setScrollTarget({
-        key: `section:${getAdjacentSectionId(id, -1) ?? id}`,
-        margin: SECTION_SCROLL_MARGIN,
-      });
+    if (!id) return;
+    const topId = getAdjacentSectionId(id, -1) ?? id;
+    setScrollTarget({ topKey: `section:${topId}`, visibleKey: `section:${id}` });
   }
 
   return {
@@ -78,13 +104,13 @@ export function useSectionNavigation(
     setAnchor: (key, view) => void anchors.set(key, view),
     toggleSection: id => openSection(id === openSectionId ? null : id),
     openSectionAfter: id => openSection(getAdjacentSectionId(id, 1) ?? null),
-    scrollToField: name => setScrollTarget({ key: `field:${name}`, margin: 0 }),
+    scrollToField: name => setScrollTarget({ topKey: `field:${name}` }),
     showFirstError(errors) {
       for (const id of FORM_SECTION_IDS) {
         const invalidName = FORM_SECTIONS[id].fieldNames.find(name => errors[name]);
         if (!invalidName) continue;
         openSection(id);
-        setScrollTarget({ key: `field:${invalidName}`, margin: ERROR_SCROLL_MARGIN });
+        setScrollTarget({ topKey: `section:${id}`, visibleKey: `field:${invalidName}` });
         return;
       }
     },

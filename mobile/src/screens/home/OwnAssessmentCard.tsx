@@ -1,10 +1,13 @@
 import { formatPhotoDelivery, formatRelativeTime } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { AssessmentCard, StatusBadge, SyncStateBadge } from '../../components/assessments';
-import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import {
+  AssessmentCard,
+  StatusBadge,
+  SYNC_STATE_BADGES,
+  SyncStateBadge,
+} from '../../components/assessments';
 import { Badge } from '../../components/ui';
-import { SIZES } from '../../theme';
 import type { AssessmentListItem } from '../../types/assessments';
 
 interface OwnAssessmentCardProps {
@@ -12,32 +15,37 @@ interface OwnAssessmentCardProps {
   nowMs: number;
 }
 
+/** How much of the record the server has. A review implies that it has the record. */
+function describeDelivery(assessment: AssessmentListItem): string | null {
+  const { status, syncState, photoCount, receivedPhotoCount } = assessment;
+  if (syncState === 'pending') return SYNC_STATE_BADGES.pending.label;
+  if (syncState !== 'synced') return null;
+  if (receivedPhotoCount < photoCount) return formatPhotoDelivery(assessment);
+  return status === 'submitted' ? SYNC_STATE_BADGES.synced.label : null;
+}
+
 export function OwnAssessmentCard({ assessment, nowMs }: OwnAssessmentCardProps): ReactNode {
   const navigation = useNavigation();
   const { id: assessmentId, status, syncState, refusal } = assessment;
   const isEditableDraft = status === 'draft' && syncState !== 'conflict';
   const hasUnsentEdits = status === 'returned' && syncState === 'local';
-  const hasUnsentPhotos =
-    syncState === 'synced' && assessment.receivedPhotoCount < assessment.photoCount;
   return (
     <AssessmentCard
       assessment={assessment}
       details={[
         assessment.municipalityName,
         formatRelativeTime(assessment.editedAt, nowMs),
-        hasUnsentPhotos ? formatPhotoDelivery(assessment) : null,
+        describeDelivery(assessment),
       ]}
-      thumbnail={<PhotoThumbnail photo={assessment.coverPhoto} size={SIZES.thumbnail} />}
+      coverPhoto={assessment.coverPhoto}
       onPress={() =>
         navigation.navigate(isEditableDraft ? 'AssessmentForm' : 'AssessmentDetail', {
           assessmentId,
         })
       }
     >
-      <StatusBadge status={status} />
-      {(syncState === 'pending' || syncState === 'conflict') && (
-        <SyncStateBadge syncState={syncState} />
-      )}
+      <StatusBadge status={status} isPending={syncState === 'pending'} />
+      {syncState === 'conflict' && <SyncStateBadge syncState={syncState} />}
       {refusal && <Badge label="Not accepted" tone="error" icon="alert-circle-outline" />}
       {hasUnsentEdits && !refusal && <Badge label="Not resubmitted" icon="create-outline" />}
       {assessment.addressStatus === 'to_verify' && <Badge label="Address to verify" />}

@@ -61,26 +61,28 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
 
   const overview = (
     <>
-      <Row>
-        <Column isFlexible>
-          <PageTitle
-            overline="Active incident"
-            title={incident.name}
-            onPress={() => navigation.navigate('IncidentPicker')}
-          />
-        </Column>
-        {hasAssessments && (
-          <ShareListButton incidentId={incident.id} incidentName={incident.name} status={status} />
-        )}
-        {hasAssessments && (
-          <IconButton
-            icon="search"
-            label="Search"
-            variant="outlined"
-            onPress={() => setSearch('')}
-          />
-        )}
-      </Row>
+      <PageTitle
+        overline="Active incident"
+        title={incident.name}
+        onPress={() => navigation.navigate('IncidentPicker')}
+        trailing={
+          hasAssessments && (
+            <>
+              <ShareListButton
+                incidentId={incident.id}
+                incidentName={incident.name}
+                status={status}
+              />
+              <IconButton
+                icon="search"
+                label="Search"
+                variant="outlined"
+                onPress={() => setSearch('')}
+              />
+            </>
+          )
+        }
+      />
       {children}
       {returnedCount > 0 && (
         <Card onPress={showReturnedAssessments} style={styles.returnedCard}>

@@ -13,6 +13,7 @@ import {
   IconButton,
   Notice,
   SwitchRow,
+  Toolbar,
   useToast,
 } from '../../components/ui';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
@@ -70,7 +71,7 @@ export function AssessmentMap({
   const isFocused = useIsFocused();
   const showToast = useToast();
   const { role } = useSession().user;
-  const { fix, requestPosition } = useOwnPosition();
+  const { fix, requestFix } = useOwnPosition();
   const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
   const controller = useMapController(size =>
     focus ? { center: focus, metersPerPoint: STREET_METERS_PER_POINT } : fitExtent(extent, size),
@@ -104,18 +105,8 @@ export function AssessmentMap({
   }
 
   async function showOwnPosition(): Promise<void> {
-    const result = await requestPosition();
-    if (result.status === 'success') {
-      setCamera({ center: result.fix, metersPerPoint: STREET_METERS_PER_POINT });
-    } else {
-      const isDenied = result.status === 'denied';
-      showToast(
-        isDenied
-          ? 'Allow location in Settings to see your position.'
-          : 'No GPS position yet. Try again outdoors.',
-        'error',
-      );
-    }
+    const center = await requestFix();
+    if (center) setCamera({ center, metersPerPoint: STREET_METERS_PER_POINT });
   }
 
   const markers = clusters.map(cluster =>
@@ -168,19 +159,21 @@ export function AssessmentMap({
             message="No assessments on the map yet. Each appears here once it has a position."
           />
         )}
-        <Card style={styles.legend}>
-          {onTeamChange && (
-            <>
-              <SwitchRow
-                label="Show the team’s assessments"
-                value={scope.includesTeam}
-                onChange={onTeamChange}
-              />
-              <Divider />
-            </>
-          )}
-          <MapLegend />
-        </Card>
+        <Toolbar>
+          <Card style={styles.legend}>
+            {onTeamChange && (
+              <>
+                <SwitchRow
+                  label="Show the team’s assessments"
+                  value={scope.includesTeam}
+                  onChange={onTeamChange}
+                />
+                <Divider />
+              </>
+            )}
+            <MapLegend />
+          </Card>
+        </Toolbar>
       </Column>
       {listedRecords && (
         <ClusterSheet
@@ -196,5 +189,5 @@ export function AssessmentMap({
 const styles = StyleSheet.create({
   map: { flex: 1 },
   panel: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxDialogWidth },
-  legend: { gap: 0, paddingVertical: 0 },
+  legend: { flex: 1, gap: 0, paddingVertical: 0 },
 });

@@ -11,9 +11,9 @@ import { AssessmentMap } from './AssessmentMap';
 const MUNICIPALITY_RADIUS_M = 1_500;
 
 function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
-  const isReviewer = useSession().user.role === 'reviewer';
-  const [isTeamShown, setIsTeamShown] = useState(false);
-  const scope = { incidentId, includesTeam: isReviewer || isTeamShown };
+  const { role } = useSession().user;
+  const [includesTeam, setIncludesTeam] = useState(role !== 'assessor');
+  const scope = { incidentId, includesTeam };
   const extentQuery = useMapExtentQuery(scope);
   const focusQuery = useMapFocusQuery(incidentId);
   const municipalitiesQuery = useMunicipalitiesQuery();
@@ -45,7 +45,7 @@ function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
         extent={extent}
         focus={focusQuery.data}
         isEmpty={isEmpty}
-        onTeamChange={isReviewer ? undefined : setIsTeamShown}
+        onTeamChange={role === 'reviewer' ? undefined : setIncludesTeam}
       />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import {
-  DESIGNATION_COLORS,
   formatAddress,
   formatCount,
   formatDateTime,
@@ -9,7 +8,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DesignationBadge } from '../../components/assessments';
+import { DesignationBadge, useDesignationColor } from '../../components/assessments';
 import { DestinationBadge } from '../../components/photos/DestinationList';
 import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
 import {
@@ -23,7 +22,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
-import { SIZES, useTheme } from '../../theme';
+import { SIZES } from '../../theme';
 import type { BatchPhoto, PhotoSource } from '../../types/photos';
 import type { BatchGroup } from './groupBatchPhotos';
 
@@ -119,7 +118,6 @@ export function BatchGroupCard({
   onSelect,
   onPhotoPress,
 }: BatchGroupCardProps): ReactNode {
-  const { colors } = useTheme();
   const { destination, photos, lockMessage, isSelected } = group;
   const { designation, newDraftFields, status } = destination;
   const photoCount = formatCount(photos.length, 'photo');
@@ -127,11 +125,7 @@ export function BatchGroupCard({
   const title =
     newDraftFields && !newDraftFields.street ? 'Unknown address' : formatAddress(destination);
   return (
-    <Card
-      role="group"
-      aria-label={title}
-      stripeColor={designation ? DESIGNATION_COLORS[designation].background : colors.inputBorder}
-    >
+    <Card role="group" aria-label={title} stripeColor={useDesignationColor(designation)}>
       <ListRow title={title}>
         {designation && <DesignationBadge designation={designation} />}
         <DestinationBadge destination={destination} />
@@ -153,9 +147,8 @@ export function BatchGroupCard({
 }
 
 export function UnassignedCard(props: PhotoGridProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Card role="group" aria-label="Unassigned photos" stripeColor={colors.inputBorder}>
+    <Card role="group" aria-label="Unassigned photos" stripeColor={useDesignationColor(null)}>
       <ListRow
         title={`${formatCount(props.photos.length, 'photo')} unassigned`}
         description="No address is a clear match. Tap a photo to choose one."

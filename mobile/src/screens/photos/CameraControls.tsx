@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Icon, IconButton, Row, Touchable } from '../../components/ui';
+import { Button, Icon, IconButton, Toolbar, Touchable } from '../../components/ui';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 
 interface CameraControlsProps {
@@ -20,7 +20,7 @@ export function CameraControls({
 }: CameraControlsProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row style={styles.controls}>
+    <Toolbar style={styles.controls}>
       <View style={styles.side}>
         <IconButton
           icon="images"
@@ -47,7 +47,7 @@ export function CameraControls({
           style={styles.doneButton}
         />
       </View>
-    </Row>
+    </Toolbar>
   );
 }
 

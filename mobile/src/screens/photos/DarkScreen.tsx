@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText, Column, IconButton, Row } from '../../components/ui';
+import { AppText, Column, IconButton, Toolbar } from '../../components/ui';
 import { DARK_THEME, SIZES, SPACING, ThemeContext } from '../../theme';
 
 interface DarkScreenProps {
@@ -26,7 +26,7 @@ export function DarkScreen({
     <ThemeContext value={DARK_THEME}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.screen}>
-        <Row style={styles.header}>
+        <Toolbar style={styles.header}>
           <IconButton icon="close" label="Close" color="white" onPress={onClose} />
           <Column isFlexible>
             <AppText role="heading" variant="heading" color="white" isCentered>
@@ -37,7 +37,7 @@ export function DarkScreen({
             </AppText>
           </Column>
           <Column style={styles.trailing}>{trailing}</Column>
-        </Row>
+        </Toolbar>
         {children}
       </SafeAreaView>
     </ThemeContext>

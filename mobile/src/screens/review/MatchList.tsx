@@ -7,7 +7,6 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AssessmentCard } from '../../components/assessments';
-import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Badge, Column, Notice, SectionTitle } from '../../components/ui';
 import { needsDecision, useMatches, type RecordMatch } from './useMatches';
 
@@ -21,7 +20,7 @@ function MatchCard({ match, onPress }: { match: RecordMatch; onPress: () => void
         DUPLICATE_REASON_LABELS[reason],
         distanceM === null ? null : `${formatDistance(distanceM)} away`,
       ]}
-      thumbnail={photo && <PhotoThumbnail photo={{ id: photo.id, relativePath: null }} />}
+      coverPhoto={photo ? { id: photo.id, relativePath: null } : null}
       onPress={onPress}
     >
       {needsDecision(match) && (

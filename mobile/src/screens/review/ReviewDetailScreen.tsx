@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ShareSheetButton } from '../../components/assessments';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Screen, ScreenHeader } from '../../components/ui';
@@ -43,7 +44,12 @@ function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode 
         <ScreenHeader
           title="Review"
           subtitle={`By ${assessment.assessorName}`}
-          trailing={skipButton}
+          trailing={
+            <>
+              <ShareSheetButton assessmentId={assessment.id} />
+              {skipButton}
+            </>
+          }
         />
       }
       footer={<ReviewActions assessment={assessment} onNext={onNext} />}

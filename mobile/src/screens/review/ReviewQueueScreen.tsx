@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AssessmentCard, DesignationTiles, RecordFlags } from '../../components/assessments';
 import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGate';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
-import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { QueryFallback } from '../../components/QueryFallback';
 import { CardList, EmptyState, PageTitle, Screen } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import {
   useReviewQueueCountsQuery,
@@ -25,6 +25,7 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const { data: counts } = useReviewQueueCountsQuery(queueFilter);
   const query = useReviewQueueInfiniteQuery(queueFilter);
   const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+  const hasOtherIncident = useActiveIncident().openIncidents.some(({ id }) => id !== incident.id);
   const isFiltered = Object.values(filters).some(Boolean);
 
   function renderCard({ item }: { item: AssessmentListItem }): ReactElement {
@@ -34,7 +35,7 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       <AssessmentCard
         assessment={item}
         details={[item.municipalityName, formatPhotoDelivery(item)]}
-        thumbnail={<PhotoThumbnail photo={item.coverPhoto} />}
+        coverPhoto={item.coverPhoto}
         onPress={() => navigation.navigate('ReviewDetail', params)}
       >
         <RecordFlags assessment={item} />
@@ -47,7 +48,7 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       <PageTitle
         overline={incident.name}
         title="Review queue"
-        onPress={() => navigation.navigate('IncidentPicker')}
+        onPress={hasOtherIncident ? () => navigation.navigate('IncidentPicker') : undefined}
       />
       <LicenseNotice />
       {counts && <DesignationTiles counts={counts.countByDesignation} isLarge />}

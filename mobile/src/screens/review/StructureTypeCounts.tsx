@@ -6,13 +6,15 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, Row } from '../../components/ui';
+import { AppText, Card, Column, Row, useEqualWidthStyle } from '../../components/ui';
+import { SIZES } from '../../theme';
 
 export function StructureTypeCounts({
   counts,
 }: {
   counts: Record<StructureType, number>;
 }): ReactNode {
+  const widthStyle = useEqualWidthStyle(SIZES.minStatTileWidth);
   return (
     <Card>
       <Row isWrapping style={styles.row}>
@@ -20,7 +22,7 @@ export function StructureTypeCounts({
           const label = STRUCTURE_TYPE_SHORT_LABELS[type];
           const count = formatInteger(counts[type]);
           return (
-            <Column key={type} role="group" aria-label={`${label}: ${count}`}>
+            <Column key={type} role="group" aria-label={`${label}: ${count}`} style={widthStyle}>
               <AppText variant="largeStrong">{count}</AppText>
               <AppText variant="small" color="mutedText">
                 {label}
@@ -33,4 +35,4 @@ export function StructureTypeCounts({
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ row: { columnGap: 0 } });

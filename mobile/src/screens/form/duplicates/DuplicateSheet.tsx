@@ -2,7 +2,6 @@ import { DUPLICATE_REASON_LABELS, formatCount } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { AssessmentCard } from '../../../components/assessments';
-import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { AppText, Badge, BottomSheet, Button, Column } from '../../../components/ui';
 import { useNowMs } from '../../../hooks/useNowMs';
 import type { DuplicateMatch } from '../../../types/addresses';
@@ -28,7 +27,7 @@ function MatchCard({ match, onPress }: { match: DuplicateMatch; onPress: () => v
     <AssessmentCard
       assessment={record}
       details={[record.municipalityName, photoCount]}
-      thumbnail={<PhotoThumbnail photo={record.coverPhoto} />}
+      coverPhoto={record.coverPhoto}
       onPress={onPress}
     >
       <Badge

@@ -1,9 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/ui';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { SPACING } from '../../../theme';
 
-/** Two fields side by side. Each takes a style from `fieldRowStyles`. */
+/** Two fields side by side, or stacked when the text is large. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <Row gap="md" isWrapping style={styles.fieldRow}>
@@ -12,19 +13,19 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Two equal columns. A choice whose label needs more than one column takes a row of its own. */
+/** Two equal columns. On a narrow screen, a label that exceeds its column takes a whole row. */
 export function ChoiceGrid({ children }: { children: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.grid}>
       {Children.map(children, child => (
-        <View style={styles.cell}>{child}</View>
+        <View style={[styles.cell, !isNarrow && styles.halfCell]}>{child}</View>
       ))}
     </View>
   );
 }
 
 export const fieldRowStyles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '40%' },
   /** Pushes the other field to the next line when its content needs the width. */
   fitContent: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });
@@ -34,4 +35,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Just under half, so that pixel rounding cannot wrap the second cell.
   cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: SPACING.xs },
+  halfCell: { flexBasis: '40%' },
 });

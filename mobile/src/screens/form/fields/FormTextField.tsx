@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { TextField, type TextFieldProps } from '../../../components/ui';
-import { fieldRowStyles } from './FieldLayout';
+import { TextField, useEqualWidthStyle, type TextFieldProps } from '../../../components/ui';
+import { SIZES } from '../../../theme';
 import { FormField, type FieldNameOf } from './FormField';
 
 interface FormTextFieldProps extends Omit<TextFieldProps, 'label' | 'value' | 'error' | 'onBlur'> {
@@ -24,8 +24,9 @@ export function FormTextField({
   onChangeText,
   ...inputProps
 }: FormTextFieldProps): ReactNode {
+  const widthStyle = useEqualWidthStyle(SIZES.minFieldWidth);
   return (
-    <FormField name={name} style={isInRow && fieldRowStyles.half}>
+    <FormField name={name} style={isInRow && widthStyle}>
       {({ value, ...fieldProps }, { onType, onBlur }) => (
         <TextField
           {...NO_AUTOFILL}

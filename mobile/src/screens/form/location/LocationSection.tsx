@@ -1,5 +1,5 @@
 import { getPinChanges, type AddressPoint } from '@aftermark/domain';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MiniMap } from '../../../components/map/MiniMap';
 import { Button, Column, FieldError } from '../../../components/ui';
 import { LikelyDuplicateNotice } from '../duplicates/LikelyDuplicateNotice';
@@ -14,11 +14,22 @@ import { NearbyAddressList } from './NearbyAddressList';
 import { StreetField } from './StreetField';
 import { useLocationEditor } from './useLocationEditor';
 
-export function LocationSection(): ReactNode {
+/** `isAnotherUnit` marks a form that starts with the address of the previous record. */
+export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): ReactNode {
   const { fields, openSectionId, changeValues, openSectionAfter, scrollToField } =
     useAssessmentForm();
   const editor = useLocationEditor();
   const { lat, lng, street, municipalityId } = fields;
+
+  // The county's own units are listed under the address, at the top of the section.
+  const needsUnitLabel =
+    isAnotherUnit &&
+    editor.nearbyAddresses !== undefined &&
+    !editor.nearbyAddresses?.some(address => address.street === street && address.units.length > 0);
+  const revealUnitField = useEffectEvent(() => scrollToField('street'));
+  useEffect(() => {
+    if (needsUnitLabel) revealUnitField();
+  }, [needsUnitLabel]);
 
   function chooseAddressAndContinue(point: AddressPoint): void {
     editor.chooseAddress(point);
@@ -63,7 +74,12 @@ export function LocationSection(): ReactNode {
         )}
         <StreetField onChoose={editor.chooseAddress} />
         <FieldRow>
-          <FormTextField name="unit" isInRow autoCapitalize="words" placeholder="Optional" />
+          <FormTextField
+            name="unit"
+            isInRow
+            autoCapitalize="words"
+            placeholder={isAnotherUnit ? 'Like Apt 2' : 'Optional'}
+          />
           <FormTextField name="postalCode" isInRow inputMode="numeric" />
         </FieldRow>
         <LikelyDuplicateNotice />
