@@ -3,6 +3,7 @@ import { expectNoSeriousViolations } from './support/accessibility';
 import { addIncident, addMunicipality, openAdminList } from './support/admin';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextField, openNewAssessment } from './support/form';
+import { dragPointer } from './support/gestures';
 import { confirmAction, disconnectPhone, getHeading, syncFromSettings } from './support/home';
 import { setControls } from './support/phone';
 
@@ -39,6 +40,22 @@ test('acceptance check 10: an added municipality reaches the dropdown, and a dea
   await getButton(adminPhone, 'Save changes').click();
   await expect(adminPhone.getByRole('button', { name: 'Granite City' })).toBeVisible();
   await expectMunicipalityOptions(['Granite City', 'Montpelier']);
+});
+
+test('the center of a new municipality comes from GPS and follows the pin', async ({
+  organization,
+  openPhone,
+}) => {
+  const phone = await openPhone(organization.admin, { lat: 44.21, lng: -72.58 });
+  await openAdminList(phone, 'Municipalities');
+  await getButton(phone, 'Add').click();
+  await getTextField(phone, 'Name').fill('Berlin');
+  await getButton(phone, 'Use my location').click();
+  await expect(getTextField(phone, 'Longitude')).toHaveValue('-72.58');
+  await dragPointer(phone.getByRole('img', { name: 'Pin at' }), -60, 0);
+  await expect(getTextField(phone, 'Longitude')).toHaveValue(/^-72\.580[4-6]/);
+  await getButton(phone, 'Add municipality').click();
+  await expect(phone.getByRole('button', { name: 'Berlin' })).toBeVisible();
 });
 
 test('a repeated name, an invalid coordinate and an outage each keep what was typed', async ({

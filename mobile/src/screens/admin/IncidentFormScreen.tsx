@@ -56,7 +56,7 @@ function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNo
       secondaryAction={incident && <OpenStateButton incident={incident} />}
     >
       {incident?.open === false && (
-        <Notice title="Closed" message="Assessors cannot start assessments for this incident." />
+        <Notice title="Closed" message="Assessors can’t start assessments for this incident." />
       )}
       <AdminTextField
         name="name"

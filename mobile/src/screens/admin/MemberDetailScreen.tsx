@@ -78,7 +78,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
         <Notice
           tone="warning"
           title="Unsent work"
-          message={`Reviewers cannot send assessments, so the work on their phone (${unsentWork}) would wait there.`}
+          message={`Reviewers can’t send assessments, so the work on their phone (${unsentWork}) would wait there.`}
         />
       )}
     </AdminForm>

@@ -6,7 +6,6 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Notice } from '../../components/ui';
 import {
@@ -18,9 +17,7 @@ import type { RootScreenProps } from '../../types/navigation';
 import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
 import { AdminScreenFrame } from './AdminScreenFrame';
-
-// The numeric keypads of iOS have no minus sign.
-const COORDINATE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+import { MunicipalityCenterFields } from './MunicipalityCenterFields';
 
 interface MunicipalityFormProps {
   municipality: Municipality | undefined;
@@ -82,21 +79,7 @@ function MunicipalityForm({ municipality, defaultCounty }: MunicipalityFormProps
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <AdminTextField
-        name="lat"
-        label="Latitude"
-        isRequired
-        placeholder="Like 44.2601"
-        keyboardType={COORDINATE_KEYBOARD}
-      />
-      <AdminTextField
-        name="lng"
-        label="Longitude"
-        isRequired
-        placeholder="Like -72.5754"
-        keyboardType={COORDINATE_KEYBOARD}
-        hint="The center of town. A new form’s pin starts here when GPS is off."
-      />
+      <MunicipalityCenterFields />
     </AdminForm>
   );
 }
