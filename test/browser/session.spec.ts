@@ -52,6 +52,7 @@ test('sign-out warns with the number of unsynced items, which survive until the 
   await expectNoSeriousViolations(phone);
 
   await setControls(phone, { network: 'wifi' });
+  await expect(getVisibleText(phone, 'Signing in needs a connection.')).toBeHidden();
   await signIn(phone, assessor.user.email, assessor.password);
   await expect(getAssessmentCard(phone, '9 Depot Sq')).toContainText('Draft');
   await expect(getSyncBadge(phone)).toContainText('All synced');

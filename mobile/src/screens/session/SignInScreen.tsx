@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LicenseRow } from '../../components/license/LicenseRow';
-import { AppText, Button, Card, Column, Logo, Notice, Screen } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  Logo,
+  Notice,
+  OfflineBanner,
+  Screen,
+} from '../../components/ui';
+import { useConnectionState } from '../../hooks/useConnectionState';
 import { getErrorMessage } from '../../store/appError';
 import { usePreferences } from '../../store/hooks';
 import { useSignInMutation } from '../../store/sessionEndpoints';
@@ -10,8 +20,13 @@ import { SIZES, SPACING } from '../../theme';
 export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode {
   const { lastOrganization } = usePreferences();
   const [signIn, { isLoading, error }] = useSignInMutation();
+  // The banner of `Screen` follows the sync engine, which does not run without a session.
+  const isOffline = useConnectionState()?.isConnected === false;
   return (
-    <Screen offlineMessage="Offline. Signing in needs a connection.">
+    <Screen
+      offlineMessage={null}
+      header={isOffline && <OfflineBanner message="Offline. Signing in needs a connection." />}
+    >
       <Column gap="lg" style={styles.content}>
         <Column gap="md" style={styles.brand}>
           <Logo />
