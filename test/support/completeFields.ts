@@ -46,3 +46,11 @@ export function createCompleteFields(overrides: Partial<AssessmentFields> = {}):
     ...overrides,
   };
 }
+
+/** The same fields without the ids, as overrides for `createWrite`. */
+export function createCompleteOverrides(
+  overrides?: Partial<AssessmentFields>,
+): Omit<AssessmentFields, 'incidentId' | 'municipalityId'> {
+  const { incidentId, municipalityId, ...fields } = createCompleteFields(overrides);
+  return fields;
+}

@@ -2,6 +2,12 @@ import type { ApiClient } from '@aftermark/api-client';
 import { PHOTO_PART_NAME, type Position } from '@aftermark/domain';
 import { randomBytes } from 'node:crypto';
 import sharp, { type Exif } from 'sharp';
+import {
+  createPhotoEntry,
+  fetchAssessment,
+  submitAssessment,
+  type TestWrite,
+} from './assessmentWrites';
 
 export interface TestJpegOptions {
   widthPx?: number;
@@ -62,4 +68,21 @@ export function encodeUpload(bytes: Uint8Array): { contentType: string; body: Bu
     contentType: `multipart/form-data; boundary=${boundary}`,
     body: Buffer.concat([Buffer.from(header), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
   };
+}
+
+/** Submits a record with one uploaded photo for each of `captions`. */
+export async function submitWithPhotos(
+  organization: Parameters<typeof submitAssessment>[0],
+  overrides: Partial<TestWrite>,
+  captions: (string | null)[] = [null],
+) {
+  const files = await Promise.all(captions.map(() => createTestJpeg()));
+  const photos = files.map((bytes, index) => ({
+    ...createPhotoEntry(bytes),
+    caption: captions[index],
+  }));
+  const assessment = await submitAssessment(organization, { ...overrides, photos });
+  for (const [index, { id }] of photos.entries())
+    await uploadPhoto(organization.assessor, id, files[index]!);
+  return { assessment: await fetchAssessment(organization.assessor, assessment), files };
 }

@@ -8,6 +8,7 @@ export function toFileName(text: string): string {
     .normalize()
     .replace(/(?<=\d)\/(?=\d)/g, '-')
     .replace(/[^\p{L}\p{M}\p{N},'()&#-]+/gu, ' ')
+    .replaceAll(' ,', ',')
     .replace(/^[^\p{L}\p{N}]+/u, '');
   const { read } = new TextEncoder().encodeInto(words, new Uint8Array(MAXIMUM_NAME_BYTES));
   const name = words.slice(0, read).trim() || 'Unnamed';

@@ -19,7 +19,8 @@ const ENUM_ARRAY_FIELD = {
 };
 /** The session's time zone is UTC, so `text` has the form `2024-07-10 12:00:00.5+00`. */
 const TIMESTAMP_FIELD = {
-  parseText: (text: string): string => `${text.slice(0, 10)}T${text.slice(11, 19)}Z`,
+  parseText: (text: string): string =>
+    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`,
 };
 
 /** Every other field is a text column of `assessments`. */
