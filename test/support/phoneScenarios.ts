@@ -7,7 +7,9 @@ import { addPhotos } from '../../mobile/src/usecases/addPhotos';
 import type { FakeApi } from '../fake-api/createFakeApi';
 import { fetchAssessment, sendReview } from './assessmentWrites';
 import type { RequestInterceptor } from './phone/testNetwork';
+import { submitForm } from './signIn';
 import { createFields, type TestPhone } from './testPhone';
+import type { TestMember } from './testServer';
 
 type TestOrganization = FakeApi['organization'];
 
@@ -18,6 +20,15 @@ export const LICENSE_ROUTE = 'GET /license';
 export interface SyncedRecord {
   id: string;
   fields: AssessmentFields;
+}
+
+/** Signs in through the real server's hosted page. */
+export function signIn(phone: TestPhone, { user, password }: TestMember): Promise<void> {
+  phone.services.signInBrowser.openSignInPage = async url => {
+    const redirect = await submitForm(await fetch(url), { email: user.email, password });
+    return redirect.headers.get('location');
+  };
+  return phone.runtime.sessions.signIn();
 }
 
 /** Applies `interceptor` to the requests whose route starts with `routePrefix`. */

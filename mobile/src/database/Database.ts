@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlValue } from '../services/SqlDriver';
+import { SessionClosedError } from '../types/errors';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import type { ChangeTag } from './changeTags';
 
@@ -16,6 +17,7 @@ export interface Transaction extends SqlReader {
 /** Reads and transactions run one at a time in call order, so no read sees uncommitted rows. */
 export interface Database extends SqlReader {
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Waits for earlier calls. Later ones reject with `SessionClosedError`. */
   close(): Promise<void>;
 }
 
@@ -23,6 +25,11 @@ export type ChangeListener = (tags: readonly ChangeTag[]) => void;
 
 export function createDatabase(connection: SqlConnection, onChange: ChangeListener): Database {
   const enqueueTask = createSerialQueue();
+  let isClosed = false;
+
+  function enqueueWhileOpen<Result>(task: () => Promise<Result>): Promise<Result> {
+    return isClosed ? Promise.reject(new SessionClosedError()) : enqueueTask(task);
+  }
 
   function queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
     return connection.execute(sql, parameters) as Promise<Row[]>;
@@ -51,8 +58,11 @@ export function createDatabase(connection: SqlConnection, onChange: ChangeListen
   }
 
   return {
-    queryRows: (sql, parameters) => enqueueTask(() => queryRows(sql, parameters)),
-    runTransaction: work => enqueueTask(() => runTransaction(work)),
-    close: () => enqueueTask(() => connection.close()),
+    queryRows: (sql, parameters) => enqueueWhileOpen(() => queryRows(sql, parameters)),
+    runTransaction: work => enqueueWhileOpen(() => runTransaction(work)),
+    close() {
+      isClosed = true;
+      return enqueueTask(() => connection.close());
+    },
   };
 }

@@ -7,7 +7,7 @@ import {
 import type { SqlReader } from '../database/Database';
 import type { AssessmentCounts, ReviewQueueFilter } from '../types/assessments';
 import type { UnsentCounts } from '../types/sync';
-import { ASSESSMENT_IDS_WITH_UNSENT_PHOTOS, countUnsentPhotos } from './photoRepository';
+import { ASSESSMENT_IDS_WITH_UNSENT_PHOTOS } from './photoRepository';
 
 interface CountRow {
   status: AssessmentStatus;
@@ -66,7 +66,7 @@ export async function countReviewQueue(
 }
 
 export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts> {
-  const [counts] = await reader.queryRows<Omit<UnsentCounts, 'unsentPhotoCount'>>(
+  const [counts] = await reader.queryRows<UnsentCounts>(
     `SELECT
       count(*) FILTER (WHERE sync_state = 'pending') AS pendingCount,
       count(*) FILTER (WHERE sync_state = 'pending') + (
@@ -75,8 +75,9 @@ export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts>
       ) AS waitingCount,
       count(*) FILTER (WHERE unsent_reason = 'conflict') AS conflictCount,
       count(*) FILTER (WHERE unsent_reason = 'refusal') AS refusalCount,
-      count(*) FILTER (WHERE unsent_reason = 'draft') AS draftCount
+      count(*) FILTER (WHERE unsent_reason = 'draft') AS draftCount,
+      (SELECT count(*) FROM (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS})) AS unsentPhotoCount
     FROM assessments WHERE unsent_reason IS NOT NULL`,
   );
-  return { ...counts!, unsentPhotoCount: await countUnsentPhotos(reader) };
+  return counts!;
 }

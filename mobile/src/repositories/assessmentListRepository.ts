@@ -100,10 +100,15 @@ export function listReviewQueue(
   );
 }
 
-/** Conflicts and refusals first, then the push queue in its order. */
+/**
+ * The records that wait for the user, then the push queue in its order. A draft is listed only when
+ * its incident is closed or missing, because Home may then be unable to show it.
+ */
 export async function listUnsentItems(reader: SqlReader): Promise<UnsentItem[]> {
   const rows = await reader.queryRows<ListRow>(
-    `${SELECT_LIST_ROWS} WHERE a.unsent_reason IS NOT NULL AND a.unsent_reason <> 'draft'
+    `${SELECT_LIST_ROWS} WHERE a.unsent_reason IS NOT NULL
+      AND (a.unsent_reason <> 'draft'
+        OR a.incident_id NOT IN (SELECT id FROM incidents WHERE record ->> 'open'))
     ORDER BY a.sync_state = 'pending', a.rowid`,
   );
   return rows.map(row => ({ ...toListItem(row), reason: row.unsent_reason }));

@@ -89,13 +89,6 @@ export function listPhotoEntries(reader: SqlReader, assessmentId: string): Promi
   );
 }
 
-export async function countUnsentPhotos(reader: SqlReader): Promise<number> {
-  const [row] = await reader.queryRows<{ photoCount: number }>(
-    `SELECT count(*) AS photoCount FROM (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS})`,
-  );
-  return row!.photoCount;
-}
-
 function serializeIds(assessments: readonly ServerPhotoList[]): string {
   return JSON.stringify(assessments.map(assessment => assessment.id));
 }

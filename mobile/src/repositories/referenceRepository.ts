@@ -15,6 +15,15 @@ export function listMunicipalities(reader: SqlReader): Promise<Municipality[]> {
   return queryRecords(reader, 'SELECT record FROM municipalities ORDER BY name COLLATE NOCASE');
 }
 
+/** The active municipality with `preferredId`, else the first active one. */
+export async function findDefaultMunicipality(
+  reader: SqlReader,
+  preferredId: string | null,
+): Promise<Municipality | undefined> {
+  const municipalities = (await listMunicipalities(reader)).filter(({ active }) => active);
+  return municipalities.find(({ id }) => id === preferredId) ?? municipalities[0];
+}
+
 export async function saveReferenceRows(
   transaction: Transaction,
   rowsByTable: Pick<SyncPage, 'incidents' | 'municipalities'>,

@@ -1,12 +1,11 @@
 import { ApiError, NetworkError } from '@aftermark/api-client';
 import { ActionError, type AppError } from '../types/errors';
+import { isDiskFullError } from '../utils/storageErrors';
 
 export const UNEXPECTED_ERROR: AppError = {
   code: 'internal_error',
   message: 'Something went wrong. Your saved work is safe. Try again.',
 };
-
-const DISK_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space left/i;
 
 /** Returns `null` for an error that indicates a defect. */
 export function toAppError(error: unknown): AppError | null {
@@ -23,7 +22,7 @@ export function toAppError(error: unknown): AppError | null {
       message: 'Can’t reach the server. Check your connection and try again.',
     };
   }
-  if (error instanceof Error && DISK_FULL_PATTERN.test(error.message)) {
+  if (isDiskFullError(error)) {
     return {
       code: 'storage_full',
       message: 'This phone is out of storage. Free up space and try again.',

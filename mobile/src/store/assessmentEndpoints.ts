@@ -10,9 +10,10 @@ import type {
   PageCursor,
 } from '../types/assessments';
 import { deleteDraft } from '../usecases/deleteDraft';
+import type { EditInput } from '../usecases/editAssessment';
 import { resolveConflict, type ConflictResolution } from '../usecases/resolveConflict';
 import { saveDraft, type DraftInput } from '../usecases/saveDraft';
-import { submitAssessment, type SubmissionInput } from '../usecases/submitAssessment';
+import { submitAssessment } from '../usecases/submitAssessment';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 import { baseApi, createQueryFn } from './baseApi';
 import { updatePreferences } from './preferencesSlice';
@@ -46,7 +47,7 @@ export const assessmentApi = baseApi.injectEndpoints({
       providesTags: ['Assessments'],
     }),
     saveDraft: build.mutation<void, DraftInput>({ queryFn: createQueryFn(saveDraft) }),
-    submitAssessment: build.mutation<void, SubmissionInput>({
+    submitAssessment: build.mutation<void, EditInput>({
       queryFn: createQueryFn(submitAssessment),
       onQueryStarted({ fields: { municipalityId } }, { dispatch }) {
         if (municipalityId) dispatch(updatePreferences({ lastMunicipalityId: municipalityId }));

@@ -1,7 +1,7 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { CHANGE_TAGS } from '../database/changeTags';
 import type { ErrorReporter } from '../services/ErrorReporter';
-import { ActionError, type AppError, type AppErrorCode } from '../types/errors';
+import { SessionClosedError, type AppError, type AppErrorCode } from '../types/errors';
 import type { SessionManager } from '../usecases/SessionManager';
 import type { UserContext } from '../usecases/UserContext';
 import { toAppError, UNEXPECTED_ERROR } from './appError';
@@ -57,7 +57,7 @@ export function createQueryFn<Argument, Result>(
 ): QueryFn<Argument, Result> {
   return createSessionQueryFn((sessions, argument: Argument) => {
     const context = sessions.getContext();
-    if (!context) throw new ActionError('unauthenticated', 'Sign in to continue.');
+    if (!context) throw new SessionClosedError();
     return operation(context, argument);
   });
 }

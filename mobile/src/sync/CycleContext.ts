@@ -1,8 +1,10 @@
 import { NetworkError, REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
+import type { ConnectionState } from '../services/NetworkService';
 import type { SyncContext } from './SyncContext';
 
 /** For a batch or a page of records: about 500 KB at 33 kbit/s. */
 export const TRANSFER_TIMEOUT_MS = 120_000;
+const CONNECTION_CHECK_TIMEOUT_MS = 5_000;
 
 /** Every step of a cycle has a timeout, so that a call which never settles cannot block sync. */
 export interface CycleContext extends SyncContext {
@@ -16,6 +18,9 @@ export interface CycleContext extends SyncContext {
     request: (options: { signal: AbortSignal; timeoutMs: number }) => Promise<Result>,
     timeoutMs?: number,
   ): Promise<Result>;
+  getConnectionState(): Promise<ConnectionState>;
+  /** Whether a small request succeeds, which tells a failure of one transfer from an outage. */
+  isServerReachable(): Promise<boolean>;
 }
 
 export function createCycleContext(context: SyncContext, stopSignal: AbortSignal): CycleContext {
@@ -49,5 +54,16 @@ export function createCycleContext(context: SyncContext, stopSignal: AbortSignal
       timeoutMs,
     );
 
-  return { ...context, runStep, sendRequest };
+  return {
+    ...context,
+    runStep,
+    sendRequest,
+    getConnectionState: () =>
+      runStep(() => context.services.network.getConnectionState(), CONNECTION_CHECK_TIMEOUT_MS),
+    isServerReachable: () =>
+      sendRequest(context.api.getLicense).then(
+        () => true,
+        () => false,
+      ),
+  };
 }

@@ -122,6 +122,22 @@ test('the next cycle starts after a timeout when a call never settles', async ({
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced' });
 });
 
+test.for([0, 1, 2])(
+  'the next cycle starts after a timeout when connection check %i of a cycle never settles',
+  async (pendingCallIndex, { phone }) => {
+    const { getConnectionState } = phone.network;
+    let callIndex = 0;
+    phone.network.getConnectionState = () =>
+      callIndex++ === pendingCallIndex
+        ? new Promise(() => phone.clock.advanceTime(60_000))
+        : getConnectionState();
+    await phone.restartApp();
+
+    expect(await phone.runSync()).toBe('offline');
+    expect(await phone.runSync()).toBeNull();
+  },
+);
+
 test.for([200, 302, 401, 403])(
   "a captive portal's HTML with status %i is treated as offline",
   async (statusCode, { phone, organization }) => {

@@ -2,6 +2,7 @@ import { setUploadingPhoto } from '../repositories/photoUploadRepository';
 import { readState, writeState } from '../repositories/stateRepository';
 import type { SyncFailure, SyncStatus } from '../types/sync';
 import { getTimestamp } from '../utils/getTimestamp';
+import { reportStorageError } from '../utils/storageErrors';
 import { createCycleContext } from './CycleContext';
 import { createLicenseMonitor } from './LicenseMonitor';
 import { getNextUploadDelayMs } from './photoUploader';
@@ -10,7 +11,6 @@ import { exchangeRecords, toSyncFailure, transferFiles } from './syncCycle';
 
 /** By the number of consecutive failed cycles. The last delay repeats. */
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000, 30_000, 60_000];
-const CONNECTION_CHECK_TIMEOUT_MS = 5_000;
 
 /** Runs one cycle at a time: license, push, pull, photos, addresses. Requests are merged. */
 export interface SyncEngine {
@@ -43,7 +43,7 @@ export async function createSyncEngine(
   // Clears the mark that a killed process left. A full disk must not prevent the start-up.
   await database
     .runTransaction(transaction => setUploadingPhoto(transaction, null))
-    .catch((error: unknown) => services.errorReporter.reportError(error, 'sync.start'));
+    .catch((error: unknown) => reportStorageError(services.errorReporter, error, 'sync.start'));
   const stopController = new AbortController();
   const cycle = createCycleContext(context, stopController.signal);
   let status: SyncStatus = {
@@ -77,16 +77,13 @@ export async function createSyncEngine(
 
   async function runCycleSteps({ listeners }: CycleRequest): Promise<SyncFailure | null> {
     await license.updateCacheAge();
-    const { isConnected } = await cycle.runStep(
-      () => services.network.getConnectionState(),
-      CONNECTION_CHECK_TIMEOUT_MS,
-    );
+    const { isConnected } = await cycle.getConnectionState();
     if (!isConnected && listeners.length === 0) return 'offline';
 
     updateStatus({ isSyncing: true });
     await license.checkLicense();
     const pushError = await exchangeRecords(cycle);
-    const failure = pushError && toSyncFailure(pushError);
+    const failure = pushError ? toSyncFailure(pushError) : null;
     if (!failure) await storeSyncTime();
     updateStatus({ isOnline: true, failure });
     for (const listener of listeners.splice(0)) listener(failure);
@@ -96,14 +93,14 @@ export async function createSyncEngine(
       transferCount => nextRequest !== null && (nextRequest.isUrgent || transferCount > 0),
     );
     if (pushError) throw pushError;
-    scheduleRetry(await getNextUploadDelayMs(context));
+    scheduleRetry(await getNextUploadDelayMs(cycle));
     failedCycleCount = 0;
     return null;
   }
 
   function handleCycleError(error: unknown): SyncFailure {
     const failure = toSyncFailure(error);
-    if (failure === 'storage_error') services.errorReporter.reportError(error, 'sync');
+    if (failure === 'storage_error') reportStorageError(services.errorReporter, error, 'sync');
     scheduleRetry(RETRY_DELAYS_MS[failedCycleCount++] ?? RETRY_DELAYS_MS.at(-1)!);
     return failure;
   }

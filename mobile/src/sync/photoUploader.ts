@@ -13,7 +13,6 @@ import type { ConnectionState } from '../services/NetworkService';
 import type { UploadFailureReason } from '../types/photos';
 import type { Preferences } from '../types/preferences';
 import type { CycleContext } from './CycleContext';
-import type { SyncContext } from './SyncContext';
 
 /** Enough for 500 KB at 16 kbit/s. */
 export const PHOTO_UPLOAD_TIMEOUT_MS = 5 * 60_000;
@@ -34,8 +33,9 @@ export function isFileFailure(reason: UploadFailureReason | null): boolean {
 async function getUploadConditions({
   services,
   getPreferences,
-}: SyncContext): Promise<UploadConditions> {
-  const connection = await services.network.getConnectionState();
+  getConnectionState,
+}: CycleContext): Promise<UploadConditions> {
+  const connection = await getConnectionState();
   return {
     nowMs: services.clock.getTimeMs(),
     isNetworkAllowed: isUploadAllowed(getPreferences().photoUpload, connection),
@@ -55,7 +55,7 @@ function sendPhoto(
 
 /** Returns `null` when `error` concerns the session or the connection, and not this photo. */
 async function diagnoseFailure(
-  { api, services: { files }, sendRequest }: CycleContext,
+  { services: { files }, isServerReachable }: CycleContext,
   photo: QueuedPhoto,
   error: unknown,
 ): Promise<UploadFailureReason | null> {
@@ -64,13 +64,7 @@ async function diagnoseFailure(
   if (!(await files.hasFile(uri))) return 'missing_file';
   if ((await files.computeSha256(uri).catch(() => null)) !== photo.sha256) return 'damaged_file';
 
-  if (error instanceof NetworkError) {
-    // When a small request succeeds, the phone is online and this upload is at fault.
-    return sendRequest(api.getLicense).then(
-      () => 'interrupted',
-      () => null,
-    );
-  }
+  if (error instanceof NetworkError) return (await isServerReachable()) ? 'interrupted' : null;
   if (!(error instanceof ApiError) || [401, 403].includes(error.statusCode)) return null;
   if (error.code === 'storage_full') return 'server_full';
   if (error.code === 'validation_failed') return 'interrupted';
@@ -113,6 +107,6 @@ export async function uploadNextPhoto(
 }
 
 /** The time until an upload is due, or `null` when none waits for a timer. */
-export async function getNextUploadDelayMs(context: SyncContext): Promise<number | null> {
+export async function getNextUploadDelayMs(context: CycleContext): Promise<number | null> {
   return findNextUploadDelayMs(context.database, await getUploadConditions(context));
 }

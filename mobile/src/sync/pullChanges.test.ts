@@ -17,6 +17,7 @@ import { countOwnAssessments } from '../repositories/assessmentCountRepository';
 import { findTeamAssessment } from '../repositories/assessmentRepository';
 import { listPhotos } from '../repositories/photoRepository';
 import { listMunicipalities } from '../repositories/referenceRepository';
+import { updatePreferences } from '../store/preferencesSlice';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 test('a row that commits after the cursor passed its timestamp is still delivered', async ({
@@ -151,15 +152,40 @@ test('unsent work of a member who became a reviewer waits until the role returns
 }) => {
   const { admin, assessor } = organization;
   const params = { id: assessor.user.id };
+  const recordWithPhoto = await submitAndSync(phone, organization);
+  phone.runtime.store.dispatch(updatePreferences({ photoUpload: 'wifi_only' }));
+  phone.network.setConnection({ isWifi: false });
+  await attachPhoto(phone, recordWithPhoto.id);
+  await phone.runSync();
   await admin.client.updateUser({ params, body: { role: 'reviewer' } });
+  phone.network.setConnection({ isWifi: true });
   const id = await phone.submitAssessment(createFields(organization));
+  const readPhotos = () => listPhotos(phone.context.database, recordWithPhoto.id);
 
   expect(await phone.runSync()).toBe('forbidden');
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'pending' });
+  expect(await readPhotos()).toMatchObject([{ uploadState: 'queued', attempts: 0 }]);
 
   await admin.client.updateUser({ params, body: { role: 'assessor' } });
   await phone.runSync();
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced' });
+  expect(await readPhotos()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('the first pull updates the role of a session that outlived a reinstall', async ({
+  phone,
+  createPhone,
+  organization: { admin, assessor },
+}) => {
+  await admin.client.updateUser({ params: { id: assessor.user.id }, body: { role: 'reviewer' } });
+  // iOS keeps the keychain of a deleted app.
+  const reinstalledPhone = await createPhone({
+    overrideServices: () => ({ keychain: phone.services.keychain }),
+  });
+
+  await reinstalledPhone.runSync();
+
+  expect(reinstalledPhone.context.getSession().user.role).toBe('reviewer');
 });
 
 test('added and deactivated municipalities arrive with the pull', async ({

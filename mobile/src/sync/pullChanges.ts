@@ -96,8 +96,8 @@ export async function pullChanges(cycle: CycleContext): Promise<void> {
       options => api.pullChanges({ query: { since }, ...options }),
       TRANSFER_TIMEOUT_MS,
     );
-    // The role is stored before the cursor, because only this page reports that it changed.
-    if (page.restartReason) await cycle.sendRequest(cycle.refreshSession);
+    // The role is stored before the cursor, because only the first page can reveal a change.
+    if (page.restartReason || since === undefined) await cycle.sendRequest(cycle.refreshSession);
     await database.runTransaction(transaction =>
       applyPage(transaction, page, cycle.getSession().user),
     );

@@ -15,6 +15,7 @@ import {
   PUSH_ROUTE,
   reconnectPhone,
   reviewRecord,
+  signIn,
   submitAndSync,
 } from '../../../test/support/phoneScenarios';
 import { createTestDatabase } from '../../../test/support/testDatabase';
@@ -24,8 +25,10 @@ import {
   type TestPhoneOptions,
 } from '../../../test/support/testPhone';
 import { startTestServer, type TestServer } from '../../../test/support/testServer';
+import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { listUnsentItems } from '../repositories/assessmentListRepository';
 import { listIncidents } from '../repositories/referenceRepository';
+import { freePhotoSpace } from '../usecases/managePhotoBacklog';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 const runProgram = promisify(execFile);
@@ -37,7 +40,7 @@ async function startPhone(options: TestPhoneOptions) {
 }
 
 /** Returns the function that replaces `server` with one restored from this backup. */
-async function backUpServer(server: TestServer): Promise<() => Promise<void>> {
+async function backUpServer(server: TestServer): Promise<() => Promise<TestServer>> {
   const backupDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-backup-'));
   onTestFinished(() => rm(backupDirectory, { recursive: true }));
   const dumpPath = path.join(backupDirectory, 'database.dump');
@@ -51,7 +54,9 @@ async function backUpServer(server: TestServer): Promise<() => Promise<void>> {
     await runProgram('pg_restore', ['--no-owner', '--dbname', database.url, dumpPath]);
     await server.close();
     const settings = { port: server.settings.port, mediaDirectory };
-    onTestFinished((await startTestServer({ database, settings })).close);
+    const restoredServer = await startTestServer({ database, settings });
+    onTestFinished(restoredServer.close);
+    return restoredServer;
   };
 }
 
@@ -105,6 +110,47 @@ test('after pg_restore, phones that synced since the backup send again what the 
   expect(await reviewer.client.downloadPhoto({ params: { id: photo.id } })).toEqual(
     await files.readBytes(files.getDocumentUri(photo.relativePath!)),
   );
+});
+
+test('a member whom the backup lacks sends their work after a new invitation', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const organization = await server.createOrganization();
+  const restoreServer = await backUpServer(server);
+  const member = await server.createMember(organization.id, 'assessor');
+  const phone = await startPhone({ serverUrl: server.url, member });
+  const { id } = await submitAndSync(phone, organization);
+  await attachPhoto(phone, id);
+  await phone.runSync();
+
+  const restoredServer = await restoreServer();
+  expect(await phone.runSync()).toBe('signed_out');
+  const { email } = member.user;
+  await signIn(phone, await restoredServer.createMember(organization.id, 'assessor', { email }));
+  await phone.runSync();
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    photos: [{ remoteKey: expect.any(String) }],
+  });
+});
+
+test('a photo whose file was released before the restore is listed as not received', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const restoreBackup = api.createBackup();
+  const { id } = await submitAndSync(phone, organization);
+  await attachPhoto(phone, id);
+  await phone.runSync();
+  await freePhotoSpace(phone.context);
+  await attachPhoto(phone, id);
+  await phone.runSync();
+  restoreBackup();
+
+  expect(await phone.runSync()).toBeNull();
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    photos: [{ remoteKey: null }, { remoteKey: expect.any(String) }],
+  });
+  expect(await countUnsentItems(phone.context.database)).toMatchObject({ waitingCount: 0 });
 });
 
 test('a complete pull that process death interrupts sends only the lost record', async () => {
@@ -165,13 +211,14 @@ test('a lost revision is a conflict when the older one was approved after the re
   });
 });
 
-test('a record whose incident the backup lacks becomes a draft with the reason', async () => {
+test('records and drafts whose incident the backup lacks are listed in Sync status', async () => {
   const { api, organization, phone } = await startWithFakeApi();
   const restoreBackup = api.createBackup();
   const incident = await organization.admin.client.createIncident({
     body: { ...organization.incident, name: 'August Flood' },
   });
   const { id } = await submitAndSync(phone, organization, { incidentId: incident.id });
+  const draftId = await phone.saveDraft(createFields(organization, { incidentId: incident.id }));
   restoreBackup();
 
   await phone.runSync();
@@ -180,5 +227,6 @@ test('a record whose incident the backup lacks becomes a draft with the reason',
   expect(await listIncidents(database)).toEqual([organization.incident]);
   expect(await listUnsentItems(database)).toMatchObject([
     { id, status: 'draft', refusal: { fieldErrors: { incidentId: expect.any(String) } } },
+    { id: draftId, reason: 'draft' },
   ]);
 });

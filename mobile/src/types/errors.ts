@@ -23,3 +23,10 @@ export class ActionError extends Error {
     this.fieldErrors = fieldErrors;
   }
 }
+
+/** An operation outlived the session that started it. */
+export class SessionClosedError extends ActionError {
+  constructor() {
+    super('unauthenticated', 'Sign in to continue.');
+  }
+}

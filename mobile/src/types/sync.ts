@@ -14,7 +14,8 @@ export interface SyncStatus {
   licenseState: LicenseState;
 }
 
-export type UnsentReason = 'conflict' | 'refusal' | 'submission' | 'withdrawal' | 'deletion';
+export type UnsentReason =
+  'conflict' | 'refusal' | 'draft' | 'submission' | 'withdrawal' | 'deletion';
 
 export interface UnsentItem extends AssessmentListItem {
   reason: UnsentReason;

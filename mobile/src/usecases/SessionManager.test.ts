@@ -7,19 +7,9 @@ import {
   type RequestInterceptor,
 } from '../../../test/support/phone/testNetwork';
 import { test } from '../../../test/support/phoneFixtures';
-import { submitAndSync } from '../../../test/support/phoneScenarios';
-import { submitForm } from '../../../test/support/signIn';
+import { signIn, submitAndSync } from '../../../test/support/phoneScenarios';
 import { createFields, type TestPhone } from '../../../test/support/testPhone';
-import type { TestMember } from '../../../test/support/testServer';
 import { updatePreferences } from '../store/preferencesSlice';
-
-function signIn(phone: TestPhone, { user, password }: TestMember): Promise<void> {
-  phone.services.signInBrowser.openSignInPage = async url => {
-    const redirect = await submitForm(await fetch(url), { email: user.email, password });
-    return redirect.headers.get('location');
-  };
-  return phone.runtime.sessions.signIn();
-}
 
 function getPhase(phone: TestPhone): string {
   return phone.runtime.store.getState().session.phase;

@@ -95,7 +95,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       },
     };
     try {
-      return { ...syncContext, sync: await createSyncEngine(syncContext, handleSyncStatus) };
+      const sync = await createSyncEngine(syncContext, handleSyncStatus);
+      return { ...syncContext, sync, enqueuePhotoImport: createSerialQueue() };
     } catch (error) {
       await database.close();
       throw error;
@@ -129,7 +130,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     stopTriggers?.();
     stopTriggers = null;
     await closingContext?.sync.stop();
-    await closingContext?.database.close();
+    await closingContext?.enqueuePhotoImport(closingContext.database.close);
     errorReporter.setIdentity(null);
   }
 

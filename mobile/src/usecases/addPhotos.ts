@@ -4,6 +4,7 @@ import {
   PHOTO_LONG_EDGE_PX,
   type AssessmentFields,
 } from '@aftermark/domain';
+import { saveAssessments } from '../repositories/assessmentRepository';
 import { appendPhoto, type NewPhoto } from '../repositories/photoEditRepository';
 import { addUnreferencedFiles } from '../repositories/photoFileRepository';
 import { listPhotoEntries } from '../repositories/photoRepository';
@@ -12,7 +13,7 @@ import { ActionError } from '../types/errors';
 import type { PhotoRejection, PhotoSource } from '../types/photos';
 import { findListRejection, REJECTION_MESSAGES } from '../utils/photoRejections';
 import { changePhotoLists } from './changePhotos';
-import { createDraft } from './editAssessment';
+import { findOrBuildDraft } from './editAssessment';
 import { pickPhotos } from './pickPhotos';
 import type { UserContext } from './UserContext';
 
@@ -78,7 +79,10 @@ async function storePhotos(
     addUnreferencedFiles(transaction, relativePaths),
   );
   await changePhotoLists(context, async transaction => {
-    if (newDraftFields) await createDraft(context, transaction, assessmentId, newDraftFields);
+    if (newDraftFields) {
+      const input = { id: assessmentId, fields: newDraftFields };
+      await saveAssessments(transaction, [await findOrBuildDraft(context, transaction, input)]);
+    }
     for (const { source, uri, photo } of processedPhotos) {
       const reason = findListRejection(
         await listPhotoEntries(transaction, assessmentId),
@@ -96,11 +100,7 @@ async function storePhotos(
   return rejections;
 }
 
-/**
- * Resizes `sources`, appends them to the record and returns those that were not added. The caller
- * deletes the source files. With `newDraftFields`, the record is created with its first photos.
- */
-export async function addPhotos(
+async function importPhotos(
   context: UserContext,
   assessmentId: string,
   sources: readonly PhotoSource[],
@@ -126,6 +126,21 @@ export async function addPhotos(
   } finally {
     await deleteTemporaryFiles(context, processedPhotos);
   }
+}
+
+/**
+ * Resizes `sources`, appends them to the record and returns those that were not added. The caller
+ * deletes the source files. With `newDraftFields`, the record is created with its first photos.
+ */
+export function addPhotos(
+  context: UserContext,
+  assessmentId: string,
+  sources: readonly PhotoSource[],
+  newDraftFields?: AssessmentFields,
+): Promise<PhotoRejection[]> {
+  return context.enqueuePhotoImport(() =>
+    importPhotos(context, assessmentId, sources, newDraftFields),
+  );
 }
 
 export function addCapturedPhoto(

@@ -1,17 +1,23 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { fetchAssessment, sendReview } from '../../../test/support/assessmentWrites';
 import { test } from '../../../test/support/phoneFixtures';
-import { countFiles, readPhotos } from '../../../test/support/phonePhotos';
+import { countFiles, readPhotos, setPickedFiles } from '../../../test/support/phonePhotos';
 import {
   attachPhoto,
+  holdNextRequest,
   listStatuses,
   reconnectPhone,
   reviewRecord,
   submitAndSync,
 } from '../../../test/support/phoneScenarios';
 import { createFields } from '../../../test/support/testPhone';
+import { createTestJpeg } from '../../../test/support/testPhotos';
 import { listPhotoBacklog } from '../repositories/photoUploadRepository';
+import { updatePreferences } from '../store/preferencesSlice';
 import { movePhotos, removePhotos, setCoverPhoto, setPhotoCaption } from './changePhotos';
+import { freePhotoSpace } from './managePhotoBacklog';
+import { matchPhotoBatch } from './matchPhotoBatch';
 import { resolveConflict } from './resolveConflict';
 
 const RECEIVED = { remoteKey: expect.any(String) };
@@ -112,4 +118,55 @@ test('a photo that could not join an approved record stays, and is attached afte
     photos: [{ sha256: photo.sha256, ...RECEIVED }],
   });
   expect(await listPhotoBacklog(phone.context.database)).toEqual([]);
+});
+
+test('a photo that moves during its own upload arrives on the other record', async ({
+  phone,
+  organization,
+}) => {
+  const source = await submitAndSync(phone, organization);
+  const destination = await submitAndSync(phone, organization);
+  const heldRequest = holdNextRequest(phone, 'POST /photos');
+  const { id, sha256 } = await attachPhoto(phone, source.id);
+  const sendHeldRequest = await heldRequest;
+
+  await movePhotos(phone.context, { photoIds: [id], assessmentId: destination.id });
+  sendHeldRequest();
+  await freePhotoSpace(phone.context);
+  await phone.runSync();
+
+  expect(await fetchAssessment(organization.reviewer, source)).toMatchObject({ photos: [] });
+  expect(await fetchAssessment(organization.reviewer, destination)).toMatchObject({
+    photos: [{ sha256, ...RECEIVED }],
+  });
+});
+
+test('"Free up space" works on a disk that is too full for a commit', async ({
+  phone,
+  organization,
+}) => {
+  const { id } = await submitAndSync(phone, organization);
+  await attachPhoto(phone, id);
+  await phone.runSync();
+  phone.storageInterceptor = operation => {
+    if (operation === 'COMMIT') throw new Error('database or disk is full');
+    if (operation === 'files.deleteFile') phone.storageInterceptor = null;
+  };
+
+  await freePhotoSpace(phone.context);
+
+  expect(await countFiles(phone)).toMatchObject({ storedCount: 0 });
+  expect(await readPhotos(phone, id)).toMatchObject([{ relativePath: null, ...RECEIVED }]);
+});
+
+test("a draft for unmatched photos does not get another organization's last municipality", async ({
+  phone,
+  organization: { incident, municipality },
+}) => {
+  phone.runtime.store.dispatch(updatePreferences({ lastMunicipalityId: randomUUID() }));
+  setPickedFiles(phone, [await createTestJpeg({ position: municipality })]);
+
+  const { newDrafts } = await matchPhotoBatch(phone.context, incident.id);
+
+  expect(newDrafts).toMatchObject([{ newDraftFields: { municipalityId: municipality.id } }]);
 });

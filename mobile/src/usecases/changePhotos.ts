@@ -1,6 +1,6 @@
 import { isEditableStatus, photoEntrySchema } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
-import { findAssessment } from '../repositories/assessmentRepository';
+import { saveAssessments } from '../repositories/assessmentRepository';
 import {
   deletePhoto,
   movePhotoToFront,
@@ -11,12 +11,14 @@ import { releaseFile } from '../repositories/photoFileRepository';
 import { findPhoto, listPhotos } from '../repositories/photoRepository';
 import { deleteUnreferencedFiles } from '../sync/photoFiles';
 import { isFileFailure } from '../sync/photoUploader';
+import { changeStatus, queueAssessment, reviseAssessment } from '../sync/revisions';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
 import type { LocalPhoto } from '../types/photos';
 import { getPhotoLockMessage } from '../utils/getPhotoLockMessage';
+import { getTimestamp } from '../utils/getTimestamp';
 import { findListRejection, REJECTION_MESSAGES } from '../utils/photoRejections';
-import { markAssessmentEdited, resubmitAssessment } from './editAssessment';
+import { requireAssessment, requireEditable, requireWithdrawable } from './editAssessment';
 import type { UserContext } from './UserContext';
 
 export interface CaptionChange {
@@ -29,45 +31,40 @@ export interface PhotoMove {
   assessmentId: string;
 }
 
-async function requireAssessment(
-  transaction: Transaction,
-  assessmentId: string,
-): Promise<LocalAssessment> {
-  const assessment = await findAssessment(transaction, assessmentId);
-  if (!assessment)
-    throw new ActionError('not_found', 'This assessment is no longer on this phone.');
-  return assessment;
-}
-
 async function requirePhoto(transaction: Transaction, photoId: string): Promise<LocalPhoto> {
   const photo = await findPhoto(transaction, photoId);
   if (!photo) throw new ActionError('not_found', 'This photo has been removed.');
   return photo;
 }
 
+/** A Submitted record is withdrawn and resubmitted in one revision. */
+function reviseForPhotoChange(context: UserContext, assessment: LocalAssessment): LocalAssessment {
+  const lockMessage = getPhotoLockMessage(assessment);
+  if (lockMessage) throw new ActionError('not_editable', lockMessage);
+  if (isEditableStatus(assessment.status)) {
+    const timestamp = getTimestamp(context.services.clock);
+    return reviseAssessment(requireEditable(context, assessment), {}, timestamp);
+  }
+  const withdrawn = changeStatus(context, requireWithdrawable(context, assessment), 'draft');
+  return queueAssessment(changeStatus(context, withdrawn, 'submitted'));
+}
+
 /**
  * Runs `change`, which returns the ids of the records whose photo lists it altered, and revises
- * those records in the same transaction. A Submitted record is withdrawn and resubmitted.
+ * those records in the same transaction, so that no pull overwrites the lists.
  */
 export async function changePhotoLists(
   context: UserContext,
   change: (transaction: Transaction) => Promise<string[]>,
 ): Promise<void> {
-  let hasResubmitted = false;
+  const revisions: LocalAssessment[] = [];
   await context.database.runTransaction(async transaction => {
-    for (const assessmentId of new Set(await change(transaction))) {
-      const assessment = await requireAssessment(transaction, assessmentId);
-      const lockMessage = getPhotoLockMessage(assessment);
-      if (lockMessage) throw new ActionError('not_editable', lockMessage);
-      if (isEditableStatus(assessment.status)) {
-        await markAssessmentEdited(context, transaction, assessmentId);
-      } else {
-        await resubmitAssessment(context, transaction, assessmentId);
-        hasResubmitted = true;
-      }
+    for (const id of new Set(await change(transaction))) {
+      revisions.push(reviseForPhotoChange(context, await requireAssessment(transaction, id)));
     }
+    await saveAssessments(transaction, revisions);
   });
-  if (hasResubmitted) context.sync.requestSync();
+  if (revisions.some(({ status }) => status === 'submitted')) context.sync.requestSync();
 }
 
 export function setPhotoCaption(

@@ -1,21 +1,19 @@
 import { canEditAssessment, type AssessmentFields } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
-import {
-  findAssessment,
-  findAssessments,
-  saveAssessments,
-} from '../repositories/assessmentRepository';
-import {
-  changeStatus,
-  createLocalDraft,
-  queueAssessment,
-  reviseAssessment,
-} from '../sync/revisions';
+import { findAssessment, findAssessments } from '../repositories/assessmentRepository';
+import { createLocalDraft } from '../sync/revisions';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
 import { getAssessmentPermissions } from '../utils/assessmentPermissions';
 import { getTimestamp } from '../utils/getTimestamp';
 import type { UserContext } from './UserContext';
+
+export interface EditInput {
+  id: string;
+  fields: AssessmentFields;
+  /** The stored record as it was when the form opened. */
+  initialAssessment?: LocalAssessment | null;
+}
 
 export async function requireAssessment(
   transaction: Transaction,
@@ -53,51 +51,27 @@ export function requireWithdrawable(
   return assessment;
 }
 
-/** Returns the stored record, or an unsaved draft when `id` is new. */
+/**
+ * A pull can replace a record while its form is open and unchanged. The edit then keeps the version
+ * that the form shows, so that its push is a conflict instead of an overwrite.
+ */
+function restoreBaseVersion(stored: LocalAssessment, initial: LocalAssessment): LocalAssessment {
+  const wasReplaced =
+    stored.syncState === 'synced' &&
+    stored.statusEvents.at(-1)?.id !== initial.statusEvents.at(-1)?.id;
+  return wasReplaced ? { ...stored, version: initial.version } : stored;
+}
+
+/** Returns the record that the input applies to, or an unsaved draft when its `id` is new. */
 export async function findOrBuildDraft(
   { services, sync, getSession }: UserContext,
   transaction: Transaction,
-  id: string,
-  fields: AssessmentFields,
+  { id, fields, initialAssessment }: EditInput,
 ): Promise<LocalAssessment> {
-  const [assessment] = await findAssessments(transaction, [id]);
-  if (assessment) return assessment;
+  const [stored] = await findAssessments(transaction, [id]);
+  if (stored) return initialAssessment ? restoreBaseVersion(stored, initialAssessment) : stored;
   if (sync.getStatus().licenseState === 'expired') {
     throw new ActionError('license_expired', 'New assessments need an active license.');
   }
   return createLocalDraft(id, fields, getSession().user, getTimestamp(services.clock));
-}
-
-export async function createDraft(
-  context: UserContext,
-  transaction: Transaction,
-  id: string,
-  fields: AssessmentFields,
-): Promise<void> {
-  await saveAssessments(transaction, [await findOrBuildDraft(context, transaction, id, fields)]);
-}
-
-/** Starts a revision for a change of the record's photos, so that no pull overwrites it. */
-export async function markAssessmentEdited(
-  context: UserContext,
-  transaction: Transaction,
-  id: string,
-): Promise<void> {
-  const assessment = requireEditable(context, await requireAssessment(transaction, id));
-  await saveAssessments(transaction, [
-    reviseAssessment(assessment, {}, getTimestamp(context.services.clock)),
-  ]);
-}
-
-/** Withdraws and submits in one revision, for a change of a Submitted record's photos. */
-export async function resubmitAssessment(
-  context: UserContext,
-  transaction: Transaction,
-  id: string,
-): Promise<void> {
-  const assessment = requireWithdrawable(context, await requireAssessment(transaction, id));
-  const withdrawn = changeStatus(context, assessment, 'draft');
-  await saveAssessments(transaction, [
-    queueAssessment(changeStatus(context, withdrawn, 'submitted')),
-  ]);
 }

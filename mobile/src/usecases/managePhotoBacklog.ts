@@ -1,6 +1,6 @@
 import { releaseUploadedFiles } from '../repositories/photoFileRepository';
 import { forceBacklogUploads, resetUploadBackoff } from '../repositories/photoUploadRepository';
-import { deleteUnreferencedFiles } from '../sync/photoFiles';
+import { deleteFileBatch, deleteUnreferencedFiles } from '../sync/photoFiles';
 import type { UserContext } from './UserContext';
 
 export async function retryPhotoUploads(context: UserContext, assessmentId: string): Promise<void> {
@@ -17,6 +17,10 @@ export async function sendPhotosNow(context: UserContext): Promise<void> {
 
 /** Deletes the local files of the photos that the server has received. */
 export async function freePhotoSpace(context: UserContext): Promise<void> {
-  await context.database.runTransaction(releaseUploadedFiles);
+  await context.database.runTransaction(async transaction => {
+    await releaseUploadedFiles(transaction);
+    // On a full disk, the commit itself needs the space of the first files.
+    await deleteFileBatch(transaction, context.services.files);
+  });
   await deleteUnreferencedFiles(context);
 }

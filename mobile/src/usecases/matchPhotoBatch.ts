@@ -9,6 +9,7 @@ import {
   type Position,
 } from '@aftermark/domain';
 import { listPhotoDestinations } from '../repositories/photoDestinationRepository';
+import { findDefaultMunicipality } from '../repositories/referenceRepository';
 import { findNearbyAddresses } from '../sync/addressLookup';
 import type { BatchPhoto, PhotoBatch, PhotoDestination } from '../types/photos';
 import { pickPhotos } from './pickPhotos';
@@ -20,10 +21,12 @@ async function proposeDraft(
   position: Position,
 ): Promise<PhotoDestination> {
   const addresses = await findNearbyAddresses(context, position);
+  const { lastMunicipalityId } = context.getPreferences();
+  const municipality = await findDefaultMunicipality(context.database, lastMunicipalityId);
   const fields: AssessmentFields = {
     ...createEmptyFields(incidentId),
     ...position,
-    municipalityId: context.getPreferences().lastMunicipalityId,
+    municipalityId: municipality?.id ?? null,
     addressStatus: addresses === null ? 'to_verify' : null,
     ...(addresses?.[0] && getAddressFields(addresses[0])),
   };

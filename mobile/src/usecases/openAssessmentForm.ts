@@ -7,7 +7,7 @@ import {
   type DraftContent,
 } from '@aftermark/domain';
 import { findAssessment } from '../repositories/assessmentRepository';
-import { listMunicipalities } from '../repositories/referenceRepository';
+import { findDefaultMunicipality } from '../repositories/referenceRepository';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
 import type { RootStackParamList } from '../types/navigation';
@@ -39,9 +39,8 @@ async function createInitialFields(
     throw new ActionError('validation_failed', 'Choose an incident on Home first.');
   }
   const fields = createEmptyFields(activeIncidentId);
-  const municipalities = (await listMunicipalities(database)).filter(({ active }) => active);
   const preferredId = previous?.municipalityId ?? getPreferences().lastMunicipalityId;
-  const municipality = municipalities.find(({ id }) => id === preferredId) ?? municipalities[0];
+  const municipality = await findDefaultMunicipality(database, preferredId);
   return { ...fields, ...(municipality && getMunicipalityChanges(fields, municipality)) };
 }
 

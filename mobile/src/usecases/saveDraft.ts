@@ -2,22 +2,18 @@ import type { DraftContent } from '@aftermark/domain';
 import { autosaveAssessment } from '../repositories/assessmentRepository';
 import { reviseAssessment } from '../sync/revisions';
 import { getTimestamp } from '../utils/getTimestamp';
-import { findOrBuildDraft, requireEditable } from './editAssessment';
+import { findOrBuildDraft, requireEditable, type EditInput } from './editAssessment';
 import type { UserContext } from './UserContext';
 
-export interface DraftInput extends DraftContent {
-  id: string;
-}
+export type DraftInput = EditInput & DraftContent;
 
 /** Creates or updates a draft, or the edits of a Returned record. Calls commit in their order. */
-export function saveDraft(
-  context: UserContext,
-  { id, fields, invalidInputs }: DraftInput,
-): Promise<void> {
+export function saveDraft(context: UserContext, input: DraftInput): Promise<void> {
+  const { fields, invalidInputs } = input;
   return context.database.runTransaction(async transaction => {
     const assessment = requireEditable(
       context,
-      await findOrBuildDraft(context, transaction, id, fields),
+      await findOrBuildDraft(context, transaction, input),
     );
     const timestamp = getTimestamp(context.services.clock);
     await autosaveAssessment(

@@ -7,13 +7,8 @@ import {
 import { saveAssessments } from '../repositories/assessmentRepository';
 import { changeStatus, queueAssessment } from '../sync/revisions';
 import { ActionError } from '../types/errors';
-import { findOrBuildDraft, requireEditable } from './editAssessment';
+import { findOrBuildDraft, requireEditable, type EditInput } from './editAssessment';
 import type { UserContext } from './UserContext';
-
-export interface SubmissionInput {
-  id: string;
-  fields: AssessmentFields;
-}
 
 function validateFields(fields: AssessmentFields): AssessmentFields {
   const result = submissionFieldsSchema.safeParse(fields);
@@ -26,13 +21,10 @@ function validateFields(fields: AssessmentFields): AssessmentFields {
 }
 
 /** Commits the fields, the status event and the pending mark as one row. A repeat does nothing. */
-export async function submitAssessment(
-  context: UserContext,
-  input: SubmissionInput,
-): Promise<void> {
+export async function submitAssessment(context: UserContext, input: EditInput): Promise<void> {
   const fields = validateFields(input.fields);
   await context.database.runTransaction(async transaction => {
-    const assessment = await findOrBuildDraft(context, transaction, input.id, fields);
+    const assessment = await findOrBuildDraft(context, transaction, input);
     const isRepeat =
       assessment.status === 'submitted' &&
       JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);

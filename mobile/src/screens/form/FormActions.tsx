@@ -15,7 +15,7 @@ function IncidentSelect(): ReactNode {
   const options = incidents
     .filter(({ id, open }) => open || id === fields.incidentId)
     .map(({ id, name }) => ({ value: id, label: name }));
-  if (options.length < 2) return null;
+  if (options.every(({ value }) => value === fields.incidentId)) return null;
   return (
     <Select
       label="Incident"

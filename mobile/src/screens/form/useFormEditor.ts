@@ -25,8 +25,8 @@ interface EditorActions {
   prefillValues(changes: FormChanges): void;
 }
 
-export interface FormEditor extends EditorActions {
-  assessmentId: string;
+export interface FormEditor
+  extends EditorActions, Pick<InitialForm, 'assessmentId' | 'storedAssessment'> {
   form: UseFormReturn<AssessmentFormValues, unknown, AssessmentFields>;
   /** The values at the last choice, blur or section change. A keystroke does not update them. */
   fields: AssessmentFields;
@@ -48,7 +48,11 @@ export function useFormEditor(initialForm: InitialForm): FormEditor {
   // The mutation hook would re-render the whole form on each save.
   const [autosaver] = useState(() =>
     createAutosaver(() => {
-      const draft = { id: assessmentId, ...toDraftContent(form.getValues()) };
+      const draft = {
+        id: assessmentId,
+        initialAssessment: storedAssessment,
+        ...toDraftContent(form.getValues()),
+      };
       return dispatch(assessmentApi.endpoints.saveDraft.initiate(draft, { track: false })).unwrap();
     }, storedAssessment !== null),
   );
@@ -83,5 +87,5 @@ export function useFormEditor(initialForm: InitialForm): FormEditor {
     };
   }, [form, autosaver]);
 
-  return { assessmentId, form, fields, autosaver, ...actions };
+  return { assessmentId, storedAssessment, form, fields, autosaver, ...actions };
 }

@@ -20,8 +20,15 @@ interface Submission {
 }
 
 export function useSubmission(): Submission {
-  const { assessmentId, form, autosaver, commitValues, changeValues, showFirstError } =
-    useAssessmentForm();
+  const {
+    assessmentId,
+    storedAssessment,
+    form,
+    autosaver,
+    commitValues,
+    changeValues,
+    showFirstError,
+  } = useAssessmentForm();
   const navigation = useNavigation<RootScreenProps<'AssessmentForm'>['navigation']>();
   const [checkDuplicates] = useLazyDuplicateMatchesQuery({ selectFromResult: selectData });
   const [submitAssessment, { isLoading, error }] = useSubmitAssessmentMutation();
@@ -45,7 +52,11 @@ export function useSubmission(): Submission {
         return;
       }
       autosaver.stop();
-      const result = await submitAssessment({ id: assessmentId, fields });
+      const result = await submitAssessment({
+        id: assessmentId,
+        initialAssessment: storedAssessment,
+        fields,
+      });
       if (result.error) autosaver.resume();
       if (result.error || !navigation.isFocused()) return;
       navigation.popTo('Tabs', { screen: 'Home', params: { submittedAssessmentId: assessmentId } });

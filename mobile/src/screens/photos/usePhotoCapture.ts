@@ -11,7 +11,6 @@ import {
 import { ActionError } from '../../types/errors';
 import type { PhotoRejection } from '../../types/photos';
 import { MAX_FIX_AGE_MS } from '../../usecases/readCurrentLocation';
-import { createSerialQueue } from '../../utils/createSerialQueue';
 
 interface PhotoCapture {
   cameraRef: RefObject<CameraHandle | null>;
@@ -34,7 +33,6 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
   const [addCapturedPhoto] = useAddCapturedPhotoMutation();
   const [addPickedPhotos] = useAddPickedPhotosMutation();
   const cameraRef = useRef<CameraHandle>(null);
-  const [enqueueSave] = useState(createSerialQueue);
   const [isCapturing, setIsCapturing] = useState(false);
   const [pendingCount, setPendingCount] = useState(0);
   const [failure, setFailure] = useState<PhotoCapture['failure']>(null);
@@ -64,7 +62,7 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
       );
     }
     const source = { uri, fileName: null, takenAtMs, position };
-    return enqueueSave(() => addCapturedPhoto({ assessmentId, source }).unwrap());
+    return addCapturedPhoto({ assessmentId, source }).unwrap();
   }
 
   return {

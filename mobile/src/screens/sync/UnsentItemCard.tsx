@@ -1,6 +1,7 @@
 import { formatAddress } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { describeRefusal } from '../../components/assessments';
 import { Button, Card, ListRow, type IconName } from '../../components/ui';
 import { useTheme, type Tone } from '../../theme';
 import type { UnsentItem, UnsentReason } from '../../types/sync';
@@ -15,6 +16,11 @@ const REASON_ROWS: Record<UnsentReason, { icon: IconName; tone: Tone; descriptio
     icon: 'alert-circle-outline',
     tone: 'error',
     description: 'Not accepted by the server.',
+  },
+  draft: {
+    icon: 'create-outline',
+    tone: 'neutral',
+    description: 'Not submitted, and its incident is no longer open. You can still submit it.',
   },
   submission: {
     icon: 'cloud-upload-outline',
@@ -38,7 +44,6 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
   const { tones } = useTheme();
   const { id: assessmentId, reason, refusal } = item;
   const { icon, tone, description } = REASON_ROWS[reason];
-  const refusalMessages = refusal ? [refusal.message, ...Object.values(refusal.fieldErrors)] : [];
   const opensDetail = reason !== 'conflict' && reason !== 'deletion';
   return (
     <Card
@@ -51,7 +56,7 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
         icon={icon}
         tone={tone}
         title={formatAddress(item)}
-        description={[description, ...new Set(refusalMessages)].join(' ')}
+        description={refusal ? `${description} ${describeRefusal(refusal)}` : description}
         hasChevron={opensDetail}
       />
       {reason === 'conflict' && (
