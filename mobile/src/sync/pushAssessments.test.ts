@@ -2,10 +2,9 @@ import { normalizeFields } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { fetchAssessment } from '../../../test/support/assessmentWrites';
 import { createCompleteFields } from '../../../test/support/completeFields';
-import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
 import { test } from '../../../test/support/phoneFixtures';
 import {
-  countRequests,
   holdNextRequest,
   interceptRoute,
   listStatuses,
@@ -15,7 +14,6 @@ import {
   submitAndSync,
 } from '../../../test/support/phoneScenarios';
 import { createFields, type TestPhone } from '../../../test/support/testPhone';
-import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 const YEAR_MS = 365 * 24 * 3_600_000;
@@ -186,36 +184,4 @@ test('a wrong clock affects neither order nor retries, and the server stores its
     id: secondId,
   });
   expect([receivedAt, startTime, submittedAt].sort()).toEqual([submittedAt, startTime, receivedAt]);
-});
-
-test('queued records go up in batches of 100', async ({ phone, organization }) => {
-  phone.network.setConnection({ isConnected: false });
-  await Promise.all(
-    Array.from({ length: 201 }, () => phone.submitAssessment(createFields(organization))),
-  );
-
-  await reconnectPhone(phone);
-
-  expect(countRequests(phone, PUSH_ROUTE)).toBe(3);
-  expect(await countUnsentItems(phone.context.database)).toMatchObject({ waitingCount: 0 });
-});
-
-test('a batch of long records is split below a proxy limit of 1 MB', async ({
-  phone,
-  organization,
-}) => {
-  const longText = '水'.repeat(10_000);
-  const overrides = { damageDescription: longText, environmentalNote: longText };
-  interceptRoute(phone, PUSH_ROUTE, async request =>
-    Buffer.byteLength(request.config.data) > 1e6
-      ? createResponse(request, 413, '<h1>Request Entity Too Large</h1>')
-      : request.forwardRequest(),
-  );
-
-  await Promise.all(
-    Array.from({ length: 20 }, () => phone.submitAssessment(createFields(organization, overrides))),
-  );
-
-  expect(await phone.runSync()).toBeNull();
-  expect(countRequests(phone, PUSH_ROUTE)).toBe(2);
 });

@@ -1,5 +1,5 @@
-import { ApiError } from '@aftermark/api-client';
-import { LIMITS, STATUS_CODE_BY_ERROR_CODE } from '@aftermark/domain';
+import { ApiError, NetworkError } from '@aftermark/api-client';
+import { LIMITS, STATUS_CODE_BY_ERROR_CODE, type ErrorDetail } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import {
   findAssessments,
@@ -19,6 +19,10 @@ import { acceptServerVersion, applyReconciliations, type Reconciliation } from '
 
 /** At 3 bytes per character, below the 1 MB that reverse proxies commonly allow for a body. */
 const MAX_BATCH_CHARACTERS = 320_000;
+
+function toApiError(error: ErrorDetail): ApiError {
+  return new ApiError(STATUS_CODE_BY_ERROR_CODE[error.code], { error });
+}
 
 /** Mutation ids are committed before the request, so that a retry after process death is a replay. */
 async function prepareWrites(
@@ -42,21 +46,6 @@ async function prepareWrites(
   return writes;
 }
 
-function splitIntoBatches(writes: readonly QueuedWrite[]): QueuedWrite[][] {
-  const batches: QueuedWrite[][] = [];
-  let characterCount = Infinity;
-  for (const write of writes) {
-    const { length } = JSON.stringify(write);
-    if (characterCount + length > MAX_BATCH_CHARACTERS) {
-      batches.push([]);
-      characterCount = 0;
-    }
-    batches.at(-1)!.push(write);
-    characterCount += length;
-  }
-  return batches;
-}
-
 /** Stores every result, and then throws if a write stays queued. */
 async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<void> {
   const { results } = await cycle.sendRequest(
@@ -76,7 +65,32 @@ async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<vo
     );
   });
   const error = results.flatMap(result => result.error ?? []).find(isTransientError);
-  if (error) throw new ApiError(STATUS_CODE_BY_ERROR_CODE[error.code], { error });
+  if (error) throw toApiError(error);
+}
+
+/**
+ * Returns the errors of the writes that stay queued. A batch that fails while the server is
+ * reachable is bisected: it is too large for the link or a proxy, or a proxy rejects one record.
+ */
+async function pushWrites(cycle: CycleContext, writes: QueuedWrite[]): Promise<ApiError[]> {
+  const isSingleWrite = writes.length === 1;
+  if (isSingleWrite || JSON.stringify(writes).length <= MAX_BATCH_CHARACTERS) {
+    try {
+      await pushBatch(cycle, writes);
+      return [];
+    } catch (error) {
+      if (error instanceof ApiError) return [error];
+      if (!(error instanceof NetworkError)) throw error;
+      const isLinkUnusable = isSingleWrite && error.reason !== 'invalid_response';
+      if (isLinkUnusable || !(await cycle.isServerReachable())) throw error;
+      if (isSingleWrite) return [toApiError({ code: 'unavailable', message: error.message })];
+    }
+  }
+  const middleIndex = Math.ceil(writes.length / 2);
+  return [
+    ...(await pushWrites(cycle, writes.slice(0, middleIndex))),
+    ...(await pushWrites(cycle, writes.slice(middleIndex))),
+  ];
 }
 
 async function requestDeletion(cycle: CycleContext, id: string): Promise<Reconciliation> {
@@ -103,27 +117,25 @@ async function pushDeletion(cycle: CycleContext, id: string): Promise<void> {
 }
 
 /**
- * Sends each queued record once. A record for which the server answers with a transient error stays
- * queued and does not affect the others. Returns the first such error.
+ * Sends each queued record once. A record that gets a transient error stays queued and does not
+ * affect the others. Returns the first such error.
  */
-export async function pushAssessments(cycle: CycleContext): Promise<ApiError | null> {
+export async function pushAssessments(cycle: CycleContext): Promise<ApiError | undefined> {
   const { database } = cycle;
-  let firstError: ApiError | null = null;
-  function collectError(error: unknown): void {
-    if (!(error instanceof ApiError)) throw error;
-    firstError ??= error;
-  }
-
+  const errors: ApiError[] = [];
   const pendingIds = await listPendingIds(database);
   while (pendingIds.length > 0) {
     const ids = pendingIds.splice(0, LIMITS.assessmentsPerBatch);
     const writes = await database.runTransaction(transaction =>
       prepareWrites(cycle, transaction, ids),
     );
-    for (const batch of splitIntoBatches(writes)) await pushBatch(cycle, batch).catch(collectError);
+    if (writes.length > 0) errors.push(...(await pushWrites(cycle, writes)));
     for (const { id } of (await findAssessments(database, ids)).filter(isReadyForDeleteRequest)) {
-      await pushDeletion(cycle, id).catch(collectError);
+      await pushDeletion(cycle, id).catch((error: unknown) => {
+        if (!(error instanceof ApiError)) throw error;
+        errors.push(error);
+      });
     }
   }
-  return firstError;
+  return errors[0];
 }

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError, REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
+import { ApiError, NetworkError } from '@aftermark/api-client';
 import type { SyncFailure } from '../types/sync';
 import { downloadNextAddressPage } from './addressDownloader';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
@@ -8,8 +8,8 @@ import { pullChanges } from './pullChanges';
 import { pushAssessments } from './pushAssessments';
 import { reportDevice } from './reportDevice';
 
-/** Longer than the uploader's two attempts and its diagnosis, so that it counts a timeout itself. */
-const PHOTO_STEP_TIMEOUT_MS = 2 * (PHOTO_UPLOAD_TIMEOUT_MS + REQUEST_TIMEOUT_MS);
+/** Longer than an upload and its diagnosis, so that the uploader counts a timeout itself. */
+const PHOTO_STEP_TIMEOUT_MS = 2 * PHOTO_UPLOAD_TIMEOUT_MS;
 
 /** Whether the file transfers end early, so that the next cycle can start. */
 type YieldCondition = (transferCount: number) => boolean;
@@ -24,7 +24,7 @@ export function toSyncFailure(error: unknown): SyncFailure {
 }
 
 /** Pushes, pulls and reports. Returns the error, if any, for which a record is still queued. */
-export async function exchangeRecords(cycle: CycleContext): Promise<ApiError | null> {
+export async function exchangeRecords(cycle: CycleContext): Promise<ApiError | undefined> {
   let pushError = await pushAssessments(cycle);
   await pullChanges(cycle);
   // The pull queues the records that a restored server lacks.
