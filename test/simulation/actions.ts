@@ -14,30 +14,35 @@ import { attachPhoto } from '../support/phoneScenarios';
 import { createFields } from '../support/testPhone';
 import { listLocalRecords, listPhotoIds } from './inspectPhone';
 import type { Action } from './schedule';
-import { getRevisionKey, type Revision, type SimulatedPhone, type World } from './world';
+import {
+  getRevisionKey,
+  type Revision,
+  type SimulatedPhone,
+  type SimulationState,
+} from './simulationState';
 
 const DAY_MS = 24 * 3_600_000;
 const CLOCK_OFFSETS_MS = [-400 * DAY_MS, -DAY_MS, 8 * DAY_MS, 400 * DAY_MS];
 
 export interface StepContext {
-  world: World;
+  state: SimulationState;
   phone: SimulatedPhone;
   targetIndex: number;
   /** Resolves when the phone is idle or stalled, and restarts it if its process has died. */
-  settlePhone(): Promise<void>;
+  waitForPhone(): Promise<void>;
 }
 
 type ActionHandler = (step: StepContext) => Promise<unknown> | void;
 type RecordHandler = (step: StepContext, local: LocalAssessment) => Promise<unknown>;
 
 async function saveRevision(
-  { world, phone }: StepContext,
+  { state, phone }: StepContext,
   id: string,
   baseFields: AssessmentFields,
   isSubmitted: boolean,
-  municipalityId = world.backend.organization.municipality.id,
+  municipalityId = state.backend.organization.municipality.id,
 ): Promise<Revision> {
-  const revisionNumber = ++world.revisionCount;
+  const revisionNumber = ++state.revisionCount;
   const fields = {
     ...normalizeFields(baseFields),
     municipalityId,
@@ -46,7 +51,7 @@ async function saveRevision(
   };
   const revision = { fields, isSubmitted, photoIds: await listPhotoIds(phone.app, id) };
   await (isSubmitted ? phone.app.submitAssessment : phone.app.saveDraft)(fields, id);
-  if (isSubmitted) world.recordsById.get(id)!.submissionCount++;
+  if (isSubmitted) state.recordsById.get(id)!.submissionCount++;
   phone.unsentRevisions.set(id, revision);
   phone.seenRevisionKeys.add(getRevisionKey(fields));
   return revision;
@@ -58,22 +63,24 @@ async function addPhoto(step: StepContext, id: string, fields: AssessmentFields)
     await attachPhoto(step.phone.app, id);
   } finally {
     // The process can die after the commit, so the phone is asked whether the photo was added.
-    await step.settlePhone();
+    await step.waitForPhone();
     const storedIds = await listPhotoIds(step.phone.app, id);
     revision.photoIds.push(...storedIds.slice(revision.photoIds.length));
   }
 }
 
 async function createRecord(step: StepContext): Promise<void> {
-  const { world, phone, targetIndex } = step;
+  const { state, phone, targetIndex } = step;
   if (phone.app.context.sync.getStatus().licenseState === 'expired') return;
   const id = randomUUID();
-  const fields = createFields(world.backend.organization);
-  world.recordsById.set(id, {
+  const fields = createFields(state.backend.organization);
+  state.recordsById.set(id, {
     author: phone.member,
     actorNames: new Set([phone.name]),
     submissionCount: 0,
     storedRevisionKey: null,
+    storedPhotoIds: [],
+    deletedPhotoIds: [],
   });
   if (targetIndex % 2 === 1) await addPhoto(step, id, fields);
   await saveRevision(step, id, fields, true);
@@ -85,8 +92,8 @@ function withRecord(
   handler: RecordHandler,
 ): ActionHandler {
   return async step => {
-    const { world, phone, targetIndex } = step;
-    const candidates = (await listLocalRecords(world, phone.app)).filter(
+    const { state, phone, targetIndex } = step;
+    const candidates = (await listLocalRecords(state, phone.app)).filter(
       local =>
         !local.isDeleted &&
         (typeof permission === 'string'
@@ -95,18 +102,18 @@ function withRecord(
     );
     const local = candidates[targetIndex % candidates.length];
     if (!local) return;
-    world.recordsById.get(local.id)!.actorNames.add(phone.name);
+    state.recordsById.get(local.id)!.actorNames.add(phone.name);
     phone.seenRevisionKeys.add(getRevisionKey(local)).add(getRevisionKey(local.serverAssessment));
     await handler(step, local);
   };
 }
 
 function createReviewHandler(action: 'approve' | 'return'): ActionHandler {
-  return async ({ world, targetIndex }) => {
-    const { reviewerPhone } = world;
+  return async ({ state, targetIndex }) => {
+    const { reviewerPhone } = state;
     const isQueueOutdated = targetIndex === 5;
     if (!isQueueOutdated) await reviewerPhone.runSync();
-    const queue = (await listLocalRecords(world, reviewerPhone)).filter(
+    const queue = (await listLocalRecords(state, reviewerPhone)).filter(
       ({ status }) => status === 'submitted',
     );
     if (queue.length === 0) return;
@@ -118,7 +125,7 @@ function createReviewHandler(action: 'approve' | 'return'): ActionHandler {
         action,
         comment: 'Measure it.',
       });
-      world.recordsById.get(id)!.actorNames.add('reviewer');
+      state.recordsById.get(id)!.actorNames.add('reviewer');
     } catch (error) {
       if (!(error instanceof ApiError && isQueueOutdated)) throw error;
     }
@@ -168,10 +175,10 @@ export const HANDLERS_BY_ACTION: Record<Action, ActionHandler> = {
   shiftClock: ({ phone, targetIndex }) =>
     phone.app.clock.shiftWallClock(CLOCK_OFFSETS_MS[targetIndex % CLOCK_OFFSETS_MS.length]!),
   /** The phone tries to sync while the license is expired, and learns of the renewal later. */
-  async expireLicense({ world, phone, settlePhone }) {
-    await world.backend.setLicenseStatus('expired');
+  async expireLicense({ state, phone, waitForPhone }) {
+    await state.backend.setLicenseStatus('expired');
     phone.app.context.sync.requestSync();
-    await settlePhone();
-    await world.backend.setLicenseStatus('active');
+    await waitForPhone();
+    await state.backend.setLicenseStatus('active');
   },
 };

@@ -29,7 +29,7 @@ export function createFaultInjector(onWrite: (ids: string[]) => Promise<void>): 
   let portalResponseCount = 0;
 
   const deliverRequest: RequestInterceptor = async ({ route, config, forwardRequest }) => {
-    // The request is already on the wire, so the death of the process does not abort it.
+    // The request has already been sent, so process death does not abort it.
     config.signal = undefined;
     const response = await forwardRequest();
     if (response.status !== 200) return response;
@@ -63,7 +63,7 @@ export function createFaultInjector(onWrite: (ids: string[]) => Promise<void>): 
     },
   };
 
-  /** A license check starts each cycle, so it shares a failure without using the fault up. */
+  /** A license check starts each cycle, so it shares a failure without consuming the fault. */
   function takeFault({ route }: InterceptedRequest): NetworkFault {
     if (route !== LICENSE_ROUTE) return faults.shift() ?? 'none';
     return faults[0] === 'captive_portal' || faults[0] === 'dropped_request' ? faults[0] : 'none';

@@ -3,7 +3,7 @@ import { listPhotoEntries } from '../../mobile/src/repositories/photoRepository'
 import type { SqlReader } from '../../mobile/src/database/Database';
 import type { LocalAssessment } from '../../mobile/src/types/assessments';
 import type { TestPhone } from '../support/testPhone';
-import type { World } from './world';
+import type { SimulationState } from './simulationState';
 
 /** Reads for the model, without counting toward the step's process death. */
 async function inspectPhone<Result>(
@@ -17,8 +17,11 @@ async function inspectPhone<Result>(
   return result;
 }
 
-export function listLocalRecords(world: World, app: TestPhone): Promise<LocalAssessment[]> {
-  return inspectPhone(app, reader => findAssessments(reader, [...world.recordsById.keys()]));
+export function listLocalRecords(
+  state: SimulationState,
+  app: TestPhone,
+): Promise<LocalAssessment[]> {
+  return inspectPhone(app, reader => findAssessments(reader, [...state.recordsById.keys()]));
 }
 
 export async function listPhotoIds(app: TestPhone, id: string): Promise<string[]> {

@@ -4,7 +4,12 @@ import { findTeamAssessment } from '../../mobile/src/repositories/assessmentRepo
 import type { LocalAssessment } from '../../mobile/src/types/assessments';
 import { ProcessDeathError } from '../support/phone/appProcess';
 import { listLocalRecords, listPhotoIds } from './inspectPhone';
-import { findServerRecord, getRevisionKey, type SimulatedPhone, type World } from './world';
+import {
+  findServerRecord,
+  getRevisionKey,
+  type SimulatedPhone,
+  type SimulationState,
+} from './simulationState';
 
 async function checkUnsentRevisions({ name, app, unsentRevisions }: SimulatedPhone): Promise<void> {
   for (const [id, { fields, photoIds }] of unsentRevisions) {
@@ -16,10 +21,10 @@ async function checkUnsentRevisions({ name, app, unsentRevisions }: SimulatedPho
 }
 
 async function checkConflictsAndRefusals(
-  world: World,
+  state: SimulationState,
   { name, app }: SimulatedPhone,
 ): Promise<void> {
-  for (const local of await listLocalRecords(world, app)) {
+  for (const local of await listLocalRecords(state, app)) {
     const key = getRevisionKey(local);
     if (local.refusal) {
       assert(
@@ -28,38 +33,41 @@ async function checkConflictsAndRefusals(
       );
     }
     if (local.syncState !== 'conflict') continue;
-    const { actorNames } = world.recordsById.get(local.id)!;
+    const { actorNames } = state.recordsById.get(local.id)!;
     assert(actorNames.size > 1, `${name} shows ${key} as a conflict, but nobody else changed it`);
-    const wasAccepted = local.status === 'submitted' && world.acceptedRevisionKeys.has(key);
+    const wasAccepted = local.status === 'submitted' && state.acceptedRevisionKeys.has(key);
     assert(!wasAccepted, `${name} shows ${key} as a conflict, but the server had accepted it`);
   }
 }
 
 /** These hold after every step. */
-export async function checkStepInvariants(world: World): Promise<void> {
-  assert.ifError(world.violations[0]);
-  for (const phone of world.phones) {
+export async function checkStepInvariants(state: SimulationState): Promise<void> {
+  assert.ifError(state.violations[0]);
+  for (const phone of state.phones) {
     assert.ifError(phone.app.reportedErrors.find(error => !(error instanceof ProcessDeathError)));
     await checkUnsentRevisions(phone);
-    await checkConflictsAndRefusals(world, phone);
+    await checkConflictsAndRefusals(state, phone);
   }
 }
 
-function checkServerRecord(world: World, { id, status, statusEvents, photos }: Assessment): void {
+function checkServerRecord(
+  state: SimulationState,
+  { id, status, statusEvents, photos }: Assessment,
+): void {
   const statuses = ['draft', ...statusEvents.map(event => event.toStatus)];
   assert.deepEqual(
     [...statusEvents.map(event => event.fromStatus), status],
     statuses,
     `The status history is not continuous: ${statuses}`,
   );
-  const { submissionCount } = world.recordsById.get(id)!;
+  const { submissionCount, deletedPhotoIds } = state.recordsById.get(id)!;
   assert(
     statuses.filter(toStatus => toStatus === 'submitted').length <= submissionCount &&
       new Set(statusEvents.map(event => event.id)).size === statusEvents.length,
     `A status event is repeated: ${statuses}, after ${submissionCount} submissions`,
   );
   assert(
-    photos.every(photo => photo.remoteKey),
+    photos.every(photo => photo.remoteKey || deletedPhotoIds.includes(photo.id)),
     'The server lacks the file of a listed photo',
   );
 }
@@ -71,7 +79,7 @@ function getContent(record: LocalAssessment | Assessment | null): object | null 
 }
 
 async function checkAuthorCopy(
-  world: World,
+  state: SimulationState,
   phone: SimulatedPhone,
   id: string,
   remote: Assessment | null,
@@ -85,31 +93,31 @@ async function checkAuthorCopy(
   );
   if (local?.syncState !== 'local') {
     assert.deepEqual(getContent(local), getContent(remote));
-  } else if (world.recordsById.get(id)!.actorNames.size === 1) {
+  } else if (state.recordsById.get(id)!.actorNames.size === 1) {
     assert.notEqual(remote?.status, 'submitted', `The withdrawal on ${phone.name} did not arrive`);
   }
 }
 
 /** These hold once the network has recovered and every phone has synced. */
-export async function checkFinalInvariants(world: World): Promise<void> {
-  for (const { name, app } of world.phones) {
-    const records = await listLocalRecords(world, app);
+export async function checkFinalInvariants(state: SimulationState): Promise<void> {
+  for (const { name, app } of state.phones) {
+    const records = await listLocalRecords(state, app);
     assert(
       records.every(local => local.syncState !== 'pending'),
       `The queue of ${name} is not empty`,
     );
   }
-  for (const [id, { author }] of world.recordsById) {
-    const remote = await findServerRecord(world, id);
-    if (remote) checkServerRecord(world, remote);
+  for (const [id, { author }] of state.recordsById) {
+    const remote = await findServerRecord(state, id);
+    if (remote) checkServerRecord(state, remote);
     const sharedRecord = remote?.status === 'draft' ? null : remote;
     assert.deepEqual(
-      getContent(await world.reviewerPhone.findAssessment(id)),
+      getContent(await state.reviewerPhone.findAssessment(id)),
       getContent(sharedRecord),
     );
-    for (const phone of world.phones) {
+    for (const phone of state.phones) {
       if (phone.member === author) {
-        await checkAuthorCopy(world, phone, id, remote);
+        await checkAuthorCopy(state, phone, id, remote);
       } else {
         const summary = await findTeamAssessment(phone.app.context.database, id);
         assert.equal(

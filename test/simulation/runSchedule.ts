@@ -3,26 +3,31 @@ import { ProcessDeathError } from '../support/phone/appProcess';
 import { HANDLERS_BY_ACTION } from './actions';
 import { checkFinalInvariants, checkStepInvariants } from './invariants';
 import type { Step } from './schedule';
-import { createWorld, type Backend, type SimulatedPhone, type World } from './world';
+import {
+  createSimulationState,
+  type Backend,
+  type SimulatedPhone,
+  type SimulationState,
+} from './simulationState';
 
 const LONGEST_BACKOFF_MS = 3_600_000;
 
-const FAULTLESS = { targetIndex: 0, faults: [], fatalOperationIndex: null };
+const WITHOUT_FAULTS = { targetIndex: 0, faults: [], fatalOperationIndex: null };
 /** Both phones of the first assessor start with one submitted record. */
 const SETUP_STEPS: Step[] = [
-  { action: 'create', phoneIndex: 0, ...FAULTLESS },
-  { action: 'sync', phoneIndex: 1, ...FAULTLESS },
+  { action: 'create', phoneIndex: 0, ...WITHOUT_FAULTS },
+  { action: 'sync', phoneIndex: 1, ...WITHOUT_FAULTS },
 ];
 
-async function settlePhone({ app, injector }: SimulatedPhone): Promise<void> {
+async function waitForPhone({ app, injector }: SimulatedPhone): Promise<void> {
   await Promise.race([app.context.sync.waitUntilIdle(), injector.waitUntilStalled()]);
   if (app.process.isAlive()) return;
   await app.restartApp();
   injector.releaseResponse();
 }
 
-async function runStep(world: World, step: Step): Promise<void> {
-  const phone = world.phones[step.phoneIndex]!;
+async function runStep(state: SimulationState, step: Step): Promise<void> {
+  const phone = state.phones[step.phoneIndex]!;
   const { app, injector } = phone;
   const appProcess = app.process;
   let operationIndex = 0;
@@ -32,20 +37,20 @@ async function runStep(world: World, step: Step): Promise<void> {
   };
   try {
     await HANDLERS_BY_ACTION[step.action]({
-      world,
+      state,
       phone,
       targetIndex: step.targetIndex,
-      settlePhone: () => settlePhone(phone),
+      waitForPhone: () => waitForPhone(phone),
     });
   } catch (error) {
     if (!(error instanceof ProcessDeathError)) throw error;
   }
-  await settlePhone(phone);
+  await waitForPhone(phone);
   app.storageInterceptor = null;
-  await checkStepInvariants(world);
+  await checkStepInvariants(state);
 }
 
-async function syncAllPhones({ phones, reviewerPhone }: World): Promise<void> {
+async function syncAllPhones({ phones, reviewerPhone }: SimulationState): Promise<void> {
   for (const { app, injector } of phones) {
     injector.setFaults([]);
     injector.releaseResponse();
@@ -59,21 +64,21 @@ async function syncAllPhones({ phones, reviewerPhone }: World): Promise<void> {
 
 /** Runs `schedule`, lets the network recover, and throws if an invariant does not hold. */
 export async function runSchedule(backend: Backend, schedule: readonly Step[]): Promise<void> {
-  const world = await createWorld(backend);
+  const state = await createSimulationState(backend);
   try {
-    for (const step of [...SETUP_STEPS, ...schedule]) await runStep(world, step);
-    await syncAllPhones(world);
-    for (const deliverRequest of world.phones.flatMap(phone => phone.injector.delayedRequests)) {
+    for (const step of [...SETUP_STEPS, ...schedule]) await runStep(state, step);
+    await syncAllPhones(state);
+    for (const deliverRequest of state.phones.flatMap(phone => phone.injector.delayedRequests)) {
       await deliverRequest();
     }
     // A phone can push in response to its pull, so the others need a further round to receive it.
-    await syncAllPhones(world);
-    await syncAllPhones(world);
-    await checkStepInvariants(world);
-    await checkFinalInvariants(world);
+    await syncAllPhones(state);
+    await syncAllPhones(state);
+    await checkStepInvariants(state);
+    await checkFinalInvariants(state);
   } finally {
     await Promise.all(
-      [world.reviewerPhone, ...world.phones.map(phone => phone.app)].map(app => app.close()),
+      [state.reviewerPhone, ...state.phones.map(phone => phone.app)].map(app => app.close()),
     );
   }
 }

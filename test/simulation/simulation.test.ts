@@ -5,7 +5,7 @@ import { createFakeApi } from '../fake-api/createFakeApi';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { runSchedule } from './runSchedule';
 import { scheduleArbitrary } from './schedule';
-import type { Backend } from './world';
+import type { Backend } from './simulationState';
 
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 200);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);

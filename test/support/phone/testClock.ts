@@ -1,8 +1,8 @@
 import type { Clock } from '../../../mobile/src/services/Clock';
 
-/** A clock that stands still until a test moves it. */
+/** A clock that advances only when a test calls it. */
 export interface TestClock extends Clock {
-  /** Lets time pass, and runs the timers that become due. */
+  /** Advances both clocks, and runs the timers that become due. */
   advanceTime(durationMs: number): void;
   /** Changes the wall clock only, as a user does in the system settings. */
   shiftWallClock(offsetMs: number): void;

@@ -15,7 +15,7 @@ export type RequestInterceptor = (request: InterceptedRequest) => Promise<AxiosR
 export interface TestNetwork extends NetworkService {
   /** The route of each request that left the phone. */
   sentRoutes: string[];
-  /** Decides the fate of each request while the phone is connected. */
+  /** Handles each request while the phone is connected. */
   interceptor: RequestInterceptor | null;
   setConnection(changes: Partial<ConnectionState>): void;
 }

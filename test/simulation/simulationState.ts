@@ -45,10 +45,13 @@ export interface RecordModel {
   submissionCount: number;
   /** The revision that the server held after the last write or deletion. */
   storedRevisionKey: string | null;
+  storedPhotoIds: string[];
+  /** Deleted with the record. Another phone that then submits it may not have their files. */
+  deletedPhotoIds: string[];
 }
 
 /** The devices, and a model of what their users did that does not rely on the sync code. */
-export interface World {
+export interface SimulationState {
   backend: Backend;
   phones: SimulatedPhone[];
   reviewerPhone: TestPhone;
@@ -64,31 +67,39 @@ export function getRevisionKey(fields: AssessmentFields | null | undefined): str
   return fields?.damageDescription ?? null;
 }
 
-export async function findServerRecord(world: World, id: string): Promise<Assessment | null> {
+export async function findServerRecord(
+  state: SimulationState,
+  id: string,
+): Promise<Assessment | null> {
   try {
-    return await fetchAssessment(world.recordsById.get(id)!.author, { id });
+    return await fetchAssessment(state.recordsById.get(id)!.author, { id });
   } catch (error) {
     if (error instanceof ApiError && error.code === 'not_found') return null;
     throw error;
   }
 }
 
-async function observeWrite(world: World, phone: SimulatedPhone, id: string): Promise<void> {
-  const record = world.recordsById.get(id)!;
-  const remote = await findServerRecord(world, id);
+async function observeWrite(
+  state: SimulationState,
+  phone: SimulatedPhone,
+  id: string,
+): Promise<void> {
+  const record = state.recordsById.get(id)!;
+  const remote = await findServerRecord(state, id);
   const previousKey = record.storedRevisionKey;
   const key = getRevisionKey(remote);
   record.storedRevisionKey = key;
-  if (!remote) return;
-  if (remote.status === 'submitted') world.acceptedRevisionKeys.add(key);
+  if (!remote) {
+    record.deletedPhotoIds.push(...record.storedPhotoIds.splice(0));
+    return;
+  }
+  record.storedPhotoIds = remote.photos.map(photo => photo.id);
+  if (remote.status === 'submitted') state.acceptedRevisionKeys.add(key);
 
   const revision = phone.unsentRevisions.get(id);
   if (revision && getRevisionKey(revision.fields) === key) {
     assert.deepEqual(normalizeFields(remote), normalizeFields(revision.fields));
-    assert.deepEqual(
-      remote.photos.map(photo => photo.id),
-      revision.photoIds,
-    );
+    assert.deepEqual(record.storedPhotoIds, revision.photoIds);
     phone.unsentRevisions.delete(id);
   }
   assert(
@@ -98,26 +109,29 @@ async function observeWrite(world: World, phone: SimulatedPhone, id: string): Pr
 }
 
 /** A commit survives process death without fsync, which would double the time of a schedule. */
-async function createApp(backend: Backend, member: FakeMember): Promise<TestPhone> {
+export async function createPhoneWithoutFsync(
+  backend: Pick<Backend, 'serverUrl' | 'httpAdapter'>,
+  member: FakeMember,
+): Promise<TestPhone> {
   const app = await createTestPhone({ ...backend, member });
   await app.context.database.queryRows('PRAGMA synchronous = OFF');
   return app;
 }
 
 async function createSimulatedPhone(
-  world: World,
+  state: SimulationState,
   name: string,
   member: FakeMember,
 ): Promise<SimulatedPhone> {
   const phone: SimulatedPhone = {
     name,
     member,
-    app: await createApp(world.backend, member),
+    app: await createPhoneWithoutFsync(state.backend, member),
     unsentRevisions: new Map(),
     seenRevisionKeys: new Set(),
     injector: createFaultInjector(async ids => {
       for (const id of ids) {
-        await observeWrite(world, phone, id).catch(error => world.violations.push(error));
+        await observeWrite(state, phone, id).catch(error => state.violations.push(error));
       }
     }),
   };
@@ -125,12 +139,12 @@ async function createSimulatedPhone(
   return phone;
 }
 
-export async function createWorld(backend: Backend): Promise<World> {
+export async function createSimulationState(backend: Backend): Promise<SimulationState> {
   const { assessor, reviewer } = backend.organization;
-  const world: World = {
+  const state: SimulationState = {
     backend,
     phones: [],
-    reviewerPhone: await createApp(backend, reviewer),
+    reviewerPhone: await createPhoneWithoutFsync(backend, reviewer),
     recordsById: new Map(),
     acceptedRevisionKeys: new Set(),
     revisionCount: 0,
@@ -138,7 +152,7 @@ export async function createWorld(backend: Backend): Promise<World> {
   };
   // Phones 0 and 1 belong to one assessor, so that they can conflict.
   for (const [index, member] of [assessor, assessor, backend.teammate].entries()) {
-    world.phones.push(await createSimulatedPhone(world, `phone ${index}`, member));
+    state.phones.push(await createSimulatedPhone(state, `phone ${index}`, member));
   }
-  return world;
+  return state;
 }
