@@ -31,6 +31,11 @@ function parseTimeMs(timestamp: string | null): number | null {
   return timestamp === null ? null : Date.parse(timestamp);
 }
 
+/** At most the receipt time, so that a phone whose clock is ahead does not outrank later visits. */
+function getSubmissionTimeMs({ submittedAt, receivedAt }: Assessment): number {
+  return Math.min(Date.parse(submittedAt ?? receivedAt), Date.parse(receivedAt));
+}
+
 export function createCandidate(assessment: Assessment, arrivalOrder: number): Candidate {
   return createMatchProfile({
     id: assessment.id,
@@ -49,7 +54,7 @@ export function createCandidate(assessment: Assessment, arrivalOrder: number): C
     photoHashes: assessment.photos.map(photo => photo.sha256),
     status: assessment.status,
     exclusionReason: assessment.exclusionReason,
-    submittedAtMs: parseTimeMs(assessment.submittedAt),
+    submittedAtMs: getSubmissionTimeMs(assessment),
     approvedAtMs: parseTimeMs(getApprovalTime(assessment)),
     duplicateOfId: assessment.duplicateOfId,
   });

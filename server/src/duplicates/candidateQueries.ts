@@ -13,15 +13,16 @@ export type CandidateRow = CandidateRecord & DuplicateFlags;
 
 export interface CandidateSearch {
   incidentId: string;
-  /** Finds all `likely` matches of each, and enough earlier `possible` ones to flag it. */
+  /** Finds all `likely` matches of each. */
   subjects: Candidate[];
-  /** Finds all `possible` matches too, and the records that are flagged against a subject. */
-  isExhaustive: boolean;
+  /**
+   * The number of earlier `possible` matches to find for each grid cell and photo. `null` finds all
+   * of them, the later ones, and the records that are flagged against a subject.
+   */
+  possibleMatchLimit: number | null;
   additionalIds: string[];
 }
 
-/** A flag names one match, so a lookup need not return every unit of a tower. */
-const POSSIBLE_MATCHES_PER_LOOKUP = 8;
 /** Covers the difference between the planar distance below and the matcher's great-circle distance. */
 const DISTANCE_TOLERANCE_M = 0.01;
 
@@ -101,7 +102,7 @@ const CANDIDATE_QUERY = `
     LATERAL (${LOOKUP_BRANCHES.join(' UNION ALL ')}) AS matches
   )
   SELECT ${CANDIDATE_COLUMNS},
-    round(date_part('epoch', submitted_at) * 1000) AS "submittedAtMs",
+    round(date_part('epoch', least(submitted_at, received_at)) * 1000) AS "submittedAtMs",
     round(date_part('epoch', approved_at) * 1000) AS "approvedAtMs",
     to_json(ARRAY(SELECT sha256 FROM photos WHERE assessment_id = assessments.id)) AS "photoHashes"
   FROM assessments WHERE id = ANY (ARRAY(SELECT id FROM candidate_ids))`;
@@ -126,8 +127,9 @@ function createLookup(subject: Candidate, isExhaustive: boolean): object {
 /** Returns the stored records that may match a subject. The matcher decides which do. */
 export async function findCandidates(
   transaction: Queryable,
-  { incidentId, subjects, isExhaustive, additionalIds }: CandidateSearch,
+  { incidentId, subjects, possibleMatchLimit, additionalIds }: CandidateSearch,
 ): Promise<CandidateRow[]> {
+  const isExhaustive = possibleMatchLimit === null;
   const { rows } = await transaction.query<CandidateRow>({
     name: 'find-duplicate-candidates',
     text: CANDIDATE_QUERY,
@@ -135,7 +137,7 @@ export async function findCandidates(
       JSON.stringify(subjects.map(subject => createLookup(subject, isExhaustive))),
       additionalIds,
       isExhaustive ? subjects.map(subject => subject.record.id) : [],
-      isExhaustive ? null : POSSIBLE_MATCHES_PER_LOOKUP,
+      possibleMatchLimit,
       incidentId,
     ],
   });

@@ -1,8 +1,6 @@
 import {
   createMatchFinder,
-  createMatchProfile,
   getIneligibleStatus,
-  groupDuplicates,
   LIMITS,
   matchProfiles,
   type DuplicateOutcome,
@@ -11,14 +9,18 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../database/pool';
 import { createFieldError } from '../http/httpError';
 import type { Candidate, DuplicateFlags } from './candidate';
-import { findCandidates, FLAG_NAMES, type CandidateRow } from './candidateQueries';
-import { listDecisions, type StoredDecision } from './decisionQueries';
+import { FLAG_NAMES, type CandidateRow } from './candidateQueries';
+import {
+  createCandidateSet,
+  type CandidateChange,
+  type CandidateSet,
+  type IncidentChanges,
+} from './candidateSet';
 
-/** A record that is about to be saved, and its stored state when it has one. */
-export interface CandidateChange {
-  current: Candidate;
-  previous: Candidate | undefined;
-}
+/** A flag names one match, so a lookup need not return every unit of a tower. */
+const POSSIBLE_MATCHES_PER_LOOKUP = 8;
+/** Records at one position all match each other, so a pass is quadratic in this number. */
+export const AFFECTED_ROWS_PER_PASS = 100;
 
 export interface DuplicateCheck {
   /** The flags of every changed record. */
@@ -55,102 +57,96 @@ function listEditedStates(changes: CandidateChange[]): Candidate[] {
     .filter(isEligible);
 }
 
+function mayJoinGroup({ current, previous }: CandidateChange): boolean {
+  const isSameProperty =
+    previous &&
+    isEligible(previous) &&
+    previous.record.incidentId === current.record.incidentId &&
+    matchProfiles(previous, current)?.level === 'likely';
+  return isEligible(current) && !isSameProperty;
+}
+
 /** Grouping takes time and memory quadratic in the size of a group, so its growth is limited. */
-function assertWithinMatchLimit(newCandidates: Candidate[], subjects: Candidate[]): void {
+function assertWithinMatchLimit(
+  { changesById }: IncidentChanges,
+  subjects: Candidate[],
+  { candidatesById, rowsById }: CandidateSet,
+): void {
   const limit = LIMITS.likelyMatchesPerAssessment;
-  if (subjects.length <= limit) return;
-  for (const candidate of newCandidates) {
-    const matches = subjects.filter(other => matchProfiles(candidate, other)?.level === 'likely');
-    if (matches.length > limit) {
+  if (rowsById.size <= limit) return;
+  const joiningSubjects = subjects.filter(({ record }) => {
+    const change = changesById.get(record.id);
+    return change && mayJoinGroup(change);
+  });
+  if (joiningSubjects.length === 0) return;
+  const findStoredMatches = createMatchFinder(
+    [...rowsById.keys()].map(id => candidatesById.get(id)!),
+  );
+  for (const subject of joiningSubjects) {
+    if (findStoredMatches(subject).filter(match => match.level === 'likely').length > limit) {
       const message = `This address already has over ${limit} assessments. Enter a unit to tell this one apart.`;
       throw createFieldError('unit', message);
     }
   }
 }
 
-async function checkIncident(
-  transaction: Queryable,
-  incidentId: string,
-  changesById: Map<string, CandidateChange>,
-  check: DuplicateCheck,
-): Promise<void> {
-  const changes = [...changesById.values()];
-  const isInIncident = ({ record }: Candidate): boolean => record.incidentId === incidentId;
-  const changedCandidates = changes.map(change => change.current).filter(isInIncident);
-  const candidatesById = new Map(
-    changedCandidates.map(candidate => [candidate.record.id, candidate]),
-  );
-  const newCandidates = changedCandidates.filter(
-    ({ record }) => !changesById.get(record.id)?.previous,
-  );
-  const rowsById = new Map<string, CandidateRow>();
-  const decisionsByPair = new Map<string, StoredDecision>();
-
-  /** Loads the candidates and decisions of `subjects`, and returns the ids in those decisions. */
-  async function loadCandidates(subjects: Candidate[], isExhaustive: boolean): Promise<string[]> {
-    const storedIds = subjects
-      .map(subject => subject.record.id)
-      .filter(id => rowsById.has(id) || changesById.get(id)?.previous);
-    const decisions = await listDecisions(transaction, storedIds);
-    for (const decision of decisions) decisionsByPair.set(decision.pairKey, decision);
-    const decidedIds = decisions.flatMap(pair => [
-      pair.primaryAssessmentId,
-      pair.otherAssessmentId,
-    ]);
-    const additionalIds = decidedIds.concat(
-      subjects.flatMap(({ record }) => record.duplicateOfId ?? []),
+/** The stored records whose flags may change with `editedStates`, oldest first. */
+async function findAffectedRows(
+  changes: IncidentChanges,
+  editedStates: Candidate[],
+): Promise<CandidateRow[]> {
+  if (editedStates.length === 0) return [];
+  const { candidatesById, rowsById, loadCandidates } = createCandidateSet(changes);
+  const decidedIds = await loadCandidates(editedStates, null);
+  const findEditedMatches = createMatchFinder(editedStates);
+  const isAffected = ({ id, arrivalOrder }: CandidateRow): boolean =>
+    decidedIds.includes(id) ||
+    findEditedMatches(candidatesById.get(id)!).some(
+      ({ level, record }) => level === 'likely' || record.arrivalOrder < arrivalOrder,
     );
-    const search = { incidentId, subjects, isExhaustive, additionalIds };
-    for (const row of await findCandidates(transaction, search)) {
-      // The row of a changed record is out of date.
-      if (changesById.has(row.id) || rowsById.has(row.id)) continue;
-      rowsById.set(row.id, row);
-      candidatesById.set(row.id, createMatchProfile(row));
-    }
-    return decidedIds;
-  }
+  return [...rowsById.values()]
+    .filter(isAffected)
+    .sort((left, right) => left.arrivalOrder - right.arrivalOrder);
+}
 
-  const seedIds = new Set(candidatesById.keys());
-  const editedStates = listEditedStates(changes).filter(isInIncident);
-  if (editedStates.length > 0) {
-    const decidedIds = await loadCandidates(editedStates, true);
-    const findEditedMatches = createMatchFinder(editedStates);
-    for (const [id, row] of rowsById) {
-      const isAffected = findEditedMatches(candidatesById.get(id)!).some(
-        ({ level, record }) => level === 'likely' || record.arrivalOrder < row.arrivalOrder,
-      );
-      if (isAffected || decidedIds.includes(id)) seedIds.add(id);
+async function checkIncident(changes: IncidentChanges, check: DuplicateCheck): Promise<void> {
+  const editedStates = listEditedStates([...changes.changesById.values()]).filter(
+    ({ record }) => record.incidentId === changes.incidentId,
+  );
+  // A lookup also finds the outdated rows of edited records.
+  const possibleMatchLimit = POSSIBLE_MATCHES_PER_LOOKUP + editedStates.length;
+  const checkedIds = new Set<string>();
+
+  async function checkCandidates(candidates: CandidateSet): Promise<void> {
+    // An outcome is final once the candidates of every record that it depends on are loaded.
+    const searchedIds = new Set<string>();
+    const outcomes = new Map<string, DuplicateOutcome>();
+    let pendingIds = [...candidates.candidatesById.keys()].filter(id => !checkedIds.has(id));
+    while (pendingIds.length > 0) {
+      for (const id of pendingIds) searchedIds.add(id);
+      const subjects = pendingIds.map(id => candidates.candidatesById.get(id)!);
+      await candidates.loadCandidates(subjects, possibleMatchLimit);
+      assertWithinMatchLimit(changes, subjects, candidates);
+      const reachedOutcomes = candidates.computeOutcomes(pendingIds);
+      for (const [id, outcome] of reachedOutcomes) outcomes.set(id, outcome);
+      pendingIds = [...reachedOutcomes.keys()].filter(id => !searchedIds.has(id));
+    }
+
+    for (const [id, outcome] of outcomes) {
+      checkedIds.add(id);
+      const flags = toFlags(outcome);
+      const row = candidates.rowsById.get(id);
+      if (!row) check.changedFlags.set(id, flags);
+      else if (FLAG_NAMES.some(name => row[name] !== flags[name]))
+        check.affectedFlags.set(id, flags);
     }
   }
 
-  // An outcome is final once the candidates of every record that it depends on are loaded.
-  const searchedIds = new Set<string>();
-  const outcomes = new Map<string, DuplicateOutcome>();
-  let pendingIds = [...seedIds];
-  while (pendingIds.length > 0) {
-    for (const id of pendingIds) searchedIds.add(id);
-    const subjects = pendingIds.map(id => candidatesById.get(id)!);
-    assertWithinMatchLimit(newCandidates, subjects);
-    await loadCandidates(subjects, false);
-    const reachedOutcomes = groupDuplicates(
-      [...candidatesById.values()].sort(
-        (left, right) => left.record.arrivalOrder - right.record.arrivalOrder,
-      ),
-      [...decisionsByPair.values()].sort((left, right) =>
-        left.resolvedAt.localeCompare(right.resolvedAt),
-      ),
-      new Set(pendingIds),
-    );
-    for (const [id, outcome] of reachedOutcomes) outcomes.set(id, outcome);
-    pendingIds = [...reachedOutcomes.keys()].filter(id => !searchedIds.has(id));
-  }
-
-  for (const [id, outcome] of outcomes) {
-    const flags = toFlags(outcome);
-    const row = rowsById.get(id);
-    if (!row) check.changedFlags.set(id, flags);
-    else if (FLAG_NAMES.some(name => row[name] !== flags[name])) check.affectedFlags.set(id, flags);
-  }
+  const affectedRows = await findAffectedRows(changes, editedStates);
+  do {
+    const rows = affectedRows.splice(0, AFFECTED_ROWS_PER_PASS);
+    await checkCandidates(createCandidateSet(changes, rows));
+  } while (affectedRows.length > 0);
 }
 
 /**
@@ -168,6 +164,6 @@ export async function checkDuplicates(
     incidentIds.add(current.record.incidentId).add(previous.record.incidentId);
   }
   for (const incidentId of incidentIds)
-    await checkIncident(transaction, incidentId, changesById, check);
+    await checkIncident({ transaction, incidentId, changesById }, check);
   return check;
 }

@@ -9,6 +9,7 @@ import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import {
   createPhotoEntry,
   createRevision,
+  createTransitions,
   createWrite,
   fetchAssessment,
   sendReview,
@@ -19,6 +20,7 @@ import {
 import { pullAllChanges } from '../../../test/support/pullChanges';
 import { startTestServer, type TestOrganization } from '../../../test/support/testServer';
 import { useTestServer } from '../../../test/support/useTestServer';
+import { AFFECTED_ROWS_PER_PASS } from './checkDuplicates';
 
 const HOUSE = { street: '12 Main St', lat: 44.1, lng: -72.6 };
 
@@ -169,7 +171,35 @@ it("lists pairs by view, and a neighbor only among its record's matches", async 
   ]);
 });
 
-it('refuses a record with more likely matches than the limit, and accepts it with a unit', async () => {
+it('flags every other record at a position again when the oldest ones are withdrawn', async () => {
+  const writes = Array.from({ length: 2.5 * AFFECTED_ROWS_PER_PASS }, (_, index) =>
+    createWrite(organization, { ...HOUSE, unit: `Apt ${index + 1}` }),
+  );
+  const withdrawals = (await sendWrites(organization.assessor, writes))
+    .slice(0, 20)
+    .map(saved => createRevision(saved, { status: 'draft' }));
+
+  await sendWrites(organization.assessor, withdrawals);
+
+  const { assessments } = await pullAllChanges(organization.reviewer);
+  const remainingIds = new Set<string | null>(assessments.map(({ id }) => id));
+  expect(await listCountedIds()).toEqual(remainingIds);
+  expect(assessments.filter(record => !remainingIds.has(record.duplicateOfId))).toMatchObject([
+    { id: writes[withdrawals.length]!.id, duplicateOfId: null },
+  ]);
+});
+
+it("counts the second visit although the first phone's clock is ahead", async () => {
+  const [submission] = createTransitions('draft', 'submitted');
+  const statusEvents = [{ ...submission!, at: '2999-01-01T00:00:00Z' }];
+  await submitAssessment(organization, { ...HOUSE, statusEvents });
+
+  const secondVisit = await submitAssessment(organization, HOUSE);
+
+  expect(await listCountedIds()).toEqual(new Set([secondVisit.id]));
+});
+
+it('refuses a new or edited record with more likely matches than the limit, and accepts it with a unit', async () => {
   const length = LIMITS.likelyMatchesPerAssessment + 1;
   await sendWrites(
     organization.assessor,
@@ -177,15 +207,17 @@ it('refuses a record with more likely matches than the limit, and accepts it wit
   );
   const assessments = [
     createWrite(organization, HOUSE),
+    createRevision(await submitAssessment(organization), {
+      ...HOUSE,
+      statusEvents: createTransitions('submitted', 'draft', 'submitted'),
+    }),
     createWrite(organization, { ...HOUSE, unit: 'Apt 2' }),
   ];
 
   const { results } = await organization.assessor.client.saveAssessments({ body: { assessments } });
 
-  expect(results).toMatchObject([
-    { statusCode: 422, error: { fieldErrors: { unit: expect.any(String) } } },
-    { statusCode: 200 },
-  ]);
+  const refusal = { statusCode: 422, error: { fieldErrors: { unit: expect.any(String) } } };
+  expect(results).toMatchObject([refusal, refusal, { statusCode: 200 }]);
 });
 
 it('refuses a decision on a record and itself', async () => {
