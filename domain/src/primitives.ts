@@ -23,10 +23,18 @@ export function createRequiredTextSchema(maxLength: number, requiredMessage: str
 }
 
 /** A field that the input may omit and that the output always has. */
-export type OptionalInputSchema<Output> = z.ZodPipe<
-  z.ZodOptional<z.ZodType<Output | null, Output | null>>,
+export type OptionalInputSchema<Output, Input = Output> = z.ZodPipe<
+  z.ZodOptional<z.ZodType<Output | null, Input | null>>,
   z.ZodType<Output>
 >;
+
+/** Unlike `schema.default`, it also replaces `null`. */
+export function applyDefault<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+  createDefault: () => NoInfer<Output>,
+): OptionalInputSchema<Output, Input> {
+  return schema.nullish().transform(value => value ?? createDefault());
+}
 
 /** Text in which an absent, null or blank value becomes `null`. */
 export function createOptionalTextSchema(maxLength: number): OptionalInputSchema<string | null> {
@@ -36,6 +44,7 @@ export function createOptionalTextSchema(maxLength: number): OptionalInputSchema
 }
 
 export const idSchema = z.guid('Expected a UUID.').toLowerCase();
+export const idListSchema = applyDefault(z.array(idSchema).max(LIMITS.idsPerList), () => []);
 export const idParamsSchema = z.object({ id: idSchema });
 export const cursorSchema = z.string().min(1).max(LIMITS.cursorLength);
 export const emptyResponseSchema = z.object({});
@@ -65,8 +74,9 @@ export const accountEmailSchema = createTextSchema(LIMITS.emailLength, EMAIL_MES
 export function createQueryNumberSchema(
   schema: z.ZodType<number, number>,
 ): z.ZodType<number, number | string> {
+  const message = 'Expected a number.';
   return z
-    .union([z.number(), z.string().regex(/^-?\d+(\.\d+)?(e-?\d+)?$/)], 'Expected a number.')
+    .union([z.number(), z.string().regex(/^-?\d+(\.\d+)?(e-?\d+)?$/, message)], message)
     .transform(Number)
     .pipe(schema);
 }
@@ -79,9 +89,11 @@ export const queryBooleanSchema = z.union([
 /** The first message for each field, keyed by its dotted path, such as `photos.0.sha256`. */
 export type FieldErrors = Record<string, string>;
 
+const MAXIMUM_FIELD_ERROR_COUNT = 100;
+
 export function getFieldErrors(error: z.ZodError): FieldErrors {
   const messagesByPath = new Map<string, string>();
-  for (const issue of error.issues) {
+  for (const issue of error.issues.slice(0, MAXIMUM_FIELD_ERROR_COUNT)) {
     const unknownKey = issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
     const path = [...issue.path, ...unknownKey].join('.');
     if (!messagesByPath.has(path)) messagesByPath.set(path, issue.message);

@@ -1,3 +1,4 @@
+import { assessmentWriteSchema, normalizeFields } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 import {
@@ -76,6 +77,27 @@ describeContract(createOrganization => {
     });
   });
 
+  it('treats null like an absent value in every optional property', async () => {
+    const { id, ...minimalWrite } = createWrite(organization);
+    const defaults = assessmentWriteSchema.parse(minimalWrite);
+    const nulls = Object.fromEntries(
+      Object.keys(assessmentWriteSchema.in.shape).map(name => [name, null]),
+    );
+
+    const saved = await saveWrite({ ...nulls, ...minimalWrite, id });
+
+    expect(saved).toMatchObject({ ...normalizeFields(defaults), photos: [], statusEvents: [{}] });
+  });
+
+  it.each([
+    [undefined, { specialNeeds: true, specialNeedsCategories: ['oxygen'] }],
+    [false, { specialNeeds: false, specialNeedsCategories: [] }],
+  ])('stores categories sent with specialNeeds %s as %j', async (specialNeeds, expected) => {
+    expect(
+      await submitAssessment(organization, { specialNeeds, specialNeedsCategories: ['oxygen'] }),
+    ).toMatchObject(expected);
+  });
+
   it('ignores the fields that only the server sets', async () => {
     const forged = {
       orgId: randomUUID(),
@@ -99,8 +121,6 @@ describeContract(createOrganization => {
     ['designation', { designation: null }],
     ['damagePercent', { damagePercent: 101 }],
     ['specialNeedsCategories', { specialNeeds: true }],
-    ['incidentId', { incidentId: randomUUID() }],
-    ['municipalityId', { municipalityId: randomUUID() }],
     ['photos', { photos: [repeatedPhoto, repeatedPhoto] }],
     ['status', { status: 'approved' }],
     ['status', { statusEvents: createTransitions('returned', 'submitted') }],
@@ -119,6 +139,15 @@ describeContract(createOrganization => {
       });
     },
   );
+
+  it.each(['incidentId', 'municipalityId'])('answers 404 for an unknown %s', async fieldName => {
+    await expect(
+      submitAssessment(organization, { [fieldName]: randomUUID() }),
+    ).rejects.toMatchObject({
+      code: 'not_found',
+      fieldErrors: { [fieldName]: expect.any(String) },
+    });
+  });
 
   it("refuses a photo id from another record's list", async () => {
     const { photos } = await submitAssessment(organization, { photos: [createPhotoEntry()] });

@@ -47,6 +47,7 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   getLicense: { allowed: MEMBERS, createInput: createEmptyInput },
 
   listUsers: { allowed: ADMINS, createInput: createEmptyInput },
+  getUser: { allowed: ADMINS, createInput: ({ reviewer }) => toIdParams(reviewer.user) },
   inviteUser: { allowed: ADMINS, createInput: createInvitationInput },
   updateUser: {
     allowed: ADMINS,
@@ -57,6 +58,10 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   revokeSessions: { allowed: ADMINS, createInput: ({ assessor }) => toIdParams(assessor.user) },
 
   listMunicipalities: { allowed: MEMBERS, createInput: createEmptyInput },
+  getMunicipality: {
+    allowed: MEMBERS,
+    createInput: ({ municipality }) => toIdParams(municipality),
+  },
   createMunicipality: { allowed: ADMINS, createInput: () => ({ body: PLACE }) },
   importMunicipalities: { allowed: ADMINS, createInput: () => ({ body: { places: [PLACE] } }) },
   updateMunicipality: {
@@ -66,6 +71,7 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   searchPlaces: { allowed: ADMINS, createInput: () => ({ query: { q: 'Barre' } }) },
 
   listIncidents: { allowed: MEMBERS, createInput: createEmptyInput },
+  getIncident: { allowed: MEMBERS, createInput: getIncidentParams },
   createIncident: {
     allowed: ADMINS,
     createInput: () => ({

@@ -29,6 +29,14 @@ export const incidentRoutes = {
     access: ROLES,
     response: z.object({ incidents: z.array(incidentSchema) }),
   },
+  getIncident: {
+    method: 'get',
+    path: '/incidents/:id',
+    summary: 'Read an incident',
+    access: ROLES,
+    params: idParamsSchema,
+    response: incidentSchema,
+  },
   createIncident: {
     method: 'post',
     path: '/incidents',

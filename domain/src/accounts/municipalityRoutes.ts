@@ -45,6 +45,14 @@ export const municipalityRoutes = {
     access: ROLES,
     response: municipalityListSchema,
   },
+  getMunicipality: {
+    method: 'get',
+    path: '/municipalities/:id',
+    summary: 'Read a municipality',
+    access: ROLES,
+    params: idParamsSchema,
+    response: municipalitySchema,
+  },
   createMunicipality: {
     method: 'post',
     path: '/municipalities',

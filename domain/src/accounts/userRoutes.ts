@@ -58,6 +58,14 @@ export const userRoutes = {
     access: ADMIN_ROLES,
     response: z.object({ users: z.array(memberSchema) }),
   },
+  getUser: {
+    method: 'get',
+    path: '/users/:id',
+    summary: 'Read a member',
+    access: ADMIN_ROLES,
+    params: idParamsSchema,
+    response: memberSchema,
+  },
   inviteUser: {
     method: 'post',
     path: '/users',

@@ -15,7 +15,9 @@ import {
 import { LIMITS } from '../limits';
 import { formatInteger, formatMoney } from '../presentation/format';
 import {
+  applyDefault,
   createOptionalTextSchema,
+  idListSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -51,6 +53,7 @@ function createSubsetSchema<const Option extends string>(
 }
 
 const centsSchema = z.int(MONEY_MESSAGE).min(0);
+const insuranceAnswerSchema = applyDefault(z.enum(INSURANCE_ANSWERS), () => 'unknown' as const);
 
 /** The fields that an assessor enters. Unknown is `null`; only `incidentId` is required in a draft. */
 export const assessmentFieldsSchema = z.object({
@@ -62,7 +65,7 @@ export const assessmentFieldsSchema = z.object({
   lat: defaultToNull(latitudeSchema),
   lng: defaultToNull(longitudeSchema),
   locationAccuracyM: defaultToNull(z.number().min(0)),
-  locationSource: z.enum(LOCATION_SOURCES).default('gps'),
+  locationSource: applyDefault(z.enum(LOCATION_SOURCES), () => 'gps' as const),
   addressPointId: createOptionalTextSchema(LIMITS.unitLength),
   addressStatus: defaultToNull(z.enum(ADDRESS_STATUSES)),
 
@@ -85,8 +88,8 @@ export const assessmentFieldsSchema = z.object({
   structureValue: defaultToNull(centsSchema.max(LIMITS.enteredMoneyCents)),
   contentsValue: defaultToNull(centsSchema.max(LIMITS.enteredMoneyCents)),
 
-  insured: z.enum(INSURANCE_ANSWERS).default('unknown'),
-  floodInsured: z.enum(INSURANCE_ANSWERS).default('unknown'),
+  insured: insuranceAnswerSchema,
+  floodInsured: insuranceAnswerSchema,
   carrier: createOptionalTextSchema(LIMITS.nameLength),
   policyNumber: createOptionalTextSchema(LIMITS.nameLength),
 
@@ -95,11 +98,11 @@ export const assessmentFieldsSchema = z.object({
   contactEmail: contactEmailSchema,
   ownerOccupied: defaultToNull(z.boolean()),
 
-  specialNeeds: z.boolean().default(false),
+  specialNeeds: applyDefault(z.boolean(), () => false),
   specialNeedsCategories: createSubsetSchema(SPECIAL_NEEDS_CATEGORIES),
   specialNeedsNote: createOptionalTextSchema(LIMITS.noteLength),
 
-  confirmedSeparateIds: z.array(idSchema).max(LIMITS.idsPerList).default([]),
+  confirmedSeparateIds: idListSchema,
 });
 
 export type AssessmentFields = z.output<typeof assessmentFieldsSchema>;
@@ -131,7 +134,10 @@ export function hasRequiredFields<Fields extends AssessmentFields>(
 }
 
 /** The rules that apply at submit in addition to `assessmentFieldsSchema`. */
-export function checkSubmissionRules(fields: AssessmentFields, context: z.RefinementCtx): void {
+export function checkSubmissionRules(
+  fields: Omit<AssessmentFields, 'specialNeeds'> & { specialNeeds?: boolean | null },
+  context: z.RefinementCtx,
+): void {
   const addIssue = (name: AssessmentFieldName, message: string): void =>
     context.addIssue({ code: 'custom', path: [name], message });
 

@@ -10,7 +10,7 @@ import {
 } from '../enums';
 import { LIMITS } from '../limits';
 import { photoEntrySchema, photoSchema } from '../photos/photoSchemas';
-import { idSchema, timestampSchema } from '../primitives';
+import { applyDefault, idListSchema, idSchema, timestampSchema } from '../primitives';
 import {
   assessmentFieldsSchema,
   checkSubmissionRules,
@@ -37,30 +37,41 @@ export const statusEventSchema = statusEventWriteSchema.extend({
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
 
+const photoListSchema = z
+  .array(photoEntrySchema)
+  .max(
+    LIMITS.photosPerAssessment,
+    `An assessment can have up to ${LIMITS.photosPerAssessment} photos.`,
+  );
+
 /** One revision of a record, as its creator sends it. */
 export const assessmentWriteSchema = assessmentFieldsSchema
   .extend({
     mutationId: idSchema,
     /** Earlier revisions of this record that the server has not acknowledged. */
-    previousMutationIds: z.array(idSchema).max(LIMITS.idsPerList).default([]),
+    previousMutationIds: idListSchema,
     /** The version that this revision was edited from; 0 for a new record. */
     version: versionSchema.max(MAXIMUM_BASE_VERSION),
     status: statusSchema,
-    createdAt: timestampSchema.optional(),
-    updatedAt: timestampSchema.optional(),
-    photos: z
-      .array(photoEntrySchema)
-      .max(
-        LIMITS.photosPerAssessment,
-        `An assessment can have up to ${LIMITS.photosPerAssessment} photos.`,
-      )
-      .default([]),
-    /** Events with a stored id are skipped. When the list is absent, the server writes the event. */
-    statusEvents: z.array(statusEventWriteSchema).max(LIMITS.statusEventsPerAssessment).optional(),
+    /** When absent, it follows `specialNeedsCategories`, so that a reported need is not dropped. */
+    specialNeeds: z.boolean().nullish(),
+    createdAt: timestampSchema.nullish(),
+    updatedAt: timestampSchema.nullish(),
+    photos: applyDefault(photoListSchema, () => []),
+    /** Events with a stored id are skipped. Without a new one, the server writes the event. */
+    statusEvents: applyDefault(
+      z.array(statusEventWriteSchema).max(LIMITS.statusEventsPerAssessment),
+      () => [],
+    ),
   })
   .superRefine((write, context) => {
     if (write.status !== 'draft') checkSubmissionRules(write, context);
-  }, WHEN_VALUE_IS_OBJECT);
+  }, WHEN_VALUE_IS_OBJECT)
+  .transform(write =>
+    Object.assign(write, {
+      specialNeeds: write.specialNeeds ?? write.specialNeedsCategories.length > 0,
+    }),
+  );
 export type AssessmentWrite = z.output<typeof assessmentWriteSchema>;
 export type AssessmentWriteInput = z.input<typeof assessmentWriteSchema>;
 

@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { STATUS_CODE_BY_ERROR_CODE } from '../api/errors';
 import type { WriteResult } from '../assessments/assessmentRoutes';
 import { assessmentWriteSchema } from '../assessments/assessmentSchemas';
-import { getFieldErrors, idSchema } from '../primitives';
+import { getFieldErrors, idParamsSchema } from '../primitives';
 import type { WriteRequest } from './decideWrite';
 import { createRefusal, type ChangeDecision } from './storedAssessment';
 
-const batchItemSchema = assessmentWriteSchema.safeExtend({ id: idSchema });
 const invalidItemSchema = z.object({ id: z.string() }).catch({ id: '' });
 
 export function toWriteResult(id: string, decision: ChangeDecision): WriteResult {
@@ -18,12 +17,19 @@ export function toWriteResult(id: string, decision: ChangeDecision): WriteResult
   return { id, statusCode: 200, assessment, isDeleted: isDeleted || undefined };
 }
 
+function refuseItem(item: unknown, error: z.ZodError): WriteResult {
+  const refusal = createRefusal(
+    'validation_failed',
+    error.issues[0]!.message,
+    getFieldErrors(error),
+  );
+  return toWriteResult(invalidItemSchema.parse(item).id, refusal);
+}
+
 /** Returns the request of a valid batch item, and the 422 result of an invalid one. */
 export function parseBatchItem(item: unknown): WriteRequest | WriteResult {
-  const result = batchItemSchema.safeParse(item);
-  if (result.success) return { id: result.data.id, write: result.data };
-  const fieldErrors = getFieldErrors(result.error);
-  const [message = ''] = Object.values(fieldErrors);
-  const refusal = createRefusal('validation_failed', message, fieldErrors);
-  return toWriteResult(invalidItemSchema.parse(item).id, refusal);
+  const params = idParamsSchema.safeParse(item);
+  if (!params.success) return refuseItem(item, params.error);
+  const write = assessmentWriteSchema.safeParse(item);
+  return write.success ? { id: params.data.id, write: write.data } : refuseItem(item, write.error);
 }

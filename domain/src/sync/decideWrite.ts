@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../api/errors';
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { normalizeFields } from '../assessments/normalizeFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
@@ -40,7 +41,7 @@ function normalizeTimestamp(timestamp: string): string {
 
 function selectUnstoredEvents(write: AssessmentWrite, current?: Assessment): Transition[] {
   const knownIds = new Set(current?.statusEvents.map(event => event.id));
-  return (write.statusEvents ?? []).filter(({ id }) => !knownIds.has(id) && knownIds.add(id));
+  return write.statusEvents.filter(({ id }) => !knownIds.has(id) && knownIds.add(id));
 }
 
 function isBasedOnStoredVersion(
@@ -95,16 +96,28 @@ function findTransitionError(
     : `The status history ends in ${status}, not ${targetStatus}.`;
 }
 
-function refuseField(fieldPath: string, message: string): Refusal {
-  return createRefusal('validation_failed', message, { [fieldPath]: message });
+function refuseField(
+  fieldPath: string,
+  message: string,
+  code: ErrorCode = 'validation_failed',
+): Refusal {
+  return createRefusal(code, message, { [fieldPath]: message });
 }
 
 function checkReferences({ id, write }: WriteRequest, references: WriteReferences): Refusal | null {
   if (!references.incidentIds.has(write.incidentId)) {
-    return refuseField('incidentId', 'This incident is not on the server. Choose another.');
+    return refuseField(
+      'incidentId',
+      'This incident is not on the server. Choose another.',
+      'not_found',
+    );
   }
   if (write.municipalityId !== null && !references.municipalityIds.has(write.municipalityId)) {
-    return refuseField('municipalityId', 'This municipality is not on the server. Choose another.');
+    return refuseField(
+      'municipalityId',
+      'This municipality is not on the server. Choose another.',
+      'not_found',
+    );
   }
   const photoIds = new Set(write.photos.map(photo => photo.id));
   if (photoIds.size < write.photos.length) return refuseField('photos', 'A photo is listed twice.');
@@ -193,7 +206,7 @@ export function decideWrite(
   let transitions = selectUnstoredEvents(write, current);
   const isRecovery = isBaseVersionLost(write, transitions, stored);
   const fromStatus = current?.status ?? 'draft';
-  // A phone cannot vouch for a review that the server lost, so the record is reviewed again.
+  // The server cannot verify a review that it has lost, so the record is reviewed again.
   const toStatus = isRecovery && write.status !== 'draft' ? 'submitted' : write.status;
   if (stored) {
     const isCompatible = isRecovery

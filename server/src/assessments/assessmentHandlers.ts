@@ -12,8 +12,9 @@ import {
   type StoredAssessment,
   type WriteResult,
 } from '@aftermark/domain';
-import { toHttpError } from '../http/httpError';
+import { requireFound, toHttpError } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
+import { findIncident } from '../incidents/incidentQueries';
 import type { ServerContext } from '../serverContext';
 import { readAssessment } from './assessmentQueries';
 import { changeAssessments } from './changeAssessments';
@@ -69,7 +70,13 @@ export function createAssessmentHandlers(
       return { results };
     },
 
-    listAssessments: ({ session, query }) => listAssessments(pool, session.user, query),
+    async listAssessments({ session: { user }, query }) {
+      const page = await listAssessments(pool, user, query);
+      if (page.assessments.length === 0 && query.incidentId) {
+        requireFound(await findIncident(pool, user.orgId, query.incidentId));
+      }
+      return page;
+    },
 
     getAssessment: ({ session, params }) => readAssessment(pool, params.id, session.user),
 

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { toHttpError, type HttpError } from './httpError';
+import { getRoutePattern } from './logRequests';
 import { sendJson } from './sendJson';
 
 function sendJsonError(response: Response, error: HttpError): void {
@@ -17,7 +18,7 @@ export function handleErrors(logger: Logger, sendError = sendJsonError): ErrorRe
     const httpError = toHttpError(error);
     if (httpError.statusCode >= 500 && !isClientDisconnect(error)) {
       logger.error(
-        { err: error, method: request.method, route: request.route?.path },
+        { err: error, method: request.method, route: getRoutePattern(request) },
         'Request failed',
       );
     }

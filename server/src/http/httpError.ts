@@ -22,8 +22,6 @@ const DEFAULT_MESSAGES: Record<ErrorCode, string> = {
   storage_full: "The server's storage is full. Tell your administrator.",
 };
 
-const MAXIMUM_FIELD_ERROR_COUNT = 100;
-
 // Socket errors, and the SQLSTATEs for connection failure, shutdown and too many connections.
 const CONNECTION_ERROR_CODE =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|0800\d|57P0\d|53300)$/;
@@ -70,9 +68,8 @@ export function createFieldError(field: string, message: string): HttpError {
 }
 
 export function createValidationError(error: z.ZodError): HttpError {
-  const entries = Object.entries(getFieldErrors(error)).slice(0, MAXIMUM_FIELD_ERROR_COUNT);
   return new HttpError('validation_failed', error.issues[0]?.message, {
-    fieldErrors: Object.fromEntries(entries),
+    fieldErrors: getFieldErrors(error),
   });
 }
 

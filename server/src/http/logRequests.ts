@@ -1,6 +1,10 @@
 import type { User } from '@aftermark/domain';
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+
+export function getRoutePattern({ baseUrl, route }: Request): string | undefined {
+  return route && baseUrl + route.path;
+}
 
 /** Logs the route pattern and never the URL, whose query may hold a token, position or address. */
 export function logRequests(logger: Logger): RequestHandler {
@@ -11,7 +15,7 @@ export function logRequests(logger: Logger): RequestHandler {
       logger.info(
         {
           method: request.method,
-          route: request.route?.path,
+          route: getRoutePattern(request),
           statusCode: response.statusCode,
           durationMs: Math.round(performance.now() - startTimeMs),
           userId: user?.id,

@@ -3,15 +3,6 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { AuthenticatedSession } from '../auth/sessionQueries';
 
-/** A response body that is already JSON text. */
-export class SerializedJson {
-  readonly text: string | Buffer;
-
-  constructor(text: string | Buffer) {
-    this.text = text;
-  }
-}
-
 type SchemaOutput<Route, Key extends string> =
   Route extends Record<Key, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
 
@@ -29,9 +20,7 @@ export interface RouteRequest<Name extends RouteName> {
 export type RouteHandler<Name extends RouteName> = (
   input: RouteRequest<Name>,
 ) => Promise<
-  Routes[Name] extends { response: z.ZodType }
-    ? SchemaOutput<Routes[Name], 'response'> | SerializedJson
-    : void
+  Routes[Name] extends { response: z.ZodType } ? SchemaOutput<Routes[Name], 'response'> : void
 >;
 
 export type RouteHandlers = { [Name in RouteName]: RouteHandler<Name> };

@@ -14,6 +14,10 @@ export function createIncidentHandlers(context: ServerContext): HandlersFor<type
       return { incidents: await listIncidents(context.pool, session.user.orgId) };
     },
 
+    async getIncident({ session, params }) {
+      return requireFound(await findIncident(context.pool, session.user.orgId, params.id));
+    },
+
     createIncident({ session, body }) {
       const { orgId } = session.user;
       const incident = { id: randomUUID(), orgId, ...INCIDENT_DEFAULTS, ...body };

@@ -41,6 +41,10 @@ function selectUnlistedPlaces(
   });
 }
 
+function requireMunicipality(stored: Municipality[], id: string): Municipality {
+  return requireFound(stored.find(municipality => municipality.id === id));
+}
+
 function buildMunicipality(orgId: string, fields: NewMunicipality): Municipality {
   return { id: randomUUID(), orgId, ...fields, active: true };
 }
@@ -65,6 +69,13 @@ export function createMunicipalityHandlers(
       return { municipalities: await listMunicipalities(context.pool, session.user.orgId) };
     },
 
+    async getMunicipality({ session, params }) {
+      return requireMunicipality(
+        await listMunicipalities(context.pool, session.user.orgId),
+        params.id,
+      );
+    },
+
     async createMunicipality({ session: { user }, body }) {
       const [created] = await changeMunicipalities(user.orgId, stored => {
         const municipality = buildMunicipality(user.orgId, body);
@@ -85,10 +96,7 @@ export function createMunicipalityHandlers(
 
     async updateMunicipality({ session: { user }, params, body }) {
       const [updated] = await changeMunicipalities(user.orgId, stored => {
-        const municipality = {
-          ...requireFound(stored.find(({ id }) => id === params.id)),
-          ...body,
-        };
+        const municipality = { ...requireMunicipality(stored, params.id), ...body };
         assertNameUnused(municipality, stored);
         return [municipality];
       });

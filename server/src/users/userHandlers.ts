@@ -49,6 +49,10 @@ export function createUserHandlers(context: ServerContext): UserHandlers {
       return { users: await listMembers(context.pool, session.user.orgId) };
     },
 
+    async getUser({ session, params }) {
+      return requireFound(await findMember(context.pool, session.user.orgId, params.id));
+    },
+
     inviteUser({ session, body }) {
       const { orgId } = session.user;
       return sendInvitation(orgId, async transaction => {
