@@ -68,6 +68,15 @@ function buildUnincorporatedArea({ id, estimate, subdivisions }: County): Gazett
   };
 }
 
+/** Union County, Ohio, has two Washington townships, and a name must be unique in its county. */
+function disambiguateNames(rows: GazetteerRow[]): GazetteerRow[] {
+  return rows.map(row => {
+    const other = rows.find(({ GEOID, NAME }) => NAME === row.NAME && GEOID !== row.GEOID);
+    if (!other) return row;
+    return { ...row, NAME: `${row.NAME} (${row.INTPTLAT > other.INTPTLAT ? 'north' : 'south'})` };
+  });
+}
+
 function listCountyPlaces(county: County): CountyPlace[] {
   const places = [...county.populationByPlace.keys()];
   const placeNames = new Set(places.map(place => removeDescriptor(place.NAME)));
@@ -78,7 +87,7 @@ function listCountyPlaces(county: County): CountyPlace[] {
   );
   const isIndependentCity = places.some(place => place.NAME === county.estimate.NAME);
   const remainder = isIndependentCity ? [] : [buildUnincorporatedArea(county)];
-  return [...places, ...townships, ...remainder].map(row => ({
+  return disambiguateNames([...places, ...townships, ...remainder]).map(row => ({
     externalPlaceId: row.GEOID,
     name: row.NAME,
     lat: row.INTPTLAT,

@@ -107,6 +107,16 @@ describe('import', () => {
     );
   });
 
+  test('two townships of one name in a county become two municipalities', async () => {
+    const secondTownship = 'CO\t0890100500\tQuarry township\tA\t39.5\t-105.3';
+    await importFiles({ ...FILES, 'subdivisions.txt': FILES['subdivisions.txt'] + secondTownship });
+    const body = { places: await searchPlaces('Quarry township') };
+    expect((await admin.client.importMunicipalities({ body })).municipalities).toMatchObject([
+      { name: 'Quarry township (north)', lat: 39.5 },
+      { name: 'Quarry township (south)', lat: 39.3 },
+    ]);
+  });
+
   test('names a missing file, and the line and column of an invalid value', async () => {
     await expect(importFiles({ 'places.txt': FILES['places.txt'] })).rejects.toThrow(
       'county subdivisions',
@@ -169,7 +179,7 @@ describe.skipIf(!hasTestData)('the Census files as published', () => {
       'SELECT DISTINCT external_place_id AS geoid, name, state FROM places WHERE external_place_id <> county_id',
     );
     const listKeys = (places: typeof reference) =>
-      places.map(({ geoid, name }) => `${geoid} ${name}`).sort();
+      places.map(({ geoid, name }) => `${geoid} ${name.replace(/ \((north|south)\)$/, '')}`).sort();
     expect(listKeys(rows)).toEqual(listKeys(reference.filter(({ state }) => state !== 'PR')));
     const counts = ['NJ', 'PA', 'MA'].map(state => rows.filter(row => row.state === state).length);
     expect(counts).toEqual([564, 2_559, 351]);
