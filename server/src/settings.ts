@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 
-const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+export const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 function isPublicOrigin(text: string): boolean {
   if (!URL.canParse(text)) return false;

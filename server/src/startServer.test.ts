@@ -7,7 +7,7 @@ import {
   queryDatabaseServer,
 } from '../../test/support/testDatabase';
 import { useTestServer } from '../../test/support/useTestServer';
-import { reserveChangeSequences } from './database/changeCounter';
+import { LOCK_HOLDER_TIMEOUT, reserveChangeSequences } from './database/changeCounter';
 import { runInTransaction } from './database/transaction';
 import { createLogger } from './logger';
 import type { Settings } from './settings';
@@ -42,7 +42,7 @@ async function interruptWrite<Result>(
   let outcomes: Promise<[PromiseSettledResult<Result>]>;
   await Promise.allSettled([
     runInTransaction(server.pool, async transaction => {
-      await reserveChangeSequences(transaction, organization.id, 0);
+      await reserveChangeSequences(transaction, organization.id);
       outcomes = Promise.allSettled([sendRequest()]);
       await expect
         .poll(() => queryConnections('pid', "wait_event_type = 'Lock'"), POLL_OPTIONS)
@@ -85,6 +85,22 @@ test('shutdown finishes an open request', async () => {
   expect(outcome).toMatchObject({ value: { status: 'submitted' } });
   await shutdown;
   await expect(client.getHealth()).rejects.toMatchObject({ reason: 'unreachable' });
+});
+
+test('an idle timeout applies while a transaction holds the write lock, and only then', async () => {
+  const client = await server.pool.connect();
+  onTestFinished(() => client.release());
+  const getTimeout = async () =>
+    (await client.query(`SELECT current_setting('idle_in_transaction_session_timeout') AS value`))
+      .rows[0].value;
+  const defaultTimeout = await getTimeout();
+
+  await client.query('BEGIN');
+  await reserveChangeSequences(client, organization.id);
+  const timeoutWhileLocked = await getTimeout();
+  await client.query('COMMIT');
+
+  expect([timeoutWhileLocked, await getTimeout()]).toEqual([LOCK_HOLDER_TIMEOUT, defaultTimeout]);
 });
 
 test('a database outage gives 503, loses nothing acknowledged, and needs no restart', async () => {

@@ -24,12 +24,15 @@ export interface SmtpInbox {
 }
 
 /** Starts an SMTP server on loopback that keeps the messages it receives in memory. */
-export async function startSmtpInbox(requestedPort = 0): Promise<SmtpInbox> {
+export async function startSmtpInbox(
+  requestedPort = 0,
+  { offersSelfSignedTls = false } = {},
+): Promise<SmtpInbox> {
   const messages: InboxMessage[] = [];
   const returnedMessages = new Set<InboxMessage>();
   const events = new EventEmitter();
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: offersSelfSignedTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, callback) {

@@ -6,6 +6,7 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../../test/support/testServer';
+import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 
@@ -56,4 +57,26 @@ test('two instances deliver each message once and keep no copy of its link', asy
   );
   await expect.poll(() => listAttemptCounts(server), POLL_OPTIONS).toEqual([]);
   expect(server.inbox.messages.map(({ to }) => to).sort()).toEqual(emails);
+});
+
+test('a relay on loopback may have a self-signed certificate', async () => {
+  const inbox = await startSmtpInbox(0, { offersSelfSignedTls: true });
+  onTestFinished(inbox.close);
+  const server = await startServer({ settings: { smtpUrl: inbox.url } });
+  const { admin } = await server.createOrganization();
+  await admin.client.inviteUser({ body: { email: 'ana@example.org', role: 'assessor' } });
+  expect((await inbox.waitForMessage('ana@example.org')).link).toContain('/auth/invitation');
+});
+
+test('the cleanup deletes undelivered mail once its link has expired', async () => {
+  const server = await startServer();
+  const { admin } = await server.createOrganization();
+  await server.inbox.close();
+  await admin.client.inviteUser({ body: { email: 'ana@example.org', role: 'assessor' } });
+  await deleteExpiredCredentials(server.pool);
+  expect(await listAttemptCounts(server)).toHaveLength(1);
+
+  await server.pool.query('UPDATE one_time_tokens SET expires_at = now()');
+  await deleteExpiredCredentials(server.pool);
+  expect(await listAttemptCounts(server)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../serverContext';
-import type { Settings } from '../settings';
+import { LOOPBACK_HOSTNAME, type Settings } from '../settings';
 import { startPeriodicTask, type PeriodicTask } from '../startPeriodicTask';
 import type { MailMessage } from './messages';
 import {
@@ -27,8 +27,11 @@ async function sendMessage(
 ): Promise<void> {
   // Imported on demand, which saves memory in an instance that sends no mail.
   const { createTransport } = await import('nodemailer');
+  const isLocalRelay = LOOPBACK_HOSTNAME.test(new URL(settings.smtpUrl).hostname);
   const transport = createTransport({
     url: settings.smtpUrl,
+    // A relay on this host usually has a self-signed certificate, and its traffic crosses no network.
+    ...(isLocalRelay && { tls: { rejectUnauthorized: false } }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

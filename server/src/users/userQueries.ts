@@ -1,4 +1,5 @@
 import type { Member, Role, User } from '@aftermark/domain';
+import { v5 as createNameBasedUuid } from 'uuid';
 import type { Queryable } from '../database/pool';
 
 /** Selects a `User` from `users` joined with `accounts`. */
@@ -28,16 +29,20 @@ export async function insertUser(
   database: Queryable,
   { orgId, email, role }: NewUser,
 ): Promise<User | undefined> {
+  // A phone stores its data under the user id, which must not change when a member whom a restored
+  // backup lacks is invited again.
+  const userId = createNameBasedUuid(email, orgId);
   const { rows } = await database.query<User>(
     `WITH accounts AS (
        INSERT INTO accounts (email) VALUES ($2)
        ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id, email
      ), users AS (
-       INSERT INTO users (org_id, account_id, display_name, role) SELECT $1, id, email, $3 FROM accounts
+       INSERT INTO users (id, org_id, account_id, display_name, role)
+       SELECT $4, $1, id, email, $3 FROM accounts
        ON CONFLICT DO NOTHING RETURNING *
      )
      SELECT ${USER_COLUMNS} FROM users, accounts`,
-    [orgId, email, role],
+    [orgId, email, role, userId],
   );
   return rows[0];
 }
