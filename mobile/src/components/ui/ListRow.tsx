@@ -53,7 +53,7 @@ export function ListRow({
 /** A label and its value, on one line when both fit. */
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row isWrapping style={styles.valueRow}>
+    <Row gap="xs" isWrapping style={styles.valueRow}>
       <AppText color="mutedText">{label}</AppText>
       <AppText variant="bodyStrong" selectable>
         {value}

@@ -9,6 +9,7 @@ export * from './ConfirmDialog';
 export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './Field';
+export * from './FooterNote';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';

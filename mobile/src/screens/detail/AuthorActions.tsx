@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { DeleteDraftButton } from '../../components/assessments';
-import { AppText, Button, ConfirmDialog } from '../../components/ui';
+import { Button, ConfirmDialog, FooterNote } from '../../components/ui';
 import { getErrorMessage } from '../../store/appError';
 import { useWithdrawAssessmentMutation } from '../../store/assessmentEndpoints';
 import { useSession } from '../../store/hooks';
@@ -53,11 +53,11 @@ export function AuthorActions({ assessment }: { assessment: LocalAssessment }): 
   if (canWithdraw) return <WithdrawButton assessmentId={assessmentId} />;
   if (!canEdit) {
     return (
-      <AppText variant="caption" color="mutedText" isCentered>
+      <FooterNote>
         {status === 'approved'
           ? 'An approved assessment is final. An administrator can reopen it.'
           : 'This assessment can’t be edited while it is in review.'}
-      </AppText>
+      </FooterNote>
     );
   }
   return (

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText, Button, Card, Column, Icon, Touchable } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import { createStylesHook, RADII, SIZES, SPACING, useTheme } from '../../theme';
 import { useAssessmentForm } from './FormContext';
@@ -61,6 +62,7 @@ export function FormSection({
   const { form, fields, openSectionId, toggleSection, openSectionAfter, setAnchor } =
     useAssessmentForm();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, fieldNames } = FORM_SECTIONS[id];
   const { errors } = useFormState({ control: form.control, name: fieldNames, exact: true });
   const municipalityName = useMunicipalityName(fields.municipalityId);
@@ -98,7 +100,7 @@ export function FormSection({
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
         </Touchable>
         {isOpen && (
-          <Column gap="md" style={styles.body}>
+          <Column gap="md" style={[styles.body, isLargeText && styles.denseBody]}>
             {children}
             {nextId && (
               <Button
@@ -134,4 +136,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
   },
   body: { padding: SPACING.md, paddingTop: 0 },
+  denseBody: { paddingHorizontal: SPACING.sm },
 }));

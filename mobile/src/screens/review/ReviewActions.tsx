@@ -6,7 +6,14 @@ import {
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { AppText, Button, ButtonRow, ConfirmDialog, Notice, useToast } from '../../components/ui';
+import {
+  Button,
+  ButtonRow,
+  ConfirmDialog,
+  FooterNote,
+  Notice,
+  useToast,
+} from '../../components/ui';
 import { getErrorMessage, isAppError } from '../../store/appError';
 import { useIsOnline, useSession } from '../../store/hooks';
 import { useReviewAssessmentMutation } from '../../store/reviewEndpoints';
@@ -97,9 +104,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
       );
     }
     return assessment.status === 'submitted' ? (
-      <AppText variant="caption" color="mutedText" isCentered>
-        Only a reviewer can approve or return an assessment.
-      </AppText>
+      <FooterNote>Only a reviewer can approve or return an assessment.</FooterNote>
     ) : (
       <Button label="Next assessment" variant="secondary" onPress={onNext} />
     );

@@ -6,23 +6,28 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, Row, useEqualWidthStyle } from '../../components/ui';
-import { SIZES } from '../../theme';
+import { AppText, Card, Column, Row } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function StructureTypeCounts({
   counts,
 }: {
   counts: Record<StructureType, number>;
 }): ReactNode {
-  const widthStyle = useEqualWidthStyle(SIZES.minStatTileWidth);
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <Row isWrapping style={styles.row}>
+      <Row isWrapping>
         {STRUCTURE_TYPES.map(type => {
           const label = STRUCTURE_TYPE_SHORT_LABELS[type];
           const count = formatInteger(counts[type]);
           return (
-            <Column key={type} role="group" aria-label={`${label}: ${count}`} style={widthStyle}>
+            <Column
+              key={type}
+              role="group"
+              aria-label={`${label}: ${count}`}
+              style={[styles.cell, isLargeText && styles.halfCell]}
+            >
               <AppText variant="largeStrong">{count}</AppText>
               <AppText variant="small" color="mutedText">
                 {label}
@@ -35,4 +40,7 @@ export function StructureTypeCounts({
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 0 } });
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  halfCell: { flexBasis: '40%', minWidth: 'auto' },
+});

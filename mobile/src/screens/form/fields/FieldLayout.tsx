@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/ui';
+import { Column, Row } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { SPACING } from '../../../theme';
 
@@ -16,6 +17,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
 /** Two equal columns. On a narrow screen, a label that exceeds its column takes a whole row. */
 export function ChoiceGrid({ children }: { children: ReactNode }): ReactNode {
   const isNarrow = useIsNarrowScreen();
+  if (useIsLargeText()) return <Column gap="sm">{children}</Column>;
   return (
     <View style={styles.grid}>
       {Children.map(children, child => (

@@ -12,7 +12,7 @@ export function ContactSection(): ReactNode {
       <FormTextField
         name="contactPhone"
         inputMode="tel"
-        placeholder="10 digits, with area code"
+        placeholder="10 digits"
         formatText={formatPhoneInput}
       />
       <FormTextField

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Toolbar } from './Toolbar';
+
+/** Says why a screen's footer has no action. */
+export function FooterNote({ children }: { children: string }): ReactNode {
+  return (
+    <Toolbar style={styles.note}>
+      <Icon name="lock-closed-outline" size="xs" />
+      <AppText variant="caption" color="mutedText">
+        {children}
+      </AppText>
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({ note: { justifyContent: 'center' } });
