@@ -7,10 +7,13 @@ const LINE_END = '\r\n';
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 /** Includes the characters that spreadsheets use as the delimiter in other locales. */
 const QUOTED_CHARACTER = /[",;\t\r\n]/;
+/** Lets most cells pass with one test. */
+const NEEDS_ESCAPING = new RegExp(`${FORMULA_START.source}|${QUOTED_CHARACTER.source}`);
 
 function encodeCell(value: CellValue, type: CellType): string {
   if (value === null) return '';
   if (typeof value === 'number') return type === 'money' ? (value / 100).toFixed(2) : String(value);
+  if (!NEEDS_ESCAPING.test(value)) return value;
   const text = FORMULA_START.test(value) ? `'${value}` : value;
   return QUOTED_CHARACTER.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
@@ -25,7 +28,14 @@ export function encodeCsvRows<Source>(
   columns: readonly RecordColumn<Source>[],
   sources: readonly Source[],
 ): string {
-  const encodeRow = (source: Source): string =>
-    columns.map(column => encodeCell(column.getCell(source), column.type)).join() + LINE_END;
-  return sources.map(encodeRow).join('');
+  let csv = '';
+  for (const source of sources) {
+    let delimiter = '';
+    for (const { getCell, type } of columns) {
+      csv += delimiter + encodeCell(getCell(source), type);
+      delimiter = ',';
+    }
+    csv += LINE_END;
+  }
+  return csv;
 }

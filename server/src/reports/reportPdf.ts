@@ -90,7 +90,7 @@ export async function* renderReportPdf(report: Report, rows: RowSpool<ReportRow>
   const writer = await createPdfWriter({
     title: `${TITLE} ${number}: ${incident.name}`,
     headerText: `${TITLE} · Report ${number}`,
-    footerText: `${incident.name} · Preliminary field estimates, rounded to the dollar`,
+    footerText: `Preliminary field estimates, rounded to the dollar · ${incident.name}`,
     createdAt: issuedAt,
   });
 

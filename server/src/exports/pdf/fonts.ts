@@ -1,4 +1,4 @@
-import type { Font, Glyph, GlyphRun } from 'fontkit';
+import type { Font, Glyph, GlyphPosition, GlyphRun } from 'fontkit';
 import { readFile } from 'node:fs/promises';
 import { resolvePackageFile } from '../../paths';
 
@@ -16,9 +16,21 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 /** Contextual alternates would print "->" as an arrow and "2x3" with a multiplication sign. */
 const TEXT_FEATURES = { calt: false, liga: false };
 const DIGIT_FEATURES = { tnum: true };
+const ASCII_SIZE = 128;
 
-function memoize<Result>(compute: (key: string) => Result): (key: string) => Result {
-  const results = new Map<string, Result>();
+/** The part of fontkit's GlyphRun that PDFKit reads. */
+class CachedGlyphRun {
+  readonly glyphs: Glyph[] = [];
+  readonly positions: GlyphPosition[] = [];
+
+  /** A getter, because PDFKit scales `positions` in place before it reads the width. */
+  get advanceWidth(): number {
+    return this.positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+  }
+}
+
+function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const results = new Map<Key, Result>();
   return key => results.get(key) ?? results.set(key, compute(key)).get(key)!;
 }
 
@@ -28,12 +40,13 @@ function memoize<Result>(compute: (key: string) => Result): (key: string) => Res
  * number of distinct words.
  */
 function createCachedLayout(shapeText: Font['layout']): (text: string) => GlyphRun {
-  const getGlyph = memoize(character => {
+  const getGlyph = memoize((character: string) => {
     const features = /\d/.test(character) ? DIGIT_FEATURES : TEXT_FEATURES;
     const { id, advanceWidth } = shapeText(character, { ...features, ccmp: false }).glyphs[0]!;
     return { id, advanceWidth, codePoints: [character.codePointAt(0)] } as Glyph;
   });
-  const getKerning = memoize(pair => {
+  const getAsciiKerning = memoize((pairCode: number) => {
+    const pair = String.fromCharCode(Math.floor(pairCode / ASCII_SIZE), pairCode % ASCII_SIZE);
     if (/\d/.test(pair)) return 0;
     const { glyphs, positions } = shapeText(pair, { ...TEXT_FEATURES });
     return positions[0]!.xAdvance - glyphs[0]!.advanceWidth;
@@ -42,30 +55,29 @@ function createCachedLayout(shapeText: Font['layout']): (text: string) => GlyphR
   return text => {
     // A combining mark without a precomposed form needs full shaping.
     if (/\p{M}/u.test(text)) return shapeText(text, { ...TEXT_FEATURES });
-    const characters = [...text];
-    const glyphs = characters.map(getGlyph);
-    const positions = glyphs.map(({ advanceWidth }, index) => {
-      const pair = characters[index]! + (characters[index + 1] ?? '');
-      const kerning = PRINTABLE_ASCII.test(pair) ? getKerning(pair) : 0;
-      return { xAdvance: advanceWidth + kerning, yAdvance: 0, xOffset: 0, yOffset: 0 };
-    });
-    return {
-      glyphs,
-      positions,
-      // PDFKit scales `positions` in place before it reads the width.
-      get advanceWidth() {
-        return positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
-      },
-    } as GlyphRun;
+    const run = new CachedGlyphRun();
+    let previousCode = ASCII_SIZE;
+    for (const character of text) {
+      const code = character.charCodeAt(0);
+      if (previousCode < ASCII_SIZE && code < ASCII_SIZE) {
+        run.positions.at(-1)!.xAdvance += getAsciiKerning(previousCode * ASCII_SIZE + code);
+      }
+      const glyph = getGlyph(character);
+      run.glyphs.push(glyph);
+      run.positions.push({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 });
+      previousCode = code;
+    }
+    return run as GlyphRun;
   };
 }
 
-async function loadFont(name: FontName): Promise<Font> {
+/** Documents share each font, because parsing its tables costs more than a typical page. */
+const loadFont = memoize(async (name: FontName): Promise<Font> => {
   const { create } = await import('fontkit');
   const font = create(await readFile(resolvePackageFile(FONT_FILES[name]))) as Font;
   font.layout = createCachedLayout(font.layout.bind(font));
   return font;
-}
+});
 
 export async function loadFonts(): Promise<Record<FontName, Font>> {
   return { regular: await loadFont('regular'), bold: await loadFont('bold') };
