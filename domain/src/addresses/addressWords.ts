@@ -28,11 +28,13 @@ const INFORMAL_SUFFIX_SPELLINGS: Record<string, string[]> = {
   LOOP: ['LP'],
   RTE: ['RT'],
   TPKE: ['TPK'],
-  TRL: ['TR'],
 };
 
 /** Suffixes that, unlike HILL or PARK, are seldom part of a street's name. */
 const PRIMARY_SUFFIXES = new Set('AVE BLVD CIR CT DR HWY LN PKWY PL RD ST TER TRL WAY'.split(' '));
+
+/** These precede the name, as in "Calle Luna". */
+export const SPANISH_STREET_TYPES = 'AVENIDA CALLE CALLEJON CAMINO CLL PASEO VIA'.split(' ');
 
 function indexSpellings(entries: [StandardWord, string[]][]): Map<string, StandardWord> {
   return new Map(
@@ -71,27 +73,13 @@ export function isPrimarySuffix(word = ''): boolean {
   return PRIMARY_SUFFIXES.has(findSuffix(word)?.abbreviation ?? '');
 }
 
-const ORDINALS = (
-  'FIRST SECOND THIRD FOURTH FIFTH SIXTH SEVENTH EIGHTH NINTH TENTH ELEVENTH TWELFTH THIRTEENTH ' +
-  'FOURTEENTH FIFTEENTH SIXTEENTH SEVENTEENTH EIGHTEENTH NINETEENTH'
-).split(' ');
-const TENS_STEMS = 'TWENT THIRT FORT FIFT SIXT SEVENT EIGHT NINET'.split(' ');
-const ORDINAL_PATTERN = new RegExp(
-  `\\b(?:(\\d+)(?:ST|ND|RD|TH)|(${TENS_STEMS.join('|')})IETH|` +
-    `(?:(${TENS_STEMS.join('|')})Y ?)?(${ORDINALS.join('|')}))\\b`,
-  'g',
-);
-
-/** Replaces "21ST" and "TWENTY FIRST" with "21". */
-export function replaceOrdinals(text: string): string {
-  return text.replace(
-    ORDINAL_PATTERN,
-    (_match, digits?: string, wholeTensStem?: string, tensStem?: string, ordinal?: string) => {
-      if (digits) return digits;
-      const stem = wholeTensStem ?? tensStem;
-      const tens = stem ? (TENS_STEMS.indexOf(stem) + 2) * 10 : 0;
-      return String(tens + (ordinal ? ORDINALS.indexOf(ordinal) + 1 : 0));
-    },
+/** True for a word such as "MAIN" or "BARRE", which is no number, initial, directional or street type. */
+export function isNameWord(word: string): boolean {
+  return (
+    /^\D{3,}$/.test(word) &&
+    !SUFFIXES.has(word) &&
+    !DIRECTIONALS.has(word) &&
+    !SPANISH_STREET_TYPES.includes(word)
   );
 }
 
@@ -99,7 +87,10 @@ export function replaceOrdinals(text: string): string {
 const MAX_FOLDED_LENGTH = 2 * LIMITS.streetLength;
 const PLAIN_TEXT = /^[A-Z\d]+( [A-Z\d]+)*$/;
 
-/** Upper case without accents, with single spaces and no punctuation except `#`, `,`, `-` and `/`. */
+/**
+ * Upper case without accents, with single spaces and no punctuation except `#`, `,`, `-` and `/`.
+ * "C.R." and "12-A" become one word, and "12.5" becomes "12 1/2".
+ */
 export function foldText(text: string): string {
   const upperCaseText = text.toUpperCase();
   if (PLAIN_TEXT.test(upperCaseText)) return upperCaseText;
@@ -112,6 +103,10 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\u2044/g, '/')
+    .replace(/\b(?:[A-Z]\.)+[A-Z]\b/g, initials => initials.replace(/\./g, ''))
+    .replace(/(\d)-(?=[A-Z]\b)|\b([A-Z])-(?=\d)/g, '$1$2')
+    .replace(/(\d)\.5\b/g, '$1 1/2')
+    .replace(/;/g, ',')
     .replace(/&/g, ' AND ')
     .replace(/#/g, ' # ')
     .replace(/[^A-Z\d#,/\u00c0-\u1fff\u3040-\ud7ff-]+/g, ' ')

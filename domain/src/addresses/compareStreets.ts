@@ -1,22 +1,21 @@
-import { findDirectional, findSuffix, isPrimarySuffix, type StandardWord } from './addressWords';
+import { findDirectional, isPrimarySuffix } from './addressWords';
+import { hasSimilarName } from './hasSimilarName';
 import { isWithinTypos } from './isWithinTypos';
+import { memoizeByText } from './memoizeByText';
 import type { StreetName } from './streetName';
+import { listReadings } from './streetReadings';
 
 /**
- * `similar`: equal except for a typo, a missing suffix or a missing directional.
+ * `similar`: equal except for a typo, a missing suffix or directional, or a town after the street.
  * `distinct`: one part tells them apart, as in "N Main" and "S Main" or "Route 2" and "Route 302".
  * `unrelated`: other names, which may still be two names of one road.
  */
 export type StreetRelation = 'similar' | 'distinct' | 'unrelated';
 
-const MIN_LENGTH_FOR_ONE_TYPO = 3;
-const MIN_LENGTH_FOR_TWO_TYPOS = 9;
-/** The edit distance takes quadratic time, and no real name is this long. */
-const MAX_LENGTH_FOR_TYPOS = 50;
-
 export function hasOtherRouteSystem(left: StreetName, right: StreetName): boolean {
-  const systems = [left.routeSystem, right.routeSystem];
-  return systems[0] !== systems[1] && systems.every(system => system && system !== 'unspecified');
+  const isSpecified = ({ routeSystem }: StreetName): boolean =>
+    routeSystem !== undefined && routeSystem !== 'unspecified';
+  return left.routeSystem !== right.routeSystem && isSpecified(left) && isSpecified(right);
 }
 
 /** The numbers and letters that enumerate streets: "5" of "5th St", "B" of "Avenue B". */
@@ -27,74 +26,57 @@ function getEnumerator({ nameWords, routeSystem }: StreetName): string {
   return lastWord.length <= (routeSystem ? 2 : 1) ? lastWord : '';
 }
 
-function listDirectionals({ preDirectional, postDirectional }: StreetName): StandardWord[] {
-  return [preDirectional, postDirectional].filter(word => word !== undefined);
+function hasOtherEnumerator(left: StreetName, right: StreetName): boolean {
+  const [leftEnumerator, rightEnumerator] = [getEnumerator(left), getEnumerator(right)];
+  if (!leftEnumerator || !rightEnumerator || leftEnumerator === rightEnumerator) return false;
+  // A typo leaves a part of a spelled number: "Twnety First" gives 1.
+  const mayBeMisspelled =
+    /\d/.test(leftEnumerator + rightEnumerator) &&
+    left.nameWords.length !== right.nameWords.length &&
+    !/\d/.test([left.typedWords, right.typedWords].join());
+  return !mayBeMisspelled;
+}
+
+/** Includes the directionals in a name, as in "North St" and "W South Temple". */
+function listDirectionals({ preDirectional, nameWords, postDirectional }: StreetName): string[] {
+  return [
+    preDirectional,
+    ...nameWords.map(word => (word.length > 1 ? findDirectional(word) : undefined)),
+    postDirectional,
+  ].flatMap(word => word?.abbreviation ?? []);
 }
 
 function hasOtherDirectional(left: StreetName, right: StreetName): boolean {
+  // "E 400 N" crosses "N 400 E".
+  if (
+    left.postDirectional &&
+    right.postDirectional &&
+    left.postDirectional !== right.postDirectional
+  ) {
+    return true;
+  }
   const [leftWords, rightWords] = [listDirectionals(left), listDirectionals(right)];
   return (
+    leftWords.join('') !== rightWords.join('') &&
     leftWords.some(word => !rightWords.includes(word)) &&
     rightWords.some(word => !leftWords.includes(word))
   );
 }
 
-function getTypoLimit(left: string, right: string, nameLength: number): number {
-  if (nameLength < MIN_LENGTH_FOR_ONE_TYPO || nameLength > MAX_LENGTH_FOR_TYPOS) return 0;
-  // The first letter keeps "Northfield" apart from "Southfield".
-  return nameLength >= MIN_LENGTH_FOR_TWO_TYPOS && left[0] === right[0] ? 2 : 1;
+/** True for a route, and for the "N 500 W" that stands for "N County Road 500 W". */
+function canBeRoute(street: StreetName): boolean {
+  const hasRoadSuffix = ['RD', 'HWY', undefined].includes(street.suffix?.abbreviation);
+  return street.routeSystem !== undefined || (hasRoadSuffix && /\d/.test(getEnumerator(street)));
 }
 
-/** The name spelled out, abbreviated and as typed. */
-function listNameSpellings(street: StreetName): string[] {
-  const { nameWords, typedWords, preDirectional, suffix, postDirectional } = street;
-  const typedEndIndex = typedWords.length - (suffix ? 1 : 0) - (postDirectional ? 1 : 0);
-  return [
-    nameWords.join(''),
-    nameWords
-      .map(word => (findSuffix(word) ?? findDirectional(word))?.abbreviation ?? word)
-      .join(''),
-    typedWords.slice(preDirectional ? 1 : 0, typedEndIndex).join(''),
-  ].filter(Boolean);
-}
-
-/**
- * Spellings of `street` to compare with `other`. A part that `other` lacks is omitted, abbreviated
- * or spelled out, because a misspelled part ("Terrce", "Nroth") stays within the other's name.
- */
-function listSpellings(street: StreetName, other: StreetName): string[] {
-  const listOptions = (part: 'preDirectional' | 'suffix' | 'postDirectional'): string[] => {
-    const word = street[part];
-    return word && !other[part] ? ['', word.abbreviation, word.fullName] : [''];
-  };
-  const spellings = [
-    listOptions('preDirectional'),
-    listNameSpellings(street),
-    listOptions('suffix'),
-    listOptions('postDirectional'),
-  ].reduce((prefixes, options) => prefixes.flatMap(prefix => options.map(text => prefix + text)));
-  return [...new Set(spellings)];
-}
-
-function hasSimilarName(left: StreetName, right: StreetName): boolean {
-  const nameLengths = [left, right].map(street =>
-    Math.max(0, ...listNameSpellings(street).map(text => text.length)),
-  );
-  // One more than the shorter name, which may have lost a letter.
-  const nameLength = Math.min(Math.max(...nameLengths), Math.min(...nameLengths) + 1);
-  const rightSpellings = listSpellings(right, left);
-  return listSpellings(left, right).some(leftText =>
-    rightSpellings.some(rightText =>
-      isWithinTypos(leftText, rightText, getTypoLimit(leftText, rightText, nameLength)),
-    ),
-  );
-}
-
-/** True for "Spring Hill" against "Spring Hill Rd": the apparent suffix ends the name. */
+/** True for "Spring Hill" against "Spring Hill Rd" or "Springhill Rd": the apparent suffix ends the name. */
 function isMissingSuffix(street: StreetName, other: StreetName): boolean {
+  // "112th St Ct" is the next street after "112th St".
+  if (/^\d+$/.test(street.nameWords.join(''))) return false;
   const { fullName } = street.suffix!;
+  const lastNameWord = other.nameWords[other.nameWords.length - 1]!;
   return (
-    isWithinTypos(fullName, other.nameWords[other.nameWords.length - 1]!, 1) &&
+    (lastNameWord.endsWith(fullName) || isWithinTypos(fullName, lastNameWord, 1)) &&
     hasSimilarName(
       {
         ...street,
@@ -118,15 +100,14 @@ function isMisspelledSuffix(street: StreetName, other: StreetName): boolean {
   );
 }
 
-export function compareStreets(left: StreetName, right: StreetName): StreetRelation {
-  const [leftEnumerator, rightEnumerator] = [getEnumerator(left), getEnumerator(right)];
-  if (leftEnumerator && rightEnumerator && leftEnumerator !== rightEnumerator) return 'distinct';
-  if (hasOtherRouteSystem(left, right)) return 'distinct';
+function compareAsParsed(left: StreetName, right: StreetName): StreetRelation {
+  if (hasOtherEnumerator(left, right) || hasOtherRouteSystem(left, right)) return 'distinct';
 
   const relationIfSameName = hasOtherDirectional(left, right) ? 'distinct' : 'similar';
-  if (left.routeSystem && right.routeSystem) {
+  if ((left.routeSystem || right.routeSystem) && canBeRoute(left) && canBeRoute(right)) {
     const isOneOld = left.nameWords.includes('OLD') !== right.nameWords.includes('OLD');
-    return isOneOld ? 'distinct' : relationIfSameName;
+    if (!isOneOld) return relationIfSameName;
+    if (left.routeSystem && right.routeSystem) return 'distinct';
   }
   if (left.suffix && right.suffix && left.suffix.abbreviation !== right.suffix.abbreviation) {
     if (isMissingSuffix(left, right) || isMissingSuffix(right, left)) return relationIfSameName;
@@ -137,3 +118,20 @@ export function compareStreets(left: StreetName, right: StreetName): StreetRelat
   }
   return hasSimilarName(left, right) ? relationIfSameName : 'unrelated';
 }
+
+function hasSimilarReading(street: StreetName, other: StreetName): boolean {
+  return listReadings(street, other).some(reading => compareAsParsed(reading, other) === 'similar');
+}
+
+function compareReadings(left: StreetName, right: StreetName): StreetRelation {
+  const relation = compareAsParsed(left, right);
+  const isSimilar =
+    relation === 'similar' || hasSimilarReading(left, right) || hasSimilarReading(right, left);
+  return isSimilar ? 'similar' : relation;
+}
+
+/** Compares the streets of two nearby records. The result does not depend on their order. */
+export const compareStreets = memoizeByText(
+  (left: StreetName, right: StreetName) => `${left.typedWords.join()} ${right.typedWords.join()}`,
+  compareReadings,
+);

@@ -2,9 +2,11 @@ import { STATE_NAMES_BY_CODE } from '../geography/states';
 import { findDirectional, findSuffix, isPrimarySuffix } from './addressWords';
 import { normalizeAddress, type NormalizedAddress } from './normalizeAddress';
 
-const ACRONYM = /^([NS][EW]|US|CR|SR|FM|MLK|I{2,3})$/;
+const ACRONYM = /^([NS][EW]|US|CR|SR|FM|RM|IH|SH|CTH|STH|USH|MLK|I{2,3})$/;
 const ROUTE_CONTINUATION = /^[ -](\d|(route|rte?|highway|hwy)\b)/i;
 const AFTER_HOUSE_NUMBER = /^(\S*\d\S* )?((old|[nsew]) )?$/i;
+/** "Forest Road 12" and "Fire Lane 3", whose number stays in the street that people see. */
+const NUMBERED_ROAD = /\b(road|rd|highway|hwy|route|rte|lane|ln|loop|spur) \d+$/i;
 /** Bounds the quadratic search of `countKeyWords`. */
 const MAX_ADDRESS_WORD_COUNT = 16;
 
@@ -28,14 +30,31 @@ export function toTitleCase(text: string): string {
   });
 }
 
+function toTableWord(text: string): string {
+  return text.toUpperCase().replace(/\./g, '');
+}
+
+export function isDirectional(text: string): boolean {
+  return findDirectional(toTableWord(text)) !== undefined;
+}
+
+export function isStreetType(text: string): boolean {
+  return findSuffix(toTableWord(text)) !== undefined;
+}
+
 /** Abbreviates a directional or a primary suffix, as in a full address; returns other text as is. */
 export function abbreviateStreetPart(text: string): string {
-  const word = text.toUpperCase().replace(/\./g, '');
+  const word = toTableWord(text);
   return (isPrimarySuffix(word) ? findSuffix(word) : findDirectional(word))?.abbreviation ?? text;
 }
 
 function joinWords(words: string[]): string {
   return words.join(' ').replace(/,$/, '').replace(/# /g, '#');
+}
+
+function containsUnit(unit: string, part: string): boolean {
+  const [unitKey, partKey] = [unit, part].map(text => normalizeAddress(null, text).unitKey);
+  return partKey === '' || ` ${unitKey} `.includes(` ${partKey} `);
 }
 
 /** The fewest leading `words` that give the same `key` as the whole line. */
@@ -52,16 +71,23 @@ function countKeyWords(
   return lastIndex < 0 ? words.length : lastIndex + 1;
 }
 
-/** Splits "12 Main St Apt 2, Barre VT 05641", which normalizes to `address`, into street and unit. */
-export function splitAddressLine(
-  line: string,
-  address: NormalizedAddress,
-): { street: string; unit: string } {
-  if (address.unitKey === '' && !/,| \d{5}(-\d{4})?$/.test(line)) return { street: line, unit: '' };
+/**
+ * Splits "12 Main St Apt 2, Barre VT 05641" into street and unit. `unitCell` is the file's own unit,
+ * which a different one in the line precedes: "Bldg 2" and "Apt 3" give "Bldg 2 Apt 3".
+ */
+export function splitAddressLine(line: string, unitCell = ''): { street: string; unit: string } {
+  const address = normalizeAddress(line);
+  if (address.unitKey === '' && !/,| \d{5}(-\d{4})?$/.test(line))
+    return { street: line, unit: unitCell };
+
   const words = line.replace(/#/g, ' # ').match(/[^ ,]+,?/g) ?? [];
   const streetWordCount = countKeyWords(words, address, 'streetKey');
-  return {
-    street: joinWords(words.slice(0, streetWordCount)),
-    unit: joinWords(words.slice(streetWordCount, countKeyWords(words, address, 'unitKey'))),
-  };
+  const street = joinWords(words.slice(0, streetWordCount));
+  const lineUnit = joinWords(
+    words.slice(streetWordCount, countKeyWords(words, address, 'unitKey')),
+  );
+  if (containsUnit(unitCell, lineUnit)) return { street, unit: unitCell };
+  if (NUMBERED_ROAD.test(`${street} ${lineUnit}`))
+    return { street: `${street} ${lineUnit}`, unit: unitCell };
+  return { street, unit: containsUnit(lineUnit, unitCell) ? lineUnit : `${lineUnit} ${unitCell}` };
 }

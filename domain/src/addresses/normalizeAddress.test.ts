@@ -233,6 +233,6 @@ describe('source addresses', () => {
     ['12 Oak St #2', '12 Oak St', '#2'],
     ['12 Oak St N Barre VT 05641', '12 Oak St N', ''],
   ])('splits %s', (line, street, unit) => {
-    expect(splitAddressLine(line, normalizeAddress(line))).toEqual({ street, unit });
+    expect(splitAddressLine(line)).toEqual({ street, unit });
   });
 });

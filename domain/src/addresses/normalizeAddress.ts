@@ -1,9 +1,12 @@
 import { findDirectional, foldText, splitWords } from './addressWords';
 import { splitHouseNumber } from './houseNumber';
+import { memoizeByText } from './memoizeByText';
 import { removeLocality } from './removeLocality';
+import { reorderLine } from './reorderLine';
 import { correctRouteType } from './routeName';
+import { findUnitWords, splitUnit } from './splitUnit';
 import { formatStreetKey, parseStreetName, type StreetName } from './streetName';
-import { isUnitPhrase, moveLeadingUnit, normalizeUnit, splitUnit } from './unit';
+import { combineUnits } from './unit';
 
 export interface NormalizedAddress {
   /** "12", "12A", "12+1/2" or "12-14"; `null` when absent or 0. */
@@ -15,12 +18,13 @@ export interface NormalizedAddress {
   unitKey: string;
 }
 
-/** Reduces a street line and a unit, as a person or a county file spells them, to comparable parts. */
-export function normalizeAddress(
-  streetLine: string | null,
-  unit: string | null = null,
-): NormalizedAddress {
-  const split = splitHouseNumber(moveLeadingUnit(foldText(streetLine ?? '')));
+interface StreetLine extends Pick<NormalizedAddress, 'houseNumber' | 'street'> {
+  /** The unit that is typed into the line; empty for none. */
+  unitText: string;
+}
+
+function parseStreetLine(line: string): StreetLine {
+  const split = splitHouseNumber(reorderLine(foldText(line)));
   const [firstPhrase = [], ...trailingPhrases] = removeLocality(split.remainder)
     .split(',')
     .map(splitWords);
@@ -30,22 +34,49 @@ export function normalizeAddress(
     const text = words.join('');
     if (index === 0 && text.length > 1 && findDirectional(text)) streetWords.push(text);
     else if (index === 0 && words[0] === 'JR') streetWords.push(...words);
-    else if (isUnitPhrase(words)) unitWords.push(...words);
+    else unitWords.push(...findUnitWords(words));
   });
+  return {
+    houseNumber: split.houseNumber,
+    street: parseStreetName(streetWords),
+    unitText: unitWords.join(' '),
+  };
+}
 
-  const embeddedKey = unitWords.length > 0 ? normalizeUnit(unitWords.join(' ')) : '';
-  const fieldKey = unit ? normalizeUnit(unit) : '';
-  let unitKey = embeddedKey === fieldKey ? fieldKey : `${embeddedKey} ${fieldKey}`.trim();
-  let { houseNumber } = split;
+const getStreetLine = memoizeByText((line: string) => line, parseStreetLine);
+
+/** Reduces a street line and a unit, as a person or a county file spells them, to comparable parts. */
+export function normalizeAddress(
+  line: string | null,
+  unit: string | null = null,
+): NormalizedAddress {
+  const streetLine = getStreetLine(line ?? '');
+  const { street } = streetLine;
+  let { houseNumber } = streetLine;
+  let unitKey = combineUnits(streetLine.unitText, unit ?? '');
   // Some counties store the fraction of "12 1/2" as the unit.
   if (houseNumber && unitKey === '1/2') {
     houseNumber = `${houseNumber.replace('+1/2', '')}+1/2`;
     unitKey = '';
   }
 
-  const street = parseStreetName(streetWords);
-  const streetKey = `${houseNumber ?? ''} ${formatStreetKey(street)}`.trim();
+  // "12E Main St" and "12 E Main St" share a key, because people type either for the other.
+  const numberText = houseNumber?.replace(/[NSEW]$/, ' $&') ?? '';
+  const streetKey = `${numberText} ${formatStreetKey(street)}`.trim();
   return { houseNumber, street, streetKey, unitKey };
+}
+
+const STREET_WITH_LEADING_NUMBER = new RegExp(
+  '^\\d+ (?:MILE(?: RD| ROAD)?|ST|STREET|AVE|AVENUE|RD|ROAD)(?: [NS][EW])?$|' +
+    '^\\d+00 (?:(?:[NSEW]|NORTH|SOUTH|EAST|WEST)$|(?:BLOCK|BLK) (?!(?:ST|RD|AVE)\\b))',
+);
+
+/** False also where the number belongs to the street: "42 St", "8 Mile Rd", "300 South", "100 block of Main St". */
+export function hasHouseNumber({ houseNumber, street }: NormalizedAddress): boolean {
+  return (
+    houseNumber !== null &&
+    !STREET_WITH_LEADING_NUMBER.test(`${houseNumber} ${street.typedWords.join(' ')}`)
+  );
 }
 
 /** A key whose byte order sorts by street, then by house number and unit as numbers. */

@@ -5,7 +5,8 @@ import { isWithinTypos } from './isWithinTypos';
 export type RouteSystem = keyof typeof ROUTE_SYSTEMS;
 
 const HIGHWAY = '(?:ROUTE|RTE|RT|HIGHWAY|HWY)';
-const ROAD_TYPE = `(?: (?:${HIGHWAY}|ROAD|RD))?`;
+const ROAD = `(?:${HIGHWAY}|ROAD|RD)`;
+const ROAD_TYPE = `(?: ?${ROAD})?`;
 const STATES = Object.entries(STATE_NAMES_BY_CODE).flat().join('|').toUpperCase();
 
 /** US and state routes share a `keyword`, because residents call both "Route 2". */
@@ -14,22 +15,30 @@ const ROUTE_SYSTEMS = {
   federal: { keyword: 'ROUTE', pattern: `(?:US|U S|USH|UNITED STATES)${ROAD_TYPE}` },
   county: { keyword: 'COUNTY ROAD', pattern: `(?:COUNTY|CNTY|CTY|CO|CR|C R|CTH)${ROAD_TYPE}` },
   town: { keyword: 'TOWNSHIP ROAD', pattern: `(?:TOWNSHIP|TOWN|TWP|TR|TH)${ROAD_TYPE}` },
-  farm: { keyword: 'FARM ROAD', pattern: `(?:FARM TO MARKET|FARM|FM)${ROAD_TYPE}` },
+  farm: {
+    keyword: 'FARM ROAD',
+    pattern: `(?:(?:FARM|RANCH)(?: TO MARKET)?|FM|F M|RM)${ROAD_TYPE}`,
+  },
   private: { keyword: 'PRIVATE ROAD', pattern: `(?:PRIVATE|PVT|PR)${ROAD_TYPE}` },
   state: {
     keyword: 'ROUTE',
-    pattern: `(?:STATE|SR|S R|SH|STH)${ROAD_TYPE}|ST (?:${HIGHWAY}|RD)|(?!NE \\d)(?:${STATES})(?: STATE)?(?: ${HIGHWAY})?`,
+    pattern:
+      `(?:STATE )?(?:${HIGHWAY} )?[MK](?= ?\\d)|` + // Michigan and Kansas
+      `(?:STATE|SR|S R|SH|STH)${ROAD_TYPE}|ST (?:${HIGHWAY}|RD)|` +
+      `(?!NE \\d)(?:${STATES})(?: STATE)?(?: ${HIGHWAY})?`,
   },
-  unspecified: { keyword: 'ROUTE', pattern: HIGHWAY },
+  unspecified: { keyword: 'ROUTE', pattern: `${HIGHWAY}|CARRETERA|CARR` },
 };
 
 const SYSTEM_NAMES = Object.keys(ROUTE_SYSTEMS) as RouteSystem[];
-const MODIFIERS = '(?:(?:OLD|[NSEW]|[NS][EW]|NORTH|SOUTH|EAST|WEST) )*?';
+const MODIFIERS = '(?:(?:OLD|[NSEW]|[NS][EW]|(?:NORTH|SOUTH)(?:EAST|WEST)?|EAST|WEST) )*?';
 const ROUTE_TYPES = SYSTEM_NAMES.map(name => `(${ROUTE_SYSTEMS[name].pattern})`).join('|');
 const ROUTE_TYPE_ONLY = new RegExp(`^${MODIFIERS}(?:${ROUTE_TYPES})(?: #| NO)?$`);
+/** Letters number a route only after a word for a road: "Hwy NN" is one, "Georgia NW" is not. */
+const ROUTE_LETTERS = `(?<=${ROAD}|COUNTY|CR|CTH|SR) (?!ST|RD|DR|LN|CT|PL|AV|RT)[A-Z]{1,2}`;
 const ROUTE_NAME = new RegExp(
   `^(${MODIFIERS})(?:${ROUTE_TYPES})(?: #| NO)?` +
-    '( ?\\d+(?:[A-Z]| [A-D]$)?| (?!ST|RD|DR|LN|CT|PL|AV|RT)[A-Z]{1,2})\\b(.*)$',
+    `((?: [A-Z]?)?\\d+(?:[A-Z]| [A-D]$)?|${ROUTE_LETTERS})\\b(?: ${ROAD}\\b)?(.*)$`,
 );
 
 /** True when the word after `words` would be a route number, as after "N COUNTY ROAD". */
@@ -37,8 +46,10 @@ export function endsWithRouteType(words: string[]): boolean {
   return ROUTE_TYPE_ONLY.test(words.join(' '));
 }
 
-const ROUTE_TYPE_WORDS =
-  'ROUTE ROAD HIGHWAY STATE COUNTY TOWNSHIP INTERSTATE NORTH SOUTH EAST WEST'.split(' ');
+const ROUTE_TYPE_WORDS = (
+  'ROUTE ROAD HIGHWAY STATE COUNTY TOWNSHIP INTERSTATE PRIVATE FARM RANCH ' +
+  'NORTH SOUTH EAST WEST NORTHEAST NORTHWEST SOUTHEAST SOUTHWEST'
+).split(' ');
 /** As in "NORTH COUNTY ROAD". */
 const MAX_ROUTE_TYPE_WORD_COUNT = 3;
 

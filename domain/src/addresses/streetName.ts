@@ -1,10 +1,5 @@
-import {
-  findDirectional,
-  findSuffix,
-  isPrimarySuffix,
-  replaceOrdinals,
-  type StandardWord,
-} from './addressWords';
+import { findDirectional, findSuffix, isPrimarySuffix, type StandardWord } from './addressWords';
+import { replaceNumberWords } from './numberWords';
 import { parseRouteName, type RouteSystem } from './routeName';
 
 export interface StreetName {
@@ -24,30 +19,42 @@ const LEADING_ABBREVIATIONS = new Map([
   ['STE', 'SAINTE'],
   ['DR', 'DOCTOR'],
   ['GEN', 'GENERAL'],
+  ['CLL', 'CALLE'],
+  ['CAM', 'CAMINO'],
+  ['AVENIDA', 'AVENUE'],
 ]);
 
-const NAME_ABBREVIATIONS = new Map([
-  ['JR', 'JUNIOR'],
-  ['MLK', 'MARTINLUTHERKING'],
-]);
+/** Spellings of several words, each with its standard form. */
+const PHRASE_REPLACEMENTS: [RegExp, string][] = [
+  // A quadrant in two words.
+  [/^([NS]) ([EW])(?= \S+ )/, '$1$2'],
+  [/ ([NS])(?:ORTH|OUTH)? ([EW])(?:AST|EST)?$/, ' $1$2'],
+  // A grid street: "300S" and "300 South St".
+  [/^((?:\S+ )?\d+)([NSEW])\b/, '$1 $2'],
+  [/(\d (?:[NSEW]|NORTH|SOUTH|EAST|WEST)) ST(?:REET)?$/, '$1'],
+  [
+    /\b(?:REV )?(?:DR |DOCTOR )?M(?:ARTIN)? ?L(?:UTHER)? ?K(?:ING)?(?: JR| JUNIOR)?\b/,
+    'MARTIN LUTHER KING',
+  ],
+];
 
 function expandNameWord(word: string, index: number, words: string[]): string {
   const isLastWord = index === words.length - 1;
+  // The letter of "Avenue N" is not a direction.
+  if (isLastWord && word.length === 1) return word;
   return (
-    (isLastWord
-      ? undefined
-      : (LEADING_ABBREVIATIONS.get(word) ?? findDirectional(word)?.fullName)) ??
-    NAME_ABBREVIATIONS.get(word) ??
-    findSuffix(word)?.fullName ??
-    word.replace(/^0+(?=\d)/, '')
+    (isLastWord ? undefined : LEADING_ABBREVIATIONS.get(word)) ??
+    (findDirectional(word) ?? findSuffix(word))?.fullName ??
+    word.replace(/^0+(?=\d)/, '').replace(/^JR$/, 'JUNIOR')
   );
 }
 
 /** Parses the words of a street without its house number and unit. */
 export function parseStreetName(typedWords: string[]): StreetName {
-  const text = replaceOrdinals(typedWords.join(' '))
-    .replace(/^([NS]) ([EW])(?= \S+ )| ([NS]) ([EW])$/, ' $1$2$3$4')
-    .trim();
+  const text = PHRASE_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    replaceNumberWords(typedWords.join(' ').replace(/^([NS][EW]?|[EW])(?=\d)/, '$1 ')),
+  );
   const route = parseRouteName(text);
   const words = (route?.text ?? text).split(' ').filter(word => word !== '' && word !== '#');
 
@@ -60,7 +67,9 @@ export function parseStreetName(typedWords: string[]): StreetName {
     return directional;
   };
   const isDirectionalPair = words.length === 2 && words.every(findDirectional);
-  const postDirectional = isDirectionalPair ? undefined : takeDirectional(words.length - 1);
+  const isLetteredRoute = route && /(ROUTE|ROAD) [NSEW]$/.test(route.text);
+  const postDirectional =
+    isDirectionalPair || isLetteredRoute ? undefined : takeDirectional(words.length - 1);
   const preDirectional = takeDirectional(0);
   const suffix = words.length > 1 ? findSuffix(words[words.length - 1]) : undefined;
   if (suffix) words.pop();

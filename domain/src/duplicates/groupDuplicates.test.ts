@@ -4,7 +4,7 @@ import { createProfile, type RecordOverrides } from '../../../test/support/match
 import type { DuplicateDecision } from './countingRule';
 import { createMatchFinder } from './findMatches';
 import { groupDuplicates } from './groupDuplicates';
-import { matchProfiles } from './matchRecords';
+import { hasConflict, matchProfiles } from './matchRecords';
 
 function createDecision(
   resolution: DuplicateDecision['resolution'],
@@ -162,6 +162,27 @@ describe('properties', () => {
         expect(new Set(createMatchFinder(others)(profile!).map(match => match.record))).toEqual(
           new Set(expectedRecords),
         );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('never groups two records that conflict, in any order of arrival', () => {
+    fc.assert(
+      fc.property(surveys, profiles => {
+        const outcomes = groupDuplicates(profiles, []);
+        const groupIds = profiles.map(
+          ({ record }) => outcomes.get(record.id)!.countedAsId ?? record.id,
+        );
+        const conflictingProfiles = profiles.filter((profile, index) =>
+          profiles
+            .slice(0, index)
+            .some(
+              (other, otherIndex) =>
+                groupIds[otherIndex] === groupIds[index] && hasConflict(profile, other),
+            ),
+        );
+        expect(conflictingProfiles).toEqual([]);
       }),
       PROPERTY_OPTIONS,
     );

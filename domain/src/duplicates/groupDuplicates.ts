@@ -70,6 +70,9 @@ export function groupDuplicates(
       profilesById.has(decision.otherAssessmentId),
   );
   const edgesById = buildMatchGraph(profilesById, decisions, seedIds);
+  const separations = decisions.filter(
+    decision => decision.resolution === 'separate' && edgesById.has(decision.primaryAssessmentId),
+  );
 
   // `groups` is the union of the other two. Conflicts are checked within `matchedSets` only,
   // because a reviewer may confirm a pair whose addresses differ.
@@ -80,23 +83,28 @@ export function groupDuplicates(
   ];
 
   function isSeparated(leftId: string, rightId: string): boolean {
-    return groups
-      .getMembers(leftId)
-      .some(memberId =>
-        edgesById
-          .get(memberId)!
-          .some(
-            edge => edge.resolution === 'separate' && groups.isSameSet(edge.record.id, rightId),
-          ),
-      );
+    const isAcross = (firstId: string, secondId: string): boolean =>
+      groups.isSameSet(firstId, leftId) && groups.isSameSet(secondId, rightId);
+    return separations.some(
+      ({ primaryAssessmentId: primaryId, otherAssessmentId: otherId }) =>
+        isAcross(primaryId, otherId) || isAcross(otherId, primaryId),
+    );
   }
 
-  function canJoin(id: string, { level, record }: MatchEdge): boolean {
-    if (level !== 'likely' || isSeparated(id, record.id)) return false;
+  /** The first `likely` edge to a set that has no conflict with the record. Checks each set once. */
+  function findJoinableEdge(id: string, edges: MatchEdge[]): MatchEdge | undefined {
     const profile = profilesById.get(id)!;
-    return !matchedSets
-      .getMembers(record.id)
-      .some(memberId => hasConflict(profile, profilesById.get(memberId)!));
+    const checkedSets = new Set<readonly string[]>();
+    return edges.find(({ level, record }) => {
+      if (level !== 'likely') return false;
+      const memberIds = matchedSets.getMembers(record.id);
+      if (checkedSets.has(memberIds)) return false;
+      checkedSets.add(memberIds);
+      return (
+        !isSeparated(id, record.id) &&
+        !memberIds.some(memberId => hasConflict(profile, profilesById.get(memberId)!))
+      );
+    });
   }
 
   /** Joins the group of the best earlier match that allows it, and returns the edge to flag. */
@@ -108,7 +116,7 @@ export function groupDuplicates(
         (left, right) => compareMatches(left, right) || compareIds(left.record.id, right.record.id),
       );
     const confirmedEdge = edges.find(edge => edge.resolution === 'duplicate');
-    const joinedEdge = edges.find(edge => canJoin(id, edge));
+    const joinedEdge = findJoinableEdge(id, edges);
     if (joinedEdge) {
       const wasMember = groups.isSameSet(id, joinedEdge.record.id);
       groups.mergeSets(id, joinedEdge.record.id);

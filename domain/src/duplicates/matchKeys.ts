@@ -1,4 +1,4 @@
-import { listRangeNumbers } from '../addresses/houseNumber';
+import { listRangeNumbers, removeHyphen } from '../addresses/compareHouseNumbers';
 import { getTileKey, listTileKeysAround } from '../geography/tiles';
 import {
   SAME_POSITION_RADIUS_M,
@@ -50,7 +50,7 @@ export function getMatchKeys({
       position &&
       houseNumber &&
       formatNumberKey(
-        listRangeNumbers(houseNumber).length > 0 ? RANGE_MARKER : houseNumber,
+        listRangeNumbers(houseNumber).length > 0 ? RANGE_MARKER : removeHyphen(houseNumber),
         getTileKey(position, HOUSE_NUMBER_ZOOM),
       ),
   };
@@ -62,8 +62,7 @@ function listCellKeys({ position }: MatchProfile): number[] {
 
 function listNumberKeys({ position, houseNumber }: MatchProfile): string[] {
   if (!position || !houseNumber) return [];
-  const rangeNumbers = listRangeNumbers(houseNumber);
-  const numbers = [RANGE_MARKER, ...(rangeNumbers.length > 0 ? rangeNumbers : [houseNumber])];
+  const numbers = [RANGE_MARKER, removeHyphen(houseNumber), ...listRangeNumbers(houseNumber)];
   return listTileKeysAround(position, SIMILAR_ADDRESS_RADIUS_M, HOUSE_NUMBER_ZOOM).flatMap(
     tileKey => numbers.map(number => formatNumberKey(number, tileKey)),
   );

@@ -1,6 +1,10 @@
+import { isSameHouseNumber } from '../addresses/compareHouseNumbers';
 import { compareStreets, hasOtherRouteSystem } from '../addresses/compareStreets';
-import { isSameHouseNumber } from '../addresses/houseNumber';
-import { normalizeAddress, type NormalizedAddress } from '../addresses/normalizeAddress';
+import {
+  hasHouseNumber,
+  normalizeAddress,
+  type NormalizedAddress,
+} from '../addresses/normalizeAddress';
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import type { DuplicateLevel, DuplicateReason } from '../enums';
 import { getDistanceM, type Position } from '../geography/position';
@@ -47,11 +51,12 @@ export function createMatchProfile<Source extends MatchRecord>(
 ): MatchProfile<Source> {
   const { lat, lng, locationSource } = record;
   const hasPosition = lat !== null && lng !== null && locationSource !== 'municipality_center';
-  const { houseNumber, street, streetKey, unitKey } = normalizeAddress(record.street, record.unit);
+  const address = normalizeAddress(record.street, record.unit);
+  const { houseNumber, street, streetKey, unitKey } = address;
   return {
     record,
     position: hasPosition ? { lat, lng } : null,
-    houseNumber,
+    houseNumber: hasHouseNumber(address) ? houseNumber : null,
     street,
     streetKey,
     unitKey,

@@ -1,11 +1,9 @@
 import { LIMITS, type AddressImportOptions } from '@aftermark/domain';
 import fc from 'fast-check';
-import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
+import { readAddressFile } from '../../../../test/support/readAddressFile';
 import { AddressImportError } from './AddressImportError';
-import { createBatchParser } from './batchParser';
-import { readRowBatches } from './readRowBatches';
 
 const HEADER = 'address,unit,city,zip,latitude,longitude';
 const ROW = '12 N Peña St,2,Barre,05641,44.2,-72.5';
@@ -24,22 +22,6 @@ const EXPECTED_POINT = {
   lat: 44.2,
   lng: -72.5,
 };
-
-async function readFile(
-  content: string | Buffer,
-  options: AddressImportOptions = {},
-  chunkBytes = 65_536,
-) {
-  const bytes = Buffer.from(content);
-  const chunks = Array.from({ length: Math.ceil(bytes.length / chunkBytes) }, (_value, index) =>
-    bytes.subarray(index * chunkBytes, (index + 1) * chunkBytes),
-  );
-  const parser = createBatchParser(options);
-  const points = [];
-  for await (const batch of readRowBatches(Readable.from(chunks), options))
-    points.push(...parser.parseBatch(batch));
-  return { points, ...parser.finishParsing() };
-}
 
 describe('equivalent files', () => {
   it.each<[string, string | Buffer, AddressImportOptions?]>([
@@ -122,14 +104,14 @@ describe('equivalent files', () => {
       },
     ],
   ])('reads %s', async (_name, content, options) => {
-    expect(await readFile(content, options, 3)).toMatchObject({
+    expect(await readAddressFile(content, options, 3)).toMatchObject({
       points: [EXPECTED_POINT],
       skippedRows: [],
     });
   });
 
   it('reads a property that first appears in a later feature', async () => {
-    const { points } = await readFile(
+    const { points } = await readAddressFile(
       `${FEATURE.replace('"unit":"2",', '')}\n`.repeat(300) + FEATURE,
     );
     expect(points.map(point => point.unit)).toEqual([...Array(300).fill(null), '2']);
@@ -141,7 +123,7 @@ describe('equivalent files', () => {
     [',2nd Floor,,', 'Floor 2nd'],
     ['0,0,,0', null],
   ])('composes the unit from the parts %s', async (cells, unit) => {
-    const { points } = await readFile(
+    const { points } = await readAddressFile(
       `address,y,x,building,floor,unit_type,unit\n1 Oak St,44,-72,${cells}`,
     );
     expect(points).toMatchObject([{ unit }]);
@@ -149,7 +131,7 @@ describe('equivalent files', () => {
 
   it('reads structure values, and counts those that are ambiguous or above the limit', async () => {
     const values = ['"$210,000"', '210000.50000000', '"210.000,5"', '0', '210.000', '900000000'];
-    const { points, ignoredValueCount } = await readFile(
+    const { points, ignoredValueCount } = await readAddressFile(
       [`${HEADER},Bldg_Value`, ...values.map(value => `${ROW},${value}`)].join('\n'),
     );
     expect(points.map(point => point.structureValue)).toEqual([
@@ -176,7 +158,7 @@ describe('bad input', () => {
       `4 Oak St,${ROW}`,
       `${'x'.repeat(400)},,,,44.2,-72.5`,
     ];
-    expect((await readFile([HEADER, ...rows].join('\n'))).skippedRows).toEqual([
+    expect((await readAddressFile([HEADER, ...rows].join('\n'))).skippedRows).toEqual([
       { reason: 'no_position', count: 2, rowNumbers: [5, 6] },
       { reason: 'no_street', count: 1, rowNumbers: [4] },
       { reason: 'invalid_position', count: 1, rowNumbers: [7] },
@@ -208,7 +190,7 @@ describe('bad input', () => {
     [/is too long/, CSV + ','.repeat(LIMITS.addressRowLength * 2)],
     [/more than 1,000 columns/, `${HEADER}${',x'.repeat(1_000)}\n${ROW}`],
   ])('refuses a file with %s', async (message, content, options) => {
-    await expect(readFile(content, options)).rejects.toMatchObject({
+    await expect(readAddressFile(content, options)).rejects.toMatchObject({
       name: 'AddressImportError',
       message: expect.stringMatching(message),
     });
@@ -256,7 +238,7 @@ describe('bad input', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.oneof(corruptedFiles, arbitraryFeatures, fc.json()), content =>
-        readFile(content).then(
+        readAddressFile(content).then(
           ({ points }) => {
             for (const point of points) {
               expect(Math.abs(point.lat)).toBeLessThanOrEqual(90);

@@ -7,9 +7,9 @@ import {
   type SkipReason,
 } from '@aftermark/domain';
 import { AddressImportError } from './AddressImportError';
+import { assertColumnsSufficient } from './assertColumnsSufficient';
 import { parsePoint, type ParsedPoint } from './parsePoint';
 import type { RowBatch } from './readRowBatches';
-import { assertColumnsSufficient } from './resolveColumns';
 
 export const LISTED_ROW_COUNT = 5;
 
@@ -34,7 +34,8 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
   const skippedRowsByReason = new Map<SkipReason, SkippedRows>();
   let pointCount = 0;
   let ignoredValueCount = 0;
-  let hasHouseNumbers = false;
+  let numberedPointCount = 0;
+  let hasHouseNumberColumn = false;
 
   function skipRow(reason: SkipReason, rowNumber: number): void {
     const entry = skippedRowsByReason.get(reason) ?? { reason, count: 0, rowNumbers: [] };
@@ -45,7 +46,7 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
   return {
     parseBatch({ headers, columnIndexes, rows }) {
       assertColumnsSufficient(headers, columnIndexes, options);
-      hasHouseNumbers ||= columnIndexes.houseNumber !== undefined;
+      hasHouseNumberColumn ||= columnIndexes.houseNumber !== undefined;
       const points: ParsedPoint[] = [];
       for (const row of rows) {
         const result = parsePoint(row, columnIndexes);
@@ -54,7 +55,7 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
       }
       pointCount += points.length;
       ignoredValueCount += points.filter(point => point.isValueIgnored).length;
-      hasHouseNumbers ||= points.some(point => point.hasHouseNumber);
+      numberedPointCount += points.filter(point => point.hasHouseNumber).length;
       return points;
     },
 
@@ -76,9 +77,10 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
           );
         }
       }
-      if (!hasHouseNumbers) {
+      // Some street names begin with a number, such as "10 Acre Ln".
+      if (!hasHouseNumberColumn && numberedPointCount < pointCount / 2) {
         throw new AddressImportError(
-          'No house number column was recognized, and no address begins with a number.',
+          'No house number column was recognized, and most addresses do not begin with a number.',
           ['houseNumber'],
         );
       }

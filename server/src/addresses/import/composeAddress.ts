@@ -1,28 +1,32 @@
 import { abbreviateStreetPart, type AddressColumn } from '@aftermark/domain';
+import { restoreFromDate, toPlainInteger } from './cellText';
 
 /** Returns the text of a row's cell; empty for a blank cell or an absent column. */
 export type CellReader = (column: AddressColumn) => string;
 
 const LEADING_HOUSE_NUMBER = /^\S?\d+(?!\d|st|nd|rd|th)/i;
+/** A word, or a grid street such as "300 S" after a house number. */
+const STREET_TEXT = /\p{L}{2}|\S \d+ ?[NSEW]\b/iu;
 
 function joinParts(parts: string[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
-/** Undoes a spreadsheet's number format: "1,015.00" gives "1015". */
-export function toPlainInteger(text: string): string {
-  return (
-    /^(\d+|\d{1,3}([,. ]\d{3})+)([.,]0{1,2}|\.0{4,})?$/.exec(text)?.[1]!.replace(/\D/g, '') ?? text
-  );
-}
-
 function composeHouseNumber(readCell: CellReader, numberText: string): string {
-  const number = toPlainInteger(numberText);
+  const number = restoreFromDate(toPlainInteger(numberText), '-');
   if (/^(0*|-\d+)$/.test(number)) return '';
-  const suffix = readCell('houseNumberSuffix');
+  // A prefix of digits is the first part of a hyphenated number, as in Queens and Hawaii.
+  const prefix = readCell('houseNumberPrefix').replace(/^[1-9]\d*$/, '$&-');
+  const suffix = restoreFromDate(readCell('houseNumberSuffix'), '/').replace(/^0?\.50*$/, '1/2');
+  const isComplete = /\D/.test(number);
   const separator = /^[a-z]$/i.test(suffix) ? '' : ' ';
-  const hasSuffix = /\D/.test(number) && number.endsWith(suffix);
-  return `${readCell('houseNumberPrefix')}${number}${hasSuffix ? '' : separator + suffix}`.trim();
+  return [
+    isComplete && number.startsWith(prefix) ? '' : prefix,
+    number,
+    isComplete && number.endsWith(suffix) ? '' : separator + suffix,
+  ]
+    .join('')
+    .trim();
 }
 
 function composeStreetName(readCell: CellReader): string {
@@ -53,7 +57,7 @@ function composeStreetName(readCell: CellReader): string {
 export function composeAddressLine(readCell: CellReader): string {
   const fullAddress = readCell('fullAddress');
   // In some exports, a column named "address" holds only the number, or only the street.
-  if (/\p{L}{2}/u.test(fullAddress)) {
+  if (STREET_TEXT.test(fullAddress)) {
     const houseNumber = LEADING_HOUSE_NUMBER.test(fullAddress)
       ? ''
       : composeHouseNumber(readCell, readCell('houseNumber'));
@@ -70,7 +74,7 @@ const BARE_IDENTIFIER = /^([^\s\d]*\d\S*|\S)$/;
 
 /** A numeric column of a shapefile has 0 for no value. */
 function readIdentifier(readCell: CellReader, column: AddressColumn): string {
-  return toPlainInteger(readCell(column)).replace(/^0$/, '');
+  return restoreFromDate(toPlainInteger(readCell(column)), '-').replace(/^0$/, '');
 }
 
 /** "Bldg 2" for "2" or "Building 2". A name or kind, such as "Town Hall", identifies no unit. */

@@ -1,15 +1,16 @@
 import {
+  hasHouseNumber,
   LIMITS,
   moneyInputSchema,
   normalizeAddress,
-  sanitizeText,
   splitAddressLine,
   toTitleCase,
   type Position,
   type SkipReason,
   type SourcePoint,
 } from '@aftermark/domain';
-import { composeAddressLine, composeUnit, toPlainInteger, type CellReader } from './composeAddress';
+import { toCellText, toPlainInteger } from './cellText';
+import { composeAddressLine, composeUnit, type CellReader } from './composeAddress';
 import { parseGeometry, parsePosition } from './parsePosition';
 import type { ColumnIndexes } from './resolveColumns';
 import type { SourceRow } from './SourceRow';
@@ -23,22 +24,8 @@ export interface ParsedPoint extends SourcePoint {
   isValueIgnored: boolean;
 }
 
-/** How databases, GIS tools and spreadsheets write an absent value. */
-const NULL_TEXT = /^(<?null>?|none|nan|#?n\/a|na|\\N|-+)$/i;
-const FULL_WIDTH_TEXT = /[！-～]+/g;
 /** "210000,50" and "1.250.000", but not "210.000", which has two readings. */
 const DECIMAL_COMMA_NUMBER = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$|^\d{1,3}(\.\d{3}){2,}$/;
-
-function toCellText(value: unknown): string {
-  if (typeof value === 'number') return String(value);
-  if (typeof value !== 'string' || value === '') return '';
-  // Excel keeps leading zeros in cells written as ="05641" or '05641.
-  const text = sanitizeText(value.replace(/\s+/g, ' '))
-    .normalize()
-    .replace(FULL_WIDTH_TEXT, match => match.normalize('NFKC'))
-    .replace(/^="(.*)"$|^'(?=-?\d)/, '$1');
-  return NULL_TEXT.test(text) ? '' : text;
-}
 
 /** A layer in a projected system often has latitude and longitude as attributes. */
 function readPosition(readCell: CellReader): Position | SkipReason {
@@ -88,11 +75,9 @@ export function parsePoint(
   const nameLength = Math.max(municipalityName.length, sourceId.length);
   if (line.length > LIMITS.streetLength || nameLength > LIMITS.nameLength) return 'too_long';
 
-  const lineAddress = normalizeAddress(line);
-  const { street, unit: unitInLine } = splitAddressLine(line, lineAddress);
-  const unit = unitCell || unitInLine;
+  const { street, unit } = splitAddressLine(line, unitCell);
   if (unit.length > LIMITS.unitLength) return 'too_long';
-  const address = unit === '' ? lineAddress : normalizeAddress(street, unit);
+  const address = normalizeAddress(street, unit);
   if (address.street.nameWords.length === 0) return 'no_street';
 
   const structureValue = parseStructureValue(readCell('structureValue'));
@@ -102,7 +87,7 @@ export function parsePoint(
     unit: toTitleCase(unit) || null,
     postalCode: parsePostalCode(
       readCell('postalCode') ||
-        (/ [A-Z]{2},? (\d{5})(-\d{4})?$/i.exec(line.slice(street.length))?.[1] ?? ''),
+        (/ [A-Z]{2},? (\d{5})(-\d{4})?(, USA?)?$/i.exec(line.slice(street.length))?.[1] ?? ''),
     ),
     municipalityName: toTitleCase(municipalityName) || null,
     lat: position.lat,
@@ -111,7 +96,7 @@ export function parsePoint(
     sourceId: sourceId || null,
     streetKey: address.streetKey,
     unitKey: address.unitKey,
-    hasHouseNumber: address.houseNumber !== null,
+    hasHouseNumber: hasHouseNumber(address),
     isValueIgnored: structureValue === undefined,
   };
 }

@@ -5,7 +5,8 @@ const COORDINATE_SCALE = 1e7;
 
 const COORDINATE = /^([+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?) ?°? ?([NSEW])?$/i;
 const WKT_POINT = /^(?:SRID=\d+;)?(?:MULTI)?POINT ?Z?M? ?\(\(? ?([^ ]+) ([^ ),]+)/i;
-const LATITUDE_AND_LONGITUDE = /^\(?(-?[\d.]+), ?(-?[\d.]+)\)?$/;
+/** A portal's location column may have the address before the pair. */
+const LATITUDE_AND_LONGITUDE = /(?:^|\()(-?[\d.]+)°?, ?(-?[\d.]+)°?\)?$/;
 
 /** Accepts a decimal comma, which is unambiguous because degrees have no thousands. */
 function parseCoordinate(text: string): number {
@@ -15,9 +16,25 @@ function parseCoordinate(text: string): number {
   return /[SW]/i.test(match[2] ?? '') ? -Math.abs(Number(match[1])) : Number(match[1]);
 }
 
-/** A generous box around the states and territories. */
+// A generous box around the states and territories.
+function isUsLatitude(lat: number): boolean {
+  return lat >= -15 && lat <= 72 && lat !== 0;
+}
+
+function isUsLongitude(lng: number): boolean {
+  return Math.abs(lng) <= 180 && (lng <= -64 || lng >= 144);
+}
+
 function isInUnitedStates(lat: number, lng: number): boolean {
-  return lat >= -15 && lat <= 72 && Math.abs(lng) <= 180 && (lng <= -64 || lng >= 144);
+  return isUsLatitude(lat) && isUsLongitude(lng);
+}
+
+export function isLatitudeText(text: string): boolean {
+  return isUsLatitude(parseCoordinate(text));
+}
+
+export function isLongitudeText(text: string): boolean {
+  return isUsLongitude(parseCoordinate(text));
 }
 
 export function parsePosition(latitudeText: string, longitudeText: string): Position | SkipReason {

@@ -3,7 +3,7 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { pipeline } from 'node:stream';
 import { AddressImportError } from './AddressImportError';
-import { resolveColumns } from './resolveColumns';
+import { countRecognizedHeaders } from './resolveColumns';
 import type { SourceRow } from './SourceRow';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -34,7 +34,7 @@ function findLayout(sample: string, options: AddressImportOptions): Layout {
     });
     return rows.map((cells, index) => {
       const headers = cells.map(cell => cell.trim());
-      const columnCount = Object.keys(resolveColumns(headers, options)).length;
+      const columnCount = countRecognizedHeaders(headers, options);
       return {
         delimiter,
         headers,

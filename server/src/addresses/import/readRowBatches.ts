@@ -3,7 +3,7 @@ import { AddressImportError } from './AddressImportError';
 import { readCsvRows } from './readCsvRows';
 import { isGeoJson, readGeoJsonRows } from './readGeoJsonRows';
 import { peekChunks, readText } from './readText';
-import { resolveColumns, type ColumnIndexes } from './resolveColumns';
+import { createColumnResolver, type ColumnIndexes } from './resolveColumns';
 import type { SourceRow } from './SourceRow';
 
 const SAMPLE_LENGTH = 64 * 1024;
@@ -40,9 +40,10 @@ export async function* readRowBatches(
   const sample = firstChunks.join('').slice(0, SAMPLE_LENGTH);
   if (sample.trim() === '') throw new AddressImportError('The file is empty.');
 
+  const resolveColumns = createColumnResolver(options);
   function createBatch(rows: SourceRow[]): RowBatch {
     const { headers } = rows[rows.length - 1]!;
-    return { headers, columnIndexes: resolveColumns(headers, options), rows };
+    return { headers, columnIndexes: resolveColumns(headers, rows), rows };
   }
 
   let rows: SourceRow[] = [];

@@ -1,39 +1,34 @@
 import {
-  ADDRESS_COLUMN_LABELS,
   ADDRESS_COLUMNS,
+  LIMITS,
   type AddressColumn,
   type AddressImportOptions,
 } from '@aftermark/domain';
-import { AddressImportError } from './AddressImportError';
-import { COLUMN_ALIASES } from './columnAliases';
+import { toCellText } from './cellText';
+import { COLUMN_ALIASES, VALUE_TESTS } from './columnAliases';
+import { matchHeader, type HeaderMatch } from './matchHeader';
+import type { SourceRow } from './SourceRow';
 
 export type ColumnIndexes = Partial<Record<AddressColumn, number>>;
 
-const SHAPEFILE_NAME_LENGTH = 10;
-const LISTED_HEADERS_LENGTH = 400;
+/** Finds the index of each column for one batch of a file's rows. */
+type ColumnResolver = (headers: readonly string[], rows: readonly SourceRow[]) => ColumnIndexes;
 
-const ALIASES = ADDRESS_COLUMNS.flatMap(column =>
-  COLUMN_ALIASES[column].split(/\s+/).map((key, rank) => ({ column, key, rank })),
-);
-const ALIASES_BY_KEY = new Map(ALIASES.map(alias => [alias.key, alias]));
-const ALIASES_BY_LENGTH = [...ALIASES].sort((left, right) => left.key.length - right.key.length);
-
-/** "* Street Type (e.g. road)" gives "streettype". */
-function toHeaderKey(header: string): string {
-  return header
-    .toLowerCase()
-    .replace(/#/g, 'number')
-    .replace(/\([^()]*\)|[^a-z\d]/g, '');
+interface ColumnCandidate extends HeaderMatch {
+  index: number;
 }
 
-function findAlias(header: string): (typeof ALIASES)[number] | undefined {
-  const key = toHeaderKey(header);
-  const mayBeTruncated = header.length === SHAPEFILE_NAME_LENGTH && key.length >= 7;
-  return (
-    ALIASES_BY_KEY.get(key) ??
-    (mayBeTruncated ? ALIASES_BY_LENGTH.find(alias => alias.key.startsWith(key)) : undefined)
-  );
-}
+/** Whether most values at `index` fit `column`; `undefined` without a test, or until there are values. */
+type FitCheck = (column: AddressColumn, index: number) => boolean | undefined;
+
+/** Where a part under an unknown header may stand, relative to the street name. */
+const OFFSETS_FROM_STREET_NAME = [
+  ['preDirectional', -1],
+  ['streetType', 1],
+  ['postDirectional', 2],
+] as const;
+/** The states CT and NE, and the side of a street, would pass as a street type or a directional. */
+const NON_STREET_HEADER = /state|region|side|(^|_)st$/i;
 
 function findHeaderIndex(headers: readonly string[], name: string): number {
   const exactIndex = headers.indexOf(name);
@@ -42,8 +37,7 @@ function findHeaderIndex(headers: readonly string[], name: string): number {
     : headers.findIndex(header => header.toLowerCase() === name.toLowerCase());
 }
 
-/** Finds the index of each column: the header that `options` name, else the best recognized one. */
-export function resolveColumns(
+function findNamedColumns(
   headers: readonly string[],
   options: AddressImportOptions,
 ): ColumnIndexes {
@@ -52,51 +46,105 @@ export function resolveColumns(
     const index = options[column] ? findHeaderIndex(headers, options[column]) : -1;
     if (index >= 0) indexes[column] = index;
   }
-
-  // A recognized column must not take precedence over the named columns that it can replace.
-  const disabledColumns = new Set(ADDRESS_COLUMNS.filter(column => options[column] !== undefined));
-  if (options.streetName || options.fullStreetName)
-    disabledColumns.add('fullAddress').add('fullStreetName');
-  if (options.latitude || options.longitude) disabledColumns.add('geometry');
-
-  const namedIndexes = Object.values(indexes);
-  const matches = headers
-    .flatMap((header, index) => {
-      const alias = namedIndexes.includes(index) ? undefined : findAlias(header);
-      return alias && !disabledColumns.has(alias.column) ? [{ ...alias, index }] : [];
-    })
-    .sort((left, right) => left.rank - right.rank);
-  for (const { column, index } of matches) indexes[column] ??= index;
   return indexes;
 }
 
-/** Throws when a named column is absent, or the columns cannot give an address and a position. */
-export function assertColumnsSufficient(
-  headers: readonly string[],
-  indexes: ColumnIndexes,
-  options: AddressImportOptions,
-): void {
-  const hasColumn = (column: AddressColumn): boolean => indexes[column] !== undefined;
-  const headerList = `The file's columns are: ${headers.filter(Boolean).join(', ').slice(0, LISTED_HEADERS_LENGTH)}.`;
+/** The columns that `options` name or turn off, and those that would take precedence over them. */
+function listOverriddenColumns(options: AddressImportOptions): Set<AddressColumn> {
+  const columns = new Set(ADDRESS_COLUMNS.filter(column => options[column] !== undefined));
+  if (options.streetName || options.fullStreetName)
+    columns.add('fullAddress').add('fullStreetName');
+  if (options.latitude || options.longitude) columns.add('geometry');
+  return columns;
+}
 
-  const absentColumn = ADDRESS_COLUMNS.find(column => options[column] && !hasColumn(column));
-  if (absentColumn) {
-    throw new AddressImportError(
-      `The column "${options[absentColumn]}" (${ADDRESS_COLUMN_LABELS[absentColumn]}) is not in the file. ${headerList}`,
-      [absentColumn],
-    );
+export function countRecognizedHeaders(
+  headers: readonly string[],
+  options: AddressImportOptions,
+): number {
+  const namedIndexes = Object.values(findNamedColumns(headers, options));
+  return headers.filter(
+    (header, index) => namedIndexes.includes(index) || matchHeader(header).length > 0,
+  ).length;
+}
+
+/** Selects among the `candidates` for `column`, which are sorted best first. */
+function selectCandidate(
+  column: AddressColumn,
+  candidates: ColumnCandidate[],
+  indexes: ColumnIndexes,
+  checkFit: FitCheck,
+): ColumnCandidate | undefined {
+  // Also the last choice when its values do not fit, so that an error can name their fault.
+  const bestByHeader = candidates.find(candidate => !candidate.isAmbiguous);
+  if (column === 'streetName') {
+    // A NAME is a street's only beside its type; otherwise it is an owner's or a landmark's.
+    const expectsName = indexes.streetType !== undefined && indexes.fullStreetName === undefined;
+    return bestByHeader ?? (expectsName ? candidates[0] : undefined);
   }
-  if (!hasColumn('fullAddress') && !hasColumn('fullStreetName') && !hasColumn('streetName')) {
-    throw new AddressImportError(
-      `No address column was recognized. Name the full address column, or the house number and street name columns. ${headerList}`,
-      ['fullAddress', 'houseNumber', 'streetName'],
-    );
+  return (
+    candidates.find(candidate => checkFit(column, candidate.index) ?? candidate === bestByHeader) ??
+    bestByHeader
+  );
+}
+
+function assignColumns(
+  headers: readonly string[],
+  candidates: ColumnCandidate[],
+  options: AddressImportOptions,
+  checkFit: FitCheck,
+): ColumnIndexes {
+  const indexes = findNamedColumns(headers, options);
+  const overriddenColumns = listOverriddenColumns(options);
+  const isUnused = (index: number): boolean => !Object.values(indexes).includes(index);
+
+  const situsColumns = new Set<AddressColumn>();
+  for (const column of Object.keys(COLUMN_ALIASES) as AddressColumn[]) {
+    if (overriddenColumns.has(column)) continue;
+    const choices = candidates.filter(choice => choice.column === column && isUnused(choice.index));
+    const candidate = selectCandidate(column, choices, indexes, checkFit);
+    if (candidate) indexes[column] = candidate.index;
+    if (candidate?.isSitus) situsColumns.add(column);
   }
-  const absentAxes = (['latitude', 'longitude'] as const).filter(column => !hasColumn(column));
-  if (absentAxes.length > 0 && !hasColumn('geometry')) {
-    throw new AddressImportError(
-      `No ${absentAxes.join(' or ')} column was recognized. ${headerList}`,
-      absentAxes,
-    );
+  // Beside SITUS_NUM and SITUS_STREET, a plain ADDRESS is the owner's mailing address.
+  const hasSitusParts = situsColumns.has('houseNumber') && situsColumns.has('streetName');
+  if (hasSitusParts && !situsColumns.has('fullAddress') && !options.fullAddress)
+    delete indexes.fullAddress;
+
+  for (const [column, offset] of OFFSETS_FROM_STREET_NAME) {
+    if (indexes.streetName === undefined || overriddenColumns.has(column)) continue;
+    const index = indexes.streetName + offset;
+    const isUnknownHeader = isUnused(index) && !NON_STREET_HEADER.test(headers[index] ?? '');
+    if (isUnknownHeader && checkFit(column, index)) indexes[column] ??= index;
   }
+  return indexes;
+}
+
+/**
+ * A column is the header that `options` name, else the best recognized header whose values fit it.
+ * The first batch that has values under a header decides whether they fit, for the whole file.
+ */
+export function createColumnResolver(options: AddressImportOptions): ColumnResolver {
+  const fitByCandidate = new Map<string, boolean>();
+  const matchesByIndex: HeaderMatch[][] = [];
+
+  return (headers, rows) => {
+    const candidates = headers
+      .flatMap((header, index) =>
+        (matchesByIndex[index] ??= matchHeader(header)).map(match => ({ ...match, index })),
+      )
+      .sort((left, right) => left.rank - right.rank);
+    const checkFit: FitCheck = (column, index) => {
+      const [key, isValid] = [`${column} ${index}`, VALUE_TESTS[column]];
+      if (isValid && !fitByCandidate.has(key)) {
+        const texts = rows
+          .map(row => toCellText(row.cells[index]).slice(0, LIMITS.streetLength))
+          .filter(Boolean);
+        if (texts.length > 0)
+          fitByCandidate.set(key, texts.filter(isValid).length >= texts.length / 2);
+      }
+      return fitByCandidate.get(key);
+    };
+    return assignColumns(headers, candidates, options, checkFit);
+  };
 }
