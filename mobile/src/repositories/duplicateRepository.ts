@@ -1,7 +1,7 @@
 import type { SearchKeys, TeamAssessment } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { JSON_VALUES, queryRecords } from '../database/queryRecords';
-import type { ExistingAssessment } from '../types/addresses';
+import type { AddressVisit, ExistingAssessment } from '../types/addresses';
 import type { LocalAssessment } from '../types/assessments';
 import { selectPhotoSummary, toPhotoSummary, type PhotoSummaryRow } from './photoRepository';
 
@@ -52,6 +52,19 @@ export async function findSharedPhotoHashes(
   return new Map(rows.map(row => [row.id, row.sha256]));
 }
 
+export function toAddressVisit(record: CandidateRecord): AddressVisit {
+  const { id, designation, status, assessorName } = record;
+  const isLocal = 'syncState' in record;
+  return {
+    id,
+    designation,
+    status,
+    assessorName,
+    isOwn: isLocal && record.isOwn,
+    assessedAt: isLocal ? (record.submittedAt ?? record.updatedAt) : record.submittedAt,
+  };
+}
+
 /** Adds the municipality name and the cover photo to each of `records`, by id. */
 export async function describeCandidates(
   reader: SqlReader,
@@ -67,23 +80,20 @@ export async function describeCandidates(
   return new Map(
     rows.map(row => {
       const record = recordsById.get(row.id)!;
-      const details =
+      const photoSummary =
         'syncState' in record
-          ? {
-              isOwn: record.isOwn,
-              assessedAt: record.submittedAt ?? record.updatedAt,
-              ...toPhotoSummary(row),
-            }
+          ? toPhotoSummary(row)
           : {
-              isOwn: false,
-              assessedAt: record.submittedAt,
               photoCount: record.photoCount,
               coverPhoto:
                 record.coverPhotoId === null
                   ? null
                   : { id: record.coverPhotoId, relativePath: null },
             };
-      return [row.id, Object.assign(record, details, { municipalityName: row.name })];
+      return [
+        row.id,
+        Object.assign(record, toAddressVisit(record), photoSummary, { municipalityName: row.name }),
+      ];
     }),
   );
 }

@@ -9,15 +9,20 @@ import type {
 } from '@aftermark/domain';
 import type { PhotoReference } from './photos';
 
-/** An own or a teammate's record, with what its card shows. */
-export interface ExistingAssessment extends MatchRecord {
+/** Who assessed an address, when, and with what result. */
+export interface AddressVisit {
+  id: string;
   designation: Designation | null;
   status: AssessmentStatus;
-  municipalityName: string | null;
   assessorName: string;
   isOwn: boolean;
   /** Time of the submission; for a draft, of the last change. */
   assessedAt: string;
+}
+
+/** An own or a teammate's record, with what its card shows. */
+export interface ExistingAssessment extends MatchRecord, AddressVisit {
+  municipalityName: string | null;
   photoCount: number;
   coverPhoto: PhotoReference | null;
 }
@@ -30,7 +35,7 @@ export interface DuplicateCheckInput extends MatchRecord {
 
 export interface MarkedAddressCandidate extends AddressCandidate {
   /** The newest record of the incident at this address and unit. */
-  assessment: ExistingAssessment | null;
+  assessment: AddressVisit | null;
 }
 
 export type MarkedNearbyAddress = NearbyAddress<MarkedAddressCandidate>;

@@ -7,8 +7,8 @@ import {
   type Position,
 } from '@aftermark/domain';
 import {
-  describeCandidates,
   listCandidates,
+  toAddressVisit,
   type CandidateRecord,
 } from '../repositories/duplicateRepository';
 import { findNearbyAddresses } from '../sync/addressLookup';
@@ -33,7 +33,7 @@ function createPointProfile(point: AddressCandidate): MatchProfile {
 }
 
 function hasSameAddress(point: MatchProfile, record: MatchProfile): boolean {
-  const reason = point.unitKey === record.unitKey && matchProfiles(point, record)?.reason;
+  const reason = matchProfiles(point, record)?.reason;
   return reason === 'same_address' || reason === 'similar_address';
 }
 
@@ -57,19 +57,12 @@ export async function listNearbyAddresses(
     profilesByUnit.set(profile.unitKey, [...(profilesByUnit.get(profile.unitKey) ?? []), profile]);
   }
 
-  const recordByPoint = new Map<AddressCandidate, CandidateRecord>();
-  for (const point of addresses.flatMap(address => [address, ...address.units])) {
+  function markPoint(point: AddressCandidate): MarkedAddressCandidate {
     const pointProfile = createPointProfile(point);
     const profile = profilesByUnit
       .get(pointProfile.unitKey)
       ?.find(other => hasSameAddress(pointProfile, other));
-    if (profile) recordByPoint.set(point, profile.record);
-  }
-
-  const assessmentsById = await describeCandidates(context.database, [...recordByPoint.values()]);
-  function markPoint(point: AddressCandidate): MarkedAddressCandidate {
-    const assessment = assessmentsById.get(recordByPoint.get(point)?.id ?? '') ?? null;
-    return { assessment, ...point };
+    return { assessment: profile ? toAddressVisit(profile.record) : null, ...point };
   }
   return addresses.map(address => ({ ...markPoint(address), units: address.units.map(markPoint) }));
 }
