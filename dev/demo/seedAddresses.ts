@@ -1,10 +1,20 @@
 import { Readable } from 'node:stream';
 import type { ApiClient } from '@aftermark/api-client';
-import type { Position } from '@aftermark/domain';
+import { offsetPosition, type Position } from '@aftermark/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { Pool } from 'pg';
 import { importAddresses } from '../../server/src/addresses/import/importAddresses';
+import { replacePlaces } from '../../server/src/places/placeQueries';
 import { DEMO_COUNTY_NAME, type DemoAddress } from './demoCounty';
+import { DEMO_ORIGIN } from './demoPositions';
+
+const PLACE_NAMES = [
+  'Fenn Hollow village',
+  'North Alder town',
+  'Tamarack town',
+  'West Millbrook town',
+];
+const PLACE_SPACING_M = 2_000;
 
 const CSV_HEADERS = {
   street: 'Address',
@@ -40,4 +50,19 @@ export async function seedMunicipalities(
     idsByName.set(row.name, id);
   }
   return idsByName;
+}
+
+/** Fictional neighbors, so that the municipality import has something to find. */
+export async function seedPlaces(pool: Pool): Promise<void> {
+  const county = { county: DEMO_COUNTY_NAME, countyId: '50999', state: 'VT', stateName: 'Vermont' };
+  await replacePlaces(
+    pool,
+    PLACE_NAMES.map((name, index) => ({
+      ...county,
+      ...offsetPosition(DEMO_ORIGIN, 0, (index + 1) * PLACE_SPACING_M),
+      name,
+      externalPlaceId: `demo-${index}`,
+      population: null,
+    })),
+  );
 }

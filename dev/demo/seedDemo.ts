@@ -10,7 +10,7 @@ import { insertOrganization } from '../../server/src/organizations/organizationQ
 import { insertMember } from '../../test/support/testMembers';
 import { DEMO_COUNTY_NAME, generateDemoAddresses } from './demoCounty';
 import type { SamplePhotoSource } from './samplePhotos';
-import { importDemoAddresses, seedMunicipalities } from './seedAddresses';
+import { importDemoAddresses, seedMunicipalities, seedPlaces } from './seedAddresses';
 import { seedAssessments, SURVEY_DURATION_MS } from './seedAssessments';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
@@ -87,6 +87,16 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
       perCapitaIndicator: 472,
     },
   });
+
+  await admin.createIncident({
+    body: {
+      name: 'December Ice Storm',
+      hazardType: 'winter',
+      startDate: '2024-12-11',
+      open: false,
+    },
+  });
+  await seedPlaces(options.pool);
 
   if (options.addressFile) {
     // Real addresses get no invented damage.
