@@ -2,16 +2,14 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../mobile/App';
 import { createAppRuntime } from '../../mobile/src/createAppRuntime';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateTextScale } from './emulateTextScale';
+import { emulateTouch } from './emulateTouch';
 import { createPhoneControlStore } from './phoneControls';
 import './phone.css';
 
 const phoneId = new URLSearchParams(location.search).get('id') ?? 'phone';
 const controlStore = createPhoneControlStore(phoneId);
 const root = createRoot(document.getElementById('root')!);
-
-function applyTextScale(): void {
-  document.body.style.setProperty('--text-scale', String(controlStore.getControls().textScale));
-}
 
 /** Never resolves, so that the page holds the phone's lock until it unloads. */
 function runPhone(): Promise<never> {
@@ -20,8 +18,8 @@ function runPhone(): Promise<never> {
   return new Promise(() => undefined);
 }
 
-applyTextScale();
-controlStore.subscribeToControls(applyTextScale);
+emulateTextScale(controlStore);
+emulateTouch();
 
 // Browser tests operate the controls through this property.
 Object.assign(window, { phoneControlStore: controlStore });

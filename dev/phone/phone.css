@@ -26,6 +26,11 @@ body,
   zoom: var(--text-scale);
 }
 
+/* react-native-web ignores the `maxFontSizeMultiplier` of a toolbar's text. */
+[role='toolbar'] {
+  --text-scale: var(--bar-text-scale);
+}
+
 input,
 textarea,
 select {
