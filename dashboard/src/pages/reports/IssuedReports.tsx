@@ -8,7 +8,7 @@ import {
   type ReportListItem,
   type ReportTotalName,
 } from '@aftermark/domain';
-import { Button, Flex, Text } from '@mantine/core';
+import { Button, Flex } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoDocumentTextOutline, IoDownloadOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
