@@ -12,7 +12,7 @@ export function createKeyedThrottle(
   callback: (key: string) => void,
   getIntervalMs: (key: string) => number,
 ): KeyedThrottle {
-  const timersByKey = new Map<string, NodeJS.Timeout>();
+  const timersByKey = new Map<string, NodeJS.Timeout | number>();
   const pendingKeys = new Set<string>();
 
   function endInterval(key: string): void {
@@ -25,7 +25,10 @@ export function createKeyedThrottle(
       pendingKeys.add(key);
       return;
     }
-    timersByKey.set(key, setTimeout(endInterval, getIntervalMs(key), key).unref());
+    timersByKey.set(
+      key,
+      setTimeout(() => endInterval(key), getIntervalMs(key)),
+    );
     callback(key);
   }
 
