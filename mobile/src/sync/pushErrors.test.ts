@@ -107,3 +107,17 @@ test('a record that the server keeps failing on does not hold back the photos of
     photos: [{ remoteKey: expect.any(String) }],
   });
 });
+
+test('an error for the device report does not block photos', async ({ phone, organization }) => {
+  const { id } = await submitAndSync(phone, organization);
+  interceptRoute(phone, 'PUT /devices', async request =>
+    createResponse(request, 500, { error: SERVER_ERROR }),
+  );
+
+  await attachPhoto(phone, id);
+  await phone.runSync();
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    photos: [{ remoteKey: expect.any(String) }],
+  });
+});

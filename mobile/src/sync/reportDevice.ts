@@ -1,3 +1,4 @@
+import { ApiError } from '@aftermark/api-client';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { readState, writeState } from '../repositories/stateRepository';
 import type { CycleContext } from './CycleContext';
@@ -23,5 +24,10 @@ export async function reportDevice(cycle: CycleContext): Promise<void> {
     unsentAssessmentCount: counts.pendingCount + counts.conflictCount + counts.refusalCount,
     unsentPhotoCount: counts.unsentPhotoCount,
   };
-  await cycle.sendRequest(options => cycle.api.reportDevice({ params, body, ...options }));
+  try {
+    await cycle.sendRequest(options => cycle.api.reportDevice({ params, body, ...options }));
+  } catch (error) {
+    // The report is advisory, so its refusal must not block the photo uploads that follow.
+    if (!(error instanceof ApiError)) throw error;
+  }
 }
