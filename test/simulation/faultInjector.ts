@@ -64,14 +64,14 @@ export function createFaultInjector(onWrite: (ids: string[]) => Promise<void>): 
   };
 
   /** A license check starts each cycle, so it shares a failure without consuming the fault. */
-  function takeFault({ route }: InterceptedRequest): NetworkFault {
+  function dequeueFault({ route }: InterceptedRequest): NetworkFault {
     if (route !== LICENSE_ROUTE) return faults.shift() ?? 'none';
     return faults[0] === 'captive_portal' || faults[0] === 'dropped_request' ? faults[0] : 'none';
   }
 
   return {
     delayedRequests,
-    interceptRequest: request => interceptorsByFault[takeFault(request)](request),
+    interceptRequest: request => interceptorsByFault[dequeueFault(request)](request),
     setFaults: newFaults => void (faults = [...newFaults]),
     waitUntilStalled: () =>
       releaseStall ? Promise.resolve() : new Promise(resolve => (notifyStall = resolve)),

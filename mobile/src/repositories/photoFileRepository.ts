@@ -17,7 +17,7 @@ export async function addUnreferencedFiles(
 }
 
 /** Removes up to `limit` entries from the journal and returns their paths. */
-export async function takeUnreferencedFiles(
+export async function dequeueUnreferencedFiles(
   transaction: Transaction,
   limit: number,
 ): Promise<string[]> {

@@ -9,7 +9,7 @@ import {
 } from '../usecases/manageReferenceData';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const adminApi = baseApi.injectEndpoints({
+const adminApi = baseApi.injectEndpoints({
   endpoints: build => ({
     createIncident: build.mutation<void, RequestInput<'createIncident'>>({
       queryFn: createQueryFn(createIncident),

@@ -3,7 +3,7 @@ import type { MapCluster, MapScope, MapViewport } from '../types/map';
 import { loadMapClusters, loadMapExtent, loadMapFocus } from '../usecases/loadMap';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const mapApi = baseApi.injectEndpoints({
+const mapApi = baseApi.injectEndpoints({
   endpoints: build => ({
     mapExtent: build.query<Bounds | null, MapScope>({
       queryFn: createQueryFn(({ database }, scope) => loadMapExtent(database, scope)),

@@ -31,7 +31,7 @@ import { freePhotoSpace, retryPhotoUploads, sendPhotosNow } from '../usecases/ma
 import { matchPhotoBatch } from '../usecases/matchPhotoBatch';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const photoApi = baseApi.injectEndpoints({
+const photoApi = baseApi.injectEndpoints({
   endpoints: build => ({
     photos: build.query<LocalPhoto[], string>({
       queryFn: createQueryFn(({ database }, assessmentId) => listPhotos(database, assessmentId)),

@@ -2,7 +2,7 @@ import type { Transaction } from '../database/Database';
 import { listIncidents } from '../repositories/referenceRepository';
 import {
   releaseUploadedFilesOfIncidents,
-  takeUnreferencedFiles,
+  dequeueUnreferencedFiles,
 } from '../repositories/photoFileRepository';
 import type { FileService } from '../services/FileService';
 import { reportStorageError } from '../utils/storageErrors';
@@ -16,7 +16,7 @@ export async function deleteFileBatch(
   transaction: Transaction,
   files: FileService,
 ): Promise<boolean> {
-  const relativePaths = await takeUnreferencedFiles(transaction, DELETION_BATCH_SIZE);
+  const relativePaths = await dequeueUnreferencedFiles(transaction, DELETION_BATCH_SIZE);
   await Promise.all(relativePaths.map(path => files.deleteFile(files.getDocumentUri(path))));
   return relativePaths.length === DELETION_BATCH_SIZE;
 }
