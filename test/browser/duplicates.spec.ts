@@ -45,7 +45,7 @@ test('acceptance check 7: a record 5 m away warns when the address is known and 
   await chooseStructure(phone);
   await tapSubmit(phone);
   const sheet = phone.getByRole('dialog');
-  await expect(sheet).toContainText(/Luis Peña submitted this address .* 5 m from your pin\./);
+  await expect(sheet).toContainText(/Luis Peña submitted this address .* 5\sm from your pin\./);
   await expectNoSeriousViolations(phone);
   await getButton(sheet, 'Open existing record').click();
   await expect(getHeading(phone, '52 Canal Street')).toBeVisible();

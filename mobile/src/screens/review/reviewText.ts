@@ -7,6 +7,7 @@ import {
   type DuplicatePair,
 } from '@aftermark/domain';
 import type { LocalAssessment } from '../../types/assessments';
+import { insertNoBreakSpaces } from '../../utils/insertNoBreakSpaces';
 
 export const REVIEW_OFFLINE_MESSAGE = 'Offline. Review decisions need a connection.';
 
@@ -21,7 +22,7 @@ export function describePair({ reason, distanceM }: DuplicatePair): string {
   const description = DUPLICATE_REASON_DESCRIPTIONS[reason];
   return distanceM === null
     ? description
-    : `${description} They are ${formatDistance(distanceM)} apart.`;
+    : `${description} They are ${insertNoBreakSpaces(formatDistance(distanceM))} apart.`;
 }
 
 /** "Dana Reyes · Jul 12, 2026, 10:42 AM" */

@@ -7,6 +7,7 @@ import {
 } from '@aftermark/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { DuplicateMatch } from '../../../types/addresses';
+import { insertNoBreakSpaces } from '../../../utils/insertNoBreakSpaces';
 
 const SUBJECTS: Partial<Record<DuplicateReason, string>> = {
   same_address: 'this address',
@@ -24,10 +25,10 @@ export function describeMatch(
   const assessor = record.isOwn ? 'You' : record.assessorName;
   const verb = record.status === 'draft' ? 'saved a draft for' : 'submitted';
   const day = isSameDay(record.assessedAt, nowMs) ? 'today' : `on ${formatDate(record.assessedAt)}`;
-  const time = `${day} at ${formatTime(record.assessedAt)}`;
+  const time = `${day} at ${insertNoBreakSpaces(formatTime(record.assessedAt))}`;
   const subject = SUBJECTS[reason] ?? formatAddress(record);
   if (distanceM === null) return `${assessor} ${verb} ${subject} ${time}.`;
-  const distance = formatDistance(distanceM);
+  const distance = insertNoBreakSpaces(formatDistance(distanceM));
   return reason === 'neighbor'
     ? `${assessor} ${verb} a neighbor ${distance} away ${time}.`
     : `${assessor} ${verb} ${subject} ${time}, ${distance} from your pin.`;
