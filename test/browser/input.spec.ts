@@ -42,8 +42,8 @@ test('a double-tapped Approve does not approve the next record', async ({
   organization,
   openPhone,
 }) => {
-  await submitAssessment(organization, { street: '1 Elm St' });
   const nextRecord = await submitAssessment(organization, { street: '2 Elm St' });
+  await submitAssessment(organization, { street: '1 Elm St' });
   const phone = await openPhone(organization.reviewer);
   const approveButton = getButton(phone, 'Approve');
   await getAssessmentCard(phone, '1 Elm St').click();

@@ -95,6 +95,29 @@ test('the queue counts and filters, and a decision moves on to the next record o
   await expect(phone.getByText('No assessments match')).toBeVisible();
 });
 
+test('a new submission tops the queue, which can be searched and reviewed oldest first', async ({
+  organization,
+  openPhone,
+}) => {
+  await submitAssessment(organization, { street: '1 Elm St' });
+  await submitAssessment(organization, { street: '2 Elm St', contactName: 'Rosa Peña' });
+  const phone = await openPhone(organization.reviewer);
+  const cards = phone.getByRole('button', { name: 'Elm St' });
+  await submitAssessment(organization, { street: '3 Elm St' });
+  await expect(cards).toHaveText([/3 Elm St/, /2 Elm St/, /1 Elm St/]);
+
+  await getButton(phone, 'Search').click();
+  await phone.getByRole('searchbox').fill('pena');
+  await expect(cards).toHaveText([/2 Elm St/]);
+  await getButton(phone, 'Cancel').click();
+
+  await getButton(phone, 'Newest first').click();
+  await expect(cards).toHaveText([/1 Elm St/, /2 Elm St/, /3 Elm St/]);
+  await getAssessmentCard(phone, '1 Elm St').click();
+  await getButton(phone, 'Skip').click();
+  await expect(getHeading(phone, '2 Elm St')).toBeVisible();
+});
+
 test('offline, Approve and Return are disabled with a reason, and a typed comment is kept', async ({
   organization,
   openPhone,

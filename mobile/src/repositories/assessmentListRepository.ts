@@ -6,7 +6,7 @@ import type {
   LocalAssessment,
   OwnAssessmentFilter,
   PageCursor,
-  ReviewQueueFilter,
+  ReviewQueueQuery,
 } from '../types/assessments';
 import type { UnsentItem, UnsentReason } from '../types/sync';
 import { normalizeSearchText } from '../utils/normalizeSearchText';
@@ -43,6 +43,14 @@ function matchColumns(valuesByColumn: Record<string, string | undefined>): Condi
   );
 }
 
+/** Each word of `search` must occur in the address, contact or municipality. */
+function matchSearch(search = ''): Condition[] {
+  return normalizeSearchText(search)
+    .split(' ')
+    .filter(Boolean)
+    .map(word => ['(instr(a.search_text, ?) OR instr(lower(m.name), ?))', word, word]);
+}
+
 /** Keyset pagination on (`sortColumn`, id). */
 async function queryPage(
   reader: SqlReader,
@@ -67,35 +75,38 @@ async function queryPage(
   };
 }
 
-/** Last edited first. Each word of `search` must occur in the address, contact or municipality. */
+/** Last edited first. */
 export function listOwnAssessments(
   reader: SqlReader,
-  { incidentId, status, search = '' }: OwnAssessmentFilter,
+  { incidentId, status, search }: OwnAssessmentFilter,
   cursor: PageCursor | null,
 ): Promise<AssessmentPage> {
-  const searchConditions = normalizeSearchText(search)
-    .split(' ')
-    .filter(Boolean)
-    .map((word): Condition => ['(instr(a.search_text, ?) OR instr(lower(m.name), ?))', word, word]);
   return queryPage(
     reader,
-    [['a.is_own'], ...matchColumns({ incident_id: incidentId, status }), ...searchConditions],
+    [['a.is_own'], ...matchColumns({ incident_id: incidentId, status }), ...matchSearch(search)],
     ['updated_at', 'DESC'],
     cursor,
   );
 }
 
-/** Oldest first, by the server's clock. */
+/** Ordered by the server's time of receipt. */
 export function listReviewQueue(
   reader: SqlReader,
-  { incidentId, status = 'submitted', municipalityId, designation }: ReviewQueueFilter,
+  {
+    incidentId,
+    status = 'submitted',
+    municipalityId,
+    designation,
+    search,
+    isOldestFirst,
+  }: ReviewQueueQuery,
   cursor: PageCursor | null,
 ): Promise<AssessmentPage> {
   const columns = { incident_id: incidentId, status, municipality_id: municipalityId, designation };
   return queryPage(
     reader,
-    [['NOT a.is_summary'], ...matchColumns(columns)],
-    ['received_at', 'ASC'],
+    [['NOT a.is_summary'], ...matchColumns(columns), ...matchSearch(search)],
+    ['received_at', isOldestFirst ? 'ASC' : 'DESC'],
     cursor,
   );
 }

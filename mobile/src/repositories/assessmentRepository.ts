@@ -21,7 +21,7 @@ function writeRows(
 ): Promise<void> {
   const rows = records.map(record => ({
     isSummary: !('syncState' in record),
-    searchText: 'syncState' in record && record.isOwn ? getSearchText(record) : null,
+    searchText: 'syncState' in record ? getSearchText(record) : null,
     ...getMatchKeys(createMatchProfile(record)),
     record,
   }));

@@ -6,6 +6,7 @@ import type {
   AssessmentPage,
   PageCursor,
   ReviewQueueFilter,
+  ReviewQueueQuery,
 } from '../types/assessments';
 import {
   resolveDuplicate,
@@ -20,7 +21,7 @@ import { baseApi, createQueryFn } from './baseApi';
 
 export const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    reviewQueue: build.infiniteQuery<AssessmentPage, ReviewQueueFilter, PageCursor | null>({
+    reviewQueue: build.infiniteQuery<AssessmentPage, ReviewQueueQuery, PageCursor | null>({
       infiniteQueryOptions: ASSESSMENT_PAGING,
       queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
         listReviewQueue(database, queryArg, pageParam),

@@ -71,6 +71,11 @@ export interface ReviewQueueFilter {
   status?: Exclude<AssessmentStatus, 'draft'>;
 }
 
+export interface ReviewQueueQuery extends ReviewQueueFilter {
+  search?: string;
+  isOldestFirst?: boolean;
+}
+
 export interface AssessmentCounts {
   totalCount: number;
   countByStatus: Record<AssessmentStatus, number>;

@@ -31,7 +31,7 @@ export type RootStackParamList = {
   Conflict: { assessmentId: string };
   ReviewDetail: {
     assessmentId: string;
-    filters?: { municipalityId?: string; designation?: Designation };
+    filters?: { municipalityId?: string; designation?: Designation; isOldestFirst?: boolean };
   };
   CompareDuplicates: { assessmentId: string; otherAssessmentId: string };
   Municipalities: undefined;

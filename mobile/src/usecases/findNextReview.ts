@@ -1,9 +1,9 @@
 import { listReviewQueue } from '../repositories/assessmentListRepository';
-import type { PageCursor, ReviewQueueFilter } from '../types/assessments';
+import type { PageCursor, ReviewQueueQuery } from '../types/assessments';
 import type { UserContext } from './UserContext';
 
 export interface NextReviewRequest {
-  filter: ReviewQueueFilter;
+  filter: ReviewQueueQuery;
   /** The queue position of the current record. */
   cursor: PageCursor | null;
 }

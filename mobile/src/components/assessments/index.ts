@@ -1,4 +1,5 @@
 export * from './AssessmentCard';
+export * from './AssessmentSearchBar';
 export * from './CorrectionNotices';
 export * from './DeleteDraftButton';
 export * from './DesignationBadge';

@@ -2,20 +2,20 @@ import { formatCount, type AssessmentStatus, type Incident } from '@aftermark/do
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { DesignationTiles, ShareListButton } from '../../components/assessments';
+import {
+  AssessmentSearchBar,
+  DesignationTiles,
+  ShareListButton,
+} from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
-  Button,
   Card,
   CardList,
-  Column,
   EmptyState,
   IconButton,
   ListRow,
   PageTitle,
-  Row,
   Screen,
-  SearchField,
 } from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
 import { usePullToSync } from '../../hooks/usePullToSync';
@@ -97,19 +97,6 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
       {hasAssessments && <DesignationTiles counts={counts.countByDesignation} />}
     </>
   );
-  const searchBar = search !== undefined && (
-    <Row gap="xs">
-      <Column isFlexible>
-        <SearchField
-          label="Address or contact name"
-          autoFocus
-          value={search}
-          onChangeText={setSearch}
-        />
-      </Column>
-      <Button label="Cancel" variant="text" isCompact onPress={() => setSearch(undefined)} />
-    </Row>
-  );
 
   return (
     <Screen layout="list">
@@ -118,7 +105,11 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
         ref={listRef}
         header={
           <>
-            {searchBar || overview}
+            {search === undefined ? (
+              overview
+            ) : (
+              <AssessmentSearchBar value={search} onChange={setSearch} />
+            )}
             {hasAssessments && <StatusFilter counts={counts} value={status} onChange={setStatus} />}
           </>
         }

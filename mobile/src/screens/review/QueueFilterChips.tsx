@@ -15,9 +15,15 @@ export type QueueFilters = Omit<ReviewQueueFilter, 'incidentId'>;
 interface QueueFilterChipsProps {
   filters: QueueFilters;
   onChange: (filters: QueueFilters) => void;
+  /** Chips after the filters. */
+  children: ReactNode;
 }
 
-export function QueueFilterChips({ filters, onChange }: QueueFilterChipsProps): ReactNode {
+export function QueueFilterChips({
+  filters,
+  onChange,
+  children,
+}: QueueFilterChipsProps): ReactNode {
   const { data: municipalities = [] } = useMunicipalitiesQuery();
   return (
     <ChipRow label="Filters">
@@ -42,6 +48,7 @@ export function QueueFilterChips({ filters, onChange }: QueueFilterChipsProps): 
         value={filters.status ?? null}
         onChange={value => onChange({ ...filters, status: value ?? undefined })}
       />
+      {children}
     </ChipRow>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ShareSheetButton } from '../../components/assessments';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Screen, ScreenHeader } from '../../components/ui';
@@ -44,12 +43,7 @@ function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode 
         <ScreenHeader
           title="Review"
           subtitle={`By ${assessment.assessorName}`}
-          trailing={
-            <>
-              <ShareSheetButton assessmentId={assessment.id} />
-              {skipButton}
-            </>
-          }
+          trailing={skipButton}
         />
       }
       footer={<ReviewActions assessment={assessment} onNext={onNext} />}

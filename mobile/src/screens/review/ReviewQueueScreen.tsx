@@ -1,11 +1,16 @@
 import { formatPhotoDelivery, type Incident } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AssessmentCard, DesignationTiles, RecordFlags } from '../../components/assessments';
+import {
+  AssessmentCard,
+  AssessmentSearchBar,
+  DesignationTiles,
+  RecordFlags,
+} from '../../components/assessments';
 import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGate';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { QueryFallback } from '../../components/QueryFallback';
-import { CardList, EmptyState, PageTitle, Screen } from '../../components/ui';
+import { CardList, Chip, EmptyState, IconButton, PageTitle, Screen } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import {
@@ -21,16 +26,26 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
   const refreshProps = usePullToSync();
   const [filters, setFilters] = useState<QueueFilters>({});
+  const [search, setSearch] = useState<string>();
+  const [isOldestFirst, setIsOldestFirst] = useState(false);
   const queueFilter = { incidentId: incident.id, ...filters };
   const { data: counts } = useReviewQueueCountsQuery(queueFilter);
-  const query = useReviewQueueInfiniteQuery(queueFilter);
+  const query = useReviewQueueInfiniteQuery({ ...queueFilter, search, isOldestFirst });
   const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
   const hasOtherIncident = useActiveIncident().openIncidents.some(({ id }) => id !== incident.id);
-  const isFiltered = Object.values(filters).some(Boolean);
+  const isFiltered = [search, ...Object.values(filters)].some(Boolean);
+
+  function clearFilters(): void {
+    setFilters({});
+    setSearch(undefined);
+  }
 
   function renderCard({ item }: { item: AssessmentListItem }): ReactElement {
     const { municipalityId, designation } = filters;
-    const params = { assessmentId: item.id, filters: { municipalityId, designation } };
+    const params = {
+      assessmentId: item.id,
+      filters: { municipalityId, designation, isOldestFirst },
+    };
     return (
       <AssessmentCard
         assessment={item}
@@ -43,17 +58,40 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
     );
   }
 
-  const header = (
+  const overview = (
     <>
       <PageTitle
         overline={incident.name}
         title="Review queue"
         onPress={hasOtherIncident ? () => navigation.navigate('IncidentPicker') : undefined}
+        trailing={
+          <IconButton
+            icon="search"
+            label="Search"
+            variant="outlined"
+            onPress={() => setSearch('')}
+          />
+        }
       />
       <LicenseNotice />
       {counts && <DesignationTiles counts={counts.countByDesignation} isLarge />}
       {counts && <StructureTypeCounts counts={counts.countByStructureType} />}
-      <QueueFilterChips filters={filters} onChange={setFilters} />
+    </>
+  );
+  const header = (
+    <>
+      {search === undefined ? (
+        overview
+      ) : (
+        <AssessmentSearchBar value={search} onChange={setSearch} />
+      )}
+      <QueueFilterChips filters={filters} onChange={setFilters}>
+        <Chip
+          label={isOldestFirst ? 'Oldest first' : 'Newest first'}
+          icon="swap-vertical"
+          onPress={() => setIsOldestFirst(!isOldestFirst)}
+        />
+      </QueueFilterChips>
     </>
   );
   const emptyState = isFiltered ? (
@@ -61,7 +99,7 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       icon="funnel-outline"
       tone="neutral"
       title="No assessments match"
-      action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
+      action={{ label: 'Clear filters', onPress: clearFilters }}
     />
   ) : (
     <EmptyState
