@@ -74,13 +74,11 @@ export const UPLOAD_STATES = ['queued', 'uploading', 'done', 'failed'] as const;
 export type UploadState = (typeof UPLOAD_STATES)[number];
 
 export const ADDRESS_STATUSES = ['matched', 'entered', 'to_verify'] as const;
-export type AddressStatus = (typeof ADDRESS_STATUSES)[number];
 
 export const LOCATION_SOURCES = ['gps', 'pin', 'address_point', 'municipality_center'] as const;
 export type LocationSource = (typeof LOCATION_SOURCES)[number];
 
 export const LOSS_SOURCES = ['entered', 'computed'] as const;
-export type LossSource = (typeof LOSS_SOURCES)[number];
 
 export const DUPLICATE_LEVELS = ['likely', 'possible'] as const;
 export type DuplicateLevel = (typeof DUPLICATE_LEVELS)[number];

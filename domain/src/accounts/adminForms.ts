@@ -23,7 +23,7 @@ const dateInputSchema = z
   .pipe(z.iso.date('Enter a date like 07/10/2027.'))
   .pipe(dateSchema);
 
-export function formatDateInput(date: Date | number): string {
+function formatDateInput(date: Date | number): string {
   return format(date, 'MM/dd/yyyy');
 }
 

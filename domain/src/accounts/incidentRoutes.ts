@@ -17,7 +17,7 @@ export const incidentSchema = z.object({
 });
 export type Incident = z.output<typeof incidentSchema>;
 
-export const incidentInputSchema = incidentSchema
+const incidentInputSchema = incidentSchema
   .omit({ id: true, orgId: true })
   .partial({ open: true, population: true, perCapitaIndicator: true });
 

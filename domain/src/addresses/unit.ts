@@ -46,7 +46,7 @@ function isDesignator(word: string): boolean {
  * The identifier of a unit: "Apt 2-B", "Unit 2b" and "#02B" all give "2 B". A building comes before
  * its unit. Empty for no unit.
  */
-export function normalizeUnit(unit: string): string {
+function normalizeUnit(unit: string): string {
   const plainNumber = PLAIN_NUMBER.exec(unit)?.[1];
   if (plainNumber) return plainNumber;
   const text = unit && foldText(unit);

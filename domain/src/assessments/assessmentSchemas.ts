@@ -22,7 +22,7 @@ export const versionSchema = z.int32().min(0);
 /** Leaves room in an `integer` column for the versions that follow a write. */
 const MAXIMUM_BASE_VERSION = 2 ** 30;
 
-export const statusEventWriteSchema = z.object({
+const statusEventWriteSchema = z.object({
   id: idSchema,
   fromStatus: statusSchema,
   toStatus: statusSchema,

@@ -16,7 +16,7 @@ export function normalizePhoneNumber(text: string): string | null {
 }
 
 /** Returns "05641" or "05641-1234", or `null` when `text` is neither form. */
-export function normalizePostalCode(text: string): string | null {
+function normalizePostalCode(text: string): string | null {
   const match = /^(\d{5})(?:[\s\u2010-\u2015-]*(\d{4}))?$/.exec(text);
   return match ? match.slice(1).filter(Boolean).join('-') : null;
 }

@@ -59,7 +59,7 @@ export const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
 };
 
 /** "GPS within 5 m", or the origin of a position that is not a GPS fix. */
-export function formatLocationSource({
+function formatLocationSource({
   locationSource,
   locationAccuracyM,
 }: Pick<AssessmentFields, 'locationSource' | 'locationAccuracyM'>): string {

@@ -5,7 +5,7 @@ import { formatDate, formatDistance } from '../presentation/format';
 import type { PhotoEntry } from './photoSchemas';
 
 /** Allows for the GPS error of both positions and for a photo taken from across the street. */
-export const FAR_FROM_PIN_DISTANCE_M = 100;
+const FAR_FROM_PIN_DISTANCE_M = 100;
 
 type OptionalPosition = Pick<PhotoEntry, 'lat' | 'lng'>;
 export type PinFields = Pick<AssessmentFields, 'lat' | 'lng' | 'locationSource'>;

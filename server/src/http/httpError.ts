@@ -67,7 +67,7 @@ export function createFieldError(field: string, message: string): HttpError {
   return new HttpError('validation_failed', message, { fieldErrors: { [field]: message } });
 }
 
-export function createValidationError(error: z.ZodError): HttpError {
+function createValidationError(error: z.ZodError): HttpError {
   return new HttpError('validation_failed', error.issues[0]?.message, {
     fieldErrors: getFieldErrors(error),
   });
