@@ -1,13 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { ApiClient } from '@aftermark/api-client';
-import type { AssessmentWriteInput } from '@aftermark/domain';
+import { HOUR_MS, type AssessmentWriteInput } from '@aftermark/domain';
 import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
 import type { DemoAddress } from './demoCounty';
 import { generateDemoFields } from './demoFields';
 import { planVisits, type Visit } from './planVisits';
 import type { SamplePhotoSource } from './samplePhotos';
 
-export const SURVEY_DURATION_MS = 52 * 3_600_000;
+export const SURVEY_DURATION_MS = 52 * HOUR_MS;
 const PHOTO_CAPTIONS = ['Front', 'Water line', 'Interior'];
 const RETURN_COMMENTS = [
   'The water line looks higher than the outlets. Please measure it.',

@@ -1,9 +1,8 @@
+import { DAY_MS, HOUR_MS } from '@aftermark/domain';
 import { NativeSelect, Switch } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { NETWORK_MODE_LABELS, type PhoneControls } from '../phone/phoneControls';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const PERMISSION_OPTIONS = Object.entries({
   granted: 'Allowed',
   denied: 'Denied',

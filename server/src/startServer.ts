@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { format } from 'node:url';
+import { HOUR_MS } from '@aftermark/domain';
 import type { Logger } from 'pino';
 import { createApp, type AppOptions } from './app';
 import { deleteExpiredCredentials } from './auth/deleteExpiredCredentials';
@@ -19,7 +20,7 @@ import { startPeriodicTask } from './startPeriodicTask';
 
 // Hundreds of phones connect at once when a cell tower returns to service.
 const LISTEN_BACKLOG = 4_096;
-const CLEANUP_INTERVAL_MS = 60 * 60_000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 export interface ServerOptions extends AppOptions {
   settings: Settings;

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   selectNearbyAddresses,
   type AddressPage,
   type AddressPoint,
@@ -12,7 +13,7 @@ import { createFieldError, HttpError, requireFound } from '../../server/src/http
 import type { FakeHandlers, FakeRequest } from './fakeHandlers';
 import type { FakeState } from './fakeState';
 
-const INVITATION_DURATION_MS = 7 * 24 * 3_600_000;
+const INVITATION_DURATION_MS = 7 * DAY_MS;
 
 export function addMember(
   state: FakeState,

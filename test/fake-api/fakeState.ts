@@ -1,16 +1,17 @@
-import type {
-  AddressPoint,
-  DuplicateDecision,
-  Incident,
-  Member,
-  Municipality,
-  Organization,
-  Place,
-  StoredAssessment,
+import {
+  DAY_MS,
+  type AddressPoint,
+  type DuplicateDecision,
+  type Incident,
+  type Member,
+  type Municipality,
+  type Organization,
+  type Place,
+  type StoredAssessment,
 } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 
-const LICENSE_DURATION_MS = 365 * 24 * 3_600_000;
+const LICENSE_DURATION_MS = 365 * DAY_MS;
 
 /** The data of one organization. It is cloneable, so that a test can back it up. */
 export interface FakeState {

@@ -1,5 +1,5 @@
 import { ApiError } from '@aftermark/api-client';
-import { normalizeFields, type AssessmentFields } from '@aftermark/domain';
+import { DAY_MS, normalizeFields, type AssessmentFields } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import type { LocalAssessment } from '../../mobile/src/types/assessments';
 import { deleteDraft } from '../../mobile/src/usecases/deleteDraft';
@@ -21,7 +21,6 @@ import {
   type SimulationState,
 } from './simulationState';
 
-const DAY_MS = 24 * 3_600_000;
 const CLOCK_OFFSETS_MS = [-400 * DAY_MS, -DAY_MS, 8 * DAY_MS, 400 * DAY_MS];
 
 export interface StepContext {

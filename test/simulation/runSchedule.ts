@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { HOUR_MS } from '@aftermark/domain';
 import { ProcessDeathError } from '../support/phone/appProcess';
 import { HANDLERS_BY_ACTION } from './actions';
 import { checkFinalInvariants, checkStepInvariants } from './invariants';
@@ -10,7 +11,7 @@ import {
   type SimulationState,
 } from './simulationState';
 
-const LONGEST_BACKOFF_MS = 3_600_000;
+const LONGEST_BACKOFF_MS = HOUR_MS;
 
 const WITHOUT_FAULTS = { targetIndex: 0, faults: [], fatalOperationIndex: null };
 /** Both phones of the first assessor start with one submitted record. */

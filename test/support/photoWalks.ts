@@ -3,6 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import {
   getDistanceM,
   matchPhotos,
+  MINUTE_MS,
   offsetPosition,
   type PhotoCapture,
   type Position,
@@ -17,7 +18,7 @@ const GPS_ERROR_M = 8;
 const MAX_CLOCK_ERROR_MS = 60_000;
 const FRACTION_WITHOUT_POSITION = 0.2;
 const WALKING_SPEED_M_PER_MS = 1.4 / 1_000;
-const MAX_TRAVEL_TIME_MS = 3 * 60_000;
+const MAX_TRAVEL_TIME_MS = 3 * MINUTE_MS;
 
 export interface WalkOptions {
   walkCount: number;
@@ -76,7 +77,7 @@ function simulateWalk(route: Position[], random: RandomGenerator, options: WalkO
     const travelTimeMs =
       getDistanceM(route[houseIndex - 1] ?? house, house) / WALKING_SPEED_M_PER_MS;
     const startMs = (visits.at(-1)?.endMs ?? 0) + Math.min(travelTimeMs, MAX_TRAVEL_TIME_MS);
-    const endMs = startMs + random.getInteger(3 * 60_000, 10 * 60_000);
+    const endMs = startMs + random.getInteger(3 * MINUTE_MS, 10 * MINUTE_MS);
     const assessmentId = String(houseIndex);
     visits.push({ assessmentId, position: addGpsError(house), startMs, endMs });
     for (let photoCount = random.getInteger(2, 6); photoCount > 0; photoCount--) {

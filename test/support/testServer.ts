@@ -1,4 +1,4 @@
-import { PHONE_REDIRECT_URI, type Incident, type Municipality } from '@aftermark/domain';
+import { DAY_MS, PHONE_REDIRECT_URI, type Incident, type Municipality } from '@aftermark/domain';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -16,7 +16,7 @@ import { createMemberFactory, type MemberFactory, type TestMember } from './test
 
 export type { TestMember };
 
-const LICENSE_DURATION_MS = 365 * 24 * 3_600_000;
+const LICENSE_DURATION_MS = 365 * DAY_MS;
 
 export interface TestServerOptions extends Partial<Omit<ServerOptions, 'settings'>> {
   settings?: Partial<Settings>;

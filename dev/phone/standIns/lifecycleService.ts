@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@aftermark/domain';
 import type { LifecycleService } from '../../../mobile/src/services/LifecycleService';
 
 export function createLifecycleService(): LifecycleService {
@@ -10,7 +11,7 @@ export function createLifecycleService(): LifecycleService {
     },
     scheduleBackgroundTask: async (intervalMinutes, task) => {
       clearInterval(backgroundTimer);
-      backgroundTimer = setInterval(task, intervalMinutes * 60_000);
+      backgroundTimer = setInterval(task, intervalMinutes * MINUTE_MS);
     },
   };
 }

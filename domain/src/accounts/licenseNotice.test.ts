@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
+import { DAY_MS } from '../durations';
 import { describeLicense, getLicenseRenewalNotice } from './licenseNotice';
 
 const EXPIRY = new Date(2028, 5, 30, 12);
 const EXPIRY_MS = EXPIRY.getTime();
-const NOTICE_START_MS = EXPIRY_MS - 30 * 86_400_000;
+const NOTICE_START_MS = EXPIRY_MS - 30 * DAY_MS;
 const license = { licenseStatus: 'active', licenseExpiresAt: EXPIRY.toISOString() } as const;
 
 it('gives a renewal notice only in the last 30 days of a license', () => {

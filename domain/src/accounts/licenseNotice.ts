@@ -1,9 +1,9 @@
+import { DAY_MS } from '../durations';
 import { formatCount, formatDate } from '../presentation/format';
 import { isLicenseActive } from './license';
 import type { License } from './sessionRoutes';
 
 const RENEWAL_NOTICE_DAYS = 30;
-const DAY_MS = 86_400_000;
 
 export function describeLicense(license: License, nowMs: number): string {
   const expiryDate = formatDate(license.licenseExpiresAt);

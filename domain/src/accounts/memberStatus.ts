@@ -1,3 +1,4 @@
+import { sumNumbers } from '../arithmetic';
 import type { Role } from '../enums';
 import { formatCount } from '../presentation/format';
 import type { DeviceReport, Member } from './userRoutes';
@@ -37,7 +38,7 @@ export function getMemberStatus(
 /** "2 assessments, 5 photos, 1 draft", summed over `devices`; `null` when nothing is unsent. */
 export function describeUnsentWork(devices: readonly UnsentWork[]): string | null {
   const parts = UNSENT_WORK_NOUNS.flatMap(([countName, noun]) => {
-    const count = devices.reduce((sum, device) => sum + device[countName], 0);
+    const count = sumNumbers(devices.map(device => device[countName]));
     return count > 0 ? formatCount(count, noun) : [];
   });
   return parts.join(', ') || null;

@@ -6,5 +6,6 @@ export * from './contactSchemas';
 export * from './fieldApplicability';
 export * from './loss';
 export * from './normalizeFields';
+export * from './pinPosition';
 export * from './statusRules';
 export * from './teamAssessment';

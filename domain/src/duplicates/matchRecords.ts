@@ -6,6 +6,7 @@ import {
   type NormalizedAddress,
 } from '../addresses/normalizeAddress';
 import type { AssessmentFields } from '../assessments/assessmentFields';
+import { getPinPosition } from '../assessments/pinPosition';
 import type { DuplicateLevel, DuplicateReason } from '../enums';
 import { getDistanceM, type Position } from '../geography/position';
 
@@ -49,13 +50,11 @@ export interface Match {
 export function createMatchProfile<Source extends MatchRecord>(
   record: Source,
 ): MatchProfile<Source> {
-  const { lat, lng, locationSource } = record;
-  const hasPosition = lat !== null && lng !== null && locationSource !== 'municipality_center';
   const address = normalizeAddress(record.street, record.unit);
   const { houseNumber, street, streetKey, unitKey } = address;
   return {
     record,
-    position: hasPosition ? { lat, lng } : null,
+    position: getPinPosition(record),
     houseNumber: hasHouseNumber(address) ? houseNumber : null,
     street,
     streetKey,

@@ -1,9 +1,9 @@
 import type { Municipality } from '../accounts/municipalityRoutes';
 import { GEOCODE_RADIUS_M, getAddressFields, type AddressPoint } from '../addresses';
 import type { AssessmentFields } from '../assessments/assessmentFields';
+import { getPinPosition } from '../assessments/pinPosition';
 import type { LocationSource } from '../enums';
 import { getDistanceM, type Position } from '../geography/position';
-import { getPinPosition } from '../photos/photoNotices';
 
 export const MAX_RELIABLE_ACCURACY_M = 50;
 

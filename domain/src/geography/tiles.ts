@@ -1,3 +1,4 @@
+import { clampValue } from '../arithmetic';
 import { getBoundsAround, type Bounds, type Position } from './position';
 
 // A tile is a square of 360 / 2^zoom degrees. Its key interleaves the bits of its column and row
@@ -27,7 +28,7 @@ function interleaveBits(column: number, row: number): number {
 
 function getTileIndex(degrees: number, zoom: number): number {
   const tileCount = 1 << zoom;
-  return Math.max(0, Math.min(tileCount - 1, Math.floor(((degrees + 180) / 360) * tileCount)));
+  return clampValue(Math.floor(((degrees + 180) / 360) * tileCount), 0, tileCount - 1);
 }
 
 function listTileKeys({ south, west, north, east }: Bounds, zoom: number): number[] {

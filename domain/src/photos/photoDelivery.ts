@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../durations';
 import { formatCount } from '../presentation/format';
 import type { Photo } from './photoSchemas';
 
@@ -11,8 +12,8 @@ export const PHOTO_PART_NAME = 'file';
 /** After this many failures a photo waits for a manual retry. */
 export const MAX_UPLOAD_ATTEMPTS = 10;
 
-const INITIAL_RETRY_DELAYS_MS = [30_000, 2 * 60_000, 10 * 60_000];
-const FINAL_RETRY_DELAY_MS = 60 * 60_000;
+const INITIAL_RETRY_DELAYS_MS = [30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
+const FINAL_RETRY_DELAY_MS = HOUR_MS;
 
 /** The backoff after failure number `failureCount`, which starts at 1. */
 export function getUploadRetryDelayMs(failureCount: number): number {

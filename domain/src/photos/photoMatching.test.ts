@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { measureMatching, readHousePositions } from '../../../test/support/photoWalks';
 import { hasTestData } from '../../../test/support/testData';
+import { MINUTE_MS } from '../durations';
 import { offsetPosition } from '../geography/position';
 import { matchPhotos, type PhotoCapture, type Visit } from './photoMatching';
 import { groupPhotosBySite } from './photoSites';
 
 const ORIGIN = { lat: 44.2, lng: -72.5 };
-const MINUTE_MS = 60_000;
 
 function getPosition(eastM: number | null) {
   return eastM === null ? null : offsetPosition(ORIGIN, eastM, 0);

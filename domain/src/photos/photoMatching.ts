@@ -1,3 +1,5 @@
+import { sumNumbers } from '../arithmetic';
+import { MINUTE_MS } from '../durations';
 import { getDistanceM, METERS_PER_DEGREE, type Position } from '../geography/position';
 
 /** What a photo's metadata says about its capture. */
@@ -24,8 +26,8 @@ export interface PhotoMatch {
 const PROPOSAL_PROBABILITY = 0.8;
 const PLAUSIBLE_PROBABILITY = 0.05;
 
-const MAX_VISIT_DURATION_MS = 30 * 60_000;
-const MAX_TIME_GAP_MS = 20 * 60_000;
+const MAX_VISIT_DURATION_MS = 30 * MINUTE_MS;
+const MAX_TIME_GAP_MS = 20 * MINUTE_MS;
 const MAX_DISTANCE_M = 200;
 
 /** Camera clock errors under consideration: -2 to +2 minutes in steps of 10 seconds. */
@@ -84,10 +86,6 @@ function findCandidates({ takenAtMs, position }: PhotoCapture, visits: Visit[]):
   return candidates;
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Scores each candidate, assuming that the camera's clock is `clockOffsetMs` ahead. */
 function scoreCandidates(
   { takenAtMs, position }: PhotoCapture,
@@ -100,13 +98,13 @@ function scoreCandidates(
     return positionScore * Math.max(timeScore, minimumTimeScore);
   });
   const backgroundScore = BACKGROUND_SCORE ** (position && takenAtMs !== null ? 2 : 1);
-  return { scores, totalScore: sumValues(scores) + backgroundScore };
+  return { scores, totalScore: sumNumbers(scores) + backgroundScore };
 }
 
 function normalizeLogLikelihoods(logLikelihoods: number[]): number[] {
   const maximum = Math.max(...logLikelihoods);
   const likelihoods = logLikelihoods.map(logLikelihood => Math.exp(logLikelihood - maximum));
-  const total = sumValues(likelihoods);
+  const total = sumNumbers(likelihoods);
   return likelihoods.map(likelihood => likelihood / total);
 }
 
@@ -118,7 +116,7 @@ function decideMatch(ranking: { assessmentId: string; probability: number }[]): 
   if ((plausibleEntries[0]?.probability ?? 0) >= PROPOSAL_PROBABILITY) {
     return { outcome: 'proposed', assessmentIds };
   }
-  const isProbablyAssessed = sumValues(ranking.map(entry => entry.probability)) >= 0.5;
+  const isProbablyAssessed = sumNumbers(ranking.map(entry => entry.probability)) >= 0.5;
   return { outcome: isProbablyAssessed ? 'unclear' : 'none', assessmentIds };
 }
 
@@ -138,14 +136,14 @@ export function matchPhotos(
   });
   const offsetWeights = normalizeLogLikelihoods(
     CLOCK_OFFSETS_MS.map((_, offsetIndex) =>
-      sumValues(evaluations.map(({ byOffset }) => Math.log(byOffset[offsetIndex]!.totalScore))),
+      sumNumbers(evaluations.map(({ byOffset }) => Math.log(byOffset[offsetIndex]!.totalScore))),
     ),
   );
   return evaluations.map(({ candidates, byOffset }) =>
     decideMatch(
       candidates.map(({ visit }, candidateIndex) => ({
         assessmentId: visit.assessmentId,
-        probability: sumValues(
+        probability: sumNumbers(
           byOffset.map(
             ({ scores, totalScore }, offsetIndex) =>
               (offsetWeights[offsetIndex]! * scores[candidateIndex]!) / totalScore,

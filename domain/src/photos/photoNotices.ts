@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import type { AssessmentFields } from '../assessments/assessmentFields';
+import { getPinPosition, type PinFields } from '../assessments/pinPosition';
 import { getDistanceM, type Position } from '../geography/position';
 import { formatDate, formatDistance } from '../presentation/format';
 import type { PhotoEntry } from './photoSchemas';
@@ -8,7 +8,6 @@ import type { PhotoEntry } from './photoSchemas';
 const FAR_FROM_PIN_DISTANCE_M = 100;
 
 type OptionalPosition = Pick<PhotoEntry, 'lat' | 'lng'>;
-export type PinFields = Pick<AssessmentFields, 'lat' | 'lng' | 'locationSource'>;
 
 export interface PhotoNotice {
   kind: 'far_from_pin' | 'before_incident';
@@ -17,11 +16,6 @@ export interface PhotoNotice {
 
 export function getPhotoPosition({ lat, lng }: OptionalPosition): Position | null {
   return lat === null || lng === null ? null : { lat, lng };
-}
-
-/** Returns `null` for an unmoved default pin, which does not locate the property. */
-export function getPinPosition(assessment: PinFields): Position | null {
-  return assessment.locationSource === 'municipality_center' ? null : getPhotoPosition(assessment);
 }
 
 export function getPhotoDistanceM(photo: OptionalPosition, assessment: PinFields): number | null {

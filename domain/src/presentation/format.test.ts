@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import {
   formatAddress,
   formatCount,
@@ -9,10 +10,6 @@ import {
   formatPhoneNumber,
   formatRelativeTime,
 } from './format';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 it.each([
   [0, '$0'],

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../api/errors';
+import { clampValue } from '../arithmetic';
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { normalizeFields } from '../assessments/normalizeFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
@@ -35,7 +36,7 @@ const LATEST_TIME_MS = Date.UTC(3000, 0) - 1;
 
 /** Converts to UTC. The bounds keep a time whose offset crosses them valid for `timestampSchema`. */
 function normalizeTimestamp(timestamp: string): string {
-  const timeMs = Math.min(Math.max(Date.parse(timestamp), EARLIEST_TIME_MS), LATEST_TIME_MS);
+  const timeMs = clampValue(Date.parse(timestamp), EARLIEST_TIME_MS, LATEST_TIME_MS);
   return new Date(timeMs).toISOString();
 }
 

@@ -1,4 +1,5 @@
 export * from './batchWrites';
+export * from './createThrottle';
 export * from './decideChange';
 export * from './decideWrite';
 export * from './recovery';

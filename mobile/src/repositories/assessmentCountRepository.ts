@@ -2,6 +2,7 @@ import {
   ASSESSMENT_STATUSES,
   DESIGNATIONS,
   STRUCTURE_TYPES,
+  sumNumbers,
   type AssessmentStatus,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
@@ -17,7 +18,7 @@ interface CountRow {
 }
 
 function sumCounts(rows: readonly CountRow[]): number {
-  return rows.reduce((sum, row) => sum + row.row_count, 0);
+  return sumNumbers(rows.map(row => row.row_count));
 }
 
 function toAssessmentCounts(rows: readonly CountRow[]): AssessmentCounts {

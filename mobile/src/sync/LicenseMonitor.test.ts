@@ -1,4 +1,4 @@
-import { LICENSE_STATUSES } from '@aftermark/domain';
+import { DAY_MS, LICENSE_STATUSES } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { updateLicense } from '../../../server/src/organizations/organizationQueries';
 import { dropConnection } from '../../../test/support/phone/testNetwork';
@@ -11,8 +11,6 @@ import {
   submitAndSync,
 } from '../../../test/support/phoneScenarios';
 import { createFields, type TestPhone } from '../../../test/support/testPhone';
-
-const DAY_MS = 24 * 3_600_000;
 
 function getLicenseState(phone: TestPhone): string {
   return phone.runtime.store.getState().sync.licenseState;

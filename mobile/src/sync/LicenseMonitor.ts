@@ -1,13 +1,13 @@
 import { ApiError } from '@aftermark/api-client';
-import type { License } from '@aftermark/domain';
+import { DAY_MS, MINUTE_MS, type License } from '@aftermark/domain';
 import { readState, writeState } from '../repositories/stateRepository';
 import type { LicenseCache, LicenseState } from '../types/session';
 import type { CycleContext } from './CycleContext';
 
 const LICENSE_TIMEOUT_MS = 15_000;
-const LICENSE_CACHE_LIFETIME_MS = 7 * 24 * 3_600_000;
+const LICENSE_CACHE_LIFETIME_MS = 7 * DAY_MS;
 /** A smaller step backward is a correction by network time. */
-const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface LicenseMonitor {
   /** Adds the elapsed time to the cache's age, and stores it. */

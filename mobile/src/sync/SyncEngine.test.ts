@@ -1,4 +1,5 @@
 import type { LiveUpdateOptions } from '@aftermark/api-client';
+import { MINUTE_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { fetchAssessment, submitAssessment } from '../../../test/support/assessmentWrites';
 import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
@@ -23,7 +24,7 @@ const PHOTO_ROUTE = 'POST /photos';
 const TRIGGERS: Record<string, (phone: TestPhone) => unknown> = {
   foreground: phone => phone.lifecycle.setForeground(true),
   reconnect: phone => phone.network.setConnection({ isConnected: true }),
-  '15 minutes': phone => phone.clock.advanceTime(15 * 60_000),
+  '15 minutes': phone => phone.clock.advanceTime(15 * MINUTE_MS),
   'the background task': phone => phone.lifecycle.backgroundTask!.runTask(),
   'a new upload setting': phone =>
     phone.runtime.store.dispatch(updatePreferences({ photoUpload: 'wifi_only' })),

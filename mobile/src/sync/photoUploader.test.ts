@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
-import { countPhotos, formatPhotoDelivery } from '@aftermark/domain';
+import { countPhotos, formatPhotoDelivery, HOUR_MS } from '@aftermark/domain';
 import { mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from 'vitest';
@@ -36,7 +36,6 @@ interface DraftWithPhotos {
 }
 
 const ALL_DONE = ['done', 'done', 'done'];
-const HOUR_MS = 3_600_000;
 
 const answerServerError: RequestInterceptor = async request =>
   createResponse(request, 500, { error: { code: 'internal_error', message: 'Failed.' } });

@@ -1,5 +1,10 @@
 import { ApiError, NetworkError } from '@aftermark/api-client';
-import { getUploadRetryDelayMs, MAX_UPLOAD_ATTEMPTS, PHOTO_PART_NAME } from '@aftermark/domain';
+import {
+  getUploadRetryDelayMs,
+  MAX_UPLOAD_ATTEMPTS,
+  MINUTE_MS,
+  PHOTO_PART_NAME,
+} from '@aftermark/domain';
 import {
   findNextUpload,
   findNextUploadDelayMs,
@@ -15,7 +20,7 @@ import type { Preferences } from '../types/preferences';
 import type { CycleContext } from './CycleContext';
 
 /** Enough for 500 KB at 16 kbit/s. */
-export const PHOTO_UPLOAD_TIMEOUT_MS = 5 * 60_000;
+export const PHOTO_UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** A hotspot is Wi-Fi to the phone and cellular data to its owner, so it does not count as Wi-Fi. */
 export function isUploadAllowed(

@@ -1,4 +1,4 @@
-import { LIMITS } from '@aftermark/domain';
+import { HOUR_MS, LIMITS } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { createWrite, sendWrites } from '../../../test/support/assessmentWrites';
 import { dropConnection } from '../../../test/support/phone/testNetwork';
@@ -26,7 +26,7 @@ test('a row that commits after the cursor passed its timestamp is still delivere
   organization,
 }) => {
   secondPhone.network.setConnection({ isConnected: false });
-  secondPhone.clock.shiftWallClock(-3_600_000);
+  secondPhone.clock.shiftWallClock(-HOUR_MS);
   const earlierId = await secondPhone.submitAssessment(createFields(organization));
   await submitAndSync(phone, organization);
 

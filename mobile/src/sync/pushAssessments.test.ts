@@ -1,4 +1,4 @@
-import { normalizeFields } from '@aftermark/domain';
+import { DAY_MS, normalizeFields } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { fetchAssessment } from '../../../test/support/assessmentWrites';
 import { createCompleteFields } from '../../../test/support/completeFields';
@@ -16,7 +16,7 @@ import {
 import { createFields, type TestPhone } from '../../../test/support/testPhone';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
-const YEAR_MS = 365 * 24 * 3_600_000;
+const YEAR_MS = 365 * DAY_MS;
 
 function dropPushResponses(phone: TestPhone): void {
   interceptRoute(phone, PUSH_ROUTE, ({ forwardRequest }) => forwardRequest().then(dropConnection));

@@ -1,7 +1,6 @@
-import { OVERSIGHT_ROLES } from '@aftermark/domain';
+import { createThrottle, MINUTE_MS, OVERSIGHT_ROLES } from '@aftermark/domain';
 import type { Unsubscribe } from '../services/common';
 import type { ConnectionState } from '../services/NetworkService';
-import { createThrottle } from '../utils/createThrottle';
 import type { SyncContext } from './SyncContext';
 import type { SyncEngine } from './SyncEngine';
 
@@ -20,7 +19,11 @@ export function startSyncTriggers(
   const pullIntervalMs = OVERSIGHT_ROLES.includes(getSession().user.role)
     ? OVERSIGHT_PULL_INTERVAL_MS
     : ASSESSOR_PULL_INTERVAL_MS;
-  const pullThrottle = createThrottle(clock, pullIntervalMs, engine.requestPull);
+  const pullThrottle = createThrottle<void>({
+    callback: engine.requestPull,
+    getIntervalMs: () => pullIntervalMs,
+    startTimer: clock.startTimer,
+  });
   let closeSocket: Unsubscribe | undefined;
   let cancelInterval: Unsubscribe | undefined;
   let isForeground = true;
@@ -34,7 +37,7 @@ export function startSyncTriggers(
         ? network.connectLiveUpdates({
             baseUrl: serverUrl,
             token,
-            onChanges: pullThrottle.requestCall,
+            onChanges: () => pullThrottle.requestCall(),
           })
         : undefined;
     engine.requestSync();
@@ -44,7 +47,7 @@ export function startSyncTriggers(
     cancelInterval = clock.startTimer(() => {
       engine.requestPull();
       scheduleInterval();
-    }, SYNC_INTERVAL_MINUTES * 60_000);
+    }, SYNC_INTERVAL_MINUTES * MINUTE_MS);
   }
 
   const subscriptions = [

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { HOUR_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { fetchAssessment, submitAssessment } from '../../../test/support/assessmentWrites';
 import {
@@ -155,7 +156,7 @@ test("sign-out ends the server's session and remembers the organization", async 
 
 const FAILING_NETWORKS: Record<string, (phone: TestPhone) => RequestInterceptor> = {
   'fails offline': () => dropConnection,
-  'times out': phone => () => new Promise(() => phone.clock.advanceTime(3_600_000)),
+  'times out': phone => () => new Promise(() => phone.clock.advanceTime(HOUR_MS)),
   'gets a 5xx': () => async request =>
     createResponse(request, 503, { error: { code: 'unavailable', message: 'Try again.' } }),
 };

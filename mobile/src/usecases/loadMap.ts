@@ -2,6 +2,7 @@ import {
   DESIGNATIONS,
   getBoundsAround,
   METERS_PER_DEGREE,
+  sumNumbers,
   type Bounds,
   type Position,
 } from '@aftermark/domain';
@@ -28,7 +29,7 @@ const MAX_OVERVIEW_RECORDS = 20;
 const EXTENT_LEVEL = 5;
 
 function countRecords(clusters: MapCluster[]): number {
-  return clusters.reduce((count, cluster) => count + cluster.recordCount, 0);
+  return sumNumbers(clusters.map(cluster => cluster.recordCount));
 }
 
 function toCluster(record: MapRecord): MapCluster {

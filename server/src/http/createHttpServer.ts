@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@aftermark/domain';
 import type { Express } from 'express';
 import { createServer, IncomingMessage, ServerResponse, type Server } from 'node:http';
 
 // A photo on a weak cellular link, or a county's address file, takes minutes to upload.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 // Longer than the 60 s for which load balancers reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 

@@ -1,16 +1,15 @@
-import { CHANGES_EVENT, ROLES, type Role } from '@aftermark/domain';
+import { CHANGES_EVENT, createThrottle, MINUTE_MS, ROLES, type Role } from '@aftermark/domain';
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 import { authenticateHandshake } from '../auth/authenticate';
 import { toHttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { attachPostgresAdapter } from './postgresAdapter';
-import { createKeyedThrottle } from './throttle';
 
 const MINIMUM_NOTIFICATION_INTERVAL_MS = 500;
 /** Every notified client pulls, so this limits a large room to 50 pulls a second per instance. */
 const NOTIFICATION_INTERVAL_PER_CLIENT_MS = 20;
-const SESSION_CHECK_INTERVAL_MS = 5 * 60_000;
+const SESSION_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 /** A client sends nothing but its handshake. */
 const MAXIMUM_MESSAGE_BYTES = 4_096;
 
@@ -54,16 +53,20 @@ export async function startLiveUpdates(
     socket.on('disconnect', () => clearInterval(sessionTimer));
   });
 
-  const throttle = createKeyedThrottle(
-    roomName => io.to(roomName).emit(CHANGES_EVENT),
-    roomName => {
+  const throttle = createThrottle<string>({
+    callback: roomName => io.to(roomName).emit(CHANGES_EVENT),
+    getIntervalMs(roomName) {
       const clientCount = io.sockets.adapter.rooms.get(roomName)?.size ?? 0;
       return Math.max(
         MINIMUM_NOTIFICATION_INTERVAL_MS,
         clientCount * NOTIFICATION_INTERVAL_PER_CLIENT_MS,
       );
     },
-  );
+    startTimer(onExpiry, delayMs) {
+      const timer = setTimeout(onExpiry, delayMs);
+      return () => clearTimeout(timer);
+    },
+  });
 
   return {
     notifyChanges(organizationId) {

@@ -1,6 +1,7 @@
 import { mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { HOUR_MS } from '@aftermark/domain';
 import { beforeEach, expect, it } from 'vitest';
 import { toHttpError } from '../http/httpError';
 import { createMediaStore, type MediaStore } from './mediaStore';
@@ -29,7 +30,7 @@ it('reports a full disk and leaves no partial file', async () => {
 
 it("deletes abandoned temporary files and keeps another instance's open upload", async () => {
   const temporaryDirectory = path.join(mediaDirectory, 'incoming');
-  const twoHoursAgo = new Date(Date.now() - 2 * 3_600_000);
+  const twoHoursAgo = new Date(Date.now() - 2 * HOUR_MS);
   await writeFile(path.join(temporaryDirectory, 'open'), '');
   await writeFile(path.join(temporaryDirectory, 'abandoned'), '');
   await utimes(path.join(temporaryDirectory, 'abandoned'), twoHoursAgo, twoHoursAgo);

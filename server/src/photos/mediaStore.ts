@@ -1,4 +1,4 @@
-import { PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
+import { HOUR_MS, PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import {
   access,
@@ -17,7 +17,7 @@ import { createGroupCommitQueue } from '../database/groupCommit';
 import { resizeJpeg } from './jpeg';
 
 /** Longer than any request, so that cleanup never removes another instance's open upload. */
-const ABANDONED_FILE_AGE_MS = 60 * 60_000;
+const ABANDONED_FILE_AGE_MS = HOUR_MS;
 
 /** The files under `MEDIA_DIRECTORY`. A file appears at its final path only when it is complete. */
 export interface MediaStore {

@@ -1,4 +1,4 @@
-import type { Place } from '@aftermark/domain';
+import { sumNumbers, type Place } from '@aftermark/domain';
 import type { CensusRows, EstimateRow, GazetteerRow } from './censusFiles';
 
 const COUNTY_SUMMARY_LEVEL = '050';
@@ -56,7 +56,7 @@ function groupByCounty({ places, subdivisions, estimates }: CensusRows): County[
 /** The entry for the rest of the county, positioned at the mean of its subdivisions. */
 function buildUnincorporatedArea({ id, estimate, subdivisions }: County): GazetteerRow {
   function getMean(column: 'INTPTLAT' | 'INTPTLONG'): number {
-    const sum = subdivisions.reduce((total, row) => total + row[column], 0);
+    const sum = sumNumbers(subdivisions.map(row => row[column]));
     return Number((sum / subdivisions.length).toFixed(6));
   }
   return {
