@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { computeSha256 } from '../test/support/computeSha256';
 import { getDatabaseUrl, queryDatabaseServer } from '../test/support/testDatabase';
 import type { DemoSources } from './demo/seedDemo';
 
@@ -19,9 +19,7 @@ export interface DevStorage {
  * Both are created anew unless an earlier run finished seeding them.
  */
 export async function openDevStorage(sources: DemoSources): Promise<DevStorage> {
-  const key = createHash('sha256')
-    .update(JSON.stringify([DATA_DIRECTORY, sources]))
-    .digest('hex');
+  const key = computeSha256(JSON.stringify([DATA_DIRECTORY, sources]));
   const name = `aftermark_dev_${key.slice(0, 8)}`;
   const directory = path.join(DATA_DIRECTORY, name);
   const markerPath = path.join(directory, 'seeded');

@@ -1,6 +1,7 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@aftermark/api-client';
 import { HOUR_MS, type AssessmentWriteInput } from '@aftermark/domain';
+import { computeSha256 } from '../../test/support/computeSha256';
 import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
 import type { DemoAddress } from './demoCounty';
 import { generateDemoFields } from './demoFields';
@@ -52,7 +53,7 @@ async function recordVisit(
         variantIndex: random.getInteger(0, 999),
       });
       const content = addJpegComment(jpeg, id);
-      const sha256 = createHash('sha256').update(content).digest('hex');
+      const sha256 = computeSha256(content);
       return {
         content,
         entry: { id, sha256, caption, takenAt: at, lat: fields.lat, lng: fields.lng, ...size },

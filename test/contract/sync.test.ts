@@ -1,5 +1,4 @@
-import { PHOTO_PART_NAME, toTeamAssessment } from '@aftermark/domain';
-import sharp from 'sharp';
+import { toTeamAssessment } from '@aftermark/domain';
 import { beforeEach, expect, it } from 'vitest';
 import {
   createPhotoEntry,
@@ -8,17 +7,8 @@ import {
   submitAssessment,
 } from '../support/assessmentWrites';
 import { pullAllChanges } from '../support/pullChanges';
+import { createTestJpeg, uploadPhoto } from '../support/testPhotos';
 import { describeContract, type ContractOrganization } from './contractTargets';
-
-function createUpload(bytes: Uint8Array): FormData {
-  const upload = new FormData();
-  upload.set(
-    PHOTO_PART_NAME,
-    new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }),
-    'photo.jpg',
-  );
-  return upload;
-}
 
 describeContract(createOrganization => {
   let organization: ContractOrganization;
@@ -91,13 +81,10 @@ describeContract(createOrganization => {
 
   it('verifies an upload, delivers its receipt with the same version, and keeps it through an edit', async () => {
     const { assessor, reviewer } = organization;
-    const bytes = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'gray' } })
-      .jpeg()
-      .toBuffer();
+    const bytes = await createTestJpeg();
     const photo = createPhotoEntry(bytes);
     const params = { id: photo.id };
-    const uploadBytes = (content: Uint8Array) =>
-      assessor.client.uploadPhoto({ params, body: createUpload(content) });
+    const uploadBytes = (content: Uint8Array) => uploadPhoto(assessor, photo.id, content);
     await expect(uploadBytes(bytes)).rejects.toMatchObject({ statusCode: 404 });
     const submitted = await submitAssessment(organization, { photos: [photo] });
     const { cursor } = await pullAllChanges(reviewer);

@@ -16,12 +16,12 @@ import {
   type Photo,
   type WriteRequest,
 } from '@aftermark/domain';
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { createChangeContext, requireRecord } from '../../server/src/assessments/decisions';
 import { createCandidate } from '../../server/src/duplicates/candidate';
 import { createFieldError, HttpError, requireFound } from '../../server/src/http/httpError';
 import { decodeCursor, encodeCursor } from '../../server/src/http/pageCursor';
+import { computeSha256 } from '../support/computeSha256';
 import type { FakeHandlers } from './fakeHandlers';
 import type { FakeState } from './fakeState';
 
@@ -162,7 +162,7 @@ export function createRecordHandlers(state: FakeState, changesPerPull: number): 
         listPhotos().find(entry => entry.photo.id === params.id),
       );
       if (assessment.assessorId !== user.id) throw new HttpError('forbidden');
-      if (createHash('sha256').update(bytes).digest('hex') !== photo.sha256) {
+      if (computeSha256(bytes) !== photo.sha256) {
         throw createFieldError(PHOTO_PART_NAME, "The file's SHA-256 differs from the listed one.");
       }
       photo.remoteKey = `${photo.sha256}.jpg`;

@@ -7,9 +7,8 @@ import {
   sendWrite,
   submitAssessment,
 } from '../support/assessmentWrites';
-import { getAuthorizationCode, openSignInPage, submitForm } from '../support/signIn';
 import { createTestJpeg } from '../support/testPhotos';
-import type { TestMember, TestOrganization } from '../support/testServer';
+import type { TestOrganization } from '../support/testServer';
 
 /** The organization whose data a request addresses. Its `assessor` authors the records. */
 export interface RouteFixture extends TestOrganization {
@@ -61,10 +60,4 @@ export async function submitPhotoEntry(fixture: RouteFixture) {
   const photo = createPhotoEntry(bytes);
   await submitAssessment(fixture, { photos: [photo] });
   return { photo, bytes };
-}
-
-export async function requestCode(serverUrl: string, { user, password }: TestMember) {
-  const { page, codeVerifier } = await openSignInPage(serverUrl);
-  const redirect = await submitForm(page, { email: user.email, password });
-  return { body: { code: getAuthorizationCode(redirect), codeVerifier } };
 }

@@ -2,6 +2,7 @@ import type { ApiClient, RequestInput } from '@aftermark/api-client';
 import type { Role, RouteName } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { sendReview, submitAssessment } from '../support/assessmentWrites';
+import { requestCode } from '../support/signIn';
 import { uploadPhoto } from '../support/testPhotos';
 import type { TestMember, TestOrganization } from '../support/testServer';
 import {
@@ -12,7 +13,6 @@ import {
   createResubmission,
   createWithdrawnDraft,
   getIncidentParams,
-  requestCode,
   submitPhotoEntry,
   toIdParams,
   type RouteFixture,
@@ -40,7 +40,9 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   getHealth: { allowed: 'anonymous', createInput: createEmptyInput },
   exchangeCode: {
     allowed: 'anonymous',
-    createInput: ({ serverUrl, reviewer }) => requestCode(serverUrl, reviewer),
+    createInput: async ({ serverUrl, reviewer: { user, password } }) => ({
+      body: await requestCode(serverUrl, { email: user.email, password }),
+    }),
   },
   getSession: { allowed: 'any session', createInput: createEmptyInput },
   endSession: { allowed: 'any session', createInput: createEmptyInput },

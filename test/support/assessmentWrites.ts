@@ -10,7 +10,8 @@ import {
   type Transition,
 } from '@aftermark/domain';
 import type { ApiClient } from '@aftermark/api-client';
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { computeSha256 } from './computeSha256';
 
 export type TestWrite = AssessmentWriteInput & { id: string };
 
@@ -80,7 +81,7 @@ export function createTransitions(...statuses: AssessmentStatus[]): Transition[]
 export function createPhotoEntry(bytes: Uint8Array = randomBytes(16)): PhotoEntry {
   return {
     id: randomUUID(),
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    sha256: computeSha256(bytes),
     takenAt: new Date().toISOString(),
     widthPx: 1600,
     heightPx: 1200,

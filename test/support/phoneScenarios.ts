@@ -1,6 +1,4 @@
 import type { Assessment, AssessmentFields, ReviewAction } from '@aftermark/domain';
-import { randomBytes } from 'node:crypto';
-import sharp from 'sharp';
 import { listPhotos } from '../../mobile/src/repositories/photoRepository';
 import type { LocalPhoto } from '../../mobile/src/types/photos';
 import { addPhotos } from '../../mobile/src/usecases/addPhotos';
@@ -9,6 +7,7 @@ import { fetchAssessment, sendReview } from './assessmentWrites';
 import type { RequestInterceptor } from './phone/testNetwork';
 import { submitForm } from './signIn';
 import { createFields, type TestPhone } from './testPhone';
+import { createTestJpeg } from './testPhotos';
 import type { TestMember } from './testServer';
 
 type TestOrganization = FakeApi['organization'];
@@ -92,8 +91,7 @@ export async function attachPhoto(
 ): Promise<LocalPhoto> {
   const { files } = context.services;
   const uri = files.getCacheUri('camera.jpg');
-  const image = sharp(randomBytes(8 * 8 * 3), { raw: { width: 8, height: 8, channels: 3 } });
-  await files.writeBytes(uri, await image.jpeg().toBuffer());
+  await files.writeBytes(uri, await createTestJpeg({ widthPx: 8, heightPx: 8 }));
   const source = { uri, fileName: null, takenAtMs: null, position: null };
   const [rejection] = await addPhotos(context, assessmentId, [source]);
   if (rejection) throw new Error(`The photo was rejected: ${rejection.reason}`);

@@ -48,12 +48,18 @@ export function getAuthorizationCode(redirect: Response): string {
   return new URL(location).searchParams.get('code')!;
 }
 
-/** Signs in through the hosted form, as the phone does, and returns the session token. */
-export async function signIn(serverUrl: string, { email, password }: Credentials): Promise<string> {
+/** Submits the hosted sign-in form, and returns the body of `POST /auth/token`. */
+export async function requestCode(
+  serverUrl: string,
+  { email, password }: Credentials,
+): Promise<{ code: string; codeVerifier: string }> {
   const { page, codeVerifier } = await openSignInPage(serverUrl);
-  const code = getAuthorizationCode(await submitForm(page, { email, password }));
-  const { token } = await createApiClient({ baseUrl: serverUrl }).exchangeCode({
-    body: { code, codeVerifier },
-  });
+  return { code: getAuthorizationCode(await submitForm(page, { email, password })), codeVerifier };
+}
+
+/** Signs in through the hosted form, as the phone does, and returns the session token. */
+export async function signIn(serverUrl: string, credentials: Credentials): Promise<string> {
+  const body = await requestCode(serverUrl, credentials);
+  const { token } = await createApiClient({ baseUrl: serverUrl }).exchangeCode({ body });
   return token;
 }

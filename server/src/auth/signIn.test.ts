@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   getAuthorizationCode,
   openSignInPage,
+  requestCode,
   signIn,
   submitForm,
 } from '../../../test/support/signIn';
@@ -18,11 +19,6 @@ const credentials = { email: organization.assessor.user.email, password };
 
 function getSession(token: string) {
   return createApiClient({ baseUrl: server.url, getToken: () => token }).getSession();
-}
-
-async function requestCode() {
-  const { page, codeVerifier } = await openSignInPage(server.url);
-  return { code: getAuthorizationCode(await submitForm(page, credentials)), codeVerifier };
 }
 
 describe('phone sign-in', () => {
@@ -62,7 +58,7 @@ describe('phone sign-in', () => {
   });
 
   test('a code works once', async () => {
-    const body = await requestCode();
+    const body = await requestCode(server.url, credentials);
     const results = await Promise.allSettled(
       [1, 2, 3].map(() => anonymousClient.exchangeCode({ body })),
     );
@@ -70,12 +66,12 @@ describe('phone sign-in', () => {
   });
 
   test('a code needs its verifier', async () => {
-    const body = { ...(await requestCode()), codeVerifier: generateToken() };
+    const body = { ...(await requestCode(server.url, credentials)), codeVerifier: generateToken() };
     await expect(anonymousClient.exchangeCode({ body })).rejects.toMatchObject({ statusCode: 401 });
   });
 
   test('a code expires after a minute', async () => {
-    const body = await requestCode();
+    const body = await requestCode(server.url, credentials);
     await server.pool.query(
       "UPDATE one_time_tokens SET expires_at = expires_at - interval '1 minute'",
     );

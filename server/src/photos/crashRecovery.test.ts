@@ -2,7 +2,7 @@ import { createApiClient } from '@aftermark/api-client';
 import { LIMITS } from '@aftermark/domain';
 import path from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { startServerProcess } from '../../../bench/server/serverProcess';
+import { startServerProcess } from '../../../test/support/serverProcess';
 import {
   createPhotoEntry,
   fetchAssessment,

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { FileService } from '../../../mobile/src/services/FileService';
+import { computeSha256 } from '../computeSha256';
 
 const FREE_SPACE_BYTES = 8e9;
 
@@ -31,7 +31,7 @@ export function createNodeFileService(directory: string): FileService {
       const directoryPath = fileURLToPath(directoryUri);
       return fs.existsSync(directoryPath) ? fs.readdirSync(directoryPath) : [];
     },
-    computeSha256: async uri => createHash('sha256').update(readFile(uri)).digest('hex'),
+    computeSha256: async uri => computeSha256(readFile(uri)),
     getFreeSpaceBytes: async () => FREE_SPACE_BYTES,
     async createJpegFormData(partName, uri) {
       const formData = new FormData();

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { findFreePort } from '../../test/support/findFreePort';
+import { findFreePort } from './findFreePort';
 
 const START_TIMEOUT_MS = 60_000;
 const HEALTH_POLL_INTERVAL_MS = 50;

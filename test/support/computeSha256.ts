@@ -1,0 +1,6 @@
+import { createHash } from 'node:crypto';
+
+/** Returns the digest in lower-case hexadecimal. */
+export function computeSha256(content: string | Uint8Array): string {
+  return createHash('sha256').update(content).digest('hex');
+}
