@@ -62,7 +62,7 @@ it.each([
   [200, 'application/json', '{"captive":true}'],
   [401, 'application/json', '{"error":"Unauthorized"}'],
   [502, 'application/json', SESSION_ERROR],
-])("does not take %i %s %s for the server's answer", async (statusCode, contentType, body) => {
+])("does not accept %i %s %s as the server's response", async (statusCode, contentType, body) => {
   const client = await createClient(respondWith(statusCode, contentType, body));
   const expected = { name: NetworkError.name, reason: 'invalid_response' };
 
@@ -70,7 +70,7 @@ it.each([
   await expect(client.downloadPhoto({ params })).rejects.toMatchObject(expected);
 });
 
-it("does not take the page that a captive portal redirects to for the server's answer", async () => {
+it("does not accept a captive portal's redirect target as the server's response", async () => {
   const client = await createClient(({ url }, response) =>
     url === '/portal'
       ? response.end(PORTAL_PAGE)

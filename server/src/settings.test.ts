@@ -32,9 +32,9 @@ test.each([
   ['TRUST_PROXY', 'true'],
   ['MAP_TILE_URL', 'https://tiles.example.gov/map.png'],
 ])('%s=%s is refused without repeating the value', (name, value) => {
-  const parse = () => parseSettings({ ...ENVIRONMENT, [name]: value });
-  expect(parse).toThrow(`${name} is invalid: it must be`);
-  expect(parse).not.toThrow(value);
+  const parseInvalidSettings = () => parseSettings({ ...ENVIRONMENT, [name]: value });
+  expect(parseInvalidSettings).toThrow(`${name} is invalid: it must be`);
+  expect(parseInvalidSettings).not.toThrow(value);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 export interface PeriodicTask {
   /** Runs the task now, or once more after the run in progress. */
-  trigger(): void;
+  requestRun(): void;
   /** Aborts the task's signal and waits for the run in progress. */
   stop(): Promise<void>;
 }
@@ -17,7 +17,7 @@ export function startPeriodicTask({ intervalMs, run, onError }: PeriodicTaskOpti
   let lastRun = Promise.resolve();
   let isQueued = false;
 
-  function trigger(): void {
+  function requestRun(): void {
     if (isQueued) return;
     isQueued = true;
     lastRun = lastRun.then(async () => {
@@ -26,10 +26,10 @@ export function startPeriodicTask({ intervalMs, run, onError }: PeriodicTaskOpti
     });
   }
 
-  const timer = setInterval(trigger, intervalMs);
-  trigger();
+  const timer = setInterval(requestRun, intervalMs);
+  requestRun();
   return {
-    trigger,
+    requestRun,
     stop() {
       clearInterval(timer);
       controller.abort();

@@ -92,7 +92,7 @@ export async function startServer({
       settings,
       logger,
       notifyChanges: liveUpdates.notifyChanges,
-      sendQueuedMail: mailSender.trigger,
+      sendQueuedMail: mailSender.requestRun,
     };
     const httpServer = createHttpServer(createApp(context, appOptions));
     liveUpdates.attachServer(httpServer);

@@ -72,16 +72,27 @@ describeContract(createOrganization => {
     const current = await saveWrite(
       createRevision(returned, { status: 'submitted', designation: 'major' }),
     );
-    const competing = createRevision(returned, { status: 'submitted', designation: 'destroyed' });
-    await expect(saveWrite(competing)).rejects.toMatchObject({
+    const conflictingWrite = createRevision(returned, {
+      status: 'submitted',
+      designation: 'destroyed',
+    });
+    await expect(saveWrite(conflictingWrite)).rejects.toMatchObject({
       statusCode: 409,
       currentAssessment: current,
     });
 
     const statusEvents = createTransitions('submitted', 'submitted');
-    const saved = await saveWrite({ ...competing, version: current.version, statusEvents });
+    const savedRecord = await saveWrite({
+      ...conflictingWrite,
+      version: current.version,
+      statusEvents,
+    });
 
-    expect(saved).toMatchObject({ designation: 'destroyed', status: 'submitted', version: 4 });
+    expect(savedRecord).toMatchObject({
+      designation: 'destroyed',
+      status: 'submitted',
+      version: 4,
+    });
   });
 
   it('deletes only a draft, and only for its creator', async () => {
@@ -132,14 +143,14 @@ describeContract(createOrganization => {
       'approved',
     );
 
-    const saved = await submitAssessment(organization, {
+    const savedRecord = await submitAssessment(organization, {
       version: 4,
       status: 'approved',
       statusEvents,
       photos: [createPhotoEntry()],
     });
 
-    expect(saved).toMatchObject({
+    expect(savedRecord).toMatchObject({
       status: 'submitted',
       version: 5,
       photos: [{ remoteKey: null }],
@@ -149,17 +160,17 @@ describeContract(createOrganization => {
 
   it('accepts a revision that is ahead of the stored one, unless that is approved', async () => {
     const submitted = await submitAssessment(organization);
-    const createAheadWrite = (version: number) =>
+    const createWriteAtVersion = (version: number) =>
       createRevision(submitted, {
         version,
         designation: 'major',
         statusEvents: createTransitions('returned', 'submitted'),
       });
 
-    const recovered = await saveWrite(createAheadWrite(3));
-    expect(recovered).toMatchObject({ designation: 'major', version: 4 });
+    const recoveredRecord = await saveWrite(createWriteAtVersion(3));
+    expect(recoveredRecord).toMatchObject({ designation: 'major', version: 4 });
 
-    await sendReview(organization.reviewer, recovered, 'approve');
-    await expect(saveWrite(createAheadWrite(9))).rejects.toMatchObject({ statusCode: 409 });
+    await sendReview(organization.reviewer, recoveredRecord, 'approve');
+    await expect(saveWrite(createWriteAtVersion(9))).rejects.toMatchObject({ statusCode: 409 });
   });
 });

@@ -37,13 +37,13 @@ describeContract(createOrganization => {
       createPhotoEntry(),
     ];
 
-    const saved = await submitAssessment(organization, {
+    const savedRecord = await submitAssessment(organization, {
       ...fields,
       photos,
       createdAt: '2024-07-11T08:30:00-04:00',
     });
 
-    expect(saved).toMatchObject({
+    expect(savedRecord).toMatchObject({
       ...fields,
       photos,
       version: 1,
@@ -53,11 +53,11 @@ describeContract(createOrganization => {
       isCounted: true,
       statusEvents: [{ fromStatus: 'draft', toStatus: 'submitted', userId: assessor.user.id }],
     });
-    expect(await fetchAssessment(reviewer, saved)).toEqual(saved);
+    expect(await fetchAssessment(reviewer, savedRecord)).toEqual(savedRecord);
   });
 
   it('normalizes input, computes a blank loss and clears fields that do not apply', async () => {
-    const saved = await submitAssessment(organization, {
+    const savedRecord = await submitAssessment(organization, {
       structureType: 'business',
       dwellingType: 'single_family',
       damagePercent: 50,
@@ -67,7 +67,7 @@ describeContract(createOrganization => {
       specialNeedsNote: 'Left over',
     });
 
-    expect(await fetchAssessment(organization.assessor, saved)).toMatchObject({
+    expect(await fetchAssessment(organization.assessor, savedRecord)).toMatchObject({
       dwellingType: null,
       estimatedLoss: 10_000_000,
       lossSource: 'computed',
@@ -84,9 +84,13 @@ describeContract(createOrganization => {
       Object.keys(assessmentWriteSchema.in.shape).map(name => [name, null]),
     );
 
-    const saved = await saveWrite({ ...nulls, ...minimalWrite, id });
+    const savedRecord = await saveWrite({ ...nulls, ...minimalWrite, id });
 
-    expect(saved).toMatchObject({ ...normalizeFields(defaults), photos: [], statusEvents: [{}] });
+    expect(savedRecord).toMatchObject({
+      ...normalizeFields(defaults),
+      photos: [],
+      statusEvents: [{}],
+    });
   });
 
   it.each([
@@ -99,16 +103,16 @@ describeContract(createOrganization => {
   });
 
   it('ignores the fields that only the server sets', async () => {
-    const forged = {
+    const forgedFields = {
       orgId: randomUUID(),
       reviewerId: randomUUID(),
       duplicateOfId: randomUUID(),
       isCounted: false,
     };
 
-    const saved = await saveWrite({ ...createWrite(organization), ...forged });
+    const savedRecord = await saveWrite({ ...createWrite(organization), ...forgedFields });
 
-    expect(saved).toMatchObject({
+    expect(savedRecord).toMatchObject({
       orgId: organization.id,
       reviewerId: null,
       duplicateOfId: null,
@@ -159,9 +163,9 @@ describeContract(createOrganization => {
 
   it('keeps one record, one event and no conflict when the response is lost', async () => {
     const write = createWrite(organization);
-    const saved = await saveWrite(write);
+    const savedRecord = await saveWrite(write);
 
-    expect(await saveWrite(write)).toEqual(saved);
+    expect(await saveWrite(write)).toEqual(savedRecord);
   });
 
   it('sees no conflict when the record is edited before the retry of a lost response', async () => {
@@ -174,17 +178,17 @@ describeContract(createOrganization => {
       previousMutationIds: [first.mutationId],
       statusEvents,
     };
-    const saved = await saveWrite({ ...first, ...edit, designation: 'major' });
+    const savedRecord = await saveWrite({ ...first, ...edit, designation: 'major' });
 
-    expect(saved).toMatchObject({ designation: 'major', version: 2, statusEvents });
+    expect(savedRecord).toMatchObject({ designation: 'major', version: 2, statusEvents });
   });
 
   it('treats a superseded write that arrives late as a replay', async () => {
-    const delayed = createWrite(organization);
-    const edit = { mutationId: randomUUID(), previousMutationIds: [delayed.mutationId] };
-    const saved = await saveWrite({ ...delayed, ...edit, designation: 'major' });
+    const delayedWrite = createWrite(organization);
+    const edit = { mutationId: randomUUID(), previousMutationIds: [delayedWrite.mutationId] };
+    const savedRecord = await saveWrite({ ...delayedWrite, ...edit, designation: 'major' });
 
-    expect(await saveWrite(delayed)).toEqual(saved);
+    expect(await saveWrite(delayedWrite)).toEqual(savedRecord);
   });
 
   it('answers 200 to eight identical concurrent writes and stores one row', async () => {
@@ -229,10 +233,10 @@ describeContract(createOrganization => {
       at: phoneTime,
     }));
 
-    const saved = await submitAssessment(organization, { statusEvents });
+    const savedRecord = await submitAssessment(organization, { statusEvents });
 
-    expect(saved.submittedAt).toBe(phoneTime);
-    expect(Date.parse(saved.receivedAt)).toBeGreaterThanOrEqual(startTimeMs);
+    expect(savedRecord.submittedAt).toBe(phoneTime);
+    expect(Date.parse(savedRecord.receivedAt)).toBeGreaterThanOrEqual(startTimeMs);
   });
 
   it('checks ownership before replay', async () => {

@@ -28,7 +28,7 @@ it('applies a request whose response is delayed past the timeout', async () => {
 
 it('restores a backup under a new epoch', async () => {
   const { organization, createBackup } = createFakeApi();
-  const kept = await submitAssessment(organization);
+  const backedUpRecord = await submitAssessment(organization);
   const restoreBackup = createBackup();
   await submitAssessment(organization);
   const { cursor } = await pullAllChanges(organization.assessor);
@@ -37,6 +37,6 @@ it('restores a backup under a new epoch', async () => {
 
   expect(await pullAllChanges(organization.assessor, cursor)).toMatchObject({
     restartReason: 'epoch',
-    assessments: [kept],
+    assessments: [backedUpRecord],
   });
 });

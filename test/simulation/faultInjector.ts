@@ -13,7 +13,7 @@ const PORTAL_STATUS_CODES = [200, 302, 401, 403];
 export interface FaultInjector {
   interceptRequest: RequestInterceptor;
   setFaults(faults: readonly NetworkFault[]): void;
-  /** Each function delivers one request that the phone has given up on. */
+  /** Each function delivers one request that has already failed on the phone. */
   delayedRequests: (() => Promise<unknown>)[];
   /** Resolves while a response is stalled. */
   waitUntilStalled(): Promise<void>;

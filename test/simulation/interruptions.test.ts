@@ -47,7 +47,7 @@ const FAULTS: Record<string, Fault> = {
 /** Runs a workflow whose user repeats an action that fails. Returns whether the fault occurred. */
 async function checkWorkflow(api: FakeApi, phone: TestPhone, fault: Fault, faultIndex: number) {
   const { organization } = api;
-  const [keptId, deletedId] = [randomUUID(), randomUUID()];
+  const [retainedId, deletedId] = [randomUUID(), randomUUID()];
   const fields = createFields(organization);
   const listPhotoIds = async (id: string) => (await readPhotos(phone, id)).map(photo => photo.id);
   async function addPhoto(id: string, widthPx: number): Promise<unknown> {
@@ -55,14 +55,17 @@ async function checkWorkflow(api: FakeApi, phone: TestPhone, fault: Fault, fault
     return addPickedPhotos(phone.context, id);
   }
   const actions = [
-    () => phone.saveDraft(fields, keptId),
-    () => addPhoto(keptId, REMOVED_PHOTO_WIDTH_PX),
-    () => phone.submitAssessment(fields, keptId),
+    () => phone.saveDraft(fields, retainedId),
+    () => addPhoto(retainedId, REMOVED_PHOTO_WIDTH_PX),
+    () => phone.submitAssessment(fields, retainedId),
     () => phone.submitAssessment(createFields(organization), deletedId),
     () => addPhoto(deletedId, MOVED_PHOTO_WIDTH_PX),
     async () =>
-      movePhotos(phone.context, { photoIds: await listPhotoIds(deletedId), assessmentId: keptId }),
-    async () => removePhotos(phone.context, (await listPhotoIds(keptId)).slice(0, 1)),
+      movePhotos(phone.context, {
+        photoIds: await listPhotoIds(deletedId),
+        assessmentId: retainedId,
+      }),
+    async () => removePhotos(phone.context, (await listPhotoIds(retainedId)).slice(0, 1)),
     () => withdrawAssessment(phone.context, deletedId),
     () => deleteDraft(phone.context, deletedId),
     () => freePhotoSpace(phone.context),
@@ -103,7 +106,10 @@ async function checkWorkflow(api: FakeApi, phone: TestPhone, fault: Fault, fault
     message,
   ).toMatchObject({
     assessments: [
-      { id: keptId, photos: [{ widthPx: MOVED_PHOTO_WIDTH_PX, remoteKey: expect.any(String) }] },
+      {
+        id: retainedId,
+        photos: [{ widthPx: MOVED_PHOTO_WIDTH_PX, remoteKey: expect.any(String) }],
+      },
     ],
     statuses: ['submitted', 'draft', 'submitted', 'draft', 'submitted'],
     waitingCount: 0,

@@ -40,7 +40,7 @@ export function interceptRoute(
     request.route.startsWith(routePrefix) ? interceptor(request) : request.forwardRequest();
 }
 
-/** Holds back the next request to `routePrefix`, and resolves with the function that sends it. */
+/** Delays the next request to `routePrefix`, and resolves with the function that sends it. */
 export function holdNextRequest(phone: TestPhone, routePrefix: string): Promise<() => void> {
   return new Promise(resolveHold =>
     interceptRoute(phone, routePrefix, ({ forwardRequest }) => {

@@ -6,7 +6,7 @@ import { encodeJpeg } from './encodeJpeg';
 import type { BrowserFileService } from './fileService';
 import { createPermissionMethods } from './permission';
 
-/** Share of the frame that a shot may crop, so that no two shots have the same hash. */
+/** Fraction of the frame that a shot may crop, so that no two shots have the same hash. */
 const MAX_CROP_FRACTION = 0.04;
 
 function captureFrame(image: HTMLImageElement): Promise<Blob> {

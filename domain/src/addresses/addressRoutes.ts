@@ -59,7 +59,7 @@ const addressPageSchema = z.object({
   deletedIds: z.array(z.int()),
   /** The complete list, or `null` when nothing has changed since the cursor. */
   mappings: z.array(municipalityMappingSchema).nullable(),
-  /** This page begins a complete download, so the points of an earlier one are void. */
+  /** This page begins a complete download, so the points of an earlier one are obsolete. */
   isFirstPage: z.boolean(),
   totalCount: z.int(),
   cursor: z.string(),

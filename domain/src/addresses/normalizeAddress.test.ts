@@ -57,7 +57,7 @@ describe('normalizeAddress', () => {
     ['1 23rd St', '12 3rd St'],
     ['8 Spring Hill Rd', '8 Spring Rd'],
     ['2010 W Avenue K', '2010 W Avenue L'],
-  ])('tells %s from %s', (left, right) => {
+  ])('distinguishes %s from %s', (left, right) => {
     expect(normalizeAddress(left).streetKey).not.toBe(normalizeAddress(right).streetKey);
   });
 

@@ -19,9 +19,9 @@ const NUMBER_WORDS = new RegExp(
 export function replaceNumberWords(text: string): string {
   return text.replace(
     NUMBER_WORDS,
-    (_match, digits?: string, leadingStem?: string, word: string = '', loneStem?: string) => {
+    (_match, digits?: string, leadingStem?: string, word: string = '', standaloneStem?: string) => {
       if (digits) return digits;
-      const stem = leadingStem ?? loneStem;
+      const stem = leadingStem ?? standaloneStem;
       const tens = stem ? (TENS_STEMS.indexOf(stem) + 2) * 10 : 0;
       return String(tens + Math.max(ORDINALS.indexOf(word), CARDINALS.indexOf(word)) + 1);
     },

@@ -58,7 +58,7 @@ export function parseStreetName(typedWords: string[]): StreetName {
   const route = parseRouteName(text);
   const words = (route?.text ?? text).split(' ').filter(word => word !== '' && word !== '#');
 
-  // A directional beside a lone suffix is the name: "E St", "North Ave", "Avenue N".
+  // A directional with nothing but a suffix is the name: "E St", "North Ave", "Avenue N".
   const takeDirectional = (index: number): StandardWord | undefined => {
     const directional = findDirectional(words[index]);
     const isName = words.length === 1 || (words.length === 2 && isPrimarySuffix(words[1 - index]));

@@ -39,7 +39,7 @@ function canFollowStreet(words: string[], street: StreetName, other: StreetName)
 }
 
 /**
- * The ways to read `street` that only a comparison with `other` can settle. "Main St Springfield"
+ * The ways to read `street` that only a comparison with `other` can resolve. "Main St Springfield"
  * is Main St beside "Main St", but its key must stay apart like that of "Kings Highway Cutoff".
  */
 export function listReadings(street: StreetName, other: StreetName): StreetName[] {

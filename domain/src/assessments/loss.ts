@@ -21,11 +21,13 @@ export function computeLossTerms({
   designation,
 }: LossInputs): LossTerms | null {
   if (damagePercent === null) return null;
-  const computeShare = (value: number | null): number | null =>
+  const applyDamagePercent = (value: number | null): number | null =>
     value === null ? null : Math.round((value * damagePercent) / 100);
-  const structureLoss = computeShare(structureValue);
+  const structureLoss = applyDamagePercent(structureValue);
   const contentsLoss =
-    designation === 'major' || designation === 'destroyed' ? computeShare(contentsValue) : null;
+    designation === 'major' || designation === 'destroyed'
+      ? applyDamagePercent(contentsValue)
+      : null;
   if (structureLoss === null && contentsLoss === null) return null;
   return { structureLoss, contentsLoss, totalLoss: (structureLoss ?? 0) + (contentsLoss ?? 0) };
 }

@@ -108,7 +108,7 @@ it.each(
     12 Main St | Apt 3 Bldg 2 ~ 12 Main St | Bldg 3 Apt 2
     12 Main St Bldg 2 | Apt 2 ~ 12 Main St | Bldg 2
   `),
-)('tells "%s" from "%s" at one position', (left, right) => {
+)('distinguishes "%s" from "%s" at one position', (left, right) => {
   expect(findLikelyMatches([left, right], 0)).toEqual([false, false]);
 });
 

@@ -13,7 +13,7 @@ it.each([
   ['only a review', { statusEvents: EVENTS.slice(0, 3) }, false],
   ['nothing', { statusEvents: EVENTS }, false],
 ])(
-  "tells whether to send the phone's revision when the server lost %s",
+  "decides whether to send the phone's revision when the server lost %s",
   (_name, remote, expected) => {
     expect(isRevisionMissing({ statusEvents: EVENTS }, remote)).toBe(expected);
   },

@@ -6,7 +6,7 @@ import { MIGRATIONS } from './migrations';
 
 const ENCRYPTION_KEY_BYTES = 32;
 
-// `synchronous = FULL` makes a commit survive a dead battery, which NORMAL does not in WAL mode.
+// `synchronous = FULL` makes a commit survive a power loss, which NORMAL does not in WAL mode.
 // On iOS it also needs `fullfsync`, because fsync there does not flush the drive's cache.
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',

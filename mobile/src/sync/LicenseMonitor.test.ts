@@ -67,7 +67,7 @@ test('setting the clock back while the app is closed does not extend the cache',
   expect(getLicenseState(phone)).toBe('check_overdue');
 });
 
-test('holding the clock back while the app runs does not extend the cache', async ({ phone }) => {
+test('setting the clock back while the app runs does not extend the cache', async ({ phone }) => {
   phone.network.setConnection({ isConnected: false });
   for (let dayIndex = 0; dayIndex < 8; dayIndex++) {
     phone.clock.shiftWallClock(-DAY_MS);

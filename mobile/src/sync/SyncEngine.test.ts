@@ -189,7 +189,7 @@ test('background sync after process death opens the database and loads the sessi
   });
 });
 
-test('a record submitted during a photo backlog goes next', async ({ phone, organization }) => {
+test('a record submitted during a photo backlog is sent next', async ({ phone, organization }) => {
   const fields = createFields(organization);
   const id = await phone.saveDraft(fields);
   for (let index = 0; index < 3; index++) await attachPhoto(phone, id);

@@ -16,7 +16,7 @@ import { getTimestamp } from '../utils/getTimestamp';
 import { reviseAssessment } from './revisions';
 import type { SyncContext } from './SyncContext';
 
-/** The assessor is waiting, and "to verify" is a usable answer. */
+/** Short, because the form waits for the lookup and can fall back to `to_verify`. */
 const GEOCODE_TIMEOUT_MS = 8_000;
 
 /**

@@ -37,7 +37,7 @@ interface DraftWithPhotos {
 
 const ALL_DONE = ['done', 'done', 'done'];
 
-const answerServerError: RequestInterceptor = async request =>
+const respondWithServerError: RequestInterceptor = async request =>
   createResponse(request, 500, { error: { code: 'internal_error', message: 'Failed.' } });
 
 /** `draft` has three photos. Its methods wait for the sync engine to become idle. */
@@ -61,12 +61,12 @@ const test = baseTest.extend<{ draft: DraftWithPhotos }>({
   },
 });
 
-test('both sides show "2 of 3 photos received" when a photo stays behind', async ({
+test('both sides show "2 of 3 photos received" while one photo is not uploaded', async ({
   phone,
   organization,
   draft,
 }) => {
-  interceptRoute(phone, draft.firstRoute, answerServerError);
+  interceptRoute(phone, draft.firstRoute, respondWithServerError);
   await draft.submit();
 
   const [backlogGroup] = await listPhotoBacklog(phone.context.database);
@@ -79,7 +79,7 @@ test('the backoff survives restarts, ends in "failed" after 10 failures, and Ret
   phone,
   draft,
 }) => {
-  interceptRoute(phone, draft.firstRoute, answerServerError);
+  interceptRoute(phone, draft.firstRoute, respondWithServerError);
   await draft.submit();
 
   const delaysMs = [30_000, 120_000, 600_000, ...Array(6).fill(HOUR_MS)];
@@ -106,7 +106,7 @@ test('the backoff survives restarts, ends in "failed" after 10 failures, and Ret
 });
 
 test('setting the clock back does not extend the backoff', async ({ phone, draft }) => {
-  interceptRoute(phone, draft.firstRoute, answerServerError);
+  interceptRoute(phone, draft.firstRoute, respondWithServerError);
   await draft.submit();
   phone.clock.shiftWallClock(-24 * HOUR_MS);
   await reconnectPhone(phone);
@@ -147,7 +147,7 @@ test.for(['missing_file', 'damaged_file'])(
   },
 );
 
-test('a stuck upload times out, counts one attempt, and the queue continues', async ({
+test('a stalled upload times out, counts one attempt, and the queue continues', async ({
   phone,
   draft,
 }) => {
@@ -234,7 +234,7 @@ test("relative paths still resolve after an update moves the app's directory", a
 test.for(['the user frees space', 'the incident closes'])(
   'only uploaded files are deleted when %s',
   async (trigger, { phone, organization, draft }) => {
-    interceptRoute(phone, draft.firstRoute, answerServerError);
+    interceptRoute(phone, draft.firstRoute, respondWithServerError);
     await draft.submit();
     expect(await countFiles(phone)).toMatchObject({ storedCount: 3 });
 

@@ -46,7 +46,7 @@ function failLargeBatches(phone: TestPhone, maxBytes: number, failRequest: Reque
   );
 }
 
-test('queued records go up in batches of 100', async ({ phone, queueRecords }) => {
+test('queued records are sent in batches of 100', async ({ phone, queueRecords }) => {
   await queueRecords(201);
 
   await phone.runSync();

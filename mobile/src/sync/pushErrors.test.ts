@@ -86,7 +86,7 @@ test('a server error for one record leaves it queued and does not stop the pull'
   expect(await phone.findAssessment(pulledRecord.id)).not.toBeNull();
 });
 
-test('a record that the server keeps failing on does not hold back the photos of others', async ({
+test('a persistent server error for one record does not block the photos of others', async ({
   phone,
   organization,
 }) => {

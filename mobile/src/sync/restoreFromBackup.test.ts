@@ -73,7 +73,7 @@ test('after pg_restore, phones that synced since the backup send again what the 
   const organization = await server.createOrganization();
   const { assessor, reviewer } = organization;
   const phone = await startPhone({ serverUrl: server.url, member: assessor });
-  const unchanged = await submitAndSync(phone, organization);
+  const unchangedRecord = await submitAndSync(phone, organization);
   const revised = await submitAndSync(phone, organization);
   const withdrawn = await submitAndSync(phone, organization);
   const approved = await submitAndSync(phone, organization);
@@ -97,7 +97,7 @@ test('after pg_restore, phones that synced since the backup send again what the 
   expect(await phone.runSync()).toBeNull();
 
   for (const [id, expected] of [
-    [unchanged.id, { status: 'submitted', version: 1 }],
+    [unchangedRecord.id, { status: 'submitted', version: 1 }],
     [revised.id, { status: 'submitted', designation: 'destroyed' }],
     [withdrawn.id, { status: 'draft' }],
     [approved.id, { status: 'submitted', version: 1 }],

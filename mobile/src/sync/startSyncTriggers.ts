@@ -6,7 +6,7 @@ import type { SyncEngine } from './SyncEngine';
 
 export const SYNC_INTERVAL_MINUTES = 15;
 
-/** The minimum time between two pulls for notifications. Assessors outnumber reviewers by far. */
+/** The minimum time between two pulls for notifications. Most connected phones are assessors'. */
 const OVERSIGHT_PULL_INTERVAL_MS = 1_000;
 const ASSESSOR_PULL_INTERVAL_MS = 3_000;
 

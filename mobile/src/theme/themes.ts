@@ -25,7 +25,7 @@ const FIXED_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
-/** Blends two `#RRGGBB` colors; `ratio` is the share of `overlayColor`. */
+/** Blends two `#RRGGBB` colors; `ratio` is the weight of `overlayColor`. */
 function mixColors(baseColor: string, overlayColor: string, ratio: number): string {
   const channels = [1, 3, 5].map(offset => {
     const readChannel = (color: string): number => parseInt(color.slice(offset, offset + 2), 16);

@@ -126,7 +126,7 @@ describe.skipIf(!hasTestData)('real photos', () => {
     readdirSync(getTestDataPath(`photos/${directory}`)).map(fileName => `${directory}/${fileName}`);
 
   test.for(['Landscape', 'Portrait'])(
-    'all eight EXIF orientations come out upright: %s',
+    'all eight EXIF orientations are stored upright: %s',
     async (prefix, { phone, draftId }) => {
       const files = [1, 2, 3, 4, 5, 6, 7, 8].map(orientation =>
         readDataFile(`orientation/${prefix}_${orientation}.jpg`),

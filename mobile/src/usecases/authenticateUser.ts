@@ -20,7 +20,7 @@ export async function authenticateUser(
   createClient: (token: string | null) => ApiClient,
 ): Promise<Credentials | null> {
   const anonymousClient = createClient(null);
-  // Without this request, an offline user would get the browser's error page instead of ours.
+  // Without this request, an offline user would get the browser's error page, not the app's.
   await anonymousClient.getHealth();
 
   const codeVerifier = bytesToHex(ids.createRandomBytes(RANDOM_VALUE_BYTES));

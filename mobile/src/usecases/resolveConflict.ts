@@ -41,10 +41,8 @@ function rebaseAssessment(
     { ...normalizeFields(local), invalidInputs: local.invalidInputs },
     local.updatedAt,
   );
-  const isStillBeingEdited = local.status === 'draft' && isEditableStatus(remote.status);
-  return isStillBeingEdited
-    ? rebased
-    : queueAssessment(changeStatus(context, rebased, local.status));
+  const isEditInProgress = local.status === 'draft' && isEditableStatus(remote.status);
+  return isEditInProgress ? rebased : queueAssessment(changeStatus(context, rebased, local.status));
 }
 
 /** Drops the entries of photos that another phone took and has since removed: no file exists. */

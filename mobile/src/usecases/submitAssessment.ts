@@ -29,9 +29,9 @@ export async function submitAssessment(context: UserContext, input: EditInput): 
       assessment.status === 'submitted' &&
       JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);
     if (isRepeat) return;
-    const edited = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
+    const editedRecord = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
     await saveAssessments(transaction, [
-      queueAssessment(changeStatus(context, edited, 'submitted')),
+      queueAssessment(changeStatus(context, editedRecord, 'submitted')),
     ]);
   });
   context.sync.requestSync();

@@ -16,7 +16,7 @@ const PROJECTION = {
   height: 700,
 };
 
-it('keeps the ground under the fingers through a pinch and a pan', () => {
+it('keeps the position under the focal point through a pinch and a pan', () => {
   const focalPoint = { x: 80, y: 500 };
   const position = unprojectPoint(PROJECTION, focalPoint);
   const transform = composeTransforms(createScaleTransform(3, focalPoint, PROJECTION), {

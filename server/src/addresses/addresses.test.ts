@@ -102,15 +102,15 @@ describe('import', () => {
 
   it('accepts assessments and refuses a second import while one runs', async () => {
     await importRows(organization, createStreetRows(1));
-    const blocker = await server.pool.connect();
-    await blocker.query('BEGIN; LOCK address_municipality_names IN SHARE MODE');
+    const lockHolder = await server.pool.connect();
+    await lockHolder.query('BEGIN; LOCK address_municipality_names IN SHARE MODE');
     const runningImport = importRows(organization, createStreetRows(3));
     try {
       // The import now waits in its last step, with all of its locks.
       await vi.waitUntil(
         async () =>
           (
-            await blocker.query(
+            await lockHolder.query(
               `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
             )
           ).rowCount,
@@ -122,12 +122,12 @@ describe('import', () => {
         'Another address import is running',
       );
     } finally {
-      blocker.release(true);
+      lockHolder.release(true);
     }
     expect(await runningImport).toMatchObject({ addedCount: 2 });
   });
 
-  it('rolls back when the upload breaks off', async () => {
+  it('rolls back when the upload is aborted', async () => {
     const upload = new PassThrough();
     const runningImport = importAddresses(server.pool, organization.id, upload);
     upload.write(formatAddressFile(createStreetRows(3_000)), () =>
@@ -159,10 +159,10 @@ describe('download', () => {
     const rows = createStreetRows(ADDRESS_PAGE_SIZE * 2 + 500);
     await importRows(organization, rows);
     const firstPage = await pullPage();
-    const keptRows = rows.filter((_row, index) => index % 3 === 0);
+    const retainedRows = rows.filter((_row, index) => index % 3 === 0);
     await importRows(
       organization,
-      keptRows.map((row, index) => ({ ...row, dollars: index % 2 })),
+      retainedRows.map((row, index) => ({ ...row, dollars: index % 2 })),
     );
 
     const streetsById = new Map<number, string>();
@@ -170,11 +170,11 @@ describe('download', () => {
       for (const [id, street] of page.points) streetsById.set(id, street);
       for (const id of page.deletedIds) streetsById.delete(id);
     }
-    expect([...streetsById.values()].sort()).toEqual(keptRows.map(row => row.street).sort());
+    expect([...streetsById.values()].sort()).toEqual(retainedRows.map(row => row.street).sort());
     expect((await pullPages()).flatMap(page => page.deletedIds)).toEqual([]);
   });
 
-  it('starts over for a cursor of another database epoch, and refuses a malformed one', async () => {
+  it('restarts for a cursor of another database epoch, and refuses a malformed one', async () => {
     await importRows(organization, createStreetRows(2));
     const page = await pullPage();
     expect(await pullPage(page.cursor)).toMatchObject({

@@ -21,25 +21,27 @@ beforeAll(async () => {
 });
 
 it("answers 404 for another organization's record, incident or municipality", async () => {
-  const saved = await submitAssessment(organization);
-  const outsiders = await server.createOrganization();
-  const params = { id: saved.id };
+  const savedRecord = await submitAssessment(organization);
+  const otherOrganization = await server.createOrganization();
+  const params = { id: savedRecord.id };
 
   const results = await Promise.allSettled([
-    fetchAssessment(outsiders.admin, saved),
-    sendWrite(outsiders.admin, createRevision(saved, { status: 'draft' })),
-    sendReview(outsiders.reviewer, saved, 'approve'),
-    outsiders.admin.client.deleteAssessment({ params }),
-    outsiders.admin.client.setExclusion({ params, body: { reason: 'practice' } }),
-    outsiders.admin.client.listAssessmentMatches({ params }),
-    outsiders.admin.client.listDuplicatePairs({ params: { id: saved.incidentId } }),
-    outsiders.admin.client.listAssessments({ query: { incidentId: saved.incidentId } }),
-    submitAssessment(outsiders, { incidentId: saved.incidentId }),
-    submitAssessment(outsiders, { municipalityId: saved.municipalityId }),
+    fetchAssessment(otherOrganization.admin, savedRecord),
+    sendWrite(otherOrganization.admin, createRevision(savedRecord, { status: 'draft' })),
+    sendReview(otherOrganization.reviewer, savedRecord, 'approve'),
+    otherOrganization.admin.client.deleteAssessment({ params }),
+    otherOrganization.admin.client.setExclusion({ params, body: { reason: 'practice' } }),
+    otherOrganization.admin.client.listAssessmentMatches({ params }),
+    otherOrganization.admin.client.listDuplicatePairs({ params: { id: savedRecord.incidentId } }),
+    otherOrganization.admin.client.listAssessments({
+      query: { incidentId: savedRecord.incidentId },
+    }),
+    submitAssessment(otherOrganization, { incidentId: savedRecord.incidentId }),
+    submitAssessment(otherOrganization, { municipalityId: savedRecord.municipalityId }),
   ]);
 
   for (const result of results) expect(result).toMatchObject({ reason: { statusCode: 404 } });
-  expect(await fetchAssessment(organization.admin, saved)).toEqual(saved);
+  expect(await fetchAssessment(organization.admin, savedRecord)).toEqual(savedRecord);
 });
 
 it('saves the other records of a transaction when the database refuses one', async () => {
@@ -63,7 +65,7 @@ it.each([
   { street: '#', createdAt: '2999-12-31T23:59:59-23:59', updatedAt: '1000-01-01T00:00:00+23:59' },
 ])('stores and reads back extreme values %#', async overrides => {
   await submitAssessment(organization, overrides);
-  const saved = await submitAssessment(organization, overrides);
+  const savedRecord = await submitAssessment(organization, overrides);
 
-  expect(await fetchAssessment(organization.reviewer, saved)).toEqual(saved);
+  expect(await fetchAssessment(organization.reviewer, savedRecord)).toEqual(savedRecord);
 });

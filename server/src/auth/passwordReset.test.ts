@@ -57,7 +57,7 @@ test('a link expires after an hour and offers a new one', async () => {
   expect(await (await fetch(page.url)).text()).toContain('Get a new link');
 });
 
-test('a reset lifts the sign-in limit of its account', async () => {
+test('a reset clears the sign-in rate limit of its account', async () => {
   const { email } = (await server.createOrganization()).assessor.user;
   const credentials = { email, password: generateToken() };
   const length = LIMITS.failedSignInsPerAccountAndAddress;

@@ -31,7 +31,7 @@ function parseTimeMs(timestamp: string | null): number | null {
   return timestamp === null ? null : Date.parse(timestamp);
 }
 
-/** At most the receipt time, so that a phone whose clock is ahead does not outrank later visits. */
+/** At most the receipt time, so that a phone whose clock is ahead does not override later visits. */
 function getSubmissionTimeMs({ submittedAt, receivedAt }: Assessment): number {
   return Math.min(Date.parse(submittedAt ?? receivedAt), Date.parse(receivedAt));
 }

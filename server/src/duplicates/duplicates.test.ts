@@ -177,7 +177,7 @@ it('flags every other record at a position again when the oldest ones are withdr
   );
   const withdrawals = (await sendWrites(organization.assessor, writes))
     .slice(0, 20)
-    .map(saved => createRevision(saved, { status: 'draft' }));
+    .map(savedRecord => createRevision(savedRecord, { status: 'draft' }));
 
   await sendWrites(organization.assessor, withdrawals);
 
@@ -221,7 +221,9 @@ it('refuses a new or edited record with more likely matches than the limit, and 
 });
 
 it('refuses a decision on a record and itself', async () => {
-  const saved = await submitAssessment(organization);
+  const savedRecord = await submitAssessment(organization);
 
-  await expect(resolvePair(saved, saved, 'duplicate')).rejects.toMatchObject({ statusCode: 422 });
+  await expect(resolvePair(savedRecord, savedRecord, 'duplicate')).rejects.toMatchObject({
+    statusCode: 422,
+  });
 });

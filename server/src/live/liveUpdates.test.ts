@@ -45,16 +45,16 @@ it("notifies the organization's clients on every instance, without a payload", a
     connectSocket(server.url, { auth: { token: organization.assessor.token } }),
     connectSocket(secondInstance.url, { auth: { token: organization.reviewer.token } }),
   ]);
-  const outsider = await server.createMember(otherOrganization.id, 'reviewer');
-  const onOutsiderChanges = await connectSocket(secondInstance.url, {
-    auth: { token: outsider.token },
+  const nonMember = await server.createMember(otherOrganization.id, 'reviewer');
+  const onNonMemberChanges = await connectSocket(secondInstance.url, {
+    auth: { token: nonMember.token },
   });
 
   await submitAssessment(organization);
 
   for (const listener of listeners)
     await vi.waitFor(() => expect(listener).toHaveBeenCalledWith(), WAIT_OPTIONS);
-  expect(onOutsiderChanges).not.toHaveBeenCalled();
+  expect(onNonMemberChanges).not.toHaveBeenCalled();
 });
 
 it('accepts the session cookie only from its own origin', async () => {

@@ -20,8 +20,8 @@ function assertNameUnused(municipality: Municipality, stored: Municipality[]): v
     other => other.id !== municipality.id && getNameKey(other) === nameKey,
   );
   if (!existing) return;
-  const advice = existing.active ? 'Use another name.' : 'Reactivate it, or use another name.';
-  throw createFieldError('name', `${existing.name} is already in the list. ${advice}`);
+  const hint = existing.active ? 'Use another name.' : 'Reactivate it, or use another name.';
+  throw createFieldError('name', `${existing.name} is already in the list. ${hint}`);
 }
 
 /** Returns the `places` whose name and Census id are in neither `stored` nor an earlier place. */

@@ -30,7 +30,7 @@ beforeEach(async () => {
   assessor = organization.assessor;
 });
 
-async function submitWithPhotos(...files: Uint8Array[]) {
+async function submitPhotoEntries(...files: Uint8Array[]) {
   const assessment = await submitAssessment(organization, {
     photos: files.map(bytes => createPhotoEntry(bytes)),
   });
@@ -74,7 +74,7 @@ function openUpload(photoId: string, contentType: string) {
 
 describe('POST /photos/{id}', () => {
   it('stores the file byte for byte, and answers a repeat with the same key', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     const responses = await Promise.all(
       [1, 2, 3].map(() => uploadPhoto(assessor, photoIds[0], jpeg)),
     );
@@ -86,7 +86,7 @@ describe('POST /photos/{id}', () => {
   });
 
   it('delivers the receipt in the next pull without a new version', async () => {
-    const { assessment, photoIds } = await submitWithPhotos(jpeg, await createTestJpeg());
+    const { assessment, photoIds } = await submitPhotoEntries(jpeg, await createTestJpeg());
     const { client } = organization.reviewer;
     const { cursor } = await client.pullChanges();
     const { remoteKey } = await uploadPhoto(assessor, photoIds[0], jpeg);
@@ -97,7 +97,7 @@ describe('POST /photos/{id}', () => {
   });
 
   it('accepts a listed photo after the record is approved', async () => {
-    const { assessment, photoIds } = await submitWithPhotos(jpeg);
+    const { assessment, photoIds } = await submitPhotoEntries(jpeg);
     await sendReview(organization.reviewer, assessment, 'approve');
     const { remoteKey } = await uploadPhoto(assessor, photoIds[0], jpeg);
     expect(await fetchAssessment(assessor, assessment)).toMatchObject({ photos: [{ remoteKey }] });
@@ -105,7 +105,7 @@ describe('POST /photos/{id}', () => {
 
   it('accepts a file of exactly the size limit, with data after the end marker', async () => {
     const paddedJpeg = Buffer.concat([jpeg], LIMITS.photoBytes);
-    const { photoIds } = await submitWithPhotos(paddedJpeg);
+    const { photoIds } = await submitPhotoEntries(paddedJpeg);
     await expect(uploadPhoto(assessor, photoIds[0], paddedJpeg)).resolves.toHaveProperty(
       'remoteKey',
     );
@@ -115,12 +115,12 @@ describe('POST /photos/{id}', () => {
     const bytes = await sharp(jpeg)
       .withExif({ IFD0: { Artist: 'a'.repeat(20_000) } })
       .toBuffer();
-    const { photoIds } = await submitWithPhotos(bytes);
+    const { photoIds } = await submitPhotoEntries(bytes);
     await expect(uploadPhoto(assessor, photoIds[0], bytes)).resolves.toHaveProperty('remoteKey');
   });
 
   it('refuses a truncated upload by its checksum, and accepts the next attempt', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     await expect(uploadPhoto(assessor, photoIds[0], jpeg.subarray(0, -100))).rejects.toMatchObject({
       statusCode: 422,
       message: expect.stringContaining('SHA-256'),
@@ -147,7 +147,7 @@ describe('POST /photos/{id}', () => {
     ['twice the limit', 413, async () => Buffer.concat([jpeg], LIMITS.photoBytes * 2)],
   ])('refuses %s with %i and leaves no file', async (_description, statusCode, createFile) => {
     const bytes = await createFile();
-    const { assessment, photoIds } = await submitWithPhotos(bytes);
+    const { assessment, photoIds } = await submitPhotoEntries(bytes);
 
     await expect(uploadPhoto(assessor, photoIds[0], bytes)).rejects.toMatchObject({ statusCode });
     expect(await listMediaFiles()).toEqual([]);
@@ -164,7 +164,7 @@ describe('POST /photos/{id}', () => {
     ['a body that ends inside the file', 422, contentType, body.subarray(0, -200)],
     ['an oversized chunked body', 413, contentType, Buffer.alloc(LIMITS.photoBytes * 2)],
   ])('refuses %s with %i', async (_description, expectedStatusCode, mediaType, bytes) => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     const { request, statusCode } = openUpload(photoIds[0], mediaType);
     request.write(bytes);
     request.end();
@@ -173,12 +173,12 @@ describe('POST /photos/{id}', () => {
   });
 
   it('names the expected part when the file is in another', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     await expect(uploadPhoto(assessor, photoIds[0], jpeg, 'photo')).rejects.toThrow('"file"');
   });
 
   it('deletes the partial file when the connection drops', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     const { request } = openUpload(photoIds[0], contentType);
     request.write(body.subarray(0, body.length / 2));
     await expect.poll(listMediaFiles, { timeout: 10_000 }).toHaveLength(1);
@@ -187,7 +187,7 @@ describe('POST /photos/{id}', () => {
   });
 
   it('does not acknowledge a photo that left the record during its upload', async () => {
-    const { assessment, photoIds } = await submitWithPhotos(jpeg);
+    const { assessment, photoIds } = await submitPhotoEntries(jpeg);
     const { request, statusCode } = openUpload(photoIds[0], contentType);
     request.write(body.subarray(0, 1_000));
     await expect.poll(listMediaFiles, { timeout: 10_000 }).toHaveLength(1);
@@ -200,12 +200,12 @@ describe('POST /photos/{id}', () => {
   });
 
   it("accepts only listed photos, and only from the record's creator", async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
-    const outsider = (await server.createOrganization()).assessor;
+    const { photoIds } = await submitPhotoEntries(jpeg);
+    const nonMember = (await server.createOrganization()).assessor;
     await expect(uploadPhoto(assessor, randomUUID(), jpeg)).rejects.toMatchObject({
       statusCode: 404,
     });
-    await expect(uploadPhoto(outsider, photoIds[0], jpeg)).rejects.toMatchObject({
+    await expect(uploadPhoto(nonMember, photoIds[0], jpeg)).rejects.toMatchObject({
       statusCode: 404,
     });
     await expect(uploadPhoto(organization.admin, photoIds[0], jpeg)).rejects.toMatchObject({
@@ -216,7 +216,7 @@ describe('POST /photos/{id}', () => {
 
 describe('GET /photos/{id}', () => {
   it('generates a thumbnail on the first request and reuses it', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     const { remoteKey } = await uploadPhoto(assessor, photoIds[0], jpeg);
     const thumbnailPath = path.join(mediaDirectory, 'thumbnails', remoteKey);
 
@@ -235,7 +235,7 @@ describe('GET /photos/{id}', () => {
     const secondJpeg = await createTestJpeg();
     const {
       photoIds: [coverId, secondId],
-    } = await submitWithPhotos(jpeg, secondJpeg);
+    } = await submitPhotoEntries(jpeg, secondJpeg);
     await uploadPhoto(assessor, coverId, jpeg);
     await uploadPhoto(assessor, secondId, secondJpeg);
     const teammate = await server.createMember(organization.id, 'assessor');
@@ -251,7 +251,7 @@ describe('GET /photos/{id}', () => {
   });
 
   it('hides the photos of a withdrawn record from everyone but its creator', async () => {
-    const { assessment, photoIds } = await submitWithPhotos(jpeg);
+    const { assessment, photoIds } = await submitPhotoEntries(jpeg);
     await uploadPhoto(assessor, photoIds[0], jpeg);
     await sendWrite(assessor, createRevision(assessment, { status: 'draft' }));
 
@@ -264,7 +264,7 @@ describe('GET /photos/{id}', () => {
   it('answers 404 for the thumbnail of a JPEG whose image data cannot be decoded', async () => {
     const frameHeaderEnd = jpeg.indexOf('\xff\xc0', 0, 'latin1') + 19;
     const bytes = Buffer.concat([jpeg.subarray(0, frameHeaderEnd), jpeg.subarray(-2)]);
-    const { photoIds } = await submitWithPhotos(bytes);
+    const { photoIds } = await submitPhotoEntries(bytes);
     await uploadPhoto(assessor, photoIds[0], bytes);
 
     await expect(downloadPhoto(assessor, photoIds[0], 'thumbnail')).rejects.toMatchObject({
@@ -273,14 +273,14 @@ describe('GET /photos/{id}', () => {
   });
 
   it('says when a listed photo has not been received', async () => {
-    const { photoIds } = await submitWithPhotos(jpeg);
+    const { photoIds } = await submitPhotoEntries(jpeg);
     await expect(downloadPhoto(assessor, photoIds[0])).rejects.toThrow('not been received');
   });
 });
 
 describe('discarded files', () => {
   async function submitAndUpload(...files: Uint8Array[]) {
-    const { assessment, photoIds } = await submitWithPhotos(...files);
+    const { assessment, photoIds } = await submitPhotoEntries(...files);
     for (const [index, id] of photoIds.entries()) await uploadPhoto(assessor, id, files[index]!);
     return fetchAssessment(assessor, assessment);
   }

@@ -36,13 +36,13 @@ async function fetchText({ token }: TestMember, path: string): Promise<string> {
 
 it('delivers a row whose transaction commits after a pull has passed its time', async () => {
   const { reviewer } = organization;
-  const slow = await submitAssessment(organization);
+  const delayedRecord = await submitAssessment(organization);
 
   const { cursor, laterWrite } = await runInTransaction(server.pool, async transaction => {
     const sequence = await reserveChangeSequences(transaction, organization.id);
     await transaction.query(
       `UPDATE assessments SET designation = 'major', change_sequence = $2 WHERE id = $1`,
-      [slow.id, sequence],
+      [delayedRecord.id, sequence],
     );
     const pendingWrite = submitAssessment(organization);
     await vi.waitFor(async () => {
@@ -56,7 +56,7 @@ it('delivers a row whose transaction commits after a pull has passed its time', 
   const later = await laterWrite;
 
   expect((await pullAllChanges(reviewer, cursor)).assessments).toEqual([
-    { ...slow, designation: 'major' },
+    { ...delayedRecord, designation: 'major' },
     later,
   ]);
 });
@@ -105,11 +105,11 @@ it('sends no private field to a teammate, and nothing to another organization', 
     await server.createMember(organization.id, 'assessor'),
     '/sync',
   );
-  const outsiderText = await fetchText((await server.createOrganization()).admin, '/sync');
+  const nonMemberText = await fetchText((await server.createOrganization()).admin, '/sync');
 
   expect(teammateText).toContain(id);
   expect(teammateText).not.toMatch(/Rosa|8025550142|rosa@|HO-004417|Granite|oxygen|Spanish/);
-  expect(outsiderText).not.toContain(id);
+  expect(nonMemberText).not.toContain(id);
 });
 
 it('sends exactly the properties of the record schema', async () => {

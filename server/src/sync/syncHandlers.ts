@@ -40,8 +40,8 @@ function resolveCursor(since: string | undefined, head: SyncHead, currentRole: R
     'since',
   );
   // A restored disk snapshot keeps the epoch, but its counter is behind the cursor.
-  const isAhead = Math.max(referenceSequence, sequence) > head.lastSequence;
-  if (epoch !== head.epoch || isAhead) return startCompletePull('epoch');
+  const isCursorAhead = Math.max(referenceSequence, sequence) > head.lastSequence;
+  if (epoch !== head.epoch || isCursorAhead) return startCompletePull('epoch');
   if (role !== currentRole) return startCompletePull('role');
   return { restartReason: null, referenceSequence, position: { sequence, arrivalOrder } };
 }

@@ -50,12 +50,12 @@ describe('invitations', () => {
 
   test('an address that is invalid, or already invited in any letter case, is refused', async () => {
     const { admin, email } = await inviteToNewOrganization();
-    const invite = (address: string) =>
+    const inviteAddress = (address: string) =>
       admin.client.inviteUser({ body: { email: address, role: 'assessor' } });
-    await expect(invite(email.toUpperCase())).rejects.toMatchObject({
+    await expect(inviteAddress(email.toUpperCase())).rejects.toMatchObject({
       fieldErrors: { email: expect.stringContaining('already in the list') },
     });
-    await expect(invite('a@example.org\r\nBcc: b@example.org')).rejects.toThrow(
+    await expect(inviteAddress('a@example.org\r\nBcc: b@example.org')).rejects.toThrow(
       'Enter an e-mail address',
     );
   });

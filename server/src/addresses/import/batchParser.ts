@@ -23,10 +23,10 @@ const COORDINATE_MESSAGES: Partial<Record<SkipReason, string>> = {
   invalid_position: 'The coordinates are not decimal degrees such as 44.2008 and -72.4923.',
 };
 
-/** Turns the rows of one file into points, and tallies the rows that it skips. */
+/** Turns the rows of one file into points, and counts the rows that it skips. */
 export interface BatchParser {
   parseBatch(batch: RowBatch): ParsedPoint[];
-  /** Returns the tally, or throws when the rows so far show that the file or its columns are wrong. */
+  /** Returns the counts, or throws when the rows so far show that the file or its columns are wrong. */
   finishParsing(): Pick<AddressImportReport, 'skippedRows' | 'ignoredValueCount'>;
 }
 

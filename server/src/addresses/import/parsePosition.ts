@@ -16,7 +16,7 @@ function parseCoordinate(text: string): number {
   return /[SW]/i.test(match[2] ?? '') ? -Math.abs(Number(match[1])) : Number(match[1]);
 }
 
-// A generous box around the states and territories.
+// A bounding box, with a margin, around the states and territories.
 function isUsLatitude(lat: number): boolean {
   return lat >= -15 && lat <= 72 && lat !== 0;
 }

@@ -75,7 +75,7 @@ function selectCandidate(
   indexes: ColumnIndexes,
   checkFit: FitCheck,
 ): ColumnCandidate | undefined {
-  // Also the last choice when its values do not fit, so that an error can name their fault.
+  // Also the last choice when its values do not fit, so that an error can name the cause.
   const bestByHeader = candidates.find(candidate => !candidate.isAmbiguous);
   if (column === 'streetName') {
     // A NAME is a street's only beside its type; otherwise it is an owner's or a landmark's.
