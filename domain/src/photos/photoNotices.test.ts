@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import type { PinFields } from '../assessments/pinPosition';
 import { offsetPosition } from '../geography/position';
-import { getPhotoNotices, type PinFields } from './photoNotices';
+import { getPhotoNotices } from './photoNotices';
 
 const PIN = { lat: 44.2, lng: -72.5, locationSource: 'gps' } as const satisfies PinFields;
 const START_DATE = '2026-07-10';
