@@ -1,4 +1,5 @@
 export * from './adminForms';
+export * from './confirmations';
 export * from './incidentRoutes';
 export * from './license';
 export * from './licenseNotice';

@@ -1,4 +1,6 @@
+import type { DuplicatePair } from '../duplicates/duplicateRoutes';
 import type { DuplicateLevel, DuplicateReason, DuplicateResolution } from '../enums';
+import { formatDateTime } from '../presentation/format';
 
 export const DUPLICATE_LEVEL_LABELS: Record<DuplicateLevel, string> = {
   likely: 'Likely duplicate',
@@ -36,3 +38,17 @@ export const DUPLICATE_REASON_DESCRIPTIONS: Record<DuplicateReason, string> = {
   same_photo: 'The same photo is attached to both records.',
   neighbor: 'The pins are close together, but the addresses differ.',
 };
+
+export const DUPLICATE_RESULT_MESSAGES: Record<DuplicateResolution, string> = {
+  duplicate: 'Counted as one property.',
+  separate: 'Counted as two properties.',
+  unresolved: 'Decision undone.',
+};
+
+export const DUPLICATE_NOT_COUNTED_MESSAGE =
+  'Not counted, because another record counts for this property.';
+
+/** Returns `null` for an unresolved pair. */
+export function describeDecider({ resolvedByName, resolvedAt }: DuplicatePair): string | null {
+  return resolvedAt && `Decided by ${resolvedByName} on ${formatDateTime(resolvedAt)}.`;
+}

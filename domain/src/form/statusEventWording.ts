@@ -1,5 +1,6 @@
-import type { StatusEvent } from '../assessments/assessmentSchemas';
+import type { Assessment, StatusEvent } from '../assessments/assessmentSchemas';
 import type { AssessmentStatus } from '../enums';
+import { formatDateTime } from '../presentation/format';
 import { STATUS_LABELS } from '../presentation/labels';
 
 const TRANSITION_LABELS: Partial<Record<`${AssessmentStatus}:${AssessmentStatus}`, string>> = {
@@ -11,4 +12,13 @@ const TRANSITION_LABELS: Partial<Record<`${AssessmentStatus}:${AssessmentStatus}
 
 export function getStatusEventLabel({ fromStatus, toStatus }: StatusEvent): string {
   return TRANSITION_LABELS[`${fromStatus}:${toStatus}`] ?? STATUS_LABELS[toStatus];
+}
+
+export const REVIEWER_ONLY_MESSAGE = 'Only a reviewer can approve or return an assessment.';
+
+/** "Approved by Dana Reyes on Jul 12, 2026, 11:20 AM." */
+export function describeLastEvent({ statusEvents }: Pick<Assessment, 'statusEvents'>): string {
+  const event = statusEvents[statusEvents.length - 1];
+  if (!event) return '';
+  return `${getStatusEventLabel(event)} by ${event.userName} on ${formatDateTime(event.at)}.`;
 }
