@@ -6,16 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { OwnPositionDot } from '../../components/map/MapPins';
 import { useMapController } from '../../components/map/useMapController';
-import {
-  Card,
-  Column,
-  Divider,
-  IconButton,
-  Notice,
-  SwitchRow,
-  Toolbar,
-  useToast,
-} from '../../components/ui';
+import { Card, Column, Divider, IconButton, Notice, SwitchRow, Toolbar } from '../../components/ui';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useSession } from '../../store/hooks';
 import { useMapClustersQuery } from '../../store/mapEndpoints';
@@ -69,7 +60,6 @@ export function AssessmentMap({
 }: AssessmentMapProps): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const showToast = useToast();
   const { role } = useSession().user;
   const { fix, requestFix } = useOwnPosition();
   const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
