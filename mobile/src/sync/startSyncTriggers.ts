@@ -70,6 +70,6 @@ export function startSyncTriggers(
     for (const unsubscribe of subscriptions) unsubscribe();
     closeSocket?.();
     cancelInterval?.();
-    pullThrottle.cancelCall();
+    pullThrottle.cancelCalls();
   };
 }
