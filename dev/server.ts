@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { PHONE_REDIRECT_URI } from '@aftermark/domain';
-import { createLogger } from '../server/src/logger';
+import { createLogger } from '../server/src/createLogger';
 import { parseSettings } from '../server/src/settings';
 import { startServer, type RunningServer } from '../server/src/startServer';
 import { SIGN_IN_CALLBACK_PATH } from './devPaths';

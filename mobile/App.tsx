@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { ThemeProvider } from './src/components/ThemeProvider';
+import { RenderErrorBoundary } from './src/components/RenderErrorBoundary';
+import { AppThemeProvider } from './src/components/AppThemeProvider';
 import { OverlayProvider, ToastProvider } from './src/components/ui';
 import { RuntimeProvider } from './src/hooks/RuntimeProvider';
-import { ReducedMotionProvider } from './src/hooks/useReducedMotion';
+import { ReducedMotionProvider } from './src/hooks/useIsMotionReduced';
 import { SessionRouter } from './src/navigation/SessionRouter';
 import type { AppRuntime } from './src/store/AppRuntime';
 
@@ -14,17 +14,17 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
     <RuntimeProvider runtime={runtime}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider>
+          <AppThemeProvider>
             <ReducedMotionProvider>
               <OverlayProvider>
                 <ToastProvider>
-                  <ErrorBoundary screenName="App">
+                  <RenderErrorBoundary screenName="App">
                     <SessionRouter />
-                  </ErrorBoundary>
+                  </RenderErrorBoundary>
                 </ToastProvider>
               </OverlayProvider>
             </ReducedMotionProvider>
-          </ThemeProvider>
+          </AppThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </RuntimeProvider>

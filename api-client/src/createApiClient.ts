@@ -7,7 +7,7 @@ import {
 } from '@aftermark/domain';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import { ApiError, NetworkError, type NetworkFailureReason } from './errors';
-import type { ApiClient, RequestOptions } from './types';
+import type { AftermarkClient, RequestOptions } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -62,7 +62,11 @@ function readResponse(routeName: RouteName, { status, headers, data }: AxiosResp
   throw new NetworkError('invalid_response', routeName);
 }
 
-export function createApiClient({ baseUrl, getToken, httpAdapter }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  baseUrl,
+  getToken,
+  httpAdapter,
+}: ApiClientOptions): AftermarkClient {
   const http = axios.create({
     baseURL: baseUrl,
     adapter: httpAdapter,
@@ -103,5 +107,5 @@ export function createApiClient({ baseUrl, getToken, httpAdapter }: ApiClientOpt
     routeName,
     (input?: UntypedInput) => sendRequest(routeName, input),
   ]);
-  return { ...Object.fromEntries(methods), getUrl } as ApiClient;
+  return { ...Object.fromEntries(methods), getUrl } as AftermarkClient;
 }

@@ -36,7 +36,7 @@ type RouteMethod<Name extends RouteName> =
     : (input: RequestInput<Name>) => Promise<ResponseBody<Name>>;
 
 /** One method for each entry of `ROUTES`. A method rejects with `ApiError` or `NetworkError`. */
-export type ApiClient = { [Name in RouteName]: RouteMethod<Name> } & {
+export type AftermarkClient = { [Name in RouteName]: RouteMethod<Name> } & {
   /** The URL of a route, for an image source or a download link. */
   getUrl<Name extends RouteName>(routeName: Name, input: UrlInput<Name>): string;
 };

@@ -8,11 +8,11 @@ import { ApiContext } from './api/ApiContext';
 import { createQueryClient } from './api/createQueryClient';
 import { createRouter } from './createRouter';
 import { SessionGate } from './session/SessionGate';
-import { ThemeProvider } from './theme/ThemeProvider';
+import { DashboardThemeProvider } from './theme/DashboardThemeProvider';
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
-    <ThemeProvider>
+    <DashboardThemeProvider>
       <ApiContext value={createApiClient({ baseUrl: window.location.origin })}>
         <QueryClientProvider client={createQueryClient()}>
           <SessionGate>
@@ -21,6 +21,6 @@ createRoot(document.getElementById('root')!).render(
           </SessionGate>
         </QueryClientProvider>
       </ApiContext>
-    </ThemeProvider>
+    </DashboardThemeProvider>
   </StrictMode>,
 );

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { offsetPosition, type Position } from '@aftermark/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { Pool } from 'pg';
@@ -38,7 +38,7 @@ export async function importDemoAddresses(
 /** Adds each municipality that the imported points name, and returns the ids by name. */
 export async function seedMunicipalities(
   pool: Pool,
-  admin: ApiClient,
+  admin: AftermarkClient,
 ): Promise<Map<string, string>> {
   const { rows } = await pool.query<Position & { name: string }>(
     `SELECT initcap(coalesce(municipality_name, 'Unincorporated area')) AS name, avg(lat) AS lat, avg(lng) AS lng

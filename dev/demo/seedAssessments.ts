@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { HOUR_MS, type AssessmentWriteInput } from '@aftermark/domain';
 import { computeSha256 } from '../../test/support/computeSha256';
 import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
@@ -19,8 +19,8 @@ const RETURN_COMMENTS = [
 export interface DemoSurvey {
   incidentId: string;
   municipalityIdsByName: Map<string, string>;
-  assessors: ApiClient[];
-  reviewer: ApiClient;
+  assessors: AftermarkClient[];
+  reviewer: AftermarkClient;
   getSamplePhoto: SamplePhotoSource;
 }
 

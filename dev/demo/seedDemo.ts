@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, type ApiClient } from '@aftermark/api-client';
+import { createApiClient, type AftermarkClient } from '@aftermark/api-client';
 import type { Role } from '@aftermark/domain';
 import { addMonths, formatISO } from 'date-fns';
 import type { Pool } from 'pg';
@@ -33,9 +33,9 @@ interface SeedOptions extends DemoSources {
 async function seedMembers(
   { pool, serverUrl }: SeedOptions,
   orgId: string,
-): Promise<Record<Role, ApiClient[]>> {
+): Promise<Record<Role, AftermarkClient[]>> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
-  const clientsByRole: Record<Role, ApiClient[]> = { assessor: [], reviewer: [], admin: [] };
+  const clientsByRole: Record<Role, AftermarkClient[]> = { assessor: [], reviewer: [], admin: [] };
   for (const login of TEST_LOGINS) {
     const user = await insertMember(pool, { ...login, orgId, passwordHash });
     const token = await createSession(pool, user.id, 'phone');
@@ -44,7 +44,7 @@ async function seedMembers(
   return clientsByRole;
 }
 
-async function seedDevices(assessors: ApiClient[]): Promise<void> {
+async function seedDevices(assessors: AftermarkClient[]): Promise<void> {
   for (const [index, model] of ['iPhone 15', 'Pixel 8', 'Galaxy XCover7', 'iPhone SE'].entries()) {
     await assessors[index]?.reportDevice({
       params: { id: randomUUID() },

@@ -1,15 +1,15 @@
 import { version } from '../../mobile/package.json';
 import type { DeviceServices } from '../../mobile/src/services/DeviceServices';
 import type { PhoneControlStore } from './phoneControls';
-import { createCameraService } from './standIns/cameraService';
+import { createDeviceCamera } from './standIns/deviceCamera';
 import { createClock } from './standIns/clock';
 import { createFileService } from './standIns/fileService';
 import { createImageResizer } from './standIns/imageResizer';
 import { createImageView } from './standIns/imageView';
 import { createKeyValueStore } from './standIns/keyValueStore';
 import { createLifecycleService } from './standIns/lifecycleService';
-import { createLocationService } from './standIns/locationService';
-import { createNetworkService } from './standIns/networkService';
+import { createGeolocator } from './standIns/geolocator';
+import { createDeviceNetwork } from './standIns/deviceNetwork';
 import { createPhotoPicker } from './standIns/photoPicker';
 import { createSharingService } from './standIns/sharingService';
 import { createSignInBrowser } from './standIns/signInBrowser';
@@ -27,13 +27,13 @@ export function createBrowserServices(
     sql: createSqlDriver(phoneId, controlStore),
     keychain: createKeyValueStore(`${phoneId}:keychain`),
     preferences: createKeyValueStore(`${phoneId}:preferences`),
-    location: createLocationService(controlStore, clock),
-    camera: createCameraService(controlStore, files),
+    location: createGeolocator(controlStore, clock),
+    camera: createDeviceCamera(controlStore, files),
     photoPicker: createPhotoPicker(files),
     imageResizer: createImageResizer(files),
     ImageView: createImageView(controlStore, files),
     TileMapView: null,
-    network: createNetworkService(controlStore),
+    network: createDeviceNetwork(controlStore),
     lifecycle: createLifecycleService(),
     signInBrowser: createSignInBrowser(),
     sharing: createSharingService(files),

@@ -5,7 +5,7 @@ export * from './arithmetic';
 export * from './assessments';
 export * from './duplicates';
 export * from './durations';
-export * from './enums';
+export * from './enumValues';
 export * from './form';
 export * from './geography';
 export * from './limits';

@@ -89,11 +89,11 @@ export const queryBooleanSchema = z.union([
 /** The first message for each field, keyed by its dotted path, such as `photos.0.sha256`. */
 export type FieldErrors = Record<string, string>;
 
-const MAXIMUM_FIELD_ERROR_COUNT = 100;
+const MAX_FIELD_ERROR_COUNT = 100;
 
 export function getFieldErrors(error: z.ZodError): FieldErrors {
   const messagesByPath = new Map<string, string>();
-  for (const issue of error.issues.slice(0, MAXIMUM_FIELD_ERROR_COUNT)) {
+  for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT)) {
     const unknownKey = issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
     const path = [...issue.path, ...unknownKey].join('.');
     if (!messagesByPath.has(path)) messagesByPath.set(path, issue.message);

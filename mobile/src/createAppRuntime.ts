@@ -1,4 +1,4 @@
-import type { AppConfig } from './config/AppConfig';
+import type { RuntimeConfig } from './config/RuntimeConfig';
 import type { DeviceServices } from './services/DeviceServices';
 import type { AppRuntime } from './store/AppRuntime';
 import { baseApi } from './store/baseApi';
@@ -11,7 +11,7 @@ import { SYNC_INTERVAL_MINUTES } from './sync/startSyncTriggers';
 import { createSessionManager } from './usecases/SessionManager';
 
 /** The composition root. It imports nothing from React Native, so it also runs under Node. */
-export function createAppRuntime(services: DeviceServices, config: AppConfig): AppRuntime {
+export function createAppRuntime(services: DeviceServices, config: RuntimeConfig): AppRuntime {
   const { clock, errorReporter, lifecycle } = services;
   const sessions = createSessionManager({
     services,

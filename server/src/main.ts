@@ -1,5 +1,5 @@
 import { PHONE_REDIRECT_URI } from '@aftermark/domain';
-import { createLogger } from './logger';
+import { createLogger } from './createLogger';
 import { DASHBOARD_BUILD_DIRECTORY } from './paths';
 import { parseSettings } from './settings';
 import { startServer } from './startServer';

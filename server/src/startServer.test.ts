@@ -9,7 +9,7 @@ import {
 import { useTestServer } from '../../test/support/useTestServer';
 import { LOCK_HOLDER_TIMEOUT, reserveChangeSequences } from './database/changeCounter';
 import { runInTransaction } from './database/transaction';
-import { createLogger } from './logger';
+import { createLogger } from './createLogger';
 import type { Settings } from './settings';
 import { startServer } from './startServer';
 

@@ -95,7 +95,7 @@ test('the queue counts and filters, and a decision moves on to the next record o
   await expect(phone.getByText('No assessments match')).toBeVisible();
 });
 
-test('a new submission tops the queue, which can be searched and reviewed oldest first', async ({
+test('a new submission is first in the queue, which can be searched and reviewed oldest first', async ({
   organization,
   openPhone,
 }) => {

@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient } from '@aftermark/api-client';
+import { createApiClient, type AftermarkClient } from '@aftermark/api-client';
 import type { LicenseStatus, Role } from '@aftermark/domain';
 import { afterAll, beforeAll, describe } from 'vitest';
 import { updateLicense } from '../../server/src/organizations/organizationQueries';
@@ -6,7 +6,7 @@ import { createFakeApi, type FakeApi, type FakeMember } from '../fake-api/create
 import { startTestServer, type TestServer } from '../support/testServer';
 
 export type ContractOrganization = FakeApi['organization'] & {
-  anonymousClient: ApiClient;
+  anonymousClient: AftermarkClient;
   createMember(role: Role): Promise<FakeMember>;
   setLicenseStatus(licenseStatus: LicenseStatus): Promise<unknown>;
 };

@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient, type HttpAdapter } from '@aftermark/api-client';
+import { createApiClient, type AftermarkClient, type HttpAdapter } from '@aftermark/api-client';
 import {
   ROLE_LABELS,
   type Incident,
@@ -20,7 +20,7 @@ const FAKE_URL = 'https://fake-api.invalid';
 export interface FakeMember {
   user: User;
   token: string;
-  client: ApiClient;
+  client: AftermarkClient;
 }
 
 /** An in-memory API for one organization, with the same domain rules as the server. */

@@ -6,7 +6,7 @@ import {
 } from '@aftermark/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createLogger } from '../../server/src/logger';
+import { createLogger } from '../../server/src/createLogger';
 import { submitAssessment } from '../support/assessmentWrites';
 import { useTestServer } from '../support/useTestServer';
 import { createRouteInput, ROUTE_NAMES } from './routeTable';

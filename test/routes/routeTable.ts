@@ -1,4 +1,4 @@
-import type { ApiClient, RequestInput } from '@aftermark/api-client';
+import type { AftermarkClient, RequestInput } from '@aftermark/api-client';
 import type { Role, RouteName } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { sendReview, submitAssessment } from '../support/assessmentWrites';
@@ -212,7 +212,11 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
 
 export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];
 
-export function callRoute(client: ApiClient, name: RouteName, input: object): Promise<unknown> {
+export function callRoute(
+  client: AftermarkClient,
+  name: RouteName,
+  input: object,
+): Promise<unknown> {
   return (client[name] as (input: object) => Promise<unknown>)(input);
 }
 

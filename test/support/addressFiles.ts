@@ -1,4 +1,4 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import {
   offsetPosition,
   type AddressImportOptions,
@@ -37,7 +37,7 @@ export function formatAddressFile(rows: AddressRow[]): string {
 }
 
 export function importRows(
-  { admin }: { admin: { client: ApiClient } },
+  { admin }: { admin: { client: AftermarkClient } },
   rows: AddressRow[],
   query: AddressImportOptions = {},
 ): Promise<AddressImportReport> {

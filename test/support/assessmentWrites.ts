@@ -9,7 +9,7 @@ import {
   type ReviewAction,
   type Transition,
 } from '@aftermark/domain';
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { computeSha256 } from './computeSha256';
 
@@ -21,7 +21,7 @@ interface WriteTarget {
 }
 
 interface ApiUser {
-  client: ApiClient;
+  client: AftermarkClient;
 }
 
 const GRID_ORIGIN = { lat: 44.2, lng: -72.5 };

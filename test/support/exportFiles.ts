@@ -1,4 +1,4 @@
-import type { ApiClient, RequestInput } from '@aftermark/api-client';
+import type { AftermarkClient, RequestInput } from '@aftermark/api-client';
 import type { Report } from '@aftermark/domain';
 import { parse } from 'csv-parse/sync';
 import excel, { type CellValue, type Workbook } from 'exceljs';
@@ -13,7 +13,7 @@ type ExportQuery = RequestInput<'exportAssessments'>['query'];
 
 interface ReportTarget {
   incident: { id: string };
-  reviewer: { client: ApiClient };
+  reviewer: { client: AftermarkClient };
 }
 
 export function downloadExport(

@@ -1,9 +1,9 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import type { SyncPage } from '@aftermark/domain';
 
 /** Pulls until `hasMore` is false, and merges the pages. */
 export async function pullAllChanges(
-  { client }: { client: ApiClient },
+  { client }: { client: AftermarkClient },
   since?: string,
 ): Promise<SyncPage> {
   const page = await client.pullChanges({ query: { since } });

@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient } from '@aftermark/api-client';
+import { createApiClient, type AftermarkClient } from '@aftermark/api-client';
 import { ROLE_LABELS, type Role, type User } from '@aftermark/domain';
 import { randomBytes } from 'node:crypto';
 import { updatePasswordHash } from '../../server/src/auth/accountQueries';
@@ -12,7 +12,7 @@ export interface TestMember {
   user: User;
   password: string;
   token: string;
-  client: ApiClient;
+  client: AftermarkClient;
 }
 
 export type MemberFactory = (

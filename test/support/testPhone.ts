@@ -1,4 +1,4 @@
-import type { ApiClient, HttpAdapter } from '@aftermark/api-client';
+import type { AftermarkClient, HttpAdapter } from '@aftermark/api-client';
 import { assessmentFieldsSchema, type AssessmentFields } from '@aftermark/domain';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -22,7 +22,7 @@ import { createTestNetwork, type TestNetwork } from './phone/testNetwork';
 export interface TestPhoneOptions {
   serverUrl: string;
   /** The phone starts with this member's session and a completed first sync. */
-  member?: { token: string; client: ApiClient };
+  member?: { token: string; client: AftermarkClient };
   /** Answers the requests in place of a server at `serverUrl`. */
   httpAdapter?: HttpAdapter;
   /** Returns the services that replace some of the defaults. */

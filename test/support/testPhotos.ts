@@ -1,4 +1,4 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { PHOTO_PART_NAME, type Position } from '@aftermark/domain';
 import { randomBytes } from 'node:crypto';
 import sharp, { type Exif } from 'sharp';
@@ -50,7 +50,7 @@ export function createTestJpeg(options: TestJpegOptions = {}): Promise<Buffer> {
 }
 
 export function uploadPhoto(
-  { client }: { client: ApiClient },
+  { client }: { client: AftermarkClient },
   id: string,
   bytes: Uint8Array,
   partName = PHOTO_PART_NAME,

@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Pool } from 'pg';
 import { applyMigrations } from '../../server/src/database/migrations';
 import { createPool } from '../../server/src/database/pool';
-import { createLogger } from '../../server/src/logger';
+import { createLogger } from '../../server/src/createLogger';
 import { insertOrganization } from '../../server/src/organizations/organizationQueries';
 import type { Settings } from '../../server/src/settings';
 import { startServer, type RunningServer, type ServerOptions } from '../../server/src/startServer';

@@ -1,6 +1,6 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { createSafeContext } from '@mantine/core';
 
-export const [ApiContext, useApiClient] = createSafeContext<ApiClient>(
+export const [ApiContext, useApiClient] = createSafeContext<AftermarkClient>(
   'useApiClient requires an ApiContext provider',
 );

@@ -1,9 +1,9 @@
-import type { ApiClient, RequestInput, ResponseBody } from '@aftermark/api-client';
+import type { AftermarkClient, RequestInput, ResponseBody } from '@aftermark/api-client';
 import type { RouteName } from '@aftermark/domain';
 
 /** TypeScript cannot correlate `client[routeName]` with its input while `routeName` is generic. */
 export function callRoute<Name extends RouteName>(
-  client: ApiClient,
+  client: AftermarkClient,
   routeName: Name,
   input: RequestInput<Name>,
 ): Promise<ResponseBody<Name>> {

@@ -1,7 +1,7 @@
 import { EmptyState as MantineEmptyState } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
-import type { Tone } from '../theme/theme';
+import type { Tone } from '../theme/mantineTheme';
 
 interface EmptyStateProps {
   icon: IconType;

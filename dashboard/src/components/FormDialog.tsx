@@ -3,7 +3,7 @@ import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { FieldValues, Path, UseFormRegisterReturn, UseFormReturn } from 'react-hook-form';
 import { getErrorMessage } from '../api/feedback';
-import type { Tone } from '../theme/theme';
+import type { Tone } from '../theme/mantineTheme';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 

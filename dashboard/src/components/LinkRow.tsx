@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoChevronForward } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { getCssColor, type Tone } from '../theme/theme';
+import { getCssColor, type Tone } from '../theme/mantineTheme';
 import classes from './LinkRow.module.css';
 
 interface LinkRowProps {

@@ -2,7 +2,7 @@ import { Alert, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoAlertCircleOutline } from 'react-icons/io5';
-import { getCssColor, type Tone } from '../theme/theme';
+import { getCssColor, type Tone } from '../theme/mantineTheme';
 
 interface NoticeProps {
   tone: Tone;

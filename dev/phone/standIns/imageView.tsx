@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElem
 import type { ImageSource, ImageViewProps } from '../../../mobile/src/services/ImageView';
 import type { PhoneControlStore } from '../phoneControls';
 import { FILE_URI_PREFIX, type BrowserFileService } from './fileService';
-import { isServerReachable } from './networkService';
+import { isServerReachable } from './deviceNetwork';
 
 export function createImageView(
   { getControls }: PhoneControlStore,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMIN_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { HAZARD_TYPES, ROLES } from '../enums';
+import { HAZARD_TYPES, ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
 import { createRequiredTextSchema, dateSchema, idParamsSchema, idSchema } from '../primitives';
 

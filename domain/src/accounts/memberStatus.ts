@@ -1,5 +1,5 @@
 import { sumNumbers } from '../arithmetic';
-import type { Role } from '../enums';
+import type { Role } from '../enumValues';
 import { formatCount } from '../presentation/format';
 import type { DeviceReport, Member } from './userRoutes';
 

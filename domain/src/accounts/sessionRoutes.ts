@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { RouteCatalog } from '../api/routeDefinition';
-import { LICENSE_STATUSES, ROLES } from '../enums';
+import { LICENSE_STATUSES, ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
 import { emptyResponseSchema, idSchema, timestampSchema } from '../primitives';
 import { userSchema } from './userRoutes';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMIN_ROLES, OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { ROLES } from '../enums';
+import { ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
 import {
   createQueryNumberSchema,

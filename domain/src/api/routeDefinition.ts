@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Role } from '../enums';
+import type { Role } from '../enumValues';
 
 export const AUTHOR_ROLES: readonly Role[] = ['assessor', 'admin'];
 export const OVERSIGHT_ROLES: readonly Role[] = ['reviewer', 'admin'];

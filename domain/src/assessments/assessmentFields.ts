@@ -11,7 +11,7 @@ import {
   SPECIAL_NEEDS_CATEGORIES,
   STRUCTURE_TYPES,
   UTILITIES,
-} from '../enums';
+} from '../enumValues';
 import { LIMITS } from '../limits';
 import { formatInteger, formatMoney } from '../presentation/format';
 import {

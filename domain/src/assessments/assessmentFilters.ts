@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ASSESSMENT_STATUSES, DESIGNATIONS, STRUCTURE_TYPES } from '../enums';
+import { ASSESSMENT_STATUSES, DESIGNATIONS, STRUCTURE_TYPES } from '../enumValues';
 import { LIMITS } from '../limits';
 import { createTextSchema, idSchema, queryBooleanSchema } from '../primitives';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { errorResponseSchema } from '../api/errors';
 import { AUTHOR_ROLES, OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { EXCLUSION_REASONS, REVIEW_ACTIONS, ROLES } from '../enums';
+import { EXCLUSION_REASONS, REVIEW_ACTIONS, ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
 import {
   createOptionalTextSchema,

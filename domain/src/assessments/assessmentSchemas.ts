@@ -7,7 +7,7 @@ import {
   DUPLICATE_RESOLUTIONS,
   EXCLUSION_REASONS,
   STRUCTURE_TYPES,
-} from '../enums';
+} from '../enumValues';
 import { LIMITS } from '../limits';
 import { photoEntrySchema, photoSchema } from '../photos/photoSchemas';
 import { applyDefault, idListSchema, idSchema, timestampSchema } from '../primitives';
@@ -20,7 +20,7 @@ import {
 const statusSchema = z.enum(ASSESSMENT_STATUSES);
 export const versionSchema = z.int32().min(0);
 /** Leaves room in an `integer` column for the versions that follow a write. */
-const MAXIMUM_BASE_VERSION = 2 ** 30;
+const MAX_BASE_VERSION = 2 ** 30;
 
 const statusEventWriteSchema = z.object({
   id: idSchema,
@@ -51,7 +51,7 @@ export const assessmentWriteSchema = assessmentFieldsSchema
     /** Earlier revisions of this record that the server has not acknowledged. */
     previousMutationIds: idListSchema,
     /** The version that this revision was edited from; 0 for a new record. */
-    version: versionSchema.max(MAXIMUM_BASE_VERSION),
+    version: versionSchema.max(MAX_BASE_VERSION),
     status: statusSchema,
     /** When absent, it follows `specialNeedsCategories`, so that a reported need is not dropped. */
     specialNeeds: z.boolean().nullish(),

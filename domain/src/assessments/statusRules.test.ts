@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { ASSESSMENT_STATUSES, REVIEW_ACTIONS, ROLES } from '../enums';
+import { ASSESSMENT_STATUSES, REVIEW_ACTIONS, ROLES } from '../enumValues';
 import {
   canDeleteAssessment,
   canEditAssessment,

@@ -1,6 +1,6 @@
 import type { User } from '../accounts/userRoutes';
 import { AUTHOR_ROLES, OVERSIGHT_ROLES } from '../api/routeDefinition';
-import type { AssessmentStatus, ReviewAction, Role } from '../enums';
+import type { AssessmentStatus, ReviewAction, Role } from '../enumValues';
 import type { Assessment } from './assessmentSchemas';
 
 type UserIdentity = Pick<User, 'id' | 'role'>;

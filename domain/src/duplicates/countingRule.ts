@@ -1,4 +1,4 @@
-import type { AssessmentStatus, ExclusionReason } from '../enums';
+import type { AssessmentStatus, ExclusionReason } from '../enumValues';
 
 /** Whether a record is in its incident's totals (`counted`), or why it is left out. */
 export type CountStatus =

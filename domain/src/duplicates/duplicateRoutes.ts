@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
 import { assessmentSchema } from '../assessments/assessmentSchemas';
-import { DUPLICATE_LEVELS, DUPLICATE_REASONS, DUPLICATE_RESOLUTIONS } from '../enums';
+import { DUPLICATE_LEVELS, DUPLICATE_REASONS, DUPLICATE_RESOLUTIONS } from '../enumValues';
 import { cursorSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
 
 export const duplicatePairSchema = z.object({

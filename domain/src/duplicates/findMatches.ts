@@ -1,4 +1,4 @@
-import type { DuplicateReason } from '../enums';
+import type { DuplicateReason } from '../enumValues';
 import { getMatchKeys, getSearchKeys, type SearchKeys } from './matchKeys';
 import {
   createMatchProfile,

@@ -1,4 +1,4 @@
-import type { DuplicateLevel, DuplicateReason, DuplicateResolution } from '../enums';
+import type { DuplicateLevel, DuplicateReason, DuplicateResolution } from '../enumValues';
 import {
   getIneligibleStatus,
   selectCountedRecord,

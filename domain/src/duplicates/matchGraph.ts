@@ -1,4 +1,4 @@
-import type { DuplicateResolution } from '../enums';
+import type { DuplicateResolution } from '../enumValues';
 import type { DuplicateDecision } from './countingRule';
 import { createMatchFinder, type RecordMatch } from './findMatches';
 import { getProfileDistanceM, matchProfiles, type Match, type MatchProfile } from './matchRecords';

@@ -7,7 +7,7 @@ import {
 } from '../addresses/normalizeAddress';
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { getPinPosition } from '../assessments/pinPosition';
-import type { DuplicateLevel, DuplicateReason } from '../enums';
+import type { DuplicateLevel, DuplicateReason } from '../enumValues';
 import { getDistanceM, type Position } from '../geography/position';
 
 export const SAME_POSITION_RADIUS_M = 15;

@@ -1,5 +1,5 @@
 import type { Assessment } from '../assessments/assessmentSchemas';
-import type { DuplicateLevel } from '../enums';
+import type { DuplicateLevel } from '../enumValues';
 import type { DuplicatePair } from './duplicateRoutes';
 
 /** The level of a match that still awaits a decision. A neighbor is never a badge or a task. */

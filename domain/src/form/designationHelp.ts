@@ -1,5 +1,5 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
-import type { Designation, StructureType } from '../enums';
+import type { Designation, StructureType } from '../enumValues';
 
 export type StructureClassification = Pick<AssessmentFields, 'structureType' | 'dwellingType'>;
 

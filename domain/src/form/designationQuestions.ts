@@ -1,4 +1,4 @@
-import { DESIGNATIONS, type Designation } from '../enums';
+import { DESIGNATIONS, type Designation } from '../enumValues';
 import type { GuideCategory } from './designationHelp';
 
 export interface GuideAnswer {

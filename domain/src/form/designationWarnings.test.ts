@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createCompleteFields } from '../../../test/support/completeFields';
 import type { AssessmentFields } from '../assessments/assessmentFields';
-import { DESIGNATIONS } from '../enums';
+import { DESIGNATIONS } from '../enumValues';
 import { listDesignationWarnings } from './designationWarnings';
 
 function listWarnings(overrides: Partial<AssessmentFields>) {

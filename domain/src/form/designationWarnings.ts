@@ -1,5 +1,5 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
-import { DESIGNATIONS, type Designation } from '../enums';
+import { DESIGNATIONS, type Designation } from '../enumValues';
 import { formatInteger } from '../presentation/format';
 import { DESIGNATION_LABELS } from '../presentation/labels';
 import { getGuideCategory, type GuideCategory } from './designationHelp';

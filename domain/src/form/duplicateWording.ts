@@ -1,5 +1,5 @@
 import type { DuplicatePair } from '../duplicates/duplicateRoutes';
-import type { DuplicateLevel, DuplicateReason, DuplicateResolution } from '../enums';
+import type { DuplicateLevel, DuplicateReason, DuplicateResolution } from '../enumValues';
 import { formatDateTime } from '../presentation/format';
 
 export const DUPLICATE_LEVEL_LABELS: Record<DuplicateLevel, string> = {

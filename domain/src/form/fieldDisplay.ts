@@ -1,6 +1,6 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { isFieldApplicable } from '../assessments/fieldApplicability';
-import type { LocationSource, PublicAssistanceCategory } from '../enums';
+import type { LocationSource, PublicAssistanceCategory } from '../enumValues';
 import {
   formatDistance,
   formatInteger,

@@ -2,7 +2,7 @@ import type { Municipality } from '../accounts/municipalityRoutes';
 import { GEOCODE_RADIUS_M, getAddressFields, type AddressPoint } from '../addresses';
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { getPinPosition } from '../assessments/pinPosition';
-import type { LocationSource } from '../enums';
+import type { LocationSource } from '../enumValues';
 import { getDistanceM, type Position } from '../geography/position';
 
 export const MAX_RELIABLE_ACCURACY_M = 50;

@@ -1,5 +1,5 @@
 import { computeLossTerms, type LossInputs } from '../assessments/loss';
-import type { InsuranceAnswer } from '../enums';
+import type { InsuranceAnswer } from '../enumValues';
 import { formatAddress, formatCount, formatMoney } from '../presentation/format';
 import { formatFieldValue, type DisplayableFields } from './fieldDisplay';
 import type { FormSectionId } from './formSections';

@@ -1,5 +1,5 @@
 import type { Assessment, StatusEvent } from '../assessments/assessmentSchemas';
-import type { AssessmentStatus } from '../enums';
+import type { AssessmentStatus } from '../enumValues';
 import { formatDateTime } from '../presentation/format';
 import { STATUS_LABELS } from '../presentation/labels';
 

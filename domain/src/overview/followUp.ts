@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { assessmentSchema } from '../assessments/assessmentSchemas';
-import type { EnvironmentalIssue, SpecialNeedsCategory } from '../enums';
+import type { EnvironmentalIssue, SpecialNeedsCategory } from '../enumValues';
 
 export const FOLLOW_UP_LISTS = ['special_needs', 'environmental_issue'] as const;
 export type FollowUpList = (typeof FOLLOW_UP_LISTS)[number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DESIGNATIONS, STRUCTURE_TYPES } from '../enums';
+import { DESIGNATIONS, STRUCTURE_TYPES } from '../enumValues';
 import { idSchema, timestampSchema } from '../primitives';
 
 /** The statuses of a record that has been submitted and not withdrawn. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DESIGNATIONS } from '../enums';
+import { DESIGNATIONS } from '../enumValues';
 import type { Bounds } from '../geography/position';
 import { createQueryNumberSchema, idSchema, latitudeSchema, longitudeSchema } from '../primitives';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AUTHOR_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { ROLES } from '../enums';
+import { ROLES } from '../enumValues';
 import { idParamsSchema } from '../primitives';
 
 export const photoRoutes = {

@@ -8,7 +8,7 @@ import {
   formatDistance,
   formatMoney,
   formatPhoneNumber,
-  formatRelativeTime,
+  formatElapsedTime,
 } from './format';
 
 it.each([
@@ -70,7 +70,7 @@ it.each([
   [DAY_MS, '1 day ago'],
   [8 * DAY_MS - 1, '7 days ago'],
   [8 * DAY_MS, 'Jun 1, 2028'],
-])('formatRelativeTime shows an age of %i ms as %s', (ageMs, expectedText) => {
+])('formatElapsedTime shows an age of %i ms as %s', (ageMs, expectedText) => {
   const date = new Date(2028, 5, 1, 12);
-  expect(formatRelativeTime(date.toISOString(), date.getTime() + ageMs)).toBe(expectedText);
+  expect(formatElapsedTime(date.toISOString(), date.getTime() + ageMs)).toBe(expectedText);
 });

@@ -65,7 +65,7 @@ export function formatDateTime(timestamp: string): string {
 }
 
 /** "just now", "42 min ago", "3 hr ago", "2 days ago"; the date after a week. */
-export function formatRelativeTime(timestamp: string, nowMs: number): string {
+export function formatElapsedTime(timestamp: string, nowMs: number): string {
   const minutes = Math.floor((nowMs - Date.parse(timestamp)) / 60_000);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
@@ -76,7 +76,7 @@ export function formatRelativeTime(timestamp: string, nowMs: number): string {
 }
 
 /** "840 KB", "12.5 MB", "3.1 GB", in the decimal units that phones show. */
-export function formatBytes(byteCount: number): string {
+export function formatByteCount(byteCount: number): string {
   if (byteCount < 999_500) return `${Math.round(byteCount / 1e3)} KB`;
   return byteCount < 999_950_000
     ? `${(byteCount / 1e6).toFixed(1)} MB`

@@ -12,7 +12,7 @@ import type {
   SpecialNeedsCategory,
   StructureType,
   Utility,
-} from '../enums';
+} from '../enumValues';
 
 export const ROLE_LABELS: Record<Role, string> = {
   assessor: 'Assessor',

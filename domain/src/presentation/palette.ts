@@ -1,4 +1,4 @@
-import type { Designation } from '../enums';
+import type { Designation } from '../enumValues';
 
 /** Colors shared by the phone, the dashboard, the hosted pages and the reports. */
 export interface Palette {

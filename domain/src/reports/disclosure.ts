@@ -1,5 +1,5 @@
 import { OVERSIGHT_ROLES } from '../api/routeDefinition';
-import type { Role } from '../enums';
+import type { Role } from '../enumValues';
 import type { FormSectionId } from '../form/formSections';
 
 /** The restricted fields that an exported file holds. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
 import { assessmentFiltersSchema } from '../assessments/assessmentFilters';
-import { ROLES } from '../enums';
+import { ROLES } from '../enumValues';
 import { cursorSchema, idParamsSchema, queryBooleanSchema, timestampSchema } from '../primitives';
 import { timeZoneSchema } from './timeZone';
 

@@ -5,7 +5,7 @@ import {
   INSURANCE_ANSWERS,
   PUBLIC_ASSISTANCE_CATEGORIES,
   STRUCTURE_TYPES,
-} from '../enums';
+} from '../enumValues';
 import { idSchema, timestampSchema } from '../primitives';
 
 /** An outbuilding is not a home. */

@@ -6,7 +6,7 @@ import {
   type Designation,
   type HazardType,
   type InsuranceAnswer,
-} from '../enums';
+} from '../enumValues';
 import { formatPublicAssistanceCategory } from '../form/fieldDisplay';
 import { formatDate } from '../presentation/format';
 import {

@@ -6,7 +6,7 @@ import {
   type AssessmentStatus,
   type HazardType,
   type InsuranceAnswer,
-} from '../enums';
+} from '../enumValues';
 import {
   HOME_TYPES,
   OCCUPANCIES,

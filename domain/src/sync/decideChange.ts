@@ -2,7 +2,7 @@ import { createEmptyFields } from '../assessments/assessmentFields';
 import type { Review } from '../assessments/assessmentRoutes';
 import type { Assessment } from '../assessments/assessmentSchemas';
 import { REVIEW_RULES } from '../assessments/statusRules';
-import type { ExclusionReason } from '../enums';
+import type { ExclusionReason } from '../enumValues';
 import {
   createConflict,
   createRefusal,

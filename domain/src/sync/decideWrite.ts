@@ -3,7 +3,7 @@ import { clampValue } from '../arithmetic';
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { normalizeFields } from '../assessments/normalizeFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
-import type { AssessmentStatus } from '../enums';
+import type { AssessmentStatus } from '../enumValues';
 import { LIMITS } from '../limits';
 import type { Photo } from '../photos/photoSchemas';
 import {

@@ -4,7 +4,7 @@ import { municipalitySchema } from '../accounts/municipalityRoutes';
 import { deviceReportSchema } from '../accounts/userRoutes';
 import type { RouteCatalog } from '../api/routeDefinition';
 import { assessmentSchema, teamAssessmentSchema } from '../assessments/assessmentSchemas';
-import { ROLES } from '../enums';
+import { ROLES } from '../enumValues';
 import { cursorSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
 
 /** The Socket.IO event that tells a client to pull. It has no payload. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getErrorMessage, isAppError } from '../store/appError';
-import { EmptyState, ErrorState, Skeleton } from './ui';
+import { EmptyState, ErrorState, SkeletonCards } from './ui';
 
 export interface QueryState {
   isLoading: boolean;
@@ -19,7 +19,7 @@ export function QueryFallback({
   query: { isLoading, error, refetch },
   children,
 }: QueryFallbackProps): ReactNode {
-  if (isLoading) return <Skeleton />;
+  if (isLoading) return <SkeletonCards />;
   if (isAppError(error) && error.code === 'offline') {
     return (
       <EmptyState

@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { DeviceServices } from '../services/DeviceServices';
 import { createDatabase, type ChangeListener, type Database } from './Database';
 import { migrateDatabase } from './migrateDatabase';
-import { MIGRATIONS } from './migrations';
+import { SCHEMA_MIGRATIONS } from './migrations';
 
 const ENCRYPTION_KEY_BYTES = 32;
 
@@ -45,7 +45,7 @@ export async function openUserDatabase(
   try {
     for (const pragma of CONNECTION_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
     const database = createDatabase(connection, onChange);
-    await migrateDatabase(database, MIGRATIONS);
+    await migrateDatabase(database, SCHEMA_MIGRATIONS);
     return database;
   } catch (error) {
     await connection.close();

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ConnectionState } from '../services/NetworkService';
+import type { ConnectionState } from '../services/DeviceNetwork';
 import { useServices } from './useRuntime';
 
 /** The connection as the system reports it, or `null` until it is known. It needs no session. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useToast } from '../components/ui';
-import type { LocationFix } from '../services/LocationService';
+import type { LocationFix } from '../services/Geolocator';
 import { readCurrentLocation } from '../usecases/readCurrentLocation';
 import { useServices } from './useRuntime';
 

@@ -3,7 +3,7 @@ import { LaunchScreen } from '../screens/session/LaunchScreen';
 import { SignInScreen } from '../screens/session/SignInScreen';
 import { StorageErrorScreen } from '../screens/session/StorageErrorScreen';
 import { useSessionState } from '../store/hooks';
-import { RootNavigator } from './RootNavigator';
+import { StackNavigator } from './StackNavigator';
 
 export function SessionRouter(): ReactNode {
   const session = useSessionState();
@@ -15,6 +15,6 @@ export function SessionRouter(): ReactNode {
     case 'signed_out':
       return <SignInScreen wasRevoked={session.wasRevoked} />;
     case 'signed_in':
-      return <RootNavigator key={session.user.id} />;
+      return <StackNavigator key={session.user.id} />;
   }
 }

@@ -9,11 +9,11 @@ import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useSession } from '../store/hooks';
 import { SIZES } from '../theme';
-import type { TabParamList } from '../types/navigation';
+import type { MainTabParamList } from '../types/navigation';
 import { renderScreenLayout } from './renderScreenLayout';
 import { useLicenseRedirect } from './useLicenseRedirect';
 
-const Tab = createBottomTabNavigator<TabParamList>();
+const Tab = createBottomTabNavigator<MainTabParamList>();
 
 const TAB_ICONS = {
   Home: 'home',
@@ -21,7 +21,7 @@ const TAB_ICONS = {
   Map: 'map',
   Admin: 'people',
   Settings: 'settings',
-} as const satisfies Record<keyof TabParamList, string>;
+} as const satisfies Record<keyof MainTabParamList, string>;
 
 export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();

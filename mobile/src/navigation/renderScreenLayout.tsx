@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { RenderErrorBoundary } from '../components/RenderErrorBoundary';
 
 interface ScreenLayoutProps {
   route: { name: string };
@@ -13,11 +13,11 @@ export function renderScreenLayout({
   children,
 }: ScreenLayoutProps): ReactElement {
   return (
-    <ErrorBoundary
+    <RenderErrorBoundary
       screenName={route.name}
       onGoBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
     >
       {children}
-    </ErrorBoundary>
+    </RenderErrorBoundary>
   );
 }

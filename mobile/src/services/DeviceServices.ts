@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { CameraService } from './CameraService';
+import type { DeviceCamera } from './DeviceCamera';
 import type { Clock } from './Clock';
 import type { DeviceInfo } from './DeviceInfo';
 import type { ErrorReporter } from './ErrorReporter';
@@ -9,8 +9,8 @@ import type { ImageResizer } from './ImageResizer';
 import type { ImageViewProps } from './ImageView';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LifecycleService } from './LifecycleService';
-import type { LocationService } from './LocationService';
-import type { NetworkService } from './NetworkService';
+import type { Geolocator } from './Geolocator';
+import type { DeviceNetwork } from './DeviceNetwork';
 import type { PhotoPicker } from './PhotoPicker';
 import type { SharingService } from './SharingService';
 import type { SignInBrowser } from './SignInBrowser';
@@ -23,14 +23,14 @@ export interface DeviceServices {
   keychain: KeyValueStore;
   preferences: KeyValueStore;
   files: FileService;
-  location: LocationService;
-  camera: CameraService;
+  location: Geolocator;
+  camera: DeviceCamera;
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   ImageView: ComponentType<ImageViewProps>;
   /** `null` in a build without a Google Maps key. */
   TileMapView: ComponentType<TileMapViewProps> | null;
-  network: NetworkService;
+  network: DeviceNetwork;
   lifecycle: LifecycleService;
   signInBrowser: SignInBrowser;
   sharing: SharingService;

@@ -1,4 +1,4 @@
-import type { AppConfig } from '../config/AppConfig';
+import type { RuntimeConfig } from '../config/RuntimeConfig';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { SessionManager } from '../usecases/SessionManager';
 import type { AppStore } from './createStore';
@@ -8,7 +8,7 @@ export interface AppRuntime {
   store: AppStore;
   sessions: SessionManager;
   services: DeviceServices;
-  config: AppConfig;
+  config: RuntimeConfig;
   /** Loads the preferences and the session, without a network request. A repeat does nothing. */
   restoreState(): Promise<void>;
   /** Restores the state and starts the sync triggers. */

@@ -1,5 +1,5 @@
 import { NetworkError, REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
-import type { ConnectionState } from '../services/NetworkService';
+import type { ConnectionState } from '../services/DeviceNetwork';
 import type { SyncContext } from './SyncContext';
 
 /** For a batch or a page of records: about 500 KB at 33 kbit/s. */
@@ -8,7 +8,7 @@ const CONNECTION_CHECK_TIMEOUT_MS = 5_000;
 
 /** Every step of a cycle has a timeout, so that a call which never settles cannot block sync. */
 export interface CycleContext extends SyncContext {
-  /** Aborts `signal` and rejects with `NetworkError` after `timeoutMs`, or when the engine stops. */
+  /** Aborts `signal` and rejects with `NetworkError` after `timeoutMs`, or when the runner stops. */
   runStep<Result>(
     step: (signal: AbortSignal) => Promise<Result>,
     timeoutMs: number,

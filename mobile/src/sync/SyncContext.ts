@@ -1,4 +1,4 @@
-import type { ApiClient, RequestOptions } from '@aftermark/api-client';
+import type { AftermarkClient, RequestOptions } from '@aftermark/api-client';
 import type { Session } from '@aftermark/domain';
 import type { Database } from '../database/Database';
 import type { DeviceServices } from '../services/DeviceServices';
@@ -8,7 +8,7 @@ import type { Preferences } from '../types/preferences';
 export interface SyncContext {
   services: DeviceServices;
   database: Database;
-  api: ApiClient;
+  api: AftermarkClient;
   /** The bearer token, for requests that do not go through `api`, such as an image source. */
   token: string;
   getSession(): Session;

@@ -14,7 +14,7 @@ import {
   type QueuedPhoto,
   type UploadConditions,
 } from '../repositories/photoUploadRepository';
-import type { ConnectionState } from '../services/NetworkService';
+import type { ConnectionState } from '../services/DeviceNetwork';
 import type { UploadFailureReason } from '../types/photos';
 import type { Preferences } from '../types/preferences';
 import type { CycleContext } from './CycleContext';

@@ -5,11 +5,11 @@ import {
   type AssessmentStatus,
   type User,
 } from '@aftermark/domain';
-import type { LocalAssessment, SyncMetadata } from '../types/assessments';
+import type { LocalAssessment, LocalMetadata } from '../types/assessments';
 import { getTimestamp } from '../utils/getTimestamp';
 import type { SyncContext } from './SyncContext';
 
-const SYNCED_METADATA: Omit<SyncMetadata, 'isOwn'> = {
+const SYNCED_METADATA: Omit<LocalMetadata, 'isOwn'> = {
   syncState: 'synced',
   mutationId: null,
   previousMutationIds: [],

@@ -1,3 +1,3 @@
-export * from './ThemeContext';
+export * from './AppThemeContext';
 export * from './themes';
 export * from './tokens';

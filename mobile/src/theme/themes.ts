@@ -10,13 +10,13 @@ export interface ToneColors {
   border: string;
 }
 
-export interface Theme {
+export interface AppTheme {
   isDark: boolean;
   colors: Palette & typeof FIXED_COLORS & { translucentAccent: string };
   tones: Record<Tone, ToneColors>;
 }
 
-export type ColorName = keyof Theme['colors'];
+export type ColorName = keyof AppTheme['colors'];
 
 const FIXED_COLORS = {
   white: '#FFFFFF',
@@ -35,7 +35,7 @@ function mixColors(baseColor: string, overlayColor: string, ratio: number): stri
   return `#${channels.join('')}`;
 }
 
-function createTheme(palette: Palette, isDark: boolean): Theme {
+function createTheme(palette: Palette, isDark: boolean): AppTheme {
   const createTone = (solid: string): ToneColors => ({
     solid,
     text: mixColors(solid, palette.text, 0.1),

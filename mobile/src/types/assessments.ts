@@ -15,7 +15,7 @@ export interface Refusal {
 }
 
 /** What the phone stores about a record in addition to the server's fields. */
-export interface SyncMetadata {
+export interface LocalMetadata {
   /** Whether the signed-in user created the record. */
   isOwn: boolean;
   /** `local`: edited and not queued. A pull overwrites only a `synced` record. */
@@ -35,7 +35,7 @@ export interface SyncMetadata {
 }
 
 /** `version` is the server version that the record was edited from. Photos have their own table. */
-export interface LocalAssessment extends Omit<Assessment, 'photos' | 'receivedAt'>, SyncMetadata {
+export interface LocalAssessment extends Omit<Assessment, 'photos' | 'receivedAt'>, LocalMetadata {
   /** `null` until the server has acknowledged the record. */
   receivedAt: string | null;
 }

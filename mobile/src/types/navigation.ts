@@ -3,7 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabParamList = {
+export type MainTabParamList = {
   /** With `submittedAssessmentId`, Home offers "Next property" and "Another unit here". */
   Home: { submittedAssessmentId?: string } | undefined;
   Review: undefined;
@@ -13,7 +13,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   LicenseRequired: undefined;
   IncidentPicker: undefined;
   /** Edits `assessmentId`; otherwise starts a record, with the location of `template` if set. */
@@ -50,8 +50,8 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
   Name
 >;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
+export type TabScreenProps<Name extends keyof MainTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<MainTabParamList, Name>,
   RootScreenProps<'Tabs'>
 >;
 

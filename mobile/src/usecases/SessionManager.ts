@@ -1,5 +1,5 @@
-import { createApiClient, type ApiClient } from '@aftermark/api-client';
-import type { AppConfig } from '../config/AppConfig';
+import { createApiClient, type AftermarkClient } from '@aftermark/api-client';
+import type { RuntimeConfig } from '../config/RuntimeConfig';
 import type { ChangeListener } from '../database/Database';
 import { openUserDatabase } from '../database/openUserDatabase';
 import {
@@ -12,7 +12,7 @@ import type { Unsubscribe } from '../services/common';
 import type { DeviceServices } from '../services/DeviceServices';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
 import type { SyncContext } from '../sync/SyncContext';
-import { createSyncEngine } from '../sync/SyncEngine';
+import { createSyncRunner } from '../sync/SyncRunner';
 import type { Preferences } from '../types/preferences';
 import type { SessionState } from '../types/session';
 import type { SyncStatus } from '../types/sync';
@@ -36,7 +36,7 @@ export interface SessionManager {
 
 interface SessionManagerOptions {
   services: DeviceServices;
-  config: AppConfig;
+  config: RuntimeConfig;
   getPreferences(): Preferences;
   onSessionChange(state: SessionState): void;
   onSyncStatusChange(status: SyncStatus): void;
@@ -53,7 +53,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   let areTriggersEnabled = false;
   let stopTriggers: Unsubscribe | null = null;
 
-  function createClient(token: string | null): ApiClient {
+  function createClient(token: string | null): AftermarkClient {
     return createApiClient({
       baseUrl: config.serverUrl,
       getToken: () => token,
@@ -95,7 +95,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       },
     };
     try {
-      const sync = await createSyncEngine(syncContext, handleSyncStatus);
+      const sync = await createSyncRunner(syncContext, handleSyncStatus);
       return { ...syncContext, sync, enqueuePhotoImport: createSerialQueue() };
     } catch (error) {
       await database.close();

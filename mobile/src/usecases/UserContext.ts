@@ -1,10 +1,10 @@
 import type { SyncContext } from '../sync/SyncContext';
-import type { SyncEngine } from '../sync/SyncEngine';
+import type { SyncRunner } from '../sync/SyncRunner';
 import type { SerialQueue } from '../utils/createSerialQueue';
 
 /** The first parameter of every use case. */
 export interface UserContext extends SyncContext {
-  sync: SyncEngine;
+  sync: SyncRunner;
   /** Runs imports one at a time. The database stays open for them when the session ends. */
   enqueuePhotoImport: SerialQueue;
 }

@@ -1,4 +1,4 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Credentials } from '../repositories/credentialRepository';
@@ -17,7 +17,7 @@ function computeCodeChallenge(codeVerifier: string): string {
 export async function authenticateUser(
   { ids, signInBrowser }: DeviceServices,
   serverUrl: string,
-  createClient: (token: string | null) => ApiClient,
+  createClient: (token: string | null) => AftermarkClient,
 ): Promise<Credentials | null> {
   const anonymousClient = createClient(null);
   // Without this request, an offline user would get the browser's error page, not the app's.

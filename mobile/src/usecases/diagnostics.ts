@@ -1,8 +1,8 @@
-import { formatBytes, formatDateTime, formatInteger } from '@aftermark/domain';
+import { formatByteCount, formatDateTime, formatInteger } from '@aftermark/domain';
 import { getSchemaVersion } from '../database/migrateDatabase';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { getDatabaseSizeBytes } from '../repositories/stateRepository';
-import type { ConnectionState } from '../services/NetworkService';
+import type { ConnectionState } from '../services/DeviceNetwork';
 import { getTimestamp } from '../utils/getTimestamp';
 import type { UserContext } from './UserContext';
 
@@ -44,8 +44,8 @@ export async function getDiagnostics(context: UserContext): Promise<DiagnosticEn
     'Not accepted': formatInteger(counts.refusalCount),
     Drafts: formatInteger(counts.draftCount),
     'Database version': formatInteger(await getSchemaVersion(database)),
-    'Database size': formatBytes(await getDatabaseSizeBytes(database)),
-    'Free storage': formatBytes(await services.files.getFreeSpaceBytes()),
+    'Database size': formatByteCount(await getDatabaseSizeBytes(database)),
+    'Free storage': formatByteCount(await services.files.getFreeSpaceBytes()),
   };
   return Object.entries(valuesByLabel).map(([label, value]) => ({ label, value }));
 }

@@ -1,19 +1,19 @@
 import { describe, expect, it, vi } from 'vitest';
 import type { Clock } from '../services/Clock';
 import type { PermissionStatus } from '../services/common';
-import type { LocationResult } from '../services/LocationService';
+import type { LocationReading } from '../services/Geolocator';
 import { readCurrentLocation } from './readCurrentLocation';
 
 const NOW_MS = 1_000_000;
 
-function createResult(ageMs: number): LocationResult {
+function createResult(ageMs: number): LocationReading {
   return {
     status: 'success',
     fix: { lat: 44, lng: -72, accuracyM: 5, timestampMs: NOW_MS - ageMs },
   };
 }
 
-function createServices(results: LocationResult[], permission: PermissionStatus = 'granted') {
+function createServices(results: LocationReading[], permission: PermissionStatus = 'granted') {
   return {
     clock: { getTimeMs: () => NOW_MS } as Clock,
     location: {

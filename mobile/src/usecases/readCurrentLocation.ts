@@ -1,5 +1,5 @@
 import type { DeviceServices } from '../services/DeviceServices';
-import type { LocationResult } from '../services/LocationService';
+import type { LocationReading } from '../services/Geolocator';
 
 /** An older fix may be the position of the previous house. */
 export const MAX_FIX_AGE_MS = 30_000;
@@ -9,7 +9,7 @@ const MAX_ATTEMPT_COUNT = 2;
 export async function readCurrentLocation(
   { location, clock }: Pick<DeviceServices, 'location' | 'clock'>,
   { canPrompt }: { canPrompt: boolean },
-): Promise<LocationResult> {
+): Promise<LocationReading> {
   const permission = await (canPrompt ? location.requestPermission() : location.getPermission());
   if (permission === 'denied') return { status: 'denied' };
   if (permission === 'undetermined') return { status: 'unavailable' };

@@ -17,7 +17,7 @@ import { ActionError } from '../types/errors';
 import type { UserContext } from './UserContext';
 
 const SHARED_FILE_DIRECTORY = 'shared';
-const MAXIMUM_FILE_NAME_LENGTH = 80;
+const MAX_FILE_NAME_LENGTH = 80;
 /** A sheet with 20 photos is a few megabytes. */
 const SHEET_TIMEOUT_MS = 120_000;
 
@@ -32,7 +32,7 @@ function toFileName(title: string): string {
       .normalize('NFD')
       .replace(/[\u0300-\u036f]/g, '')
       .match(/[a-z\d]+/gi) ?? [];
-  return words.join('-').slice(0, MAXIMUM_FILE_NAME_LENGTH);
+  return words.join('-').slice(0, MAX_FILE_NAME_LENGTH);
 }
 
 async function shareBytes(

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { SyncStatus, UnsentCounts } from '../types/sync';
-import { getSignOutWarning, getSyncBlocker, summarizeSync } from './syncSummary';
+import { getSignOutWarning, getBlockingFailure, summarizeSync } from './syncSummary';
 
 const NOW_MS = Date.parse('2027-07-10T12:42:00Z');
 const status: SyncStatus = {
@@ -56,10 +56,10 @@ describe('summarizeSync', () => {
   });
 });
 
-it('names an expired license before a missing connection as the sync blocker', () => {
-  expect(getSyncBlocker(status)).toBeNull();
-  expect(getSyncBlocker({ ...status, isOnline: false })).toBe('offline');
-  expect(getSyncBlocker({ ...status, isOnline: false, licenseState: 'expired' })).toBe(
+it('names an expired license before a missing connection as the blocking failure', () => {
+  expect(getBlockingFailure(status)).toBeNull();
+  expect(getBlockingFailure({ ...status, isOnline: false })).toBe('offline');
+  expect(getBlockingFailure({ ...status, isOnline: false, licenseState: 'expired' })).toBe(
     'license_expired',
   );
 });

@@ -1,4 +1,4 @@
-import { formatCount, formatInteger, formatRelativeTime } from '@aftermark/domain';
+import { formatCount, formatInteger, formatElapsedTime } from '@aftermark/domain';
 import type { SyncFailure, SyncStatus, UnsentCounts } from '../types/sync';
 
 export interface SyncSummary {
@@ -22,7 +22,7 @@ export function summarizeSync(
   nowMs: number,
 ): SyncSummary {
   const description = lastSyncAt
-    ? `Last synced ${formatRelativeTime(lastSyncAt, nowMs)}`
+    ? `Last synced ${formatElapsedTime(lastSyncAt, nowMs)}`
     : 'Not synced yet';
   const waitingTitle = `${formatInteger(waitingCount)} waiting to sync`;
   const attentionCount = conflictCount + refusalCount;
@@ -40,7 +40,7 @@ export function summarizeSync(
 }
 
 /** Why queued records have not been sent; `null` when nothing blocks them. */
-export function getSyncBlocker({
+export function getBlockingFailure({
   isOnline,
   licenseState,
   failure,

@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/assessmentWrites';
 import type { TestOrganization } from '../../../test/support/testServer';
 import { useTestServer } from '../../../test/support/useTestServer';
-import { createLogger } from '../logger';
+import { createLogger } from '../createLogger';
 
 // test/contract covers the rules that the server shares with the fake API.
 

@@ -20,7 +20,7 @@ import { useTestServer } from '../../../test/support/useTestServer';
 import { createCandidate } from './candidate';
 
 const STEP_COUNT = 80;
-const MAXIMUM_RECORD_COUNT = 18;
+const MAX_RECORD_COUNT = 18;
 const CENTER = { lat: 44.1, lng: -72.6 };
 const STREETS = [
   '12 Main St',
@@ -87,7 +87,7 @@ it.each([1, 2, 3, 4, 5, 6])(
     }
 
     async function sendRandomBatch(): Promise<void> {
-      const newCount = Math.min(getInteger(1, 3), MAXIMUM_RECORD_COUNT - recordsById.size);
+      const newCount = Math.min(getInteger(1, 3), MAX_RECORD_COUNT - recordsById.size);
       const writes = [
         ...Array.from({ length: newCount }, () => createWrite(organization, createRandomFields())),
         ...[...recordsById.values()]

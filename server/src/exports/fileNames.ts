@@ -1,5 +1,5 @@
 /** Leaves room for a suffix within the 255 bytes that file systems allow. */
-const MAXIMUM_NAME_BYTES = 120;
+const MAX_NAME_BYTES = 120;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** Reduces user text to one path segment that is valid on Windows, macOS and Linux. */
@@ -10,7 +10,7 @@ export function toFileName(text: string): string {
     .replace(/[^\p{L}\p{M}\p{N},'()&#-]+/gu, ' ')
     .replaceAll(' ,', ',')
     .replace(/^[^\p{L}\p{N}]+/u, '');
-  const { read } = new TextEncoder().encodeInto(words, new Uint8Array(MAXIMUM_NAME_BYTES));
+  const { read } = new TextEncoder().encodeInto(words, new Uint8Array(MAX_NAME_BYTES));
   const name = words.slice(0, read).trim() || 'Unnamed';
   return WINDOWS_DEVICE_NAME.test(name) ? `${name}_` : name;
 }

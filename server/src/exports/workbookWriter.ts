@@ -23,8 +23,8 @@ import {
 const CELLS_PER_TURN = 400;
 const HEADER_HEIGHT_PT = 32;
 /** Widths are in characters. */
-const MAXIMUM_COLUMN_WIDTH = 48;
-const MINIMUM_COLUMN_WIDTHS: Record<CellType, number> = {
+const MAX_COLUMN_WIDTH = 48;
+const MIN_COLUMN_WIDTHS: Record<CellType, number> = {
   text: 16,
   integer: 12,
   decimal: 13,
@@ -96,8 +96,8 @@ function widenColumns(
   columns.forEach(({ type }, index) => {
     const column = sheet.getColumn(index + 1);
     const textWidth = type === 'text' ? String(cells[index] ?? '').length + 2 : 0;
-    const width = Math.max(column.width ?? 0, MINIMUM_COLUMN_WIDTHS[type], textWidth);
-    column.width = Math.min(width, MAXIMUM_COLUMN_WIDTH);
+    const width = Math.max(column.width ?? 0, MIN_COLUMN_WIDTHS[type], textWidth);
+    column.width = Math.min(width, MAX_COLUMN_WIDTH);
   });
 }
 

@@ -6,7 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
 import { submitAssessment } from '../../../test/support/assessmentWrites';
 import { useTestServer } from '../../../test/support/useTestServer';
-import { createLogger } from '../logger';
+import { createLogger } from '../createLogger';
 
 const dashboardDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-dashboard-'));
 await mkdir(path.join(dashboardDirectory, 'assets'));

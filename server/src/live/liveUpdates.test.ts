@@ -5,7 +5,7 @@ import { submitAssessment } from '../../../test/support/assessmentWrites';
 import { queryDatabaseServer } from '../../../test/support/testDatabase';
 import { startTestServer, type TestOrganization } from '../../../test/support/testServer';
 import { useTestServer } from '../../../test/support/useTestServer';
-import { createLogger } from '../logger';
+import { createLogger } from '../createLogger';
 import { insertOrganization } from '../organizations/organizationQueries';
 
 const WAIT_OPTIONS = { timeout: 30_000 };

@@ -6,12 +6,12 @@ import { toHttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { attachPostgresAdapter } from './postgresAdapter';
 
-const MINIMUM_NOTIFICATION_INTERVAL_MS = 500;
+const MIN_NOTIFICATION_INTERVAL_MS = 500;
 /** Every notified client pulls, so this limits a large room to 50 pulls a second per instance. */
 const NOTIFICATION_INTERVAL_PER_CLIENT_MS = 20;
 const SESSION_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 /** A client sends nothing but its handshake. */
-const MAXIMUM_MESSAGE_BYTES = 4_096;
+const MAX_MESSAGE_BYTES = 4_096;
 
 export interface LiveUpdates extends Pick<ServerContext, 'notifyChanges'> {
   attachServer(httpServer: HttpServer): void;
@@ -31,7 +31,7 @@ export async function startLiveUpdates(
   const io = new Server({
     serveClient: false,
     transports: ['websocket'],
-    maxHttpBufferSize: MAXIMUM_MESSAGE_BYTES,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
   const adapterPool = await attachPostgresAdapter(io, context.settings.databaseUrl, context.logger);
 
@@ -58,7 +58,7 @@ export async function startLiveUpdates(
     getIntervalMs(roomName) {
       const clientCount = io.sockets.adapter.rooms.get(roomName)?.size ?? 0;
       return Math.max(
-        MINIMUM_NOTIFICATION_INTERVAL_MS,
+        MIN_NOTIFICATION_INTERVAL_MS,
         clientCount * NOTIFICATION_INTERVAL_PER_CLIENT_MS,
       );
     },

@@ -12,7 +12,7 @@ import {
 /** Polling finds retries, and the messages that the CLI queued. */
 const POLL_INTERVAL_MS = 2_000;
 const SMTP_TIMEOUT_MS = 20_000;
-const MAXIMUM_BACKOFF_SECONDS = 30;
+const MAX_BACKOFF_SECONDS = 30;
 /** A 5xx reply is retried too, since the operator may correct the relay or `SMTP_URL`. */
 const REFUSAL_BACKOFF_SECONDS = 15 * 60;
 
@@ -56,7 +56,7 @@ export function startMailSender({
       // A reply from the relay may quote the recipient, so only its code is logged.
       const reason = responseCode || message;
       logger.warn({ messageId: id, attemptCount, code, reason }, 'Mail delivery failed');
-      const backoffSeconds = Math.min(2 ** (attemptCount - 1), MAXIMUM_BACKOFF_SECONDS);
+      const backoffSeconds = Math.min(2 ** (attemptCount - 1), MAX_BACKOFF_SECONDS);
       return rescheduleMessage(
         pool,
         id,

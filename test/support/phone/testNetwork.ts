@@ -1,6 +1,6 @@
 import { connectLiveUpdates, type HttpAdapter } from '@aftermark/api-client';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import type { ConnectionState, NetworkService } from '../../../mobile/src/services/NetworkService';
+import type { ConnectionState, DeviceNetwork } from '../../../mobile/src/services/DeviceNetwork';
 
 export interface InterceptedRequest {
   /** Method and path without the query, such as "POST /assessments/batch". */
@@ -12,7 +12,7 @@ export interface InterceptedRequest {
 
 export type RequestInterceptor = (request: InterceptedRequest) => Promise<AxiosResponse>;
 
-export interface TestNetwork extends NetworkService {
+export interface TestNetwork extends DeviceNetwork {
   /** The route of each request that left the phone. */
   sentRoutes: string[];
   /** Handles each request while the phone is connected. */

@@ -3,7 +3,7 @@ import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { MatchList } from '../duplicates/MatchList';
 import { PositionMap } from '../map/PositionMap';
-import { PhotoGallery } from '../photos/PhotoGallery';
+import { RecordPhotos } from '../photos/RecordPhotos';
 import classes from './RecordDetail.module.css';
 import { RecordFields } from './RecordFields';
 import { RecordNotices } from './RecordNotices';
@@ -18,7 +18,7 @@ export function RecordDetail({ assessment }: { assessment: Assessment }): ReactN
       <RecordNotices assessment={assessment} />
       <div className={classes.columns}>
         <Stack>
-          <PhotoGallery assessment={assessment} />
+          <RecordPhotos assessment={assessment} />
           <Stack className="screen-only">
             <MatchList assessmentId={assessment.id} />
             <PositionMap assessments={[assessment]} />

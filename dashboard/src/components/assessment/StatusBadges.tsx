@@ -9,7 +9,7 @@ import {
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCopyOutline } from 'react-icons/io5';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '../../theme/mantineTheme';
 
 export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
   draft: 'mutedText',

@@ -1,7 +1,7 @@
 import { EXPORT_FORMATS, type ExportFormat } from '@aftermark/domain';
 import { Radio, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 import { FORMAT_DETAILS } from './exportFormats';
 import classes from './FormatField.module.css';
 

@@ -3,7 +3,7 @@ import { Center, Image, Text, type BoxProps } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoCloudUploadOutline, IoImageOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 
 interface PhotoImageProps extends BoxProps {
   photo: Photo | undefined;

@@ -15,7 +15,7 @@ import {
   IoContractOutline,
   IoExpandOutline,
 } from 'react-icons/io5';
-import { createSchemeVariables } from '../../theme/theme';
+import { createSchemeVariables } from '../../theme/mantineTheme';
 import { Dialog } from '../Dialog';
 import { PhotoImage } from './PhotoImage';
 import classes from './PhotoViewer.module.css';

@@ -1,4 +1,4 @@
-import type { ApiClient } from '@aftermark/api-client';
+import type { AftermarkClient } from '@aftermark/api-client';
 import type { Assessment, DuplicatePair } from '@aftermark/domain';
 
 /**
@@ -6,7 +6,7 @@ import type { Assessment, DuplicatePair } from '@aftermark/domain';
  * The matches are fetched because only the later record of a pair carries the duplicate flag.
  */
 export async function approveUnlessDuplicate(
-  client: ApiClient,
+  client: AftermarkClient,
   { id, version }: Assessment,
 ): Promise<DuplicatePair | null> {
   const { pairs } = await client.listAssessmentMatches({ params: { id } });

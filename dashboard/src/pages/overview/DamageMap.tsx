@@ -10,7 +10,7 @@ import { IoScanOutline } from 'react-icons/io5';
 import { BaseLayer } from '../../components/map/BaseLayer';
 import { fitBounds, MapFrame, useMapState } from '../../components/map/MapFrame';
 import { useBaseMap } from '../../components/map/useBaseMap';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 import { DamageLayer } from './DamageLayer';
 import classes from './DamageMap.module.css';
 

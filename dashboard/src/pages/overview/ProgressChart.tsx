@@ -2,7 +2,7 @@ import '@mantine/charts/styles.layer.css';
 import { formatInteger, type IncidentSummary } from '@aftermark/domain';
 import { CompositeChart, type CompositeChartSeries } from '@mantine/charts';
 import { useMemo, type ReactNode } from 'react';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 import { buildProgressSeries } from './buildProgressSeries';
 
 const SERIES: CompositeChartSeries[] = [

@@ -12,7 +12,7 @@ import { STATUS_TONES } from '../../components/assessment/StatusBadges';
 import { Panel } from '../../components/Panel';
 import { TextLink } from '../../components/TextLink';
 import { useAssessmentsUrl } from '../../hooks/usePageUrl';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '../../theme/mantineTheme';
 
 interface ShareRowProps {
   label: string;

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { StatCard } from '../../components/StatCard';
 import { TextLink } from '../../components/TextLink';
 import { useAssessmentsUrl } from '../../hooks/usePageUrl';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 import { formatCompactMoney } from './formatCompactMoney';
 import classes from './TotalCards.module.css';
 

@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { StatCard } from '../../components/StatCard';
 import { useAssessmentsUrl, type AssessmentListState } from '../../hooks/usePageUrl';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 import { formatCompactMoney } from '../overview/formatCompactMoney';
 import classes from '../overview/TotalCards.module.css';
 

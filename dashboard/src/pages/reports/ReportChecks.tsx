@@ -21,7 +21,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
 import { useAssessmentsUrl, usePageUrl } from '../../hooks/usePageUrl';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 
 const COLLAPSED_FINDING_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { ApiError, type ApiClient } from '@aftermark/api-client';
+import { ApiError, type AftermarkClient } from '@aftermark/api-client';
 import type { Assessment } from '@aftermark/domain';
 import { approveUnlessDuplicate } from '../../components/review/approveUnlessDuplicate';
 
@@ -13,7 +13,7 @@ export interface SelectionResult {
 
 /** Approves each record, except those that have changed or have an unresolved likely match. */
 export async function approveSelection(
-  client: ApiClient,
+  client: AftermarkClient,
   assessments: Assessment[],
 ): Promise<SelectionResult> {
   const approved: Assessment[] = [];

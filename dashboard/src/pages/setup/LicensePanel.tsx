@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IoShieldCheckmark } from 'react-icons/io5';
 import { Panel } from '../../components/Panel';
 import { useSession } from '../../session/SessionContext';
-import { getCssColor } from '../../theme/theme';
+import { getCssColor } from '../../theme/mantineTheme';
 
 export function LicensePanel(): ReactNode {
   const { organization } = useSession();

@@ -1,7 +1,7 @@
 import {
   describeUnsentWork,
   formatDateTime,
-  formatRelativeTime,
+  formatElapsedTime,
   MEMBER_STATUS_LABELS,
   ROLE_LABELS,
   type Device,
@@ -36,7 +36,7 @@ function PhoneList({ member, nowMs }: { member: Member; nowMs: number }): ReactN
         <Group key={device.id} gap="xxs">
           <Box w="11rem">
             <Text title={formatDateTime(device.lastSyncAt)}>
-              Synced {formatRelativeTime(device.lastSyncAt, nowMs)}
+              Synced {formatElapsedTime(device.lastSyncAt, nowMs)}
             </Text>
             <Text size="sm" c="dimmed">
               {device.model} · {device.appVersion}

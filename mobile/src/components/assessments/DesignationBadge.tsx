@@ -6,7 +6,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING, useTheme } from '../../theme';
+import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
 import { AppText, Row } from '../ui';
 
 interface DesignationBadgeProps {
@@ -17,7 +17,7 @@ interface DesignationBadgeProps {
 
 /** The color of a card's stripe. It is neutral for a draft without a designation. */
 export function useDesignationColor(designation: Designation | null): string {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return designation ? DESIGNATION_COLORS[designation].background : colors.inputBorder;
 }
 

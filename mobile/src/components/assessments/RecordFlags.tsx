@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Badge } from '../ui';
 
-/** Badges for what a reviewer should know at a glance. A neighbor never gets one. */
+/** The duplicate, special-needs and exclusion badges. A `neighbor` match has none. */
 export function RecordFlags({ assessment }: { assessment: LocalAssessment }): ReactNode {
   const duplicateLevel = getOpenDuplicateLevel(assessment);
   return (

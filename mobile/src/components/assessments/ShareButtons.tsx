@@ -5,7 +5,7 @@ import {
   useShareAssessmentListMutation,
   useSharePropertySheetMutation,
 } from '../../store/shareEndpoints';
-import { SIZES, useTheme } from '../../theme';
+import { SIZES, useAppTheme } from '../../theme';
 import type { ListShareRequest } from '../../usecases/shareAssessments';
 import { IconButton, useToast } from '../ui';
 
@@ -19,7 +19,7 @@ interface ShareButtonProps {
 }
 
 function ShareButton({ isLoading, onShare, ...buttonProps }: ShareButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const showToast = useToast();
 
   async function shareFile(): Promise<void> {

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useAddressPositionsQuery } from '../../store/addressEndpoints';
-import { BORDER_WIDTHS, OPACITIES, SIZES, useTheme } from '../../theme';
+import { BORDER_WIDTHS, OPACITIES, SIZES, useAppTheme } from '../../theme';
 import { getVisibleBounds, projectPosition, type MapProjection } from '../../utils/mapProjection';
 import { OVERSCAN_POINTS, type MapLayerProps } from './mapLayerProps';
 
@@ -15,7 +15,7 @@ function buildGridPath(projection: MapProjection): string {
   const { center, metersPerPoint, width, height } = projection;
   const spacing =
     2 ** Math.ceil(Math.log2(MIN_GRID_SPACING_POINTS * metersPerPoint)) / metersPerPoint;
-  // Lines pass through a whole degree, so that they move with the ground.
+  // Lines pass through a whole degree, so that they move with the map.
   const origin = projectPosition(projection, {
     lat: Math.round(center.lat),
     lng: Math.round(center.lng),
@@ -54,7 +54,7 @@ export const GridBackground = memo(function GridBackground({
   projection,
   accuracyCircle,
 }: Pick<MapLayerProps, 'projection' | 'accuracyCircle'>): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { data: addressPositions = [] } = useAddressPositionsQuery(
     getVisibleBounds(projection, OVERSCAN_POINTS),
   );

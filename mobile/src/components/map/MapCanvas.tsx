@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsOnline } from '../../store/hooks';
-import { BORDER_WIDTHS, createStylesHook, RADII, SPACING, useTheme } from '../../theme';
+import { BORDER_WIDTHS, createStylesHook, RADII, SPACING, useAppTheme } from '../../theme';
 import { zoomCamera } from '../../utils/mapProjection';
 import { AppText, Column, DoubleTapGuard, IconButton, Toolbar } from '../ui';
 import { GridMap } from './GridMap';
@@ -37,7 +37,7 @@ export function MapCanvas({
 }: MapCanvasProps): ReactNode {
   const { projection, setCamera, handleLayout } = controller;
   const { TileMapView } = useServices();
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useAppTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [hasTimedOut, setHasTimedOut] = useState(false);

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, useTheme } from '../../theme';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, useAppTheme } from '../../theme';
 import type { MapCluster } from '../../types/map';
 import { AppText, Icon } from '../ui';
 
@@ -35,13 +35,13 @@ export function DesignationPin({ designation }: { designation: Designation | nul
   );
 }
 
-/** The record count, in a ring that shows the share of each designation. */
+/** The record count, in a ring that shows the proportion of each designation. */
 export function ClusterPin({
   cluster: { recordCount, countByDesignation },
 }: {
   cluster: MapCluster;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const ring = {
     cx: CLUSTER_CENTER,
@@ -79,7 +79,7 @@ export function ClusterPin({
 
 /** The tip is at the middle of the bottom edge. */
 export function LocationPin(): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Svg width={SIZES.touchTarget} height={SIZES.touchTarget} viewBox="0 0 44 44">
       <Path

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import type { MapHandle, MapRegion, TileMapViewProps } from '../../services/TileMapView';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { fitRegion, getVisibleBounds, toRegion, type MapCamera } from '../../utils/mapProjection';
 import type { MapLayerProps } from './mapLayerProps';
 
@@ -11,7 +11,7 @@ interface TileMapProps extends MapLayerProps {
   onTimeout: () => void;
 }
 
-/** Keeps the native map, which has its own camera, in step with `projection`. */
+/** Keeps the native map, which has its own camera, synchronized with `projection`. */
 export function TileMap({
   TileMapView,
   projection,
@@ -19,7 +19,7 @@ export function TileMap({
   onTimeout,
   ...viewProps
 }: TileMapProps): ReactNode {
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
   const mapRef = useRef<MapHandle>(null);
   const nativeCamera = useRef<MapCamera>(projection);
   const [hasTiles, setHasTiles] = useState(false);

@@ -2,7 +2,7 @@ import { formatAddress, getPhotoPosition } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { useMovePhotosMutation, usePhotoDestinationsQuery } from '../../store/photoEndpoints';
 import type { LocalPhoto, PhotoDestination } from '../../types/photos';
-import { BottomSheet, ErrorState, Skeleton, useToast } from '../ui';
+import { BottomSheet, ErrorState, SkeletonCards, useToast } from '../ui';
 import { DestinationList } from './DestinationList';
 import { PhotoErrors } from './PhotoMessages';
 
@@ -32,7 +32,7 @@ export function MovePhotoSheet({ photo, incidentId, onCancel }: MovePhotoSheetPr
       onClose={onCancel}
     >
       <PhotoErrors error={move.error} />
-      {isLoading && <Skeleton cardCount={2} />}
+      {isLoading && <SkeletonCards cardCount={2} />}
       {isError && <ErrorState onRetry={refetch} />}
       {destinations && (
         <DestinationList

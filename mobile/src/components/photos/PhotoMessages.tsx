@@ -23,7 +23,7 @@ export function PhotoErrors({ error, rejections = [] }: PhotoErrorsProps): React
   ));
 }
 
-/** Appears when the "Wi-Fi only" setting holds back some of `photos`. */
+/** Appears when the "Wi-Fi only" setting defers some of `photos`. */
 export function WifiOnlyNotice({ photos }: { photos: readonly LocalPhoto[] }): ReactNode {
   const isWaitingForWifi = useIsWaitingForWifi();
   const [sendPhotosNow, { error, isLoading }] = useSendPhotosNowMutation();

@@ -1,4 +1,4 @@
-import { formatBytes, formatCount } from '@aftermark/domain';
+import { formatByteCount, formatCount } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/appError';
 import { useFreePhotoSpaceMutation, usePhotoStorageQuery } from '../../store/photoEndpoints';
@@ -23,7 +23,7 @@ export function PhotoStorageRow(): ReactNode {
         description={
           usage.photoCount === 0
             ? 'None on this phone'
-            : `${formatCount(usage.photoCount, 'photo')}, ${formatBytes(usage.totalBytes)} on this phone`
+            : `${formatCount(usage.photoCount, 'photo')}, ${formatByteCount(usage.totalBytes)} on this phone`
         }
       />
       {usage.uploadedBytes > 0 && (
@@ -37,7 +37,7 @@ export function PhotoStorageRow(): ReactNode {
       <ConfirmDialog
         isOpen={isConfirming}
         icon="cloud-done-outline"
-        title={`Free up ${formatBytes(usage.uploadedBytes)}?`}
+        title={`Free up ${formatByteCount(usage.uploadedBytes)}?`}
         message="Photos that the server has received are removed from this phone. You can still view them online. Unsent photos stay."
         confirmLabel="Remove uploaded photos"
         isLoading={isLoading}

@@ -23,7 +23,7 @@ const UPLOAD_INDICATORS: Record<UploadState, { icon: IconName; color: ColorName;
 
 interface PhotoTileProps {
   photo: AnnotatedPhoto;
-  /** Invites a caption instead of showing the upload state. */
+  /** Shows a caption prompt instead of the upload state. */
   isEditable?: boolean;
   isCover?: boolean;
   onPress: () => void;

@@ -21,7 +21,7 @@ import { PhotoThumbnail } from './PhotoThumbnail';
 
 const PAGE_SIZE = 10;
 
-function needsDecision({ photos }: PhotoBacklogGroup): boolean {
+function requiresUserAction({ photos }: PhotoBacklogGroup): boolean {
   return photos.some(photo => photo.isDetached || photo.uploadState === 'failed');
 }
 
@@ -90,8 +90,8 @@ export function PhotoUploadList(): ReactNode {
 
   const photos = groups.flatMap(group => group.photos);
   const sortedGroups = [
-    ...groups.filter(needsDecision),
-    ...groups.filter(group => !needsDecision(group)),
+    ...groups.filter(requiresUserAction),
+    ...groups.filter(group => !requiresUserAction(group)),
   ];
   return (
     <Column gap="md">

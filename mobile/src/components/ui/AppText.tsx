@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, useTheme, type ColorName } from '../../theme';
+import { TYPOGRAPHY, useAppTheme, type ColorName } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -18,7 +18,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTHS, RADII, SIZES, SPACING, useTheme, type Tone } from '../../theme';
+import { BORDER_WIDTHS, RADII, SIZES, SPACING, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -12,7 +12,7 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
-  const { text, background, border } = useTheme().tones[tone];
+  const { text, background, border } = useAppTheme().tones[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: background, borderColor: border }]}>
       {icon && <Icon name={icon} size="xs" style={{ color: text }} />}

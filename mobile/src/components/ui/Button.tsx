@@ -7,7 +7,7 @@ import {
   RADII,
   SIZES,
   SPACING,
-  useTheme,
+  useAppTheme,
   type ColorName,
 } from '../../theme';
 import { AppText } from './AppText';
@@ -47,7 +47,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const labelColor = LABEL_COLORS[variant];

@@ -1,7 +1,7 @@
 import glyphMap from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
-import { ICON_SIZES, useTheme, type ColorName } from '../../theme';
+import { ICON_SIZES, useAppTheme, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof glyphMap;
 
@@ -14,7 +14,7 @@ interface IconProps {
 
 /** Decorative: the enclosing control provides the accessible name. */
 export function Icon({ name, size = 'md', color = 'mutedText', style }: IconProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const fontSize = ICON_SIZES[size];
   return (
     <Text

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SIZES, useTheme, type Tone } from '../../theme';
+import { RADII, SIZES, useAppTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconCircleProps {
@@ -10,7 +10,7 @@ interface IconCircleProps {
 }
 
 export function IconCircle({ icon, tone = 'accent', isLarge }: IconCircleProps): ReactNode {
-  const { background, solid } = useTheme().tones[tone];
+  const { background, solid } = useAppTheme().tones[tone];
   const size = isLarge ? SIZES.illustration : SIZES.avatar;
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor: background }]}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme, type Tone } from '../../theme';
+import { useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -16,7 +16,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
-  const { solid, text, background } = useTheme().tones[tone];
+  const { solid, text, background } = useAppTheme().tones[tone];
   return (
     <Card
       role={tone === 'error' ? 'alert' : undefined}

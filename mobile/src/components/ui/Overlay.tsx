@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, RADII, SIZES, SPACING, useTheme, type Tone } from '../../theme';
+import { createStylesHook, RADII, SIZES, SPACING, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
@@ -38,7 +38,7 @@ function Overlay({
   onClose,
   children,
 }: OverlayProps & { placement: 'sheet' | 'dialog' }): ReactNode {
-  const { tones } = useTheme();
+  const { tones } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const queue = useContext(ModalQueueContext);

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, type ViewProps } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { DURATIONS_MS, SPACING } from '../../theme';
 
 export const HAS_NATIVE_ANIMATION_DRIVER = Platform.OS !== 'web';
 
 /** Slides its content up on mount, unless the system asks for reduced motion. */
 export function SlideIn({ style, ...viewProps }: ViewProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SPACING.xxl));
   useEffect(() => {
     const animation = Animated.timing(translateY, {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@aftermark/domain';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createStylesHook, SIZES, SPACING, TYPOGRAPHY, useTheme } from '../../theme';
+import { createStylesHook, SIZES, SPACING, TYPOGRAPHY, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Field, useInputFrameStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -39,7 +39,7 @@ function FramedInput({
   onBlur,
   ...inputProps
 }: FramedInputProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   const frameStyles = useInputFrameStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);

@@ -1,7 +1,7 @@
 import { formatInteger } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
-import { Card, ListRow, PageTitle, Section } from '../../components/ui';
+import { Card, ListRow, PageTitle, ScreenSection } from '../../components/ui';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../store/hooks';
 import { useIncidentsQuery, useMunicipalitiesQuery } from '../../store/referenceEndpoints';
@@ -17,7 +17,7 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
     <AdminScreenFrame>
       <PageTitle overline={organization.jurisdictionName} title="Administration" />
       <OrganizationCard />
-      <Section title="Manage">
+      <ScreenSection title="Manage">
         <Card onPress={() => navigation.navigate('Municipalities')}>
           <ListRow
             icon="business"
@@ -46,8 +46,8 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
             hasChevron
           />
         </Card>
-      </Section>
-      <Section title="On a computer">
+      </ScreenSection>
+      <ScreenSection title="On a computer">
         <Card>
           <ListRow
             icon="desktop-outline"
@@ -56,7 +56,7 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
             description={`Totals, reports and the address import are at ${serverUrl}/dashboard/`}
           />
         </Card>
-      </Section>
+      </ScreenSection>
     </AdminScreenFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Screen, ScreenHeader } from '../../components/ui';
+import { Screen, AppBar } from '../../components/ui';
 import { useSession } from '../../store/hooks';
 
 interface AdminScreenFrameProps extends Pick<
@@ -16,9 +16,7 @@ export function AdminScreenFrame({ title, ...screenProps }: AdminScreenFrameProp
     <Screen
       {...screenProps}
       header={
-        title !== undefined && (
-          <ScreenHeader title={title} subtitle={organization.jurisdictionName} />
-        )
+        title !== undefined && <AppBar title={title} subtitle={organization.jurisdictionName} />
       }
       offlineMessage="Offline. Changes here need a connection."
     />

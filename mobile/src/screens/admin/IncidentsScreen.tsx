@@ -4,12 +4,12 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Card, CardList, EmptyState } from '../../components/ui';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useIncidentsQuery } from '../../store/referenceEndpoints';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
 export function IncidentsScreen({ navigation }: RootScreenProps<'Incidents'>): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const query = useIncidentsQuery();
   const refreshProps = usePullToSync();
   return (

@@ -1,7 +1,7 @@
 import {
   describeUnsentWork,
   formatDate,
-  formatRelativeTime,
+  formatElapsedTime,
   getMemberStatus,
   MEMBER_STATUS_LABELS,
   ROLE_LABELS,
@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { Badge, Card, ListRow } from '../../components/ui';
 import { useSession } from '../../store/hooks';
-import { useTheme, type Tone } from '../../theme';
+import { useAppTheme, type Tone } from '../../theme';
 
 interface MemberCardProps {
   member: Member;
@@ -38,13 +38,13 @@ function describeActivity(member: Member, nowMs: number): string {
       : 'Resend the invitation for a new link';
   }
   const lastSync = lastDevice
-    ? `Last synced ${formatRelativeTime(lastDevice.lastSyncAt, nowMs)}`
+    ? `Last synced ${formatElapsedTime(lastDevice.lastSyncAt, nowMs)}`
     : 'No phone has synced yet';
   return `${email}\n${lastSync}`;
 }
 
 export function MemberCard({ member, nowMs, onPress }: MemberCardProps): ReactNode {
-  const { tones } = useTheme();
+  const { tones } = useAppTheme();
   const { user } = useSession();
   const status = getMemberStatus(member, nowMs);
   const tone = MEMBER_STATUS_TONES[status];

@@ -1,9 +1,4 @@
-import {
-  describeUnsentWork,
-  formatRelativeTime,
-  ROLE_LABELS,
-  type Member,
-} from '@aftermark/domain';
+import { describeUnsentWork, formatElapsedTime, ROLE_LABELS, type Member } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -68,7 +63,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
               icon="phone-portrait-outline"
               tone="neutral"
               title={device.model}
-              description={`Version ${device.appVersion} · Synced ${formatRelativeTime(device.lastSyncAt, nowMs)}\nUnsent: ${describeUnsentWork([device]) ?? 'nothing'}`}
+              description={`Version ${device.appVersion} · Synced ${formatElapsedTime(device.lastSyncAt, nowMs)}\nUnsent: ${describeUnsentWork([device]) ?? 'nothing'}`}
             />
           ))}
         </Card>

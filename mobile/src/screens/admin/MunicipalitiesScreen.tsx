@@ -11,13 +11,13 @@ import {
 } from '../../components/ui';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
 export function MunicipalitiesScreen({ navigation }: RootScreenProps<'Municipalities'>): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const query = useMunicipalitiesQuery();
   const refreshProps = usePullToSync();
   const [search, setSearch] = useState('');

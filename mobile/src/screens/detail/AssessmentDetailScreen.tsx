@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CorrectionNotices, ShareSheetButton, SyncStateBadge } from '../../components/assessments';
-import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Button, Notice, Screen, ScreenHeader } from '../../components/ui';
+import { Button, Notice, Screen, AppBar } from '../../components/ui';
 import { useAssessmentQuery, useTeamAssessmentQuery } from '../../store/assessmentEndpoints';
 import { useSession } from '../../store/hooks';
 import type { LocalAssessment } from '../../types/assessments';
@@ -40,7 +40,7 @@ function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode 
   );
   return (
     <Screen
-      header={<ScreenHeader title="Assessment" trailing={<ShareSheetButton {...params} />} />}
+      header={<AppBar title="Assessment" trailing={<ShareSheetButton {...params} />} />}
       footer={footer}
     >
       <RecordHeading record={assessment}>
@@ -54,7 +54,7 @@ function FullRecord({ assessment }: { assessment: LocalAssessment }): ReactNode 
         />
       )}
       <CorrectionNotices assessment={assessment} />
-      <PhotoGallery assessmentId={assessment.id} />
+      <PhotoStrip assessmentId={assessment.id} />
       <ContactCard contact={assessment} />
       <StatusHistory events={assessment.statusEvents} />
       <SectionCards assessment={assessment} sectionIds={SECTION_IDS} />
@@ -68,7 +68,7 @@ export function AssessmentDetailScreen({ route }: RootScreenProps<'AssessmentDet
   const summaryQuery = useTeamAssessmentQuery(assessmentId);
   if (recordQuery.data) return <FullRecord assessment={recordQuery.data} />;
   return (
-    <Screen header={<ScreenHeader title="Assessment" />}>
+    <Screen header={<AppBar title="Assessment" />}>
       {summaryQuery.data ? (
         <TeamSummary summary={summaryQuery.data} />
       ) : (

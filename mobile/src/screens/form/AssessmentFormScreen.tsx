@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ErrorState, Screen, ScreenHeader, Skeleton } from '../../components/ui';
+import { ErrorState, Screen, AppBar, SkeletonCards } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useServices } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../store/appError';
@@ -26,8 +26,12 @@ export function AssessmentFormScreen({
     return <AssessmentForm title={title} initialForm={initialForm} isAnotherUnit={isAnotherUnit} />;
   }
   return (
-    <Screen header={<ScreenHeader title={title} subtitle={incident?.name} />} offlineMessage={null}>
-      {error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : <Skeleton />}
+    <Screen header={<AppBar title={title} subtitle={incident?.name} />} offlineMessage={null}>
+      {error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      ) : (
+        <SkeletonCards />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function FormActions({ isReturned }: { isReturned: boolean }): ReactNode 
 
   async function saveAndClose(): Promise<void> {
     try {
-      await autosaver.save();
+      await autosaver.saveDraft();
       showToast(isReturned ? 'Changes saved on this phone' : 'Draft saved on this phone');
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {

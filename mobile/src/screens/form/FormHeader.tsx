@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Icon, IconButton, Notice, Row, ScreenHeader } from '../../components/ui';
+import { Badge, Icon, IconButton, Notice, Row, AppBar } from '../../components/ui';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useIncident } from '../../hooks/useReferenceData';
@@ -27,10 +27,10 @@ export function FormHeader({ title, isReturned }: FormHeaderProps): ReactNode {
   const { assessmentId, fields, autosaver } = useAssessmentForm();
   const autosave = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
   const incident = useIncident(fields.incidentId);
-  const openCamera = useOpenCamera(assessmentId, autosaver.save);
+  const openCamera = useOpenCamera(assessmentId, autosaver.saveDraft);
   return (
     <>
-      <ScreenHeader
+      <AppBar
         title={title}
         subtitle={incident?.name}
         trailing={

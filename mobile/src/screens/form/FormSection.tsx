@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { AppText, Button, Card, Column, Icon, Touchable } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
-import { createStylesHook, RADII, SIZES, SPACING, useTheme } from '../../theme';
+import { createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
 import { useAssessmentForm } from './FormContext';
 import { getAdjacentSectionId } from './useSectionNavigation';
 
@@ -33,7 +33,7 @@ const MARKER_COLORS = {
 } as const;
 
 function SectionMarker({ id, status }: { id: FormSectionId; status: SectionStatus }): ReactNode {
-  const backgroundColor = useTheme().colors[MARKER_COLORS[status]];
+  const backgroundColor = useAppTheme().colors[MARKER_COLORS[status]];
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.marker, { backgroundColor }]}>

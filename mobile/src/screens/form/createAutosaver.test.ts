@@ -15,7 +15,7 @@ describe('createAutosaver', () => {
     autosaver.requestSave();
     await vi.waitFor(() => expect(writtenTexts).toEqual(['a']));
     for (text of ['ab', 'abc']) autosaver.requestSave();
-    const lastSave = autosaver.save();
+    const lastSave = autosaver.saveDraft();
     expect(autosaver.getState()).toEqual({ status: 'untouched' });
 
     finishWrite();
@@ -27,18 +27,18 @@ describe('createAutosaver', () => {
   it('reports a failed write until a later one succeeds', async () => {
     const error = new Error('disk is full');
     const autosaver = createAutosaver(vi.fn().mockRejectedValueOnce(error), true);
-    await expect(autosaver.save()).rejects.toBe(error);
+    await expect(autosaver.saveDraft()).rejects.toBe(error);
     expect(autosaver.getState()).toEqual({ status: 'failed', error });
     expect(autosaver.hasUnsavedChanges()).toBe(true);
 
-    await autosaver.save();
+    await autosaver.saveDraft();
     expect(autosaver.hasUnsavedChanges()).toBe(false);
   });
 
   it('skips writes while stopped, and writes when resumed', async () => {
     const writeDraft = vi.fn();
     const autosaver = createAutosaver(writeDraft, true);
-    const queuedSave = autosaver.save();
+    const queuedSave = autosaver.saveDraft();
     autosaver.stop();
     await queuedSave;
     expect(writeDraft).not.toHaveBeenCalled();

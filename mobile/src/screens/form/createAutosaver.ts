@@ -5,8 +5,8 @@ export interface Autosaver {
   getState(): AutosaveState;
   subscribe(listener: () => void): () => void;
   /** Resolves once the current values are stored, and rejects when the write fails. */
-  save(): Promise<void>;
-  /** Like `save`, for a caller that does not wait. A failure appears in the state. */
+  saveDraft(): Promise<void>;
+  /** Like `saveDraft`, for a caller that does not wait. A failure appears in the state. */
   requestSave(): void;
   /** Whether the record is stored or a save was requested. */
   hasDraft(): boolean;
@@ -48,7 +48,7 @@ export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: bo
     setState({ status: 'saved' });
   }
 
-  function save(): Promise<void> {
+  function saveDraft(): Promise<void> {
     hasDraft = true;
     if (!queuedWrite) {
       queuedWrite = lastWrite.then(runWrite);
@@ -63,14 +63,14 @@ export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: bo
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    save,
-    requestSave: () => void save(),
+    saveDraft,
+    requestSave: () => void saveDraft(),
     hasDraft: () => hasDraft,
     hasUnsavedChanges: () => state.status === 'failed' && !isStopped,
     stop: () => setStopped(true),
     resume() {
       setStopped(false);
-      void save();
+      void saveDraft();
     },
   };
 }

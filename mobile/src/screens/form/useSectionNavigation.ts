@@ -6,12 +6,12 @@ import {
 } from '@aftermark/domain';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Dimensions, Keyboard, type ScrollView, type View } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { SPACING } from '../../theme';
 
 /** The screen's padding exceeds the gap between sections, and would show the edge of the one above. */
 const SCROLL_OFFSET = SPACING.lg - SPACING.md;
-/** The lowest position, as a share of the window's height, of the top of a section that opens. */
+/** The lowest position, as a fraction of the window's height, of the top of a section that opens. */
 const MAX_SECTION_TOP_RATIO = 0.3;
 /** The same for the bottom of an invalid field, where its message is. */
 const MAX_ERROR_BOTTOM_RATIO = 0.75;
@@ -54,7 +54,7 @@ export function useSectionNavigation(
   initialSectionId: FormSectionId | null,
   onSectionChange: () => void,
 ): SectionNavigation {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [anchors] = useState(() => new Map<AnchorKey, View | null>());

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { IncidentRow } from '../../components/incidents/IncidentRow';
 import { NoIncidentState } from '../../components/incidents/NoIncidentState';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Card, CardList, Screen, ScreenHeader } from '../../components/ui';
+import { Card, CardList, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useSession, useUpdatePreferences } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPicker'>): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { organization } = useSession();
   const { incident: activeIncident, openIncidents, ...query } = useActiveIncident();
   const updatePreferences = useUpdatePreferences();
@@ -24,7 +24,7 @@ export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPi
   return (
     <Screen
       layout="list"
-      header={<ScreenHeader title="Choose incident" subtitle={organization.jurisdictionName} />}
+      header={<AppBar title="Choose incident" subtitle={organization.jurisdictionName} />}
     >
       <CardList
         {...refreshProps}

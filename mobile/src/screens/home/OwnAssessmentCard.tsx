@@ -1,4 +1,4 @@
-import { formatPhotoDelivery, formatRelativeTime } from '@aftermark/domain';
+import { formatPhotoDelivery, formatElapsedTime } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
@@ -34,7 +34,7 @@ export function OwnAssessmentCard({ assessment, nowMs }: OwnAssessmentCardProps)
       assessment={assessment}
       details={[
         assessment.municipalityName,
-        formatRelativeTime(assessment.editedAt, nowMs),
+        formatElapsedTime(assessment.editedAt, nowMs),
         describeDelivery(assessment),
       ]}
       coverPhoto={assessment.coverPhoto}

@@ -27,8 +27,8 @@ import { MapLegend } from './MapLegend';
 
 const STREET_METERS_PER_POINT = 0.7;
 const CLUSTER_ZOOM_STEP = 4;
-/** The share of the view that the controls and the legend leave uncovered. */
-const UNCOVERED_SHARE = 0.7;
+/** The fraction of the view that the controls and the legend leave uncovered. */
+const UNCOVERED_FRACTION = 0.7;
 /** Markers this close overlap even at the closest zoom. */
 const INSEPARABLE_DISTANCE_M = SIZES.touchTarget * MIN_METERS_PER_POINT;
 
@@ -47,7 +47,7 @@ function fitExtent(extent: Bounds, size: Size): MapCamera {
   const { center, metersPerPoint } = fitRegion(toRegion(extent), size);
   return {
     center,
-    metersPerPoint: Math.max(metersPerPoint / UNCOVERED_SHARE, STREET_METERS_PER_POINT),
+    metersPerPoint: Math.max(metersPerPoint / UNCOVERED_FRACTION, STREET_METERS_PER_POINT),
   };
 }
 

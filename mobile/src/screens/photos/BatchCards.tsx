@@ -37,12 +37,12 @@ interface BatchGroupCardProps extends Pick<PhotoGridProps, 'onPhotoPress'> {
   onSelect: (isSelected: boolean) => void;
 }
 
-function getTimestamp({ takenAtMs }: PhotoSource): string | null {
+function getCaptureTime({ takenAtMs }: PhotoSource): string | null {
   return takenAtMs === null ? null : new Date(takenAtMs).toISOString();
 }
 
 export function describeSource(source: PhotoSource): string {
-  const timestamp = getTimestamp(source);
+  const timestamp = getCaptureTime(source);
   const parts = [
     source.fileName,
     timestamp ? formatDateTime(timestamp) : 'No time',
@@ -68,7 +68,7 @@ function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps): ReactNode {
   return (
     <Row isWrapping>
       {photos.map(photo => {
-        const timestamp = getTimestamp(photo.source);
+        const timestamp = getCaptureTime(photo.source);
         return (
           <Touchable
             key={photo.source.uri}
@@ -90,7 +90,7 @@ function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps): ReactNode {
 
 function listWarnings({ destination, photos }: BatchGroup, incidentStartDate: string): string[] {
   const notices = photos.flatMap(({ source }) => {
-    const takenAt = getTimestamp(source) ?? incidentStartDate;
+    const takenAt = getCaptureTime(source) ?? incidentStartDate;
     return getPhotoNotices(
       { lat: null, lng: null, ...source.position, takenAt },
       destination,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, Column, IconButton, Toolbar } from '../../components/ui';
-import { DARK_THEME, SIZES, SPACING, ThemeContext } from '../../theme';
+import { DARK_THEME, SIZES, SPACING, AppThemeContext } from '../../theme';
 
 interface DarkScreenProps {
   title: string;
@@ -23,7 +23,7 @@ export function DarkScreen({
 }: DarkScreenProps): ReactNode {
   const isFocused = useIsFocused();
   return (
-    <ThemeContext value={DARK_THEME}>
+    <AppThemeContext value={DARK_THEME}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.screen}>
         <Toolbar style={styles.header}>
@@ -40,7 +40,7 @@ export function DarkScreen({
         </Toolbar>
         {children}
       </SafeAreaView>
-    </ThemeContext>
+    </AppThemeContext>
   );
 }
 

@@ -10,8 +10,8 @@ import {
   ErrorState,
   Notice,
   Screen,
-  ScreenHeader,
-  Skeleton,
+  AppBar,
+  SkeletonCards,
 } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePhotoDestinationsQuery } from '../../store/photoEndpoints';
@@ -64,7 +64,7 @@ function BatchReview({
   if (isEmpty) {
     return (
       <Screen
-        header={<ScreenHeader title={TITLE} subtitle={incident.name} />}
+        header={<AppBar title={TITLE} subtitle={incident.name} />}
         footer={<Button {...pickButton} label="Choose photos" icon="images" />}
       >
         {errors}
@@ -97,7 +97,7 @@ function BatchReview({
   );
   return (
     <Screen
-      header={<ScreenHeader title={TITLE} subtitle={incident.name} trailing={addButton} />}
+      header={<AppBar title={TITLE} subtitle={incident.name} trailing={addButton} />}
       footer={attachButton}
       layout="list"
     >
@@ -147,8 +147,8 @@ export function MatchPhotosScreen(): ReactNode {
   const { data: records, isError, refetch } = usePhotoDestinationsQuery(incident?.id ?? skipToken);
   if (incident && records) return <BatchReview incident={incident} records={records} />;
   return (
-    <Screen header={<ScreenHeader title={TITLE} subtitle={incident?.name} />}>
-      {isError ? <ErrorState onRetry={refetch} /> : <Skeleton cardCount={3} />}
+    <Screen header={<AppBar title={TITLE} subtitle={incident?.name} />}>
+      {isError ? <ErrorState onRetry={refetch} /> : <SkeletonCards cardCount={3} />}
     </Screen>
   );
 }

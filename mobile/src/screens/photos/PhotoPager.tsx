@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/ui';
 import { HAS_NATIVE_ANIMATION_DRIVER } from '../../components/ui/SlideIn';
 import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
 import { usePanZoomGesture } from '../../hooks/usePanZoomGesture';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { DURATIONS_MS, SPACING } from '../../theme';
 import {
   clampValue,
@@ -67,7 +67,7 @@ export function PhotoPager({
   onIndexChange,
   onZoomChange,
 }: PhotoPagerProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [settleOffset] = useState(() => new Animated.Value(0));
   const pageWidth = size.width + SPACING.lg;
   const isSwipe = (change: Transform): boolean => zoom.scale === 1 && change.scale === 1;

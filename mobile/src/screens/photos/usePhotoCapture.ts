@@ -2,8 +2,8 @@ import { MAX_RELIABLE_ACCURACY_M } from '@aftermark/domain';
 import { useRef, useState, type RefObject } from 'react';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useServices } from '../../hooks/useRuntime';
-import type { CameraHandle } from '../../services/CameraService';
-import type { LocationFix } from '../../services/LocationService';
+import type { CameraHandle } from '../../services/DeviceCamera';
+import type { LocationFix } from '../../services/Geolocator';
 import {
   useAddCapturedPhotoMutation,
   useAddPickedPhotosMutation,

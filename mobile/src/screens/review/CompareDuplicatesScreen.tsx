@@ -1,17 +1,9 @@
 import { compareFields, formatAddress } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { DesignationBadge, FieldComparisonTable, StatusBadge } from '../../components/assessments';
-import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { QueryFallback } from '../../components/QueryFallback';
-import {
-  AppText,
-  Badge,
-  Column,
-  Row,
-  Screen,
-  ScreenHeader,
-  SectionTitle,
-} from '../../components/ui';
+import { AppText, Badge, Column, Row, Screen, AppBar, SectionTitle } from '../../components/ui';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import { useAssessmentQuery } from '../../store/assessmentEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
@@ -20,7 +12,7 @@ import { MissingRecordState } from '../detail/MissingRecordState';
 import { PairDecision, PairNotice, RECORD_TITLES, type RecordPair } from './PairDecision';
 import { describeSubmission, REVIEW_OFFLINE_MESSAGE } from './reviewText';
 
-const HEADER = <ScreenHeader title="Compare records" />;
+const HEADER = <AppBar title="Compare records" />;
 
 function RecordEvidence({ title, record }: { title: string; record: LocalAssessment }): ReactNode {
   return (
@@ -37,7 +29,7 @@ function RecordEvidence({ title, record }: { title: string; record: LocalAssessm
         <StatusBadge status={record.status} />
         {record.isCounted ? <Badge label="Counted" tone="accent" /> : <Badge label="Not counted" />}
       </Row>
-      <PhotoGallery assessmentId={record.id} />
+      <PhotoStrip assessmentId={record.id} />
     </Column>
   );
 }

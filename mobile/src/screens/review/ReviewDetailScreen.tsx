@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Button, Screen, ScreenHeader } from '../../components/ui';
+import { Button, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useAssessmentQuery } from '../../store/assessmentEndpoints';
 import { useLazyNextReviewQuery } from '../../store/nextReviewEndpoints';
@@ -40,18 +40,14 @@ function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode 
   return (
     <Screen
       header={
-        <ScreenHeader
-          title="Review"
-          subtitle={`By ${assessment.assessorName}`}
-          trailing={skipButton}
-        />
+        <AppBar title="Review" subtitle={`By ${assessment.assessorName}`} trailing={skipButton} />
       }
       footer={<ReviewActions assessment={assessment} onNext={onNext} />}
       offlineMessage={REVIEW_OFFLINE_MESSAGE}
     >
       <RecordHeading record={assessment} />
       <PreviousReviewNotice assessment={assessment} />
-      <PhotoGallery assessmentId={assessment.id} />
+      <PhotoStrip assessmentId={assessment.id} />
       <RecordWarnings assessment={assessment} />
       <MatchList assessmentId={assessment.id} />
       <SectionCards assessment={assessment} sectionIds={SECTION_IDS} />
@@ -87,7 +83,7 @@ export function ReviewDetailScreen({
     return <ReviewedRecord key={assessmentId} assessment={assessment} onNext={openNextRecord} />;
   }
   return (
-    <Screen header={<ScreenHeader title="Review" />} offlineMessage={REVIEW_OFFLINE_MESSAGE}>
+    <Screen header={<AppBar title="Review" />} offlineMessage={REVIEW_OFFLINE_MESSAGE}>
       <QueryFallback query={{ ...query, isLoading: assessment === undefined && !query.isError }}>
         <MissingRecordState action={{ label: 'Next assessment', onPress: openNextRecord }} />
       </QueryFallback>

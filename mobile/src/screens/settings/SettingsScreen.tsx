@@ -10,7 +10,7 @@ import {
   ListRow,
   PageTitle,
   Screen,
-  Section,
+  ScreenSection,
   SegmentedControl,
   type Option,
 } from '../../components/ui';
@@ -49,11 +49,11 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       </Card>
       <OrganizationCard />
 
-      <Section title="Sync">
+      <ScreenSection title="Sync">
         <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
         <Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={startSync} />
-      </Section>
-      <Section>
+      </ScreenSection>
+      <ScreenSection>
         <SegmentedControl
           label="Upload photos on"
           hint="Assessments are small and are always sent on any network."
@@ -61,16 +61,16 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           value={preferences.photoUpload}
           onChange={photoUpload => updatePreferences({ photoUpload })}
         />
-      </Section>
-      <Section>
+      </ScreenSection>
+      <ScreenSection>
         <SegmentedControl
           label="Theme"
           options={THEME_OPTIONS}
           value={preferences.theme}
           onChange={theme => updatePreferences({ theme })}
         />
-      </Section>
-      <Section title="This phone">
+      </ScreenSection>
+      <ScreenSection title="This phone">
         <StorageCard />
         <Card onPress={() => navigation.navigate('Diagnostics')}>
           <ListRow
@@ -80,13 +80,13 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             hasChevron
           />
         </Card>
-      </Section>
-      <Section>
+      </ScreenSection>
+      <ScreenSection>
         <SignOutButton />
         <AppText variant="caption" color="mutedText" isCentered>
           Aftermark {deviceInfo.appVersion} (build {deviceInfo.buildNumber})
         </AppText>
-      </Section>
+      </ScreenSection>
     </Screen>
   );
 }

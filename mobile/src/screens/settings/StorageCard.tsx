@@ -1,4 +1,4 @@
-import { formatBytes } from '@aftermark/domain';
+import { formatByteCount } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { PhotoStorageRow } from '../../components/photos/PhotoStorageRow';
 import { Card, Divider, ListRow } from '../../components/ui';
@@ -12,7 +12,9 @@ export function StorageCard(): ReactNode {
         icon="server"
         title="Assessments and addresses"
         description={
-          databaseBytes === undefined ? undefined : `${formatBytes(databaseBytes)} on this phone`
+          databaseBytes === undefined
+            ? undefined
+            : `${formatByteCount(databaseBytes)} on this phone`
         }
       />
       <Divider />

@@ -8,7 +8,7 @@ import {
   EmptyState,
   Notice,
   Screen,
-  ScreenHeader,
+  AppBar,
   useToast,
 } from '../../components/ui';
 import { getErrorMessage } from '../../store/appError';
@@ -46,7 +46,7 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
   const local = query.data;
   const server = local?.serverAssessment;
   const header = (
-    <ScreenHeader title="Choose a version" subtitle={local ? formatAddress(local) : undefined} />
+    <AppBar title="Choose a version" subtitle={local ? formatAddress(local) : undefined} />
   );
 
   async function applyChoice(choice: Choice): Promise<void> {

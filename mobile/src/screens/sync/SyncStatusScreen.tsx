@@ -12,7 +12,7 @@ import {
   EmptyState,
   Notice,
   Screen,
-  ScreenHeader,
+  AppBar,
   SectionTitle,
 } from '../../components/ui';
 import { useManualSync } from '../../hooks/useManualSync';
@@ -21,11 +21,11 @@ import { useSyncStatus } from '../../store/hooks';
 import { usePhotoBacklogQuery } from '../../store/photoEndpoints';
 import { useUnsentCountsQuery, useUnsentItemsQuery } from '../../store/syncEndpoints';
 import { SPACING } from '../../theme';
-import { getSyncBlocker, SYNC_FAILURE_MESSAGES } from '../../utils/syncSummary';
+import { getBlockingFailure, SYNC_FAILURE_MESSAGES } from '../../utils/syncSummary';
 import { UnsentItemCard } from './UnsentItemCard';
 
 export function SyncStatusScreen(): ReactNode {
-  const blocker = getSyncBlocker(useSyncStatus());
+  const blockingFailure = getBlockingFailure(useSyncStatus());
   const query = useUnsentItemsQuery();
   const draftCount = useUnsentCountsQuery().data?.draftCount ?? 0;
   const { data: photoBacklog } = usePhotoBacklogQuery();
@@ -34,10 +34,10 @@ export function SyncStatusScreen(): ReactNode {
   return (
     <Screen
       layout="list"
-      header={<ScreenHeader title="Sync status" />}
+      header={<AppBar title="Sync status" />}
       footer={
         <Button
-          label={blocker ? 'Retry' : 'Sync now'}
+          label={blockingFailure ? 'Retry' : 'Sync now'}
           icon="sync"
           isLoading={isSyncing}
           onPress={startSync}
@@ -50,11 +50,11 @@ export function SyncStatusScreen(): ReactNode {
           <>
             <SyncSummaryCard />
             <LicenseNotice />
-            {blocker && blocker !== 'license_expired' && (
+            {blockingFailure && blockingFailure !== 'license_expired' && (
               <Notice
-                tone={blocker === 'offline' ? 'neutral' : 'error'}
+                tone={blockingFailure === 'offline' ? 'neutral' : 'error'}
                 title="Why sync is waiting"
-                message={SYNC_FAILURE_MESSAGES[blocker]}
+                message={SYNC_FAILURE_MESSAGES[blockingFailure]}
               />
             )}
             {Boolean(query.data?.length) && <SectionTitle>Assessments</SectionTitle>}

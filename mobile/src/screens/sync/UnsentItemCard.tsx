@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { describeRefusal } from '../../components/assessments';
 import { Button, Card, ListRow, type IconName } from '../../components/ui';
-import { useTheme, type Tone } from '../../theme';
+import { useAppTheme, type Tone } from '../../theme';
 import type { UnsentItem, UnsentReason } from '../../types/sync';
 
 const REASON_ROWS: Record<UnsentReason, { icon: IconName; tone: Tone; description: string }> = {
@@ -41,7 +41,7 @@ const REASON_ROWS: Record<UnsentReason, { icon: IconName; tone: Tone; descriptio
 
 export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
   const navigation = useNavigation();
-  const { tones } = useTheme();
+  const { tones } = useAppTheme();
   const { id: assessmentId, reason, refusal } = item;
   const { icon, tone, description } = REASON_ROWS[reason];
   const opensDetail = reason !== 'conflict' && reason !== 'deletion';

@@ -4,16 +4,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import DeviceInfo from 'react-native-device-info';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceServices } from '../DeviceServices';
-import { createCameraService } from './cameraService';
+import { createDeviceCamera } from './deviceCamera';
 import { createErrorReporter } from './errorReporter';
 import { createFileService } from './fileService';
 import { GoogleMapView } from './GoogleMapView';
 import { createImageResizer } from './imageResizer';
 import { createKeychainStore } from './keychainStore';
 import { createLifecycleService } from './lifecycleService';
-import { createLocationService } from './locationService';
+import { createGeolocator } from './geolocator';
 import { NativeImageView } from './NativeImageView';
-import { createNetworkService } from './networkService';
+import { createDeviceNetwork } from './deviceNetwork';
 import { createPhotoPicker } from './photoPicker';
 import { createSharingService } from './sharingService';
 import { createSignInBrowser } from './signInBrowser';
@@ -35,13 +35,13 @@ export function createNativeServices({
     keychain: createKeychainStore(),
     preferences: AsyncStorage,
     files: createFileService(),
-    location: createLocationService(),
-    camera: createCameraService(),
+    location: createGeolocator(),
+    camera: createDeviceCamera(),
     photoPicker: createPhotoPicker(),
     imageResizer: createImageResizer(),
     ImageView: NativeImageView,
     TileMapView: hasGoogleMapsKey ? GoogleMapView : null,
-    network: createNetworkService(),
+    network: createDeviceNetwork(),
     lifecycle: createLifecycleService(),
     signInBrowser: createSignInBrowser(),
     sharing: createSharingService(),

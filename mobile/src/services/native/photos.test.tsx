@@ -6,14 +6,14 @@ import { Platform } from 'react-native';
 import { deviceModules } from '../../../../test/support/native/deviceModules';
 import { writeTemporaryFile } from '../../../../test/support/native/storageModules';
 import { cameraDevice, visionCamera } from '../../../../test/support/native/viewLibraries';
-import { createCameraService } from './cameraService';
+import { createDeviceCamera } from './deviceCamera';
 import { toFileUri } from './fileUris';
 import { createImageResizer } from './imageResizer';
 import { NativeImageView } from './NativeImageView';
 import { createPhotoPicker } from './photoPicker';
 
 describe('camera', () => {
-  const camera = createCameraService();
+  const camera = createDeviceCamera();
 
   test.each([
     { hasTorch: true, expectedTorchMode: 'on' },

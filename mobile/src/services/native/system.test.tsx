@@ -5,7 +5,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { deviceModules } from '../../../../test/support/native/deviceModules';
 import { mockSignInPage } from '../../../../test/support/native/mockSignInPage';
 import { createLifecycleService, registerHeadlessTask } from './lifecycleService';
-import { createNetworkService } from './networkService';
+import { createDeviceNetwork } from './deviceNetwork';
 import { createSharingService } from './sharingService';
 import { createSignInBrowser } from './signInBrowser';
 
@@ -58,7 +58,7 @@ describe('lifecycle', () => {
 
 describe('network', () => {
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected request'));
-  const network = createNetworkService();
+  const network = createDeviceNetwork();
   const { getCurrentState } = deviceModules.RNCNetInfo;
 
   test.each([

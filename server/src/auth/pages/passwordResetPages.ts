@@ -13,7 +13,7 @@ import { renderPage } from './renderPage';
 import { getSignInUrl, parseSignInTarget } from './signInTarget';
 
 /** Hides the time that storing a reset link takes, which would reveal who has an account. */
-const MINIMUM_RESPONSE_TIME_MS = 250;
+const MIN_RESPONSE_TIME_MS = 250;
 
 const resetRequestSchema = z.object({ email: accountEmailSchema });
 const passwordChangeSchema = z.object({ password: newPasswordSchema });
@@ -61,7 +61,7 @@ export function createPasswordResetPages(context: PageContext): Router {
 
     await Promise.all([
       requestPasswordReset(context, data.email),
-      setTimeout(MINIMUM_RESPONSE_TIME_MS),
+      setTimeout(MIN_RESPONSE_TIME_MS),
     ]);
     renderPage(response, 'resetLinkSent', { lifetime: TOKEN_LIFETIMES.password_reset, signInUrl });
   });

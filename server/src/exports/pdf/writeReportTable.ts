@@ -21,11 +21,11 @@ import {
 
 /** A table of up to this many rows is not split between pages. */
 const UNSPLIT_ROW_COUNT = 14;
-const MINIMUM_ROWS_BEFORE_SPLIT = 4;
-const MINIMUM_CONTENT_WIDTH = 26;
-const MAXIMUM_TEXT_WIDTH = 96;
+const MIN_ROWS_BEFORE_SPLIT = 4;
+const MIN_CONTENT_WIDTH = 26;
+const MAX_TEXT_WIDTH = 96;
 /** Spare width goes to the columns after the first, up to this much each; the first gets the rest. */
-const MAXIMUM_EXTRA_WIDTH = 18;
+const MAX_EXTRA_WIDTH = 18;
 
 function toCells(columns: TableColumn[], row: TableRow): Cell[] {
   return getRowColumns(columns, row).map((column, index) => {
@@ -40,10 +40,10 @@ function sizeColumns(writer: PdfWriter, columns: TableColumn[], rows: Cell[][]):
     const contentWidth = rows.reduce(
       (width, cells) =>
         Math.max(width, writer.measureText(cells[index]!.text, cells[index]!.style)),
-      Math.max(MINIMUM_CONTENT_WIDTH, writer.measureText(header, TEXT_STYLES.columnHeader)),
+      Math.max(MIN_CONTENT_WIDTH, writer.measureText(header, TEXT_STYLES.columnHeader)),
     );
     return (
-      Math.ceil(type === 'text' ? Math.min(contentWidth, MAXIMUM_TEXT_WIDTH) : contentWidth) +
+      Math.ceil(type === 'text' ? Math.min(contentWidth, MAX_TEXT_WIDTH) : contentWidth) +
       2 * CELL_PADDING_X
     );
   });
@@ -51,7 +51,7 @@ function sizeColumns(writer: PdfWriter, columns: TableColumn[], rows: Cell[][]):
     0,
     widths.reduce((rest, width) => rest - width, writer.width),
   );
-  const extraWidth = Math.min(MAXIMUM_EXTRA_WIDTH, spareWidth / columns.length);
+  const extraWidth = Math.min(MAX_EXTRA_WIDTH, spareWidth / columns.length);
   const firstExtraWidth = spareWidth - extraWidth * (columns.length - 1);
   return fitColumns(
     writer,
@@ -67,7 +67,7 @@ export function writeReportTable(writer: PdfWriter, table: ReportTable): void {
   const columns = sizeColumns(writer, table.columns, cellRows);
   const layouts = cellRows.map(cells => layOutRow(writer, columns, cells));
   const leadingRows =
-    layouts.length <= UNSPLIT_ROW_COUNT ? layouts : layouts.slice(0, MINIMUM_ROWS_BEFORE_SPLIT);
+    layouts.length <= UNSPLIT_ROW_COUNT ? layouts : layouts.slice(0, MIN_ROWS_BEFORE_SPLIT);
 
   writeHeading(
     writer,

@@ -1,5 +1,5 @@
 import {
-  formatBytes,
+  formatByteCount,
   formatCount,
   type AddressImportOptions,
   type AddressImportReport,
@@ -84,7 +84,7 @@ export function AddressFileForm({ file, storedCount, onClose }: AddressFileFormP
               <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
                 {file.name}
               </Text>
-              <Text c="dimmed">{formatBytes(file.size)}</Text>
+              <Text c="dimmed">{formatByteCount(file.size)}</Text>
             </div>
             <NativeSelect
               label="Encoding"

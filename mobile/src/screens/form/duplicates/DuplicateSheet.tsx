@@ -47,7 +47,7 @@ export function DuplicateSheet({
 }: DuplicateSheetProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const [isAskingForUnit, setIsAskingForUnit] = useState(false);
+  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const matches = [bestMatch, ...otherMatches];
   const hiddenCount = matches.length - MAX_CARD_COUNT;
   const isLikely = bestMatch.level === 'likely';
@@ -60,16 +60,16 @@ export function DuplicateSheet({
   }
 
   function confirmSeparate(): void {
-    if (bestMatch.reason === 'same_address') setIsAskingForUnit(true);
+    if (bestMatch.reason === 'same_address') setIsUnitSheetOpen(true);
     else onConfirmSeparate();
   }
 
-  if (isAskingForUnit) {
+  if (isUnitSheetOpen) {
     return (
       <UnitLabelSheet
         existingUnit={bestMatch.record.unit}
         onSubmit={onConfirmSeparate}
-        onClose={() => setIsAskingForUnit(false)}
+        onClose={() => setIsUnitSheetOpen(false)}
       />
     );
   }

@@ -24,13 +24,13 @@ export function LikelyDuplicateNotice(): ReactNode {
   );
   const match = matches?.find(({ level }) => level === 'likely');
   if (!match || street === null) return null;
-  const advice = match.reason === 'same_address' ? ' If this is another unit, fill in Unit.' : '';
+  const hint = match.reason === 'same_address' ? ' If this is another unit, fill in Unit.' : '';
   return (
     <Notice
       tone="warning"
       icon="copy"
       title="Already assessed"
-      message={describeMatch(match, clock.getTimeMs()) + advice}
+      message={describeMatch(match, clock.getTimeMs()) + hint}
       action={{
         label: 'View that record',
         icon: 'open-outline',

@@ -2,7 +2,7 @@ import {
   formatAddress,
   formatCount,
   formatDistance,
-  formatRelativeTime,
+  formatElapsedTime,
   type AddressPoint,
 } from '@aftermark/domain';
 import { Fragment, type ReactNode } from 'react';
@@ -25,7 +25,7 @@ function describeAddress({ assessment, units }: MarkedNearbyAddress, nowMs: numb
   if (assessment) {
     const verb = assessment.status === 'draft' ? 'Started' : 'Assessed';
     const assessor = assessment.isOwn ? 'you' : assessment.assessorName;
-    return `${verb} by ${assessor}, ${formatRelativeTime(assessment.assessedAt, nowMs)}`;
+    return `${verb} by ${assessor}, ${formatElapsedTime(assessment.assessedAt, nowMs)}`;
   }
   if (units.length === 0) return '';
   const assessedCount = units.filter(unit => unit.assessment).length;

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../../../hooks/useRuntime';
-import type { LocationFix, LocationResult } from '../../../services/LocationService';
+import type { LocationFix, LocationReading } from '../../../services/Geolocator';
 import { readCurrentLocation } from '../../../usecases/readCurrentLocation';
 
-export type DeviceLocationStatus = 'idle' | 'locating' | LocationResult['status'];
+export type DeviceLocationStatus = 'idle' | 'locating' | LocationReading['status'];
 
 export interface DeviceLocation {
   status: DeviceLocationStatus;
@@ -17,7 +17,7 @@ export function useDeviceLocation(onInitialFix: (fix: LocationFix) => void): Dev
   const [status, setStatus] = useState<DeviceLocationStatus>('idle');
   const isMounted = useRef(false);
 
-  const handleInitialResult = useEffectEvent((result: LocationResult) => {
+  const handleInitialResult = useEffectEvent((result: LocationReading) => {
     if (!isMounted.current) return;
     if (result.status === 'success') onInitialFix(result.fix);
     if (result.status === 'denied') setStatus('denied');

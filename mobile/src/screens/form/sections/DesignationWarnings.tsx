@@ -9,7 +9,7 @@ import { useLiveFields } from '../useLiveFields';
 export function DesignationWarnings(): ReactNode {
   const { changeValues } = useAssessmentForm();
   const fields = useLiveFields(['damagePercent', 'waterDepthInches']);
-  // The "5" on the way to "50" must not raise a warning.
+  // A partial input, such as the "5" of "50", must not raise a warning.
   const damagePercent = useDebouncedValue(fields.damagePercent, DURATIONS_MS.typingPause);
   const waterDepthInches = useDebouncedValue(fields.waterDepthInches, DURATIONS_MS.typingPause);
   return listDesignationWarnings({ ...fields, damagePercent, waterDepthInches }).map(

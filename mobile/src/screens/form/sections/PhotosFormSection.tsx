@@ -13,7 +13,7 @@ export function PhotosFormSection(): ReactNode {
       id="photos"
       summary={photos.length > 0 ? formatCount(photos.length, 'photo') : null}
     >
-      <PhotosSection assessmentId={assessmentId} ensureDraft={autosaver.save} />
+      <PhotosSection assessmentId={assessmentId} ensureDraft={autosaver.saveDraft} />
     </FormSection>
   );
 }

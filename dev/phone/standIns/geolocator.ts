@@ -1,12 +1,9 @@
 import type { Clock } from '../../../mobile/src/services/Clock';
-import type { LocationService } from '../../../mobile/src/services/LocationService';
+import type { Geolocator } from '../../../mobile/src/services/Geolocator';
 import type { PhoneControlStore } from '../phoneControls';
 import { createPermissionMethods } from './permission';
 
-export function createLocationService(
-  controlStore: PhoneControlStore,
-  clock: Clock,
-): LocationService {
+export function createGeolocator(controlStore: PhoneControlStore, clock: Clock): Geolocator {
   return {
     ...createPermissionMethods(controlStore, 'locationPermission'),
     getCurrentLocation: async () => {

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import type { CameraService, CameraViewProps } from '../../../mobile/src/services/CameraService';
+import type { DeviceCamera, CameraViewProps } from '../../../mobile/src/services/DeviceCamera';
 import { CONTROL_API_PATH } from '../../devPaths';
 import type { PhoneControlStore } from '../phoneControls';
 import { encodeJpeg } from './encodeJpeg';
@@ -19,10 +19,10 @@ function captureFrame(image: HTMLImageElement): Promise<Blob> {
 }
 
 /** A camera that points at the next sample photo after each shot. */
-export function createCameraService(
+export function createDeviceCamera(
   controlStore: PhoneControlStore,
   files: BrowserFileService,
-): CameraService {
+): DeviceCamera {
   let shotCount = 0;
 
   function CameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps): ReactElement {

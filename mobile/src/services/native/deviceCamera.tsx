@@ -7,7 +7,7 @@ import {
   VisionCamera,
   type CameraRef,
 } from 'react-native-vision-camera';
-import type { CameraService, CameraViewProps } from '../CameraService';
+import type { DeviceCamera, CameraViewProps } from '../DeviceCamera';
 import type { PermissionStatus } from '../common';
 import { toFileUri } from './fileUris';
 
@@ -59,7 +59,7 @@ function CameraView({ ref, isActive, isTorchOn, onReady, onError }: CameraViewPr
   );
 }
 
-export function createCameraService(): CameraService {
+export function createDeviceCamera(): DeviceCamera {
   return {
     CameraView,
     getPermission: async () => PERMISSION_STATUSES[VisionCamera.cameraPermissionStatus],

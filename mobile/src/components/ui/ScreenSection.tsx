@@ -5,7 +5,13 @@ import { Column } from './Layout';
 import { SectionTitle } from './SectionTitle';
 
 /** A group of a screen's content, set apart from the content above it. */
-export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+export function ScreenSection({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Column gap="sm" style={styles.section}>
       {title ? <SectionTitle>{title}</SectionTitle> : null}

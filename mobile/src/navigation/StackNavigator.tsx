@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { IncidentFormScreen } from '../screens/admin/IncidentFormScreen';
 import { IncidentsScreen } from '../screens/admin/IncidentsScreen';
 import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen';
@@ -23,18 +23,18 @@ import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { CompareDuplicatesScreen } from '../screens/review/CompareDuplicatesScreen';
 import { ReviewDetailScreen } from '../screens/review/ReviewDetailScreen';
 import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen';
-import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
+import { DeviceDiagnosticsScreen } from '../screens/settings/DeviceDiagnosticsScreen';
 import { ConflictScreen } from '../screens/sync/ConflictScreen';
 import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { useSession } from '../store/hooks';
-import { useTheme, type Theme } from '../theme';
+import { useAppTheme, type AppTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+function createNavigationTheme({ colors, isDark }: AppTheme): NavigationTheme {
   const { accent, page, card, text, border, error } = colors;
   return {
     ...DefaultTheme,
@@ -43,10 +43,10 @@ function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
   };
 }
 
-export function RootNavigator(): ReactNode {
-  const theme = useTheme();
+export function StackNavigator(): ReactNode {
+  const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const { role } = useSession().user;
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
@@ -68,7 +68,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="AssessmentDetail" component={AssessmentDetailScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
-        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Diagnostics" component={DeviceDiagnosticsScreen} />
         {role !== 'assessor' && (
           <>
             <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />

@@ -6,13 +6,13 @@ import {
   emitLocationFix,
   getPermissionStatus,
 } from '../../../../test/support/native/deviceModules';
-import { createLocationService, FIX_TIMEOUT_MS, REFINEMENT_TIMEOUT_MS } from './locationService';
+import { createGeolocator, FIX_TIMEOUT_MS, REFINEMENT_TIMEOUT_MS } from './geolocator';
 
 jest.useFakeTimers();
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 const { startObserving, stopObserving } = deviceModules.RNCGeolocation;
-const location = createLocationService();
+const location = createGeolocator();
 
 function emitError(code: number): void {
   DeviceEventEmitter.emit('geolocationError', { ...ERROR_CODES, code });

@@ -1,5 +1,5 @@
 /** Build settings, handed in by the entry point. */
-export interface AppConfig {
+export interface RuntimeConfig {
   /** Origin of the Aftermark server, without a trailing slash. */
   serverUrl: string;
 }

@@ -16,6 +16,6 @@ export function ReducedMotionProvider({ children }: { children: ReactNode }): Re
   return <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>;
 }
 
-export function useReducedMotion(): boolean {
+export function useIsMotionReduced(): boolean {
   return useContext(ReducedMotionContext);
 }

@@ -6,14 +6,14 @@ import {
   Divider,
   Notice,
   Screen,
-  ScreenHeader,
+  AppBar,
   useToast,
   ValueRow,
 } from '../../components/ui';
 import { getErrorMessage } from '../../store/appError';
 import { useDiagnosticsQuery, useShareDiagnosticsMutation } from '../../store/syncEndpoints';
 
-export function DiagnosticsScreen(): ReactNode {
+export function DeviceDiagnosticsScreen(): ReactNode {
   const showToast = useToast();
   const query = useDiagnosticsQuery();
   const [shareDiagnostics, { isLoading }] = useShareDiagnosticsMutation();
@@ -25,7 +25,7 @@ export function DiagnosticsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title="Diagnostics" />}
+      header={<AppBar title="Diagnostics" />}
       footer={
         <Button
           label="Share diagnostics"

@@ -1,20 +1,20 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
+import { DARK_THEME, LIGHT_THEME, type AppTheme } from './themes';
 
-export const ThemeContext = createContext(LIGHT_THEME);
+export const AppThemeContext = createContext(LIGHT_THEME);
 
-export function useTheme(): Theme {
-  return useContext(ThemeContext);
+export function useAppTheme(): AppTheme {
+  return useContext(AppThemeContext);
 }
 
 /** Returns a hook that gives the style sheet of the current theme. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
-  createStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+  createStyles: (theme: AppTheme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const lightStyles = StyleSheet.create<Styles>(createStyles(LIGHT_THEME));
   const darkStyles = StyleSheet.create<Styles>(createStyles(DARK_THEME));
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return useAppTheme().isDark ? darkStyles : lightStyles;
   };
 }

@@ -8,7 +8,7 @@ export interface ConnectionState {
   isMetered: boolean;
 }
 
-export interface NetworkService {
+export interface DeviceNetwork {
   getConnectionState(): Promise<ConnectionState>;
   subscribeToConnection(listener: (state: ConnectionState) => void): Unsubscribe;
   /** The axios adapter of every API request; `undefined` selects the platform's default. */

@@ -5,17 +5,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, SPACING } from '../../theme';
-import { AppText, Card, ErrorState, Icon, Row, Skeleton } from '../ui';
+import { AppText, Card, ErrorState, Icon, Row, SkeletonCards } from '../ui';
 import { FailedUploadNotice } from './FailedUploadNotice';
 import { WifiOnlyNotice } from './PhotoMessages';
 import { PhotoTile } from './PhotoTile';
 
-export function PhotoGallery({ assessmentId }: { assessmentId: string }): ReactNode {
+export function PhotoStrip({ assessmentId }: { assessmentId: string }): ReactNode {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { assessment, photos, isLoading, isError, refetch } = useAssessmentPhotos(assessmentId);
   if (isError) return <ErrorState title="The photos could not be loaded" onRetry={refetch} />;
-  if (isLoading) return <Skeleton cardCount={1} />;
+  if (isLoading) return <SkeletonCards cardCount={1} />;
 
   const counts = countPhotos(photos);
   const summary = (

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { usePreferences } from '../store/hooks';
-import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../theme';
+import { DARK_THEME, LIGHT_THEME, AppThemeContext } from '../theme';
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { theme } = usePreferences();
   const systemScheme = useColorScheme();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
@@ -12,9 +12,9 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme), [theme]);
 
   return (
-    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+    <AppThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </ThemeContext>
+    </AppThemeContext>
   );
 }

@@ -6,13 +6,13 @@ export interface LocationFix extends Position {
   timestampMs: number;
 }
 
-export type LocationResult =
+export type LocationReading =
   { status: 'success'; fix: LocationFix } | { status: 'denied' | 'unavailable' | 'timeout' };
 
-export interface LocationService {
+export interface Geolocator {
   /** Never shows a prompt. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Concurrent calls share one request to the operating system. */
-  getCurrentLocation(): Promise<LocationResult>;
+  getCurrentLocation(): Promise<LocationReading>;
 }

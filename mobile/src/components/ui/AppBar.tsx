@@ -8,7 +8,7 @@ import { Column, Row } from './Layout';
 import { Toolbar } from './Toolbar';
 import { Touchable } from './Touchable';
 
-interface ScreenHeaderProps {
+interface AppBarProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
@@ -23,7 +23,7 @@ interface PageTitleProps {
 }
 
 /** The bar of a stack screen, with its back button. */
-export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps): ReactNode {
+export function AppBar({ title, subtitle, trailing }: AppBarProps): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   return (

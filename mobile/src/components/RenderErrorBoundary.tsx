@@ -2,13 +2,13 @@ import { Component, type ReactNode } from 'react';
 import { useServices } from '../hooks/useRuntime';
 import { Button, ErrorState, Screen } from './ui';
 
-interface ErrorBoundaryProps {
+interface RenderErrorBoundaryProps {
   screenName: string;
   onGoBack?: () => void;
   children: ReactNode;
 }
 
-interface RenderErrorHandlerProps extends Omit<ErrorBoundaryProps, 'screenName'> {
+interface RenderErrorHandlerProps extends Omit<RenderErrorBoundaryProps, 'screenName'> {
   onError: (error: unknown) => void;
 }
 
@@ -40,7 +40,10 @@ class RenderErrorHandler extends Component<RenderErrorHandlerProps, { hasError: 
 }
 
 /** Confines a render error to one screen and reports it. */
-export function ErrorBoundary({ screenName, ...handlerProps }: ErrorBoundaryProps): ReactNode {
+export function RenderErrorBoundary({
+  screenName,
+  ...handlerProps
+}: RenderErrorBoundaryProps): ReactNode {
   const { errorReporter } = useServices();
   return (
     <RenderErrorHandler

@@ -1,7 +1,7 @@
 import { connectLiveUpdates } from '@aftermark/api-client';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import type { ConnectionState, NetworkService } from '../NetworkService';
+import type { ConnectionState, DeviceNetwork } from '../DeviceNetwork';
 
 function toConnectionState({ type, isConnected, details }: NetInfoState): ConnectionState {
   return {
@@ -12,7 +12,7 @@ function toConnectionState({ type, isConnected, details }: NetInfoState): Connec
   };
 }
 
-export function createNetworkService(): NetworkService {
+export function createDeviceNetwork(): DeviceNetwork {
   // By default NetInfo polls a Google URL to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {

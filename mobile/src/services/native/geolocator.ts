@@ -3,7 +3,7 @@ import Geolocation, { type GeolocationResponse } from '@react-native-community/g
 import { Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import { checkMultiple, PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
-import type { LocationResult, LocationService } from '../LocationService';
+import type { LocationReading, Geolocator } from '../Geolocator';
 
 /** Without a network, a GPS receiver needs about this long for its first fix. */
 export const FIX_TIMEOUT_MS = 30_000;
@@ -27,9 +27,9 @@ const LOCATION_PERMISSIONS =
  * `getCurrentPosition` is unsuitable: on iOS it returns the system's cached fix of any age, and on
  * Android's fused provider it ignores `timeout` and cannot be canceled.
  */
-function waitForFix(): Promise<LocationResult> {
+function waitForFix(): Promise<LocationReading> {
   return new Promise(resolve => {
-    let result: LocationResult = { status: 'timeout' };
+    let result: LocationReading = { status: 'timeout' };
     let timer = setTimeout(finishWatch, FIX_TIMEOUT_MS);
 
     function finishWatch(): void {
@@ -63,18 +63,18 @@ function waitForFix(): Promise<LocationResult> {
   });
 }
 
-async function readLocation(): Promise<LocationResult> {
+async function readLocation(): Promise<LocationReading> {
   return (await isLocationEnabled()) ? waitForFix() : { status: 'unavailable' };
 }
 
-export function createLocationService(): LocationService {
+export function createGeolocator(): Geolocator {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: false,
     // The library uses Android's own provider on a phone without Google Play services.
     locationProvider: 'playServices',
   });
-  let pendingRequest: Promise<LocationResult> | null = null;
+  let pendingRequest: Promise<LocationReading> | null = null;
 
   return {
     async getPermission() {

@@ -5,17 +5,17 @@ import { LIGHT_PALETTE } from '@aftermark/domain';
 import { MantineProvider, stylesToString } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
-import { createSchemeVariables, resolveCssVariables, THEME } from './theme';
+import { createSchemeVariables, resolveCssVariables, MANTINE_THEME } from './mantineTheme';
 
 const PRINT_STYLES = stylesToString({
   selector: 'html:root[data-mantine-color-scheme]',
   styles: createSchemeVariables(LIGHT_PALETTE),
 });
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function DashboardThemeProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <MantineProvider
-      theme={THEME}
+      theme={MANTINE_THEME}
       cssVariablesResolver={resolveCssVariables}
       defaultColorScheme="auto"
     >

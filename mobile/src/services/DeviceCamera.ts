@@ -14,7 +14,7 @@ export interface CameraViewProps {
   onError: (error: Error) => void;
 }
 
-export interface CameraService {
+export interface DeviceCamera {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** The preview of the back camera. It fills its parent. */

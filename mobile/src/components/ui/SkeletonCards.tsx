@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { createStylesHook, DURATIONS_MS, OPACITIES, RADII, SIZES, SPACING } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
@@ -9,9 +9,9 @@ import { HAS_NATIVE_ANIMATION_DRIVER } from './SlideIn';
 const LINE_WIDTHS = ['70%', '50%', '35%'] as const;
 
 /** Placeholder cards for content that is loading. */
-export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+export function SkeletonCards({ cardCount = 3 }: { cardCount?: number }): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { connectLiveUpdates, type HttpAdapter } from '@aftermark/api-client';
 import axios, { AxiosError } from 'axios';
 import type { Unsubscribe } from '../../../mobile/src/services/common';
-import type { ConnectionState, NetworkService } from '../../../mobile/src/services/NetworkService';
+import type { ConnectionState, DeviceNetwork } from '../../../mobile/src/services/DeviceNetwork';
 import type { PhoneControls, PhoneControlStore } from '../phoneControls';
 
 const DROP_INTERVAL = 3;
@@ -48,7 +48,7 @@ function createHttpAdapter({ getControls }: PhoneControlStore): HttpAdapter {
   };
 }
 
-export function createNetworkService(controlStore: PhoneControlStore): NetworkService {
+export function createDeviceNetwork(controlStore: PhoneControlStore): DeviceNetwork {
   const { getControls, subscribeToControls } = controlStore;
 
   function subscribeToNetworkMode(listener: () => void): Unsubscribe {

@@ -90,7 +90,7 @@ const GRAY_SHADES = ['inset', 'inset', 'border', 'border', 'inputBorder', 'input
 // prettier-ignore
 const DARK_SHADES = ['text', 'text', 'mutedText', 'inputBorder', 'border', 'inset', 'card', 'page', 'page', 'page'] as const;
 
-export const THEME = createTheme({
+export const MANTINE_THEME = createTheme({
   primaryColor: 'accent',
   black: LIGHT_PALETTE.text,
   colors: {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Panel } from '../Panel';
 import { PhotoGrid } from './PhotoGrid';
 
-export function PhotoGallery({ assessment }: { assessment: Assessment }): ReactNode {
+export function RecordPhotos({ assessment }: { assessment: Assessment }): ReactNode {
   const photoCounts = countPhotos(assessment.photos);
   return (
     <Panel
