@@ -2,9 +2,10 @@ import { replacePlaces } from '../../server/src/places/placeQueries';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { addIncident, addMunicipality, openAdminList } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { getButton, getTextField, openNewAssessment } from './support/form';
+import { getTextField, openNewAssessment } from './support/form';
 import { dragPointer } from './support/gestures';
 import { confirmAction, disconnectPhone, getHeading, syncFromSettings } from './support/home';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 
 test('acceptance check 10: an added municipality reaches the dropdown, and a deactivated one leaves it', async ({

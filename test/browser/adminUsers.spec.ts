@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { inviteUser, openAdminList } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { getButton, getTextField } from './support/form';
+import { getTextField } from './support/form';
 import { confirmAction, disconnectPhone, getHeading } from './support/home';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 
 test('an invitation refuses an invalid or repeated address, and can be resent and revoked', async ({

@@ -8,7 +8,6 @@ import {
   expectHome,
   fillSection,
   getAssessmentCard,
-  getButton,
   getSectionHeader,
   getTextField,
   getVisibleText,
@@ -19,6 +18,7 @@ import {
   takePhotos,
 } from './support/form';
 import { confirmAction, disconnectPhone, getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 import { startRenderTracking, takeRenderedSections } from './support/renderTracking';
 import { DEVICE_POSITION, test } from './support/street';

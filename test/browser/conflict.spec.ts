@@ -5,11 +5,11 @@ import { expect, test as base } from './support/fixtures';
 import {
   chooseStructure,
   getAssessmentCard,
-  getButton,
   getVisibleText,
   submitAssessmentForm,
 } from './support/form';
 import { confirmAction, disconnectPhone, getHeading, getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 
 const STREET = '112 Orchard Ave';

@@ -7,7 +7,6 @@ import {
   chooseStructure,
   expectHome,
   getAssessmentCard,
-  getButton,
   getTextField,
   getVisibleText,
   openNewAssessment,
@@ -16,6 +15,7 @@ import {
   tapSubmit,
 } from './support/form';
 import { confirmAction, disconnectPhone, getHeading } from './support/home';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 import { test } from './support/street';
 

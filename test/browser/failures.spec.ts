@@ -4,7 +4,6 @@ import {
   expectHome,
   fillSection,
   getAssessmentCard,
-  getButton,
   getSection,
   getSectionHeader,
   getVisibleText,
@@ -12,6 +11,7 @@ import {
   submitAssessmentForm,
 } from './support/form';
 import { getHeading, getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 import { signIn } from './support/phone';
 import { test } from './support/street';
 

@@ -6,7 +6,6 @@ import {
   chooseStructure,
   fillSection,
   getAssessmentCard,
-  getButton,
   getSection,
   getSectionHeader,
   getTextField,
@@ -17,6 +16,7 @@ import {
   submitAssessmentForm,
   tapSubmit,
 } from './support/form';
+import { getButton } from './support/locators';
 import { test } from './support/street';
 
 test('acceptance check 5: Submit without a designation is blocked and highlights Structure', async ({

@@ -1,8 +1,9 @@
 import { createWrite, sendReview, sendWrites, submitAssessment } from '../support/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getAssessmentCard, getButton, getVisibleText } from './support/form';
+import { getAssessmentCard, getVisibleText } from './support/form';
 import { getHeading } from './support/home';
+import { getButton } from './support/locators';
 
 test('Home counts, filters, searches and pages the assessor’s records', async ({
   organization,

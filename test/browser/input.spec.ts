@@ -4,7 +4,6 @@ import { fetchAssessment, submitAssessment } from '../support/assessmentWrites';
 import {
   fillSection,
   getAssessmentCard,
-  getButton,
   getSectionHeader,
   openNewAssessment,
   startAssessment,
@@ -12,6 +11,7 @@ import {
 } from './support/form';
 import { dragPointer } from './support/gestures';
 import { getHeading } from './support/home';
+import { getButton } from './support/locators';
 import { test } from './support/street';
 
 /** Every later tap counts as the second of a double tap, however slow the machine is. */

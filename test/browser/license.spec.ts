@@ -1,17 +1,16 @@
+import { DAY_MS } from '@aftermark/domain';
 import { updateLicense } from '../../server/src/organizations/organizationQueries';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
   getAssessmentCard,
-  getButton,
   getVisibleText,
   startAssessment,
   submitAssessmentForm,
 } from './support/form';
 import { disconnectPhone, getHeading, getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 import { openTab, setControls, signIn } from './support/phone';
-
-const DAY_MS = 86_400_000;
 
 test('acceptance check 9: an expired license disables New assessment and keeps local records', async ({
   server,

@@ -6,7 +6,6 @@ import {
   chooseAddress,
   chooseStructure,
   getAssessmentCard,
-  getButton,
   getSectionHeader,
   getTextField,
   getVisibleText,
@@ -15,6 +14,7 @@ import {
 } from './support/form';
 import { dragPointer } from './support/gestures';
 import { disconnectPhone } from './support/home';
+import { getButton } from './support/locators';
 import { setControls, signIn } from './support/phone';
 import { DEVICE_POSITION, test } from './support/street';
 
@@ -84,7 +84,6 @@ test('moving the pin keeps typed text, and typing suggests addresses', async ({
   const suggestion = phone.getByRole('radiogroup', { name: 'Suggestions' }).getByRole('radio');
   await expect(suggestion).toContainText('54 Canal St');
 
-  await getPin(phone, DEVICE_POSITION).hover();
   await dragPointer(getPin(phone, DEVICE_POSITION), 60, 0);
   await expect(nearestAddress).toContainText('60 Canal St');
   await expect(getTextField(phone, 'Street address')).toHaveValue('54 can');

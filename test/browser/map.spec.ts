@@ -2,8 +2,9 @@ import { getDistanceM, offsetPosition } from '@aftermark/domain';
 import { createWrite, sendWrite, submitAssessment } from '../support/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText, openNewAssessment } from './support/form';
+import { getVisibleText, openNewAssessment } from './support/form';
 import { dragPointer } from './support/gestures';
+import { getButton } from './support/locators';
 import { openTab, setControls } from './support/phone';
 
 const CENTER = { lat: 44.26, lng: -72.57 };
@@ -81,12 +82,7 @@ test('a mini-map that was panned away from its pin offers to show it', async ({
   const phone = await openPhone(organization.assessor, CENTER);
   await openNewAssessment(phone);
   const pin = phone.getByRole('img', { name: 'Pin at 44.26000, -72.57000' });
-  await pin.hover();
-  const { x, y } = (await pin.boundingBox())!;
-  await phone.mouse.move(x - 120, y + 40);
-  await phone.mouse.down();
-  await phone.mouse.move(x + 160, y + 40, { steps: 20 });
-  await phone.mouse.up();
+  await dragPointer(pin, 280, 0, { startOffsetX: -140 });
   await expect(pin).not.toBeInViewport();
   await getButton(phone, 'Show pin').click();
   await expect(pin).toBeInViewport();

@@ -1,4 +1,4 @@
-import { offsetPosition } from '@aftermark/domain';
+import { MINUTE_MS, offsetPosition } from '@aftermark/domain';
 import {
   createTransitions,
   fetchAssessment,
@@ -9,13 +9,14 @@ import { createTestJpeg } from '../support/testPhotos';
 import type { TestOrganization } from '../support/testServer';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getAssessmentCard, getButton, getVisibleText } from './support/form';
+import { getAssessmentCard, getVisibleText } from './support/form';
+import { getButton } from './support/locators';
 import { chooseFiles } from './support/photos';
 
 const STREET_START = { lat: 44.26, lng: -72.57 };
 const WALK_START_MS = Date.parse('2024-07-11T14:00:00Z');
 
-const getTimeMs = (minute: number) => WALK_START_MS + minute * 60_000;
+const getTimeMs = (minute: number) => WALK_START_MS + minute * MINUTE_MS;
 
 /** Submits a record whose form was open for six minutes. */
 function submitVisit(

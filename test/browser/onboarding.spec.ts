@@ -3,13 +3,9 @@ import type { Page } from '@playwright/test';
 import { runCli } from '../support/runCli';
 import { addIncident, addMunicipality, inviteUser, openAdminList } from './support/admin';
 import { expect, test as base } from './support/fixtures';
-import {
-  getAssessmentCard,
-  getButton,
-  startAssessment,
-  submitAssessmentForm,
-} from './support/form';
+import { getAssessmentCard, startAssessment, submitAssessmentForm } from './support/form';
 import { getHeading } from './support/home';
+import { getButton } from './support/locators';
 import { signIn } from './support/phone';
 
 // A distinct worker fixture gives this file its own worker, and with it a database of its own.

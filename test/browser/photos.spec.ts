@@ -6,7 +6,6 @@ import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
   getAssessmentCard,
-  getButton,
   getVisibleText,
   openNewAssessment,
   openSection,
@@ -15,6 +14,7 @@ import {
   takePhotos,
 } from './support/form';
 import { dragPointer } from './support/gestures';
+import { getButton } from './support/locators';
 import { openTab, setControls } from './support/phone';
 import { chooseFiles } from './support/photos';
 

@@ -5,13 +5,13 @@ import { expect, test } from './support/fixtures';
 import {
   chooseStructure,
   getAssessmentCard,
-  getButton,
   getTextField,
   getVisibleText,
   openNewAssessment,
   openSection,
   submitAssessmentForm,
 } from './support/form';
+import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 import { chooseFiles } from './support/photos';
 

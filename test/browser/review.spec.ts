@@ -6,12 +6,12 @@ import {
   chooseAnswer,
   fillSection,
   getAssessmentCard,
-  getButton,
   getTextField,
   getVisibleText,
   submitAssessmentForm,
 } from './support/form';
 import { confirmAction, disconnectPhone, getHeading } from './support/home';
+import { getButton } from './support/locators';
 import { openTab, setControls } from './support/phone';
 
 async function chooseFilter(phone: Page, label: string, option: string): Promise<void> {

@@ -8,12 +8,12 @@ import { expect, test } from './support/fixtures';
 import {
   fillSection,
   getAssessmentCard,
-  getButton,
   getVisibleText,
   startAssessment,
   submitAssessmentForm,
 } from './support/form';
 import { getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 
 test('a draft whose incident a restore removed is found in Sync status and moved to another', async ({
   server: { pool },

@@ -4,12 +4,12 @@ import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
   getAssessmentCard,
-  getButton,
   getVisibleText,
   startAssessment,
   submitAssessmentForm,
 } from './support/form';
 import { disconnectPhone, getSyncBadge } from './support/home';
+import { getButton } from './support/locators';
 import { openTab, setControls, signIn } from './support/phone';
 
 test('a cold start without a network opens Home with the stored records', async ({

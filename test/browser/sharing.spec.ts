@@ -3,8 +3,9 @@ import { submitWithPhotos } from '../support/testPhotos';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { getAssessmentCard, getButton, getVisibleText } from './support/form';
+import { getAssessmentCard, getVisibleText } from './support/form';
 import { disconnectPhone } from './support/home';
+import { getButton } from './support/locators';
 
 test('the phone shares a property sheet online, and the list also offline', async ({
   organization,

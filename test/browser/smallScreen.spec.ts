@@ -4,7 +4,6 @@ import {
   chooseAddress,
   chooseStructure,
   getAssessmentCard,
-  getButton,
   getSection,
   getSectionHeader,
   getTextField,
@@ -13,6 +12,7 @@ import {
   submitAssessmentForm,
   tapSubmit,
 } from './support/form';
+import { getButton } from './support/locators';
 import { test } from './support/street';
 
 const SMALL_PHONE = { context: { viewport: { width: 320, height: 568 } } };

@@ -1,6 +1,6 @@
+import { createOptions } from '@aftermark/domain';
 import { NativeSelect } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { createOptions } from './createOptions';
 import classes from './FilterSelect.module.css';
 
 interface FilterSelectProps<Value extends string> {

@@ -95,6 +95,7 @@ export const MANTINE_THEME = createTheme({
   black: LIGHT_PALETTE.text,
   colors: {
     ...Object.fromEntries(TONES.map(tone => [tone, colorsTuple(getCssColor(tone))])),
+    neutral: colorsTuple(getCssColor('mutedText')),
     gray: colorsTuple(GRAY_SHADES.map(key => LIGHT_PALETTE[key])),
     dark: colorsTuple(DARK_SHADES.map(key => DARK_PALETTE[key])),
   },

@@ -8,6 +8,7 @@ import type {
   InsuranceAnswer,
   LicenseStatus,
   PublicAssistanceCategory,
+  ReviewAction,
   Role,
   SpecialNeedsCategory,
   StructureType,
@@ -117,6 +118,12 @@ export const STATUS_LABELS: Record<AssessmentStatus, string> = {
   submitted: 'Submitted',
   returned: 'Returned',
   approved: 'Approved',
+};
+
+export const REVIEW_RESULT_LABELS: Record<ReviewAction, string> = {
+  approve: 'Approved',
+  return: 'Returned',
+  reopen: 'Reopened',
 };
 
 export const EXCLUSION_REASON_LABELS: Record<ExclusionReason, string> = {

@@ -1,3 +1,4 @@
+import { sumNumbers } from '../arithmetic';
 import {
   DESIGNATIONS,
   INSURANCE_ANSWERS,
@@ -60,10 +61,6 @@ const HOME_COUNT_COLUMNS = [
   ...DESIGNATION_COLUMNS,
   ...createColumns('integer', ...INSURANCE_ANSWERS.map(answer => COVERAGE_LABELS[answer])),
 ];
-
-function sumNumbers(numbers: number[]): number {
-  return numbers.reduce((total, number) => total + number, 0);
-}
 
 function getDesignationCells(counts: Record<Designation, number>): number[] {
   const cells = DESIGNATIONS.map(designation => counts[designation]);

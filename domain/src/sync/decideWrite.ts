@@ -4,6 +4,7 @@ import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchem
 import { normalizeFields } from '../assessments/normalizeFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
 import type { AssessmentStatus } from '../enumValues';
+import { REVIEWER_ONLY_MESSAGE } from '../form/statusEventWording';
 import { LIMITS } from '../limits';
 import type { Photo } from '../photos/photoSchemas';
 import {
@@ -85,7 +86,7 @@ function findTransitionError(
     if (!isAuthorTransitionAllowed(state, toStatus)) {
       return toStatus === 'draft'
         ? 'Only a submitted assessment that has never been reviewed can be withdrawn.'
-        : 'Only a reviewer can approve or return an assessment.';
+        : REVIEWER_ONLY_MESSAGE;
     }
     status = toStatus;
   }

@@ -15,10 +15,6 @@ export interface Transform extends Point {
 
 export const IDENTITY_TRANSFORM: Transform = { x: 0, y: 0, scale: 1 };
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Applies `first`, then `second`. */
 export function composeTransforms(first: Transform, second: Transform): Transform {
   return {

@@ -1,6 +1,12 @@
-import { METERS_PER_DEGREE, offsetPosition, type Bounds, type Position } from '@aftermark/domain';
+import {
+  clampValue,
+  METERS_PER_DEGREE,
+  offsetPosition,
+  type Bounds,
+  type Position,
+} from '@aftermark/domain';
 import type { MapRegion } from '../services/TileMapView';
-import { clampValue, type Point, type Size, type Transform } from './geometry';
+import type { Point, Size, Transform } from './geometry';
 
 export const MIN_METERS_PER_POINT = 0.1;
 const MAX_METERS_PER_POINT = 5_000;

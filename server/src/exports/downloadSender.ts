@@ -1,4 +1,4 @@
-import { EXPORT_MEDIA_TYPES, LIMITS, type Session } from '@aftermark/domain';
+import { EXPORT_MEDIA_TYPES, LIMITS, MINUTE_MS, type Session } from '@aftermark/domain';
 import type { Response } from 'express';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -11,7 +11,7 @@ import { createRowSpool, type RowSpool, type SpoolQuery } from './rowSpool';
 /** Downloads may use this fraction of the pool; the rest stays available to sync. */
 const POOL_FRACTION = 1 / 8;
 /** A download ends when its client has accepted no data for this long. */
-const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Produced on demand, so that a slow client slows the renderer instead of filling memory. */
 export type FileContent = AsyncGenerator<Buffer | string>;

@@ -3,13 +3,13 @@ import { updateLicense } from '../../../server/src/organizations/organizationQue
 import { submitAssessment } from '../../support/assessmentWrites';
 import {
   expectAccessible,
-  getButton,
   getPageHeading,
   getSidebarLink,
   selectMenuItem,
   waitForLiveConnection,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('signs in through the hosted page, returns to the link and signs out', async ({
   organization: { reviewer },

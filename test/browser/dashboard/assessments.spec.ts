@@ -10,11 +10,11 @@ import { createTestJpeg, uploadPhoto } from '../../support/testPhotos';
 import {
   expectAccessible,
   getBodyRows,
-  getButton,
   getPageHeading,
   selectMenuItem,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const PAGE_SIZE = 50;
 

@@ -2,11 +2,11 @@ import { fetchAssessment } from '../../support/assessmentWrites';
 import {
   expectAccessible,
   getBodyRows,
-  getButton,
   getSidebarLink,
   submitLikelyPair,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('compares a pair, counts the chosen record and undoes the decision', async ({
   organization,

@@ -4,13 +4,13 @@ import { issueReport, readCsv, readPdfText, readSheetRecords } from '../../suppo
 import {
   expectAccessible,
   getBodyRows,
-  getButton,
   getSidebarLink,
   submitLikelyPair,
   waitForLiveConnection,
 } from '../support/dashboard';
 import { downloadFile } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const MARKUP_STREET = '7 <b>Elm</b> & <i>Oak St';
 

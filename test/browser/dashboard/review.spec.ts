@@ -6,8 +6,9 @@ import {
   sendWrite,
   submitAssessment,
 } from '../../support/assessmentWrites';
-import { expectAccessible, getButton, submitLikelyPair } from '../support/dashboard';
+import { expectAccessible, submitLikelyPair } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 async function expectCurrentRecord(page: Page, street: string): Promise<void> {
   await expect(page.getByRole('dialog')).toBeHidden();

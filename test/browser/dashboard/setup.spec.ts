@@ -7,11 +7,11 @@ import { replacePlaces } from '../../../server/src/places/placeQueries';
 import {
   expectAccessible,
   getBodyRows,
-  getButton,
   getPageHeading,
   selectMenuItem,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('leads a new organization from the checklist to its first incident', async ({
   server,

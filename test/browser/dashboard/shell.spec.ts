@@ -1,13 +1,13 @@
 import { submitAssessment } from '../../support/assessmentWrites';
 import {
   getBodyRows,
-  getButton,
   getPageHeading,
   getSidebarLink,
   selectMenuItem,
   submitLikelyPair,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const PHONE_VIEWPORT = { width: 320, height: 640 };
 

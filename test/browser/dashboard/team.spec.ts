@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expectAccessible, getBodyRows, getButton, selectMenuItem } from '../support/dashboard';
+import { expectAccessible, getBodyRows, selectMenuItem } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('invites by keyboard, keeps a refused address and revokes the invitation', async ({
   server,

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getTextField } from './form';
+import { getTextField } from './form';
 import { getHeading } from './home';
+import { getButton } from './locators';
 import { openTab } from './phone';
 
 export async function openAdminList(phone: Page, title: string): Promise<void> {

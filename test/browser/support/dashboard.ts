@@ -16,10 +16,6 @@ export async function expectAccessible(page: Page): Promise<void> {
   }
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export function getPageHeading(page: Page): Locator {
   return page.getByRole('heading', { level: 1 });
 }

@@ -1,13 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton } from './locators';
 
 export interface HouseInput {
   street: string;
   structureType?: string;
   designation?: string;
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export function getTextField(phone: Page, label: string): Locator {

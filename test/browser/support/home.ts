@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton } from './form';
+import { getButton } from './locators';
 import { openTab, setControls } from './phone';
 
 export function getSyncBadge(phone: Page): Locator {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './form';
+import { getButton } from './locators';
 
 /** Taps "Choose photos" and gives the picker the files, which are keyed by name. */
 export async function chooseFiles(phone: Page, files: Record<string, Buffer>): Promise<void> {

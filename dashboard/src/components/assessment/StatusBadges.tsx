@@ -1,27 +1,14 @@
 import {
   DUPLICATE_LEVEL_LABELS,
+  DUPLICATE_LEVEL_TONES,
   getOpenDuplicateLevel,
   STATUS_LABELS,
+  STATUS_TONES,
   type Assessment,
-  type AssessmentStatus,
-  type DuplicateLevel,
 } from '@aftermark/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCopyOutline } from 'react-icons/io5';
-import type { Tone } from '../../theme/mantineTheme';
-
-export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
-  draft: 'mutedText',
-  submitted: 'info',
-  returned: 'warning',
-  approved: 'success',
-};
-
-export const DUPLICATE_TONES: Record<DuplicateLevel, Tone> = {
-  likely: 'warning',
-  possible: 'mutedText',
-};
 
 /** The record's status, followed by its flags. */
 export function StatusBadges({ assessment }: { assessment: Assessment }): ReactNode {
@@ -31,7 +18,7 @@ export function StatusBadges({ assessment }: { assessment: Assessment }): ReactN
     <>
       <Badge color={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Badge>
       {duplicateLevel && (
-        <Badge color={DUPLICATE_TONES[duplicateLevel]} leftSection={<IoCopyOutline />}>
+        <Badge color={DUPLICATE_LEVEL_TONES[duplicateLevel]} leftSection={<IoCopyOutline />}>
           {DUPLICATE_LEVEL_LABELS[duplicateLevel]}
         </Badge>
       )}

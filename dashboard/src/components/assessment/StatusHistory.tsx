@@ -1,6 +1,7 @@
 import {
   formatDateTime,
   getStatusEventLabel,
+  STATUS_TONES,
   type AssessmentStatus,
   type StatusEvent,
 } from '@aftermark/domain';
@@ -9,7 +10,6 @@ import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoArrowUndo, IoCheckmark, IoPaperPlane, IoPencil } from 'react-icons/io5';
 import { Panel } from '../Panel';
-import { STATUS_TONES } from './StatusBadges';
 
 const STATUS_ICONS: Record<AssessmentStatus, IconType> = {
   draft: IoPencil,

@@ -1,11 +1,11 @@
 import {
   DUPLICATE_LEVEL_LABELS,
+  DUPLICATE_LEVEL_TONES,
   DUPLICATE_RESOLUTION_LABELS,
   type DuplicatePair,
 } from '@aftermark/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { DUPLICATE_TONES } from '../assessment/StatusBadges';
 
 export function PairBadge({
   pair: { level, reason, resolution },
@@ -16,7 +16,7 @@ export function PairBadge({
     return <Badge color="success">{DUPLICATE_RESOLUTION_LABELS[resolution]}</Badge>;
   return (
     reason !== 'neighbor' && (
-      <Badge color={DUPLICATE_TONES[level]}>{DUPLICATE_LEVEL_LABELS[level]}</Badge>
+      <Badge color={DUPLICATE_LEVEL_TONES[level]}>{DUPLICATE_LEVEL_LABELS[level]}</Badge>
     )
   );
 }

@@ -2,6 +2,7 @@ import {
   formatAddress,
   formatDateTime,
   STATUS_LABELS,
+  STATUS_TONES,
   type Assessment,
   type DuplicatePair,
 } from '@aftermark/domain';
@@ -9,7 +10,6 @@ import { Badge, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePageUrl } from '../../hooks/usePageUrl';
 import { DesignationBadge } from '../assessment/DesignationBadge';
-import { STATUS_TONES } from '../assessment/StatusBadges';
 import { Eyebrow } from '../Eyebrow';
 import { PositionMap } from '../map/PositionMap';
 import { Panel } from '../Panel';

@@ -1,6 +1,7 @@
 import {
   COMMON_RETURN_REASONS,
   formatAddress,
+  REVIEW_RESULT_LABELS,
   reviewSchema,
   toggleReturnReason,
   type Assessment,
@@ -13,12 +14,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../FormDialog';
 
-const WORDING = {
-  return: { verb: 'Return', result: 'Returned' },
-  reopen: { verb: 'Reopen', result: 'Reopened' },
-};
+const ACTION_LABELS = { return: 'Return', reopen: 'Reopen' };
 
-export type ReturnAction = keyof typeof WORDING;
+export type ReturnAction = keyof typeof ACTION_LABELS;
 
 interface ReturnDialogProps {
   assessment: Assessment;
@@ -33,7 +31,7 @@ export function ReturnDialog({
   onReturned,
   onClose,
 }: ReturnDialogProps): ReactNode {
-  const { verb, result } = WORDING[action];
+  const verb = ACTION_LABELS[action];
   const address = formatAddress(assessment);
   const form = useForm({
     resolver: zodResolver(reviewSchema),
@@ -42,7 +40,7 @@ export function ReturnDialog({
   const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
   const { mutateAsync } = useApiMutation('reviewAssessment', {
     hasInlineError: true,
-    getSuccessMessage: () => `${result} ${address}.`,
+    getSuccessMessage: () => `${REVIEW_RESULT_LABELS[action]} ${address}.`,
     onSuccess: onReturned,
   });
 

@@ -1,14 +1,15 @@
 import {
   formatInteger,
   STATUS_LABELS,
+  STATUS_TONES,
   STRUCTURE_TYPE_LABELS,
   STRUCTURE_TYPES,
   SUBMITTED_STATUSES,
   type IncidentSummary,
+  type StatusTone,
 } from '@aftermark/domain';
 import { Group, Progress, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { STATUS_TONES } from '../../components/assessment/StatusBadges';
 import { Panel } from '../../components/Panel';
 import { TextLink } from '../../components/TextLink';
 import { useAssessmentsUrl } from '../../hooks/usePageUrl';
@@ -18,7 +19,7 @@ interface ShareRowProps {
   label: string;
   count: number;
   total: number;
-  tone: Tone;
+  tone: Tone | StatusTone;
   to: string;
 }
 

@@ -1,4 +1,8 @@
-import { DUPLICATE_LEVEL_LABELS, getOpenDuplicateLevel } from '@aftermark/domain';
+import {
+  DUPLICATE_LEVEL_LABELS,
+  DUPLICATE_LEVEL_TONES,
+  getOpenDuplicateLevel,
+} from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Badge } from '../ui';
@@ -12,7 +16,7 @@ export function RecordFlags({ assessment }: { assessment: LocalAssessment }): Re
         <Badge
           label={DUPLICATE_LEVEL_LABELS[duplicateLevel]}
           icon="copy-outline"
-          tone={duplicateLevel === 'likely' ? 'warning' : 'neutral'}
+          tone={DUPLICATE_LEVEL_TONES[duplicateLevel]}
         />
       )}
       {assessment.specialNeeds && <Badge label="Special needs" tone="info" />}

@@ -1,14 +1,11 @@
-import { STATUS_LABELS, type AssessmentStatus, type SyncState } from '@aftermark/domain';
+import {
+  STATUS_LABELS,
+  STATUS_TONES,
+  type AssessmentStatus,
+  type SyncState,
+} from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import type { Tone } from '../../theme';
 import { Badge, type BadgeProps } from '../ui';
-
-export const STATUS_TONES: Record<AssessmentStatus, Tone> = {
-  draft: 'neutral',
-  submitted: 'info',
-  returned: 'warning',
-  approved: 'success',
-};
 
 export const SYNC_STATE_BADGES: Record<SyncState, BadgeProps> = {
   local: { label: 'On this phone', tone: 'neutral', icon: 'phone-portrait-outline' },

@@ -5,18 +5,6 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
-
-export function createOptions<Value extends string>(
-  values: readonly Value[],
-  labels: Record<Value, string>,
-): Option<Value>[] {
-  return values.map(value => ({ value, label: labels[value] }));
-}
-
 export interface FieldProps {
   label: string;
   isRequired?: boolean;

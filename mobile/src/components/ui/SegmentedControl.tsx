@@ -1,8 +1,9 @@
+import type { Option } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
-import { Field, type FieldProps, type Option } from './Field';
+import { Field, type FieldProps } from './Field';
 import { useEqualWidthStyle } from './Layout';
 import { Touchable } from './Touchable';
 

@@ -1,18 +1,20 @@
+import type { Option } from '@aftermark/domain';
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { createStylesHook, RADII, SPACING, TYPOGRAPHY } from '../../theme';
 import { AppText } from './AppText';
-import { Field, useInputFrameStyles, type FieldProps, type Option } from './Field';
+import { Field, useInputFrameStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+
+const PLACEHOLDER = 'Choose…';
 
 interface SelectProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  placeholder?: string;
 }
 
 /**
@@ -23,7 +25,6 @@ export function Select<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose…',
   ...fieldProps
 }: SelectProps<Value>): ReactNode {
   const frameStyles = useInputFrameStyles();
@@ -31,7 +32,7 @@ export function Select<Value extends string>({
   const [isActive, setIsActive] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedOption = options.find(option => option.value === value);
-  const valueLabel = selectedOption?.label ?? placeholder;
+  const valueLabel = selectedOption?.label ?? PLACEHOLDER;
 
   const frame = (
     <Row
@@ -61,7 +62,7 @@ export function Select<Value extends string>({
       itemStyle={styles.item}
       style={!isWheel && [styles.item, styles.coveredPicker]}
     >
-      {(selectedOption ? options : [{ value: '', label: placeholder }, ...options]).map(option => (
+      {(selectedOption ? options : [{ value: '', label: PLACEHOLDER }, ...options]).map(option => (
         <Picker.Item key={option.value} value={option.value} label={option.label} />
       ))}
     </Picker>

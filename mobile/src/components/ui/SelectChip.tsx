@@ -1,7 +1,7 @@
+import type { Option } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { Chip } from './Chip';
 import { RadioRow } from './ChoiceRow';
-import type { Option } from './Field';
 import { Column } from './Layout';
 import { BottomSheet } from './Overlay';
 

@@ -1,6 +1,7 @@
 import {
+  createOptions,
+  describeIncidentClosure,
   HAZARD_TYPE_LABELS,
-  HAZARD_TYPES,
   incidentFormSchema,
   toIncidentFormValues,
   type Incident,
@@ -11,7 +12,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { QueryFallback } from '../../components/QueryFallback';
-import { createOptions, Notice, Select } from '../../components/ui';
+import { Notice, Select } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
 import { useCreateIncidentMutation, useUpdateIncidentMutation } from '../../store/adminEndpoints';
 import { useIncidentsQuery } from '../../store/referenceEndpoints';
@@ -20,7 +21,7 @@ import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
-const HAZARD_OPTIONS = createOptions(HAZARD_TYPES, HAZARD_TYPE_LABELS);
+const HAZARD_OPTIONS = createOptions(HAZARD_TYPE_LABELS);
 
 export function IncidentFormScreen({ route }: RootScreenProps<'IncidentForm'>): ReactNode {
   const query = useIncidentsQuery();
@@ -104,18 +105,14 @@ function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNo
   );
 }
 
-function OpenStateButton({ incident: { id, name, open } }: { incident: Incident }): ReactNode {
+function OpenStateButton({ incident }: { incident: Incident }): ReactNode {
+  const { id, name, open } = incident;
   const [updateIncident] = useUpdateIncidentMutation();
-  const confirmation = {
-    title: `Close ${name}?`,
-    message:
-      'Assessors can no longer start assessments for it. Work already on their phones is still accepted, and you can reopen it.',
-  };
   return (
     <ActionButton
       label={open ? 'Close incident' : 'Reopen incident'}
       icon={open ? 'lock-closed-outline' : 'lock-open-outline'}
-      confirmation={open ? confirmation : undefined}
+      confirmation={open ? describeIncidentClosure(incident) : undefined}
       runAction={() => updateIncident({ params: { id }, body: { open: !open } })}
       successMessage={`${name} was ${open ? 'closed' : 'reopened'}.`}
     />

@@ -1,4 +1,9 @@
-import { describeDeactivation, type Member } from '@aftermark/domain';
+import {
+  describeDeactivation,
+  describeInvitationRevocation,
+  describeSignOut,
+  type Member,
+} from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
@@ -9,7 +14,8 @@ import {
 } from '../../store/adminEndpoints';
 import { ActionButton } from './ActionButton';
 
-export function InvitationActions({ member: { id, email } }: { member: Member }): ReactNode {
+export function InvitationActions({ member }: { member: Member }): ReactNode {
+  const { id, email } = member;
   const navigation = useNavigation();
   const [resendInvitation] = useResendInvitationMutation();
   const [revokeInvitation] = useRevokeInvitationMutation();
@@ -24,10 +30,7 @@ export function InvitationActions({ member: { id, email } }: { member: Member })
       <ActionButton
         label="Revoke invitation"
         icon="close-circle-outline"
-        confirmation={{
-          title: 'Revoke this invitation?',
-          message: `The link sent to ${email} stops working.`,
-        }}
+        confirmation={describeInvitationRevocation(member)}
         runAction={() => revokeInvitation(id)}
         successMessage="The invitation was revoked."
         onSuccess={() => navigation.goBack()}
@@ -58,11 +61,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
       <ActionButton
         label="Sign out everywhere"
         icon="log-out-outline"
-        confirmation={{
-          title: `Sign out ${displayName} everywhere?`,
-          message:
-            'Use this for a lost phone. They can sign in again, and unsent work stays on their phone.',
-        }}
+        confirmation={describeSignOut(member)}
         runAction={() => revokeSessions(id)}
         successMessage={`${displayName} was signed out.`}
       />

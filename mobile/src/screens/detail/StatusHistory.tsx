@@ -2,13 +2,13 @@ import {
   formatDateTime,
   formatTime,
   getStatusEventLabel,
+  STATUS_TONES,
   type AssessmentStatus,
   type StatusEvent,
 } from '@aftermark/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { STATUS_TONES } from '../../components/assessments';
 import { AppText, Card, Column, IconCircle, Row, type IconName } from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
 

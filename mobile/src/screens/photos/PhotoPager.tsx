@@ -1,3 +1,4 @@
+import { clampValue } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +10,6 @@ import { usePanZoomGesture } from '../../hooks/usePanZoomGesture';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { DURATIONS_MS, SPACING } from '../../theme';
 import {
-  clampValue,
   composeTransforms,
   createScaleTransform,
   IDENTITY_TRANSFORM,

@@ -1,4 +1,5 @@
 import {
+  DUPLICATE_NOT_COUNTED_MESSAGE,
   EXCLUSION_REASON_LABELS,
   EXCLUSION_REASONS,
   type ExclusionReason,
@@ -15,7 +16,7 @@ function describeCounting({ exclusionReason, isCounted, syncState }: LocalAssess
     return `Excluded from the totals: ${EXCLUSION_REASON_LABELS[exclusionReason]}.`;
   if (isCounted) return 'Counted in the incident’s totals.';
   return syncState === 'synced'
-    ? 'Not counted, because another record counts for this property.'
+    ? DUPLICATE_NOT_COUNTED_MESSAGE
     : 'Not counted until it reaches the server.';
 }
 

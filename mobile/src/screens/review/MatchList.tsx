@@ -3,12 +3,13 @@ import {
   DUPLICATE_REASON_LABELS,
   DUPLICATE_RESOLUTION_LABELS,
   formatDistance,
+  needsDuplicateDecision,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AssessmentCard } from '../../components/assessments';
 import { Badge, Column, Notice, SectionTitle } from '../../components/ui';
-import { needsDecision, useMatches, type RecordMatch } from './useMatches';
+import { useMatches, type RecordMatch } from './useMatches';
 
 function MatchCard({ match, onPress }: { match: RecordMatch; onPress: () => void }): ReactNode {
   const { other, reason, distanceM, resolution } = match;
@@ -23,7 +24,7 @@ function MatchCard({ match, onPress }: { match: RecordMatch; onPress: () => void
       coverPhoto={photo ? { id: photo.id, relativePath: null } : null}
       onPress={onPress}
     >
-      {needsDecision(match) && (
+      {needsDuplicateDecision(match) && (
         <Badge label={DUPLICATE_LEVEL_LABELS.likely} tone="warning" icon="copy-outline" />
       )}
       {resolution !== 'unresolved' && (

@@ -1,7 +1,9 @@
 import {
+  describeDecider,
   DUPLICATE_LEVEL_LABELS,
+  DUPLICATE_LEVEL_TONES,
   DUPLICATE_RESOLUTION_LABELS,
-  formatDateTime,
+  DUPLICATE_RESULT_MESSAGES,
   type DuplicateResolution,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -25,12 +27,6 @@ import { useMatches } from './useMatches';
 
 export const RECORD_TITLES = { left: 'This record', right: 'Other record' };
 
-const RESULT_MESSAGES: Record<DuplicateResolution, string> = {
-  duplicate: 'Counted as one property',
-  separate: 'Counted as two properties',
-  unresolved: 'Decision undone',
-};
-
 export interface RecordPair {
   left: LocalAssessment;
   right: LocalAssessment;
@@ -42,18 +38,19 @@ export function PairNotice({ left, right }: RecordPair): ReactNode {
   const pair = matches?.find(({ other }) => other.id === right.id);
   if (isError) return <MatchErrorNotice onRetry={refetch} />;
   if (!pair) return null;
-  if (pair.resolution !== 'unresolved' && pair.resolvedAt !== null) {
+  const attribution = describeDecider(pair);
+  if (pair.resolution !== 'unresolved' && attribution !== null) {
     return (
       <Notice
         tone="success"
         title={DUPLICATE_RESOLUTION_LABELS[pair.resolution]}
-        message={`Decided by ${pair.resolvedByName} on ${formatDateTime(pair.resolvedAt)}.`}
+        message={attribution}
       />
     );
   }
   return (
     <Notice
-      tone={pair.level === 'likely' ? 'warning' : 'neutral'}
+      tone={DUPLICATE_LEVEL_TONES[pair.level]}
       title={DUPLICATE_LEVEL_LABELS[pair.level]}
       message={describePair(pair)}
     />
@@ -79,7 +76,7 @@ export function PairDecision({ left, right }: RecordPair): ReactNode {
       resolution,
     });
     if (result.error) return;
-    showToast(RESULT_MESSAGES[resolution]);
+    showToast(DUPLICATE_RESULT_MESSAGES[resolution]);
     if (resolution !== 'unresolved' && navigation.isFocused()) navigation.goBack();
   }
 

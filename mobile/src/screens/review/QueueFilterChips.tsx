@@ -1,11 +1,11 @@
-import { DESIGNATION_LABELS, DESIGNATIONS, STATUS_LABELS } from '@aftermark/domain';
+import { createOptions, DESIGNATION_LABELS, STATUS_LABELS } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { ChipRow, createOptions, SelectChip } from '../../components/ui';
+import { ChipRow, SelectChip } from '../../components/ui';
 import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { ReviewQueueFilter } from '../../types/assessments';
 
-const DESIGNATION_OPTIONS = createOptions(DESIGNATIONS, DESIGNATION_LABELS);
-const REVIEWED_STATUS_OPTIONS = createOptions(['returned', 'approved'] as const, {
+const DESIGNATION_OPTIONS = createOptions(DESIGNATION_LABELS);
+const REVIEWED_STATUS_OPTIONS = createOptions({
   returned: STATUS_LABELS.returned,
   approved: STATUS_LABELS.approved,
 });

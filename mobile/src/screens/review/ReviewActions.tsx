@@ -1,8 +1,11 @@
 import {
   canReviewAssessment,
+  describeLastEvent,
   formatAddress,
+  needsDuplicateDecision,
+  REVIEW_RESULT_LABELS,
+  REVIEWER_ONLY_MESSAGE,
   type Review,
-  type ReviewAction,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -19,14 +22,7 @@ import { useIsOnline, useSession } from '../../store/hooks';
 import { useReviewAssessmentMutation } from '../../store/reviewEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import { CommentSheet } from './CommentSheet';
-import { describeLastEvent } from './reviewText';
-import { needsDecision, useMatches } from './useMatches';
-
-const RESULT_LABELS: Record<ReviewAction, string> = {
-  approve: 'Approved',
-  return: 'Returned',
-  reopen: 'Reopened',
-};
+import { useMatches } from './useMatches';
 
 interface ReviewActionsProps {
   assessment: LocalAssessment;
@@ -49,7 +45,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
   const [reviewAssessment, { isLoading, error }] = useReviewAssessmentMutation();
   const [prompt, setPrompt] = useState<'comment' | 'duplicate' | null>(null);
 
-  const undecidedMatch = matches?.find(needsDecision);
+  const undecidedMatch = matches?.find(needsDuplicateDecision);
   const isDisabled = !isOnline || isLoading;
   const errorMessage = error && describeFailure(error);
   const canDecide = canReviewAssessment(assessment, user, 'approve');
@@ -60,7 +56,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
     const isConflict = isAppError(result.error) && result.error.code === 'version_conflict';
     if (!result.error || isConflict) setPrompt(null);
     if (result.error) return;
-    showToast(`${RESULT_LABELS[review.action]} ${formatAddress(assessment)}`);
+    showToast(`${REVIEW_RESULT_LABELS[review.action]} ${formatAddress(assessment)}`);
     if (review.action !== 'reopen') onNext();
   }
 
@@ -104,7 +100,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
       );
     }
     return assessment.status === 'submitted' ? (
-      <FooterNote>Only a reviewer can approve or return an assessment.</FooterNote>
+      <FooterNote>{REVIEWER_ONLY_MESSAGE}</FooterNote>
     ) : (
       <Button label="Next assessment" variant="secondary" onPress={onNext} />
     );

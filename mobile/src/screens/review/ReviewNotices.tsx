@@ -1,10 +1,9 @@
-import { listRecordWarnings } from '@aftermark/domain';
+import { describeLastEvent, listRecordWarnings } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui';
 import { useIncident } from '../../hooks/useReferenceData';
 import { usePhotosQuery } from '../../store/photoEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
-import { describeLastEvent } from './reviewText';
 
 interface NoticeProps {
   assessment: LocalAssessment;

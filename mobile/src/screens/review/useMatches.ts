@@ -1,4 +1,4 @@
-import type { Assessment, DuplicatePair } from '@aftermark/domain';
+import { getOtherAssessment, type Assessment, type DuplicatePair } from '@aftermark/domain';
 import { useIsOnline } from '../../store/hooks';
 import { useAssessmentMatchesQuery } from '../../store/reviewEndpoints';
 
@@ -20,11 +20,7 @@ export function useMatches(assessmentId: string): Matches {
   });
   const matches = currentData?.map(pair => ({
     ...pair,
-    other: pair.earlier.id === assessmentId ? pair.later : pair.earlier,
+    other: getOtherAssessment(pair, assessmentId),
   }));
   return { matches, isError, refetch };
-}
-
-export function needsDecision({ level, resolution }: DuplicatePair): boolean {
-  return level === 'likely' && resolution === 'unresolved';
 }

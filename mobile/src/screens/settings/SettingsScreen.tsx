@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '@aftermark/domain';
+import { ROLE_LABELS, type Option } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
@@ -12,7 +12,6 @@ import {
   Screen,
   ScreenSection,
   SegmentedControl,
-  type Option,
 } from '../../components/ui';
 import { useManualSync } from '../../hooks/useManualSync';
 import { useServices } from '../../hooks/useRuntime';

@@ -1,6 +1,7 @@
 import {
   formatByteCount,
   formatCount,
+  MINUTE_MS,
   type AddressImportOptions,
   type AddressImportReport,
 } from '@aftermark/domain';
@@ -26,7 +27,7 @@ import { ColumnSelects } from './ColumnSelects';
 import { PointPreviewTable } from './PointPreviewTable';
 
 const PREVIEW_BYTES = 2 * 1024 * 1024;
-const IMPORT_TIMEOUT_MS = 30 * 60_000;
+const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 const ENCODING_OPTIONS = [
   { value: 'utf-8', label: 'UTF-8' },

@@ -1,4 +1,5 @@
 import {
+  createOptions,
   HAZARD_TYPE_LABELS,
   incidentFormSchema,
   toIncidentFormValues,
@@ -12,7 +13,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { createOptions } from '../../../components/createOptions';
 import { FormDialog, getFieldProps } from '../../../components/FormDialog';
 
 const HAZARD_OPTIONS = [{ value: '', label: 'Choose' }, ...createOptions(HAZARD_TYPE_LABELS)];

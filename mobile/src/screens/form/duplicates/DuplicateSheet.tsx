@@ -1,4 +1,4 @@
-import { DUPLICATE_REASON_LABELS, formatCount } from '@aftermark/domain';
+import { DUPLICATE_LEVEL_TONES, DUPLICATE_REASON_LABELS, formatCount } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { AssessmentCard } from '../../../components/assessments';
@@ -30,10 +30,7 @@ function MatchCard({ match, onPress }: { match: DuplicateMatch; onPress: () => v
       coverPhoto={record.coverPhoto}
       onPress={onPress}
     >
-      <Badge
-        label={DUPLICATE_REASON_LABELS[reason]}
-        tone={level === 'likely' ? 'warning' : 'neutral'}
-      />
+      <Badge label={DUPLICATE_REASON_LABELS[reason]} tone={DUPLICATE_LEVEL_TONES[level]} />
     </AssessmentCard>
   );
 }

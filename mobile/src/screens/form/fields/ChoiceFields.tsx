@@ -1,17 +1,12 @@
 import {
+  createOptions,
   INSURANCE_ANSWER_LABELS,
-  INSURANCE_ANSWERS,
   type AssessmentFormValues,
   type InsuranceAnswer,
+  type Option,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import {
-  CheckboxRow,
-  createOptions,
-  Field,
-  SegmentedControl,
-  type Option,
-} from '../../../components/ui';
+import { CheckboxRow, Field, SegmentedControl } from '../../../components/ui';
 import { ChoiceGrid } from './FieldLayout';
 import { FormField, type FieldNameOf } from './FormField';
 
@@ -20,7 +15,7 @@ const BOOLEAN_OPTIONS: Option<boolean | null>[] = [
   { value: false, label: 'No' },
   { value: null, label: 'Unknown' },
 ];
-const INSURANCE_OPTIONS = createOptions(INSURANCE_ANSWERS, INSURANCE_ANSWER_LABELS);
+const INSURANCE_OPTIONS = createOptions(INSURANCE_ANSWER_LABELS);
 
 interface CheckboxGroupFieldProps<Name extends FieldNameOf<string[]>> {
   name: Name;

@@ -1,11 +1,5 @@
-import {
-  ENVIRONMENTAL_ISSUE_LABELS,
-  ENVIRONMENTAL_ISSUES,
-  UTILITIES,
-  UTILITY_LABELS,
-} from '@aftermark/domain';
+import { createOptions, ENVIRONMENTAL_ISSUE_LABELS, UTILITY_LABELS } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { createOptions } from '../../../components/ui';
 import { CheckboxGroupField } from '../fields/ChoiceFields';
 import { FieldRow } from '../fields/FieldLayout';
 import { FormTextField } from '../fields/FormTextField';
@@ -14,8 +8,8 @@ import { FormSection } from '../FormSection';
 import { DesignationWarnings } from './DesignationWarnings';
 import { LossField } from './LossEstimate';
 
-const UTILITY_OPTIONS = createOptions(UTILITIES, UTILITY_LABELS);
-const ISSUE_OPTIONS = createOptions(ENVIRONMENTAL_ISSUES, ENVIRONMENTAL_ISSUE_LABELS);
+const UTILITY_OPTIONS = createOptions(UTILITY_LABELS);
+const ISSUE_OPTIONS = createOptions(ENVIRONMENTAL_ISSUE_LABELS);
 
 export function DamageSection(): ReactNode {
   const { fields, openSectionId } = useAssessmentForm();

@@ -1,6 +1,6 @@
-import { SPECIAL_NEEDS_CATEGORIES, SPECIAL_NEEDS_CATEGORY_LABELS } from '@aftermark/domain';
+import { createOptions, SPECIAL_NEEDS_CATEGORY_LABELS } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { createOptions, SwitchRow } from '../../../components/ui';
+import { SwitchRow } from '../../../components/ui';
 import { CheckboxGroupField } from '../fields/ChoiceFields';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
@@ -8,7 +8,7 @@ import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
 import { PrivacyNote } from './PrivacyNote';
 
-const CATEGORY_OPTIONS = createOptions(SPECIAL_NEEDS_CATEGORIES, SPECIAL_NEEDS_CATEGORY_LABELS);
+const CATEGORY_OPTIONS = createOptions(SPECIAL_NEEDS_CATEGORY_LABELS);
 
 export function SpecialNeedsSection(): ReactNode {
   const { specialNeeds, specialNeedsCategories } = useAssessmentForm().fields;

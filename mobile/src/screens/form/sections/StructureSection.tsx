@@ -1,9 +1,9 @@
 import {
+  createOptions,
   DESIGNATION_HELP,
   DESIGNATION_LABELS,
   DESIGNATIONS,
   DWELLING_TYPE_LABELS,
-  DWELLING_TYPES,
   formatPublicAssistanceCategory,
   getGuideCategory,
   PUBLIC_ASSISTANCE_CATEGORIES,
@@ -15,14 +15,7 @@ import {
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { DesignationBadge } from '../../../components/assessments';
-import {
-  Button,
-  createOptions,
-  Field,
-  RadioRow,
-  Select,
-  type IconName,
-} from '../../../components/ui';
+import { Button, Field, RadioRow, Select, type IconName } from '../../../components/ui';
 import { BooleanField } from '../fields/ChoiceFields';
 import { ChoiceGrid, FieldRow, fieldRowStyles } from '../fields/FieldLayout';
 import { FormField } from '../fields/FormField';
@@ -39,7 +32,7 @@ const STRUCTURE_TYPE_ICONS = {
   agricultural: 'leaf',
 } as const satisfies Record<StructureType, IconName>;
 
-const DWELLING_TYPE_OPTIONS = createOptions(DWELLING_TYPES, DWELLING_TYPE_LABELS);
+const DWELLING_TYPE_OPTIONS = createOptions(DWELLING_TYPE_LABELS);
 const CATEGORY_OPTIONS = PUBLIC_ASSISTANCE_CATEGORIES.map(value => ({
   value,
   label: formatPublicAssistanceCategory(value),
