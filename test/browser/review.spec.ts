@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { fetchAssessment, sendReview, submitAssessment } from '../support/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -17,6 +17,17 @@ import { openTab, setControls } from './support/phone';
 async function chooseFilter(phone: Page, label: string, option: string): Promise<void> {
   await phone.getByRole('button', { name: `${label}:` }).click();
   await chooseAnswer(phone, label, option);
+}
+
+/** The list recycles its views, so their order in the DOM is not their order on screen. */
+async function expectCardOrder(cards: Locator, streets: string[]): Promise<void> {
+  const listTexts = () =>
+    cards.evaluateAll(elements =>
+      elements
+        .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+        .map(element => element.textContent),
+    );
+  await expect.poll(listTexts).toEqual(streets.map(street => expect.stringContaining(street)));
 }
 
 test('acceptance check 8: a returned record shows the comment, is resubmitted, and has 3 status events', async ({
@@ -104,7 +115,7 @@ test('a new submission is first in the queue, which can be searched and reviewed
   const phone = await openPhone(organization.reviewer);
   const cards = phone.getByRole('button', { name: 'Elm St' });
   await submitAssessment(organization, { street: '3 Elm St' });
-  await expect(cards).toHaveText([/3 Elm St/, /2 Elm St/, /1 Elm St/]);
+  await expectCardOrder(cards, ['3 Elm St', '2 Elm St', '1 Elm St']);
 
   await getButton(phone, 'Search').click();
   await phone.getByRole('searchbox').fill('pena');
@@ -112,7 +123,7 @@ test('a new submission is first in the queue, which can be searched and reviewed
   await getButton(phone, 'Cancel').click();
 
   await getButton(phone, 'Newest first').click();
-  await expect(cards).toHaveText([/1 Elm St/, /2 Elm St/, /3 Elm St/]);
+  await expectCardOrder(cards, ['1 Elm St', '2 Elm St', '3 Elm St']);
   await getAssessmentCard(phone, '1 Elm St').click();
   await getButton(phone, 'Skip').click();
   await expect(getHeading(phone, '2 Elm St')).toBeVisible();
