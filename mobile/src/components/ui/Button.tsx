@@ -33,7 +33,6 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
