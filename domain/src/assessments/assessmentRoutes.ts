@@ -11,7 +11,12 @@ import {
   idSchema,
 } from '../primitives';
 import { ASSESSMENT_SORT_KEYS, assessmentFiltersSchema } from './assessmentFilters';
-import { assessmentSchema, assessmentWriteSchema, versionSchema } from './assessmentSchemas';
+import {
+  assessmentSchema,
+  assessmentWriteSchema,
+  checkedAssessmentSchema,
+  versionSchema,
+} from './assessmentSchemas';
 
 export const reviewSchema = z
   .object({
@@ -66,7 +71,10 @@ export const assessmentRoutes = {
       cursor: cursorSchema.optional(),
     }),
     /** `cursor` is `null` on the last page. */
-    response: z.object({ assessments: z.array(assessmentSchema), cursor: z.string().nullable() }),
+    response: z.object({
+      assessments: z.array(checkedAssessmentSchema),
+      cursor: z.string().nullable(),
+    }),
   },
   getAssessment: {
     method: 'get',
@@ -74,7 +82,7 @@ export const assessmentRoutes = {
     summary: 'Read a record with its photos and status events',
     access: ROLES,
     params: idParamsSchema,
-    response: assessmentSchema,
+    response: checkedAssessmentSchema,
   },
   deleteAssessment: {
     method: 'delete',

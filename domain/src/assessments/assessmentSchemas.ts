@@ -105,6 +105,13 @@ export const assessmentSchema = assessmentFieldsSchema.extend({
 });
 export type Assessment = z.output<typeof assessmentSchema>;
 
+/** A record as a read returns it. The check is not stored, because an address import changes it. */
+export const checkedAssessmentSchema = assessmentSchema.extend({
+  /** Present when the county has address points and the record's address matches none. */
+  isAddressUnmatched: z.literal(true).optional(),
+});
+export type CheckedAssessment = z.output<typeof checkedAssessmentSchema>;
+
 /** What an assessor may read of a teammate's record. */
 export const teamAssessmentSchema = assessmentSchema
   .pick({

@@ -1,7 +1,7 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
+import type { CheckedAssessment } from '../assessments/assessmentSchemas';
 import { countPhotos, formatPhotoDelivery } from '../photos/photoDelivery';
 import { getPhotoNotices } from '../photos/photoNotices';
-import type { Photo } from '../photos/photoSchemas';
 import { formatDistance } from '../presentation/format';
 import { listDesignationWarnings } from './designationWarnings';
 import { isPositionInaccurate } from './locationRules';
@@ -14,7 +14,7 @@ export interface RecordWarning {
 
 /** Lists what a reviewer should check before approving `record`. Duplicate matches are separate. */
 export function listRecordWarnings(
-  record: AssessmentFields & { photos: Photo[] },
+  record: AssessmentFields & Pick<CheckedAssessment, 'photos' | 'isAddressUnmatched'>,
   incidentStartDate: string | null,
 ): RecordWarning[] {
   const warnings: RecordWarning[] = listDesignationWarnings(record);
@@ -27,7 +27,9 @@ export function listRecordWarnings(
     const accuracy = formatDistance(record.locationAccuracyM ?? 0);
     addWarning('low_accuracy', `The GPS position may be off by ${accuracy}.`);
   }
-  if (record.addressStatus === 'to_verify') {
+  if (record.isAddressUnmatched) {
+    addWarning('address_to_verify', 'The address matches none of the county’s addresses.');
+  } else if (record.addressStatus === 'to_verify') {
     addWarning('address_to_verify', 'The address still needs to be verified.');
   }
   const photoCounts = countPhotos(record.photos);

@@ -22,3 +22,9 @@ export function describeLastEvent({ statusEvents }: Pick<Assessment, 'statusEven
   if (!event) return '';
   return `${getStatusEventLabel(event)} by ${event.userName} on ${formatDateTime(event.at)}.`;
 }
+
+export function getLastReturnComment({
+  statusEvents,
+}: Pick<Assessment, 'statusEvents'>): string | null {
+  return statusEvents.filter(event => event.toStatus === 'returned').pop()?.comment ?? null;
+}

@@ -57,17 +57,20 @@ function buildSearchCondition(search: string, values: unknown[]): string {
 
 /**
  * Returns the condition that selects the records that `reader` may read in full and that match
- * `filters`. Its parameters are appended to `values`.
+ * `filters`. Its parameters are appended to `values`. Drafts are in no total, so a reviewer or admin
+ * gets their own only with `status=draft`.
  */
 export function buildFilterCondition(
   reader: Pick<User, 'id' | 'orgId' | 'role'>,
   filters: Filters,
   values: unknown[],
 ): string {
-  const isOwn = `assessments.assessor_id = ${addParameter(values, reader.id)} AND NOT assessments.is_deleted`;
+  const isOrganizationWide = OVERSIGHT_ROLES.includes(reader.role) && filters.status !== 'draft';
   const conditions = [
     `assessments.org_id = ${addParameter(values, reader.orgId)}`,
-    OVERSIGHT_ROLES.includes(reader.role) ? `assessments.status <> 'draft' OR ${isOwn}` : isOwn,
+    isOrganizationWide
+      ? `assessments.status <> 'draft'`
+      : `assessments.assessor_id = ${addParameter(values, reader.id)} AND NOT assessments.is_deleted`,
   ];
   for (const [name, column] of Object.entries(EQUALITY_COLUMNS)) {
     const value = filters[name as keyof Filters];

@@ -18,6 +18,7 @@ import { findIncident } from '../incidents/incidentQueries';
 import type { ServerContext } from '../serverContext';
 import { readAssessment } from './assessmentQueries';
 import { changeAssessments } from './changeAssessments';
+import { checkAddresses } from './checkAddresses';
 import { createChangeContext, requireRecord } from './decisions';
 import { listAssessments } from './listAssessments';
 import { createWriteQueue } from './writeQueue';
@@ -75,10 +76,13 @@ export function createAssessmentHandlers(
       if (page.assessments.length === 0 && query.incidentId) {
         requireFound(await findIncident(pool, user.orgId, query.incidentId));
       }
-      return page;
+      return { ...page, assessments: await checkAddresses(pool, page.assessments) };
     },
 
-    getAssessment: ({ session, params }) => readAssessment(pool, params.id, session.user),
+    async getAssessment({ session, params }) {
+      const assessment = await readAssessment(pool, params.id, session.user);
+      return (await checkAddresses(pool, [assessment]))[0]!;
+    },
 
     async deleteAssessment({ session, params }) {
       const { id } = await changeAssessment(params.id, session.user, decideDeletion);

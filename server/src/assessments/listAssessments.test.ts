@@ -133,6 +133,11 @@ it('flags an address to verify only where the county has address points', async 
   await importAddresses(server.pool, organization.id, Readable.from([Buffer.from(csv)]));
 
   expect(await listStreets({ flag: 'address_to_verify' })).toEqual(['Elm St', '1 Pine Ln']);
+  const { assessments } = await organization.reviewer.client.listAssessments();
+  expect(assessments.filter(record => record.isAddressUnmatched)).toMatchObject([
+    { street: '1 Pine Ln' },
+    { street: 'Elm St' },
+  ]);
 });
 
 it('sorts designations by severity, and an unknown loss below $0', async () => {

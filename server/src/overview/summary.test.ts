@@ -129,7 +129,7 @@ it.each([
   expect(await fetchSummary()).toMatchObject({ ...expected, likelyDuplicateCount: 0 });
 });
 
-it('gives numbers that equal the lengths of their filtered lists', async () => {
+it('gives numbers that equal the lengths of their lists, also for an admin who has a draft', async () => {
   const addressFile = 'address,latitude,longitude\n52 Canal St,44.26,-72.57\n';
   await importAddresses(server.pool, organization.id, Readable.from(Buffer.from(addressFile)));
   await submitAll(
@@ -139,8 +139,9 @@ it('gives numbers that equal the lengths of their filtered lists', async () => {
     { designation: 'major', estimatedLoss: 0 },
     { estimatedLoss: 700 },
   );
+  await sendWrite(organization.admin, createWrite(organization, { status: 'draft' }));
   const summary = await fetchSummary();
-  const { client } = organization.reviewer;
+  const { client } = organization.admin;
   const incidentId = organization.incident.id;
 
   const cases: [AssessmentFilters, summaryCount: number, expectedCount: number][] = [
