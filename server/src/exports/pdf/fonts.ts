@@ -29,7 +29,7 @@ class CachedGlyphRun {
   }
 }
 
-function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+function memoizeByKey<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
   const results = new Map<Key, Result>();
   return key => results.get(key) ?? results.set(key, compute(key)).get(key)!;
 }
@@ -40,12 +40,12 @@ function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Resu
  * number of distinct words.
  */
 function createCachedLayout(shapeText: Font['layout']): (text: string) => GlyphRun {
-  const getGlyph = memoize((character: string) => {
+  const getGlyph = memoizeByKey((character: string) => {
     const features = /\d/.test(character) ? DIGIT_FEATURES : TEXT_FEATURES;
     const { id, advanceWidth } = shapeText(character, { ...features, ccmp: false }).glyphs[0]!;
     return { id, advanceWidth, codePoints: [character.codePointAt(0)] } as Glyph;
   });
-  const getAsciiKerning = memoize((pairCode: number) => {
+  const getAsciiKerning = memoizeByKey((pairCode: number) => {
     const pair = String.fromCharCode(Math.floor(pairCode / ASCII_SIZE), pairCode % ASCII_SIZE);
     if (/\d/.test(pair)) return 0;
     const { glyphs, positions } = shapeText(pair, { ...TEXT_FEATURES });
@@ -72,7 +72,7 @@ function createCachedLayout(shapeText: Font['layout']): (text: string) => GlyphR
 }
 
 /** Documents share each font, because parsing its tables costs more than a typical page. */
-const loadFont = memoize(async (name: FontName): Promise<Font> => {
+const loadFont = memoizeByKey(async (name: FontName): Promise<Font> => {
   const { create } = await import('fontkit');
   const font = create(await readFile(resolvePackageFile(FONT_FILES[name]))) as Font;
   font.layout = createCachedLayout(font.layout.bind(font));

@@ -73,14 +73,14 @@ export function writeTotalTiles(
   const { document } = writer;
   const { accent, card, border } = LIGHT_PALETTE;
   const tiles = [
-    { name: 'counted' as const, label: countLabel, color: accent, share: '' },
+    { name: 'counted' as const, label: countLabel, color: accent, defaultCaption: '' },
     ...DESIGNATIONS.map(name => ({
       name,
       label: DESIGNATION_LABELS[name],
       color: DESIGNATION_COLORS[name].background,
-      share: `${((100 * totals[name]) / (totals.counted || 1)).toFixed(1)}% of total`,
+      defaultCaption: `${((100 * totals[name]) / (totals.counted || 1)).toFixed(1)}% of total`,
     })),
-    { name: 'estimatedLoss' as const, label: 'Estimated loss', color: accent, share: '' },
+    { name: 'estimatedLoss' as const, label: 'Estimated loss', color: accent, defaultCaption: '' },
   ];
   const weightSum = Object.values(TILE_WEIGHTS).reduce((sum, weight) => sum + weight);
   const unitWidth = (writer.width - TILE.gap * (tiles.length - 1)) / weightSum;
@@ -88,7 +88,7 @@ export function writeTotalTiles(
   writer.ensureSpace(TILE.height);
   const { y } = writer;
   let x = writer.left;
-  for (const { name, label, color, share } of tiles) {
+  for (const { name, label, color, defaultCaption } of tiles) {
     const width = unitWidth * TILE_WEIGHTS[name];
     document
       .lineWidth(RULE_WIDTH)
@@ -103,7 +103,7 @@ export function writeTotalTiles(
       ...box,
       y: y + 20,
     });
-    writer.drawText(captions[name] ?? share, TEXT_STYLES.note, { ...box, y: y + 42 });
+    writer.drawText(captions[name] ?? defaultCaption, TEXT_STYLES.note, { ...box, y: y + 42 });
     x += width + TILE.gap;
   }
   writer.y += TILE.height + SECTION_GAP;

@@ -24,7 +24,7 @@ const UNSPLIT_ROW_COUNT = 14;
 const MIN_ROWS_BEFORE_SPLIT = 4;
 const MIN_CONTENT_WIDTH = 26;
 const MAX_TEXT_WIDTH = 96;
-/** Spare width goes to the columns after the first, up to this much each; the first gets the rest. */
+/** Remaining width goes to the columns after the first, up to this much each; the first gets the rest. */
 const MAX_EXTRA_WIDTH = 18;
 
 function toCells(columns: TableColumn[], row: TableRow): Cell[] {
@@ -47,12 +47,12 @@ function sizeColumns(writer: PdfWriter, columns: TableColumn[], rows: Cell[][]):
       2 * CELL_PADDING_X
     );
   });
-  const spareWidth = Math.max(
+  const remainingWidth = Math.max(
     0,
     widths.reduce((rest, width) => rest - width, writer.width),
   );
-  const extraWidth = Math.min(MAX_EXTRA_WIDTH, spareWidth / columns.length);
-  const firstExtraWidth = spareWidth - extraWidth * (columns.length - 1);
+  const extraWidth = Math.min(MAX_EXTRA_WIDTH, remainingWidth / columns.length);
+  const firstExtraWidth = remainingWidth - extraWidth * (columns.length - 1);
   return fitColumns(
     writer,
     columns.map((column, index) => ({
