@@ -5,7 +5,7 @@ import classes from './HotkeyButton.module.css';
 
 interface HotkeyButtonProps extends ButtonProps {
   hotkey?: string;
-  onClick: () => void;
+  onClick: (event: Pick<UIEvent, 'detail'>) => void;
 }
 
 /**
@@ -15,7 +15,8 @@ interface HotkeyButtonProps extends ButtonProps {
 export function HotkeyButton({ hotkey, onClick, ...buttonProps }: HotkeyButtonProps): ReactNode {
   function handleHotkey(event: KeyboardEvent): void {
     const isOverlayOpen = document.querySelector('[role=dialog], [role=menu]') !== null;
-    if (!event.repeat && !isOverlayOpen && !buttonProps.disabled && !buttonProps.loading) onClick();
+    if (!event.repeat && !isOverlayOpen && !buttonProps.disabled && !buttonProps.loading)
+      onClick(event);
   }
   useHotkeys(hotkey ? [[hotkey, handleHotkey]] : []);
 

@@ -7,7 +7,6 @@ interface TextLinkProps extends BoxProps {
   to: string;
   /** Extends the click target over the nearest positioned ancestor, such as a row or card. */
   isStretched?: boolean;
-  'aria-label'?: string;
   children: ReactNode;
 }
 

@@ -9,3 +9,7 @@ export function useMunicipalityNames(): Record<string, string> {
     [data],
   );
 }
+
+export function useMunicipalityName(municipalityId: string | null): string | null {
+  return useMunicipalityNames()[municipalityId ?? ''] ?? null;
+}

@@ -83,6 +83,12 @@ svg {
   white-space: nowrap;
 }
 
+@media (max-width: 75em) {
+  .mantine-Table-tr > :not(:first-child) {
+    padding-left: 0;
+  }
+}
+
 .mantine-Tabs-list {
   flex-wrap: nowrap;
   overflow-x: auto;
@@ -99,12 +105,6 @@ svg {
 
   &[data-active] {
     color: var(--color-accent);
-  }
-}
-
-@media screen {
-  .print-only {
-    display: none;
   }
 }
 

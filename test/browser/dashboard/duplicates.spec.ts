@@ -1,4 +1,4 @@
-import { fetchAssessment } from '../../support/assessmentWrites';
+import { fetchAssessment, submitAssessment } from '../../support/assessmentWrites';
 import {
   expectAccessible,
   getBodyRows,
@@ -47,4 +47,25 @@ test('counts both records after "separate", until that is undone from the Decide
   await getButton(page, 'Undo decision').click();
   await expect(overview.getByRole('link', { name: 'Properties counted 1' })).toBeVisible();
   await expect(getSidebarLink(page, 'Duplicates')).toHaveText('Duplicates 1');
+});
+
+test("opens the next pair after the user's decision, but not after a colleague's", async ({
+  organization,
+  openDashboard,
+}) => {
+  const [earlier, later] = await submitLikelyPair(organization);
+  for (const street of ['1 Elm St', '1 Elm St', '9 Oak St', '9 Oak St'])
+    await submitAssessment(organization, { street });
+  const page = await openDashboard(organization.reviewer, 'duplicates');
+  await expect(page.getByRole('link', { name: '52 Canal St' })).toHaveCount(2);
+
+  await organization.admin.client.resolveDuplicate({
+    body: { primaryAssessmentId: earlier.id, otherAssessmentId: later.id, resolution: 'duplicate' },
+  });
+  await expect(page.getByText('This pair has left the list')).toBeVisible();
+  await getButton(page, 'Next pair').click();
+  await expect(page.getByRole('link', { name: '1 Elm St' })).toHaveCount(2);
+
+  await getButton(page, 'Same property, count B').click();
+  await expect(page.getByRole('link', { name: '9 Oak St' })).toHaveCount(2);
 });

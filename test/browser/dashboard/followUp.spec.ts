@@ -1,5 +1,5 @@
 import { submitAssessment } from '../../support/assessmentWrites';
-import { expectAccessible } from '../support/dashboard';
+import { expectAccessible, getPageHeading } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 
 test('puts a household on oxygen without power first, and lists hazards apart', async ({
@@ -35,4 +35,18 @@ test('puts a household on oxygen without power first, and lists hazards apart', 
 
   await page.getByRole('tab', { name: 'Special needs 2' }).press('ArrowRight');
   await expect(entries).toHaveText([/2 Elm St.*Fuel or chemical spill.*Oil tank tipped over/]);
+});
+
+test('prints on white without the navigation, also in the dark scheme', async ({
+  organization,
+  openDashboard,
+}) => {
+  const page = await openDashboard(organization.reviewer, 'follow-up', { colorScheme: 'dark' });
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(getPageHeading(page)).toHaveText('Follow-up');
+  await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', 'dark');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(page.getByRole('navigation')).toBeHidden();
 });

@@ -12,6 +12,7 @@ import {
   waitForLiveConnection,
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { startAssessment, submitAssessmentForm } from '../support/form';
 
 test('shows a submission without a reload', async ({ organization, openDashboard }) => {
   const page = await openDashboard(organization.reviewer);
@@ -24,6 +25,23 @@ test('shows a submission without a reload', async ({ organization, openDashboard
     await expect(page.getByRole('link', { name: `Major ${expectedCount}` })).toBeVisible();
   }
   await expect(page.getByRole('link', { name: 'Estimated loss $1.5M' })).toBeVisible();
+});
+
+test("shows a phone's submission on an open overview", async ({
+  organization,
+  openDashboard,
+  openPhone,
+}) => {
+  const page = await openDashboard(organization.reviewer);
+  await waitForLiveConnection(page);
+  const phone = await openPhone(organization.assessor);
+  await startAssessment(phone, { street: '3 Ferry Ln', designation: 'Destroyed' });
+  await expect(page.getByRole('link', { name: 'Properties counted 0' })).toBeVisible();
+
+  await submitAssessmentForm(phone);
+
+  await page.getByRole('link', { name: 'Destroyed 1' }).click();
+  await expect(getBodyRows(page, 'Assessments')).toHaveText([/3 Ferry Ln/]);
 });
 
 test('links each number to its records', async ({ organization, openDashboard }) => {

@@ -1,11 +1,15 @@
+import type { Assessment } from '@aftermark/domain';
 import type { Page } from '@playwright/test';
+import { importRows } from '../../support/addressFiles';
 import {
   createRevision,
+  createTransitions,
   fetchAssessment,
   sendReview,
   sendWrite,
   submitAssessment,
 } from '../../support/assessmentWrites';
+import type { TestOrganization } from '../../support/testServer';
 import { expectAccessible, submitLikelyPair } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
@@ -17,6 +21,11 @@ async function expectCurrentRecord(page: Page, street: string): Promise<void> {
 
 function getQueueItems(page: Page) {
   return page.getByRole('list', { name: 'Review queue' }).getByRole('listitem');
+}
+
+function resubmitAsDestroyed({ assessor }: TestOrganization, record: Assessment) {
+  const statusEvents = createTransitions('submitted', 'draft', 'submitted');
+  return sendWrite(assessor, createRevision(record, { designation: 'destroyed', statusEvents }));
 }
 
 test('approves, returns and moves through the queue by keyboard', async ({
@@ -88,6 +97,7 @@ test('asks for the duplicate decision before approving a likely match', async ({
   const [earlier] = await submitLikelyPair(organization);
   const page = await openDashboard(organization.reviewer, 'review');
 
+  await expect(page.getByText('another record counts for this property')).toBeVisible();
   await getButton(page, 'Approve').click();
   const dialog = page.getByRole('dialog', { name: 'Decide on this match before you approve' });
   await expect(dialog).toBeVisible();
@@ -117,15 +127,89 @@ test('stays on a record that someone else reviews or withdraws, and says what ha
   await expectCurrentRecord(page, '1 Elm St');
 
   await sendReview(otherReviewer, first, 'approve');
-  await expect(
-    page.getByText('Sam Ortiz has already changed this assessment to Approved.'),
-  ).toBeVisible();
+  await expect(page.getByText('Approved by Sam Ortiz')).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeHidden();
 
   await page.keyboard.press('n');
   await expectCurrentRecord(page, '2 Elm St');
   await sendWrite(organization.assessor, createRevision(second, { status: 'draft' }));
   await expect(page.getByText('This assessment was withdrawn')).toBeVisible();
+});
+
+test('warns of an address that the county lacks, and keeps it out of a selection', async ({
+  organization,
+  openDashboard,
+}) => {
+  await importRows(organization, [{ street: '52 Canal St', eastM: 0 }]);
+  await submitAssessment(organization, { street: '520 Canal St' });
+  await submitAssessment(organization, { street: '52 Canal Street' });
+  const page = await openDashboard(organization.reviewer, 'review');
+
+  await page.getByLabel('Select all without warnings').click();
+
+  await expect(getButton(page, 'Approve 1 selected')).toBeVisible();
+  await expect(getQueueItems(page).first()).toHaveText(/520 Canal St.*1 warning/);
+  await expect(page.getByText('matches none of the county’s addresses')).toBeVisible();
+});
+
+test('deselects a record that changes while it is open, and asks before approving it', async ({
+  organization,
+  openDashboard,
+}) => {
+  const record = await submitAssessment(organization, { street: '1 Elm St' });
+  const page = await openDashboard(organization.reviewer, 'review');
+  await page.getByLabel('Select 1 Elm St').check();
+
+  await resubmitAsDestroyed(organization, record);
+  await expect(page.getByRole('region', { name: 'Status history' })).toContainText('Withdrawn');
+  await expect(page.getByLabel('Select 1 Elm St')).not.toBeChecked();
+  await getButton(page, 'Approve').click();
+  await expect(page.getByRole('dialog', { name: 'changed while it was open' })).toBeVisible();
+  await getButton(page, 'Approve new version').click();
+
+  await expect(page.getByText('Nothing to review here')).toBeVisible();
+});
+
+test('keeps the return dialog usable when the record changes or a review key is pressed', async ({
+  organization,
+  openDashboard,
+}) => {
+  const record = await submitAssessment(organization);
+  await submitAssessment(organization, { street: '2 Elm St' });
+  const page = await openDashboard(organization.reviewer, 'review');
+  const dialog = page.getByRole('dialog');
+  await getButton(page, 'Return').click();
+  await page.getByLabel('Comment').fill('Check the designation.');
+
+  for (const key of ['a', 'n']) await getButton(dialog, 'Cancel').press(key);
+  await resubmitAsDestroyed(organization, record);
+  await expect(dialog).toContainText('This assessment has just changed.');
+  await getButton(dialog, 'Return').click();
+
+  await expectCurrentRecord(page, '2 Elm St');
+  const returned = await fetchAssessment(organization.reviewer, record);
+  await sendWrite(organization.assessor, createRevision(returned, { status: 'submitted' }));
+  await getQueueItems(page).getByText('Destroyed').click();
+  await expect(
+    page.getByText('Resubmitted after this comment: Check the designation.'),
+  ).toBeVisible();
+});
+
+test('approves one record on a double click', async ({ organization, openDashboard }) => {
+  await submitAssessment(organization, { street: '1 Elm St' });
+  await submitAssessment(organization, { street: '2 Elm St' });
+  const page = await openDashboard(organization.reviewer, 'review');
+
+  await getButton(page, 'Approve').click();
+  await expectCurrentRecord(page, '2 Elm St');
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  // Only a record that is still Submitted can be returned.
+  await getButton(page, 'Return').click();
+  await page.getByLabel('Comment').fill('Add a photo.');
+  await getButton(page.getByRole('dialog'), 'Return').click();
+  await expect(page.getByText('Returned 2 Elm St.')).toBeVisible();
 });
 
 test('shows an admin the queue without approval controls', async ({

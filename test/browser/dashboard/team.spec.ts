@@ -30,6 +30,7 @@ test('invites by keyboard, keeps a refused address and revokes the invitation', 
   expect((await server.inbox.waitForMessage(email)).link).toContain('/auth/invitation');
 
   await selectMenuItem(page, `Actions for ${email}`, 'Revoke invitation');
+  await getButton(page, 'Revoke').click();
   await expect(getBodyRows(page, 'Invitations')).toHaveCount(0);
 });
 

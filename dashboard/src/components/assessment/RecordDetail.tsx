@@ -1,4 +1,4 @@
-import type { Assessment } from '@aftermark/domain';
+import type { CheckedAssessment } from '@aftermark/domain';
 import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { MatchList } from '../duplicates/MatchList';
@@ -10,8 +10,8 @@ import { RecordNotices } from './RecordNotices';
 import { RecordSummary } from './RecordSummary';
 import { StatusHistory } from './StatusHistory';
 
-/** The full record, with fields and photos side by side. Printed, it is the property sheet. */
-export function RecordDetail({ assessment }: { assessment: Assessment }): ReactNode {
+/** The full record, with fields and photos side by side. */
+export function RecordDetail({ assessment }: { assessment: CheckedAssessment }): ReactNode {
   return (
     <>
       <RecordSummary assessment={assessment} />

@@ -8,7 +8,7 @@ import {
 } from '@aftermark/domain';
 import { Anchor, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
-import { useRecordContext } from '../../hooks/useRecordContext';
+import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { Eyebrow } from '../Eyebrow';
 import { Panel } from '../Panel';
 import classes from './RecordFields.module.css';
@@ -24,7 +24,7 @@ function FieldValue({ value, url }: { value: string | null; url?: string | null 
 }
 
 export function RecordFields({ assessment }: { assessment: Assessment }): ReactNode {
-  const { municipalityName } = useRecordContext(assessment);
+  const municipalityName = useMunicipalityName(assessment.municipalityId);
   const { contactPhone, contactEmail } = assessment;
   const urlsByField: Partial<Record<VisibleFieldName, string | null>> = {
     contactPhone: contactPhone && getTelephoneUrl(contactPhone),

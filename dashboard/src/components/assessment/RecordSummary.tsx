@@ -1,12 +1,12 @@
 import { formatMoney, STRUCTURE_TYPE_LABELS, type Assessment } from '@aftermark/domain';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useRecordContext } from '../../hooks/useRecordContext';
+import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { DesignationBadge } from './DesignationBadge';
 import { StatusBadges } from './StatusBadges';
 
 export function RecordSummary({ assessment }: { assessment: Assessment }): ReactNode {
-  const { municipalityName } = useRecordContext(assessment);
+  const municipalityName = useMunicipalityName(assessment.municipalityId);
   const { structureType, estimatedLoss, assessorName } = assessment;
   const details = [
     municipalityName,

@@ -7,7 +7,7 @@ import {
 } from '@aftermark/domain';
 import { Checkbox, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useRecordContext } from '../../hooks/useRecordContext';
+import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { DataTable, type Column } from '../DataTable';
 import { Panel } from '../Panel';
 import { PAIR_LABELS } from './describePair';
@@ -29,8 +29,8 @@ const COLUMNS: Column<FieldComparison>[] = [
 export function FieldDifferences({ pair: { earlier, later } }: { pair: DuplicatePair }): ReactNode {
   const [isShowingAll, setIsShowingAll] = useState(false);
   const fields = compareFields(
-    { ...earlier, ...useRecordContext(earlier) },
-    { ...later, ...useRecordContext(later) },
+    { ...earlier, municipalityName: useMunicipalityName(earlier.municipalityId) },
+    { ...later, municipalityName: useMunicipalityName(later.municipalityId) },
   );
   const differingFields = fields.filter(field => field.isDifferent);
   return (

@@ -1,4 +1,4 @@
-import { formatAddress } from '@aftermark/domain';
+import { formatAddress, getOtherAssessment } from '@aftermark/domain';
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
@@ -24,7 +24,7 @@ export function MatchList({ assessmentId }: { assessmentId: string }): ReactNode
         <QueryState query={matchesQuery}>
           {({ pairs }) =>
             pairs.map(pair => {
-              const other = pair.earlier.id === assessmentId ? pair.later : pair.earlier;
+              const other = getOtherAssessment(pair, assessmentId);
               return (
                 <Group key={other.id} gap="xs" wrap="nowrap">
                   <Box flex={1} miw={0}>

@@ -1,12 +1,15 @@
 import {
+  describeDecider,
   DUPLICATE_REASON_DESCRIPTIONS,
   DUPLICATE_RESOLUTION_LABELS,
-  formatDateTime,
+  DUPLICATE_RESULT_MESSAGES,
+  getOtherAssessment,
   type DuplicatePair,
 } from '@aftermark/domain';
 import { Button, Group, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/useApiMutation';
+import { ignoreRepeatClicks } from '../ignoreRepeatClicks';
 import { Panel } from '../Panel';
 import { describeMatch, PAIR_LABELS } from './describePair';
 import { PairBadge } from './PairBadge';
@@ -17,48 +20,38 @@ interface PairDecisionProps {
   onResolved?: () => void;
 }
 
-function describeDecision({
-  earlier,
-  resolution,
-  primaryAssessmentId,
-  resolvedByName,
-  resolvedAt,
-}: DuplicatePair): string {
-  if (resolvedAt === null) return 'Are they one property?';
-  const attribution = `Decided by ${resolvedByName} on ${formatDateTime(resolvedAt)}.`;
-  const primaryLabel = PAIR_LABELS[primaryAssessmentId === earlier.id ? 0 : 1];
-  return resolution === 'duplicate'
-    ? `Record ${primaryLabel} was chosen to count. ${attribution}`
-    : attribution;
+function describeDecision(pair: DuplicatePair): string {
+  const attribution = describeDecider(pair);
+  if (pair.resolution !== 'duplicate') return attribution ?? 'Are they one property?';
+  const primaryLabel = PAIR_LABELS[pair.primaryAssessmentId === pair.earlier.id ? 0 : 1];
+  return `Record ${primaryLabel} was chosen to count. ${attribution}`;
 }
 
 export function PairDecision({ pair, onResolved }: PairDecisionProps): ReactNode {
-  const { earlier, later } = pair;
   const { mutate, isPending, isSuccess } = useApiMutation('resolveDuplicate', {
-    getSuccessMessage: (_response, { body }) =>
-      `Saved: ${DUPLICATE_RESOLUTION_LABELS[body.resolution].toLowerCase()}.`,
+    getSuccessMessage: (_response, { body }) => DUPLICATE_RESULT_MESSAGES[body.resolution],
     onSuccess: onResolved,
   });
-  const choices = [
-    {
-      label: `${DUPLICATE_RESOLUTION_LABELS.duplicate}, count ${PAIR_LABELS[0]}`,
-      resolution: 'duplicate',
-      primary: earlier,
-      other: later,
-    },
-    {
-      label: `${DUPLICATE_RESOLUTION_LABELS.duplicate}, count ${PAIR_LABELS[1]}`,
-      resolution: 'duplicate',
-      primary: later,
-      other: earlier,
-    },
-    {
-      label: DUPLICATE_RESOLUTION_LABELS.separate,
-      resolution: 'separate',
-      primary: earlier,
-      other: later,
-    },
-  ] as const;
+
+  function renderChoice(resolution: 'duplicate' | 'separate', primaryIndex: 0 | 1): ReactNode {
+    const isDuplicate = resolution === 'duplicate';
+    const primaryAssessmentId = (primaryIndex === 0 ? pair.earlier : pair.later).id;
+    const otherAssessmentId = getOtherAssessment(pair, primaryAssessmentId).id;
+    return (
+      <Button
+        flex={{ base: 'auto', lg: 'none' }}
+        // The emphasized choice is the one that the totals already assume.
+        variant={isDuplicate === (pair.level === 'likely') ? 'filled' : 'default'}
+        disabled={isPending || isSuccess}
+        onClick={ignoreRepeatClicks(() =>
+          mutate({ body: { primaryAssessmentId, otherAssessmentId, resolution } }),
+        )}
+      >
+        {DUPLICATE_RESOLUTION_LABELS[resolution]}
+        {isDuplicate && `, count ${PAIR_LABELS[primaryIndex]}`}
+      </Button>
+    );
+  }
 
   return (
     <Panel>
@@ -73,25 +66,11 @@ export function PairDecision({ pair, onResolved }: PairDecisionProps): ReactNode
       </Text>
       <Group gap="xs" mt="sm">
         {pair.resolution === 'unresolved' ? (
-          choices.map(({ label, resolution, primary, other }) => (
-            <Button
-              key={label}
-              flex={{ base: 'auto', lg: 'none' }}
-              variant={resolution === 'duplicate' ? 'filled' : 'default'}
-              disabled={isPending || isSuccess}
-              onClick={() =>
-                mutate({
-                  body: {
-                    primaryAssessmentId: primary.id,
-                    otherAssessmentId: other.id,
-                    resolution,
-                  },
-                })
-              }
-            >
-              {label}
-            </Button>
-          ))
+          <>
+            {renderChoice('duplicate', 0)}
+            {renderChoice('duplicate', 1)}
+            {renderChoice('separate', 0)}
+          </>
         ) : (
           <UndoDecisionButton pair={pair}>Undo decision</UndoDecisionButton>
         )}

@@ -1,8 +1,9 @@
-import type { DuplicatePair } from '@aftermark/domain';
+import { DUPLICATE_RESULT_MESSAGES, type DuplicatePair } from '@aftermark/domain';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
+import { ignoreRepeatClicks } from '../ignoreRepeatClicks';
 
 interface UndoDecisionButtonProps {
   pair: DuplicatePair;
@@ -16,7 +17,7 @@ export function UndoDecisionButton({
   children,
 }: UndoDecisionButtonProps): ReactNode {
   const { mutate, isPending } = useApiMutation('resolveDuplicate', {
-    getSuccessMessage: () => 'Decision undone.',
+    getSuccessMessage: () => DUPLICATE_RESULT_MESSAGES.unresolved,
     onSuccess: onUndone,
   });
   const body = {
@@ -29,7 +30,7 @@ export function UndoDecisionButton({
       variant="default"
       leftSection={<IoArrowUndoOutline />}
       loading={isPending}
-      onClick={() => mutate({ body })}
+      onClick={ignoreRepeatClicks(() => mutate({ body }))}
     >
       {children}
     </Button>

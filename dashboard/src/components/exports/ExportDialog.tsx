@@ -7,22 +7,21 @@ import {
 } from '@aftermark/domain';
 import { Checkbox, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useApiClient } from '../../api/ApiContext';
-import { showSuccess } from '../../api/feedback';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useIncident } from '../../incident/IncidentContext';
 import { FormDialog } from '../FormDialog';
 import { QueryState } from '../QueryState';
-import { DisclosureNotice } from './DisclosureNotice';
+import { DEFAULT_DISCLOSURE, DisclosureFields } from './DisclosureFields';
 import { FormatField } from './FormatField';
+import { useDownload } from './useDownload';
 import { useFilterLabels } from './useFilterLabels';
 
 const DEFAULT_VALUES = {
   format: 'xlsx' as ExportFormat,
   includesUncounted: false,
-  personalData: true,
-  specialNeeds: false,
+  disclosure: DEFAULT_DISCLOSURE,
 };
 
 interface ExportDialogProps {
@@ -41,17 +40,14 @@ function describeRecords(
 export function ExportDialog({ filters, onClose }: ExportDialogProps): ReactNode {
   const { id, name } = useIncident();
   const client = useApiClient();
+  const startDownload = useDownload();
   const getFilterLabels = useFilterLabels();
   const countQuery = useApiQuery('countAssessments', { params: { id }, query: filters });
   const form = useForm({ defaultValues: DEFAULT_VALUES });
-  const { format, includesUncounted, personalData, specialNeeds } = form.watch();
-  const disclosure = { personalData, specialNeeds: personalData && specialNeeds };
+  const { format, includesUncounted, disclosure } = form.watch();
   const counted = filters.counted ?? (includesUncounted ? 'all' : true);
 
-  async function startDownload(): Promise<void> {
-    // The browser streams the file to disk and reports no failure to the page, so a request checks
-    // the connection, the session and the license first.
-    await client.getLicense();
+  function downloadExport(): Promise<void> {
     const query = {
       ...filters,
       ...disclosure,
@@ -59,9 +55,7 @@ export function ExportDialog({ filters, onClose }: ExportDialogProps): ReactNode
       format,
       timeZone: getLocalTimeZone(),
     } as const;
-    const href = client.getUrl('exportAssessments', { params: { id }, query });
-    Object.assign(document.createElement('a'), { href, download: '' }).click();
-    showSuccess('Your download is starting.');
+    return startDownload(client.getUrl('exportAssessments', { params: { id }, query }));
   }
 
   return (
@@ -69,7 +63,7 @@ export function ExportDialog({ filters, onClose }: ExportDialogProps): ReactNode
       title="Export assessments"
       submitLabel="Download"
       form={form}
-      onSubmit={startDownload}
+      onSubmit={downloadExport}
       onClose={onClose}
     >
       <QueryState query={countQuery} skeletonHeight={21}>
@@ -90,24 +84,8 @@ export function ExportDialog({ filters, onClose }: ExportDialogProps): ReactNode
           </Stack>
         )}
       </QueryState>
-      <Controller
-        control={form.control}
-        name="format"
-        render={({ field }) => <FormatField value={field.value} onChange={field.onChange} />}
-      />
-      <Stack gap="sm">
-        <Checkbox
-          label="Include contact and insurance details"
-          {...form.register('personalData')}
-        />
-        <Checkbox
-          label="Include special needs"
-          disabled={!personalData}
-          checked={disclosure.specialNeeds}
-          onChange={event => form.setValue('specialNeeds', event.currentTarget.checked)}
-        />
-      </Stack>
-      <DisclosureNotice {...disclosure} />
+      <FormatField value={format} onChange={value => form.setValue('format', value)} />
+      <DisclosureFields value={disclosure} onChange={value => form.setValue('disclosure', value)} />
     </FormDialog>
   );
 }

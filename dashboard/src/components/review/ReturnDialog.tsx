@@ -1,5 +1,6 @@
 import {
   COMMON_RETURN_REASONS,
+  describeLastEvent,
   formatAddress,
   REVIEW_RESULT_LABELS,
   reviewSchema,
@@ -13,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../FormDialog';
+import { Notice } from '../Notice';
 
 const ACTION_LABELS = { return: 'Return', reopen: 'Reopen' };
 
@@ -32,10 +34,11 @@ export function ReturnDialog({
   onClose,
 }: ReturnDialogProps): ReactNode {
   const verb = ACTION_LABELS[action];
+  const { id, version } = assessment;
   const address = formatAddress(assessment);
   const form = useForm({
     resolver: zodResolver(reviewSchema),
-    defaultValues: { action, comment: '', version: assessment.version },
+    defaultValues: { action, comment: '', version },
   });
   const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
   const { mutateAsync } = useApiMutation('reviewAssessment', {
@@ -49,9 +52,14 @@ export function ReturnDialog({
       title={`${verb} ${address}`}
       submitLabel={verb}
       form={form}
-      onSubmit={body => mutateAsync({ params: { id: assessment.id }, body })}
+      onSubmit={body => mutateAsync({ params: { id }, body: { ...body, version } })}
       onClose={onClose}
     >
+      {version !== form.getValues('version') && (
+        <Notice tone="warning" title="This assessment has just changed.">
+          {describeLastEvent(assessment)}
+        </Notice>
+      )}
       <Textarea
         data-autofocus
         label="Comment"

@@ -17,6 +17,7 @@ interface ReviewActionsProps {
 /** The actions that the user's role and the record's status allow. */
 export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActionsProps): ReactNode {
   const { user } = useSession();
+  const [openedVersion] = useState(assessment.version);
   const [dialogAction, setDialogAction] = useState<ReturnAction | null>(null);
   return (
     <>
@@ -44,6 +45,7 @@ export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActions
         <ApproveButton
           key={assessment.version}
           assessment={assessment}
+          isRevised={assessment.version !== openedVersion}
           hotkey={hotkeys?.approve}
           onApproved={onReviewed}
         />

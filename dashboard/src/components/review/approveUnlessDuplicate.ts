@@ -1,5 +1,5 @@
 import type { AftermarkClient } from '@aftermark/api-client';
-import type { Assessment, DuplicatePair } from '@aftermark/domain';
+import { needsDuplicateDecision, type Assessment, type DuplicatePair } from '@aftermark/domain';
 
 /**
  * Approves the record and returns `null`, or returns the unresolved likely pair that blocks it.
@@ -10,9 +10,7 @@ export async function approveUnlessDuplicate(
   { id, version }: Assessment,
 ): Promise<DuplicatePair | null> {
   const { pairs } = await client.listAssessmentMatches({ params: { id } });
-  const blockingPair = pairs.find(
-    ({ level, resolution }) => level === 'likely' && resolution === 'unresolved',
-  );
+  const blockingPair = pairs.find(needsDuplicateDecision);
   if (blockingPair) return blockingPair;
   await client.reviewAssessment({
     params: { id },

@@ -1,55 +1,52 @@
-import { formatAddress, formatDateTime, idSchema, type Assessment } from '@aftermark/domain';
-import { Button, Text } from '@mantine/core';
+import { formatAddress, idSchema, type CheckedAssessment } from '@aftermark/domain';
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 import { hasErrorCode } from '../../api/feedback';
 import { useApiQuery } from '../../api/useApiQuery';
 import { RecordDetail } from '../../components/assessment/RecordDetail';
+import { PropertySheetDialog } from '../../components/exports/PropertySheetDialog';
 import { QueryState } from '../../components/QueryState';
 import { ReviewActions } from '../../components/review/ReviewActions';
 import { TextLink } from '../../components/TextLink';
 import { usePageUrl } from '../../hooks/usePageUrl';
-import { useRecordContext } from '../../hooks/useRecordContext';
-import { useSession } from '../../session/SessionContext';
+import { useRecordIncident } from '../../hooks/useRecordIncident';
 import { NotFoundPage } from '../../shell/NotFoundPage';
 import { Page } from '../../shell/Page';
 
-function RecordPage({ assessment }: { assessment: Assessment }): ReactNode {
-  const { id, version, incidentId, receivedAt } = assessment;
-  const { organization } = useSession();
-  const { incidentName } = useRecordContext(assessment);
+function RecordPage({ assessment }: { assessment: CheckedAssessment }): ReactNode {
+  const incident = useRecordIncident(assessment);
   const getPageUrl = usePageUrl();
+  const [isSheetDialogOpen, sheetDialog] = useDisclosure();
   return (
     <Page
       title={formatAddress(assessment)}
       eyebrow={
         <>
-          <span className="print-only">Property sheet · {organization.jurisdictionName} · </span>
-          {incidentName}
-          <span className="screen-only">
-            {' '}
-            /{' '}
-            <TextLink to={getPageUrl('/assessments', { incidentId })} td="underline">
-              All assessments
-            </TextLink>
-          </span>
+          {incident?.name} /{' '}
+          <TextLink
+            to={getPageUrl('/assessments', { incidentId: assessment.incidentId })}
+            td="underline"
+          >
+            All assessments
+          </TextLink>
         </>
       }
       actions={
         <>
-          <Button variant="default" leftSection={<IoPrintOutline />} onClick={() => window.print()}>
-            Print sheet
+          <Button variant="default" leftSection={<IoPrintOutline />} onClick={sheetDialog.open}>
+            Property sheet
           </Button>
           <ReviewActions assessment={assessment} />
         </>
       }
     >
       <RecordDetail assessment={assessment} />
-      <Text size="sm" c="dimmed" className="print-only">
-        Aftermark record {id}, version {version}, received {formatDateTime(receivedAt)}. This sheet
-        may hold personal data.
-      </Text>
+      {isSheetDialogOpen && (
+        <PropertySheetDialog assessment={assessment} onClose={sheetDialog.close} />
+      )}
     </Page>
   );
 }

@@ -1,13 +1,9 @@
-import { formatAddress, ROUTES, type DuplicatePair } from '@aftermark/domain';
-import { Text } from '@mantine/core';
+import { ROUTES, type DuplicatePair } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { IoCopyOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
-import { describeMatch, getPairKey } from '../../components/duplicates/describePair';
-import { PairComparison } from '../../components/duplicates/PairComparison';
 import { UndoDecisionButton } from '../../components/duplicates/UndoDecisionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { MasterDetail, MasterItem } from '../../components/MasterDetail';
 import { Pager } from '../../components/Pager';
 import { PageTabs } from '../../components/PageTabs';
 import { Panel } from '../../components/Panel';
@@ -15,6 +11,7 @@ import { QueryState } from '../../components/QueryState';
 import { useUrlState } from '../../hooks/useUrlState';
 import { useIncident } from '../../incident/IncidentContext';
 import { Page } from '../../shell/Page';
+import { PairBrowser } from './PairBrowser';
 
 const VIEW_LABELS = { likely: 'Likely', possible: 'Possible', resolved: 'Decided' };
 
@@ -23,47 +20,6 @@ const VIEW_DESCRIPTIONS = {
   possible: 'Both records of a possible duplicate count until you decide.',
   resolved: 'A decision deletes nothing, and you can undo it at any time.',
 };
-
-interface PairBrowserProps {
-  pairs: DuplicatePair[];
-  nextCursor: string | null;
-  onResolved: (pair: DuplicatePair) => void;
-}
-
-function PairBrowser({ pairs, nextCursor, onResolved }: PairBrowserProps): ReactNode {
-  // The key keeps the pair open across live updates; the index selects its successor once it is gone.
-  const [selection, setSelection] = useState({ key: '', index: 0 });
-  const currentPair =
-    pairs.find(pair => getPairKey(pair) === selection.key) ??
-    pairs[selection.index] ??
-    pairs.at(-1);
-  if (!currentPair) return null;
-  const selectPair = (pair: DuplicatePair): void =>
-    setSelection({ key: getPairKey(pair), index: pairs.indexOf(pair) });
-  if (getPairKey(currentPair) !== selection.key) selectPair(currentPair);
-
-  const items = pairs.map(pair => (
-    <MasterItem
-      key={getPairKey(pair)}
-      isCurrent={pair === currentPair}
-      onOpen={() => selectPair(pair)}
-    >
-      {[...new Set([pair.earlier, pair.later].map(formatAddress))].map(address => (
-        <Text key={address} fw={600}>
-          {address}
-        </Text>
-      ))}
-      <Text size="sm" c="dimmed">
-        {describeMatch(pair)}
-      </Text>
-    </MasterItem>
-  ));
-  return (
-    <MasterDetail listLabel="Pairs" items={items} listFooter={<Pager nextCursor={nextCursor} />}>
-      <PairComparison pair={currentPair} onResolved={() => onResolved(currentPair)} />
-    </MasterDetail>
-  );
-}
 
 export function DuplicatesPage(): ReactNode {
   const params = { id: useIncident().id };

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { IoFlashOff } from 'react-icons/io5';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
 import { TextLink } from '../../components/TextLink';
-import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
+import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { usePageUrl } from '../../hooks/usePageUrl';
 import classes from './FollowUpCard.module.css';
 
@@ -41,7 +41,7 @@ function describeConcern({ list, entry }: FollowUpCardProps): {
 export function FollowUpCard({ list, entry }: FollowUpCardProps): ReactNode {
   const { id, municipalityId, designation, utilities, contactName, contactPhone, isUrgent } = entry;
   const getPageUrl = usePageUrl();
-  const municipalityNames = useMunicipalityNames();
+  const municipalityName = useMunicipalityName(municipalityId);
   const { labels, note } = describeConcern({ list, entry });
 
   return (
@@ -51,7 +51,7 @@ export function FollowUpCard({ list, entry }: FollowUpCardProps): ReactNode {
           {formatAddress(entry)}
         </TextLink>
         <Text size="sm" c="dimmed">
-          {municipalityNames[municipalityId ?? '']}
+          {municipalityName}
         </Text>
       </div>
       <div>

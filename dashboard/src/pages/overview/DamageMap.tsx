@@ -14,7 +14,7 @@ import { getCssColor } from '../../theme/mantineTheme';
 import { DamageLayer } from './DamageLayer';
 import classes from './DamageMap.module.css';
 
-const MAP_HEIGHT = 'max(420px, 100vh - 480px)';
+const MAP_HEIGHT = 'clamp(420px, 100vh - 480px, 40vw)';
 
 function Legend(): ReactNode {
   const hasAddressPoints = Boolean(useBaseMap()?.addressPoints.length);

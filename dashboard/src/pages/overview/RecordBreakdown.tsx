@@ -15,7 +15,7 @@ import { TextLink } from '../../components/TextLink';
 import { useAssessmentsUrl } from '../../hooks/usePageUrl';
 import type { Tone } from '../../theme/mantineTheme';
 
-interface ShareRowProps {
+interface BreakdownRowProps {
   label: string;
   count: number;
   total: number;
@@ -23,7 +23,7 @@ interface ShareRowProps {
   to: string;
 }
 
-function ShareRow({ label, count, total, tone, to }: ShareRowProps): ReactNode {
+function BreakdownRow({ label, count, total, tone, to }: BreakdownRowProps): ReactNode {
   return (
     <TextLink to={to} display="block" py="xxs">
       <Group gap="sm" wrap="nowrap">
@@ -44,7 +44,7 @@ export function RecordBreakdown({ summary }: { summary: IncidentSummary }): Reac
     <SimpleGrid cols={{ base: 1, md: 2, lg: 1 }}>
       <Panel title="By structure type">
         {STRUCTURE_TYPES.map(structureType => (
-          <ShareRow
+          <BreakdownRow
             key={structureType}
             label={STRUCTURE_TYPE_LABELS[structureType]}
             count={countByStructureType[structureType]}
@@ -56,7 +56,7 @@ export function RecordBreakdown({ summary }: { summary: IncidentSummary }): Reac
       </Panel>
       <Panel title="Review status of all records">
         {SUBMITTED_STATUSES.map(status => (
-          <ShareRow
+          <BreakdownRow
             key={status}
             label={STATUS_LABELS[status]}
             count={countByStatus[status]}

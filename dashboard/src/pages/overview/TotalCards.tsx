@@ -14,7 +14,7 @@ import { getCssColor } from '../../theme/mantineTheme';
 import { formatCompactMoney } from './formatCompactMoney';
 import classes from './TotalCards.module.css';
 
-function formatShare(count: number, total: number): string {
+function formatPercentOfTotal(count: number, total: number): string {
   const percent = total === 0 ? 0 : Math.round((100 * count) / total);
   return `${percent === 0 && count > 0 ? '<1' : percent}% of counted`;
 }
@@ -52,7 +52,7 @@ export function TotalCards({ summary }: { summary: IncidentSummary }): ReactNode
           value={formatInteger(countByDesignation[designation])}
           color={DESIGNATION_COLORS[designation].background}
           to={getAssessmentsUrl({ counted: true, designation })}
-          caption={formatShare(countByDesignation[designation], countedTotal)}
+          caption={formatPercentOfTotal(countByDesignation[designation], countedTotal)}
         />
       ))}
       <StatCard

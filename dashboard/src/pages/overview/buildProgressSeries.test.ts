@@ -16,10 +16,10 @@ it('groups a short incident by hour and fills the gaps', () => {
   expect(
     buildProgressSeries(createHourlyCounts({ '2024-07-11T09:00': 2, '2024-07-11T11:00': 3 })),
   ).toEqual([
-    { label: 'Thu 8 AM', newCount: 0, runningTotal: 0 },
-    { label: 'Thu 9 AM', newCount: 2, runningTotal: 2 },
-    { label: 'Thu 10 AM', newCount: 0, runningTotal: 2 },
-    { label: 'Thu 11 AM', newCount: 3, runningTotal: 5 },
+    { label: 'Jul 11, 8 AM', newCount: 0, runningTotal: 0 },
+    { label: 'Jul 11, 9 AM', newCount: 2, runningTotal: 2 },
+    { label: 'Jul 11, 10 AM', newCount: 0, runningTotal: 2 },
+    { label: 'Jul 11, 11 AM', newCount: 3, runningTotal: 5 },
   ]);
 });
 

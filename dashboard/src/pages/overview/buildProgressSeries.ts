@@ -16,7 +16,7 @@ export interface ProgressPoint {
   runningTotal: number;
 }
 
-const HOURLY = { getStart: startOfHour, add: addHours, labelFormat: 'EEE h a' };
+const HOURLY = { getStart: startOfHour, add: addHours, labelFormat: 'MMM d, h a' };
 const DAILY = { getStart: startOfDay, add: addDays, labelFormat: 'MMM d' };
 const MONTHLY = { getStart: startOfMonth, add: addMonths, labelFormat: 'MMM yyyy' };
 const MAX_HOURLY_SPAN_HOURS = 3 * 24;

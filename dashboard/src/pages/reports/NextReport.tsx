@@ -37,7 +37,8 @@ export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
             <Badge color="mutedText">Report {number}, not issued</Badge>
           </Group>
           <Text size="sm" c="dimmed" mt="xxs">
-            These figures are live. Issuing freezes them and adds the street sheet.
+            These figures are live, and rounded to the dollar. Issuing freezes them and adds the
+            street sheet.
           </Text>
         </Box>
         <Box flex="1 1 15rem">

@@ -30,7 +30,7 @@ interface CheckProps {
   icon: IconType;
   passedTitle: string;
   failedTitle: string;
-  advice: string;
+  hint: string;
   describeFinding: (finding: ReportFinding) => string;
   getFindingUrl: (finding: ReportFinding) => string;
 }
@@ -40,7 +40,7 @@ function Check({
   icon,
   passedTitle,
   failedTitle,
-  advice,
+  hint,
   describeFinding,
   getFindingUrl,
 }: CheckProps): ReactNode {
@@ -59,7 +59,7 @@ function Check({
           </Title>
           {!hasPassed && (
             <Text size="sm" c="dimmed">
-              {advice}
+              {hint}
             </Text>
           )}
         </div>
@@ -97,7 +97,7 @@ export function ReportChecks({ preview }: { preview: ReportPreview }): ReactNode
           icon={IoCopyOutline}
           passedTitle="No undecided duplicates differ in designation"
           failedTitle={`${formatCount(conflictingDuplicates.findingCount, 'property has', 'properties have')} visits that disagree`}
-          advice="Decide which record counts."
+          hint="Decide which record counts."
           describeFinding={({ designation, otherDesignations }) =>
             `Counted as ${DESIGNATION_LABELS[designation]}, also recorded as ${otherDesignations.map(other => DESIGNATION_LABELS[other]).join(' and ')}`
           }
@@ -108,7 +108,7 @@ export function ReportChecks({ preview }: { preview: ReportPreview }): ReactNode
           icon={IoBusinessOutline}
           passedTitle="No building is counted beside its own units"
           failedTitle={`${formatCount(buildingsBesideUnits.findingCount, 'building is counted beside its', 'buildings are counted beside their')} own units`}
-          advice="Check that no home is counted twice."
+          hint="Check that no home is counted twice."
           describeFinding={({ otherRecordCount }) =>
             `Counted as a whole and as ${formatCount(otherRecordCount, 'unit')}`
           }

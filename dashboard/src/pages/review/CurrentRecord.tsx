@@ -1,7 +1,8 @@
 import {
   canReviewAssessment,
+  describeLastEvent,
   formatAddress,
-  STATUS_LABELS,
+  REVIEWER_ONLY_MESSAGE,
   type Assessment,
 } from '@aftermark/domain';
 import { Group, Title } from '@mantine/core';
@@ -27,13 +28,10 @@ interface CurrentRecordProps {
 
 function ReviewabilityNotice({ assessment }: { assessment: Assessment }): ReactNode {
   const { user } = useSession();
-  const { status, statusEvents } = assessment;
   if (canReviewAssessment(assessment, user, 'approve')) return null;
   return (
     <Notice tone="info" icon={IoInformationCircleOutline}>
-      {status === 'submitted'
-        ? 'Only a reviewer can approve or return an assessment.'
-        : `${statusEvents.at(-1)?.userName} has already changed this assessment to ${STATUS_LABELS[status]}.`}
+      {assessment.status === 'submitted' ? REVIEWER_ONLY_MESSAGE : describeLastEvent(assessment)}
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import {
   getOpenDuplicateLevel,
   listRecordWarnings,
   REVIEW_RULES,
-  type Assessment,
+  type CheckedAssessment,
 } from '@aftermark/domain';
 import { Badge, Box, Center, Checkbox, Flex, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { useIncident } from '../../incident/IncidentContext';
 import { useSession } from '../../session/SessionContext';
 import { BulkApproveButton } from './BulkApproveButton';
 import { CurrentRecord } from './CurrentRecord';
-import type { ReviewQueue } from './useReviewQueue';
+import { getRevisionKey, type ReviewQueue } from './useReviewQueue';
 
 interface ReviewWorkspaceProps {
   queue: ReviewQueue;
@@ -25,21 +25,22 @@ interface ReviewWorkspaceProps {
 export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNode {
   const { startDate } = useIncident();
   const canApprove = useSession().user.role === REVIEW_RULES.approve.role;
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  // The keys include the version, so a record that changes leaves the selection.
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
 
-  function countWarnings(assessment: Assessment): number {
+  function countWarnings(assessment: CheckedAssessment): number {
     const hasCountingWarning = !assessment.isCounted || getOpenDuplicateLevel(assessment) !== null;
     return listRecordWarnings(assessment, startDate).length + Number(hasCountingWarning);
   }
 
-  function toggleSelection(assessmentId: string): void {
-    setSelectedIds(ids =>
-      ids.includes(assessmentId) ? ids.filter(id => id !== assessmentId) : [...ids, assessmentId],
+  function toggleSelection(revisionKey: string): void {
+    setSelectedKeys(keys =>
+      keys.includes(revisionKey) ? keys.filter(key => key !== revisionKey) : [...keys, revisionKey],
     );
   }
 
   const selectable = queue.assessments.filter(assessment => countWarnings(assessment) === 0);
-  const selection = selectable.filter(({ id }) => selectedIds.includes(id));
+  const selection = selectable.filter(record => selectedKeys.includes(getRevisionKey(record)));
 
   const selectionBar = (
     <Flex direction="row-reverse" justify="space-between" align="center" mih={44} pr="sm">
@@ -49,12 +50,12 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
         disabled={selectable.length === 0}
         checked={selection.length > 0}
         indeterminate={selection.length > 0 && selection.length < selectable.length}
-        onChange={() => setSelectedIds(selection.length > 0 ? [] : selectable.map(({ id }) => id))}
+        onChange={() => setSelectedKeys(selection.length > 0 ? [] : selectable.map(getRevisionKey))}
       />
       <BulkApproveButton
         selection={selection}
         onApproved={approved => {
-          setSelectedIds([]);
+          setSelectedKeys([]);
           queue.removeReviewed(approved);
         }}
       />
@@ -69,8 +70,8 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
       <Center component="label" w={44} h={44}>
         <Checkbox
           aria-label={`Select ${address}`}
-          checked={selectedIds.includes(id)}
-          onChange={() => toggleSelection(id)}
+          checked={selection.includes(assessment)}
+          onChange={() => toggleSelection(getRevisionKey(assessment))}
         />
       </Center>
     );

@@ -5,6 +5,7 @@ import {
   idSchema,
   type Assessment,
   type AssessmentFilters,
+  type CheckedAssessment,
 } from '@aftermark/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -20,7 +21,7 @@ const urlStateSchema = assessmentFiltersSchema
 export interface ReviewQueue {
   query: UseQueryResult<ResponseBody<'listAssessments'>>;
   /** One page of Submitted records, oldest first. */
-  assessments: Assessment[];
+  assessments: CheckedAssessment[];
   filters: AssessmentFilters;
   currentId: string | undefined;
   previousId: string | undefined;
@@ -31,7 +32,7 @@ export interface ReviewQueue {
   removeReviewed: (reviewed: Assessment[]) => void;
 }
 
-function getRevisionKey({ id, version }: Assessment): string {
+export function getRevisionKey({ id, version }: Assessment): string {
   return `${id}:${version}`;
 }
 

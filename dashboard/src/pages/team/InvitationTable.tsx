@@ -1,4 +1,5 @@
 import {
+  describeInvitationRevocation,
   formatDate,
   getMemberStatus,
   MEMBER_STATUS_LABELS,
@@ -6,36 +7,55 @@ import {
   type Member,
 } from '@aftermark/domain';
 import { Badge, Menu, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCloseCircleOutline, IoMailOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 
-function InvitationMenu({ invitee: { id, email } }: { invitee: Member }): ReactNode {
-  const resending = useApiMutation('resendInvitation', {
+function InvitationMenu({ invitee }: { invitee: Member }): ReactNode {
+  const { id, email } = invitee;
+  const { title, message } = describeInvitationRevocation(invitee);
+  const [isRevoking, revocationDialog] = useDisclosure();
+  const resendMutation = useApiMutation('resendInvitation', {
     getSuccessMessage: () => `New invitation sent to ${email}.`,
   });
-  const revocation = useApiMutation('revokeInvitation', {
+  const revokeMutation = useApiMutation('revokeInvitation', {
+    hasInlineError: true,
     getSuccessMessage: () => `Invitation to ${email} revoked.`,
   });
   return (
-    <ActionMenu label={`Actions for ${email}`} variant="subtle">
-      <Menu.Item
-        leftSection={<IoMailOutline />}
-        onClick={() => resending.mutate({ params: { id } })}
-      >
-        Resend invitation
-      </Menu.Item>
-      <Menu.Item
-        color="error"
-        leftSection={<IoCloseCircleOutline />}
-        onClick={() => revocation.mutate({ params: { id } })}
-      >
-        Revoke invitation
-      </Menu.Item>
-    </ActionMenu>
+    <>
+      <ActionMenu label={`Actions for ${email}`} variant="subtle">
+        <Menu.Item
+          leftSection={<IoMailOutline />}
+          onClick={() => resendMutation.mutate({ params: { id } })}
+        >
+          Resend invitation
+        </Menu.Item>
+        <Menu.Item
+          color="error"
+          leftSection={<IoCloseCircleOutline />}
+          onClick={revocationDialog.open}
+        >
+          Revoke invitation
+        </Menu.Item>
+      </ActionMenu>
+      {isRevoking && (
+        <ConfirmDialog
+          title={title}
+          submitLabel="Revoke"
+          tone="error"
+          onSubmit={() => revokeMutation.mutateAsync({ params: { id } })}
+          onClose={revocationDialog.close}
+        >
+          <Text>{message}</Text>
+        </ConfirmDialog>
+      )}
+    </>
   );
 }
 

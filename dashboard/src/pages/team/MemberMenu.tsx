@@ -1,6 +1,7 @@
 import {
   AUTHOR_ROLES,
   describeDeactivation,
+  describeSignOut,
   describeUnsentWork,
   type Member,
 } from '@aftermark/domain';
@@ -50,22 +51,21 @@ function RoleDialog({
   );
 }
 
-function SignOutDialog({ member: { id, displayName }, onClose }: MemberDialogProps): ReactNode {
+function SignOutDialog({ member, onClose }: MemberDialogProps): ReactNode {
+  const { id, displayName } = member;
+  const { title, message } = describeSignOut(member);
   const { mutateAsync } = useApiMutation('revokeSessions', {
     hasInlineError: true,
     getSuccessMessage: () => `${displayName} is signed out.`,
   });
   return (
     <ConfirmDialog
-      title={`Sign ${displayName} out everywhere?`}
+      title={title}
       submitLabel="Sign out"
       onSubmit={() => mutateAsync({ params: { id } })}
       onClose={onClose}
     >
-      <Text>
-        Use this when a phone is lost. Unsent work stays on their phone and uploads after they sign
-        in again.
-      </Text>
+      <Text>{message} </Text>
     </ConfirmDialog>
   );
 }
@@ -94,7 +94,7 @@ const DIALOGS = { role: RoleDialog, signOut: SignOutDialog, deactivation: Deacti
 export function MemberMenu({ member }: { member: Member }): ReactNode {
   const { id, displayName, active } = member;
   const [dialogName, setDialogName] = useState<keyof typeof DIALOGS | null>(null);
-  const reactivation = useApiMutation('updateUser', {
+  const reactivateMutation = useApiMutation('updateUser', {
     getSuccessMessage: () => `${displayName} is active again.`,
   });
   const OpenDialog = dialogName && DIALOGS[dialogName];
@@ -123,7 +123,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
         ) : (
           <Menu.Item
             leftSection={<IoPersonAddOutline />}
-            onClick={() => reactivation.mutate({ params: { id }, body: { active: true } })}
+            onClick={() => reactivateMutation.mutate({ params: { id }, body: { active: true } })}
           >
             Reactivate
           </Menu.Item>

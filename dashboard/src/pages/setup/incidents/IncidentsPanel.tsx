@@ -1,4 +1,5 @@
 import {
+  describeIncidentClosure,
   formatDate,
   formatInteger,
   formatMoney,
@@ -26,27 +27,26 @@ import { QueryState } from '../../../components/QueryState';
 import { IncidentDialog } from './IncidentDialog';
 
 function ClosureDialog({
-  incident: { id, name },
+  incident,
   onClose,
 }: {
   incident: Incident;
   onClose: () => void;
 }): ReactNode {
+  const { id, name } = incident;
+  const { title, message } = describeIncidentClosure(incident);
   const { mutateAsync } = useApiMutation('updateIncident', {
     hasInlineError: true,
     getSuccessMessage: () => `${name} is closed.`,
   });
   return (
     <ConfirmDialog
-      title={`Close ${name}?`}
+      title={title}
       submitLabel="Close incident"
       onSubmit={() => mutateAsync({ params: { id }, body: { open: false } })}
       onClose={onClose}
     >
-      <Text>
-        Assessors can no longer choose it. Its records and reports stay, and work that is still on
-        phones is accepted.
-      </Text>
+      <Text>{message} </Text>
     </ConfirmDialog>
   );
 }
@@ -55,7 +55,7 @@ function IncidentActions({ incident }: { incident: Incident }): ReactNode {
   const { id, name, open } = incident;
   const [isEditing, editDialog] = useDisclosure();
   const [isClosing, closureDialog] = useDisclosure();
-  const reopening = useApiMutation('updateIncident', {
+  const reopenMutation = useApiMutation('updateIncident', {
     getSuccessMessage: () => `${name} is open again.`,
   });
   return (
@@ -71,7 +71,7 @@ function IncidentActions({ incident }: { incident: Incident }): ReactNode {
         ) : (
           <Menu.Item
             leftSection={<IoLockOpenOutline />}
-            onClick={() => reopening.mutate({ params: { id }, body: { open: true } })}
+            onClick={() => reopenMutation.mutate({ params: { id }, body: { open: true } })}
           >
             Reopen incident
           </Menu.Item>
