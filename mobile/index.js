@@ -14,7 +14,7 @@ const googleMapsKey =
     ? process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY
     : process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY;
 
-// The app and the headless task can share a process, which must have one sync runner.
+// The app and the headless task can share a process, which must have one sync coordinator.
 const services = createNativeServices({ sentryDsn, hasGoogleMapsKey: Boolean(googleMapsKey) });
 const runtime = createAppRuntime(services, { serverUrl });
 

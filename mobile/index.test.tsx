@@ -62,7 +62,7 @@ async function signIn(userId: string): Promise<void> {
 }
 
 afterEach(async () => {
-  // The sync runner updates the store outside `act`.
+  // The sync coordinator updates the store outside `act`.
   const errors = consoleError.mock.calls.filter(([message]) => !String(message).includes('act('));
   await act(() => runtime.sessions.signOut());
   expect(errors).toEqual([]);

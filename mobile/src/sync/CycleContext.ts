@@ -8,7 +8,7 @@ const CONNECTION_CHECK_TIMEOUT_MS = 5_000;
 
 /** Every step of a cycle has a timeout, so that a call which never settles cannot block sync. */
 export interface CycleContext extends SyncContext {
-  /** Aborts `signal` and rejects with `NetworkError` after `timeoutMs`, or when the runner stops. */
+  /** Aborts `signal` and rejects with `NetworkError` after `timeoutMs`, or when the coordinator stops. */
   runStep<Result>(
     step: (signal: AbortSignal) => Promise<Result>,
     timeoutMs: number,

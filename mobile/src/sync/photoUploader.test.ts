@@ -40,7 +40,7 @@ const ALL_DONE = ['done', 'done', 'done'];
 const respondWithServerError: RequestInterceptor = async request =>
   createResponse(request, 500, { error: { code: 'internal_error', message: 'Failed.' } });
 
-/** `draft` has three photos. Its methods wait for the sync runner to become idle. */
+/** `draft` has three photos. Its methods wait for the sync coordinator to become idle. */
 const test = baseTest.extend<{ draft: DraftWithPhotos }>({
   draft: async ({ phone, organization }, provide) => {
     const fields = createFields(organization);

@@ -2,7 +2,7 @@ import { createThrottle, MINUTE_MS, OVERSIGHT_ROLES } from '@aftermark/domain';
 import type { Unsubscribe } from '../services/common';
 import type { ConnectionState } from '../services/DeviceNetwork';
 import type { SyncContext } from './SyncContext';
-import type { SyncRunner } from './SyncRunner';
+import type { SyncCoordinator } from './SyncCoordinator';
 
 export const SYNC_INTERVAL_MINUTES = 15;
 
@@ -13,14 +13,14 @@ const ASSESSOR_PULL_INTERVAL_MS = 3_000;
 /** Syncs now, and on each change of connection, foreground, server notification and interval. */
 export function startSyncTriggers(
   { services: { clock, lifecycle, network }, token, getSession }: SyncContext,
-  runner: SyncRunner,
+  coordinator: SyncCoordinator,
   serverUrl: string,
 ): Unsubscribe {
   const pullIntervalMs = OVERSIGHT_ROLES.includes(getSession().user.role)
     ? OVERSIGHT_PULL_INTERVAL_MS
     : ASSESSOR_PULL_INTERVAL_MS;
   const pullThrottle = createThrottle<void>({
-    callback: runner.requestPull,
+    callback: coordinator.requestPull,
     getIntervalMs: () => pullIntervalMs,
     startTimer: clock.startTimer,
   });
@@ -40,12 +40,12 @@ export function startSyncTriggers(
             onChanges: () => pullThrottle.requestCall(),
           })
         : undefined;
-    runner.requestSync();
+    coordinator.requestSync();
   }
 
   function scheduleInterval(): void {
     cancelInterval = clock.startTimer(() => {
-      runner.requestPull();
+      coordinator.requestPull();
       scheduleInterval();
     }, SYNC_INTERVAL_MINUTES * MINUTE_MS);
   }
@@ -55,7 +55,7 @@ export function startSyncTriggers(
       // The system also reports changes that do not matter here, such as signal strength.
       if (JSON.stringify(state) === JSON.stringify(connection)) return;
       connection = state;
-      runner.setOnline(state.isConnected);
+      coordinator.setOnline(state.isConnected);
       handleDeviceChange();
     }),
     lifecycle.subscribeToForeground(isNowForeground => {

@@ -12,7 +12,7 @@ import type { Unsubscribe } from '../services/common';
 import type { DeviceServices } from '../services/DeviceServices';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
 import type { SyncContext } from '../sync/SyncContext';
-import { createSyncRunner } from '../sync/SyncRunner';
+import { createSyncCoordinator } from '../sync/SyncCoordinator';
 import type { Preferences } from '../types/preferences';
 import type { SessionState } from '../types/session';
 import type { SyncStatus } from '../types/sync';
@@ -95,7 +95,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       },
     };
     try {
-      const sync = await createSyncRunner(syncContext, handleSyncStatus);
+      const sync = await createSyncCoordinator(syncContext, handleSyncStatus);
       return { ...syncContext, sync, enqueuePhotoImport: createSerialQueue() };
     } catch (error) {
       await database.close();

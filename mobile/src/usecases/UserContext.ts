@@ -1,10 +1,10 @@
 import type { SyncContext } from '../sync/SyncContext';
-import type { SyncRunner } from '../sync/SyncRunner';
+import type { SyncCoordinator } from '../sync/SyncCoordinator';
 import type { SerialQueue } from '../utils/createSerialQueue';
 
 /** The first parameter of every use case. */
 export interface UserContext extends SyncContext {
-  sync: SyncRunner;
+  sync: SyncCoordinator;
   /** Runs imports one at a time. The database stays open for them when the session ends. */
   enqueuePhotoImport: SerialQueue;
 }

@@ -20,7 +20,7 @@ import { SIZES, SPACING } from '../../theme';
 export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode {
   const { lastOrganization } = usePreferences();
   const [signIn, { isLoading, error }] = useSignInMutation();
-  // The banner of `Screen` follows the sync runner, which does not run without a session.
+  // The banner of `Screen` follows the sync coordinator, which does not run without a session.
   const isOffline = useConnectionState()?.isConnected === false;
   return (
     <Screen

@@ -13,7 +13,7 @@ import { exchangeRecords, toSyncFailure, transferFiles } from './syncCycle';
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000, 30_000, 60_000];
 
 /** Runs one cycle at a time: license, push, pull, photos, addresses. Requests are merged. */
-export interface SyncRunner {
+export interface SyncCoordinator {
   getStatus(): SyncStatus;
   /** Publishes a change of connection at once. The next cycle corrects it if necessary. */
   setOnline(isOnline: boolean): void;
@@ -25,7 +25,7 @@ export interface SyncRunner {
   syncRecords(): Promise<SyncFailure | null>;
   /** Resolves when no cycle is running or requested. */
   waitUntilIdle(): Promise<void>;
-  /** Aborts the running cycle. The runner cannot be restarted. */
+  /** Aborts the running cycle. The coordinator cannot be restarted. */
   stop(): Promise<void>;
 }
 
@@ -35,10 +35,10 @@ interface CycleRequest {
   listeners: ((failure: SyncFailure | null) => void)[];
 }
 
-export async function createSyncRunner(
+export async function createSyncCoordinator(
   context: SyncContext,
   onStatusChange: (status: SyncStatus) => void,
-): Promise<SyncRunner> {
+): Promise<SyncCoordinator> {
   const { database, services } = context;
   // Clears the mark that a killed process left. A full disk must not prevent the start-up.
   await database
