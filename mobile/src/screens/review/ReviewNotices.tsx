@@ -1,4 +1,4 @@
-import { describeLastEvent, listRecordWarnings } from '@aftermark/domain';
+import { describeLastEvent, getLastReturnComment, listRecordWarnings } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui';
 import { useIncident } from '../../hooks/useReferenceData';
@@ -15,9 +15,9 @@ export function PreviousReviewNotice({ assessment }: NoticeProps): ReactNode {
   if (assessment.status !== 'submitted') {
     return <Notice tone="info" title="Latest decision" message={describeLastEvent(assessment)} />;
   }
-  const lastReturn = assessment.statusEvents.filter(event => event.toStatus === 'returned').pop();
-  return lastReturn?.comment ? (
-    <Notice tone="info" title="Resubmitted after this comment" message={lastReturn.comment} />
+  const comment = getLastReturnComment(assessment);
+  return comment ? (
+    <Notice tone="info" title="Resubmitted after this comment" message={comment} />
   ) : null;
 }
 
