@@ -16,11 +16,14 @@ export function ReportTablePanel({ table }: { table: ReportTable }): ReactNode {
     renderCell: row => {
       const value = row.cells[index] ?? null;
       const text = formatCell(value, getRowColumns(table.columns, row)[index]!);
-      if (row.isTotal) return <strong>{text}</strong>;
-      return value ? (
-        text
-      ) : (
-        <Text span inherit c="dimmed">
+      return (
+        <Text
+          span
+          inherit
+          fw={row.isTotal ? 700 : undefined}
+          c={row.isTotal || value ? undefined : 'dimmed'}
+          style={index > 0 ? { whiteSpace: 'nowrap' } : undefined}
+        >
           {text}
         </Text>
       );
