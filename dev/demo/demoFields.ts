@@ -143,7 +143,7 @@ export function generateDemoFields(
     designation,
     ...offsetPosition(address, random.getGaussian(2), random.getGaussian(2)),
     locationAccuracyM: random.getInteger(4, 12),
-    addressStatus: 'matched',
+    addressStatus: 'entered',
     ...generateDamage(random, designation),
     ...(random.getFraction() < 0.96 && { structureValue, contentsValue: structureValue / 4 }),
     ...(random.getFraction() < 0.8 && generateContact(random)),
