@@ -27,7 +27,7 @@ export function describeMatch(
   const day = isSameDay(record.assessedAt, nowMs) ? 'today' : `on ${formatDate(record.assessedAt)}`;
   const time = `${day} at ${insertNoBreakSpaces(formatTime(record.assessedAt))}`;
   const subject = SUBJECTS[reason] ?? formatAddress(record);
-  if (distanceM === null) return `${assessor} ${verb} ${subject} ${time}.`;
+  if (distanceM === null || distanceM < 1) return `${assessor} ${verb} ${subject} ${time}.`;
   const distance = insertNoBreakSpaces(formatDistance(distanceM));
   return reason === 'neighbor'
     ? `${assessor} ${verb} a neighbor ${distance} away ${time}.`
