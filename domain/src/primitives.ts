@@ -24,23 +24,28 @@ export function createRequiredTextSchema(maxLength: number, requiredMessage: str
 
 /** A field that the input may omit and that the output always has. */
 export type OptionalInputSchema<Output, Input = Output> = z.ZodPipe<
-  z.ZodOptional<z.ZodType<Output | null, Input | null>>,
+  z.ZodDefault<z.ZodType<Output | null, Input | null>>,
   z.ZodType<Output>
 >;
+
+/** Unlike `schema.nullish`, it always gives the property a value, so parsed objects share one shape. */
+export function defaultToNull<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
 
 /** Unlike `schema.default`, it also replaces `null`. */
 export function applyDefault<Output, Input>(
   schema: z.ZodType<Output, Input>,
   createDefault: () => NoInfer<Output>,
 ): OptionalInputSchema<Output, Input> {
-  return schema.nullish().transform(value => value ?? createDefault());
+  return defaultToNull(schema).transform(value => value ?? createDefault());
 }
 
 /** Text in which an absent, null or blank value becomes `null`. */
 export function createOptionalTextSchema(maxLength: number): OptionalInputSchema<string | null> {
-  return createTextSchema(maxLength)
-    .nullish()
-    .transform(text => text || null);
+  return defaultToNull(createTextSchema(maxLength)).transform(text => text || null);
 }
 
 export const idSchema = z.guid('Expected a UUID.').toLowerCase();

@@ -1,3 +1,5 @@
+// Compiles each schema at its first use. It must precede every module that defines one.
+import 'zod/compile';
 import { PHONE_REDIRECT_URI } from '@aftermark/domain';
 import { createLogger } from './createLogger';
 import { DASHBOARD_BUILD_DIRECTORY } from './paths';

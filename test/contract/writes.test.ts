@@ -81,7 +81,7 @@ describeContract(createOrganization => {
     const { id, ...minimalWrite } = createWrite(organization);
     const defaults = assessmentWriteSchema.parse(minimalWrite);
     const nulls = Object.fromEntries(
-      Object.keys(assessmentWriteSchema.in.shape).map(name => [name, null]),
+      Object.keys(assessmentWriteSchema.in.unwrap().shape).map(name => [name, null]),
     );
 
     const savedRecord = await saveWrite({ ...nulls, ...minimalWrite, id });

@@ -17,6 +17,7 @@ import { formatInteger, formatMoney } from '../presentation/format';
 import {
   applyDefault,
   createOptionalTextSchema,
+  defaultToNull,
   idListSchema,
   idSchema,
   latitudeSchema,
@@ -26,12 +27,6 @@ import {
 import { contactEmailSchema, phoneNumberSchema, postalCodeSchema } from './contactSchemas';
 
 const MONEY_MESSAGE = `Enter an amount from $0 to ${formatMoney(LIMITS.enteredMoneyCents)}.`;
-
-function defaultToNull<Schema extends z.ZodType>(
-  schema: Schema,
-): z.ZodDefault<z.ZodNullable<Schema>> {
-  return schema.nullable().default(null);
-}
 
 function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
   return z
@@ -44,12 +39,9 @@ function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
 function createSubsetSchema<const Option extends string>(
   options: readonly Option[],
 ): OptionalInputSchema<Option[]> {
-  return z
-    .array(z.enum(options))
-    .nullish()
-    .transform(selection =>
-      options.filter(option => (selection as string[] | null)?.includes(option)),
-    );
+  return defaultToNull(z.array(z.enum(options))).transform(selection =>
+    options.filter(option => (selection as string[] | null)?.includes(option)),
+  );
 }
 
 const centsSchema = z.int(MONEY_MESSAGE).min(0);

@@ -10,7 +10,13 @@ import {
 } from '../enumValues';
 import { LIMITS } from '../limits';
 import { photoEntrySchema, photoSchema } from '../photos/photoSchemas';
-import { applyDefault, idListSchema, idSchema, timestampSchema } from '../primitives';
+import {
+  applyDefault,
+  defaultToNull,
+  idListSchema,
+  idSchema,
+  timestampSchema,
+} from '../primitives';
 import {
   assessmentFieldsSchema,
   checkSubmissionRules,
@@ -44,26 +50,31 @@ const photoListSchema = z
     `An assessment can have up to ${LIMITS.photosPerAssessment} photos.`,
   );
 
-/** One revision of a record, as its creator sends it. */
-export const assessmentWriteSchema = assessmentFieldsSchema
-  .extend({
-    mutationId: idSchema,
-    /** Earlier revisions of this record that the server has not acknowledged. */
-    previousMutationIds: idListSchema,
-    /** The version that this revision was edited from; 0 for a new record. */
-    version: versionSchema.max(MAX_BASE_VERSION),
-    status: statusSchema,
-    /** When absent, it follows `specialNeedsCategories`, so that a reported need is not dropped. */
-    specialNeeds: z.boolean().nullish(),
-    createdAt: timestampSchema.nullish(),
-    updatedAt: timestampSchema.nullish(),
-    photos: applyDefault(photoListSchema, () => []),
-    /** Events with a stored id are skipped. Without a new one, the server writes the event. */
-    statusEvents: applyDefault(
-      z.array(statusEventWriteSchema).max(LIMITS.statusEventsPerAssessment),
-      () => [],
-    ),
-  })
+const writePropertiesSchema = assessmentFieldsSchema.extend({
+  mutationId: idSchema,
+  /** Earlier revisions of this record that the server has not acknowledged. */
+  previousMutationIds: idListSchema,
+  /** The version that this revision was edited from; 0 for a new record. */
+  version: versionSchema.max(MAX_BASE_VERSION),
+  status: statusSchema,
+  /** When absent, it follows `specialNeedsCategories`, so that a reported need is not dropped. */
+  specialNeeds: defaultToNull(z.boolean()),
+  createdAt: defaultToNull(timestampSchema),
+  updatedAt: defaultToNull(timestampSchema),
+  photos: applyDefault(photoListSchema, () => []),
+  /** Events with a stored id are skipped. Without a new one, the server writes the event. */
+  statusEvents: applyDefault(
+    z.array(statusEventWriteSchema).max(LIMITS.statusEventsPerAssessment),
+    () => [],
+  ),
+});
+
+/**
+ * One revision of a record, as its creator sends it. zod cannot compile a schema whose refinement
+ * has a `when` option, so `z.lazy` keeps that refinement apart from the properties.
+ */
+export const assessmentWriteSchema = z
+  .lazy(() => writePropertiesSchema)
   .superRefine((write, context) => {
     if (write.status !== 'draft') checkSubmissionRules(write, context);
   }, WHEN_VALUE_IS_OBJECT)

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import {
   createTextSchema,
+  defaultToNull,
   EMAIL_MESSAGE,
   EMAIL_PATTERN,
   type OptionalInputSchema,
@@ -26,14 +27,12 @@ function createNormalizedSchema(
   normalizeText: (text: string) => string | null,
   message: string,
 ): OptionalInputSchema<string | null> {
-  return createTextSchema(maxLength)
-    .nullish()
-    .transform((text, context) => {
-      if (!text) return null;
-      const normalizedText = normalizeText(text);
-      if (normalizedText === null) context.issues.push({ code: 'custom', message, input: text });
-      return normalizedText;
-    });
+  return defaultToNull(createTextSchema(maxLength)).transform((text, context) => {
+    if (!text) return null;
+    const normalizedText = normalizeText(text);
+    if (normalizedText === null) context.issues.push({ code: 'custom', message, input: text });
+    return normalizedText;
+  });
 }
 
 export const phoneNumberSchema = createNormalizedSchema(

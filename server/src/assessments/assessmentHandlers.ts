@@ -10,6 +10,7 @@ import {
   type ChangeContext,
   type ChangeDecision,
   type StoredAssessment,
+  type WriteRequest,
   type WriteResult,
 } from '@aftermark/domain';
 import { requireFound, toHttpError } from '../http/httpError';
@@ -40,8 +41,10 @@ export function createAssessmentHandlers(
     return requireRecord(decision!).assessment;
   }
 
-  async function saveBatchItem(item: unknown, actor: Actor): Promise<WriteResult> {
-    const request = parseBatchItem(item);
+  async function saveBatchItem(
+    request: WriteRequest | WriteResult,
+    actor: Actor,
+  ): Promise<WriteResult> {
     if ('statusCode' in request) return request;
     try {
       return toWriteResult(request.id, await saveWrite(request, actor));
@@ -65,8 +68,10 @@ export function createAssessmentHandlers(
     },
 
     async saveAssessments({ session, body }) {
+      // `splice` releases the unparsed items while the writes wait for their transaction.
+      const requests = body.assessments.splice(0).map(parseBatchItem);
       const results = await Promise.all(
-        body.assessments.map(item => saveBatchItem(item, session.user)),
+        requests.map(request => saveBatchItem(request, session.user)),
       );
       return { results };
     },

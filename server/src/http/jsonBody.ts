@@ -58,9 +58,12 @@ export function createJsonBodyReader(
   );
   return async (request, response) => {
     await parseBody(request, response);
-    if (request.body === undefined) {
+    const { body } = request;
+    if (body === undefined) {
       throw new HttpError('validation_failed', 'Expected a body of type application/json.');
     }
-    return request.body;
+    // The request would keep the unvalidated body in memory until the response ends.
+    request.body = undefined;
+    return body;
   };
 }
