@@ -7,6 +7,8 @@ import { escapeLiteral, type Pool } from 'pg';
 import { to as copyTo } from 'pg-copy-streams';
 
 const READ_SIZE_BYTES = 64 * 1024;
+/** Small, so that rows are collected in the young generation also while a slow renderer reads them. */
+const ROWS_PER_BATCH = 32;
 const NEWLINE_BYTE = 0x0a;
 
 // https://www.postgresql.org/docs/15/sql-copy.html, "Text Format".
@@ -102,7 +104,7 @@ async function* readRowBatches<Row>(file: FileHandle, fields: SpoolField[]): Asy
     position += bytesRead;
     const lines = (partialLine + decoder.write(buffer.subarray(0, bytesRead))).split('\n');
     partialLine = lines.pop()!;
-    if (lines.length > 0) yield lines.map(parseLine);
+    while (lines.length > 0) yield lines.splice(0, ROWS_PER_BATCH).map(parseLine);
   }
 }
 

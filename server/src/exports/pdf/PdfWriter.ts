@@ -35,6 +35,13 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
+export interface TextBlock {
+  lines: string[];
+  style: TextStyle;
+  x: number;
+  y: number;
+}
+
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 /** A Letter-size document with a running header and footer, written from top to bottom. */
@@ -94,11 +101,10 @@ export class PdfWriter {
   }
 
   measureText(text: string, style: TextStyle): number {
-    return this.document
-      .font(style.font, style.size)
-      .widthOfString(toPrintableText(text, this.fonts[style.font]), {
-        characterSpacing: style.letterSpacing,
-      });
+    const font = this.fonts[style.font];
+    const { advanceWidth, glyphs } = font.layout(toPrintableText(text, font));
+    const spacing = (style.letterSpacing ?? 0) * Math.max(0, glyphs.length - 1);
+    return (advanceWidth * style.size) / font.unitsPerEm + spacing;
   }
 
   /** Breaks `text` at spaces, and inside a word only when the word exceeds `width`. */
@@ -121,27 +127,40 @@ export class PdfWriter {
     return [...lines, line];
   }
 
-  /** Draws one line, in a smaller size when it exceeds the box. */
-  drawText(text: string, style: TextStyle, { x, y, width, align = 'left' }: TextBox): void {
+  /** Positions one line, in a smaller size when it exceeds the box. */
+  fitText(text: string, style: TextStyle, { x, y, width, align = 'left' }: TextBox): TextBlock {
     const textWidth = this.measureText(text, style);
     const size = style.size * Math.min(1, width / textWidth);
     const offset = Math.max(0, width - textWidth) * ALIGNMENT_FRACTIONS[align];
-    this.drawLines([text], { ...style, size }, x + offset, y + style.size - size);
+    return { lines: [text], style: { ...style, size }, x: x + offset, y: y + style.size - size };
+  }
+
+  drawText(text: string, style: TextStyle, box: TextBox): void {
+    this.drawBlocks([this.fitText(text, style, box)]);
   }
 
   /** Returns the height of the lines. */
   drawLines(lines: string[], style: TextStyle, x: number, y: number): number {
-    const lineHeight = getLineHeight(style);
-    this.document.font(style.font, style.size).fillColor(style.color);
-    lines.forEach((line, index) => {
-      const text = toPrintableText(line, this.fonts[style.font]);
-      this.hasMissingCharacter ||= text.includes(MISSING_CHARACTER_MARK);
-      this.document.text(text, x, y + index * lineHeight, {
-        lineBreak: false,
-        characterSpacing: style.letterSpacing,
+    this.drawBlocks([{ lines, style, x, y }]);
+    return lines.length * getLineHeight(style);
+  }
+
+  /** Sets the color only when it changes, because PDFKit writes each call to the page. */
+  drawBlocks(blocks: TextBlock[]): void {
+    blocks.forEach(({ lines, style, x, y }, blockIndex) => {
+      this.document.font(style.font, style.size);
+      if (style.color !== blocks[blockIndex - 1]?.style.color) this.document.fillColor(style.color);
+      lines.forEach((line, lineIndex) => {
+        const text = toPrintableText(line, this.fonts[style.font]);
+        this.hasMissingCharacter ||= text.includes(MISSING_CHARACTER_MARK);
+        this.document.text(text, x, y + lineIndex * getLineHeight(style), {
+          lineBreak: false,
+          // With a feature list, PDFKit lays out the line as one run instead of word by word.
+          features: [],
+          characterSpacing: style.letterSpacing,
+        });
       });
     });
-    return lines.length * lineHeight;
   }
 
   /** Writes text of any length at `y`, keeping its line breaks and continuing on further pages. */

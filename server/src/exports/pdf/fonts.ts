@@ -18,10 +18,10 @@ const TEXT_FEATURES = { calt: false, liga: false };
 const DIGIT_FEATURES = { tnum: true };
 const ASCII_SIZE = 128;
 
-/** The part of fontkit's GlyphRun that PDFKit reads. */
+/** The part of fontkit's GlyphRun that PDFKit needs for glyphs without offsets. */
 class CachedGlyphRun {
   readonly glyphs: Glyph[] = [];
-  readonly positions: GlyphPosition[] = [];
+  readonly positions: Pick<GlyphPosition, 'xAdvance'>[] = [];
 
   /** A getter, because PDFKit scales `positions` in place before it reads the width. */
   get advanceWidth(): number {
@@ -64,7 +64,7 @@ function createCachedLayout(shapeText: Font['layout']): (text: string) => GlyphR
       }
       const glyph = getGlyph(character);
       run.glyphs.push(glyph);
-      run.positions.push({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 });
+      run.positions.push({ xAdvance: glyph.advanceWidth });
       previousCode = code;
     }
     return run as GlyphRun;

@@ -1,6 +1,6 @@
 import { LIGHT_PALETTE, type TableColumn } from '@aftermark/domain';
 import { getLineHeight, TEXT_STYLES, type TextStyle } from './pdfStyles';
-import type { PdfWriter } from './PdfWriter';
+import type { PdfWriter, TextBlock } from './PdfWriter';
 
 export const CELL_PADDING_X = 4;
 const CELL_PADDING_Y = 3;
@@ -58,21 +58,20 @@ export function layOutRow(writer: PdfWriter, columns: SizedColumn[], cells: Cell
       const { document, y: top } = writer;
       if (backgroundColor)
         document.rect(writer.left, top, writer.width, height).fill(backgroundColor);
-      for (const {
-        cell: { text, style, markerColor },
-        x,
-        width,
-        lines,
-      } of boxes) {
-        const y = top + CELL_PADDING_Y + (TEXT_STYLES.body.size - style.size) / 2;
-        if (markerColor) {
-          document
-            .circle(x - MARKER.width + MARKER.radius, top + ROW_HEIGHT / 2, MARKER.radius)
-            .fill(markerColor);
-        }
-        if (lines) writer.drawLines(lines, style, x, y);
-        else writer.drawText(text, style, { x, y, width, align: 'right' });
+      for (const { cell, x } of boxes) {
+        if (!cell.markerColor) continue;
+        document
+          .circle(x - MARKER.width + MARKER.radius, top + ROW_HEIGHT / 2, MARKER.radius)
+          .fill(cell.markerColor);
       }
+      writer.drawBlocks(
+        boxes.map(({ cell: { text, style }, x, width, lines }): TextBlock => {
+          const y = top + CELL_PADDING_Y + (TEXT_STYLES.body.size - style.size) / 2;
+          return lines
+            ? { lines, style, x, y }
+            : writer.fitText(text, style, { x, y, width, align: 'right' });
+        }),
+      );
       writer.y += height;
       writer.drawRule();
     },
