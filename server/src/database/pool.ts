@@ -1,4 +1,5 @@
 import { Pool, TypeOverrides, types, type ClientBase } from 'pg';
+import { toIsoTimestamp } from './toIsoTimestamp';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
@@ -25,12 +26,11 @@ export interface PoolOptions {
 /** Parses columns into the API's representation: numbers, and ISO 8601 text for dates and times. */
 function createTypeParsers(): TypeOverrides {
   const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = types.builtins;
-  const parseTimestamp: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
   const parsers = new TypeOverrides();
   parsers.setTypeParser(INT8, Number);
   parsers.setTypeParser(NUMERIC, Number);
   parsers.setTypeParser(DATE, String);
-  parsers.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, toIsoTimestamp);
   return parsers;
 }
 

@@ -2,6 +2,7 @@ import type { AssessmentFilters, ExportRecord, Photo, User } from '@aftermark/do
 import { buildFilterCondition } from '../assessments/assessmentFilterSql';
 import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
+import { toIsoTimestamp } from '../database/toIsoTimestamp';
 import type { SpoolField, SpoolQuery } from './rowSpool';
 
 /** A spooled row has only the fields that its query names. */
@@ -16,11 +17,6 @@ const BOOLEAN_FIELD = { parseText: (text: string): boolean => text === 't' };
 /** The elements are enum values, which PostgreSQL writes without quotes. */
 const ENUM_ARRAY_FIELD = {
   parseText: (text: string): string[] => (text === '{}' ? [] : text.slice(1, -1).split(',')),
-};
-/** The session's time zone is UTC, so `text` has the form `2024-07-10 12:00:00.5+00`. */
-const TIMESTAMP_FIELD = {
-  parseText: (text: string): string =>
-    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`,
 };
 
 /** Every other field is a text column of `assessments`. */
@@ -41,7 +37,7 @@ const FIELD_OVERRIDES: Partial<Record<keyof ExportRow, Partial<SpoolField>>> = {
   utilities: ENUM_ARRAY_FIELD,
   environmentalIssues: ENUM_ARRAY_FIELD,
   specialNeedsCategories: ENUM_ARRAY_FIELD,
-  submittedAt: TIMESTAMP_FIELD,
+  submittedAt: { parseText: toIsoTimestamp },
   municipalityName: { expression: 'municipalities.name' },
   assessorName: { expression: 'users.display_name' },
   photoCount: {
