@@ -1,4 +1,4 @@
-import type { Incident, IncidentSummary } from '@aftermark/domain';
+import type { AssessmentFlag, Incident, IncidentSummary } from '@aftermark/domain';
 import { FLAG_CONDITIONS } from '../assessments/assessmentFilterSql';
 import type { Queryable } from '../database/pool';
 import { countFollowUpEntries } from './followUpQueries';
@@ -31,15 +31,17 @@ async function listRecordGroups(database: Queryable, incidentId: string): Promis
   return rows;
 }
 
+function selectFlagCount(flag: AssessmentFlag): string {
+  return `(SELECT count(*) FROM assessments WHERE ${IS_COUNTED_IN_INCIDENT} AND ${FLAG_CONDITIONS[flag]})`;
+}
+
+/** PostgreSQL can run each of these counts in parallel workers, which it cannot do for `count(DISTINCT)`. */
 async function countQualityIssues(database: Queryable, incidentId: string): Promise<QualityCounts> {
   const { rows } = await database.query<QualityCounts>(
-    `SELECT count(*) AS "outstandingPhotoCount",
-       count(DISTINCT assessments.id) AS "outstandingPhotoAssessmentCount",
-       (SELECT count(*) FROM assessments
-        WHERE ${IS_COUNTED_IN_INCIDENT} AND (${FLAG_CONDITIONS.address_to_verify})
-       ) AS "addressToVerifyCount"
-     FROM photos JOIN assessments ON assessments.id = photos.assessment_id
-     WHERE ${IS_COUNTED_IN_INCIDENT} AND photos.remote_key IS NULL`,
+    `SELECT ${selectFlagCount('address_to_verify')} AS "addressToVerifyCount",
+       ${selectFlagCount('photos_outstanding')} AS "outstandingPhotoAssessmentCount",
+       (SELECT count(*) FROM photos JOIN assessments ON assessments.id = photos.assessment_id
+        WHERE ${IS_COUNTED_IN_INCIDENT} AND photos.remote_key IS NULL) AS "outstandingPhotoCount"`,
     [incidentId],
   );
   return rows[0]!;
