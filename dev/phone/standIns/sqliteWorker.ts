@@ -4,6 +4,8 @@ import type { SqlRow, SqlValue } from '../../../mobile/src/services/SqlDriver';
 
 /** Pool slots for one more database, its journal and its temporary files. */
 const SLOTS_PER_DATABASE = 6;
+/** This VFS supports WAL only with an exclusive lock. Large pages need fewer of its slow writes. */
+const STORAGE_PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768';
 
 let pool: SAHPoolUtil;
 const databases: Database[] = [];
@@ -18,7 +20,8 @@ const sqliteWorker = {
   },
   async openDatabase(fileName: string): Promise<number> {
     await pool.reserveMinimumCapacity(pool.getFileCount() + SLOTS_PER_DATABASE);
-    return databases.push(new pool.OpfsSAHPoolDb(`/${fileName}`)) - 1;
+    const database = new pool.OpfsSAHPoolDb(`/${fileName}`).exec(STORAGE_PRAGMAS);
+    return databases.push(database) - 1;
   },
   executeStatement(databaseIndex: number, sql: string, parameters: readonly SqlValue[]): SqlRow[] {
     const bind = parameters.length > 0 ? parameters : undefined;
