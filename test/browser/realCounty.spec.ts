@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { importAddressFile } from '../../server/src/addresses/import/importAddresses';
 import { getTestDataPath, hasTestData } from '../support/testData';
 import { expect, test } from './support/fixtures';
@@ -8,12 +7,11 @@ import {
   getTextField,
   getVisibleText,
   openNewAssessment,
-  openSection,
   submitAssessmentForm,
 } from './support/form';
 import { getButton } from './support/locators';
 import { setControls } from './support/phone';
-import { chooseFiles } from './support/photos';
+import { addFloodPhotos } from './support/photos';
 
 test.skip(!hasTestData, 'TEST_DATA_DIRECTORY is not set');
 
@@ -36,12 +34,7 @@ test('a house in Washington County, VT, goes from offline capture to the reviewe
 
   await setControls(phone, { network: 'offline' });
   await chooseStructure(phone);
-  await openSection(phone, 'Photos');
-  await chooseFiles(phone, {
-    'house.jpg': await readFile(getTestDataPath('photos/damage/flood_house_fema_31130.jpg')),
-    'interior.jpg': await readFile(getTestDataPath('photos/damage/flood_interior_fema_41326.jpg')),
-  });
-  await expect(phone.getByRole('button', { name: /^Photo \d/ })).toHaveCount(2);
+  await addFloodPhotos(phone);
   await submitAssessmentForm(phone);
   await phone.reload();
   await expect(getVisibleText(phone, '1 waiting to sync')).toBeVisible();
