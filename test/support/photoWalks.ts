@@ -16,7 +16,6 @@ const HOUSES_PER_WALK = 60;
 const WALK_AREA_DEGREES = 0.03;
 const GPS_ERROR_M = 8;
 const MAX_CLOCK_ERROR_MS = 60_000;
-const FRACTION_WITHOUT_POSITION = 0.2;
 const WALKING_SPEED_M_PER_MS = 1.4 / 1_000;
 const MAX_TRAVEL_TIME_MS = 3 * MINUTE_MS;
 
@@ -24,6 +23,7 @@ export interface WalkOptions {
   walkCount: number;
   /** `photo` draws a new clock error for each photo, as in a batch from several cameras. */
   clockErrorScope: 'walk' | 'photo';
+  fractionWithoutPosition: number;
 }
 
 interface PointFeature {
@@ -86,7 +86,8 @@ function simulateWalk(route: Position[], random: RandomGenerator, options: WalkO
       photos.push({
         expectedAssessmentId: assessmentId,
         takenAtMs: random.getInteger(startMs, endMs) + clockErrorMs,
-        position: random.getFraction() < FRACTION_WITHOUT_POSITION ? null : addGpsError(house),
+        position:
+          random.getFraction() < options.fractionWithoutPosition ? null : addGpsError(house),
       });
     }
   });

@@ -80,7 +80,11 @@ describe('matchPhotos', () => {
 
   it.skipIf(!hasTestData)('meets the accuracy targets on walks over real address points', () => {
     for (const houses of Object.values(readHousePositions())) {
-      const result = measureMatching(houses, { walkCount: 15, clockErrorScope: 'walk' });
+      const result = measureMatching(houses, {
+        walkCount: 15,
+        clockErrorScope: 'walk',
+        fractionWithoutPosition: 0.2,
+      });
       expect(result.precision).toBeGreaterThanOrEqual(0.98);
       expect(result.coverage).toBeGreaterThanOrEqual(0.85);
     }
