@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,22 +8,88 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
-/** Layers of mobile/src, highest first. A layer imports only from the layers after it. */
+/*
+ * The directories of each package's src/, highest layer first. A directory imports only from those
+ * after it, and from those that share its nested array. A new directory needs an entry.
+ */
+const DOMAIN_LAYERS = [
+  'api',
+  'imports',
+  'reports',
+  'overview',
+  'sync',
+  'coverage',
+  'baseMap',
+  'photoMatching',
+  'form',
+  'properties',
+  'duplicates',
+  'search',
+  'addresses',
+  'assessments',
+  'photos',
+  'incidents',
+  'municipalities',
+  'sessions',
+  'users',
+  'presentation',
+  'geography',
+];
+
+const SERVER_LAYERS = [
+  'cli',
+  'openapi',
+  'hostedPages',
+  'imports',
+  'reports',
+  'exports',
+  'overview',
+  'sync',
+  'live',
+  'desk',
+  'coverage',
+  'baseMap',
+  'recordHandlers',
+  'writes',
+  'properties',
+  'duplicates',
+  'assessments',
+  'photos',
+  'addresses',
+  'dataFiles',
+  'incidents',
+  'municipalities',
+  'places',
+  'organizations',
+  'users',
+  'mail',
+  'auth',
+  'database',
+  'http',
+];
+
 const MOBILE_LAYERS = [
-  ['navigation'],
-  ['screens'],
+  'navigation',
+  'screens',
   ['components', 'hooks'],
-  ['store'],
-  ['usecases'],
-  ['sync'],
-  ['repositories'],
-  ['database'],
-  ['services', 'theme', 'config', 'types', 'utils'],
+  'store',
+  'usecases',
+  'sync',
+  'repositories',
+  'database',
+  'rules',
+  'geometry',
+  ['services', 'theme', 'config', 'types'],
 ];
 
 const NON_PRODUCTION_IMPORTS = {
   regex: '^(\\.\\./)+(dev|test|bench)/',
   message: 'Production code must not import from dev/, test/ or bench/.',
+};
+
+const SUBDIRECTORY_IMPORTS = {
+  regex: '^\\./.+/',
+  message: 'The files directly in domain/src are its lowest layer.',
 };
 
 const NATIVE_IMPORTS = {
@@ -32,6 +100,7 @@ const NATIVE_IMPORTS = {
     '@op-engineering/*',
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    '@react-native-documents/*',
     '@sentry/*',
     'expo',
     'expo-*',
@@ -55,17 +124,26 @@ function restrictImports(files, patterns, ignores = []) {
   };
 }
 
-function restrictMobileLayer(directories, layerIndex) {
-  const higherLayers = MOBILE_LAYERS.slice(0, layerIndex).flat();
-  const upwardImports = higherLayers.map(directory => ({
+function forbidDirectories(directories) {
+  return directories.map(directory => ({
     regex: `^(\\.\\./)+${directory}(/|$)`,
-    message: `${directories.join(', ')} must not import from the higher layer ${directory}.`,
+    message: `${directory}/ is in a higher layer. See the layer tables in eslint.config.js.`,
   }));
-  return restrictImports(
-    directories.map(directory => `mobile/src/${directory}/**`),
-    [NON_PRODUCTION_IMPORTS, NATIVE_IMPORTS, ...upwardImports],
-    ['mobile/src/services/native/**'],
-  );
+}
+
+function restrictLayers(sourceDirectory, layers, patterns = [], ignores = []) {
+  return readdirSync(path.join(import.meta.dirname, sourceDirectory), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(({ name }) => {
+      const layerIndex = layers.findIndex(layer => [layer].flat().includes(name));
+      if (layerIndex === -1) throw new Error(`${sourceDirectory}/${name} is in no layer table.`);
+      const upwardImports = forbidDirectories(layers.slice(0, layerIndex).flat());
+      return restrictImports(
+        [`${sourceDirectory}/${name}/**`],
+        [NON_PRODUCTION_IMPORTS, ...patterns, ...upwardImports],
+        ignores,
+      );
+    });
 }
 
 export default defineConfig(
@@ -96,5 +174,12 @@ export default defineConfig(
     },
   },
   restrictImports(['{domain,api-client,mobile,server,dashboard}/**'], [NON_PRODUCTION_IMPORTS]),
-  MOBILE_LAYERS.map(restrictMobileLayer),
+  restrictImports(
+    ['domain/src/*.ts'],
+    [NON_PRODUCTION_IMPORTS, SUBDIRECTORY_IMPORTS],
+    ['domain/src/index.ts'],
+  ),
+  restrictLayers('domain/src', DOMAIN_LAYERS),
+  restrictLayers('server/src', SERVER_LAYERS),
+  restrictLayers('mobile/src', MOBILE_LAYERS, [NATIVE_IMPORTS], ['mobile/src/services/native/**']),
 );

@@ -13,13 +13,17 @@ const SESSION_ERROR = JSON.stringify({ error: { code: 'unauthenticated', message
 const token = randomUUID();
 const params = { id: randomUUID() };
 
-/** Returns a client of a loopback server that answers with `handleRequest`. */
+/** Returns a client of a loopback server that passes each request to `handleRequest`. */
 async function createClient(handleRequest: RequestListener) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   onTestFinished(() => server.close().closeAllConnections());
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
-  return createApiClient({ baseUrl: `http://127.0.0.1:${port}`, getToken: () => token });
+  return createApiClient({
+    baseUrl: `http://127.0.0.1:${port}`,
+    getToken: () => token,
+    clientVersion: 'phone/1.1.0',
+  });
 }
 
 function respondWith(statusCode: number, contentType: string, body: string): RequestListener {
@@ -78,6 +82,41 @@ it("does not accept a captive portal's redirect target as the server's response"
   );
 
   await expect(client.endSession()).rejects.toMatchObject({ reason: 'invalid_response' });
+});
+
+it("names the client's version", async () => {
+  const client = await createClient(({ headers }, response) =>
+    response.end(JSON.stringify({ remoteKey: headers['aftermark-client'] })),
+  );
+
+  expect(await client.uploadPhoto({ params, body: new Blob(['jpeg']) })).toEqual({
+    remoteKey: 'phone/1.1.0',
+  });
+});
+
+it.each([
+  [200, { ...LICENSE, licenseStatus: 'future_value' }],
+  [409, { error: { code: 'future_value', message: 'Refused.' } }],
+])(
+  "requires an update for the server's %i response with an unknown value",
+  async (statusCode, body) => {
+    const client = await createClient((_request, response) =>
+      response.writeHead(statusCode, { 'Aftermark-Server': '9.0.0' }).end(JSON.stringify(body)),
+    );
+
+    const error = await client.getLicense().catch((reason: unknown) => reason);
+
+    expect(error).toMatchObject({ code: 'update_required', statusCode });
+    expect(inspect(error, { depth: null, showHidden: true })).not.toContain('future_value');
+  },
+);
+
+it("treats the server's truncated response as a network failure", async () => {
+  const client = await createClient((_request, response) =>
+    response.writeHead(200, { 'Aftermark-Server': '9.0.0' }).end('{"licenseStatus":"act'),
+  );
+
+  await expect(client.getLicense()).rejects.toMatchObject({ reason: 'invalid_response' });
 });
 
 it('reports a timeout when no response arrives', async () => {

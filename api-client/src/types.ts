@@ -39,4 +39,6 @@ type RouteMethod<Name extends RouteName> =
 export type AftermarkClient = { [Name in RouteName]: RouteMethod<Name> } & {
   /** The URL of a route, for an image source or a download link. */
   getUrl<Name extends RouteName>(routeName: Name, input: UrlInput<Name>): string;
+  /** The headers of every request, for an image source. */
+  getHeaders(): Record<string, string>;
 };

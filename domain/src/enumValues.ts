@@ -1,6 +1,12 @@
 export const ROLES = ['assessor', 'reviewer', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const AUTHOR_ROLES: readonly Role[] = ['assessor', 'admin'];
+
+export const OVERSIGHT_ROLES: readonly Role[] = ['reviewer', 'admin'];
+
+export const ADMIN_ROLES: readonly Role[] = ['admin'];
+
 export const LICENSE_STATUSES = ['active', 'expired', 'suspended'] as const;
 export type LicenseStatus = (typeof LICENSE_STATUSES)[number];
 
@@ -53,6 +59,9 @@ export type EnvironmentalIssue = (typeof ENVIRONMENTAL_ISSUES)[number];
 
 export const INSURANCE_ANSWERS = ['yes', 'no', 'unknown'] as const;
 export type InsuranceAnswer = (typeof INSURANCE_ANSWERS)[number];
+
+export const CONTACT_ROLES = ['owner', 'tenant', 'other'] as const;
+export type ContactRole = (typeof CONTACT_ROLES)[number];
 
 export const SPECIAL_NEEDS_CATEGORIES = [
   'mobility',

@@ -48,9 +48,26 @@ export function createOptionalTextSchema(maxLength: number): OptionalInputSchema
   return defaultToNull(createTextSchema(maxLength)).transform(text => text || null);
 }
 
+/** An object that has `value` under each of `names`, for a schema's `extend` or `pick`. */
+export function createUniformShape<Name extends string, const Value>(
+  names: readonly Name[],
+  value: Value,
+): Record<Name, Value> {
+  return Object.fromEntries(names.map(name => [name, value])) as Record<Name, Value>;
+}
+
+/** The body of a PATCH: `changes`, and in `seenValues` what the user saw in the changed fields. */
+export function createEditSchema<Shape extends z.ZodRawShape>(
+  changes: z.ZodObject<Shape>,
+): z.ZodObject<Shape & { seenValues: z.ZodOptional<z.ZodObject<Shape>> }> {
+  return z.object({ ...changes.shape, seenValues: changes.optional() });
+}
+
 export const idSchema = z.guid('Expected a UUID.').toLowerCase();
 export const idListSchema = applyDefault(z.array(idSchema).max(LIMITS.idsPerList), () => []);
 export const idParamsSchema = z.object({ id: idSchema });
+/** The id that a client gives a new entity. Unlike `id`, it is absent from a copy of a stored one. */
+export const NEW_ID_SHAPE = { newId: idSchema.optional() };
 export const cursorSchema = z.string().min(1).max(LIMITS.cursorLength);
 export const emptyResponseSchema = z.object({});
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ADMIN_ROLES, OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { ROLES } from '../enumValues';
+import { ADMIN_ROLES, OVERSIGHT_ROLES, ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
 import {
   createQueryNumberSchema,
@@ -11,13 +10,15 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 import {
   addressImportOptionsSchema,
   addressImportReportSchema,
   addressPreviewSchema,
+  siteDetailsSchema,
 } from './addressImportSchemas';
 
-const addressPointSchema = z.object({
+export const addressPointSchema = z.object({
   addressPointId: z.string(),
   street: z.string(),
   unit: z.string().nullable(),
@@ -27,6 +28,7 @@ const addressPointSchema = z.object({
   lng: z.number(),
   /** The county's value of the parcel's structures, in cents. */
   structureValue: z.int().nullable(),
+  ...siteDetailsSchema.shape,
 });
 export type AddressPoint = z.output<typeof addressPointSchema>;
 
@@ -56,6 +58,13 @@ const addressPageSchema = z.object({
       z.int().nullable(),
     ]),
   ),
+  /**
+   * `[siteType, unitCount, parcelId]` of the point at the same index. Release 1.0.0 refuses a longer
+   * entry in `points`.
+   */
+  details: z
+    .array(z.tuple([optionalTextSchema, z.int().nullable(), optionalTextSchema]))
+    .default([]),
   deletedIds: z.array(z.int()),
   /** The complete list, or `null` when nothing has changed since the cursor. */
   mappings: z.array(municipalityMappingSchema).nullable(),
@@ -125,7 +134,8 @@ export const addressRoutes = {
   previewAddressImport: {
     method: 'post',
     path: '/addresses/preview',
-    summary: 'Read the columns and first points from the start of an address file',
+    summary:
+      'Read the layers, columns and first points of an address file; CSV and GeoJSON may be truncated',
     access: ADMIN_ROLES,
     query: addressImportOptionsSchema,
     uploadType: 'application/octet-stream',
@@ -134,7 +144,8 @@ export const addressRoutes = {
   importAddresses: {
     method: 'post',
     path: '/addresses/import',
-    summary: 'Import a CSV or GeoJSON address file, plain or gzipped, in one transaction',
+    summary:
+      'Import CSV, GeoJSON, a workbook, a GeoPackage, or a zipped shapefile or geodatabase, in one transaction',
     access: ADMIN_ROLES,
     query: addressImportOptionsSchema,
     uploadType: 'application/octet-stream',

@@ -43,11 +43,12 @@ function matchesSearch(search: AddressSearch, street: string): boolean {
   );
 }
 
-/** Up to five buildings among `points` that match `search`, nearest to `position` first. */
+/** Up to `limit` buildings among `points` that match `search`, nearest to `position` first. */
 export function selectSuggestions(
   search: AddressSearch,
   points: readonly AddressPoint[],
   position: Position | null,
+  limit = NEARBY_ADDRESS_COUNT,
 ): AddressPoint[] {
   const pointsByBuilding = new Map<string, AddressPoint>();
   for (const point of points) {
@@ -58,7 +59,7 @@ export function selectSuggestions(
     .filter(point => matchesSearch(search, point.street))
     .map(point => ({ point, distanceM: position ? getDistanceM(position, point) : 0 }))
     .sort((left, right) => left.distanceM - right.distanceM)
-    .slice(0, NEARBY_ADDRESS_COUNT)
+    .slice(0, limit)
     .map(({ point }) =>
       point.unit === null ? point : { ...point, unit: null, structureValue: null },
     );

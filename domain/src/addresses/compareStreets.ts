@@ -1,9 +1,9 @@
 import { findDirectional, isPrimarySuffix } from './addressWords';
+import { listAlternativeParses } from './alternativeParses';
 import { hasSimilarName } from './hasSimilarName';
 import { isWithinTypos } from './isWithinTypos';
 import { memoizeByText } from './memoizeByText';
 import type { StreetName } from './streetName';
-import { listReadings } from './streetReadings';
 
 /**
  * `similar`: equal except for a typo, a missing suffix or directional, or a town after the street.
@@ -120,7 +120,9 @@ function compareAsParsed(left: StreetName, right: StreetName): StreetRelation {
 }
 
 function hasSimilarReading(street: StreetName, other: StreetName): boolean {
-  return listReadings(street, other).some(reading => compareAsParsed(reading, other) === 'similar');
+  return listAlternativeParses(street, other).some(
+    alternative => compareAsParsed(alternative, other) === 'similar',
+  );
 }
 
 function compareReadings(left: StreetName, right: StreetName): StreetRelation {

@@ -2,6 +2,7 @@ import { formatCount, formatInteger } from '../presentation/format';
 import {
   SKIP_REASON_LABELS,
   type AddressImportReport,
+  type LostWork,
   type SkippedRows,
 } from './addressImportSchemas';
 
@@ -27,4 +28,25 @@ export function listImportWarnings({
     );
   }
   return warnings;
+}
+
+export function describeUnusedHeaders(unusedHeaders: readonly string[]): string {
+  return unusedHeaders.length > 0
+    ? `Columns not used: ${unusedHeaders.join(', ')}.`
+    : 'Every column is used.';
+}
+
+/** `null` when no incident has anything at the removed points. */
+export function describeLostWork(lostWork: LostWork | null): string | null {
+  if (!lostWork) return null;
+  const parts = (
+    [
+      [lostWork.outcomeCount, 'marked No damage or Inaccessible'],
+      [lostWork.areaPointCount, 'in a survey area'],
+      [lostWork.visitRequestCount, 'with a visit request'],
+    ] as const
+  ).flatMap(([count, text]) => (count > 0 ? `${formatInteger(count)} ${text}` : []));
+  return parts.length > 0
+    ? `Field work is lost with the removed addresses: ${parts.join(', ')}.`
+    : null;
 }

@@ -5,8 +5,9 @@ import { normalizeAddress, type NormalizedAddress } from './normalizeAddress';
 const ACRONYM = /^([NS][EW]|US|CR|SR|FM|RM|IH|SH|CTH|STH|USH|MLK|I{2,3})$/;
 const ROUTE_CONTINUATION = /^[ -](\d|(route|rte?|highway|hwy)\b)/i;
 const AFTER_HOUSE_NUMBER = /^(\S*\d\S* )?((old|[nsew]) )?$/i;
-/** "Forest Road 12" and "Fire Lane 3", whose number stays in the street that people see. */
-const NUMBERED_ROAD = /\b(road|rd|highway|hwy|route|rte|lane|ln|loop|spur) \d+$/i;
+/** "Forest Road 12", "Fire Lane 3" and "Routes 14 302", whose numbers stay in the street that people see. */
+const NUMBERED_ROAD =
+  /\b(road|rd|highway|hwy|route|rte|lane|ln|loop|spur|(routes|rtes|rts|highways|hwys) \d+\w?) \d+$/i;
 /** Bounds the quadratic search of `countKeyWords`. */
 const MAX_ADDRESS_WORD_COUNT = 16;
 

@@ -52,8 +52,9 @@ function hasStreetName(text: string): boolean {
   return !startsWithSuffix || words.slice(1).some(findSuffix) || isRoute(text);
 }
 
-/** Completes an abbreviated range end: "1234-36" ends at 1236. */
+/** Completes an abbreviated range end: "1234-36" ends at 1236. The 3 of "731-3" may be an entrance. */
 function formatRangeEnd(start: string, end: string): string {
+  if (end.length === 1) return end;
   const completedEnd = start.slice(0, Math.max(0, start.length - end.length)) + end;
   return listRangeNumbers(`${start}-${completedEnd}`).length > 0 ? completedEnd : end;
 }

@@ -6,3 +6,5 @@ export * from './formatSourceAddress';
 export * from './municipalityNames';
 export * from './nearbyAddresses';
 export * from './normalizeAddress';
+export * from './proposeStructure';
+export * from './streetLine';

@@ -2,7 +2,7 @@ const MAX_CACHED_RESULT_COUNT = 256;
 
 /**
  * Caches the recent results of the pure function `compute`. The records at one site repeat a few
- * street lines, so the 500 units of a tower cost one parse, and their pairs one comparison.
+ * street lines, so the 500 units of a building cost one parse, and their pairs one comparison.
  */
 export function memoizeByText<Inputs extends unknown[], Result extends object | string>(
   getKey: (...inputs: Inputs) => string,

@@ -1,4 +1,4 @@
-import type { Municipality } from '../accounts/municipalityRoutes';
+import type { Municipality } from '../municipalities/municipalitySchemas';
 import type { SourcePoint } from './addressImportSchemas';
 import type { AddressPoint, MunicipalityMapping } from './addressRoutes';
 import { findDirectional, findSuffix, foldText, splitWords } from './addressWords';

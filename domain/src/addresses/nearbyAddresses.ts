@@ -1,5 +1,6 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { getDistanceM, type Position } from '../geography/position';
+import { groupItems } from '../groupItems';
 import type { AddressCandidate, AddressPoint } from './addressRoutes';
 import { getAddressSortKey, normalizeAddress } from './normalizeAddress';
 
@@ -39,12 +40,7 @@ export function selectNearbyAddresses(
         left.distanceM - right.distanceM || (left.addressPointId < right.addressPointId ? -1 : 1),
     );
 
-  const candidatesByStreet = new Map<string, AddressCandidate[]>();
-  for (const candidate of candidates) {
-    const group = candidatesByStreet.get(candidate.street);
-    if (group) group.push(candidate);
-    else candidatesByStreet.set(candidate.street, [candidate]);
-  }
+  const candidatesByStreet = groupItems(candidates, candidate => candidate.street);
   return [...candidatesByStreet.values()].slice(0, NEARBY_ADDRESS_COUNT).map(toNearbyAddress);
 }
 

@@ -40,8 +40,8 @@ describe('normalizeAddress', () => {
       '35 Court House Rd, Napa, CA 94558',
     ],
     ['W180N8085 Town Hall Rd', 'W180 N8085 Town Hall Road'],
-  ])('gives one key to the spellings of %s', (first, ...others) => {
-    for (const other of others) expect(getKeys(other), other).toEqual(getKeys(first));
+  ])('gives one key to the spellings of %s', (firstChoices, ...others) => {
+    for (const other of others) expect(getKeys(other), other).toEqual(getKeys(firstChoices));
   });
 
   it.each([
@@ -148,9 +148,9 @@ describe('normalizeAddress properties', () => {
 
   it('ignores spelling, letter case and spacing', () => {
     fc.assert(
-      fc.property(addresses, choices, choices, (address, first, second) => {
-        const retyped = spellAddress(address, second).toLowerCase().replace(/ /g, ' \u00a0');
-        expect(getKeys(retyped)).toEqual(getKeys(spellAddress(address, first)));
+      fc.property(addresses, choices, choices, (address, firstChoices, secondChoices) => {
+        const retyped = spellAddress(address, secondChoices).toLowerCase().replace(/ /g, ' \u00a0');
+        expect(getKeys(retyped)).toEqual(getKeys(spellAddress(address, firstChoices)));
       }),
       PROPERTY_OPTIONS,
     );

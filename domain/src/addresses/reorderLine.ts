@@ -4,9 +4,18 @@ import { UNIT_DESIGNATORS } from './unit';
 const NUMBERED_STREET = '(\\d+[A-Z]? .+)';
 const SPANISH_TYPE = `(?:${SPANISH_STREET_TYPES.join('|')})`;
 const REAR_AFTER_NUMBER = /^(\d+) REAR (\S+ .+)$/;
+const ROUTE = '(?:ROUTE|RTE?)';
+const ROUTE_NUMBER = `(?: ${ROUTE})?(?: #| NO)? ?0*(\\d+[A-Z]{0,2})`;
+const RURAL_ROUTE = `(?:R ?R|R ?F ?D|RD|RURAL|${ROUTE})${ROUTE_NUMBER}`;
+const CONTRACT_ROUTE = `(?:HCR?|HIGHWAY CONTRACT|STAR)${ROUTE_NUMBER}`;
+const BOX = '(?:P ?O )?BO?X(?: #| NO)? ?(\\d+)(?: ?([A-Z]))?\\b';
 
 /** For lines that do not begin with a number. */
 const REORDERINGS: [RegExp, string][] = [
+  // In "RR 3 BOX 9", "BOX 9 RR 3" and "HC 1 BOX 9", the box is the house number.
+  [new RegExp(`^${RURAL_ROUTE}[ ,-]+${BOX}`), '$2$3 RR$1,'],
+  [new RegExp(`^${CONTRACT_ROUTE}[ ,-]+${BOX}`), '$2$3 HC$1,'],
+  [new RegExp(`^${BOX}(?:[ ,-]+${RURAL_ROUTE}\\b|$)`), '$1$2 RR$3,'],
   // "APT 2, 12 MAIN ST" and "REAR 12 MAIN ST"
   [
     new RegExp(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createCompleteFields } from '../../../test/support/completeFields';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
 import { LIMITS } from '../limits';
 import { getFieldErrors } from '../primitives';
 import {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   ADDRESS_STATUSES,
+  CONTACT_ROLES,
   DESIGNATIONS,
   DWELLING_TYPES,
   ENVIRONMENTAL_ISSUES,
@@ -24,7 +25,12 @@ import {
   longitudeSchema,
   type OptionalInputSchema,
 } from '../primitives';
-import { contactEmailSchema, phoneNumberSchema, postalCodeSchema } from './contactSchemas';
+import {
+  contactEmailSchema,
+  phoneExtensionSchema,
+  phoneNumberSchema,
+  postalCodeSchema,
+} from './contactSchemas';
 
 const MONEY_MESSAGE = `Enter an amount from $0 to ${formatMoney(LIMITS.enteredMoneyCents)}.`;
 
@@ -67,6 +73,9 @@ export const assessmentFieldsSchema = z.object({
   dwellingUnitCount: defaultToNull(createIntegerSchema(1, LIMITS.dwellingUnitCount)),
   primaryResidence: defaultToNull(z.boolean()),
   publicAssistanceCategory: defaultToNull(z.enum(PUBLIC_ASSISTANCE_CATEGORIES)),
+  publicAssistanceApplicant: createOptionalTextSchema(LIMITS.nameLength),
+  damageDimensions: createOptionalTextSchema(LIMITS.nameLength),
+  workCompletePercent: defaultToNull(createIntegerSchema(0, 100)),
 
   damagePercent: defaultToNull(createIntegerSchema(0, 100)),
   estimatedLoss: defaultToNull(centsSchema),
@@ -75,6 +84,7 @@ export const assessmentFieldsSchema = z.object({
   environmentalIssues: createSubsetSchema(ENVIRONMENTAL_ISSUES),
   environmentalNote: createOptionalTextSchema(LIMITS.noteLength),
   waterDepthInches: defaultToNull(createIntegerSchema(0, LIMITS.waterDepthInches)),
+  basementWaterDepthInches: defaultToNull(createIntegerSchema(0, LIMITS.waterDepthInches)),
   damageDescription: createOptionalTextSchema(LIMITS.noteLength),
 
   structureValue: defaultToNull(centsSchema.max(LIMITS.enteredMoneyCents)),
@@ -86,21 +96,39 @@ export const assessmentFieldsSchema = z.object({
   policyNumber: createOptionalTextSchema(LIMITS.nameLength),
 
   contactName: createOptionalTextSchema(LIMITS.nameLength),
+  contactRole: defaultToNull(z.enum(CONTACT_ROLES)),
   contactPhone: phoneNumberSchema,
+  contactPhoneExtension: phoneExtensionSchema,
   contactEmail: contactEmailSchema,
+  secondContactName: createOptionalTextSchema(LIMITS.nameLength),
+  secondContactRole: defaultToNull(z.enum(CONTACT_ROLES)),
+  secondContactPhone: phoneNumberSchema,
+  secondContactPhoneExtension: phoneExtensionSchema,
+  secondContactEmail: contactEmailSchema,
   ownerOccupied: defaultToNull(z.boolean()),
+  occupantsDisplaced: defaultToNull(z.boolean()),
+  temporaryLocation: createOptionalTextSchema(LIMITS.streetLength),
 
   specialNeeds: applyDefault(z.boolean(), () => false),
   specialNeedsCategories: createSubsetSchema(SPECIAL_NEEDS_CATEGORIES),
   specialNeedsNote: createOptionalTextSchema(LIMITS.noteLength),
 
   confirmedSeparateIds: idListSchema,
+  confirmedSameId: defaultToNull(idSchema),
 });
 
 export type AssessmentFields = z.output<typeof assessmentFieldsSchema>;
 export type AssessmentFieldName = keyof AssessmentFields;
 
 export const ASSESSMENT_FIELD_NAMES = assessmentFieldsSchema.keyof().options;
+
+/** The value of each field while it has no answer. */
+export const EMPTY_FIELDS = Object.fromEntries(
+  ASSESSMENT_FIELD_NAMES.map(name => [
+    name,
+    name === 'incidentId' ? '' : assessmentFieldsSchema.shape[name].parse(undefined),
+  ]),
+) as Readonly<AssessmentFields>;
 
 const POSITION_MESSAGE = 'Use your location or move the pin.';
 
@@ -127,7 +155,7 @@ export function hasRequiredFields<Fields extends AssessmentFields>(
 
 /** The rules that apply at submit in addition to `assessmentFieldsSchema`. */
 export function checkSubmissionRules(
-  fields: Omit<AssessmentFields, 'specialNeeds'> & { specialNeeds?: boolean | null },
+  fields: Partial<Omit<AssessmentFields, 'specialNeeds'>> & { specialNeeds?: boolean | null },
   context: z.RefinementCtx,
 ): void {
   const addIssue = (name: AssessmentFieldName, message: string): void =>
@@ -157,5 +185,5 @@ export const submissionFieldsSchema = assessmentFieldsSchema.superRefine(
 );
 
 export function createEmptyFields(incidentId: string): AssessmentFields {
-  return assessmentFieldsSchema.parse({ incidentId });
+  return { ...EMPTY_FIELDS, incidentId };
 }

@@ -1,20 +1,20 @@
 import { z } from 'zod';
-import { errorResponseSchema } from '../api/errors';
-import { AUTHOR_ROLES, OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { EXCLUSION_REASONS, REVIEW_ACTIONS, ROLES } from '../enumValues';
-import { LIMITS } from '../limits';
 import {
-  createOptionalTextSchema,
-  createQueryNumberSchema,
-  cursorSchema,
-  idParamsSchema,
-  idSchema,
-} from '../primitives';
-import { ASSESSMENT_SORT_KEYS, assessmentFiltersSchema } from './assessmentFilters';
+  AUTHOR_ROLES,
+  EXCLUSION_REASONS,
+  OVERSIGHT_ROLES,
+  REVIEW_ACTIONS,
+  ROLES,
+} from '../enumValues';
+import { LIMITS } from '../limits';
+import { createOptionalTextSchema, idParamsSchema, idSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
+import { listQuerySchema } from './assessmentFilters';
 import {
   assessmentSchema,
   assessmentWriteSchema,
   checkedAssessmentSchema,
+  errorResponseSchema,
   versionSchema,
 } from './assessmentSchemas';
 
@@ -23,12 +23,23 @@ export const reviewSchema = z
     action: z.enum(REVIEW_ACTIONS),
     comment: createOptionalTextSchema(LIMITS.noteLength),
     version: versionSchema,
+    /** With `true`, an approval is a conflict while the record has `needsDecision`. */
+    requiresDecision: z.boolean().nullish(),
   })
   .refine(review => review.action !== 'return' || review.comment !== null, {
     path: ['comment'],
     message: 'Tell the assessor what to fix.',
   });
 export type Review = z.output<typeof reviewSchema>;
+
+const exclusionSchema = z.object({
+  reason: z.enum(EXCLUSION_REASONS).nullable(),
+  /** The record's version, as the user saw it. */
+  version: versionSchema.optional(),
+  /** The last of the `exclusionEvents` that the user saw, or `null` when there was none. */
+  lastEventId: idSchema.nullish(),
+});
+export type Exclusion = z.output<typeof exclusionSchema>;
 
 export const writeResultSchema = errorResponseSchema.partial().extend({
   id: z.string(),
@@ -38,6 +49,13 @@ export const writeResultSchema = errorResponseSchema.partial().extend({
   isDeleted: z.boolean().optional(),
 });
 export type WriteResult = z.output<typeof writeResultSchema>;
+
+const requiredFieldsSchema = z
+  .string()
+  .refine(
+    list => list.split(',').every(name => Object.keys(assessmentSchema.shape).includes(name)),
+    'This server does not store every field in requiredFields.',
+  );
 
 export const assessmentRoutes = {
   saveAssessment: {
@@ -54,6 +72,7 @@ export const assessmentRoutes = {
     path: '/assessments/batch',
     summary: 'Save several records; each is the body of a PUT with its `id`',
     access: AUTHOR_ROLES,
+    query: z.strictObject({ requiredFields: requiredFieldsSchema.optional() }),
     // Items are validated one by one, so that an invalid item does not affect the others.
     body: z.object({ assessments: z.array(z.unknown()).max(LIMITS.assessmentsPerBatch) }),
     response: z.object({ results: z.array(writeResultSchema) }),
@@ -63,13 +82,7 @@ export const assessmentRoutes = {
     path: '/assessments',
     summary: 'List records, one page at a time',
     access: ROLES,
-    query: assessmentFiltersSchema.extend({
-      incidentId: idSchema.optional(),
-      sort: z.enum(ASSESSMENT_SORT_KEYS).default('receivedAt'),
-      order: z.enum(['asc', 'desc']).default('desc'),
-      limit: createQueryNumberSchema(z.int().min(1).max(LIMITS.pageSize)).default(50),
-      cursor: cursorSchema.optional(),
-    }),
+    query: listQuerySchema,
     /** `cursor` is `null` on the last page. */
     response: z.object({
       assessments: z.array(checkedAssessmentSchema),
@@ -107,7 +120,7 @@ export const assessmentRoutes = {
     summary: 'Exclude a record from the totals, or include it again with a null reason',
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
-    body: z.object({ reason: z.enum(EXCLUSION_REASONS).nullable() }),
+    body: exclusionSchema,
     response: assessmentSchema,
   },
 } as const satisfies RouteCatalog;

@@ -8,10 +8,13 @@ import {
   EXCLUSION_REASONS,
   STRUCTURE_TYPES,
 } from '../enumValues';
+import { errorDetailSchema } from '../errors';
 import { LIMITS } from '../limits';
+import { attachmentSchema } from '../photos/attachmentSchemas';
 import { photoEntrySchema, photoSchema } from '../photos/photoSchemas';
 import {
   applyDefault,
+  createUniformShape,
   defaultToNull,
   idListSchema,
   idSchema,
@@ -22,6 +25,9 @@ import {
   checkSubmissionRules,
   WHEN_VALUE_IS_OBJECT,
 } from './assessmentFields';
+import { listFieldsOfKind } from './fieldTable';
+import { OMITTABLE_FIELDS_SHAPE } from './omittedFields';
+import { recordSourceSchema } from './recordSource';
 
 const statusSchema = z.enum(ASSESSMENT_STATUSES);
 export const versionSchema = z.int32().min(0);
@@ -43,6 +49,11 @@ export const statusEventSchema = statusEventWriteSchema.extend({
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
 
+/** With a `null` reason, the record was included again. */
+export const exclusionEventSchema = statusEventSchema
+  .pick({ id: true, userId: true, userName: true, at: true })
+  .extend({ reason: z.enum(EXCLUSION_REASONS).nullable() });
+
 const photoListSchema = z
   .array(photoEntrySchema)
   .max(
@@ -51,6 +62,7 @@ const photoListSchema = z
   );
 
 const writePropertiesSchema = assessmentFieldsSchema.extend({
+  ...OMITTABLE_FIELDS_SHAPE,
   mutationId: idSchema,
   /** Earlier revisions of this record that the server has not acknowledged. */
   previousMutationIds: idListSchema,
@@ -59,9 +71,19 @@ const writePropertiesSchema = assessmentFieldsSchema.extend({
   status: statusSchema,
   /** When absent, it follows `specialNeedsCategories`, so that a reported need is not dropped. */
   specialNeeds: defaultToNull(z.boolean()),
+  /** The time of the visit. Without it, that of the first submission. Read until that submission. */
+  visitedAt: defaultToNull(timestampSchema),
+  /** The visit that this record corrects. Read until the first submission. */
+  supersedesId: defaultToNull(idSchema),
+  /** Read until the first submission. A correction inherits its original's. */
+  source: recordSourceSchema.nullish(),
+  /** The client has applied `clearStaleAnswers`, so a repeated answer is for the new address. */
+  hasCurrentAnswers: defaultToNull(z.boolean()),
   createdAt: defaultToNull(timestampSchema),
   updatedAt: defaultToNull(timestampSchema),
   photos: applyDefault(photoListSchema, () => []),
+  /** Entries of `photos` whose files the sender lacks. Each stays only if it is already listed. */
+  unavailablePhotoIds: idListSchema,
   /** Events with a stored id are skipped. Without a new one, the server writes the event. */
   statusEvents: applyDefault(
     z.array(statusEventWriteSchema).max(LIMITS.statusEventsPerAssessment),
@@ -88,6 +110,8 @@ export type AssessmentWriteInput = z.input<typeof assessmentWriteSchema>;
 
 /** A record as the server stores it. */
 export const assessmentSchema = assessmentFieldsSchema.extend({
+  // Only a write limits a note: the schemas that derive from this one hold several visits' notes.
+  ...createUniformShape(listFieldsOfKind('note'), defaultToNull(z.string())),
   id: idSchema,
   orgId: idSchema,
   assessorId: idSchema,
@@ -102,15 +126,33 @@ export const assessmentSchema = assessmentFieldsSchema.extend({
   /** The decision on the pair of this record and `duplicateOfId`. */
   duplicateResolution: z.enum(DUPLICATE_RESOLUTIONS).nullable(),
   exclusionReason: z.enum(EXCLUSION_REASONS).nullable(),
-  /** Whether the record is part of its incident's totals under the counting rule. */
+  /** Oldest first. An exclusion from release 1.0.0, or one that a correction inherits, has none. */
+  exclusionEvents: z.array(exclusionEventSchema).default([]),
+  /** Whether the record is the primary visit of a property that is in its incident's totals. */
   isCounted: z.boolean(),
+  /** The id of its property's primary visit; `null` in a draft, practice or wrong-incident record. */
+  propertyId: defaultToNull(idSchema),
+  /** The visits to its property, of which a correction is none. */
+  visitCount: z.int().default(1),
+  /** Whether its property awaits a reviewer's decision on its visits. */
+  needsDecision: z.boolean().default(false),
+  /** The correction that has replaced this record. */
+  supersededById: defaultToNull(idSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** Never later than the receipt of the first submission. Only a draft can have `null`. */
+  visitedAt: defaultToNull(timestampSchema),
+  /** The visit that this record corrects. */
+  supersedesId: defaultToNull(idSchema),
+  /** Absent in a record that was made on a phone. */
+  source: recordSourceSchema.optional(),
   /** Time of the last submission, by the phone's clock. */
   submittedAt: timestampSchema.nullable(),
   /** Time at which the last submission arrived, by the server's clock. */
   receivedAt: timestampSchema,
   photos: z.array(photoSchema),
+  /** By capture time. No write changes them. */
+  attachments: z.array(attachmentSchema).default([]),
   /** Oldest first. */
   statusEvents: z.array(statusEventSchema),
 });
@@ -120,6 +162,8 @@ export type Assessment = z.output<typeof assessmentSchema>;
 export const checkedAssessmentSchema = assessmentSchema.extend({
   /** Present when the county has address points and the record's address matches none. */
   isAddressUnmatched: z.literal(true).optional(),
+  /** Present when the server has received a photo of another record of the same property. */
+  hasOtherVisitPhoto: z.literal(true).optional(),
 });
 export type CheckedAssessment = z.output<typeof checkedAssessmentSchema>;
 
@@ -135,8 +179,12 @@ export const teamAssessmentSchema = assessmentSchema
     status: true,
     assessorId: true,
     assessorName: true,
+    visitedAt: true,
+    propertyId: true,
+    supersededById: true,
   })
   .extend({
+    isCounted: z.boolean().default(true),
     municipalityId: idSchema,
     street: z.string(),
     lat: z.number(),
@@ -144,8 +192,20 @@ export const teamAssessmentSchema = assessmentSchema
     structureType: z.enum(STRUCTURE_TYPES),
     designation: z.enum(DESIGNATIONS),
     submittedAt: timestampSchema,
+    /** When the form was opened, which photo matching takes as the start of the visit. */
+    createdAt: defaultToNull(timestampSchema),
+    /** Includes `attachmentCount`. */
     photoCount: z.int(),
+    attachmentCount: z.int().default(0),
     /** `null` until the cover photo has been received. */
     coverPhotoId: idSchema.nullable(),
   });
 export type TeamAssessment = z.output<typeof teamAssessmentSchema>;
+
+export const errorResponseSchema = z.object({
+  error: errorDetailSchema,
+  /** Present with `version_conflict`. */
+  currentAssessment: assessmentSchema.optional(),
+});
+
+export type ErrorResponse = z.output<typeof errorResponseSchema>;

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { contactEmailSchema, phoneNumberSchema, postalCodeSchema } from './contactSchemas';
+import {
+  contactEmailSchema,
+  phoneExtensionSchema,
+  phoneNumberSchema,
+  postalCodeSchema,
+} from './contactSchemas';
+import { normalizeFields } from './normalizeFields';
 
 describe.each([
   {
@@ -18,7 +24,20 @@ describe.each([
       '+44 20 7946 0958',
       '+1 802 555 014',
       '555-0142 x123',
+      '802-555-0142 ext.',
+      '802-555-0142 or 0143',
+      '802-555-0142, 802-555-0143',
+      '8025550142, 8025550143',
     ],
+  },
+  {
+    name: 'phoneExtensionSchema',
+    schema: phoneExtensionSchema,
+    validInputs: [
+      ['007', '007'],
+      ['Ext. 204', '204'],
+    ],
+    invalidInputs: ['front desk', '123456789'],
   },
   {
     name: 'postalCodeSchema',
@@ -52,5 +71,22 @@ describe.each([
 
   it.each(['', '  ', null, undefined])('reads %j as unknown', text => {
     expect(schema.parse(text)).toBeNull();
+  });
+});
+
+it.each([
+  ['(802) 555-0142 ext. 204', '204'],
+  ['802-555-0142 x11', '11'],
+  ['8025550142X11', '11'],
+  ['+1 802 555 0142, Extension: 007', '007'],
+  ['802.555.0142 (ext 5)', '5'],
+  ['8025550142,,204', '204'],
+  ['802-555-0142 #3', '3'],
+  ['+1-802-555-0142;ext=204', '204'],
+  ['802,555,0142', null],
+])('moves the extension of %j to its own field', (text, contactPhoneExtension) => {
+  expect(normalizeFields({ contactPhone: phoneNumberSchema.parse(text) })).toMatchObject({
+    contactPhone: '8025550142',
+    contactPhoneExtension,
   });
 });

@@ -16,6 +16,23 @@ export function normalizePhoneNumber(text: string): string | null {
   return nationalDigits.length === 10 ? nationalDigits : null;
 }
 
+const EXTENSION_DIGITS = `(\\d{1,${LIMITS.phoneExtensionLength}})`;
+const EXTENSION_MARK = '(?:e?xt?n?|extension|[#,;])[\\s.:=#-]*';
+const EXTENSION_PATTERN = new RegExp(`^(?:${EXTENSION_MARK})?${EXTENSION_DIGITS}$`, 'i');
+const NUMBER_WITH_EXTENSION_PATTERN = new RegExp(
+  `^(.*\\d)\\W*${EXTENSION_MARK}${EXTENSION_DIGITS}\\W*$`,
+  'i',
+);
+
+/** Separates the number from a typed extension, until `normalizeFields` moves that to its field. */
+export const EXTENSION_SEPARATOR = 'x';
+
+function normalizePhoneText(text: string): string | null {
+  const [, numberText = '', extension] = NUMBER_WITH_EXTENSION_PATTERN.exec(text) ?? [];
+  const digits = normalizePhoneNumber(numberText);
+  return digits ? `${digits}${EXTENSION_SEPARATOR}${extension}` : normalizePhoneNumber(text);
+}
+
 /** Returns "05641" or "05641-1234", or `null` when `text` is neither form. */
 function normalizePostalCode(text: string): string | null {
   const match = /^(\d{5})(?:[\s\u2010-\u2015-]*(\d{4}))?$/.exec(text);
@@ -37,8 +54,14 @@ function createNormalizedSchema(
 
 export const phoneNumberSchema = createNormalizedSchema(
   LIMITS.nameLength,
-  normalizePhoneNumber,
+  normalizePhoneText,
   'Enter a 10-digit phone number, with the area code.',
+);
+
+export const phoneExtensionSchema = createNormalizedSchema(
+  LIMITS.nameLength,
+  text => EXTENSION_PATTERN.exec(text)?.[1] ?? null,
+  `Enter an extension of up to ${LIMITS.phoneExtensionLength} digits.`,
 );
 
 export const postalCodeSchema = createNormalizedSchema(

@@ -40,9 +40,9 @@ it('allows no withdrawal after a review', () => {
 it('allows three review transitions', () => {
   const allowed = ROLES.flatMap(role =>
     ASSESSMENT_STATUSES.flatMap(status =>
-      REVIEW_ACTIONS.filter(action => canReviewAssessment({ status }, { role }, action)).map(
-        action => `${role} ${action} ${status}`,
-      ),
+      REVIEW_ACTIONS.filter(action =>
+        canReviewAssessment({ status, assessorId: 'author' }, { role, id: 'other' }, action),
+      ).map(action => `${role} ${action} ${status}`),
     ),
   );
 

@@ -1,6 +1,11 @@
-import type { User } from '../accounts/userRoutes';
-import { AUTHOR_ROLES, OVERSIGHT_ROLES } from '../api/routeDefinition';
-import type { AssessmentStatus, ReviewAction, Role } from '../enumValues';
+import {
+  AUTHOR_ROLES,
+  OVERSIGHT_ROLES,
+  type AssessmentStatus,
+  type ReviewAction,
+  type Role,
+} from '../enumValues';
+import type { User } from '../users/userSchemas';
 import type { Assessment } from './assessmentSchemas';
 
 type UserIdentity = Pick<User, 'id' | 'role'>;
@@ -55,13 +60,25 @@ export function canDeleteAssessment(record: Ownership, user: UserIdentity): bool
   return isAuthor(record, user) && record.status === 'draft';
 }
 
+/** A reviewer who was an assessor never reviews their own record. An admin may reopen theirs. */
+export function isSelfReview(record: Ownership, user: UserIdentity, action: ReviewAction): boolean {
+  return action !== 'reopen' && record.assessorId === user.id;
+}
+
 export function canReviewAssessment(
-  record: Pick<Assessment, 'status'>,
-  user: Pick<User, 'role'>,
+  record: Ownership,
+  user: UserIdentity,
   action: ReviewAction,
 ): boolean {
   const { role, fromStatus } = REVIEW_RULES[action];
-  return user.role === role && record.status === fromStatus;
+  return user.role === role && record.status === fromStatus && !isSelfReview(record, user, action);
+}
+
+/** Whether the record belongs in the review queue. */
+export function isAwaitingReview(
+  record: Pick<Assessment, 'status' | 'exclusionReason' | 'supersededById'>,
+): boolean {
+  return record.status === 'submitted' && !record.exclusionReason && !record.supersededById;
 }
 
 /** How much of a record of their own organization `user` may read. */
@@ -69,4 +86,19 @@ export function getVisibility(record: Ownership, user: UserIdentity): 'full' | '
   if (record.assessorId === user.id) return 'full';
   if (record.status === 'draft') return 'none';
   return OVERSIGHT_ROLES.includes(user.role) ? 'full' : 'summary';
+}
+
+/** Whether `record` is the result of this very review, whose response may have been lost. */
+export function isReviewApplied(
+  record: Pick<Assessment, 'version' | 'statusEvents'>,
+  { action, version, comment }: { action: ReviewAction; version: number; comment?: string | null },
+  userId: string,
+): boolean {
+  const event = record.statusEvents[record.statusEvents.length - 1];
+  return (
+    record.version === version + 1 &&
+    event?.userId === userId &&
+    event.toStatus === REVIEW_RULES[action].toStatus &&
+    event.comment === comment
+  );
 }

@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
 import { assessmentSchema } from '../assessments/assessmentSchemas';
-import { DUPLICATE_LEVELS, DUPLICATE_REASONS, DUPLICATE_RESOLUTIONS } from '../enumValues';
+import {
+  DUPLICATE_LEVELS,
+  DUPLICATE_REASONS,
+  DUPLICATE_RESOLUTIONS,
+  OVERSIGHT_ROLES,
+} from '../enumValues';
 import { cursorSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 
 export const duplicatePairSchema = z.object({
   earlier: assessmentSchema,
@@ -18,17 +23,26 @@ export const duplicatePairSchema = z.object({
 });
 export type DuplicatePair = z.output<typeof duplicatePairSchema>;
 
+const pairResolutionSchema = z.object({
+  primaryAssessmentId: idSchema,
+  otherAssessmentId: idSchema,
+  resolution: z.enum(DUPLICATE_RESOLUTIONS),
+});
+export type PairResolution = z.output<typeof pairResolutionSchema>;
+
+export const duplicateListQuerySchema = z.strictObject({
+  view: z.enum(['likely', 'possible', 'resolved']).default('likely'),
+  cursor: cursorSchema.optional(),
+});
+export type DuplicateListView = z.output<typeof duplicateListQuerySchema>['view'];
+
 export const duplicateRoutes = {
   resolveDuplicate: {
     method: 'post',
     path: '/duplicates/resolve',
     summary: 'Decide whether two records are one property; `unresolved` undoes a decision',
     access: OVERSIGHT_ROLES,
-    body: z.object({
-      primaryAssessmentId: idSchema,
-      otherAssessmentId: idSchema,
-      resolution: z.enum(DUPLICATE_RESOLUTIONS),
-    }),
+    body: pairResolutionSchema,
     response: z.object({ assessments: z.array(assessmentSchema) }),
   },
   listDuplicatePairs: {
@@ -37,10 +51,7 @@ export const duplicateRoutes = {
     summary: 'List the duplicate pairs of an incident, without neighbors',
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
-    query: z.strictObject({
-      view: z.enum(['likely', 'possible', 'resolved']).default('likely'),
-      cursor: cursorSchema.optional(),
-    }),
+    query: duplicateListQuerySchema,
     response: z.object({ pairs: z.array(duplicatePairSchema), cursor: z.string().nullable() }),
   },
   listAssessmentMatches: {

@@ -1,12 +1,7 @@
 import type { DuplicateReason } from '../enumValues';
 import { getMatchKeys, getSearchKeys, type SearchKeys } from './matchKeys';
-import {
-  createMatchProfile,
-  matchProfiles,
-  type Match,
-  type MatchProfile,
-  type MatchRecord,
-} from './matchRecords';
+import type { MatchProfile, MatchRecord } from './matchProfile';
+import { matchProfiles, type Match } from './matchRecords';
 
 export interface RecordMatch<Source extends MatchRecord = MatchRecord> extends Match {
   /** The other record. */
@@ -46,26 +41,28 @@ function collectMatches<Source extends MatchRecord>(
   return matches;
 }
 
-/** The matches of `record` among `candidates` of the same incident, best first. */
+/** The matches of `profile` among `candidates` of the same incident, best first. */
 export function findMatches<Source extends MatchRecord>(
-  record: MatchRecord,
-  candidates: readonly Source[],
+  profile: MatchProfile,
+  candidates: readonly MatchProfile<Source>[],
 ): RecordMatch<Source>[] {
-  return collectMatches(createMatchProfile(record), candidates.map(createMatchProfile)).sort(
-    compareMatches,
-  );
+  return collectMatches(profile, candidates).sort(compareMatches);
 }
 
-/** Indexes `profiles` by the keys that the databases index, and returns a lookup of unsorted matches. */
+/**
+ * Indexes `profiles` by the keys that the databases index, and returns a lookup of unsorted matches.
+ * With `searchKeys`, the lookup finds only the matches that have one of them.
+ */
 export function createMatchFinder<Source extends MatchRecord>(
   profiles: readonly MatchProfile<Source>[],
-): (profile: MatchProfile) => RecordMatch<Source>[] {
+): (profile: MatchProfile, searchKeys?: SearchKeys) => RecordMatch<Source>[] {
   // One map serves all kinds of key: a collision only adds a candidate that the matcher rejects.
   const profilesByKey = new Map<string | number, MatchProfile<Source>[]>();
   for (const profile of profiles) {
-    const { streetKey, cellKey, numberKey } = getMatchKeys(profile);
+    const { streetKey, cellKey, numberKey, municipalNumberKey } = getMatchKeys(profile);
     const { addressPointId, photoHashes = [] } = profile.record;
-    for (const key of [streetKey, cellKey, numberKey, addressPointId, ...photoHashes]) {
+    const keys = [streetKey, cellKey, numberKey, municipalNumberKey, addressPointId];
+    for (const key of keys.concat(photoHashes)) {
       if (key === null) continue;
       const bucket = profilesByKey.get(key);
       if (bucket) bucket.push(profile);
@@ -73,9 +70,9 @@ export function createMatchFinder<Source extends MatchRecord>(
     }
   }
 
-  return profile => {
+  return (profile, searchKeys = getSearchKeys(profile)) => {
     const candidates = new Set<MatchProfile<Source>>();
-    for (const keys of Object.values(getSearchKeys([profile])) as SearchKeys[keyof SearchKeys][]) {
+    for (const keys of Object.values(searchKeys) as SearchKeys[keyof SearchKeys][]) {
       for (const key of keys)
         profilesByKey.get(key)?.forEach(candidate => candidates.add(candidate));
     }

@@ -1,8 +1,8 @@
+export * from './duplicateAnswers';
 export * from './duplicateRoutes';
-export * from './countingRule';
+export * from './countyLink';
 export * from './findMatches';
-export * from './groupDuplicates';
-export { matchDecidedProfiles } from './matchGraph';
 export * from './matchKeys';
+export * from './matchProfile';
 export * from './matchRecords';
 export * from './openDuplicateLevel';

@@ -1,10 +1,7 @@
 import { listRangeNumbers, removeHyphen } from '../addresses/compareHouseNumbers';
 import { getTileKey, listTileKeysAround } from '../geography/tiles';
-import {
-  SAME_POSITION_RADIUS_M,
-  SIMILAR_ADDRESS_RADIUS_M,
-  type MatchProfile,
-} from './matchRecords';
+import { moveUnitLetter, type MatchProfile, type SiteProfile } from './matchProfile';
+import { SAME_POSITION_RADIUS_M, SIMILAR_ADDRESS_RADIUS_M } from './matchRecords';
 
 /** Tiles of 38 m. */
 const CELL_ZOOM = 20;
@@ -19,8 +16,10 @@ export interface MatchKeys {
   unitKey: string;
   /** The tile of the position. */
   cellKey: number | null;
-  /** The house number within a coarse tile. */
+  /** The house number within a coarse tile; without a position, within the municipality. */
   numberKey: string | null;
+  /** The house number within the municipality, by which a record without a position finds this one. */
+  municipalNumberKey: string | null;
 }
 
 /** Every match of a record has a stored key, address point or photo hash in one of these lists. */
@@ -28,12 +27,18 @@ export interface SearchKeys {
   streetKeys: string[];
   cellKeys: number[];
   numberKeys: string[];
+  municipalNumberKeys: string[];
   addressPointIds: string[];
-  photoHashes: string[];
+  photoHashes: readonly string[];
 }
 
-function formatNumberKey(houseNumber: string, tileKey: number): string {
-  return `${tileKey.toString(36)} ${houseNumber}`;
+/** The area of a number key is a tile in this form, or a municipality id. */
+function formatTile(tileKey: number): string {
+  return tileKey.toString(36);
+}
+
+function formatNumberKey(houseNumber: string, area: string): string {
+  return `${area} ${houseNumber}`;
 }
 
 export function getMatchKeys({
@@ -41,47 +46,45 @@ export function getMatchKeys({
   unitKey,
   houseNumber,
   position,
-}: MatchProfile): MatchKeys {
+  record: { municipalityId },
+}: SiteProfile): MatchKeys {
+  const number =
+    houseNumber &&
+    (listRangeNumbers(houseNumber).length > 0 ? RANGE_MARKER : removeHyphen(houseNumber));
+  const area = position ? formatTile(getTileKey(position, HOUSE_NUMBER_ZOOM)) : municipalityId;
   return {
     streetKey: streetKey || null,
     unitKey,
     cellKey: position && getTileKey(position, CELL_ZOOM),
-    numberKey:
-      position &&
-      houseNumber &&
-      formatNumberKey(
-        listRangeNumbers(houseNumber).length > 0 ? RANGE_MARKER : removeHyphen(houseNumber),
-        getTileKey(position, HOUSE_NUMBER_ZOOM),
-      ),
+    numberKey: number && area && formatNumberKey(number, area),
+    municipalNumberKey:
+      position && number && municipalityId && formatNumberKey(number, municipalityId),
   };
 }
 
-function listCellKeys({ position }: MatchProfile): number[] {
-  return position ? listTileKeysAround(position, SAME_POSITION_RADIUS_M, CELL_ZOOM) : [];
-}
-
-function listNumberKeys({ position, houseNumber }: MatchProfile): string[] {
-  if (!position || !houseNumber) return [];
+function listNumberKeys(profile: MatchProfile, areas: string[]): string[] {
+  const { houseNumber } = profile;
+  if (!houseNumber) return [];
   const numbers = [RANGE_MARKER, removeHyphen(houseNumber), ...listRangeNumbers(houseNumber)];
-  return listTileKeysAround(position, SIMILAR_ADDRESS_RADIUS_M, HOUSE_NUMBER_ZOOM).flatMap(
-    tileKey => numbers.map(number => formatNumberKey(number, tileKey)),
-  );
+  const otherNumber = moveUnitLetter(profile)?.houseNumber;
+  if (otherNumber) numbers.push(otherNumber);
+  const keys: string[] = [];
+  for (const area of areas) for (const number of numbers) keys.push(formatNumberKey(number, area));
+  return keys;
 }
 
-/** The parameters of one candidate query for all of `profiles`, without repeated values. */
-export function getSearchKeys(profiles: readonly MatchProfile[]): SearchKeys {
-  function collectKeys<Key>(listKeys: (profile: MatchProfile) => readonly Key[]): Key[] {
-    const keys = new Set<Key>();
-    for (const profile of profiles) for (const key of listKeys(profile)) keys.add(key);
-    return [...keys];
-  }
+export function getSearchKeys(profile: MatchProfile): SearchKeys {
+  const { streetKey, position, record } = profile;
+  const tileKeys =
+    position && listTileKeysAround(position, SIMILAR_ADDRESS_RADIUS_M, HOUSE_NUMBER_ZOOM);
+  const areas = (tileKeys ?? []).map(formatTile).concat(record.municipalityId ?? []);
+  const numberKeys = listNumberKeys(profile, areas);
   return {
-    streetKeys: collectKeys(({ streetKey }) => (streetKey ? [streetKey] : [])),
-    cellKeys: collectKeys(listCellKeys),
-    numberKeys: collectKeys(listNumberKeys),
-    addressPointIds: collectKeys(({ record }) =>
-      record.addressPointId ? [record.addressPointId] : [],
-    ),
-    photoHashes: collectKeys(({ record }) => record.photoHashes ?? []),
+    streetKeys: streetKey ? [streetKey] : [],
+    cellKeys: position ? listTileKeysAround(position, SAME_POSITION_RADIUS_M, CELL_ZOOM) : [],
+    numberKeys,
+    municipalNumberKeys: position ? [] : numberKeys,
+    addressPointIds: record.addressPointId ? [record.addressPointId] : [],
+    photoHashes: record.photoHashes ?? [],
   };
 }

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
-import { createProfile, type RecordOverrides } from '../../../test/support/matchRecords';
+import { createProfile, type RecordOverrides } from '../../../test/support/data/matchRecords';
 import { createMatchFinder } from './findMatches';
 import { getSearchKeys } from './matchKeys';
+import { canBeSameProperty, hasConflict } from './matchRecords';
 
 const OTHER_TOWN = { municipalityId: 'east-alder' };
 const DEFAULT_PIN = { locationSource: 'municipality_center' } as const;
@@ -83,6 +84,79 @@ it.each<[string, RecordOverrides, RecordOverrides, string | undefined]>([
   ['two default pins', DEFAULT_PIN, { ...DEFAULT_PIN, street: 'Elm St' }, undefined],
   ['one address with a default pin', {}, { ...DEFAULT_PIN, eastM: 900 }, 'likely same_address'],
   [
+    'a missing suffix without a position',
+    {},
+    { ...DEFAULT_PIN, street: '12 Main', eastM: 900 },
+    'likely similar_address',
+  ],
+  [
+    'a typo when neither has a position',
+    DEFAULT_PIN,
+    { ...DEFAULT_PIN, street: '12 Mian St' },
+    'likely similar_address',
+  ],
+  [
+    'a typo without a position in another town',
+    {},
+    { ...DEFAULT_PIN, ...OTHER_TOWN, street: '12 Mian St' },
+    undefined,
+  ],
+  ['another suffix without a position', {}, { ...DEFAULT_PIN, street: '12 Main Ct' }, undefined],
+  [
+    'an entrance and its building',
+    { street: '731-3 Hill St' },
+    { street: '731 Hill St' },
+    'possible neighbor',
+  ],
+  [
+    'a bridge and a culvert',
+    { street: 'Mill Rd bridge' },
+    { street: 'Mill Rd culvert' },
+    'possible neighbor',
+  ],
+  [
+    'one lot of two distant parks',
+    { street: 'Lot 2 MN 108' },
+    { street: 'MN 108', unit: 'Lot 2', eastM: 76 },
+    'possible distant_address',
+  ],
+  [
+    'two county addresses within 15 m',
+    { linkedPointId: 1 },
+    { linkedPointId: 2, street: '12 N Main St' },
+    'possible neighbor',
+  ],
+  [
+    'two county addresses within 75 m',
+    { linkedPointId: 1 },
+    { linkedPointId: 2, street: '12 N Main St', eastM: 40 },
+    undefined,
+  ],
+  [
+    'two county addresses with one chosen point',
+    { linkedPointId: 1, addressPointId: '1' },
+    { linkedPointId: 2, addressPointId: '1', street: '14 Main St' },
+    'possible neighbor',
+  ],
+  [
+    'the county addresses of two towns',
+    { linkedPointId: 1 },
+    { ...OTHER_TOWN, linkedPointId: 2, eastM: 300 },
+    'possible distant_address',
+  ],
+  [
+    'two county points of one address',
+    { linkedPointId: 1 },
+    { linkedPointId: 2, eastM: 40 },
+    'likely same_address',
+  ],
+  [
+    'a county address and its misspelling',
+    { linkedPointId: 1 },
+    { street: '12 Mian St' },
+    'likely similar_address',
+  ],
+  [
     'two drafts without a location',
     { street: null, lat: null },
     { street: null, lat: null },
@@ -97,6 +171,24 @@ it.each<[string, RecordOverrides, RecordOverrides, string | undefined]>([
   }
 });
 
+it.each<[string, RecordOverrides, boolean]>([
+  ['another street', { street: '70 Orchard St' }, true],
+  ['an unknown structure type', { structureType: null }, true],
+  ['another unit', { unit: 'Apt 2' }, false],
+  ['its garage', { dwellingType: 'outbuilding' }, false],
+])('decides whether a house and %s can be the same property', (_name, fields, expected) => {
+  expect(canBeSameProperty(createProfile('a'), createProfile('b', fields))).toBe(expected);
+});
+
+it.each<[string, RecordOverrides, boolean]>([
+  ['a similar street nearby', { street: '12 N Main St', eastM: 140 }, false],
+  ['a similar street across town', { street: '12 N Main St', eastM: 2_000 }, true],
+  ['another county address', { street: '12 N Main St', linkedPointId: 2 }, true],
+])('decides whether a third record may not join a house with %s', (_name, fields, expected) => {
+  const house = createProfile('a', { linkedPointId: 1 });
+  expect(hasConflict(house, createProfile('b', fields))).toBe(expected);
+});
+
 it('searches a bounded number of keys at a pole', () => {
-  expect(getSearchKeys([createProfile('a', { lat: 90 })]).cellKeys.length).toBeLessThan(30);
+  expect(getSearchKeys(createProfile('a', { lat: 90 })).cellKeys.length).toBeLessThan(30);
 });

@@ -1,44 +1,21 @@
+// Rates a pair of records. A `likely` pair counts once, so it needs the same unit and kind of
+// structure, and nothing that tells the two apart. The rule in `meetsWarningRule` always matches.
+import { canNameSameSite } from '../addresses/canNameSameSite';
 import { isSameHouseNumber } from '../addresses/compareHouseNumbers';
-import { compareStreets, hasOtherRouteSystem } from '../addresses/compareStreets';
-import {
-  hasHouseNumber,
-  normalizeAddress,
-  type NormalizedAddress,
-} from '../addresses/normalizeAddress';
-import type { AssessmentFields } from '../assessments/assessmentFields';
-import { getPinPosition } from '../assessments/pinPosition';
+import { compareStreets } from '../addresses/compareStreets';
 import type { DuplicateLevel, DuplicateReason } from '../enumValues';
-import { getDistanceM, type Position } from '../geography/position';
+import {
+  getProfileDistanceM,
+  hasSameMunicipality,
+  hasSameStreetKey,
+  moveUnitLetter,
+  type MatchProfile,
+  type MatchRecord,
+} from './matchProfile';
 
 export const SAME_POSITION_RADIUS_M = 15;
 export const SIMILAR_ADDRESS_RADIUS_M = 75;
-const SAME_ADDRESS_RADIUS_M = 500;
-
-/** The fields that the matcher reads. A draft, a stored record and a team summary all have them. */
-export interface MatchRecord extends Pick<
-  AssessmentFields,
-  | 'municipalityId'
-  | 'street'
-  | 'unit'
-  | 'lat'
-  | 'lng'
-  | 'locationSource'
-  | 'addressPointId'
-  | 'structureType'
-  | 'dwellingType'
-> {
-  id: string;
-  confirmedSeparateIds?: readonly string[];
-  /** The `sha256` of each photo. */
-  photoHashes?: readonly string[];
-}
-
-/** A record with its address normalized once, for any number of comparisons. */
-export interface MatchProfile<Source extends MatchRecord = MatchRecord> extends NormalizedAddress {
-  record: Source;
-  /** `null` without coordinates, and for an unmoved `municipality_center` pin. */
-  position: Position | null;
-}
+export const SAME_ADDRESS_RADIUS_M = 500;
 
 export interface Match {
   level: DuplicateLevel;
@@ -47,37 +24,34 @@ export interface Match {
   distanceM: number | null;
 }
 
-export function createMatchProfile<Source extends MatchRecord>(
-  record: Source,
-): MatchProfile<Source> {
-  const address = normalizeAddress(record.street, record.unit);
-  const { houseNumber, street, streetKey, unitKey } = address;
-  return {
-    record,
-    position: getPinPosition(record),
-    houseNumber: hasHouseNumber(address) ? houseNumber : null,
-    street,
-    streetKey,
-    unitKey,
-  };
+function isWithin(distanceM: number | null, radiusM: number): boolean {
+  return distanceM !== null && distanceM <= radiusM;
 }
 
-export function getProfileDistanceM(left: MatchProfile, right: MatchProfile): number | null {
-  return left.position && right.position && getDistanceM(left.position, right.position);
+/** Within `radiusM`; without a distance, in one municipality. */
+function canBeWithin(
+  left: MatchProfile,
+  right: MatchProfile,
+  distanceM: number | null,
+  radiusM: number,
+): boolean {
+  return distanceM === null ? hasSameMunicipality(left, right) : distanceM <= radiusM;
 }
 
-function hasSameStreetKey(left: MatchProfile, right: MatchProfile): boolean {
+/** True for "18-D" and "18" with unit D. */
+function hasMovedUnitLetter(left: MatchProfile, right: MatchProfile): boolean {
+  if (left.unitKey === right.unitKey || left.houseNumber === right.houseNumber) return false;
+  const moved = moveUnitLetter(left);
+  return moved?.houseNumber === right.houseNumber && moved.unitKey === right.unitKey;
+}
+
+function isSameUnit(left: MatchProfile, right: MatchProfile): boolean {
+  return left.unitKey === right.unitKey || hasMovedUnitLetter(left, right);
+}
+
+function hasSameHouseNumber(left: MatchProfile, right: MatchProfile): boolean {
   return (
-    left.streetKey !== '' &&
-    left.streetKey === right.streetKey &&
-    !hasOtherRouteSystem(left.street, right.street)
-  );
-}
-
-function isSameLocality(left: MatchRecord, right: MatchRecord, distanceM: number): boolean {
-  return (
-    distanceM <= SAME_ADDRESS_RADIUS_M ||
-    (left.municipalityId !== null && left.municipalityId === right.municipalityId)
+    isSameHouseNumber(left.houseNumber!, right.houseNumber!) || hasMovedUnitLetter(left, right)
   );
 }
 
@@ -100,23 +74,72 @@ function hasSamePhoto(left: MatchRecord, right: MatchRecord): boolean {
   return Boolean(left.photoHashes?.some(hash => right.photoHashes?.includes(hash)));
 }
 
+/** The same unit and kind of structure: the condition for an assessor's "Same property". */
+export function canBeSameProperty(left: MatchProfile, right: MatchProfile): boolean {
+  return isSameUnit(left, right) && isSameStructureKind(left.record, right.record);
+}
+
+function hasOtherLinkedPoint({ record }: MatchProfile, { record: other }: MatchProfile): boolean {
+  return (
+    record.linkedPointId != null &&
+    other.linkedPointId != null &&
+    record.linkedPointId !== other.linkedPointId
+  );
+}
+
+/** A list may have several points for one address, such as a house and its barn. */
+function hasOtherCountyBuilding(left: MatchProfile, right: MatchProfile): boolean {
+  return (
+    hasOtherLinkedPoint(left, right) &&
+    !(hasSameStreetKey(left, right) && hasSameMunicipality(left, right))
+  );
+}
+
+/** True when the records are linked to county points with different addresses or units. */
+export function hasOtherCountyAddress(left: MatchProfile, right: MatchProfile): boolean {
+  return (
+    hasOtherCountyBuilding(left, right) ||
+    (hasOtherLinkedPoint(left, right) && left.unitKey !== right.unitKey)
+  );
+}
+
+/** `findSiteReason` for two records without a house number. */
+function findUnnumberedSiteReason(
+  left: MatchProfile,
+  right: MatchProfile,
+  distanceM: number | null,
+): DuplicateReason | null {
+  const isSameStreet = hasSameStreetKey(left, right);
+  const isSameLot = isSameStreet && left.unitKey !== '' && left.unitKey === right.unitKey;
+  if (isSameLot && canBeWithin(left, right, distanceM, SIMILAR_ADDRESS_RADIUS_M))
+    return 'same_address';
+  const isSamePosition =
+    isWithin(distanceM, SAME_POSITION_RADIUS_M) &&
+    (isSameStreet || canNameSameSite(left.street, right.street));
+  return isSamePosition ? 'same_position' : null;
+}
+
 /** Why two records are at one site, whatever their units and structures; else `null`. */
 function findSiteReason(
   left: MatchProfile,
   right: MatchProfile,
-  distanceM: number,
+  distanceM: number | null,
 ): DuplicateReason | null {
+  if (hasOtherCountyBuilding(left, right)) return null;
   const { addressPointId } = left.record;
   if (addressPointId !== null && addressPointId === right.record.addressPointId)
     return 'same_address';
 
-  const positionReason = distanceM <= SAME_POSITION_RADIUS_M ? 'same_position' : null;
+  if (left.houseNumber === null && right.houseNumber === null)
+    return findUnnumberedSiteReason(left, right, distanceM);
+  const positionReason = isWithin(distanceM, SAME_POSITION_RADIUS_M) ? 'same_position' : null;
   if (left.houseNumber === null || right.houseNumber === null) return positionReason;
   if (hasSameStreetKey(left, right)) {
-    return isSameLocality(left.record, right.record, distanceM) ? 'same_address' : null;
+    const isLocal = isWithin(distanceM, SAME_ADDRESS_RADIUS_M) || hasSameMunicipality(left, right);
+    return isLocal ? 'same_address' : null;
   }
-  if (distanceM > SIMILAR_ADDRESS_RADIUS_M) return null;
-  if (!isSameHouseNumber(left.houseNumber, right.houseNumber)) return null;
+  if (!canBeWithin(left, right, distanceM, SIMILAR_ADDRESS_RADIUS_M)) return null;
+  if (!hasSameHouseNumber(left, right)) return null;
 
   const relation = compareStreets(left.street, right.street);
   if (relation === 'similar') return 'similar_address';
@@ -124,12 +147,12 @@ function findSiteReason(
 }
 
 export function isSameSite(left: MatchProfile, right: MatchProfile): boolean {
-  return findSiteReason(left, right, getProfileDistanceM(left, right) ?? Infinity) !== null;
+  return findSiteReason(left, right, getProfileDistanceM(left, right)) !== null;
 }
 
 /** Why two records at one site are still two properties; else `null`. */
 function findSeparationReason(left: MatchProfile, right: MatchProfile): DuplicateReason | null {
-  if (left.unitKey !== right.unitKey) return 'other_unit';
+  if (!isSameUnit(left, right)) return 'other_unit';
   if (!isSameStructureKind(left.record, right.record)) return 'other_structure';
   return isConfirmedSeparate(left.record, right.record) ? 'confirmed_separate' : null;
 }
@@ -141,7 +164,7 @@ export function meetsWarningRule(
   distanceM: number | null,
 ): boolean {
   return (
-    (distanceM !== null && distanceM <= SAME_POSITION_RADIUS_M) ||
+    isWithin(distanceM, SAME_POSITION_RADIUS_M) ||
     (left.unitKey === right.unitKey && hasSameStreetKey(left, right))
   );
 }
@@ -149,7 +172,7 @@ export function meetsWarningRule(
 /** Compares two records of one incident. The result does not depend on their order. */
 export function matchProfiles(left: MatchProfile, right: MatchProfile): Match | null {
   const distanceM = getProfileDistanceM(left, right);
-  const siteReason = findSiteReason(left, right, distanceM ?? Infinity);
+  const siteReason = findSiteReason(left, right, distanceM);
   const separationReason = siteReason && findSeparationReason(left, right);
   if (siteReason && !separationReason) return { level: 'likely', reason: siteReason, distanceM };
 
@@ -158,7 +181,7 @@ export function matchProfiles(left: MatchProfile, right: MatchProfile): Match | 
   if (separationReason !== 'confirmed_separate' && !meetsWarningRule(left, right, distanceM))
     return null;
 
-  const isNear = distanceM !== null && distanceM <= SAME_POSITION_RADIUS_M;
+  const isNear = isWithin(distanceM, SAME_POSITION_RADIUS_M);
   return {
     level,
     reason: separationReason ?? (isNear ? 'neighbor' : 'distant_address'),
@@ -168,16 +191,17 @@ export function matchProfiles(left: MatchProfile, right: MatchProfile): Match | 
 
 /** True when the two records cannot be one property, even if a third record matches both. */
 export function hasConflict(left: MatchProfile, right: MatchProfile): boolean {
-  if (findSeparationReason(left, right)) return true;
-  const distanceM = getProfileDistanceM(left, right) ?? Infinity;
+  if (findSeparationReason(left, right) || hasOtherCountyBuilding(left, right)) return true;
+  const distanceM = getProfileDistanceM(left, right);
   if (findSiteReason(left, right, distanceM)) return false;
-  // Only distance tells two unnumbered records apart; it says nothing against a numbered one.
+  // Distance or wording tells two unnumbered records apart, but not one from a numbered record.
   if (left.houseNumber === null || right.houseNumber === null) {
     return left.houseNumber === right.houseNumber;
   }
+  // Two spellings of one address are at most 75 m from the record between them.
   return (
-    !isSameHouseNumber(left.houseNumber, right.houseNumber) ||
-    !isSameLocality(left.record, right.record, distanceM) ||
+    !hasSameHouseNumber(left, right) ||
+    !canBeWithin(left, right, distanceM, 2 * SIMILAR_ADDRESS_RADIUS_M) ||
     compareStreets(left.street, right.street) !== 'similar'
   );
 }

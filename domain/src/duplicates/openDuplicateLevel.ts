@@ -1,29 +1,25 @@
 import type { Assessment } from '../assessments/assessmentSchemas';
-import type { DuplicateLevel } from '../enumValues';
-import type { DuplicatePair } from './duplicateRoutes';
+import type { DuplicateLevel, DuplicateReason } from '../enumValues';
 
-/** The level of a match that still awaits a decision. A neighbor is never a badge or a task. */
+type MatchFields = Pick<Assessment, 'duplicateLevel' | 'duplicateReason' | 'duplicateResolution'>;
+
+/** A neighbor, or another unit of the building, is never a badge or a task. */
+export const INFORMATIONAL_REASONS: readonly DuplicateReason[] = ['neighbor', 'other_unit'];
+
+/** The level of a match that still awaits a decision. */
 export function getOpenDuplicateLevel({
   duplicateLevel,
   duplicateReason,
   duplicateResolution,
-}: Pick<
-  Assessment,
-  'duplicateLevel' | 'duplicateReason' | 'duplicateResolution'
->): DuplicateLevel | null {
-  return duplicateResolution === 'unresolved' && duplicateReason !== 'neighbor'
+}: MatchFields): DuplicateLevel | null {
+  return duplicateResolution === 'unresolved' && !INFORMATIONAL_REASONS.includes(duplicateReason!)
     ? duplicateLevel
     : null;
 }
 
-/** Whether a reviewer must decide on the pair before approving either record. */
-export function needsDuplicateDecision({ level, resolution }: DuplicatePair): boolean {
-  return level === 'likely' && resolution === 'unresolved';
-}
-
-export function getOtherAssessment(
-  { earlier, later }: DuplicatePair,
-  assessmentId: string,
-): Assessment {
-  return earlier.id === assessmentId ? later : earlier;
+/** Every visit of an undecided property is `likely`, although only the later ones carry a match. */
+export function getDuplicateBadgeLevel(
+  assessment: MatchFields & Pick<Assessment, 'needsDecision'>,
+): DuplicateLevel | null {
+  return assessment.needsDecision ? 'likely' : getOpenDuplicateLevel(assessment);
 }

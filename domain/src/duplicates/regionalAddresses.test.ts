@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createProfile } from '../../../test/support/matchRecords';
+import { createProfile } from '../../../test/support/data/matchRecords';
 import { createMatchFinder } from './findMatches';
 
 /** Each line holds two addresses, separated by `~`. A unit in its own field follows `|`. */
@@ -55,6 +55,10 @@ it.each(
     212 W Washington | 1506 ~ 212 W Washington #1506
     12 Broadway | 2A ~ 12 Broadway 2A
     425 N 100 W | BSMT ~ 425 N 100 W basement
+    RR 3 Box 9 ~ Rural Route 3 Box 9
+    RR 3 Box 9 ~ R.R. #3, Box 9, Alder, VT 05641
+    RR3 Box 9A ~ Box 9-A, RFD 3
+    HC 1 Box 20 ~ Highway Contract Route 01 Box 20
   `),
 )('matches "%s" and "%s" anywhere in a municipality', (left, right) => {
   expect(findLikelyMatches([left, right], 2_000)).toEqual([true, true]);
@@ -82,6 +86,10 @@ it.each(
     12 Main St ~ 12 Main St Hartford CT
     12 Main St ~ 12 Main St Lake Charles LA
     12 Broadway ~ 12 Broadway New York NY 10004
+    18-D Main St ~ 18 Main St | Apt D
+    18-E Main St ~ 18 Main Street #E
+    Lot 2-B MN 108 ~ MN Hwy 108 | Lot 2B
+    RR 3 Box 9 ~ Box 9
   `),
 )('matches "%s" and "%s" only nearby', (left, right) => {
   expect(findLikelyMatches([left, right], 70)).toEqual([true, true]);
@@ -107,9 +115,35 @@ it.each(
     12 Main St #10101 ~ 12 Main St #10102
     12 Main St | Apt 3 Bldg 2 ~ 12 Main St | Bldg 3 Apt 2
     12 Main St Bldg 2 | Apt 2 ~ 12 Main St | Bldg 2
+    18-D Main St ~ 18 Main St | Apt C
+    18-D Main St ~ 20 Main St | Apt D
+    731-3 Hill St ~ 731 Hill St
+    731-3 Hill St ~ 733 Hill St
+    711-3 Hill St ~ 711-13 Hill St
+    RR 3 Box 9 ~ RR 3 Box 10
+    RR 3 Box 9 ~ RR 4 Box 9
+    RR 3 Box 9 ~ Box 10
+    RR 3 Box 9 Lot 1 ~ RR 3 Box 9 Lot 2
+    Route 2 bridge ~ Route 2 culvert
+    Bridge on Mill Rd ~ Culvert on Mill Rd
+    Pump station 1 ~ Pump station 2
+    North pier ~ South pier
   `),
 )('distinguishes "%s" from "%s" at one position', (left, right) => {
   expect(findLikelyMatches([left, right], 0)).toEqual([false, false]);
+});
+
+it.each(
+  parsePairs(`
+    Mill Rd bridge ~ Bridge on Mill Road
+    Mill Rd bridge ~ Mill Rd brdige
+    Main St bridge ~ Main Street
+    VT 14 culvert ~ Route 14
+    Mc Kay Rd ~ McKay Road
+  `),
+)('matches the unnumbered "%s" and "%s" within 15 m', (left, right) => {
+  expect(findLikelyMatches([left, right], 10)).toEqual([true, true]);
+  expect(findLikelyMatches([left, right], 20)).toEqual([false, false]);
 });
 
 it.each(

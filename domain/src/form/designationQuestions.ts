@@ -9,6 +9,7 @@ export interface GuideAnswer {
 
 export interface GuideQuestion {
   prompt: string;
+  hint?: string;
   answers: GuideAnswer[];
 }
 
@@ -52,10 +53,13 @@ const CONTAMINATION_QUESTION = createQuestion(
 );
 
 const BUILDING_QUESTIONS = [
-  BUILDING_WATER_QUESTION,
+  {
+    ...BUILDING_WATER_QUESTION,
+    hint: 'A basement with a bedroom in use is living space: measure from its floor.',
+  },
   createQuestion(DAMAGE_PROMPT, 'No other damage', {
     affected: 'Cosmetic: a few shingles, siding, gutters or porch',
-    minor: 'Repairable: roof covering, drywall, furnace or chimney',
+    minor: 'Repairable: roof covering, drywall, chimney, flooded furnace or water heater',
     major: 'Roof frame, walls or foundation failed in part',
     destroyed: 'Two or more structural components failed',
   }),

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createCompleteFields } from '../../../test/support/completeFields';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
 import { createEmptyFields } from '../assessments/assessmentFields';
+import { listFieldNames } from '../assessments/fieldTable';
 import { compareFields, describeSections, formatFieldValue } from './fieldDisplay';
-import { FIELD_LABELS, FORM_SECTIONS } from './formSections';
+import { FORM_SECTIONS } from './formSections';
 import { describeLossArithmetic, summarizeSection } from './sectionSummaries';
 
 const record = { ...createCompleteFields(), municipalityName: 'Millbrook' };
@@ -11,7 +12,7 @@ const emptyRecord = { ...createEmptyFields(record.incidentId), municipalityName:
 describe('formatFieldValue', () => {
   it.each([
     ['municipalityId', 'Millbrook'],
-    ['lat', '44.25950, -72.57400 (GPS within 5 m)'],
+    ['lat', '44.25950, -72.57400 (GPS within 16 ft)'],
     ['estimatedLoss', '$94,500.50'],
     ['utilities', 'Electric, Water'],
     ['contactPhone', '(802) 555-0142'],
@@ -29,9 +30,9 @@ describe('formatFieldValue', () => {
 });
 
 describe('describeSections', () => {
-  it('assigns each labeled field to exactly one section', () => {
+  it('assigns each listed field to exactly one section', () => {
     const names = Object.values(FORM_SECTIONS).flatMap(section => section.fieldNames);
-    expect(names.sort()).toEqual(Object.keys(FIELD_LABELS).sort());
+    expect(names.sort()).toEqual(listFieldNames(({ section }) => section !== null).sort());
   });
 
   it('lists the fields that apply to the structure type', () => {
@@ -40,6 +41,9 @@ describe('describeSections', () => {
       'structureType',
       'designation',
       'publicAssistanceCategory',
+      'publicAssistanceApplicant',
+      'damageDimensions',
+      'workCompletePercent',
     ]);
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createCompleteFields } from '../../../test/support/completeFields';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
 import { createEmptyFields, submissionFieldsSchema } from '../assessments/assessmentFields';
 import { LIMITS } from '../limits';
 import { getFieldErrors } from '../primitives';
@@ -44,6 +44,14 @@ describe('assessmentFormSchema', () => {
       postalCode: '05641-1234',
       contactName: 'Rosa Peña 🏠',
     });
+  });
+
+  it('reopens an extension in its own field, and refuses it without a number', () => {
+    const fields = assessmentFormSchema.parse(createValues({ contactPhone: '802-555-0142 x11' }));
+    const values = toFormValues({ fields, invalidInputs: {} });
+    expect(fields).toMatchObject({ contactPhone: '8025550142', contactPhoneExtension: '11' });
+    expect(values).toMatchObject({ contactPhone: '(802) 555-0142', contactPhoneExtension: '11' });
+    expect(Object.keys(getErrors({ ...values, contactPhone: '' }))).toEqual(['contactPhone']);
   });
 
   it('reports missing fields and invalid text in one attempt', () => {

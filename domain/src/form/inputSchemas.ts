@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizePhoneNumber } from '../assessments/contactSchemas';
+import { EXTENSION_SEPARATOR, phoneNumberSchema } from '../assessments/contactSchemas';
 import { formatPhoneNumber } from '../presentation/format';
 import { sanitizeText } from '../primitives';
 
@@ -63,13 +63,9 @@ export const depthInputSchema = createNumberInputSchema(
   'Enter the depth in inches, like 30 or 2 ft 6 in.',
 );
 
-/** Formats a complete or partial US number. Any other `text` is returned as typed. */
-export function formatPhoneInput(text: string): string {
-  const digits = text.replace(/\D/g, '');
-  const hasCountryCode = text.includes('+') || digits.startsWith('1');
-  if (digits.length <= 10) {
-    return hasCountryCode || /[^\d\s().-]/.test(text) ? text : formatPhoneNumber(digits);
-  }
-  const nationalDigits = normalizePhoneNumber(text);
-  return nationalDigits === null ? text : formatPhoneNumber(nationalDigits);
+/** Formats a complete US number and splits off its extension. Any other `text` stays as typed. */
+export function formatPhoneInput(text: string): { numberText: string; extension: string | null } {
+  const [digits, extension = null] =
+    phoneNumberSchema.safeParse(text).data?.split(EXTENSION_SEPARATOR) ?? [];
+  return { numberText: digits ? formatPhoneNumber(digits) : text, extension };
 }

@@ -1,82 +1,40 @@
-import type { Municipality } from '../accounts/municipalityRoutes';
-import { GEOCODE_RADIUS_M, getAddressFields, type AddressPoint } from '../addresses';
 import type { AssessmentFields } from '../assessments/assessmentFields';
-import { getPinPosition } from '../assessments/pinPosition';
 import type { LocationSource } from '../enumValues';
-import { getDistanceM, type Position } from '../geography/position';
+import type { Position } from '../geography/position';
 
 export const MAX_RELIABLE_ACCURACY_M = 50;
 
-export type LocationFields = Pick<
-  AssessmentFields,
-  | 'municipalityId'
-  | 'street'
-  | 'unit'
-  | 'postalCode'
-  | 'lat'
-  | 'lng'
-  | 'locationAccuracyM'
-  | 'locationSource'
-  | 'addressPointId'
-  | 'addressStatus'
->;
-export type LocationChanges = Partial<LocationFields>;
+export type Pin = Pick<AssessmentFields, 'lat' | 'lng' | 'locationAccuracyM' | 'locationSource'>;
+export type LocationFields = Pin &
+  Pick<
+    AssessmentFields,
+    'municipalityId' | 'street' | 'unit' | 'postalCode' | 'addressPointId' | 'addressStatus'
+  >;
 
-export function isPositionInaccurate(location: LocationFields): boolean {
-  return (
-    location.locationSource === 'gps' && (location.locationAccuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M
-  );
+export function isPositionInaccurate({ locationSource, locationAccuracyM }: Pin): boolean {
+  return locationSource === 'gps' && (locationAccuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M;
 }
 
-export function getPinChanges(
-  { lat, lng, accuracyM }: Position & { accuracyM?: number },
+export function createPin(
+  position: (Position & { accuracyM?: number }) | null,
   locationSource: LocationSource,
-): LocationChanges {
-  return { lat, lng, locationAccuracyM: accuracyM ?? null, locationSource };
+): Pin {
+  const { lat = null, lng = null, accuracyM = null } = position ?? {};
+  return { lat, lng, locationAccuracyM: accuracyM, locationSource };
 }
 
-/** A pin that was never placed follows the municipality. */
-export function getMunicipalityChanges(
-  location: LocationFields,
-  municipality: Pick<Municipality, 'id' | 'lat' | 'lng'>,
-): LocationChanges {
+/** Omits the other properties of `record`. */
+export function getLocationFields(record: LocationFields): LocationFields {
   return {
-    municipalityId: municipality.id,
-    ...(!getPinPosition(location) && getPinChanges(municipality, 'municipality_center')),
-  };
-}
-
-/** A reliable pin near `point` stays, and so does a unit that was typed before any choice. */
-export function getAddressChanges(location: LocationFields, point: AddressPoint): LocationChanges {
-  const pin = getPinPosition(location);
-  const shouldKeepPin =
-    pin !== null &&
-    location.locationSource !== 'address_point' &&
-    !isPositionInaccurate(location) &&
-    getDistanceM(pin, point) <= GEOCODE_RADIUS_M;
-  return {
-    ...getAddressFields(point),
-    unit: point.unit ?? (location.addressPointId === null ? location.unit : null),
-    ...(!shouldKeepPin && getPinChanges(point, 'address_point')),
-  };
-}
-
-export function hasTypedStreet({ street, addressPointId }: LocationFields): boolean {
-  return Boolean(street?.trim()) && addressPointId === null;
-}
-
-/** The location of the building, for another unit in it. */
-export function getBuildingLocation(location: LocationFields): LocationFields {
-  return {
-    municipalityId: location.municipalityId,
-    street: location.street,
-    unit: null,
-    postalCode: location.postalCode,
-    lat: location.lat,
-    lng: location.lng,
-    locationAccuracyM: location.locationAccuracyM,
-    locationSource: location.locationSource,
-    addressPointId: location.addressPointId,
-    addressStatus: location.addressStatus,
+    municipalityId: record.municipalityId,
+    street: record.street,
+    unit: record.unit,
+    postalCode: record.postalCode,
+    lat: record.lat,
+    lng: record.lng,
+    locationAccuracyM: record.locationAccuracyM,
+    locationSource: record.locationSource,
+    addressPointId: record.addressPointId,
+    addressStatus: record.addressStatus,
   };
 }

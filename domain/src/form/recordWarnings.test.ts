@@ -1,12 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { createCompleteFields } from '../../../test/support/completeFields';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import { offsetPosition } from '../geography/position';
 import type { Photo } from '../photos/photoSchemas';
 import { listRecordWarnings } from './recordWarnings';
 
 function listWarnings(overrides: Partial<AssessmentFields>, photos: Photo[] = []) {
-  return listRecordWarnings({ ...createCompleteFields(overrides), photos }, '2026-07-10');
+  return listRecordWarnings(
+    { ...createCompleteFields(overrides), photos, attachments: [], hasOtherVisitPhoto: true },
+    '2026-07-10',
+  );
 }
 
 describe('listRecordWarnings', () => {
@@ -17,7 +20,8 @@ describe('listRecordWarnings', () => {
     [{ locationAccuracyM: 80, locationSource: 'pin' }, []],
     [{ locationSource: 'municipality_center' }, ['default_pin']],
     [{ addressStatus: 'to_verify' }, ['address_to_verify']],
-    [{ designation: 'affected' }, ['damage_percent', 'water_depth']],
+    [{ designation: 'affected' }, ['damage_percent']],
+    [{ estimatedLoss: 2_000_000_000 }, ['implausible_loss']],
   ])('lists for %j the codes %j', (overrides, expectedCodes) => {
     expect(listWarnings(overrides).map(({ code }) => code)).toEqual(expectedCodes);
   });
@@ -42,7 +46,7 @@ describe('listRecordWarnings', () => {
     };
     expect(listWarnings(pin, [photo, distantPhoto]).map(({ message }) => message)).toEqual([
       'Only 1 of 2 photos received so far.',
-      'Photo 2: Taken 400 m from the pin.',
+      'Photo 2: Taken 0.2 mi from the pin.',
     ]);
   });
 });

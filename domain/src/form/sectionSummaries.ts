@@ -1,61 +1,27 @@
+import type { DisplayableFields, FormSectionId } from '../assessments/fieldDefinition';
+import { ASSESSMENT_FIELDS } from '../assessments/fieldTable';
 import { computeLossTerms, type LossInputs } from '../assessments/loss';
-import type { InsuranceAnswer } from '../enumValues';
-import { formatAddress, formatCount, formatMoney } from '../presentation/format';
-import { formatFieldValue, type DisplayableFields } from './fieldDisplay';
-import type { FormSectionId } from './formSections';
+import { isAnswer } from '../assessments/normalizeFields';
+import { formatMoney } from '../presentation/format';
+import { formatFieldValue } from './fieldDisplay';
+import { FORM_SECTIONS, type VisibleFieldName } from './formSections';
 
-type SummaryPart = string | null | false;
+type SummaryPart = string | null | false | undefined;
 
-function describeAnswer(answer: InsuranceAnswer, yes: string, no: string): SummaryPart {
-  return { yes, no, unknown: null }[answer];
+const SUMMARY_PART_COUNT = 2;
+
+export function summarizeField(name: VisibleFieldName, record: DisplayableFields): SummaryPart {
+  const value = record[name];
+  const text = formatFieldValue(name, record);
+  return text && isAnswer(name, value) && ASSESSMENT_FIELDS[name].summarize?.(text, value, record);
 }
-
-export function describeOccupancy(ownerOccupied: boolean | null): string | null {
-  if (ownerOccupied === null) return null;
-  return ownerOccupied ? 'Owner lives here' : 'Owner lives elsewhere';
-}
-
-/** Each list is in order of importance. */
-const SUMMARY_PARTS: Record<FormSectionId, (record: DisplayableFields) => SummaryPart[]> = {
-  location: record => [
-    record.street && [formatAddress(record), record.municipalityName].filter(Boolean).join(', '),
-  ],
-  structure: record => [
-    formatFieldValue('structureType', record),
-    formatFieldValue('designation', record),
-  ],
-  damage: record => [
-    formatFieldValue('damagePercent', record),
-    record.estimatedLoss !== null && `${formatMoney(record.estimatedLoss)} estimated`,
-    record.waterDepthInches !== null && `${formatFieldValue('waterDepthInches', record)} of water`,
-    record.utilities.length > 0 &&
-      `${formatCount(record.utilities.length, 'utility', 'utilities')} out`,
-    formatFieldValue('environmentalIssues', record),
-    (record.damageDescription ?? record.environmentalNote) && 'Notes added',
-  ],
-  values: ({ structureValue, contentsValue }) => [
-    structureValue !== null && `${formatMoney(structureValue)} structure`,
-    contentsValue !== null && `${formatMoney(contentsValue)} contents`,
-  ],
-  insurance: record => [
-    describeAnswer(record.insured, 'Insured', 'Not insured'),
-    describeAnswer(record.floodInsured, 'Flood policy', 'No flood policy'),
-    record.carrier,
-    record.policyNumber,
-  ],
-  contact: record => [
-    record.contactName,
-    formatFieldValue('contactPhone', record),
-    record.contactEmail,
-    describeOccupancy(record.ownerOccupied),
-  ],
-  specialNeeds: record => [formatFieldValue('specialNeedsCategories', record)],
-  photos: () => [],
-};
 
 /** The line under the title of a closed section, or `null` when the section is blank. */
 export function summarizeSection(id: FormSectionId, record: DisplayableFields): string | null {
-  return SUMMARY_PARTS[id](record).filter(Boolean).slice(0, 2).join(' · ') || null;
+  const { fieldNames } = FORM_SECTIONS[id];
+  const leadingNames = fieldNames.filter(name => ASSESSMENT_FIELDS[name].leadsSummary);
+  const parts = new Set([...leadingNames, ...fieldNames].map(name => summarizeField(name, record)));
+  return [...parts].filter(Boolean).slice(0, SUMMARY_PART_COUNT).join(' · ') || null;
 }
 
 /** "50% of $200,000 structure + 50% of $40,000 contents = $120,000", or `null` for no loss. */

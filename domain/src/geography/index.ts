@@ -1,3 +1,5 @@
+export * from './pinPosition';
 export * from './position';
 export * from './states';
 export * from './tiles';
+export * from './viewport';

@@ -37,3 +37,15 @@ export function getBoundsAround(center: Position, radiusM: number): Bounds {
   const northEast = offsetPosition(center, radiusM, radiusM);
   return { south: southWest.lat, west: southWest.lng, north: northEast.lat, east: northEast.lng };
 }
+
+/** `positions` is not empty. */
+export function getEnclosingBounds(positions: readonly Position[]): Bounds {
+  const latitudes = positions.map(position => position.lat);
+  const longitudes = positions.map(position => position.lng);
+  return {
+    south: Math.min(...latitudes),
+    west: Math.min(...longitudes),
+    north: Math.max(...latitudes),
+    east: Math.max(...longitudes),
+  };
+}

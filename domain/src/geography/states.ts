@@ -52,3 +52,13 @@ export const STATE_NAMES_BY_CODE: Readonly<Record<string, string>> = {
   WI: 'Wisconsin',
   WY: 'Wyoming',
 };
+
+/** The code of the state that ends `name`, as in "Essex County, VT" or "Essex County, Vermont". */
+export function findNamedState(name: string): string | null {
+  // The comma is required, because "Washington" alone is also a county of 30 states.
+  const lastPart = /,([^,]+)$/.exec(name)?.[1]!.trim().toUpperCase();
+  const entry = Object.entries(STATE_NAMES_BY_CODE).find(
+    ([code, stateName]) => lastPart === code || lastPart === stateName.toUpperCase(),
+  );
+  return entry?.[0] ?? null;
+}

@@ -73,9 +73,8 @@ export function getKeysPerTile(bounds: Bounds, tileCount: number): number {
   return 4 ** (POSITION_ZOOM - getZoomToFit(bounds, tileCount));
 }
 
-/** At most 25 ranges that contain the key of every position in `bounds`, and a margin around it. */
-export function listPositionKeyRanges(bounds: Bounds): KeyRange[] {
-  const tileCount = 4;
+/** One range for each tile that intersects `bounds`, whose sides span at most `tileCount` tiles. */
+export function listPositionKeyRanges(bounds: Bounds, tileCount = 4): KeyRange[] {
   const keysPerTile = getKeysPerTile(bounds, tileCount);
   return listTileKeys(bounds, getZoomToFit(bounds, tileCount)).map(key => [
     key * keysPerTile,

@@ -1,33 +1,40 @@
 import { z } from 'zod';
 import { DESIGNATIONS, STRUCTURE_TYPES } from '../enumValues';
 import { idSchema, timestampSchema } from '../primitives';
+import { followUpCountsSchema } from './followUp';
+import { damageGroupCountsSchema } from './damageGroups';
+import type { LossSum } from './lossSum';
 
 /** The statuses of a record that has been submitted and not withdrawn. */
 export const SUBMITTED_STATUSES = ['submitted', 'returned', 'approved'] as const;
 
 const countSchema = z.int().min(0);
 
-/** Totals of counted records. */
+/** Totals of counted properties. */
 const totalsSchema = z.object({
   countedTotal: countSchema,
   countByDesignation: z.record(z.enum(DESIGNATIONS), countSchema),
   countByStructureType: z.record(z.enum(STRUCTURE_TYPES), countSchema),
+  /** Covers `countedTotal` minus `noValueCount` properties. */
   estimatedLossTotal: z.number(),
+  noValueCount: countSchema,
 });
 export type CountedTotals = z.output<typeof totalsSchema>;
 
 export const incidentSummarySchema = totalsSchema.extend({
-  /** Records left out as unresolved `likely` duplicates. */
+  /** Properties whose visits await a reviewer's decision. */
+  undecidedPropertyCount: countSchema,
+  /** Visits that are merged into another's property as unresolved `likely` duplicates. */
   likelyDuplicateCount: countSchema,
-  /** Records that a reviewer or admin excluded. */
+  /** Visits that a reviewer or admin excluded. */
   excludedCount: countSchema,
-  /** Records left out for any reason: likely duplicate, confirmed duplicate or excluded. */
+  /** Visits that are not the primary of a counted property. */
   uncountedTotal: countSchema,
-  /** Includes uncounted records, as the review queue does. */
+  /** Visits that are neither excluded nor superseded, as in the review queue. */
   countByStatus: z.record(z.enum(SUBMITTED_STATUSES), countSchema),
 
-  /** The next four cover counted records. */
-  noValueCount: countSchema,
+  /** The next four cover counted properties. */
+  countsByGroup: damageGroupCountsSchema,
   addressToVerifyCount: countSchema,
   outstandingPhotoCount: countSchema,
   outstandingPhotoAssessmentCount: countSchema,
@@ -36,20 +43,26 @@ export const incidentSummarySchema = totalsSchema.extend({
   specialNeedsCount: countSchema,
   specialNeedsWithoutPowerCount: countSchema,
   environmentalIssueCount: countSchema,
+  followUp: followUpCountsSchema,
 
-  /** Municipalities with counted records, largest total first. */
+  /** Municipalities with counted properties, largest total first. */
   municipalities: z.array(totalsSchema.extend({ municipalityId: idSchema, name: z.string() })),
-  /** Counted records by the hour of their last submission, oldest first. */
+  /** Counted properties by the hour of their last submission, oldest first. */
   hourlyCounts: z.array(z.object({ hour: timestampSchema, count: countSchema })),
-  /** Bounding box of the counted records; `null` when there are none. */
+  /** Bounding box of the counted properties; `null` when there are none. */
   bounds: z
     .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
     .nullable(),
 });
 export type IncidentSummary = z.output<typeof incidentSummarySchema>;
 
-/** `estimatedLossTotal` covers the counted records among the `recordCount` matching ones. */
+/** The lengths of the visit list and the property list, and the totals of the latter's counted rows. */
 export const assessmentCountsSchema = totalsSchema
-  .pick({ countedTotal: true, estimatedLossTotal: true })
-  .extend({ recordCount: countSchema });
+  .pick({ countedTotal: true, estimatedLossTotal: true, noValueCount: true })
+  .extend({ recordCount: countSchema, propertyCount: countSchema });
 export type AssessmentCounts = z.output<typeof assessmentCountsSchema>;
+
+export function getCountedLoss(totals: CountedTotals | AssessmentCounts): LossSum {
+  const { estimatedLossTotal: estimatedLoss, countedTotal: propertyCount, noValueCount } = totals;
+  return { estimatedLoss, propertyCount, noValueCount };
+}

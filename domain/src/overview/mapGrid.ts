@@ -1,32 +1,16 @@
 import { z } from 'zod';
 import { DESIGNATIONS } from '../enumValues';
 import type { Bounds } from '../geography/position';
-import { createQueryNumberSchema, idSchema, latitudeSchema, longitudeSchema } from '../primitives';
+import { idSchema } from '../primitives';
 
-export const viewportQuerySchema = z
-  .strictObject({
-    south: createQueryNumberSchema(latitudeSchema),
-    west: createQueryNumberSchema(longitudeSchema),
-    north: createQueryNumberSchema(latitudeSchema),
-    east: createQueryNumberSchema(longitudeSchema),
-  })
-  .refine(({ south, north }) => south < north, {
-    path: ['north'],
-    message: 'north must be greater than south.',
-  })
-  .refine(({ west, east }) => west < east, {
-    path: ['east'],
-    message: 'east must be greater than west.',
-  });
-
-/** The counted records in one grid cell, at their mean position. */
+/** The counted properties in one grid cell, at their mean position. */
 export const overviewMapCellSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   count: z.int(),
   /** The most frequent designation; the more severe one in a tie. */
   designation: z.enum(DESIGNATIONS),
-  /** One of the records. */
+  /** The id of one of the properties. */
   assessmentId: idSchema,
 });
 export type OverviewMapCell = z.output<typeof overviewMapCellSchema>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { assessmentFiltersSchema } from '../assessments/assessmentFilters';
-import { idParamsSchema, idSchema } from '../primitives';
-import { FOLLOW_UP_LISTS, followUpEntrySchema } from './followUp';
+import { assessmentFiltersSchema, listQuerySchema } from '../assessments/assessmentFilters';
+import { checkedAssessmentSchema } from '../assessments/assessmentSchemas';
+import { OVERSIGHT_ROLES } from '../enumValues';
+import { viewportQuerySchema } from '../geography';
+import { idParamsSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 import { assessmentCountsSchema, incidentSummarySchema } from './incidentSummary';
-import { overviewMapCellSchema, viewportQuerySchema } from './mapGrid';
+import { overviewMapCellSchema } from './mapGrid';
 
 export const overviewRoutes = {
   getIncidentSummary: {
@@ -15,10 +17,22 @@ export const overviewRoutes = {
     params: idParamsSchema,
     response: incidentSummarySchema,
   },
+  listProperties: {
+    method: 'get',
+    path: '/properties',
+    summary:
+      'List properties, one page at a time, with the merged values and photos of their visits',
+    access: OVERSIGHT_ROLES,
+    query: listQuerySchema,
+    response: z.object({
+      properties: z.array(checkedAssessmentSchema),
+      cursor: z.string().nullable(),
+    }),
+  },
   countAssessments: {
     method: 'get',
     path: '/incidents/:id/count',
-    summary: 'Count the records that GET /assessments lists for the same filters',
+    summary: 'Count what GET /assessments and GET /properties list for the same filters',
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
     query: assessmentFiltersSchema,
@@ -27,39 +41,10 @@ export const overviewRoutes = {
   listMapCells: {
     method: 'get',
     path: '/incidents/:id/map',
-    summary: 'Read the counted records in a viewport, aggregated on a grid',
+    summary: 'Read the counted properties in a viewport, aggregated on a grid',
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
     query: viewportQuerySchema,
     response: z.object({ cells: z.array(overviewMapCellSchema) }),
-  },
-  getBaseMap: {
-    method: 'get',
-    path: '/base-map',
-    summary:
-      'Read the tile URL if one is set, else the address points in a viewport, thinned on a grid',
-    access: OVERSIGHT_ROLES,
-    query: viewportQuerySchema,
-    response: z.object({
-      tileUrl: z.string().nullable(),
-      /** Each is `[lat, lng]`. */
-      addressPoints: z.array(z.tuple([z.number(), z.number()])),
-    }),
-  },
-  listFollowUpEntries: {
-    method: 'get',
-    path: '/incidents/:id/follow-up',
-    summary: 'List special-needs households or environmental hazards, most urgent first',
-    access: OVERSIGHT_ROLES,
-    params: idParamsSchema,
-    query: z.strictObject({
-      list: z.enum(FOLLOW_UP_LISTS).default('special_needs'),
-      municipalityId: idSchema.optional(),
-      cursor: z
-        .string()
-        .regex(/^\d{1,9}$/, 'Expected the cursor of the previous page.')
-        .optional(),
-    }),
-    response: z.object({ entries: z.array(followUpEntrySchema), cursor: z.string().nullable() }),
   },
 } as const satisfies RouteCatalog;

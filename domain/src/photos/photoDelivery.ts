@@ -6,6 +6,16 @@ export const PHOTO_LONG_EDGE_PX = 1_600;
 export const PHOTO_JPEG_QUALITY = 0.7;
 export const THUMBNAIL_LONG_EDGE_PX = 320;
 
+/** Scales an image down to `longEdgePx`, and never up. */
+export function fitLongEdge(
+  { width, height }: { width: number; height: number },
+  longEdgePx: number,
+): Pick<Photo, 'widthPx' | 'heightPx'> {
+  const scale = Math.min(1, longEdgePx / Math.max(width, height));
+  const scaleEdge = (edgePx: number): number => Math.max(1, Math.round(edgePx * scale));
+  return { widthPx: scaleEdge(width), heightPx: scaleEdge(height) };
+}
+
 /** The multipart part that holds the JPEG of an upload. */
 export const PHOTO_PART_NAME = 'file';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { PinFields } from '../assessments/pinPosition';
+import type { PinFields } from '../geography/pinPosition';
 import { offsetPosition } from '../geography/position';
 import { getPhotoNotices } from './photoNotices';
 
@@ -19,7 +19,7 @@ describe('getPhotoNotices', () => {
   it('reports the distance and the date', () => {
     const photo = createPhoto(240, new Date(LOCAL_MIDNIGHT.getTime() - 1));
     expect(getPhotoNotices(photo, PIN, START_DATE).map(notice => notice.message)).toEqual([
-      'Taken 240 m from the pin.',
+      'Taken 787 ft from the pin.',
       'Taken on Jul 9, 2026, before the incident began.',
     ]);
   });

@@ -1,8 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
-import { getPinPosition, type PinFields } from '../assessments/pinPosition';
+import { getPinPosition, type PinFields } from '../geography/pinPosition';
 import { getDistanceM, type Position } from '../geography/position';
 import { formatDate, formatDistance } from '../presentation/format';
 import type { PhotoEntry } from './photoSchemas';
+import { getCaptureTime } from './recordPhotos';
 
 /** Allows for the GPS error of both positions and for a photo taken from across the street. */
 const FAR_FROM_PIN_DISTANCE_M = 100;
@@ -38,10 +39,11 @@ export function getPhotoNotices(
       message: `Taken ${formatDistance(distanceM)} from the pin.`,
     });
   }
-  if (incidentStartDate !== null && parseISO(photo.takenAt) < parseISO(incidentStartDate)) {
+  const takenAt = getCaptureTime(photo);
+  if (incidentStartDate && takenAt && parseISO(takenAt) < parseISO(incidentStartDate)) {
     notices.push({
       kind: 'before_incident',
-      message: `Taken on ${formatDate(photo.takenAt)}, before the incident began.`,
+      message: `Taken on ${formatDate(takenAt)}, before the incident began.`,
     });
   }
   return notices;

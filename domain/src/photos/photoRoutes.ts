@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { AUTHOR_ROLES, type RouteCatalog } from '../api/routeDefinition';
-import { ROLES } from '../enumValues';
+import { AUTHOR_ROLES, ROLES } from '../enumValues';
 import { idParamsSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 
 export const photoRoutes = {
   uploadPhoto: {

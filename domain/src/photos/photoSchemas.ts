@@ -14,7 +14,8 @@ const edgeSchema = z.int().min(1).max(LIMITS.photoEdgePx);
 export const photoEntrySchema = z.object({
   id: idSchema,
   sha256: z.hash('sha256').toLowerCase(),
-  takenAt: timestampSchema,
+  /** `null` when the file does not say when it was taken. */
+  takenAt: timestampSchema.nullable().default(null),
   widthPx: edgeSchema,
   heightPx: edgeSchema,
   caption: createOptionalTextSchema(LIMITS.captionLength),
@@ -23,6 +24,11 @@ export const photoEntrySchema = z.object({
 });
 export type PhotoEntry = z.output<typeof photoEntrySchema>;
 
-/** `remoteKey` is `null` until the server has stored the file. */
-export const photoSchema = photoEntrySchema.extend({ remoteKey: z.string().nullable() });
+export const photoSchema = photoEntrySchema.extend({
+  /** Release 1.0.0 requires a time, so with `isTimeUnknown` this is the record's `createdAt`. */
+  takenAt: timestampSchema,
+  isTimeUnknown: z.boolean().optional(),
+  /** `null` until the server has stored the file. */
+  remoteKey: z.string().nullable(),
+});
 export type Photo = z.output<typeof photoSchema>;

@@ -1,6 +1,6 @@
-/** `digits` is a stored 10-digit US number. */
-export function getTelephoneUrl(digits: string): string {
-  return `tel:+1${digits}`;
+/** `digits` is a stored 10-digit US number. A dialer pauses at the comma before `extension`. */
+export function getTelephoneUrl(digits: string, extension?: string | null): string {
+  return extension ? `tel:+1${digits},${extension}` : `tel:+1${digits}`;
 }
 
 /** Encodes `address`, so that a "?" or "&" in it cannot add headers to the message. */

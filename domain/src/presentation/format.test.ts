@@ -49,9 +49,11 @@ it.each([
 });
 
 it.each([
-  [0.4, '0 m'],
-  [999.4, '999 m'],
-  [999.5, '1.0 km'],
+  [0.1, '0 ft'],
+  [6, '20 ft'],
+  [304.6, '999 ft'],
+  [304.7, '0.2 mi'],
+  [5_000, '3.1 mi'],
 ])('formatDistance shows %d m as %s', (distanceM, expectedText) => {
   expect(formatDistance(distanceM)).toBe(expectedText);
 });

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Position } from '../geography';
 
+export const METERS_PER_FOOT = 0.3048;
+export const FEET_PER_MILE = 5_280;
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {
   minimumFractionDigits: 2,
@@ -22,8 +24,9 @@ export function formatMoney(cents: number): string {
   return `$${(cents % 100 === 0 ? INTEGER_FORMAT : DECIMAL_FORMAT).format(cents / 100)}`;
 }
 
-/** Formats up to 10 `digits` as "(802) 555-0142"; a partial number gives a prefix of that form. */
-export function formatPhoneNumber(digits: string): string {
+/** Formats up to 10 `digits` as "(802) 555-0142 ext. 204"; a partial number gives a prefix. */
+export function formatPhoneNumber(digits: string, extension?: string | null): string {
+  if (extension) return `${formatPhoneNumber(digits)} ext. ${extension}`;
   if (digits.length <= 3) return digits;
   const prefix = `(${digits.slice(0, 3)}) ${digits.slice(3, 6)}`;
   return digits.length <= 6 ? prefix : `${prefix}-${digits.slice(6)}`;
@@ -42,9 +45,10 @@ export function formatAddress({
   return `${street}, ${/^([a-z]?-?\d+-?[a-z]?|[a-z])$/i.test(unit) ? `Unit ${unit}` : unit}`;
 }
 
+/** "20 ft", or "0.2 mi" from 1,000 feet. */
 export function formatDistance(distanceM: number): string {
-  const meters = Math.round(distanceM);
-  return meters < 1_000 ? `${meters} m` : `${(distanceM / 1_000).toFixed(1)} km`;
+  const feet = Math.round(distanceM / METERS_PER_FOOT);
+  return feet < 1_000 ? `${feet} ft` : `${(feet / FEET_PER_MILE).toFixed(1)} mi`;
 }
 
 export function formatPosition({ lat, lng }: Position, fractionDigits = 5): string {
@@ -81,4 +85,9 @@ export function formatByteCount(byteCount: number): string {
   return byteCount < 999_950_000
     ? `${(byteCount / 1e6).toFixed(1)} MB`
     : `${(byteCount / 1e9).toFixed(1)} GB`;
+}
+
+/** Keeps a short value such as "5 m" or "10:42 AM" on one line. */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }

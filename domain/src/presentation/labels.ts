@@ -1,12 +1,13 @@
 import type {
   AssessmentStatus,
+  ContactRole,
   Designation,
   DwellingType,
   EnvironmentalIssue,
   ExclusionReason,
   HazardType,
   InsuranceAnswer,
-  LicenseStatus,
+  LocationSource,
   PublicAssistanceCategory,
   ReviewAction,
   Role,
@@ -21,12 +22,6 @@ export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Administrator',
 };
 
-export const LICENSE_STATUS_LABELS: Record<LicenseStatus, string> = {
-  active: 'Active',
-  expired: 'Expired',
-  suspended: 'Suspended',
-};
-
 export const HAZARD_TYPE_LABELS: Record<HazardType, string> = {
   flood: 'Flood',
   wind: 'Wind',
@@ -35,6 +30,13 @@ export const HAZARD_TYPE_LABELS: Record<HazardType, string> = {
   earthquake: 'Earthquake',
   winter: 'Winter storm',
   other: 'Other',
+};
+
+export const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
+  gps: 'GPS',
+  pin: 'Pin placed by hand',
+  address_point: 'County address point',
+  municipality_center: 'Municipality center',
 };
 
 export const STRUCTURE_TYPE_LABELS: Record<StructureType, string> = {
@@ -81,6 +83,15 @@ export const PUBLIC_ASSISTANCE_CATEGORY_LABELS: Record<PublicAssistanceCategory,
   G: 'Parks and other',
 };
 
+export function formatPublicAssistanceCategory(category: PublicAssistanceCategory): string {
+  return `${category}: ${PUBLIC_ASSISTANCE_CATEGORY_LABELS[category]}`;
+}
+
+export function describeOccupancy(ownerOccupied: boolean | null): string | null {
+  if (ownerOccupied === null) return null;
+  return ownerOccupied ? 'Owner lives here' : 'Owner lives elsewhere';
+}
+
 export const UTILITY_LABELS: Record<Utility, string> = {
   electric: 'Electric',
   gas: 'Gas',
@@ -102,6 +113,12 @@ export const INSURANCE_ANSWER_LABELS: Record<InsuranceAnswer, string> = {
   yes: 'Yes',
   no: 'No',
   unknown: 'Unknown',
+};
+
+export const CONTACT_ROLE_LABELS: Record<ContactRole, string> = {
+  owner: 'Owner',
+  tenant: 'Tenant',
+  other: 'Other',
 };
 
 export const SPECIAL_NEEDS_CATEGORY_LABELS: Record<SpecialNeedsCategory, string> = {

@@ -15,6 +15,8 @@ export interface Palette {
   warning: string;
   info: string;
   error: string;
+  noDamage: string;
+  inaccessible: string;
 }
 
 export const LIGHT_PALETTE: Palette = {
@@ -31,6 +33,8 @@ export const LIGHT_PALETTE: Palette = {
   warning: '#B45309',
   info: '#0E7490',
   error: '#DC2828',
+  noDamage: '#64748B',
+  inaccessible: '#7C3AED',
 };
 
 export const DARK_PALETTE: Palette = {
@@ -47,6 +51,8 @@ export const DARK_PALETTE: Palette = {
   warning: '#F6A823',
   info: '#42DBF0',
   error: '#F87171',
+  noDamage: '#95A1B2',
+  inaccessible: '#A78BFA',
 };
 
 export const DESIGNATION_COLORS: Record<Designation, { background: string; text: string }> = {

@@ -1,12 +1,21 @@
 import { z } from 'zod';
-import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
 import { assessmentFiltersSchema } from '../assessments/assessmentFilters';
-import { ROLES } from '../enumValues';
+import { OVERSIGHT_ROLES, ROLES } from '../enumValues';
 import { cursorSchema, idParamsSchema, queryBooleanSchema, timestampSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 import { timeZoneSchema } from './timeZone';
 
 export const EXPORT_FORMATS = ['xlsx', 'csv', 'pdf', 'geojson', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+/** FEMA's Individual Assistance columns, and the evidence packet. */
+const EXPORT_LAYOUTS = ['fema_ia', 'packet'] as const;
+export type ExportLayout = (typeof EXPORT_LAYOUTS)[number];
+
+const LAYOUT_FORMATS: Record<ExportLayout, ExportFormat[]> = {
+  fema_ia: ['csv', 'geojson'],
+  packet: ['pdf'],
+};
 
 export const EXPORT_MEDIA_TYPES: Record<ExportFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -28,13 +37,37 @@ const documentQuerySchema = z
   });
 export type DocumentQuery = z.output<typeof documentQuerySchema>;
 
-const exportQuerySchema = documentQuerySchema.safeExtend({
-  ...assessmentFiltersSchema.shape,
+const sheetQuerySchema = documentQuerySchema
+  .safeExtend({ reviewComments: queryBooleanSchema.optional() })
+  .refine(({ personalData, reviewComments }) => !(reviewComments && personalData === false), {
+    path: ['reviewComments'],
+    message: 'reviewComments=true cannot be combined with personalData=false.',
+  });
+
+const selectionQuerySchema = assessmentFiltersSchema.extend({
+  /** See `getDefaultCounted`. */
   counted: z
     .union([queryBooleanSchema, z.literal('all')], 'Expected true, false or all.')
-    .default(true),
-  format: z.enum(EXPORT_FORMATS),
+    .optional(),
+  layout: z.enum(EXPORT_LAYOUTS).optional(),
 });
+export type ExportSelectionQuery = z.output<typeof selectionQuerySchema>;
+
+const exportQuerySchema = documentQuerySchema
+  .safeExtend({ ...selectionQuerySchema.shape, format: z.enum(EXPORT_FORMATS) })
+  .refine(({ layout, format }) => !layout || LAYOUT_FORMATS[layout].includes(format), {
+    path: ['layout'],
+    message: 'layout=fema_ia needs format=csv or geojson, and layout=packet needs format=pdf.',
+  })
+  .refine(({ layout, counted = true }) => !layout || counted === true, {
+    path: ['counted'],
+    message:
+      'A layout lists each property once, so it cannot be combined with counted=false or all.',
+  });
+export type ExportQuery = z.output<typeof exportQuerySchema>;
+
+const exportSizeSchema = z.object({ recordCount: z.int(), photoCount: z.int() });
+export type ExportSize = z.output<typeof exportSizeSchema>;
 
 export const exportLogEntrySchema = z.object({
   id: z.int(),
@@ -56,19 +89,29 @@ export const exportRoutes = {
   exportAssessments: {
     method: 'get',
     path: '/incidents/:id/export',
-    summary: 'Download the records that match the filters; by default, the counted ones',
+    summary:
+      'Download the counted properties that match the filters, or visits with counted=false|all and for an assessor',
     access: ROLES,
     params: idParamsSchema,
     query: exportQuerySchema,
     downloadTypes: Object.values(EXPORT_MEDIA_TYPES),
   },
+  getExportSize: {
+    method: 'get',
+    path: '/incidents/:id/export-size',
+    summary: 'Count the records and photos that an export with these filters would hold',
+    access: ROLES,
+    params: idParamsSchema,
+    query: selectionQuerySchema,
+    response: exportSizeSchema,
+  },
   downloadPropertySheet: {
     method: 'get',
     path: '/assessments/:id/sheet',
-    summary: 'Download one record with its photos as a PDF',
+    summary: "Download a visit's property as a PDF; for an assessor, the visit alone",
     access: ROLES,
     params: idParamsSchema,
-    query: documentQuerySchema,
+    query: sheetQuerySchema,
     downloadTypes: [EXPORT_MEDIA_TYPES.pdf],
   },
   listExportLog: {

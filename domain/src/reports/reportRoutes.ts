@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { OVERSIGHT_ROLES, type RouteCatalog } from '../api/routeDefinition';
+import { OVERSIGHT_ROLES } from '../enumValues';
 import { idParamsSchema } from '../primitives';
+import type { RouteCatalog } from '../routeDefinition';
 import { EXPORT_MEDIA_TYPES } from './exportRoutes';
-import { reportListItemSchema, reportPreviewSchema, reportSchema } from './reportSchemas';
+import {
+  reportInputSchema,
+  reportListItemSchema,
+  reportPreviewSchema,
+  reportSchema,
+} from './reportSchemas';
 import { timeZoneSchema } from './timeZone';
 
 export const REPORT_FORMATS = ['pdf', 'xlsx'] as const;
@@ -23,7 +29,7 @@ export const reportRoutes = {
     summary: 'Store the Initial Damage Assessment as a numbered, immutable snapshot',
     access: OVERSIGHT_ROLES,
     params: idParamsSchema,
-    body: z.object({
+    body: reportInputSchema.extend({
       /** When given, it must be the next number, so that a repeated request issues nothing. */
       number: z.int32().min(1).optional(),
       timeZone: timeZoneSchema,

@@ -1,12 +1,18 @@
 import { z } from 'zod';
-import { incidentSchema } from '../accounts/incidentRoutes';
+import { EXTENSION_SEPARATOR, phoneNumberSchema } from '../assessments/contactSchemas';
+import { coverageSchema } from '../coverage/coverageSchemas';
 import {
   DESIGNATIONS,
   INSURANCE_ANSWERS,
   PUBLIC_ASSISTANCE_CATEGORIES,
   STRUCTURE_TYPES,
 } from '../enumValues';
-import { idSchema, timestampSchema } from '../primitives';
+import { incidentSchema } from '../incidents/incidentSchemas';
+import { LIMITS } from '../limits';
+import { damageGroupCountsSchema } from '../overview/damageGroups';
+import { formatPhoneNumber } from '../presentation/format';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../primitives';
+import { unsentWorkSchema, unsyncedPhoneSchema } from './unsentWork';
 
 /** An outbuilding is not a home. */
 export const HOME_TYPES = ['single_family', 'multi_family', 'manufactured', 'unknown'] as const;
@@ -45,6 +51,20 @@ export type ReportTotalName = (typeof REPORT_TOTAL_NAMES)[number];
 const totalsSchema = z.record(z.enum(REPORT_TOTAL_NAMES), z.number());
 const designationCountsSchema = z.record(z.enum(DESIGNATIONS), z.int());
 
+/** Apart from `totals`, whose keys release 1.0.0 published as a closed set. */
+const breakdownSchema = z.object({
+  countsByGroup: damageGroupCountsSchema,
+  /** Dwelling units of the group `homes`. */
+  displacement: z.object({ displacedCount: z.int(), answeredCount: z.int() }),
+  sbaMajorWithoutPercent: z.int(),
+  noValueCountByStructureType: z.record(z.enum(STRUCTURE_TYPES), z.int()),
+  publicSitesByCategory: z.record(
+    z.enum(PUBLIC_DAMAGE_CATEGORIES),
+    z.object({ propertyCount: z.int(), noValueCount: z.int() }),
+  ),
+});
+export type ReportBreakdown = z.output<typeof breakdownSchema>;
+
 /** The figures of the jurisdiction or of one municipality. Money is in cents. */
 const reportAreaSchema = z.object({
   name: z.string(),
@@ -71,8 +91,29 @@ const reportAreaSchema = z.object({
     }),
   ),
   publicDamage: z.record(z.enum(PUBLIC_DAMAGE_CATEGORIES), z.number()),
+  breakdown: breakdownSchema,
+  /** `null` in an incident's first report, and after a report that release 1.0.0 issued. */
+  previousBreakdown: breakdownSchema.nullable(),
 });
 export type ReportArea = z.output<typeof reportAreaSchema>;
+
+/** What the issuer adds to the figures. */
+export const reportInputSchema = z.object({
+  narrative: createOptionalTextSchema(LIMITS.reportNarrativeLength),
+  callbackName: createOptionalTextSchema(LIMITS.nameLength),
+  callbackPhone: phoneNumberSchema,
+});
+
+const callbackShape = {
+  callbackName: z.string().nullable(),
+  /** 10 digits, and `x` before an extension. */
+  callbackPhone: z.string().nullable(),
+};
+
+export function formatCallbackPhone(callbackPhone: string): string {
+  const [digits = '', extension] = callbackPhone.split(EXTENSION_SEPARATOR);
+  return formatPhoneNumber(digits, extension);
+}
 
 /** An Initial Damage Assessment without its street sheet, whose size grows with the incident. */
 export const reportContentSchema = z.object({
@@ -81,6 +122,8 @@ export const reportContentSchema = z.object({
   jurisdiction: reportAreaSchema,
   /** By name: those that have a submitted record, or that are in the previous report. */
   municipalities: z.array(reportAreaSchema.extend({ id: idSchema })),
+  coverage: coverageSchema,
+  unsentWork: unsentWorkSchema,
 });
 export type ReportContent = z.output<typeof reportContentSchema>;
 
@@ -91,8 +134,22 @@ export const reportSchema = reportContentSchema.extend({
   timeZone: z.string(),
   preparerName: z.string(),
   organizationName: z.string(),
+  narrative: z.string().nullable(),
+  ...callbackShape,
 });
 export type Report = z.output<typeof reportSchema>;
+
+/** The properties that every release has stored. */
+export type StoredReportArea = Omit<ReportArea, 'breakdown' | 'previousBreakdown'> &
+  Partial<ReportArea>;
+export interface StoredReport
+  extends
+    Omit<Report, keyof ReportContent | keyof typeof reportInputSchema.shape>,
+    Pick<Report, 'number' | 'incident'>,
+    Partial<Pick<Report, keyof typeof callbackShape>> {
+  jurisdiction: StoredReportArea;
+  municipalities: (StoredReportArea & { id: string })[];
+}
 
 export const reportListItemSchema = reportSchema
   .pick({ id: true, number: true, issuedAt: true, preparerName: true })
@@ -118,5 +175,9 @@ export type ReportCheck = z.output<typeof checkSchema>;
 
 export const reportPreviewSchema = reportContentSchema.extend({
   checks: z.object({ conflictingDuplicates: checkSchema, buildingsBesideUnits: checkSchema }),
+  /** The phones that `unsentWork` sums. */
+  unsyncedPhones: z.array(unsyncedPhoneSchema),
+  /** Those of the previous report. */
+  ...callbackShape,
 });
 export type ReportPreview = z.output<typeof reportPreviewSchema>;

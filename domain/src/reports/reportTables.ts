@@ -1,21 +1,31 @@
 import { sumNumbers } from '../arithmetic';
 import {
-  DESIGNATIONS,
   INSURANCE_ANSWERS,
   PUBLIC_ASSISTANCE_CATEGORIES,
   STRUCTURE_TYPES,
-  type Designation,
   type HazardType,
   type InsuranceAnswer,
 } from '../enumValues';
-import { formatPublicAssistanceCategory } from '../form/fieldDisplay';
+import type { LossSum } from '../overview/lossSum';
 import { formatDate } from '../presentation/format';
 import {
-  DESIGNATION_LABELS,
   DWELLING_TYPE_LABELS,
   HAZARD_TYPE_LABELS,
   STRUCTURE_TYPE_LABELS,
+  formatPublicAssistanceCategory,
 } from '../presentation/labels';
+import {
+  getDisplacedCell,
+  getLossCell,
+  getLossCoverageCell,
+  getStructureLoss,
+} from './areaFigures';
+import { buildCoverageTables } from './coverageTables';
+import {
+  buildDamageGroupTable,
+  DESIGNATION_COLUMNS,
+  getDesignationCells,
+} from './damageGroupTable';
 import {
   PUBLIC_DAMAGE_CATEGORIES,
   type HomeType,
@@ -23,8 +33,15 @@ import {
   type ReportArea,
   type ReportContent,
 } from './reportSchemas';
-import { getPerilInsuranceField } from './sumReportGroups';
-import type { ReportTable, TableColumn, TableRow } from './table';
+import { getPerilInsuranceField, getTotalLoss, sumRecordGroups } from './sumRecordGroups';
+import {
+  createColumns,
+  hasFigures,
+  type CellValue,
+  type ReportTable,
+  type TableColumn,
+  type TableRow,
+} from './table';
 
 export const COVERAGE_LABELS: Record<InsuranceAnswer, string> = {
   yes: 'Insured',
@@ -43,18 +60,11 @@ const OCCUPANCY_LABELS: Record<Occupancy, string> = {
   unknown: 'Unknown',
 };
 
-function createColumns(type: TableColumn['type'], ...headers: string[]): TableColumn[] {
-  return headers.map(header => ({ header, type }));
-}
-
-const DESIGNATION_COLUMNS = createColumns(
-  'integer',
-  ...DESIGNATIONS.map(designation => DESIGNATION_LABELS[designation]),
-  'Total',
-);
+const LOSS_COVERAGE_HEADER = 'With a value';
 const SUMMARY_COLUMNS: TableColumn[] = [
   ...DESIGNATION_COLUMNS,
   { header: 'Estimated loss', type: 'money' },
+  { header: LOSS_COVERAGE_HEADER, type: 'integer' },
   { header: 'Approved', type: 'integer' },
 ];
 const HOME_COUNT_COLUMNS = [
@@ -62,13 +72,13 @@ const HOME_COUNT_COLUMNS = [
   ...createColumns('integer', ...INSURANCE_ANSWERS.map(answer => COVERAGE_LABELS[answer])),
 ];
 
-function getDesignationCells(counts: Record<Designation, number>): number[] {
-  const cells = DESIGNATIONS.map(designation => counts[designation]);
-  return [...cells, sumNumbers(cells)];
+function getLossCells(sum: LossSum): CellValue[] {
+  return [getLossCell(sum), getLossCoverageCell(sum)];
 }
 
-function buildSummaryRow(label: string, { totals }: ReportArea): TableRow {
-  return { cells: [label, ...getDesignationCells(totals), totals.estimatedLoss, totals.approved] };
+function buildSummaryRow(label: string, { totals }: Pick<ReportArea, 'totals'>): TableRow {
+  const lossCells = getLossCells(getTotalLoss(totals));
+  return { cells: [label, ...getDesignationCells(totals), ...lossCells, totals.approved] };
 }
 
 /** "Flood, began Jul 10, 2024". */
@@ -84,34 +94,42 @@ export function describePerilInsurance(hazardType: HazardType): string {
 
 export function buildSummaryTable(area: ReportArea): ReportTable {
   const rows = STRUCTURE_TYPES.map(type => {
-    const { countByDesignation, estimatedLoss, approvedCount } = area.structures[type];
+    const { countByDesignation, approvedCount } = area.structures[type];
     const counts = getDesignationCells(countByDesignation);
-    return { cells: [STRUCTURE_TYPE_LABELS[type], ...counts, estimatedLoss, approvedCount] };
+    const lossCells = getLossCells(getStructureLoss(area, type));
+    return { cells: [STRUCTURE_TYPE_LABELS[type], ...counts, ...lossCells, approvedCount] };
   });
   return {
     title: 'Summary',
-    note: 'Each property counts once, whether or not a reviewer has approved its record.',
+    note: 'Each property counts once, whether or not a reviewer has approved its record. A loss covers only the properties with a value.',
     columns: [...createColumns('text', 'Structure type'), ...SUMMARY_COLUMNS],
     rows: [...rows, { ...buildSummaryRow('Total', area), isTotal: true }],
   };
 }
 
+/** A municipality without a record has a row too: of zeros if it was visited, else without figures. */
 export function buildMunicipalityTable({
   jurisdiction,
   municipalities,
+  coverage,
 }: ReportContent): ReportTable {
+  const rowsById = new Map(municipalities.map(area => [area.id, buildSummaryRow(area.name, area)]));
+  const damagedIds = new Set(municipalities.flatMap(area => (area.totals.counted ? area.id : [])));
+  for (const { id, name, isVisited } of coverage.municipalities) {
+    if (id === null || damagedIds.has(id)) continue;
+    const unvisitedRow = { cells: [`${name} (not visited)`, ...SUMMARY_COLUMNS.map(() => null)] };
+    rowsById.set(id, isVisited ? buildSummaryRow(name, sumRecordGroups([])) : unvisitedRow);
+  }
   return {
     title: 'By municipality',
+    note: 'Properties of every structure type.',
     columns: [...createColumns('text', 'Municipality'), ...SUMMARY_COLUMNS],
-    rows: [
-      ...municipalities.map(area => buildSummaryRow(area.name, area)),
-      { ...buildSummaryRow('Total', jurisdiction), isTotal: true },
-    ],
+    rows: [...rowsById.values(), { ...buildSummaryRow('Total', jurisdiction), isTotal: true }],
   };
 }
 
 export function buildHomesTable(
-  area: ReportArea,
+  area: Pick<ReportArea, 'homes'>,
   hazardType: HazardType,
   residence: 'primary' | 'non_primary',
 ): ReportTable {
@@ -142,28 +160,82 @@ export function buildHomesTable(
   };
 }
 
-/** For the jurisdiction, a row for each municipality precedes the total. */
-export function buildPublicDamageTable(report: ReportContent, area: ReportArea): ReportTable {
-  const buildRow = (label: string, { publicDamage, totals }: ReportArea): TableRow => ({
+export function buildMunicipalityHomesTable(report: ReportContent): ReportTable {
+  const buildRow = (label: string, { breakdown }: ReportArea): TableRow => ({
     cells: [
       label,
-      ...PUBLIC_DAMAGE_CATEGORIES.map(category => publicDamage[category]),
-      totals.publicDamage,
+      ...getDesignationCells(breakdown.countsByGroup.homes),
+      getDisplacedCell(breakdown),
     ],
   });
+  const areas = report.municipalities.filter(area => area.homes.some(home => home.isPrimary));
   return {
-    title: 'Public damage',
-    note: `Estimated loss by Public Assistance category. ${PUBLIC_ASSISTANCE_CATEGORIES.map(formatPublicAssistanceCategory).join('. ')}.`,
+    title: 'Homes in each municipality',
     columns: [
       ...createColumns('text', 'Municipality'),
-      ...createColumns('money', ...PUBLIC_ASSISTANCE_CATEGORIES, 'Uncategorized', 'Total'),
+      ...DESIGNATION_COLUMNS,
+      ...createColumns('integer', 'Known displaced'),
     ],
-    rows:
-      area === report.jurisdiction
-        ? [
-            ...report.municipalities.map(municipality => buildRow(municipality.name, municipality)),
-            { ...buildRow('Total', area), isTotal: true },
-          ]
-        : [buildRow(area.name, area)],
+    rows: [
+      ...areas.map(area => buildRow(area.name, area)),
+      { ...buildRow('Total', report.jurisdiction), isTotal: true },
+    ],
   };
+}
+
+export const PUBLIC_DAMAGE_HEADING: Omit<ReportTable, 'rows'> = {
+  title: 'Public damage',
+  note: `Estimated loss by Public Assistance category. ${PUBLIC_ASSISTANCE_CATEGORIES.map(formatPublicAssistanceCategory).join('. ')}.`,
+  columns: [
+    ...createColumns('text', 'Municipality'),
+    ...createColumns('money', ...PUBLIC_ASSISTANCE_CATEGORIES, 'Uncategorized', 'Total'),
+  ],
+};
+
+/** The sums of each category, then their total. */
+function listPublicLosses(area: ReportArea): LossSum[] {
+  return [
+    ...PUBLIC_DAMAGE_CATEGORIES.map(category => ({
+      estimatedLoss: area.publicDamage[category],
+      ...area.breakdown.publicSitesByCategory[category],
+    })),
+    getStructureLoss(area, 'public_infrastructure'),
+  ];
+}
+
+/** A row whose sums lack a value is followed by the number of sites that each covers. */
+function buildPublicDamageRows(area: ReportArea, isTotal = false): TableRow[] {
+  if (area.totals.public_infrastructure === 0) return [];
+  const losses = listPublicLosses(area);
+  const row = { cells: [isTotal ? 'Total' : area.name, ...losses.map(getLossCell)], isTotal };
+  if (losses.every(loss => loss.noValueCount === 0)) return [row];
+  return [row, { cells: [LOSS_COVERAGE_HEADER, ...losses.map(getLossCoverageCell)], isNote: true }];
+}
+
+/** For the jurisdiction, each municipality with a public site precedes the total. */
+export function buildPublicDamageTable(report: ReportContent, area: ReportArea): ReportTable {
+  const isJurisdiction = area === report.jurisdiction;
+  const parts = isJurisdiction ? report.municipalities : [];
+  return {
+    ...PUBLIC_DAMAGE_HEADING,
+    rows: [
+      ...parts.flatMap(part => buildPublicDamageRows(part)),
+      ...buildPublicDamageRows(area, isJurisdiction),
+    ],
+  };
+}
+
+/** The tables of `area` that have figures, in the order of the PDF and the dashboard. */
+export function listDamageTables(report: ReportContent, area: ReportArea): ReportTable[] {
+  const { hazardType } = report.incident;
+  const isJurisdiction = area === report.jurisdiction;
+  return [
+    buildDamageGroupTable(area.breakdown.countsByGroup),
+    buildHomesTable(area, hazardType, 'primary'),
+    ...(isJurisdiction ? [buildMunicipalityHomesTable(report)] : []),
+    buildHomesTable(area, hazardType, 'non_primary'),
+    buildSummaryTable(area),
+    ...(isJurisdiction ? [buildMunicipalityTable(report), ...buildCoverageTables(report)] : []),
+    buildPublicDamageTable(report, area),
+  ].filter(hasFigures);
 }

@@ -2,9 +2,17 @@ import { formatInteger, formatMoney } from '../presentation/format';
 
 /** `money` and `moneyRate` are cents; `date` and `timestamp` are ISO 8601 text. */
 export type CellType =
-  'text' | 'integer' | 'decimal' | 'money' | 'moneyRate' | 'percent' | 'date' | 'timestamp';
+  | 'text'
+  | 'integer'
+  | 'decimal'
+  | 'money'
+  | 'moneyRate'
+  | 'percent'
+  | 'wholePercent'
+  | 'date'
+  | 'timestamp';
 
-/** `null` is unknown. */
+/** `null` is unknown. A numeric column can hold a label, such as "Not estimated". */
 export type CellValue = string | number | null;
 
 export interface TableColumn {
@@ -12,6 +20,8 @@ export interface TableColumn {
   type: CellType;
   /** The values are differences, shown with their sign. */
   isChange?: boolean;
+  /** The values are sentences, which a workbook wraps. A row's `valueType` does not apply. */
+  isProse?: boolean;
 }
 
 /** A column of a table that has one row for each `Source`. */
@@ -22,6 +32,8 @@ export interface RecordColumn<Source> extends TableColumn {
 export interface TableRow {
   cells: CellValue[];
   isTotal?: boolean;
+  /** It qualifies the row above, and is muted. */
+  isNote?: boolean;
   /** Replaces the type of each column after the first. */
   valueType?: CellType;
 }
@@ -32,6 +44,10 @@ export interface ReportTable {
   note?: string;
   columns: TableColumn[];
   rows: TableRow[];
+}
+
+export function createColumns(type: CellType, ...headers: string[]): TableColumn[] {
+  return headers.map(header => ({ header, type }));
 }
 
 export function getCells<Source>(
@@ -46,7 +62,18 @@ export function getRowColumns(
   { valueType }: TableRow,
 ): readonly TableColumn[] {
   if (!valueType) return columns;
-  return columns.map((column, index) => (index === 0 ? column : { ...column, type: valueType }));
+  return columns.map((column, index) =>
+    index === 0 || column.isProse ? column : { ...column, type: valueType },
+  );
+}
+
+/** False when every figure is 0 or unknown. A report leaves such a table out. */
+export function hasFigures({ columns, rows }: ReportTable): boolean {
+  return rows.some(row => row.cells.some((cell, index) => cell && columns[index]!.type !== 'text'));
+}
+
+export function formatRoundedMoney(cents: number): string {
+  return formatMoney(Math.round(cents / 100) * 100);
 }
 
 /** Display text. `money` is rounded to the dollar. */
@@ -60,12 +87,13 @@ export function formatCell(
   }
   switch (type) {
     case 'money':
-      return formatMoney(Math.round(value / 100) * 100);
+      return formatRoundedMoney(value);
     case 'moneyRate':
       return formatMoney(Math.round(value));
     case 'percent':
-      // Rounding down keeps 99.6% from reading as a threshold that has been met.
-      return `${formatInteger(Math.floor(value))}%`;
+      return `${value.toFixed(1)}%`;
+    case 'wholePercent':
+      return `${value.toFixed(0)}%`;
     case 'integer':
       return formatInteger(value);
     default:

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { STATUS_CODE_BY_ERROR_CODE } from '../api/errors';
 import type { WriteResult } from '../assessments/assessmentRoutes';
 import { assessmentWriteSchema } from '../assessments/assessmentSchemas';
+import { STATUS_CODE_BY_ERROR_CODE } from '../errors';
 import { getFieldErrors, idParamsSchema } from '../primitives';
 import type { WriteRequest } from './decideWrite';
 import { createRefusal, type ChangeDecision } from './storedAssessment';

@@ -8,7 +8,8 @@ export interface Throttle<Key> {
 
 interface ThrottleOptions<Key> {
   callback(key: Key): void;
-  getIntervalMs(key: Key): number;
+  /** `callCount` counts the calls since the last interval without a request. */
+  getIntervalMs(key: Key, callCount: number): number;
   /** Returns the function that cancels the timer. */
   startTimer(onExpiry: () => void, delayMs: number): () => void;
 }
@@ -25,19 +26,18 @@ export function createThrottle<Key = void>({
   const cancelTimerByKey = new Map<Key, () => void>();
   const pendingKeys = new Set<Key>();
 
-  function endInterval(key: Key): void {
-    cancelTimerByKey.delete(key);
-    if (pendingKeys.delete(key)) requestCall(key);
+  function makeCall(key: Key, callCount: number): void {
+    const endInterval = (): void => {
+      cancelTimerByKey.delete(key);
+      if (pendingKeys.delete(key)) makeCall(key, callCount + 1);
+    };
+    cancelTimerByKey.set(key, startTimer(endInterval, getIntervalMs(key, callCount)));
+    callback(key);
   }
 
   function requestCall(key: Key): void {
-    if (cancelTimerByKey.has(key)) {
-      pendingKeys.add(key);
-      return;
-    }
-    const cancelTimer = startTimer(() => endInterval(key), getIntervalMs(key));
-    cancelTimerByKey.set(key, cancelTimer);
-    callback(key);
+    if (cancelTimerByKey.has(key)) pendingKeys.add(key);
+    else makeCall(key, 1);
   }
 
   function cancelCalls(): void {

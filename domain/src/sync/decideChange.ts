@@ -1,8 +1,9 @@
 import { createEmptyFields } from '../assessments/assessmentFields';
-import type { Review } from '../assessments/assessmentRoutes';
+import type { Exclusion, Review } from '../assessments/assessmentRoutes';
 import type { Assessment } from '../assessments/assessmentSchemas';
-import { REVIEW_RULES } from '../assessments/statusRules';
+import { isReviewApplied, isSelfReview, REVIEW_RULES } from '../assessments/statusRules';
 import type { ExclusionReason } from '../enumValues';
+import { LIMITS } from '../limits';
 import {
   createConflict,
   createRefusal,
@@ -22,7 +23,7 @@ function describeLastChange({ statusEvents }: Assessment): string {
 }
 
 export function decideReview(
-  { action, comment, version }: Review,
+  { action, comment, version, requiresDecision }: Review,
   stored: StoredAssessment | undefined,
   { actor, now, createId }: ChangeContext,
 ): ChangeDecision {
@@ -34,10 +35,18 @@ export function decideReview(
     const roleName = role === 'admin' ? 'an administrator' : 'a reviewer';
     return createRefusal('forbidden', `Only ${roleName} can ${action} an assessment.`);
   }
+  if (isSelfReview(current, actor, action)) {
+    return createRefusal('forbidden', `Another reviewer must ${action} your own assessment.`);
+  }
+  if (isReviewApplied(current, { action, version, comment }, actor.id)) return access;
   if (version !== current.version) return createConflict(describeLastChange(current), current);
   if (current.status !== fromStatus) {
     const message = `You can ${action} an assessment only while it is ${fromStatus}.`;
     return createRefusal('validation_failed', message, { action: message });
+  }
+  if (action === 'approve' && requiresDecision && current.needsDecision) {
+    const message = 'This property has another visit. Decide on its visits before you approve.';
+    return createConflict(message, current);
   }
   const transition = { id: createId(), fromStatus, toStatus, at: now };
   const event = createStatusEvent(current.id, transition, actor, comment);
@@ -53,15 +62,36 @@ export function decideReview(
   return { outcome: 'changed', record: { ...access.record, assessment, versionMutationId: null } };
 }
 
+export function buildExclusion(
+  { version, exclusionEvents }: Pick<Assessment, 'version' | 'exclusionEvents'>,
+  reason: ExclusionReason | null,
+): Exclusion {
+  return { reason, version, lastEventId: exclusionEvents[exclusionEvents.length - 1]?.id ?? null };
+}
+
 /** An exclusion leaves the version alone, so that it never conflicts with an assessor's edit. */
 export function decideExclusion(
-  exclusionReason: ExclusionReason | null,
+  { reason: exclusionReason, version, lastEventId }: Exclusion,
   stored: StoredAssessment | undefined,
-  { actor }: ChangeContext,
+  { actor, now, createId }: ChangeContext,
 ): ChangeDecision {
   const access = decideRead(stored, actor);
   if (access.outcome === 'refused') return access;
-  const assessment = { ...access.record.assessment, exclusionReason };
+  const current = access.record.assessment;
+  if (current.exclusionReason === exclusionReason) return access;
+  const lastEvent = current.exclusionEvents.at(-1);
+  if (lastEvent && lastEventId !== undefined && lastEventId !== lastEvent.id) {
+    const change = lastEvent.reason ? 'excluded this assessment' : 'included this assessment again';
+    return createConflict(`${lastEvent.userName} has already ${change}.`, current);
+  }
+  if (version !== undefined && version !== current.version)
+    return createConflict(describeLastChange(current), current);
+  const { id: userId, displayName: userName } = actor;
+  const event = { id: createId(), reason: exclusionReason, userId, userName, at: now };
+  const exclusionEvents = [...current.exclusionEvents, event].slice(
+    -LIMITS.statusEventsPerAssessment,
+  );
+  const assessment = { ...current, exclusionReason, exclusionEvents };
   return { outcome: 'changed', record: { ...access.record, assessment } };
 }
 

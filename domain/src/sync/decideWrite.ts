@@ -1,10 +1,10 @@
-import type { ErrorCode } from '../api/errors';
-import { clampValue } from '../arithmetic';
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { normalizeFields } from '../assessments/normalizeFields';
+import { keepOmittedFields } from '../assessments/omittedFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
+import { clearStaleAnswers } from '../duplicates/duplicateAnswers';
 import type { AssessmentStatus } from '../enumValues';
-import { REVIEWER_ONLY_MESSAGE } from '../form/statusEventWording';
+import { REVIEWER_ONLY_MESSAGE } from '../form/statusEventMessages';
 import { LIMITS } from '../limits';
 import type { Photo } from '../photos/photoSchemas';
 import {
@@ -12,12 +12,14 @@ import {
   createConflict,
   createRefusal,
   createStatusEvent,
+  refuseField,
   type ChangeContext,
   type ChangeDecision,
   type Refusal,
   type StoredAssessment,
   type Transition,
 } from './storedAssessment';
+import { checkCorrection, normalizeTimestamp, omitOthersPhotos, resolveVisit } from './visitRules';
 
 export interface WriteRequest {
   id: string;
@@ -29,17 +31,11 @@ export interface WriteReferences {
   incidentIds: ReadonlySet<string>;
   municipalityIds: ReadonlySet<string>;
   assessmentIdsByPhotoId: ReadonlyMap<string, string>;
+  /** Includes the record that `supersedesId` names, of any organization. */
+  recordsById: ReadonlyMap<string, StoredAssessment>;
 }
 
 const STORED_MUTATION_COUNT = 2 * LIMITS.idsPerList;
-const EARLIEST_TIME_MS = Date.UTC(1000, 0);
-const LATEST_TIME_MS = Date.UTC(3000, 0) - 1;
-
-/** Converts to UTC. The bounds keep a time whose offset crosses them valid for `timestampSchema`. */
-function normalizeTimestamp(timestamp: string): string {
-  const timeMs = clampValue(Date.parse(timestamp), EARLIEST_TIME_MS, LATEST_TIME_MS);
-  return new Date(timeMs).toISOString();
-}
 
 function selectUnstoredEvents(write: AssessmentWrite, current?: Assessment): Transition[] {
   const knownIds = new Set(current?.statusEvents.map(event => event.id));
@@ -98,14 +94,6 @@ function findTransitionError(
     : `The status history ends in ${status}, not ${targetStatus}.`;
 }
 
-function refuseField(
-  fieldPath: string,
-  message: string,
-  code: ErrorCode = 'validation_failed',
-): Refusal {
-  return createRefusal(code, message, { [fieldPath]: message });
-}
-
 function checkReferences({ id, write }: WriteRequest, references: WriteReferences): Refusal | null {
   if (!references.incidentIds.has(write.incidentId)) {
     return refuseField(
@@ -131,20 +119,37 @@ function checkReferences({ id, write }: WriteRequest, references: WriteReference
   return null;
 }
 
-function mergePhotos(write: AssessmentWrite, current: Assessment | undefined): Photo[] {
+/** A photo that another phone deleted with the draft would otherwise stay listed as not received. */
+function omitDeletedPhotos(write: AssessmentWrite, current?: Assessment): AssessmentWrite {
+  const deletedIds = write.unavailablePhotoIds.filter(
+    id => !current?.photos.some(photo => photo.id === id),
+  );
+  if (deletedIds.length === 0) return write;
+  return { ...write, photos: write.photos.filter(({ id }) => !deletedIds.includes(id)) };
+}
+
+function mergePhotos(
+  write: AssessmentWrite,
+  current: Assessment | undefined,
+  createdAt: string,
+): Photo[] {
   return write.photos.map(entry => {
     const storedPhoto = current?.photos.find(
       photo => photo.id === entry.id && photo.sha256 === entry.sha256,
     );
-    const takenAt = normalizeTimestamp(entry.takenAt);
-    return { ...entry, takenAt, remoteKey: storedPhoto?.remoteKey ?? null };
+    const remoteKey = storedPhoto?.remoteKey ?? null;
+    // A client that ignores `isTimeUnknown` sends the stand-in time back.
+    return entry.takenAt === null || storedPhoto?.isTimeUnknown
+      ? { ...entry, takenAt: createdAt, isTimeUnknown: true, remoteKey }
+      : { ...entry, takenAt: normalizeTimestamp(entry.takenAt), remoteKey };
   });
 }
 
-/** The duplicate flag and `isCounted` keep their stored values; the duplicate check sets them. */
+/** The properties that grouping derives keep their stored values; the duplicate check sets them. */
 function applyWrite(
   { id, write }: WriteRequest,
   stored: StoredAssessment | undefined,
+  original: Assessment | undefined,
   transitions: Transition[],
   { actor, now }: ChangeContext,
 ): StoredAssessment {
@@ -153,8 +158,16 @@ function applyWrite(
     createStatusEvent(id, { ...transition, at: normalizeTimestamp(transition.at) }, actor),
   );
   const submission = events.filter(event => event.toStatus === 'submitted').at(-1);
-  const assessment: Assessment = Object.assign(normalizeFields(write), {
+  const visit = resolveVisit(write, { current, original, transitions, now });
+  const answers = current && !write.hasCurrentAnswers ? clearStaleAnswers(current, write) : {};
+  const fields = normalizeFields(current ? keepOmittedFields(write, current) : write);
+  const createdAt =
+    current?.createdAt ?? (write.createdAt ? normalizeTimestamp(write.createdAt) : now);
+  // V8 builds this object ten times more slowly when it starts with a spread.
+  const assessment: Assessment = {
     id,
+    ...fields,
+    ...answers,
     orgId: actor.orgId,
     assessorId: actor.id,
     assessorName: actor.displayName,
@@ -166,15 +179,24 @@ function applyWrite(
     duplicateLevel: current?.duplicateLevel ?? null,
     duplicateReason: current?.duplicateReason ?? null,
     duplicateResolution: current?.duplicateResolution ?? null,
-    exclusionReason: current?.exclusionReason ?? null,
+    exclusionReason: visit.exclusionReason,
+    exclusionEvents: current?.exclusionEvents ?? [],
     isCounted: current?.isCounted ?? false,
-    createdAt: current?.createdAt ?? (write.createdAt ? normalizeTimestamp(write.createdAt) : now),
+    propertyId: current?.propertyId ?? null,
+    visitCount: current?.visitCount ?? 0,
+    needsDecision: current?.needsDecision ?? false,
+    supersededById: current?.supersededById ?? null,
+    createdAt,
     updatedAt: write.updatedAt ? normalizeTimestamp(write.updatedAt) : now,
+    visitedAt: visit.visitedAt,
+    supersedesId: visit.supersedesId,
+    source: visit.source,
     submittedAt: submission?.at ?? current?.submittedAt ?? null,
     receivedAt: submission || !current ? now : current.receivedAt,
-    photos: mergePhotos(write, current),
+    photos: mergePhotos(write, current, createdAt),
+    attachments: current?.attachments ?? [],
     statusEvents: [...(current?.statusEvents ?? []), ...events],
-  });
+  };
   // Superseded mutations are stored too, so that a delayed request for one is a replay.
   const mutationIds = new Set([
     ...(stored?.mutationIds ?? []),
@@ -231,10 +253,19 @@ export function decideWrite(
   const transitionError = findTransitionError(transitions, toStatus, current);
   if (transitionError) return refuseField('status', transitionError);
 
+  const original = write.supersedesId ? references.recordsById.get(write.supersedesId) : undefined;
+  // After a restore, another phone may still upload a file that the sender lacks.
+  const isRestored = isRecovery && !stored?.isDeleted;
+  const ownWrite = isRestored ? write : omitDeletedPhotos(write, current);
+  const ownRequest = {
+    id: request.id,
+    write: omitOthersPhotos(ownWrite, current, original?.assessment),
+  };
   return (
-    checkReferences(request, references) ?? {
+    checkReferences(ownRequest, references) ??
+    checkCorrection(write, current, original, context.actor) ?? {
       outcome: 'changed',
-      record: applyWrite(request, stored, transitions, context),
+      record: applyWrite(ownRequest, stored, original?.assessment, transitions, context),
     }
   );
 }

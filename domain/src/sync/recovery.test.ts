@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTransitions } from '../../../test/support/assessmentWrites';
+import { createTransitions } from '../../../test/support/api/assessmentWrites';
 import { isRevisionMissing } from './recovery';
 import { createStatusEvent } from './storedAssessment';
 

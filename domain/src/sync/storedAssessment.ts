@@ -1,8 +1,8 @@
-import type { User } from '../accounts/userRoutes';
-import type { ErrorCode, ErrorResponse } from '../api/errors';
-import type { Assessment, StatusEvent } from '../assessments/assessmentSchemas';
+import type { Assessment, ErrorResponse, StatusEvent } from '../assessments/assessmentSchemas';
 import { getVisibility } from '../assessments/statusRules';
+import type { ErrorCode } from '../errors';
 import type { FieldErrors } from '../primitives';
+import type { User } from '../users/userSchemas';
 
 /** A record with the server's state for replay and conflict detection. */
 export interface StoredAssessment {
@@ -40,6 +40,14 @@ export function createRefusal(
   fieldErrors?: FieldErrors,
 ): Refusal {
   return { outcome: 'refused', response: { error: { code, message, fieldErrors } } };
+}
+
+export function refuseField(
+  fieldPath: string,
+  message: string,
+  code: ErrorCode = 'validation_failed',
+): Refusal {
+  return createRefusal(code, message, { [fieldPath]: message });
 }
 
 export function createConflict(message: string, currentAssessment: Assessment): Refusal {

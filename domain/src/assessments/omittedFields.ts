@@ -1,0 +1,29 @@
+// A client drops the fields that it does not know, so its next revision of a record lacks them. A
+// write must therefore name a field that is newer than release 1.0.0 in order to clear it.
+import type { z } from 'zod';
+import { assessmentFieldsSchema, type AssessmentFields } from './assessmentFields';
+import { listFieldNames, type FieldNameWith } from './fieldTable';
+
+type OmittableName = FieldNameWith<{ since: string }>;
+type FieldShape = typeof assessmentFieldsSchema.shape;
+
+const OMITTABLE_NAMES = listFieldNames<OmittableName>(({ since }) => since !== undefined);
+
+/** Leaves an omitted field undefined. Without `nonoptional`, zod would apply the inner default. */
+export const OMITTABLE_FIELDS_SHAPE = Object.fromEntries(
+  OMITTABLE_NAMES.map(name => [name, assessmentFieldsSchema.shape[name].nonoptional().optional()]),
+) as { [Name in OmittableName]: z.ZodOptional<z.ZodNonOptional<FieldShape[Name]>> };
+
+/** `write`, with the value of `current` for each omitted field that still describes the same contact. */
+export function keepOmittedFields(
+  write: Partial<AssessmentFields>,
+  current: AssessmentFields,
+): AssessmentFields {
+  return {
+    ...current,
+    contactRole: write.contactName === current.contactName ? current.contactRole : null,
+    contactPhoneExtension:
+      write.contactPhone === current.contactPhone ? current.contactPhoneExtension : null,
+    ...write,
+  };
+}

@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest';
+import { createVisit } from '../../../test/support/data/visits';
+import {
+  canCorrectAssessment,
+  findLatestRevision,
+  listCorrectedVisits,
+  listCurrentVisits,
+} from './corrections';
+
+it.each([
+  ['admin', false, {}, true],
+  ['assessor', true, {}, true],
+  ['assessor', false, {}, false],
+  ['reviewer', true, {}, false],
+  ['admin', false, { exclusionReason: 'no_damage' }, true],
+  ['admin', false, { exclusionReason: 'practice' }, false],
+  ['admin', true, { status: 'draft' }, false],
+  ['admin', false, { supersededById: createVisit(2).id }, false],
+] as const)('%s, isCreator %s, record %o: %s', (role, isCreator, overrides, expected) => {
+  const record = createVisit(1, overrides);
+  const id = isCreator ? record.assessorId : 'another user';
+  expect(canCorrectAssessment(record, { id, role })).toBe(expected);
+});
+
+it('starts from a pending correction, which is not a visit of its own', () => {
+  const original = createVisit(1, { status: 'approved' });
+  const first = createVisit(2, { supersedesId: original.id, supersededById: createVisit(3).id });
+  const second = createVisit(3, { supersedesId: first.id, status: 'submitted' });
+  const otherVisit = createVisit(4);
+  const visits = [otherVisit, original, first, second];
+
+  expect(visits.map(visit => findLatestRevision(visit, visits))).toEqual([
+    otherVisit,
+    second,
+    second,
+    second,
+  ]);
+  expect(listCorrectedVisits(second, visits)).toEqual([first, original]);
+  expect(listCurrentVisits(visits)).toEqual([otherVisit, original]);
+});

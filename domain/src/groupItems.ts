@@ -1,0 +1,25 @@
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export function groupItems<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Splits `items` into runs of consecutive items, between each pair for which `isBreak` holds. */
+export function splitRuns<Item>(
+  items: readonly Item[],
+  isBreak: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index === 0 || isBreak(items[index - 1]!, item)) runs.push([item]);
+    else runs[runs.length - 1]!.push(item);
+  });
+  return runs;
+}

@@ -1,0 +1,4 @@
+export * from './importRoutes';
+export * from './importTargets';
+export * from './proposeOption';
+export * from './visitDates';

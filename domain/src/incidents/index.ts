@@ -1,0 +1,2 @@
+export * from './incidentRoutes';
+export * from './incidentSchemas';

@@ -1,0 +1,3 @@
+export * from './municipalityRoutes';
+export * from './municipalitySchemas';
+export * from './qualifyNames';

@@ -1,0 +1,5 @@
+export * from './clockOffset';
+export * from './matchInputs';
+export * from './matchPhotos';
+export * from './photoSites';
+export * from './readPhotoCapture';

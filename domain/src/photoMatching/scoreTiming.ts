@@ -1,0 +1,150 @@
+// Without positions, only the rhythm of the photos tells the clock offset and the walk: photos are
+// taken during visits, and not between houses. Scores are log likelihood ratios of a Poisson process
+// with those rates against one with a constant rate.
+import { sumNumbers } from '../arithmetic';
+import { MINUTE_MS } from '../durations';
+import { getRateProfiles, type RateProfile } from './rateProfiles';
+import type { Interval, Walk } from './walks';
+
+/** Clock offsets are tried in multiples of this. */
+export const OFFSET_STEP_MS = 10_000;
+
+/** A walk that overlaps a smaller share of the series does not explain it. */
+const MIN_OVERLAP_SHARE = 0.2;
+const DEFAULT_MIN_SCORE = -25;
+/** The photographer may start before the first record and go on after the last. */
+const WALK_MARGIN_MS = 15 * MINUTE_MS;
+/** Subtracted in proportion to the share of the series that lies outside the walk. */
+const OUTSIDE_WALK_PENALTY = 12;
+const MAX_COUNTED_GAP_MS = 15 * MINUTE_MS;
+
+/** Offsets `firstStep * OFFSET_STEP_MS` and the following. A positive offset is a fast clock. */
+export interface OffsetRange {
+  firstStep: number;
+  stepCount: number;
+}
+
+export interface PhotoTiming extends Interval {
+  timesMs: number[];
+  /** Below 1 for photos taken in bursts, which are not independent evidence. */
+  photoWeight: number;
+}
+
+export function addLogs(left: number, right: number): number {
+  const maximum = Math.max(left, right);
+  if (left === -Infinity || right === -Infinity) return maximum;
+  return maximum + Math.log1p(Math.exp(-Math.abs(left - right)));
+}
+
+/** `timesMs` is sorted and not empty. */
+export function createPhotoTiming(timesMs: number[]): PhotoTiming {
+  const gapsMs = timesMs
+    .slice(1)
+    .map((timeMs, index) => Math.min(timeMs - timesMs[index]!, MAX_COUNTED_GAP_MS));
+  const meanGapMs = sumNumbers(gapsMs) / gapsMs.length || MINUTE_MS;
+  const dispersion = sumNumbers(gapsMs.map(gapMs => (gapMs / meanGapMs - 1) ** 2)) / timesMs.length;
+  return {
+    timesMs,
+    photoWeight: 1 / Math.max(1, dispersion),
+    startMs: timesMs[0]! - meanGapMs / 2,
+    endMs: timesMs[timesMs.length - 1]! + meanGapMs / 2,
+  };
+}
+
+/** For each offset, the change from the previous one in the sum of the photos' `logRatio`. */
+function listScoreChanges(
+  timesMs: number[],
+  { boundariesMs, logRatios }: RateProfile,
+  { firstStep, stepCount }: OffsetRange,
+): Float64Array {
+  const changes = new Float64Array(stepCount);
+  let passedCount = 0;
+  for (const timeMs of timesMs) {
+    const latestMs = timeMs - firstStep * OFFSET_STEP_MS;
+    while (passedCount < boundariesMs.length && boundariesMs[passedCount]! <= latestMs)
+      passedCount++;
+    changes[0]! += logRatios[passedCount]!;
+    for (let index = passedCount - 1; index >= 0; index--) {
+      const stepIndex = (latestMs - boundariesMs[index]!) / OFFSET_STEP_MS + 1;
+      if (stepIndex >= stepCount) break;
+      changes[stepIndex | 0]! += logRatios[index]! - logRatios[index + 1]!;
+    }
+  }
+  return changes;
+}
+
+/** Returns the function that integrates the rate's excess over `baseRate` after a decreasing time. */
+function createExcessReader({ segments, baseRate }: RateProfile): (timeMs: number) => number {
+  let index = segments.length - 1;
+  let laterExcess = 0;
+  return timeMs => {
+    for (; index >= 0; index--) {
+      const { startMs, endMs, rate } = segments[index]!;
+      if (startMs < timeMs) return laterExcess + Math.max(0, endMs - timeMs) * (rate - baseRate);
+      laterExcess += (endMs - startMs) * (rate - baseRate);
+    }
+    return laterExcess;
+  };
+}
+
+function scoreProfile(timing: PhotoTiming, profile: RateProfile, range: OffsetRange): Float64Array {
+  const { timesMs, photoWeight, startMs, endMs } = timing;
+  const scores = listScoreChanges(timesMs, profile, range);
+  const readExcessAfterStart = createExcessReader(profile);
+  const readExcessAfterEnd = createExcessReader(profile);
+  const baseIntegral = (endMs - startMs) * profile.baseRate;
+  let logRatioSum = 0;
+  for (let stepIndex = 0; stepIndex < range.stepCount; stepIndex++) {
+    const offsetMs = (range.firstStep + stepIndex) * OFFSET_STEP_MS;
+    const excess = readExcessAfterStart(startMs - offsetMs) - readExcessAfterEnd(endMs - offsetMs);
+    logRatioSum += scores[stepIndex]!;
+    scores[stepIndex] =
+      photoWeight * (logRatioSum - timesMs.length * Math.log(1 + excess / baseIntegral));
+  }
+  return scores;
+}
+
+/** The offsets at which at least `MIN_OVERLAP_SHARE` of `timing` can lie within `walk`. */
+export function getOverlapRange({ timesMs }: PhotoTiming, walk: Walk): OffsetRange {
+  const skippedCount = Math.floor(timesMs.length * MIN_OVERLAP_SHARE);
+  const firstStep = Math.ceil((timesMs[skippedCount]! - walk.endMs) / OFFSET_STEP_MS);
+  const lastTimeMs = timesMs[timesMs.length - 1 - skippedCount]!;
+  return {
+    firstStep,
+    stepCount: Math.floor((lastTimeMs - walk.startMs) / OFFSET_STEP_MS) - firstStep + 1,
+  };
+}
+
+/** Calls `onScore`, in order, for each offset of `range` at which `walk` scores above `minScore`. */
+export function scoreTiming(
+  timing: PhotoTiming,
+  walk: Walk,
+  range: OffsetRange,
+  onScore: (stepIndex: number, score: number) => void,
+  minScore = DEFAULT_MIN_SCORE,
+): void {
+  const overlap = getOverlapRange(timing, walk);
+  const firstStep = Math.max(range.firstStep, overlap.firstStep);
+  const endStep = Math.min(
+    range.firstStep + range.stepCount,
+    overlap.firstStep + overlap.stepCount,
+  );
+  if (endStep <= firstStep) return;
+  const { startMs, endMs } = timing;
+  const scoresByProfile = getRateProfiles(walk).map(profile =>
+    scoreProfile(timing, profile, { firstStep, stepCount: endStep - firstStep }),
+  );
+  for (let step = firstStep; step < endStep; step++) {
+    const offsetMs = step * OFFSET_STEP_MS;
+    const outsideMs =
+      Math.max(0, walk.startMs - WALK_MARGIN_MS - (startMs - offsetMs)) +
+      Math.max(0, endMs - offsetMs - walk.endMs - WALK_MARGIN_MS);
+    const penalty = (OUTSIDE_WALK_PENALTY * outsideMs) / (endMs - startMs);
+    let score = -Infinity;
+    for (const scores of scoresByProfile) {
+      const profileScore = scores[step - firstStep]! - penalty;
+      if (profileScore > minScore) score = addLogs(score, profileScore);
+    }
+    if (score > minScore) onScore(step - range.firstStep, score - Math.log(scoresByProfile.length));
+  }
+}

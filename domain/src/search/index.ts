@@ -1,0 +1,3 @@
+export * from './searchTerms';
+export * from './searchText';
+export * from './streetPattern';

@@ -1,0 +1,3 @@
+export * from './license';
+export * from './sessionRoutes';
+export * from './sessionSchemas';

@@ -1,0 +1,114 @@
+// Attachments are outside a record's revisions, so nothing here changes a version or a status. A
+// replayed addition never undoes a later move or removal: it only reports them.
+import type { Assessment } from '../assessments/assessmentSchemas';
+import { getVisibility } from '../assessments/statusRules';
+import { OVERSIGHT_ROLES } from '../enumValues';
+import { LIMITS } from '../limits';
+import { ATTACHMENT_LIMIT_MESSAGE, type AttachmentMove } from '../photos/attachmentRoutes';
+import type { Attachment, AttachmentEntry, AttachmentResult } from '../photos/attachmentSchemas';
+import { listRecordPhotos } from '../photos/recordPhotos';
+import {
+  ASSESSMENT_NOT_FOUND,
+  createRefusal,
+  refuseField,
+  type Actor,
+  type ChangeContext,
+  type Refusal,
+} from './storedAssessment';
+import { normalizeTimestamp } from './visitRules';
+
+/** What a photo id stands for. `taken`: a record's own photo, or another organization's. */
+export type PhotoIdUse = Attachment | 'removed' | 'taken';
+
+export type NewAttachment = Attachment & Pick<AttachmentEntry, 'sourceKey'>;
+
+export type AttachmentDecision<Result> = Refusal | ({ outcome: 'accepted' } & Result);
+
+const PHOTO_NOT_FOUND = createRefusal('not_found', 'This photo has been removed.');
+
+function acceptsAttachments(target: Assessment | undefined, actor: Actor): target is Assessment {
+  return target?.orgId === actor.orgId && target.status !== 'draft';
+}
+
+export function decideAttachments(
+  entries: readonly AttachmentEntry[],
+  target: Assessment | undefined,
+  usesById: ReadonlyMap<string, PhotoIdUse>,
+  { actor, now }: ChangeContext,
+): AttachmentDecision<{ results: AttachmentResult[]; newAttachments: NewAttachment[] }> {
+  const isReplay = entries.length > 0 && entries.every(({ id }) => usesById.has(id));
+  if (target?.orgId !== actor.orgId || (target.status === 'draft' && !isReplay))
+    return ASSESSMENT_NOT_FOUND;
+  if (new Set(entries.map(entry => entry.id)).size < entries.length)
+    return refuseField('photos', 'A photo is listed twice.');
+
+  const hashes = new Set(listRecordPhotos(target).map(photo => photo.sha256));
+  const results: AttachmentResult[] = [];
+  const newAttachments: NewAttachment[] = [];
+  for (const [index, { sourceKey, ...entry }] of entries.entries()) {
+    const { id, sha256, takenAt } = entry;
+    const use = usesById.get(id);
+    if (use === 'removed') {
+      results.push({ id, outcome: 'removed' });
+    } else if (use) {
+      if (use === 'taken' || use.addedById !== actor.id || use.sha256 !== sha256)
+        return refuseField(`photos.${index}.id`, 'This id belongs to another photo.');
+      results.push({ id, outcome: 'listed', attachment: use });
+    } else if (hashes.has(sha256)) {
+      results.push({ id, outcome: 'repeat' });
+    } else {
+      const attachment: Attachment = {
+        ...entry,
+        takenAt: takenAt && normalizeTimestamp(takenAt),
+        remoteKey: null,
+        assessmentId: target.id,
+        addedById: actor.id,
+        addedByName: actor.displayName,
+        addedAt: now,
+        isAddedAfterApproval: target.status === 'approved',
+      };
+      hashes.add(sha256);
+      newAttachments.push({ ...attachment, sourceKey });
+      results.push({ id, outcome: 'listed', attachment });
+    }
+  }
+  return target.attachments.length + newAttachments.length > LIMITS.attachmentsPerAssessment
+    ? refuseField('photos', ATTACHMENT_LIMIT_MESSAGE)
+    : { outcome: 'accepted', results, newAttachments };
+}
+
+/** Refuses unless `actor` may move or remove the photo. `source` is the record that has it. */
+export function decideAttachmentAccess(
+  use: PhotoIdUse | undefined,
+  source: Assessment | undefined,
+  actor: Actor,
+): AttachmentDecision<{ attachment: Attachment }> {
+  if (typeof use !== 'object' || !source) return PHOTO_NOT_FOUND;
+  if (use.addedById !== actor.id) {
+    if (getVisibility(source, actor) === 'none') return ASSESSMENT_NOT_FOUND;
+    if (!OVERSIGHT_ROLES.includes(actor.role)) {
+      const message = `Only ${use.addedByName}, a reviewer or an administrator can change this photo.`;
+      return createRefusal('forbidden', message);
+    }
+  }
+  return { outcome: 'accepted', attachment: use };
+}
+
+/** Returns `attachment` itself when it is on `target` already. */
+export function decideAttachmentMove(
+  attachment: Attachment,
+  { assessmentId, fromAssessmentId }: AttachmentMove,
+  target: Assessment | undefined,
+  actor: Actor,
+): AttachmentDecision<{ attachment: Attachment }> {
+  if (attachment.assessmentId === assessmentId) return { outcome: 'accepted', attachment };
+  if (fromAssessmentId && fromAssessmentId !== attachment.assessmentId)
+    return createRefusal('version_conflict', 'Someone else has already moved this photo.');
+  if (!acceptsAttachments(target, actor)) return ASSESSMENT_NOT_FOUND;
+  if (listRecordPhotos(target).some(photo => photo.sha256 === attachment.sha256))
+    return refuseField('assessmentId', 'That assessment already has this photo.');
+  if (target.attachments.length >= LIMITS.attachmentsPerAssessment)
+    return refuseField('assessmentId', ATTACHMENT_LIMIT_MESSAGE);
+  const isAddedAfterApproval = target.status === 'approved';
+  return { outcome: 'accepted', attachment: { ...attachment, assessmentId, isAddedAfterApproval } };
+}
