@@ -3,7 +3,13 @@ import manifest from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/renderWorker.ts',
+    'src/dataFiles/gdalWorker.ts',
+    'src/baseMap/tilingWorker.ts',
+  ],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -53,6 +53,10 @@ const environmentSchema = z.object({
     .refine(url => ['{z}', '{x}', '{y}'].every(placeholder => url.includes(placeholder)))
     .optional()
     .describe('a URL template such as https://tiles.example.gov/{z}/{x}/{y}.png'),
+  APP_DOWNLOAD_URL: z
+    .url({ protocol: /^https$/ })
+    .optional()
+    .describe('the https URL of the page where members get the phone app'),
 });
 
 export interface Settings {
@@ -69,6 +73,7 @@ export interface Settings {
   /** The value of Express's `trust proxy` setting. */
   trustProxy: number | string[];
   mapTileUrl?: string;
+  appDownloadUrl?: string;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -104,6 +109,7 @@ export function parseSettings(environment: Environment): Settings {
     mailFrom: values.MAIL_FROM,
     trustProxy: values.TRUST_PROXY,
     mapTileUrl: values.MAP_TILE_URL,
+    appDownloadUrl: values.APP_DOWNLOAD_URL,
   };
 }
 

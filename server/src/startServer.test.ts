@@ -1,15 +1,15 @@
 import { createApiClient } from '@aftermark/api-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createWrite, sendWrite } from '../../test/support/assessmentWrites';
+import { createWrite, sendWrite } from '../../test/support/api/assessmentWrites';
 import {
   createTestDatabase,
   getDatabaseUrl,
   queryDatabaseServer,
-} from '../../test/support/testDatabase';
-import { useTestServer } from '../../test/support/useTestServer';
+} from '../../test/support/server/testDatabase';
+import { useTestServer } from '../../test/support/server/useTestServer';
+import { createLogger } from './createLogger';
 import { LOCK_HOLDER_TIMEOUT, reserveChangeSequences } from './database/changeCounter';
 import { runInTransaction } from './database/transaction';
-import { createLogger } from './createLogger';
 import type { Settings } from './settings';
 import { startServer } from './startServer';
 

@@ -1,15 +1,14 @@
+import type { Express } from 'express';
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { format } from 'node:url';
-import { HOUR_MS } from '@aftermark/domain';
+import { HOUR_MS, MINUTE_MS } from '@aftermark/domain';
 import type { Logger } from 'pino';
 import { createApp, type AppOptions } from './app';
 import { deleteExpiredCredentials } from './auth/deleteExpiredCredentials';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './database/databaseChecks';
 import { createPool } from './database/pool';
-import { closeHttpServer } from './http/closeHttpServer';
-import { createHttpServer } from './http/createHttpServer';
 import { startLiveUpdates } from './live/liveUpdates';
 import { startMailSender } from './mail/startMailSender';
 import { deleteDiscardedFiles } from './photos/discardedFiles';
@@ -21,6 +20,13 @@ import { startPeriodicTask } from './startPeriodicTask';
 // Hundreds of phones connect at once when a cell tower returns to service.
 const LISTEN_BACKLOG = 4_096;
 const CLEANUP_INTERVAL_MS = HOUR_MS;
+
+// A photo on a weak cellular link, or a county's address file, takes minutes to upload.
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+// Longer than the 60 s for which load balancers reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface ServerOptions extends AppOptions {
   settings: Settings;
@@ -52,6 +58,23 @@ async function startListening(server: Server, { host, port }: Settings): Promise
   return format({ protocol: 'http', hostname: host ?? 'localhost', port: address.port });
 }
 
+function createHttpServer(app: Express): Server {
+  return createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
+}
+
+/** Stops accepting connections and waits for the open requests, up to `SHUTDOWN_TIMEOUT_MS`. */
+async function closeHttpServer(server: Server): Promise<void> {
+  // `close` ends only the keep-alive connections that are idle at that moment.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await new Promise(resolve => server.close(resolve));
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
+}
+
 export async function startServer({
   settings,
   logger,
@@ -63,7 +86,7 @@ export async function startServer({
     onConnectionError: error => logger.warn({ err: error }, 'Database connection lost'),
   });
   const cleanupSteps: (() => Promise<unknown>)[] = [() => pool.end()];
-  async function close(): Promise<void> {
+  async function stopServer(): Promise<void> {
     while (cleanupSteps.length > 0) await cleanupSteps.pop()!();
   }
 
@@ -75,7 +98,8 @@ export async function startServer({
     const liveUpdates = await startLiveUpdates({ pool, settings, logger });
     cleanupSteps.push(liveUpdates.close);
 
-    const mailSender = startMailSender({ pool, settings, logger });
+    const { notifyChanges } = liveUpdates;
+    const mailSender = startMailSender({ pool, settings, logger, notifyChanges });
     const expiredDataCleanup = startPeriodicTask({
       intervalMs: CLEANUP_INTERVAL_MS,
       async run(signal) {
@@ -91,7 +115,7 @@ export async function startServer({
       pool,
       settings,
       logger,
-      notifyChanges: liveUpdates.notifyChanges,
+      notifyChanges,
       sendQueuedMail: mailSender.requestRun,
     };
     const httpServer = createHttpServer(createApp(context, appOptions));
@@ -101,9 +125,9 @@ export async function startServer({
       return closeHttpServer(httpServer);
     });
 
-    return { url: await startListening(httpServer, settings), close };
+    return { url: await startListening(httpServer, settings), close: stopServer };
   } catch (error) {
-    await close();
+    await stopServer();
     throw error;
   }
 }

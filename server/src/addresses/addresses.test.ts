@@ -7,10 +7,16 @@ import {
   formatAddressFile,
   getStreetPosition,
   importRows,
-} from '../../../test/support/addressFiles';
-import { submitAssessment } from '../../../test/support/assessmentWrites';
-import { getTestDataPath, hasTestData } from '../../../test/support/testData';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/addressFiles';
+import { submitAssessment } from '../../../test/support/api/assessmentWrites';
+import {
+  createArea,
+  createOutcome,
+  getPointIdsByAddress,
+  sendOutcomes,
+} from '../../../test/support/api/coverage';
+import { getTestDataPath, hasTestData } from '../../../test/support/data/testData';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { listAddressPositions } from './addressQueries';
 import { importAddresses, importAddressFile } from './import/importAddresses';
 import { ADDRESS_PAGE_SIZE } from './readAddressPage';
@@ -76,6 +82,68 @@ describe('import', () => {
       totalCount: 6,
       isFirstPage: false,
     });
+  });
+
+  it('keeps the id of the only point at a position when its street and unit both change', async () => {
+    const units = ['1', '2'].map(unit => ({ street: '9 Mill St', unit, eastM: 50 }));
+    await importRows(organization, [{ street: '1 Canal St', unit: 'Floor 1', eastM: 0 }, ...units]);
+    const report = await importRows(organization, [
+      { street: '1A Canal St', eastM: 0 },
+      { ...units[0], unit: '7' },
+    ]);
+    expect(report).toMatchObject({ updatedCount: 1, addedCount: 1, removedCount: 2 });
+  });
+
+  it('stores nothing above maxRemovedCount, and counts what coverage would lose', async () => {
+    const { admin, incident } = organization;
+    await importRows(organization, createStreetRows(4));
+    const page = await pullPage();
+    const idsByAddress = await getPointIdsByAddress(admin);
+    const ids = [1, 2, 3].map(number => idsByAddress.get(`${number} Canal St`)!);
+    await createArea(organization, 'Canal', ids);
+    await sendOutcomes(
+      admin,
+      incident,
+      [ids[0], ids[1], ids[1]].map(id => createOutcome(id)),
+    );
+
+    expect(
+      await importRows(organization, createStreetRows(1), { maxRemovedCount: 2 }),
+    ).toMatchObject({
+      needsConfirmation: true,
+      removedCount: 3,
+      lostWork: { outcomeCount: 1, areaPointCount: 2, visitRequestCount: 0 },
+    });
+    expect(await pullPage()).toEqual(page);
+    await importRows(organization, createStreetRows(1), { maxRemovedCount: 3 });
+    expect((await pullPage()).totalCount).toBe(1);
+  });
+
+  it('stores a floor only where floors distinguish the points of an address', async () => {
+    const lines = ['1 Elm St,1', '2 Elm St,1', '2 Elm St,2', '3 Elm St,', '3 Elm St,2'];
+    await organization.admin.client.importAddresses({
+      body: new Blob(['address,floor,y,x\n', ...lines.map(line => `${line},44,-72\n`)]),
+    });
+    expect([...(await getPointIdsByAddress(organization.admin)).keys()]).toEqual([
+      '1 Elm St',
+      '2 Elm St Floor 1',
+      '2 Elm St Floor 2',
+      '3 Elm St',
+      '3 Elm St Floor 2',
+    ]);
+  });
+
+  it('lists the points that have only a postal city under a name of their own', async () => {
+    const { admin, municipality } = organization;
+    await admin.client.importAddresses({
+      body: new Blob([
+        'address,Inc_Muni,Post_Comm,y,x\n1 Elm St,Barre,Barre,44,-72\n2 Elm St,,BARRE,44,-72',
+      ]),
+    });
+    expect((await admin.client.getAddressSummary()).municipalityNames).toMatchObject([
+      { name: 'Barre', municipalityId: municipality.id },
+      { name: 'Barre (postal city)', municipalityId: null },
+    ]);
   });
 
   it('keeps the stored points in append mode, and skips repeated rows', async () => {
@@ -237,6 +305,44 @@ describe('lookups', () => {
     await expect(
       admin.client.mapMunicipalityName({ body: { ...mapping, municipalityId } }),
     ).rejects.toMatchObject({ statusCode: 404 });
+  });
+
+  it('keeps the points of a renamed municipality, and tells phones', async () => {
+    const { admin, municipality } = organization;
+    await importRows(organization, [{ street: '1 State St', eastM: 0, town: municipality.name }]);
+    const { cursor } = await pullPage();
+
+    for (const name of ['Riverside', 'Riverside Heights']) {
+      await admin.client.updateMunicipality({ params: { id: municipality.id }, body: { name } });
+      expect(await geocodePosition()).toMatchObject([{ municipalityId: municipality.id }]);
+    }
+    expect((await pullPage(cursor)).mappings).toEqual([
+      { name: expect.any(String), municipalityId: municipality.id },
+    ]);
+  });
+
+  it('stores and sends the site type, unit count and parcel ID', async () => {
+    await organization.admin.client.importAddresses({
+      body: new Blob([
+        'address,lat,lng,SITETYPE,ResUnitCnt,PARCEL_NO\n',
+        '1 Canal St,44.1,-72.6,Multi-Family Complex,4,06-035-0016\n',
+        '0 Canal St,44.2,-72.6,,0,\n',
+      ]),
+    });
+    expect(await geocodePosition()).toMatchObject([
+      { siteType: 'Multi-Family Complex', unitCount: 4, parcelId: '06-035-0016' },
+    ]);
+    const { points, details } = await pullPage();
+    expect(points.map(point => point.length)).toEqual([8, 8]);
+    expect(details).toEqual([
+      ['Multi-Family Complex', 4, '06-035-0016'],
+      [null, null, null],
+    ]);
+    const { rows } = await server.pool.query(
+      'SELECT street FROM address_points WHERE org_id = $1 AND NOT has_house_number',
+      [organization.id],
+    );
+    expect(rows).toEqual([{ street: 'Canal St' }]);
   });
 
   it('returns every point of a small map view, and thins a large one', async () => {

@@ -1,6 +1,7 @@
 import {
   createMunicipalityResolver,
   type AddressSummary,
+  type Municipality,
   type MunicipalityMapping,
   type MunicipalityResolver,
 } from '@aftermark/domain';
@@ -78,4 +79,31 @@ export async function getAddressSummary(
       };
     }),
   };
+}
+
+/**
+ * Maps to `renamed` each name of the address file that only its former name matches. Call it before
+ * the rename: it changes no point's municipality, and it may wait for a running import.
+ */
+export async function keepMatchedNames(database: Queryable, renamed: Municipality): Promise<void> {
+  const { id, orgId } = renamed;
+  const municipalities = await listMunicipalities(database, orgId);
+  const mappings = await listMappings(database, orgId);
+  // An inactive municipality keeps its points for the time when it is active again.
+  const [resolveBefore, resolveAfter] = [{}, { name: renamed.name }].map(change =>
+    createMunicipalityResolver(
+      municipalities.map(entry =>
+        entry.id === id ? { ...entry, ...change, active: true } : entry,
+      ),
+      mappings,
+    ),
+  ) as [MunicipalityResolver, MunicipalityResolver];
+  const { rows } = await database.query<{ name: string }>(
+    'SELECT name FROM address_municipality_names WHERE org_id = $1',
+    [orgId],
+  );
+  for (const { name } of rows) {
+    if (resolveBefore(name) === id && resolveAfter(name) !== id)
+      await saveMapping(database, orgId, name, id);
+  }
 }

@@ -6,6 +6,10 @@ import { listMappings } from './municipalityNameQueries';
 /** About 35 KB compressed, which a weak connection transfers within the request timeout. */
 export const ADDRESS_PAGE_SIZE = 2_000;
 
+type PointEntry = AddressPage['points'][number];
+type DetailsEntry = AddressPage['details'][number];
+const DETAIL_COLUMNS = ['site_type', 'unit_count', 'parcel_id'];
+
 interface Cursor {
   epoch: string;
   sequence: number;
@@ -47,7 +51,7 @@ export async function readAddressPage(
 
   function buildPage(
     endSequence: number,
-    changes: Pick<AddressPage, 'points' | 'deletedIds' | 'mappings'>,
+    changes: Pick<AddressPage, 'points' | 'details' | 'deletedIds' | 'mappings'>,
   ): AddressPage {
     const nextCursor = `${epoch}.${endSequence}.${startSequence}`;
     return {
@@ -59,7 +63,7 @@ export async function readAddressPage(
     };
   }
   if (sequence === lastSequence)
-    return buildPage(sequence, { points: [], deletedIds: [], mappings: null });
+    return buildPage(sequence, { points: [], details: [], deletedIds: [], mappings: null });
 
   async function listChanges<Values extends unknown[]>(
     table: string,
@@ -75,9 +79,9 @@ export async function readAddressPage(
     });
     return rows;
   }
-  const points = await listChanges<AddressPage['points'][number]>(
+  const points = await listChanges<[...PointEntry, ...DetailsEntry]>(
     'address_points',
-    'id, street, unit, postal_code, municipality_name, lat, lng, structure_value',
+    `id, street, unit, postal_code, municipality_name, lat, lng, structure_value, ${DETAIL_COLUMNS.join()}`,
     sequence,
   );
   const deletions = await listChanges<[number]>(
@@ -89,8 +93,10 @@ export async function readAddressPage(
   const endSequence = Math.min(
     ...[points, deletions].map(rows => rows[ADDRESS_PAGE_SIZE - 1]?.[0] ?? lastSequence),
   );
+  const pointRows = points.filter(row => row[0] <= endSequence);
   return buildPage(endSequence, {
-    points: points.filter(row => row[0] <= endSequence).map(([, ...point]) => point),
+    points: pointRows.map(row => row.slice(1, -DETAIL_COLUMNS.length) as PointEntry),
+    details: pointRows.map(row => row.slice(-DETAIL_COLUMNS.length) as DetailsEntry),
     deletedIds: deletions.filter(row => row[0] <= endSequence).map(([, id]) => id),
     mappings: await listMappings(database, organizationId),
   });

@@ -1,31 +1,65 @@
 import {
-  normalizeAddress,
+  listFilterDesignations,
+  METERS_PER_DEGREE,
   OVERSIGHT_ROLES,
+  parseSearchTerms,
+  SAME_ADDRESS_RADIUS_M,
+  selectsVisits,
   type AssessmentFilters,
   type AssessmentFlag,
+  type SearchTerm,
   type User,
 } from '@aftermark/domain';
+import { IS_OWN_PHOTO, PROPERTY_SCOPE } from '../photos/photoSql';
 
-/** SQL conditions on the table `assessments`, which the query must not alias. */
+/** Both have the same columns and the alias `assessments`, so that one query serves either. */
+export const RELATIONS = {
+  visits: `(SELECT *, ARRAY[id] AS visit_ids, '[]'::json AS other_contacts FROM assessments) AS assessments`,
+  properties: 'properties AS assessments',
+};
+export type RelationName = keyof typeof RELATIONS;
+
+export const RECORD_PHOTOS = `photos WHERE ${PROPERTY_SCOPE.condition}`;
+/** Without attachments, which change no figure of a report. */
+export const OUTSTANDING_PHOTOS = `${RECORD_PHOTOS} AND ${IS_OWN_PHOTO} AND photos.remote_key IS NULL`;
+
+export const IS_REVIEWABLE =
+  'assessments.exclusion_reason IS NULL AND assessments.superseded_by_id IS NULL';
+
+export const IS_ADDRESS_UNMATCHED = `assessments.address_point_id IS NULL
+  AND assessments.org_id IN (SELECT org_id FROM address_sets WHERE point_count > 0)
+  AND NOT EXISTS (
+    SELECT FROM address_points
+    WHERE address_points.org_id = assessments.org_id
+      AND address_points.street_key = assessments.street_key)`;
+
+/** SQL conditions on one of `RELATIONS`. */
 export const FLAG_CONDITIONS: Record<AssessmentFlag, string> = {
   likely_duplicate: 'assessments.is_likely_duplicate',
   excluded: 'assessments.exclusion_reason IS NOT NULL',
   special_needs: 'assessments.special_needs',
   environmental_issue: `assessments.environmental_issues <> '{}'`,
-  photos_outstanding: `EXISTS (
-    SELECT FROM photos WHERE photos.assessment_id = assessments.id AND photos.remote_key IS NULL)`,
-  address_to_verify: `assessments.address_point_id IS NULL
-    AND assessments.org_id IN (SELECT org_id FROM address_sets WHERE point_count > 0)
-    AND NOT EXISTS (
-      SELECT FROM address_points
-      WHERE address_points.org_id = assessments.org_id
-        AND address_points.street_key = assessments.street_key)`,
+  photos_outstanding: `EXISTS (SELECT FROM ${OUTSTANDING_PHOTOS})`,
+  address_to_verify: `((${IS_ADDRESS_UNMATCHED})
+    OR (assessments.address_status = 'to_verify' AND assessments.location_source = 'municipality_center'))`,
   no_value: 'assessments.estimated_loss IS NULL',
+  photo_needed: `assessments.designation IN ('major', 'destroyed')
+    AND NOT EXISTS (SELECT FROM ${RECORD_PHOTOS} AND photos.remote_key IS NOT NULL)`,
 };
 
-type Filters = AssessmentFilters & { incidentId?: string };
+export type Filters = AssessmentFilters & { incidentId?: string };
 
-const EQUALITY_COLUMNS: Record<Exclude<keyof Filters, 'flag' | 'search'>, string> = {
+/** A blank percent is 100 when Destroyed, else the loss as a percent of the structure's value. */
+export const DAMAGE_PERCENT = `coalesce(assessments.damage_percent,
+  CASE assessments.designation WHEN 'destroyed' THEN 100 END,
+  100 * assessments.estimated_loss / nullif(assessments.structure_value, 0))`;
+
+type EqualityFilterName = Exclude<
+  keyof Filters,
+  'flag' | 'search' | 'reviewable' | 'areaId' | 'designations' | 'minDamagePercent'
+>;
+
+const EQUALITY_COLUMNS: Record<EqualityFilterName, string> = {
   incidentId: 'incident_id',
   status: 'status',
   municipalityId: 'municipality_id',
@@ -35,24 +69,39 @@ const EQUALITY_COLUMNS: Record<Exclude<keyof Filters, 'flag' | 'search'>, string
   counted: 'is_counted',
 };
 
-const SEARCHED_TEXT = `concat_ws(' ', assessments.street, assessments.unit, assessments.postal_code, assessments.contact_name)`;
-
 /** Appends `value` to a query's `values` and returns its placeholder. */
 export function addParameter(values: unknown[], value: unknown): string {
   return `$${values.push(value)}`;
 }
 
-function toContainsPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+function buildTermCondition(term: SearchTerm, organizationId: string, values: unknown[]): string {
+  const patterns = term.substrings.map(substring => `%${substring}%`);
+  const isMatch = `search_text LIKE ANY (${addParameter(values, patterns)})`;
+  if (!term.matchesMunicipality) return `assessments.${isMatch}`;
+  return `assessments.${isMatch} OR assessments.municipality_id = ANY (ARRAY(
+    SELECT id FROM municipalities
+    WHERE org_id = ${addParameter(values, organizationId)} AND municipalities.${isMatch}))`;
 }
 
-/** Matches every word as typed, or the normalized address: "9 Elm Street" finds "9 Elm St". */
-function buildSearchCondition(search: string, values: unknown[]): string {
-  const patterns = search.split(/[\s,]+/).map(toContainsPattern);
-  const { streetKey, unitKey } = normalizeAddress(search);
-  const hasWords = `${SEARCHED_TEXT} ILIKE ALL (${addParameter(values, patterns)})`;
-  if (streetKey === '' || unitKey !== '') return hasWords;
-  return `${hasWords} OR ' ' || assessments.street_key || ' ' LIKE ${addParameter(values, toContainsPattern(` ${streetKey} `))}`;
+/** A record without a county link, such as a building of listed units, is matched by its address. */
+function buildAreaCondition(areaId: string, values: unknown[]): string {
+  const areaPointIds = `SELECT address_point_id FROM area_points WHERE area_id = ${addParameter(values, areaId)}`;
+  return `assessments.incident_id = (SELECT incident_id FROM survey_areas WHERE id = ${addParameter(values, areaId)})
+    AND CASE WHEN assessments.linked_point_id IS NOT NULL THEN assessments.linked_point_id IN (${areaPointIds})
+    ELSE EXISTS (
+      SELECT FROM address_points AS points
+      WHERE points.org_id = assessments.org_id AND points.street_key = assessments.street_key
+        AND points.id IN (${areaPointIds}) AND ${SAME_ADDRESS_RADIUS_M / METERS_PER_DEGREE} >=
+          sqrt((points.lat - assessments.lat) ^ 2 + ((points.lng - assessments.lng) * cosd(points.lat)) ^ 2))
+    END`;
+}
+
+/** An assessor reads only visits, because a property holds the private fields of teammates' visits. */
+export function selectRelation(
+  { role }: Pick<User, 'role'>,
+  filters: AssessmentFilters,
+): RelationName {
+  return OVERSIGHT_ROLES.includes(role) && !selectsVisits(filters) ? 'properties' : 'visits';
 }
 
 /**
@@ -61,6 +110,7 @@ function buildSearchCondition(search: string, values: unknown[]): string {
  * gets their own only with `status=draft`.
  */
 export function buildFilterCondition(
+  relationName: RelationName,
   reader: Pick<User, 'id' | 'orgId' | 'role'>,
   filters: Filters,
   values: unknown[],
@@ -77,7 +127,19 @@ export function buildFilterCondition(
     if (value !== undefined)
       conditions.push(`assessments.${column} = ${addParameter(values, value)}`);
   }
-  if (filters.flag) conditions.push(FLAG_CONDITIONS[filters.flag]);
-  if (filters.search) conditions.push(buildSearchCondition(filters.search, values));
+  if (filters.designations)
+    conditions.push(
+      `assessments.designation = ANY (${addParameter(values, listFilterDesignations(filters))})`,
+    );
+  if (filters.minDamagePercent)
+    conditions.push(`${DAMAGE_PERCENT} >= ${addParameter(values, filters.minDamagePercent)}`);
+  if (filters.areaId) conditions.push(buildAreaCondition(filters.areaId, values));
+  if (filters.reviewable !== undefined)
+    conditions.push(`(${IS_REVIEWABLE}) = ${addParameter(values, filters.reviewable)}`);
+  if (filters.flag === 'likely_duplicate' && relationName === 'properties')
+    conditions.push('assessments.needs_decision');
+  else if (filters.flag) conditions.push(FLAG_CONDITIONS[filters.flag]);
+  for (const term of parseSearchTerms(filters.search ?? ''))
+    conditions.push(buildTermCondition(term, reader.orgId, values));
   return conditions.map(condition => `(${condition})`).join(' AND ');
 }

@@ -1,59 +1,76 @@
 import {
   assessmentSchema,
   decideRead,
-  photoSchema,
   type Actor,
   type Assessment,
   type AssessmentWrite,
   type StoredAssessment,
   type WriteReferences,
 } from '@aftermark/domain';
-import { selectProperties } from '../database/columnNames';
+import { selectProperties, serializeColumns, toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
+import { toAnyOperand } from '../database/preparedPlans';
+import {
+  selectAttachments,
+  selectOwnPhotos,
+  VISIT_SCOPE,
+  type PhotoScope,
+} from '../photos/photoSql';
 import { requireRecord } from './decisions';
 
 export interface AssessmentRecord extends StoredAssessment {
   arrivalOrder: number;
+  clusterId: string | null;
+  linkedPointId: number | null;
 }
 
 /** The properties of `Assessment` that are columns of `assessments`. */
 export const STORED_PROPERTY_NAMES = assessmentSchema
-  .omit({ assessorName: true, photos: true })
+  .omit({ assessorName: true, photos: true, attachments: true })
   .keyof().options;
 
-const PHOTO_COLUMNS = `${selectProperties('photos', photoSchema.omit({ takenAt: true }).keyof().options)},
-  to_char(taken_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "takenAt"`;
+export const ASSESSOR_NAME =
+  '(SELECT display_name FROM users WHERE users.id = assessments.assessor_id)';
 
-/** A select list on the table `assessments` whose rows are complete `Assessment` objects. */
-export const ASSESSMENT_COLUMNS = `${selectProperties('assessments', STORED_PROPERTY_NAMES)},
-  (SELECT display_name FROM users WHERE users.id = assessments.assessor_id) AS "assessorName",
-  to_json(ARRAY(
-    SELECT photo FROM (
-      SELECT ${PHOTO_COLUMNS} FROM photos WHERE assessment_id = assessments.id ORDER BY list_index
-    ) AS photo
-  )) AS photos`;
+/** A select list on `assessments` whose rows are `Assessment` objects after `omitNullSource`. */
+export function buildAssessmentColumns(scope: PhotoScope): string {
+  return `${selectProperties('assessments', STORED_PROPERTY_NAMES)},
+    ${ASSESSOR_NAME} AS "assessorName", ${selectOwnPhotos(scope)} AS photos,
+    ${selectAttachments(scope)} AS attachments`;
+}
+
+export const ASSESSMENT_COLUMNS = buildAssessmentColumns(VISIT_SCOPE);
+
+/** Changes `row` in place, so that its JSON has no `source` unless it has a value. */
+export function omitNullSource(row: Assessment): Assessment {
+  row.source ??= undefined;
+  return row;
+}
+
+const STATE_COLUMNS = selectProperties('assessments', [
+  ...['isDeleted', 'mutationIds', 'versionMutationId'],
+  ...['arrivalOrder', 'clusterId', 'linkedPointId'],
+]);
 
 /**
  * Finds records of any organization, tombstones too; the domain's decisions check access.
- * `statementName` prepares the query, which is safe only after `forceIndexLookups`.
+ * `statementName` prepares the query, for a connection that has just run `discardOutdatedPlans`.
  */
 export async function findAssessments(
   database: Queryable,
   ids: string[],
   statementName?: string,
 ): Promise<Map<string, AssessmentRecord>> {
-  const { rows } = await database.query<Assessment & Omit<AssessmentRecord, 'assessment'>>({
+  const { rows } = await database.query<
+    Assessment & { state: Omit<AssessmentRecord, 'assessment'> }
+  >({
     name: statementName,
-    text: `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", arrival_order AS "arrivalOrder",
-             mutation_ids AS "mutationIds", version_mutation_id AS "versionMutationId"
-           FROM assessments WHERE id = ANY ($1)`,
+    text: `SELECT ${ASSESSMENT_COLUMNS}, (SELECT to_json(state) FROM (SELECT ${STATE_COLUMNS}) AS state) AS state
+           FROM assessments WHERE id = ${toAnyOperand('$1::uuid[]')}`,
     values: [ids],
   });
   return new Map(
-    rows.map(({ isDeleted, arrivalOrder, mutationIds, versionMutationId, ...assessment }) => [
-      assessment.id,
-      { assessment, isDeleted, arrivalOrder, mutationIds, versionMutationId },
-    ]),
+    rows.map(({ state, ...row }) => [row.id, { ...state, assessment: omitNullSource(row) }]),
   );
 }
 
@@ -71,7 +88,7 @@ export async function findWriteReferences(
   transaction: Queryable,
   organizationId: string,
   writes: AssessmentWrite[],
-): Promise<WriteReferences & { assessmentIdsByPhotoId: Map<string, string> }> {
+): Promise<Omit<WriteReferences, 'recordsById'> & { assessmentIdsByPhotoId: Map<string, string> }> {
   const { rows } = await transaction.query<{
     incidentIds: string[];
     municipalityIds: string[];
@@ -81,7 +98,7 @@ export async function findWriteReferences(
     text: `SELECT
       ARRAY(SELECT id FROM incidents WHERE org_id = $1 AND id = ANY ($2)) AS "incidentIds",
       ARRAY(SELECT id FROM municipalities WHERE org_id = $1 AND id = ANY ($3)) AS "municipalityIds",
-      ARRAY(SELECT ARRAY[id, assessment_id] FROM photos WHERE id = ANY ($4)) AS "photoOwners"`,
+      ARRAY(SELECT ARRAY[id, assessment_id] FROM photos WHERE id = ${toAnyOperand('$4::uuid[]')}) AS "photoOwners"`,
     values: [
       organizationId,
       [...new Set(writes.map(write => write.incidentId))],
@@ -95,4 +112,20 @@ export async function findWriteReferences(
     municipalityIds: new Set(municipalityIds),
     assessmentIdsByPhotoId: new Map(photoOwners),
   };
+}
+
+/** Sets the columns of `propertyNames` in stored records. */
+export async function updateAssessmentColumns<Name extends string>(
+  transaction: Queryable,
+  changes: Record<NoInfer<Name> | 'id', unknown>[],
+  propertyNames: readonly Name[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const assignments = propertyNames.map(toColumnName).map(name => `${name} = changes.${name}`);
+  await transaction.query(
+    `UPDATE assessments SET ${assignments.join(', ')}
+     FROM json_populate_recordset(NULL::assessments, $1) AS changes
+     WHERE assessments.id = changes.id AND assessments.id = ANY ($2)`,
+    [serializeColumns(changes, ['id', ...propertyNames]), changes.map(change => change.id)],
+  );
 }

@@ -6,9 +6,9 @@ import {
   sendReview,
   sendWrite,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { createLogger } from '../createLogger';
 
 // test/contract covers the rules that the server shares with the fake API.
@@ -20,7 +20,7 @@ beforeAll(async () => {
   organization = await server.createOrganization();
 });
 
-it("answers 404 for another organization's record, incident or municipality", async () => {
+it("returns 404 for another organization's record, incident or municipality", async () => {
   const savedRecord = await submitAssessment(organization);
   const otherOrganization = await server.createOrganization();
   const params = { id: savedRecord.id };

@@ -4,15 +4,21 @@ import {
   type Actor,
   type Assessment,
   type AssessmentSortKey,
+  type ListQuery,
 } from '@aftermark/domain';
 import { z } from 'zod';
 import type { Queryable } from '../database/pool';
 import { decodeCursor, splitPage } from '../http/pageCursor';
-import type { RouteRequest } from '../http/routeHandlers';
-import { addParameter, buildFilterCondition } from './assessmentFilterSql';
-import { ASSESSMENT_COLUMNS } from './assessmentQueries';
+import { PROPERTY_SCOPE } from '../photos/photoSql';
+import {
+  addParameter,
+  buildFilterCondition,
+  RELATIONS,
+  type RelationName,
+} from './assessmentFilterSql';
+import { buildAssessmentColumns, omitNullSource } from './assessmentQueries';
 
-type ListQuery = RouteRequest<'listAssessments'>['query'];
+const LIST_COLUMNS = buildAssessmentColumns(PROPERTY_SCOPE);
 
 /** Keeps the cursor of the longest address within `LIMITS.cursorLength`. */
 const ADDRESS_PREFIX_LENGTH = 150;
@@ -33,12 +39,13 @@ const SORTS: Record<AssessmentSortKey, { expression: string; valueSchema: z.ZodT
 
 export async function listAssessments(
   database: Queryable,
+  relationName: RelationName,
   reader: Actor,
   { sort, order, limit, cursor, ...filters }: ListQuery,
 ): Promise<{ assessments: Assessment[]; cursor: string | null }> {
   const { expression, valueSchema } = SORTS[sort];
   const values: unknown[] = [limit + 1];
-  const conditions = [buildFilterCondition(reader, filters, values)];
+  const conditions = [buildFilterCondition(relationName, reader, filters, values)];
   if (cursor) {
     const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, z.int()]);
     const [, , ...lastRow] = decodeCursor(positionSchema, cursor);
@@ -50,7 +57,7 @@ export async function listAssessments(
 
   const ordering = `ORDER BY sort_value ${order}, arrival_order ${order} LIMIT $1`;
   const selectPage = (condition = 'true'): string =>
-    `(SELECT *, ${expression} AS sort_value FROM assessments
+    `(SELECT *, ${expression} AS sort_value FROM ${RELATIONS[relationName]}
       WHERE ${[...conditions, condition].join(' AND ')} ${ordering}) AS assessments`;
   // The list index starts with the incident, so a list across incidents merges one page of each.
   const source = filters.incidentId
@@ -58,11 +65,13 @@ export async function listAssessments(
     : `incidents, LATERAL ${selectPage('incident_id = incidents.id')}
        WHERE incidents.org_id = ${addParameter(values, reader.orgId)}`;
   const { rows } = await database.query<Assessment & { sortValue: unknown; arrivalOrder: number }>(
-    `SELECT ${ASSESSMENT_COLUMNS}, sort_value AS "sortValue", arrival_order AS "arrivalOrder"
+    `SELECT ${LIST_COLUMNS}, sort_value AS "sortValue", arrival_order AS "arrivalOrder"
      FROM ${source} ${ordering}`,
     values,
   );
   const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.arrivalOrder]);
-  const assessments = page.pageRows.map(({ sortValue, arrivalOrder, ...assessment }) => assessment);
+  const assessments = page.pageRows.map(({ sortValue, arrivalOrder, ...row }) =>
+    omitNullSource(row),
+  );
   return { assessments, cursor: page.cursor };
 }

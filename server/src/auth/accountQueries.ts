@@ -1,6 +1,10 @@
 import type { Role } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 
+/** Selects a `User` from `users` joined with `accounts`. */
+export const USER_COLUMNS = `users.id, users.account_id AS "authSubject", users.org_id AS "orgId",
+  accounts.email, users.display_name AS "displayName", users.role, users.active`;
+
 /** An account that can sign in: it has accepted an invitation, and so has a password. */
 export interface Account {
   id: string;

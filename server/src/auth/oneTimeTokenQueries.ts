@@ -4,7 +4,9 @@ import { generateToken, hashToken } from './tokens';
 /** PostgreSQL intervals, also shown to users as written. */
 export const TOKEN_LIFETIMES = {
   invitation: '7 days',
+  invitation_receipt: '10 minutes',
   password_reset: '1 hour',
+  password_reset_receipt: '10 minutes',
   organization_choice: '10 minutes',
   authorization_code: '1 minute',
 };
@@ -13,7 +15,9 @@ export type TokenPurpose = keyof typeof TOKEN_LIFETIMES;
 
 interface ClaimsByPurpose {
   invitation: { accountId: string; userId: string };
+  invitation_receipt: { accountId: string; userId: string };
   password_reset: { accountId: string };
+  password_reset_receipt: { accountId: string };
   organization_choice: { accountId: string };
   authorization_code: { accountId: string; userId: string; codeChallenge: string };
 }
@@ -26,8 +30,8 @@ export async function createOneTimeToken<Purpose extends TokenPurpose>(
   database: Queryable,
   purpose: Purpose,
   claims: ClaimsByPurpose[Purpose],
+  token = generateToken(),
 ): Promise<string> {
-  const token = generateToken();
   const { accountId, userId, codeChallenge }: Partial<ClaimsByPurpose['authorization_code']> =
     claims;
   await database.query(

@@ -1,11 +1,12 @@
 import type { sessionRoutes } from '@aftermark/domain';
+import { runInTransaction } from '../database/transaction';
 import { HttpError } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
 import { consumeOneTimeToken } from './oneTimeTokenQueries';
 import { clearSessionCookie } from './sessionCookie';
-import { createSession, deleteSession } from './sessionQueries';
-import { hashToken } from './tokens';
+import { createSession, deleteSession, findSessions } from './sessionQueries';
+import { generateToken, hashToken } from './tokens';
 
 export function createSessionHandlers({
   pool,
@@ -17,12 +18,21 @@ export function createSessionHandlers({
       return { status: 'ok' };
     },
 
-    async exchangeCode({ body }) {
-      const claims = await consumeOneTimeToken(pool, 'authorization_code', body.code);
-      if (claims?.codeChallenge !== hashToken(body.codeVerifier).toString('base64url')) {
+    async exchangeCode({ body: { code, codeVerifier, requestId } }) {
+      // A token derived from the request's secrets lets a retry find the one session of its code.
+      const token = requestId
+        ? hashToken(JSON.stringify([code, codeVerifier, requestId])).toString('base64url')
+        : generateToken();
+      const isAccepted = await runInTransaction(pool, async transaction => {
+        const claims = await consumeOneTimeToken(transaction, 'authorization_code', code);
+        if (!claims) return (await findSessions(transaction, [token]))[0] !== undefined;
+        if (claims.codeChallenge !== hashToken(codeVerifier).toString('base64url')) return false;
+        await createSession(transaction, claims.userId, 'phone', token);
+        return true;
+      });
+      if (!isAccepted)
         throw new HttpError('unauthenticated', 'The sign-in has expired. Sign in again.');
-      }
-      return { token: await createSession(pool, claims.userId, 'phone') };
+      return { token };
     },
 
     async getSession({ session: { user, organization } }) {

@@ -1,6 +1,8 @@
-import type { Organization, Session, User } from '@aftermark/domain';
+import type { Organization, User } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
-import { USER_COLUMNS } from '../users/userQueries';
+import { toAnyOperand } from '../database/preparedPlans';
+import type { AuthenticatedSession } from '../http/routeHandlers';
+import { USER_COLUMNS } from './accountQueries';
 import { generateToken, hashToken } from './tokens';
 
 /** A session ends after this long without a request. Phones stay offline for weeks. */
@@ -8,19 +10,22 @@ const IDLE_TIMEOUTS = { phone: '90 days', dashboard: '24 hours' };
 
 export type SessionKind = keyof typeof IDLE_TIMEOUTS;
 
-export interface AuthenticatedSession extends Session {
-  tokenHash: Buffer;
-}
+type SessionRow = User & Omit<Organization, 'id'> & { tokenHash: Buffer; isRenewalDue: boolean };
 
-type SessionRow = User & Omit<Organization, 'id'> & { isRenewalDue: boolean };
+function toSession(row: SessionRow): AuthenticatedSession {
+  const { tokenHash, isRenewalDue, ...columns } = row;
+  const { name, jurisdictionName, licenseStatus, licenseExpiresAt, ...user } = columns;
+  const organization = { id: user.orgId, name, jurisdictionName, licenseStatus, licenseExpiresAt };
+  return { tokenHash, user, organization };
+}
 
 /** Returns the session's token. */
 export async function createSession(
   database: Queryable,
   userId: string,
   kind: SessionKind,
+  token = generateToken(),
 ): Promise<string> {
-  const token = generateToken();
   await database.query(
     'INSERT INTO sessions (token_hash, user_id, idle_timeout) VALUES ($1, $2, $3)',
     [hashToken(token), userId, IDLE_TIMEOUTS[kind]],
@@ -28,15 +33,16 @@ export async function createSession(
   return token;
 }
 
-/** Finds the unexpired session of an active member, and renews it at most once an hour. */
-export async function findSession(
+/** For each of `tokens`, the unexpired session of an active member. Renews it at most once an hour. */
+export async function findSessions(
   database: Queryable,
-  token: string,
-): Promise<AuthenticatedSession | undefined> {
-  const tokenHash = hashToken(token);
+  tokens: readonly string[],
+): Promise<(AuthenticatedSession | undefined)[]> {
+  const tokenHashes = tokens.map(hashToken);
   const { rows } = await database.query<SessionRow>({
-    name: 'find-session',
-    text: `SELECT ${USER_COLUMNS}, organizations.name, jurisdiction_name AS "jurisdictionName",
+    name: 'find-sessions',
+    text: `SELECT token_hash AS "tokenHash", ${USER_COLUMNS}, organizations.name,
+             jurisdiction_name AS "jurisdictionName",
              CASE WHEN license_status = 'active' AND license_expires_at <= now() THEN 'expired'
                   ELSE license_status END AS "licenseStatus",
              license_expires_at AS "licenseExpiresAt",
@@ -45,19 +51,18 @@ export async function findSession(
            JOIN users ON users.id = sessions.user_id
            JOIN accounts ON accounts.id = users.account_id
            JOIN organizations ON organizations.id = users.org_id
-           WHERE token_hash = $1 AND last_used_at + idle_timeout > now() AND users.active`,
-    values: [tokenHash],
+           WHERE token_hash = ${toAnyOperand('$1::bytea[]')}
+             AND last_used_at + idle_timeout > now() AND users.active`,
+    values: [tokenHashes],
   });
-  if (!rows[0]) return undefined;
-  const { name, jurisdictionName, licenseStatus, licenseExpiresAt, isRenewalDue, ...user } =
-    rows[0];
-  if (isRenewalDue) {
-    await database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [
-      tokenHash,
+  const dueHashes = rows.filter(row => row.isRenewalDue).map(row => row.tokenHash);
+  if (dueHashes.length > 0) {
+    await database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = ANY ($1)', [
+      dueHashes,
     ]);
   }
-  const organization = { id: user.orgId, name, jurisdictionName, licenseStatus, licenseExpiresAt };
-  return { tokenHash, user, organization };
+  const sessions = rows.map(toSession);
+  return tokenHashes.map(hash => sessions.find(({ tokenHash }) => tokenHash.equals(hash)));
 }
 
 export async function deleteSession(database: Queryable, tokenHash: Buffer): Promise<void> {

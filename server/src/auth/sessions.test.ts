@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import type { TestMember } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+import type { TestMember } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { updateLicense } from '../organizations/organizationQueries';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials';
 import { hashToken } from './tokens';
@@ -22,6 +22,24 @@ test('a phone session lasts while it is used, and ends after 90 idle days', asyn
   }
   await addIdleDays(assessor, 90);
   await expect(assessor.client.getLicense()).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('concurrent requests each get their own session, and an expired one fails alone', async () => {
+  const { assessor, reviewer, admin } = await server.createOrganization();
+  const { admin: otherAdmin } = await server.createOrganization();
+  await addIdleDays(reviewer, 91);
+  const members = Array.from({ length: 10 }, () => [assessor, reviewer, admin, otherAdmin]).flat();
+  const results = await Promise.all(
+    members.map(({ client }) =>
+      client.getSession().then(
+        ({ user }) => user.id,
+        error => error.code,
+      ),
+    ),
+  );
+  expect(results).toEqual(
+    members.map(member => (member === reviewer ? 'unauthenticated' : member.user.id)),
+  );
 });
 
 test('the cleanup deletes expired sessions and keeps the others, as hashes', async () => {

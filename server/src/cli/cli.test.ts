@@ -1,10 +1,10 @@
 import { createApiClient } from '@aftermark/api-client';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { runCli } from '../../../test/support/runCli';
-import { signIn, submitForm } from '../../../test/support/signIn';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { signIn, submitForm } from '../../../test/support/api/signIn';
+import { runCli } from '../../../test/support/server/runCli';
+import { createTestDatabase } from '../../../test/support/server/testDatabase';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const server = await useTestServer();
 const settings = { DATABASE_URL: server.database.url, PUBLIC_URL: server.url };

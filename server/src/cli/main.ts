@@ -1,13 +1,14 @@
 import { Command } from 'commander';
 import { createImportAddressesCommand } from './importAddressesCommand';
+import { createImportBaseMapCommand } from './importBaseMapCommand';
+import { createImportPlacesCommand } from './importPlacesCommand';
+import { createMigrateCommand } from './migrateCommand';
 import {
   createInvitationCommand,
   createListOrganizationsCommand,
   createOrganizationCommand,
   createSetLicenseCommand,
-} from '../organizations/organizationCommands';
-import { createImportPlacesCommand } from '../places/importPlacesCommand';
-import { createMigrateCommand } from './migrateCommand';
+} from './organizationCommands';
 
 const program = new Command('npm run cli --')
   .description('Operator commands for the Aftermark server')
@@ -17,7 +18,8 @@ const program = new Command('npm run cli --')
   .addCommand(createInvitationCommand())
   .addCommand(createSetLicenseCommand())
   .addCommand(createImportPlacesCommand())
-  .addCommand(createImportAddressesCommand());
+  .addCommand(createImportAddressesCommand())
+  .addCommand(createImportBaseMapCommand());
 
 try {
   await program.parseAsync();

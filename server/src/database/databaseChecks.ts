@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { listPendingMigrations } from './migrations';
+import { isDerivedDataCurrent, listPendingMigrations } from './migrations';
 
 export async function assertDatabaseReachable(pool: Pool): Promise<void> {
   await pool.query('SELECT 1').catch((cause: NodeJS.ErrnoException) => {
@@ -12,6 +12,11 @@ export async function assertDatabaseMigrated(pool: Pool): Promise<void> {
   if (pendingNames.length > 0) {
     throw new Error(
       `The database at DATABASE_URL has pending migrations (${pendingNames.join(', ')}). Run: npm run cli -- migrate`,
+    );
+  }
+  if (!(await isDerivedDataCurrent(pool))) {
+    throw new Error(
+      'The last migration of the database at DATABASE_URL did not finish. Run: npm run cli -- migrate',
     );
   }
 }

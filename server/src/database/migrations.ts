@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Pool } from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import type { Queryable } from './pool';
 
 const MIGRATIONS_TABLE = 'schema_migrations';
 
@@ -40,4 +41,20 @@ export async function listPendingMigrations(pool: Pool): Promise<string[]> {
     .filter(fileName => fileName.endsWith('.sql'))
     .map(fileName => path.basename(fileName, '.sql'))
     .filter(name => !appliedNames.includes(name));
+}
+
+/** The comment of the view `properties` says for which schema the derived data was computed. */
+const SELECT_SCHEMA_STAMP = `SELECT 'Derived after ' || count(*) || ' migrations' FROM ${MIGRATIONS_TABLE}`;
+
+export async function isDerivedDataCurrent(database: Queryable): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `SELECT WHERE obj_description(to_regclass('properties'), 'pg_class') = (${SELECT_SCHEMA_STAMP})`,
+  );
+  return rowCount === 1;
+}
+
+export async function markDerivedDataCurrent(transaction: Queryable): Promise<void> {
+  await transaction.query(
+    `DO $$ BEGIN EXECUTE format('COMMENT ON VIEW properties IS %L', (${SELECT_SCHEMA_STAMP})); END $$`,
+  );
 }

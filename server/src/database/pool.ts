@@ -1,5 +1,4 @@
 import { Pool, TypeOverrides, types, type ClientBase } from 'pg';
-import { toIsoTimestamp } from './toIsoTimestamp';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
@@ -30,7 +29,7 @@ function createTypeParsers(): TypeOverrides {
   parsers.setTypeParser(INT8, Number);
   parsers.setTypeParser(NUMERIC, Number);
   parsers.setTypeParser(DATE, String);
-  parsers.setTypeParser(TIMESTAMPTZ, toIsoTimestamp);
+  parsers.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
   return parsers;
 }
 

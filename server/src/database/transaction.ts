@@ -19,3 +19,14 @@ export async function runInTransaction<Result>(
     client.release(isConnectionBroken);
   }
 }
+
+/** Runs several reads on one state of the database. */
+export function readInSnapshot<Result>(
+  pool: Pool,
+  operation: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, async client => {
+    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return operation(client);
+  });
+}

@@ -1,18 +1,15 @@
 import {
   createMatchProfile,
+  UNGROUPED_OUTCOME,
   type Assessment,
+  type DuplicateOutcome,
   type GroupRecord,
   type MatchProfile,
 } from '@aftermark/domain';
-
-/** What the duplicate check stores with a record. */
-export interface DuplicateFlags extends Pick<
-  Assessment,
-  'duplicateOfId' | 'duplicateLevel' | 'duplicateReason' | 'duplicateResolution' | 'isCounted'
-> {
-  isLikelyDuplicate: boolean;
-  duplicateGroupId: string | null;
-}
+import { updateAssessmentColumns } from '../assessments/assessmentQueries';
+import { selectProperties } from '../database/columnNames';
+import type { Queryable } from '../database/pool';
+import { IS_OWN_PHOTO } from '../photos/photoSql';
 
 /** The part of a record that the duplicate check reads. */
 export interface CandidateRecord extends GroupRecord {
@@ -22,19 +19,19 @@ export interface CandidateRecord extends GroupRecord {
 }
 
 export type Candidate = MatchProfile<CandidateRecord>;
+export type CandidateRow = CandidateRecord & DuplicateOutcome;
 
-export function getApprovalTime({ status, statusEvents }: Assessment): string | null {
-  return status === 'approved' ? statusEvents.at(-1)!.at : null;
-}
+const OUTCOME_NAMES = Object.keys(UNGROUPED_OUTCOME) as (keyof DuplicateOutcome)[];
 
-function parseTimeMs(timestamp: string | null): number | null {
-  return timestamp === null ? null : Date.parse(timestamp);
-}
-
-/** At most the receipt time, so that a phone whose clock is ahead does not override later visits. */
-function getSubmissionTimeMs({ submittedAt, receivedAt }: Assessment): number {
-  return Math.min(Date.parse(submittedAt ?? receivedAt), Date.parse(receivedAt));
-}
+/** A select list on the table `assessments` whose rows are `CandidateRow` objects. */
+export const CANDIDATE_COLUMNS = `${selectProperties('assessments', [
+  ...OUTCOME_NAMES,
+  ...['id', 'incidentId', 'arrivalOrder', 'status', 'exclusionReason', 'visitedAt', 'createdAt'],
+  ...['municipalityId', 'street', 'unit', 'addressPointId', 'lat', 'lng', 'locationSource'],
+  ...['structureType', 'dwellingType', 'designation', 'linkedPointId'],
+  ...['confirmedSeparateIds', 'confirmedSameId', 'supersedesId'],
+])},
+  to_json(ARRAY(SELECT sha256 FROM photos WHERE assessment_id = assessments.id AND ${IS_OWN_PHOTO})) AS "photoHashes"`;
 
 export function createCandidate(assessment: Assessment, arrivalOrder: number): Candidate {
   return createMatchProfile({
@@ -54,8 +51,25 @@ export function createCandidate(assessment: Assessment, arrivalOrder: number): C
     photoHashes: assessment.photos.map(photo => photo.sha256),
     status: assessment.status,
     exclusionReason: assessment.exclusionReason,
-    submittedAtMs: getSubmissionTimeMs(assessment),
-    approvedAtMs: parseTimeMs(getApprovalTime(assessment)),
+    designation: assessment.designation,
+    visitedAt: assessment.visitedAt,
+    createdAt: assessment.createdAt,
+    confirmedSameId: assessment.confirmedSameId,
+    supersedesId: assessment.supersedesId,
     duplicateOfId: assessment.duplicateOfId,
   });
+}
+
+export function hasOutcome(row: CandidateRow, outcome: DuplicateOutcome): boolean {
+  return OUTCOME_NAMES.every(name => row[name] === outcome[name]);
+}
+
+/** Advances the records' change sequence and leaves their version alone. */
+export function updateOutcomes(
+  transaction: Queryable,
+  outcomesById: Iterable<readonly [string, DuplicateOutcome]>,
+  changeSequence: number,
+): Promise<void> {
+  const changes = [...outcomesById].map(([id, outcome]) => ({ id, changeSequence, ...outcome }));
+  return updateAssessmentColumns(transaction, changes, [...OUTCOME_NAMES, 'changeSequence']);
 }

@@ -1,13 +1,18 @@
-import { createMatchProfile, groupDuplicates, type DuplicateOutcome } from '@aftermark/domain';
+import {
+  createMatchProfile,
+  groupDuplicates,
+  type DuplicateOutcome,
+  type GroupDecision,
+} from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
-import type { Candidate } from './candidate';
-import { findCandidates, type CandidateRow, type CandidateSearch } from './candidateQueries';
-import { listDecisions, type StoredDecision } from './decisionQueries';
+import type { Candidate, CandidateRow } from './candidate';
+import { findCandidates, type CandidateSearch } from './candidateQueries';
+import { listDecisions } from './decisionQueries';
 
 /** A record that is about to be saved, and its stored state when it has one. */
 export interface CandidateChange {
   current: Candidate;
-  previous: Candidate | undefined;
+  previous: (Candidate & Pick<DuplicateOutcome, 'clusterId' | 'propertyId'>) | undefined;
 }
 
 export interface IncidentChanges {
@@ -22,13 +27,14 @@ export interface CandidateSet {
   candidatesById: ReadonlyMap<string, Candidate>;
   /** The stored records that are not being changed. */
   rowsById: ReadonlyMap<string, CandidateRow>;
-  /** Loads the candidates and decisions of `subjects`, and returns the ids in those decisions. */
+  /** Loads the records that match `subjects`, are linked to them, or are in one of `clusterIds`. */
   loadCandidates(
     subjects: Candidate[],
     possibleMatchLimit: CandidateSearch['possibleMatchLimit'],
-  ): Promise<string[]>;
+    clusterIds?: string[],
+  ): Promise<void>;
   /** The outcomes of `seedIds` and of the loaded records that they depend on. */
-  computeOutcomes(seedIds: string[]): Map<string, DuplicateOutcome>;
+  computeOutcomes(seedIds: Iterable<string>): Map<string, DuplicateOutcome>;
 }
 
 export function createCandidateSet(
@@ -37,7 +43,8 @@ export function createCandidateSet(
 ): CandidateSet {
   const candidatesById = new Map<string, Candidate>();
   const rowsById = new Map<string, CandidateRow>();
-  const decisionsByPair = new Map<string, StoredDecision>();
+  let storedSubjectIds: string[] = [];
+  let decisions: GroupDecision[] = [];
 
   function addRow(row: CandidateRow): void {
     // The row of a changed record is out of date.
@@ -55,22 +62,24 @@ export function createCandidateSet(
     candidatesById,
     rowsById,
 
-    async loadCandidates(subjects, possibleMatchLimit) {
-      const storedIds = subjects
-        .map(subject => subject.record.id)
-        .filter(id => rowsById.has(id) || changesById.get(id)?.previous);
-      const decisions = await listDecisions(transaction, storedIds);
-      for (const decision of decisions) decisionsByPair.set(decision.pairKey, decision);
-      const decidedIds = decisions.flatMap(pair => [
-        pair.primaryAssessmentId,
-        pair.otherAssessmentId,
-      ]);
-      const additionalIds = decidedIds.concat(
-        subjects.flatMap(({ record }) => record.duplicateOfId ?? []),
+    async loadCandidates(subjects, possibleMatchLimit, clusterIds = []) {
+      const records = subjects.map(subject => subject.record);
+      const ids = records.map(record => record.id);
+      storedSubjectIds = storedSubjectIds.concat(
+        ids.filter(id => rowsById.has(id) || changesById.get(id)?.previous),
       );
-      const search = { incidentId, subjects, possibleMatchLimit, additionalIds };
+      decisions = (await listDecisions(transaction, storedSubjectIds)).filter(
+        decision => !decision.undone,
+      );
+      const originalIds = records.flatMap(record => record.supersedesId ?? []);
+      const additionalIds = originalIds.concat(
+        decisions.flatMap(decision => decision.visits.map(visit => visit.id)),
+        records.flatMap(record => record.duplicateOfId ?? []),
+        records.flatMap(record => record.confirmedSameId ?? []),
+      );
+      const linkedIds = ids.concat(originalIds, clusterIds);
+      const search = { incidentId, subjects, possibleMatchLimit, additionalIds, linkedIds };
       (await findCandidates(transaction, search)).forEach(addRow);
-      return decidedIds;
     },
 
     computeOutcomes: seedIds =>
@@ -78,10 +87,8 @@ export function createCandidateSet(
         [...candidatesById.values()].sort(
           (left, right) => left.record.arrivalOrder - right.record.arrivalOrder,
         ),
-        [...decisionsByPair.values()].sort((left, right) =>
-          left.resolvedAt.localeCompare(right.resolvedAt),
-        ),
-        new Set(seedIds),
+        decisions,
+        seedIds,
       ),
   };
 }

@@ -1,6 +1,9 @@
+// Regroups only the part of an incident that a change can affect, with the result that grouping the
+// whole incident would give. A record's stored cluster is loaded at once, so a long chain of
+// matches costs a few queries instead of one for each link.
 import {
   createMatchFinder,
-  getIneligibleStatus,
+  isPropertyVisit,
   LIMITS,
   matchProfiles,
   type DuplicateOutcome,
@@ -8,8 +11,7 @@ import {
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../database/pool';
 import { createFieldError } from '../http/httpError';
-import type { Candidate, DuplicateFlags } from './candidate';
-import { FLAG_NAMES, type CandidateRow } from './candidateQueries';
+import { hasOutcome, type Candidate, type CandidateRow } from './candidate';
 import {
   createCandidateSet,
   type CandidateChange,
@@ -17,32 +19,28 @@ import {
   type IncidentChanges,
 } from './candidateSet';
 
-/** A flag names one match, so a lookup need not return every unit of a tower. */
+/** A flag names one match, so a lookup need not return every unit of a multi-unit building. */
 const POSSIBLE_MATCHES_PER_LOOKUP = 8;
 /** Records at one position all match each other, so a pass is quadratic in this number. */
 export const AFFECTED_ROWS_PER_PASS = 100;
 
 export interface DuplicateCheck {
-  /** The flags of every changed record. */
-  changedFlags: Map<string, DuplicateFlags>;
-  /** The new flags of the other records whose flags the changes affect. */
-  affectedFlags: Map<string, DuplicateFlags>;
-}
-
-function toFlags({ countStatus, countedAsId, ...match }: DuplicateOutcome): DuplicateFlags {
-  return Object.assign(match, {
-    duplicateGroupId: countedAsId,
-    isCounted: countStatus === 'counted',
-    isLikelyDuplicate: countStatus === 'likely_duplicate',
-  });
+  /** The outcome of every changed record. */
+  changedOutcomes: Map<string, DuplicateOutcome>;
+  /** The new outcomes of the other records that the changes affect. */
+  affectedOutcomes: Map<string, DuplicateOutcome>;
+  /** The former and present ids of the merged properties that hold one of those records. */
+  mergedPropertyIds: Set<string>;
+  /** For the present id of a merged property, the ids of the properties that its records were in. */
+  formerIdsByPropertyId: Map<string, Set<string>>;
 }
 
 function isEligible({ record }: Candidate): boolean {
-  return getIneligibleStatus(record) === null;
+  return isPropertyVisit(record);
 }
 
 function getMatchInputs(candidate: Candidate): object {
-  const { status, submittedAtMs, approvedAtMs, ...fields } = candidate.record;
+  const { status, exclusionReason, designation, ...fields } = candidate.record;
   return { ...fields, isEligible: isEligible(candidate) };
 }
 
@@ -90,74 +88,137 @@ function assertWithinMatchLimit(
   }
 }
 
-/** The stored records whose flags may change with `editedStates`, oldest first. */
+/** The stored records that may be flagged against one of `editedStates`, oldest first. */
 async function findAffectedRows(
   changes: IncidentChanges,
   editedStates: Candidate[],
 ): Promise<CandidateRow[]> {
   if (editedStates.length === 0) return [];
   const { candidatesById, rowsById, loadCandidates } = createCandidateSet(changes);
-  const decidedIds = await loadCandidates(editedStates, null);
+  await loadCandidates(editedStates, null);
   const findEditedMatches = createMatchFinder(editedStates);
   const isAffected = ({ id, arrivalOrder }: CandidateRow): boolean =>
-    decidedIds.includes(id) ||
     findEditedMatches(candidatesById.get(id)!).some(
-      ({ level, record }) => level === 'likely' || record.arrivalOrder < arrivalOrder,
+      ({ record }) => record.arrivalOrder < arrivalOrder,
     );
   return [...rowsById.values()]
     .filter(isAffected)
     .sort((left, right) => left.arrivalOrder - right.arrivalOrder);
 }
 
+/**
+ * The outcomes of `seedIds` and of their former and present clusters. They are final once the
+ * candidates of every record that they depend on are loaded.
+ */
+async function resolveOutcomes(
+  changes: IncidentChanges,
+  candidates: CandidateSet,
+  seed: { ids: string[]; clusterIds: string[]; possibleMatchLimit: number },
+): Promise<Map<string, DuplicateOutcome>> {
+  const { candidatesById, rowsById } = candidates;
+  const [searchedIds, loadedClusterIds] = [new Set<string>(), new Set<string | null>()];
+  const outcomes = new Map<string, DuplicateOutcome>();
+  let { ids: pendingIds, clusterIds } = seed;
+  while (pendingIds.length + clusterIds.length > 0) {
+    clusterIds = clusterIds
+      .concat(pendingIds.flatMap(id => rowsById.get(id)?.clusterId ?? []))
+      .filter(id => !loadedClusterIds.has(id) && loadedClusterIds.add(id));
+    for (const id of pendingIds) searchedIds.add(id);
+    const subjects = pendingIds.map(id => candidatesById.get(id)!);
+    await candidates.loadCandidates(subjects, seed.possibleMatchLimit, clusterIds.splice(0));
+    assertWithinMatchLimit(changes, subjects, candidates);
+    // Whether a correction or its original takes part in matching depends on the other, so loading
+    // one can change an outcome in any cluster.
+    const hasCorrection = [...candidatesById.values()].some(({ record }) => record.supersedesId);
+    for (const [id, outcome] of candidates.computeOutcomes(
+      hasCorrection ? searchedIds : pendingIds,
+    ))
+      outcomes.set(id, outcome);
+    const dependentIds = [...rowsById.values()]
+      .filter(row => loadedClusterIds.has(row.clusterId) || row.supersedesId || row.supersededById)
+      .map(row => row.id);
+    pendingIds = [...new Set([...outcomes.keys(), ...dependentIds])].filter(
+      id => !searchedIds.has(id),
+    );
+  }
+  return outcomes;
+}
+
 async function checkIncident(changes: IncidentChanges, check: DuplicateCheck): Promise<void> {
-  const editedStates = listEditedStates([...changes.changesById.values()]).filter(
-    ({ record }) => record.incidentId === changes.incidentId,
-  );
+  const isInIncident = ({ record }: Candidate): boolean => record.incidentId === changes.incidentId;
+  const allChanges = [...changes.changesById.values()];
+  const editedStates = listEditedStates(allChanges).filter(isInIncident);
   // A lookup also finds the outdated rows of edited records.
   const possibleMatchLimit = POSSIBLE_MATCHES_PER_LOOKUP + editedStates.length;
   const checkedIds = new Set<string>();
 
-  async function checkCandidates(candidates: CandidateSet): Promise<void> {
-    // An outcome is final once the candidates of every record that it depends on are loaded.
-    const searchedIds = new Set<string>();
-    const outcomes = new Map<string, DuplicateOutcome>();
-    let pendingIds = [...candidates.candidatesById.keys()].filter(id => !checkedIds.has(id));
-    while (pendingIds.length > 0) {
-      for (const id of pendingIds) searchedIds.add(id);
-      const subjects = pendingIds.map(id => candidates.candidatesById.get(id)!);
-      await candidates.loadCandidates(subjects, possibleMatchLimit);
-      assertWithinMatchLimit(changes, subjects, candidates);
-      const reachedOutcomes = candidates.computeOutcomes(pendingIds);
-      for (const [id, outcome] of reachedOutcomes) outcomes.set(id, outcome);
-      pendingIds = [...reachedOutcomes.keys()].filter(id => !searchedIds.has(id));
-    }
-
-    for (const [id, outcome] of outcomes) {
+  /** Returns the corrections and originals among the records that it has checked. */
+  async function checkRecords(
+    candidates: CandidateSet,
+    ids: string[],
+    clusterIds: string[] = [],
+  ): Promise<Candidate[]> {
+    const seed = { ids, clusterIds, possibleMatchLimit };
+    const correctedIds = new Set<string>();
+    for (const [id, outcome] of await resolveOutcomes(changes, candidates, seed)) {
       checkedIds.add(id);
-      const flags = toFlags(outcome);
+      const { supersedesId } = candidates.candidatesById.get(id)!.record;
+      if (supersedesId) correctedIds.add(id).add(supersedesId);
       const row = candidates.rowsById.get(id);
-      if (!row) check.changedFlags.set(id, flags);
-      else if (FLAG_NAMES.some(name => row[name] !== flags[name]))
-        check.affectedFlags.set(id, flags);
+      const formerId = (row ?? changes.changesById.get(id)?.previous)?.propertyId;
+      if (outcome.isMerged && formerId) {
+        const formerIds = check.formerIdsByPropertyId.get(outcome.propertyId!) ?? new Set();
+        check.formerIdsByPropertyId.set(outcome.propertyId!, formerIds.add(formerId));
+      }
+      if (row && hasOutcome(row, outcome)) continue;
+      (row ? check.affectedOutcomes : check.changedOutcomes).set(id, outcome);
+      if (row?.isMerged) check.mergedPropertyIds.add(row.propertyId!);
+      if (outcome.isMerged) check.mergedPropertyIds.add(outcome.propertyId!);
     }
+    return [...correctedIds].flatMap(id => candidates.candidatesById.get(id) ?? []);
   }
 
-  const affectedRows = await findAffectedRows(changes, editedStates);
-  do {
-    const rows = affectedRows.splice(0, AFFECTED_ROWS_PER_PASS);
-    await checkCandidates(createCandidateSet(changes, rows));
-  } while (affectedRows.length > 0);
+  const formerClusterIds: string[] = [];
+  for (const { previous } of allChanges) {
+    if (!previous?.clusterId || !isInIncident(previous)) continue;
+    formerClusterIds.push(previous.clusterId);
+    check.mergedPropertyIds.add(previous.propertyId!);
+  }
+  const candidates = createCandidateSet(changes);
+  const changedIds = [...candidates.candidatesById.keys()];
+  // A change to one record of a visit can make another start or stop matching, as an edit does.
+  const correctedStates = await checkRecords(candidates, changedIds, formerClusterIds);
+  const affectedRows = await findAffectedRows(changes, [...editedStates, ...correctedStates]);
+  // Every pass holds the changed records, and so needs their originals and corrections too.
+  const correctedIds = correctedStates
+    .map(({ record }) => record.id)
+    .filter(id => changes.changesById.has(id));
+  while (affectedRows.length > 0) {
+    const rows = affectedRows
+      .splice(0, AFFECTED_ROWS_PER_PASS)
+      .filter(row => !checkedIds.has(row.id));
+    if (rows.length > 0)
+      await checkRecords(createCandidateSet(changes, rows), [
+        ...rows.map(row => row.id),
+        ...correctedIds,
+      ]);
+  }
 }
 
 /**
- * Computes the duplicate flags and applies the counting rule for records that are about to be
- * saved. `transaction` must hold the organization's change counter, which serializes the check.
+ * Groups and flags records that are about to be saved. `transaction` must hold the organization's
+ * change counter, which serializes the check.
  */
 export async function checkDuplicates(
   transaction: Queryable,
   changes: CandidateChange[],
 ): Promise<DuplicateCheck> {
-  const check: DuplicateCheck = { changedFlags: new Map(), affectedFlags: new Map() };
+  const check: DuplicateCheck = {
+    changedOutcomes: new Map(),
+    affectedOutcomes: new Map(),
+    mergedPropertyIds: new Set(),
+    formerIdsByPropertyId: new Map(),
+  };
   const changesById = new Map(changes.map(change => [change.current.record.id, change]));
   const incidentIds = new Set<string>();
   for (const { current, previous = current } of changes) {

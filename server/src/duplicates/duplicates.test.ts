@@ -16,10 +16,10 @@ import {
   sendWrite,
   sendWrites,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import { pullAllChanges } from '../../../test/support/pullChanges';
-import { startTestServer, type TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import { pullAllChanges } from '../../../test/support/api/pullChanges';
+import { startTestServer, type TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { AFFECTED_ROWS_PER_PASS } from './checkDuplicates';
 
 const HOUSE = { street: '12 Main St', lat: 44.1, lng: -72.6 };
@@ -71,33 +71,36 @@ it('flags one of two uploads that run their checks at once on two instances', as
 });
 
 it('counts the last submitted record, then the approved one, then the chosen primary', async () => {
-  const first = await submitAssessment(organization, HOUSE);
-  const second = await submitAssessment(organization, HOUSE);
-  expect(await listCountedIds()).toEqual(new Set([second.id]));
+  const firstAssessment = await submitAssessment(organization, HOUSE);
+  const secondAssessment = await submitAssessment(organization, HOUSE);
+  expect(await listCountedIds()).toEqual(new Set([secondAssessment.id]));
 
-  await sendReview(organization.reviewer, first, 'approve');
-  expect(await listCountedIds()).toEqual(new Set([first.id]));
+  await sendReview(organization.reviewer, firstAssessment, 'approve');
+  expect(await listCountedIds()).toEqual(new Set([firstAssessment.id]));
 
-  await resolvePair(second, first, 'duplicate');
-  expect(await listCountedIds()).toEqual(new Set([second.id]));
+  await resolvePair(secondAssessment, firstAssessment, 'duplicate');
+  expect(await listCountedIds()).toEqual(new Set([secondAssessment.id]));
 
-  await resolvePair(first, second, 'unresolved');
-  expect(await listCountedIds()).toEqual(new Set([first.id]));
+  await resolvePair(firstAssessment, secondAssessment, 'unresolved');
+  expect(await listCountedIds()).toEqual(new Set([firstAssessment.id]));
 });
 
 it('clears the flag when the earlier record is withdrawn, and sets it again at resubmission', async () => {
-  const first = await submitAssessment(organization, HOUSE);
+  const firstAssessment = await submitAssessment(organization, HOUSE);
   const neighbor = await submitAssessment(organization, {
     street: '14 Main St',
     ...offsetPosition(HOUSE, 14.9, 0),
   });
   expect(neighbor).toMatchObject({
-    duplicateOfId: first.id,
+    duplicateOfId: firstAssessment.id,
     duplicateReason: 'neighbor',
     isCounted: true,
   });
 
-  const draft = await sendWrite(organization.assessor, createRevision(first, { status: 'draft' }));
+  const draft = await sendWrite(
+    organization.assessor,
+    createRevision(firstAssessment, { status: 'draft' }),
+  );
   expect(await fetchAssessment(organization.reviewer, neighbor)).toMatchObject({
     duplicateOfId: null,
     duplicateLevel: null,
@@ -107,7 +110,7 @@ it('clears the flag when the earlier record is withdrawn, and sets it again at r
   expect(await fetchAssessment(organization.reviewer, neighbor)).toEqual(neighbor);
 });
 
-it('counts and flags every unit of a tower, and finds the second visit to one', async () => {
+it('counts and flags every unit of a building, and finds the second visit to one', async () => {
   const writes = Array.from({ length: 120 }, (_, index) =>
     createWrite(organization, { ...HOUSE, unit: `Apt ${index + 1}` }),
   );
@@ -128,44 +131,44 @@ it('counts and flags every unit of a tower, and finds the second visit to one', 
 
 it("lists pairs by view, and a neighbor only among its record's matches", async () => {
   const photo = createPhotoEntry();
-  const first = await submitAssessment(organization, { ...HOUSE, photos: [photo] });
+  const firstAssessment = await submitAssessment(organization, { ...HOUSE, photos: [photo] });
   const neighbor = await submitAssessment(organization, {
     street: '10 Main St',
     ...offsetPosition(HOUSE, -12, 0),
   });
-  const second = await submitAssessment(organization, {
+  const secondAssessment = await submitAssessment(organization, {
     street: '12 Main Street',
     ...offsetPosition(HOUSE, 30, 0),
   });
-  const distant = await submitAssessment(organization, {
+  const distantAssessment = await submitAssessment(organization, {
     photos: [{ ...createPhotoEntry(), sha256: photo.sha256 }],
   });
 
   const { pairs } = await organization.reviewer.client.listAssessmentMatches({
-    params: { id: first.id },
+    params: { id: firstAssessment.id },
   });
   expect(pairs).toMatchObject([
     {
-      earlier: { id: first.id },
-      later: second,
+      earlier: { id: firstAssessment.id },
+      later: secondAssessment,
       level: 'likely',
       distanceM: expect.closeTo(30, 1),
       resolution: 'unresolved',
     },
-    { later: distant, level: 'possible', reason: 'same_photo' },
+    { later: distantAssessment, level: 'possible', reason: 'same_photo' },
     { later: neighbor, level: 'possible', reason: 'neighbor' },
   ]);
   expect((await listPairs('likely')).pairs).toEqual([pairs[0]]);
   expect((await listPairs('possible')).pairs).toEqual([pairs[1]]);
 
-  await resolvePair(second, first, 'duplicate');
+  await resolvePair(secondAssessment, firstAssessment, 'duplicate');
 
   expect((await listPairs('likely')).pairs).toEqual([]);
   expect((await listPairs('resolved')).pairs).toMatchObject([
     {
-      earlier: { id: first.id },
+      earlier: { id: firstAssessment.id },
       resolution: 'duplicate',
-      primaryAssessmentId: second.id,
+      primaryAssessmentId: secondAssessment.id,
       resolvedByName: organization.reviewer.user.displayName,
     },
   ]);

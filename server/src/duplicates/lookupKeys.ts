@@ -1,5 +1,14 @@
-import { getAddressSortKey, getIneligibleStatus, getMatchKeys } from '@aftermark/domain';
-import { crc32 } from 'node:zlib';
+// A record's `match_keys` and the lookups that find it. Each key names the incident, and all but
+// the grid cell name the unit, so a lookup reads none of a building's other units.
+import {
+  getAddressSortKey,
+  getMatchKeys,
+  getSearchKeys,
+  isPropertyVisit,
+  moveUnitLetter,
+  SAME_POSITION_RADIUS_M,
+  SIMILAR_ADDRESS_RADIUS_M,
+} from '@aftermark/domain';
 import type { Candidate } from './candidate';
 
 /** The columns that are derived from a record's address and position. */
@@ -7,36 +16,63 @@ export interface LookupKeys {
   streetKey: string | null;
   unitKey: string;
   addressSortKey: string;
-  addressHash: number | null;
-  addressPointHash: number | null;
-  houseNumberHash: number | null;
-  cellHash: number | null;
-  unitHash: number | null;
+  /** `null` in a record that matches nothing. */
+  matchKeys: string[] | null;
+  linkedPointId: number | null;
 }
 
-/** A 32-bit hash of `key` within the incident. A collision only adds a candidate to reject. */
-export function hashIncidentKey({ record }: Candidate, key: string | number): number {
-  return crc32(`${record.incidentId}|${key}`) | 0;
+export const LOOKUP_KEY_NAMES = [
+  'streetKey',
+  'unitKey',
+  'addressSortKey',
+  'matchKeys',
+  'linkedPointId',
+] as const satisfies (keyof LookupKeys)[];
+
+/** Finds the records that have one of `keys`, except those that the other properties rule out. */
+export interface KeyLookup {
+  keys: string[];
+  radiusM?: number;
+  unitKey?: string;
+  /** The other lookups of the subject find all of its `likely` matches. */
+  isPossibleOnly?: boolean;
 }
 
-/** A hash of `key` within the incident and the unit, so that a lookup skips a tower's other units. */
-export function hashUnitKey(candidate: Candidate, key: string): number {
-  return hashIncidentKey(candidate, `${candidate.unitKey}|${key}`);
+type Key = string | number | null;
+
+function scopeKeys({ record }: Candidate, keys: Key[], unitKey?: string): string[] {
+  const scope = unitKey === undefined ? record.incidentId : `${unitKey}|${record.incidentId}`;
+  return keys.filter(key => key !== null).map(key => `${key}|${scope}`);
 }
 
 export function getLookupKeys(candidate: Candidate): LookupKeys {
-  const { streetKey, unitKey, cellKey, numberKey } = getMatchKeys(candidate);
-  const isEligible = getIneligibleStatus(candidate.record) === null;
-  const hashKey = (key: string | null): number | null =>
-    isEligible && key !== null ? hashUnitKey(candidate, key) : null;
+  const { streetKey, unitKey, cellKey, numberKey, municipalNumberKey } = getMatchKeys(candidate);
+  const { record, houseNumber } = candidate;
+  const siteKeys = houseNumber === null ? [cellKey] : [numberKey, municipalNumberKey];
+  const matchKeys = [
+    ...scopeKeys(candidate, [streetKey, record.addressPointId, ...siteKeys], unitKey),
+    ...scopeKeys(candidate, [cellKey]),
+  ];
   return {
     streetKey,
     unitKey,
     addressSortKey: getAddressSortKey(candidate),
-    addressHash: hashKey(streetKey),
-    addressPointHash: hashKey(candidate.record.addressPointId),
-    houseNumberHash: hashKey(numberKey),
-    cellHash: isEligible && cellKey !== null ? hashIncidentKey(candidate, cellKey) : null,
-    unitHash: hashKey(''),
+    matchKeys: isPropertyVisit(record) ? matchKeys : null,
+    linkedPointId: record.linkedPointId ?? null,
   };
+}
+
+export function listKeyLookups(subject: Candidate): KeyLookup[] {
+  const { streetKeys, addressPointIds, numberKeys, cellKeys } = getSearchKeys(subject);
+  const { unitKey, houseNumber } = subject;
+  const moved = moveUnitLetter(subject);
+  const scopeToUnit = (keys: Key[]): string[] =>
+    scopeKeys(subject, keys, unitKey).concat(moved ? scopeKeys(subject, keys, moved.unitKey) : []);
+  const nearby = { keys: scopeKeys(subject, cellKeys), radiusM: SAME_POSITION_RADIUS_M };
+  return [
+    { keys: scopeToUnit([...streetKeys, ...addressPointIds]) },
+    { keys: scopeToUnit([...numberKeys, ...cellKeys]), radiusM: SIMILAR_ADDRESS_RADIUS_M },
+    ...(houseNumber === null ? [{ ...nearby, unitKey }] : []),
+    { ...nearby, isPossibleOnly: true },
+  ];
 }

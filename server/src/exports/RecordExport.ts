@@ -1,26 +1,37 @@
-import type {
-  AssessmentFilters,
-  Disclosure,
-  ExportColumn,
-  Incident,
-  Session,
+import {
+  listExportColumns,
+  listPropertyExportColumns,
+  type AssessmentFilters,
+  type Disclosure,
+  type FilterNames,
+  type Incident,
+  type PropertyExportColumn,
+  type Session,
 } from '@aftermark/domain';
-import type { MediaStore } from '../photos/mediaStore';
-import type { ExportRow } from './recordQueries';
-import type { RowSpool } from './rowSpool';
+import type { RelationName } from '../assessments/assessmentFilterSql';
 
+/** Plain data, because it is copied to the render process. */
 export interface ExportContext {
   session: Session;
   incident: Incident;
   disclosure: Disclosure;
   exportedAt: string;
   timeZone: string;
-  mediaStore: MediaStore;
+  mediaDirectory: string;
 }
 
-/** The input of each format's renderer. */
+/** What each format's renderer gets beside the rows. */
 export interface RecordExport extends ExportContext {
+  relationName: RelationName;
   filters: AssessmentFilters;
-  columns: ExportColumn[];
-  records: RowSpool<ExportRow>;
+  filterNames: FilterNames;
+}
+
+export function listRecordColumns({
+  relationName,
+  disclosure,
+}: Pick<RecordExport, 'relationName' | 'disclosure'>): PropertyExportColumn[] {
+  return relationName === 'properties'
+    ? listPropertyExportColumns(disclosure)
+    : listExportColumns(disclosure);
 }

@@ -6,11 +6,15 @@ import { get, type IncomingMessage } from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { expect, test, vi } from 'vitest';
-import { createWrite, sendWrites, submitAssessment } from '../../../test/support/assessmentWrites';
-import { downloadExport, listLogEntries, readCsv } from '../../../test/support/exportFiles';
-import { submitWithPhotos } from '../../../test/support/testPhotos';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+import {
+  createWrite,
+  sendWrites,
+  submitAssessment,
+} from '../../../test/support/api/assessmentWrites';
+import { downloadExport, listLogEntries, readCsv } from '../../../test/support/api/exportFiles';
+import { submitWithPhotos } from '../../../test/support/api/testPhotos';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 /** About 20 MB of incompressible text, which exceeds the socket buffers. */
 const RECORD_COUNT = 1_000;
@@ -97,7 +101,7 @@ test('a database connection that is lost during the query gives an error, not a 
   await vi.waitUntil(async () => {
     const { rowCount } = await server.pool.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'COPY%'`,
+       WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'SELECT json_build_array%'`,
     );
     return rowCount;
   }, WAIT_OPTIONS);

@@ -3,10 +3,12 @@ import type { Response } from 'express';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
+import { createPacer } from '../dataFiles/createPacer';
 import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { insertExportLogEntry, setExportOutcome, type NewExportLogEntry } from './exportLogQueries';
-import { createRowSpool, type RowSpool, type SpoolQuery } from './rowSpool';
+import { createFileRenderer, type FileRenderer } from './renderProcess';
+import { createSpool, type Spool, type SpoolQuery } from './rowSpool';
 
 /** Downloads may use this fraction of the pool; the rest stays available to sync. */
 const POOL_FRACTION = 1 / 8;
@@ -20,7 +22,17 @@ export interface Download extends Omit<NewExportLogEntry, 'userId'> {
   content: FileContent;
 }
 
-type SpoolRows = <Row>(query: SpoolQuery) => Promise<RowSpool<Row>>;
+/** A text format is encoded about as fast as the query runs, so its spool holds the encoded rows. */
+export interface TextFileEncoder<Row> {
+  encodeRows(rows: Row[]): string;
+  composeFile(spool: Spool): FileContent;
+}
+
+/** The spool is closed when its download ends. */
+export type SpoolFactory = <Row>(
+  query: SpoolQuery,
+  encodeRows?: (rows: Row[]) => string,
+) => Promise<Spool>;
 
 /**
  * Logs and streams a file. A failure in `prepareDownload` gives an error response; a later one
@@ -28,12 +40,13 @@ type SpoolRows = <Row>(query: SpoolQuery) => Promise<RowSpool<Row>>;
  */
 export type DownloadSender = (
   request: { session: Session; response: Response },
-  prepareDownload: (spoolRows: SpoolRows) => Promise<Download>,
+  prepareDownload: (spoolRows: SpoolFactory, renderFile: FileRenderer) => Promise<Download>,
 ) => Promise<void>;
 
 export function createDownloadSender({ pool, settings, logger }: ServerContext): DownloadSender {
   const limitQueries = pLimit(Math.ceil(settings.databasePoolSize * POOL_FRACTION));
-  const openDownloads = new Set<{ userId: string; spools: RowSpool<unknown>[] }>();
+  const renderFile = createFileRenderer();
+  const openDownloads = new Set<{ userId: string; spools: Spool[] }>();
 
   async function streamDownload(
     response: Response,
@@ -63,16 +76,17 @@ export function createDownloadSender({ pool, settings, logger }: ServerContext):
       );
     }
 
-    const openDownload = { userId: user.id, spools: new Array<RowSpool<unknown>>() };
-    async function spoolRows<Row>(query: SpoolQuery): Promise<RowSpool<Row>> {
-      const spool = await limitQueries(() => createRowSpool<Row>(pool, query));
+    const openDownload = { userId: user.id, spools: new Array<Spool>() };
+    const spoolRows: SpoolFactory = async (query, encodeRows) => {
+      const yieldToRequests = createPacer(pool, () => limitQueries.activeCount);
+      const spool = await limitQueries(() => createSpool(pool, query, yieldToRequests, encodeRows));
       openDownload.spools.push(spool);
       return spool;
-    }
+    };
 
     openDownloads.add(openDownload);
     try {
-      await streamDownload(response, user.id, await prepareDownload(spoolRows));
+      await streamDownload(response, user.id, await prepareDownload(spoolRows, renderFile));
     } finally {
       openDownloads.delete(openDownload);
       await Promise.all(openDownload.spools.map(spool => spool.close()));

@@ -1,23 +1,23 @@
-import { EXPORT_FORMATS, type ExportFormat } from '@aftermark/domain';
+import { EXPORT_FORMATS } from '@aftermark/domain';
 import { describe, expect, test } from 'vitest';
 import {
   createRevision,
   createWrite,
   sendWrite,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import { createCompleteOverrides } from '../../../test/support/completeFields';
+} from '../../../test/support/api/assessmentWrites';
 import {
   downloadExport,
   listLogEntries,
-  readArchive,
   readCsv,
   readFeatures,
+  readFileText,
   readPdfText,
   readSheetRecords,
-} from '../../../test/support/exportFiles';
-import { submitWithPhotos } from '../../../test/support/testPhotos';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/exportFiles';
+import { submitWithPhotos } from '../../../test/support/api/testPhotos';
+import { createCompleteOverrides } from '../../../test/support/data/completeFields';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const PERSONAL_TEXT = /Rosa Peña|555-0142|rosa@|HO-004417|Granite|nsured/;
 const SPECIAL_NEEDS_TEXT = /Oxygen|Spanish|Special needs|specialNeeds/;
@@ -39,14 +39,6 @@ await sendWrite(
   assessor,
   createRevision(await submitAssessment(organization), { status: 'draft' }),
 );
-
-async function readFileText(format: ExportFormat, bytes: Uint8Array): Promise<string> {
-  if (format === 'pdf') return readPdfText(bytes);
-  if (format === 'xlsx') return JSON.stringify(await readSheetRecords(bytes));
-  return (
-    format === 'zip' ? [...(await readArchive(bytes)).values()] : Buffer.from(bytes)
-  ).toString();
-}
 
 async function listStreets(filters: object, member = reviewer): Promise<unknown[]> {
   const bytes = await downloadExport(organization, { format: 'csv', ...filters }, member);

@@ -1,6 +1,6 @@
 import type { Photo } from '@aftermark/domain';
 import { readFile } from 'node:fs/promises';
-import type { MediaStore } from '../photos/mediaStore';
+import { createMediaStore } from '../photos/mediaStore';
 
 type StoredPhoto = Pick<Photo, 'remoteKey'>;
 
@@ -9,11 +9,12 @@ type StoredPhoto = Pick<Photo, 'remoteKey'>;
  * errors fail the download.
  */
 export async function readPhotoFile(
-  mediaStore: MediaStore,
+  mediaDirectory: string,
   { remoteKey }: StoredPhoto,
 ): Promise<Buffer | null> {
   if (remoteKey === null) return null;
-  return readFile(mediaStore.getPhotoPath(remoteKey)).catch((error: NodeJS.ErrnoException) => {
+  const filePath = createMediaStore(mediaDirectory).getPhotoPath(remoteKey);
+  return readFile(filePath).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'ENOENT') return null;
     throw error;
   });

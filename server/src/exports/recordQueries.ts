@@ -1,91 +1,140 @@
-import type { AssessmentFilters, ExportRecord, Photo, User } from '@aftermark/domain';
-import { buildFilterCondition } from '../assessments/assessmentFilterSql';
-import { toColumnName } from '../database/columnNames';
+import {
+  listPropertyContacts,
+  listRecordPhotos,
+  type Assessment,
+  type ExportSize,
+  type PropertyExportRecord,
+  type RecordPhoto,
+  type User,
+} from '@aftermark/domain';
+import {
+  addParameter,
+  buildFilterCondition,
+  RECORD_PHOTOS,
+  RELATIONS,
+  selectRelation,
+  type Filters,
+  type RelationName,
+} from '../assessments/assessmentFilterSql';
+import { readAssessment } from '../assessments/assessmentQueries';
+import { formatTimestamp, toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
-import { toIsoTimestamp } from '../database/toIsoTimestamp';
-import type { SpoolField, SpoolQuery } from './rowSpool';
+import { listMunicipalities } from '../municipalities/municipalityQueries';
+import { ATTACHMENT_COLUMNS, PHOTO_ORDER, PROPERTY_SCOPE } from '../photos/photoSql';
+import { readGroupState } from '../properties/groupQueries';
+import type { SheetRecord } from './formats/propertySheet';
+import type { RowSpool, SpoolQuery } from './rowSpool';
 
 /** A spooled row has only the fields that its query names. */
-export interface ExportRow extends ExportRecord {
-  photos: Pick<Photo, 'id' | 'remoteKey' | 'caption' | 'takenAt' | 'sha256' | 'lat' | 'lng'>[];
+export interface ExportRow
+  extends
+    PropertyExportRecord,
+    Pick<Assessment, 'visitedAt' | 'createdAt' | 'source' | 'supersedesId'> {
+  /** An own photo has no `addedById`, and `null` in the other properties of an attachment. */
+  photos: RecordPhoto[];
 }
 
-type ExportFilters = AssessmentFilters & { incidentId: string };
+export type ExportRows = RowSpool<ExportRow>;
 
-const NUMBER_FIELD = { parseText: Number };
-const BOOLEAN_FIELD = { parseText: (text: string): boolean => text === 't' };
-/** The elements are enum values, which PostgreSQL writes without quotes. */
-const ENUM_ARRAY_FIELD = {
-  parseText: (text: string): string[] => (text === '{}' ? [] : text.slice(1, -1).split(',')),
+/** The records that `reader` may read and that match `filters`. */
+export interface RecordSelection {
+  relationName: RelationName;
+  reader: User;
+  filters: Filters;
+  isHomesOnly: boolean;
+}
+
+/** The values of a row that are in no table that the query joins. */
+export interface RowConstants {
+  incidentName: string;
+  statesByMunicipalityId: Record<string, string | null>;
+}
+
+const IS_HOME = `assessments.structure_type = 'residential'
+  AND assessments.dwelling_type IS DISTINCT FROM 'outbuilding'`;
+
+/** As the leading columns of a wide row, the keys take half as long to sort. */
+const SORT_COLUMNS =
+  'municipalities.name AS municipality_name, address_sort_key AS address_key, arrival_order AS tie_breaker';
+const ROW_ORDER = 'ORDER BY municipality_name, address_key, tie_breaker';
+
+/** Every other field is in `RowConstants`, or is a column. */
+const FIELD_EXPRESSIONS: Partial<Record<keyof ExportRow, string>> = {
+  submittedAt: formatTimestamp('submitted_at'),
+  visitedAt: formatTimestamp('visited_at'),
+  createdAt: formatTimestamp('created_at'),
+  parcelId: `CASE WHEN linked_point_id IS NOT NULL THEN (
+    SELECT parcel_id FROM address_points
+    WHERE address_points.org_id = assessments.org_id AND address_points.id = linked_point_id) END`,
+  photoCount: `(SELECT count(*) FROM ${RECORD_PHOTOS})`,
+  photos: `ARRAY(SELECT to_jsonb(photo) - CASE WHEN "addedById" IS NULL THEN 'addedById' ELSE '' END FROM (
+    SELECT ${ATTACHMENT_COLUMNS} FROM ${RECORD_PHOTOS}
+    ORDER BY ${PROPERTY_SCOPE.visitOrder} ${PHOTO_ORDER}) AS photo)`,
 };
 
-/** Every other field is a text column of `assessments`. */
-const FIELD_OVERRIDES: Partial<Record<keyof ExportRow, Partial<SpoolField>>> = {
-  lat: NUMBER_FIELD,
-  lng: NUMBER_FIELD,
-  locationAccuracyM: NUMBER_FIELD,
-  dwellingUnitCount: NUMBER_FIELD,
-  damagePercent: NUMBER_FIELD,
-  waterDepthInches: NUMBER_FIELD,
-  estimatedLoss: NUMBER_FIELD,
-  structureValue: NUMBER_FIELD,
-  contentsValue: NUMBER_FIELD,
-  primaryResidence: BOOLEAN_FIELD,
-  ownerOccupied: BOOLEAN_FIELD,
-  specialNeeds: BOOLEAN_FIELD,
-  isCounted: BOOLEAN_FIELD,
-  utilities: ENUM_ARRAY_FIELD,
-  environmentalIssues: ENUM_ARRAY_FIELD,
-  specialNeedsCategories: ENUM_ARRAY_FIELD,
-  submittedAt: { parseText: toIsoTimestamp },
-  municipalityName: { expression: 'municipalities.name' },
-  assessorName: { expression: 'users.display_name' },
-  photoCount: {
-    ...NUMBER_FIELD,
-    expression: '(SELECT count(*) FROM photos WHERE assessment_id = assessments.id)',
-  },
-  photos: {
-    parseText: text => JSON.parse(text),
-    expression: `to_json(ARRAY(
-      SELECT json_build_object('id', id, 'remoteKey', remote_key, 'caption', caption,
-        'takenAt', to_char(taken_at, 'YYYY-MM-DD"T"HH24:MI:SS"Z"'), 'sha256', sha256, 'lat', lat, 'lng', lng)
-      FROM photos WHERE assessment_id = assessments.id ORDER BY list_index))`,
-  },
-};
+function buildCondition(
+  { relationName, reader, filters, isHomesOnly }: RecordSelection,
+  values: unknown[],
+): string {
+  return `${buildFilterCondition(relationName, reader, filters, values)} AND ${isHomesOnly ? IS_HOME : 'true'}`;
+}
 
-/** Selects the records that `reader` may read, by municipality, street and house number. */
+/** Orders by municipality, street and house number. */
 export function buildRecordQuery(
-  reader: User,
-  filters: ExportFilters,
-  fieldNames: (keyof ExportRow)[],
+  selection: RecordSelection,
+  { incidentName, statesByMunicipalityId }: RowConstants,
+  fields: readonly (keyof ExportRow)[],
 ): SpoolQuery {
   const values: unknown[] = [];
+  function getExpression(field: keyof ExportRow): string {
+    if (field === 'incidentName') return `${addParameter(values, incidentName)}::text`;
+    if (field === 'state')
+      return `${addParameter(values, statesByMunicipalityId)}::jsonb ->> municipality_id::text`;
+    return FIELD_EXPRESSIONS[field] ?? toColumnName(field);
+  }
   return {
-    fields: fieldNames.map(name => ({
-      name,
-      expression: `assessments.${toColumnName(name)}`,
-      parseText: String,
-      ...FIELD_OVERRIDES[name],
-    })),
-    source: `FROM assessments
+    expressions: Object.fromEntries(fields.map(field => [field, getExpression(field)])),
+    // The subquery sorts first, so that the expressions are evaluated while earlier rows are encoded.
+    source: `FROM (
+      SELECT ${SORT_COLUMNS}, assessments.*, users.display_name AS assessor_name, municipalities.county
+      FROM ${RELATIONS[selection.relationName]}
       LEFT JOIN users ON users.id = assessments.assessor_id
       LEFT JOIN municipalities ON municipalities.id = assessments.municipality_id
-      WHERE ${buildFilterCondition(reader, filters, values)}
-      ORDER BY municipalities.name, address_sort_key, arrival_order`,
+      WHERE ${buildCondition(selection, values)} ${ROW_ORDER}
+    ) AS assessments ${ROW_ORDER}`,
     values,
   };
 }
 
-export async function countPhotos(
+export async function getExportSize(
   database: Queryable,
-  reader: User,
-  filters: ExportFilters,
-): Promise<number> {
+  selection: RecordSelection,
+): Promise<ExportSize> {
   const values: unknown[] = [];
-  const { rows } = await database.query<{ count: number }>(
-    `SELECT count(*) FROM assessments JOIN photos ON photos.assessment_id = assessments.id
-     WHERE ${buildFilterCondition(reader, filters, values)}`,
+  const { rows } = await database.query<ExportSize>(
+    `SELECT count(*) AS "recordCount", coalesce(sum(${FIELD_EXPRESSIONS.photoCount}), 0) AS "photoCount"
+     FROM ${RELATIONS[selection.relationName]} WHERE ${buildCondition(selection, values)}`,
     values,
   );
-  return rows[0]!.count;
+  return rows[0]!;
+}
+
+/** The property of the visit `visitId`; the visit alone for an assessor, or when it has no property. */
+export async function readSheetRecord(
+  transaction: Queryable,
+  visitId: string,
+  reader: User,
+): Promise<SheetRecord> {
+  const visit = await readAssessment(transaction, visitId, reader);
+  const record =
+    visit.propertyId && selectRelation(reader, {}) === 'properties'
+      ? (await readGroupState(transaction, visitId, reader)).group
+      : { ...visit, photos: listRecordPhotos(visit), visits: [visit], contacts: [] };
+  const municipalities = await listMunicipalities(transaction, reader.orgId);
+  const fieldContactCount = listPropertyContacts({ ...record, otherContacts: [] }).length;
+  return {
+    ...record,
+    municipalityName: municipalities.find(({ id }) => id === record.municipalityId)?.name ?? null,
+    otherContacts: record.contacts.slice(fieldContactCount),
+  };
 }

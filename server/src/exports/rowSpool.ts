@@ -1,127 +1,135 @@
+/**
+ * Streams a query's rows into a temporary file. A download therefore reads one snapshot, and holds
+ * a database connection only while the query runs, however slowly its client reads.
+ */
 import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
+import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { StringDecoder } from 'node:string_decoder';
-import { escapeLiteral, type Pool } from 'pg';
-import { to as copyTo } from 'pg-copy-streams';
+import type { Pool } from 'pg';
+import Cursor from 'pg-cursor';
 
-const READ_SIZE_BYTES = 64 * 1024;
-/** Small, so that rows are collected in the young generation also while a slow renderer reads them. */
-const ROWS_PER_BATCH = 32;
-const NEWLINE_BYTE = 0x0a;
-
-// https://www.postgresql.org/docs/15/sql-copy.html, "Text Format".
-const COPY_NULL = '\\N';
-const COPY_ESCAPES: Record<string, string> = {
-  b: '\b',
-  f: '\f',
-  n: '\n',
-  r: '\r',
-  t: '\t',
-  v: '\v',
-};
-
-export interface SpoolField {
-  name: string;
-  expression: string;
-  /** Receives PostgreSQL's text form of a value that is not NULL. */
-  parseText(text: string): unknown;
-}
+const ROWS_PER_BATCH = 200;
+/** Encoded in under a millisecond, after which other requests may run. */
+const ROWS_PER_SLICE = 50;
 
 export interface SpoolQuery {
-  fields: SpoolField[];
+  /** The SQL expression of each property of a row. */
+  expressions: Record<string, string>;
   /** The statement from `FROM` on. */
   source: string;
   values: unknown[];
 }
 
-/** The result of one statement, and thus of one snapshot, in a temporary file. */
+/** Holds one chunk of text for each batch of rows. */
+export interface Spool {
+  rowCount: number;
+  chunkCount: number;
+  /** The names of the query's expressions. */
+  fieldNames: string[];
+  readChunk(index: number): Promise<Buffer>;
+  close(): Promise<void>;
+}
+
 export interface RowSpool<Row> {
   rowCount: number;
   /** Each call reads from the first row. */
   readBatches(): AsyncGenerator<Row[]>;
-  close(): Promise<void>;
 }
 
-function toLiteral(value: unknown): string {
-  return Array.isArray(value)
-    ? `ARRAY[${value.map(toLiteral).join()}]`
-    : escapeLiteral(String(value));
-}
-
-/** COPY accepts no parameters, so each placeholder becomes an escaped literal. */
-function buildCopyStatement({ fields, source, values }: SpoolQuery): string {
-  const select = `SELECT ${fields.map(field => field.expression).join()} ${source}`;
-  return `COPY (${select.replace(/\$(\d+)/g, (_, number) => toLiteral(values[number - 1]))}) TO STDOUT`;
-}
-
-function unescapeText(text: string): string {
-  if (!text.includes('\\')) return text;
-  return text.replace(/\\(.)/g, (_, character) => COPY_ESCAPES[character] ?? character);
-}
-
-/** Returns the number of rows. */
-async function copyToFile(pool: Pool, query: SpoolQuery, file: FileHandle): Promise<number> {
+/** Each row is a JSON array, which takes Node half as long to decode as separate columns. */
+async function* streamBatches(
+  pool: Pool,
+  { expressions, source, values }: SpoolQuery,
+): AsyncGenerator<[json: string][]> {
+  const text = `SELECT json_build_array(${Object.values(expressions).join()})::text ${source}`;
   const client = await pool.connect();
-  let rowCount = 0;
-  async function* readChunks(): AsyncGenerator<Buffer> {
-    for await (const chunk of client.query(copyTo(buildCopyStatement(query)))) {
-      for (let offset = 0; (offset = chunk.indexOf(NEWLINE_BYTE, offset) + 1) > 0;) rowCount++;
-      yield chunk;
-    }
-  }
+  let isCursorOpen = true;
   try {
-    await writeFile(file, readChunks());
-  } catch (error) {
-    // The connection may still be in COPY mode, so the pool must discard it.
-    client.release(true);
-    throw error;
+    const cursor = client.query(new Cursor<[string]>(text, values, { rowMode: 'array' }));
+    for (let batch = await cursor.read(ROWS_PER_BATCH); batch.length > 0;) {
+      // PostgreSQL produces the next batch while the caller encodes this one.
+      const nextBatch = cursor.read(ROWS_PER_BATCH);
+      nextBatch.catch(() => {});
+      yield batch;
+      batch = await nextBatch;
+    }
+    isCursorOpen = false;
+  } finally {
+    client.release(isCursorOpen);
   }
-  client.release();
-  return rowCount;
 }
 
-async function* readRowBatches<Row>(file: FileHandle, fields: SpoolField[]): AsyncGenerator<Row[]> {
-  const nullRow: Record<string, unknown> = Object.fromEntries(
-    fields.map(({ name }) => [name, null]),
-  );
-  function parseLine(line: string): Row {
-    const row = { ...nullRow };
-    line.split('\t').forEach((text, index) => {
-      const { name, parseText } = fields[index]!;
-      if (text !== COPY_NULL) row[name] = parseText(unescapeText(text));
+function createDecoder<Row>(names: string[]): (json: string) => Row[] {
+  // Copies of one object share a shape; an object that grows to this size becomes a hash table.
+  const nullRow = Object.fromEntries<unknown>(names.map(name => [name, null]));
+  return json =>
+    JSON.parse(json).map((values: unknown[]) => {
+      const row = { ...nullRow };
+      values.forEach((value, index) => {
+        if (value !== null) row[names[index]!] = value;
+      });
+      return row;
     });
-    return row as Row;
-  }
-
-  const buffer = Buffer.alloc(READ_SIZE_BYTES);
-  const decoder = new StringDecoder();
-  let partialLine = '';
-  for (let position = 0; ;) {
-    const { bytesRead } = await file.read({ buffer, position });
-    if (bytesRead === 0) return;
-    position += bytesRead;
-    const lines = (partialLine + decoder.write(buffer.subarray(0, bytesRead))).split('\n');
-    partialLine = lines.pop()!;
-    while (lines.length > 0) yield lines.splice(0, ROWS_PER_BATCH).map(parseLine);
-  }
 }
 
-/** Holds a database connection only while the query runs, however slowly the rows are read later. */
-export async function createRowSpool<Row>(pool: Pool, query: SpoolQuery): Promise<RowSpool<Row>> {
+/** Without `encodeRows`, the chunks are JSON for `toRowSpool`. */
+export async function createSpool<Row>(
+  pool: Pool,
+  query: SpoolQuery,
+  yieldToRequests: () => Promise<void>,
+  encodeRows?: (rows: Row[]) => string,
+): Promise<Spool> {
+  const fieldNames = Object.keys(query.expressions);
+  const decodeRows = createDecoder<Row>(fieldNames);
+  async function encodeBatch(batch: [json: string][]): Promise<string> {
+    if (!encodeRows) return `[${batch.join()}]`;
+    let text = '';
+    for (let index = 0; index < batch.length; index += ROWS_PER_SLICE) {
+      text += encodeRows(decodeRows(`[${batch.slice(index, index + ROWS_PER_SLICE).join()}]`));
+      await yieldToRequests();
+    }
+    return text;
+  }
+
   const filePath = path.join(tmpdir(), `aftermark-export-${randomUUID()}`);
   const file = await open(filePath, 'wx+', 0o600);
+  const chunkOffsets = [0];
+  let rowCount = 0;
   try {
     // Without a name, the file disappears with its descriptor, also when the process is killed.
     await unlink(filePath);
-    return {
-      rowCount: await copyToFile(pool, query, file),
-      readBatches: () => readRowBatches<Row>(file, query.fields),
-      close: () => file.close(),
-    };
+    for await (const batch of streamBatches(pool, query)) {
+      const chunk = Buffer.from(await encodeBatch(batch));
+      await file.writeFile(chunk);
+      chunkOffsets.push(chunkOffsets.at(-1)! + chunk.length);
+      rowCount += batch.length;
+      await yieldToRequests();
+    }
   } catch (error) {
     await file.close();
     throw error;
   }
+
+  async function readChunk(index: number): Promise<Buffer> {
+    const position = chunkOffsets[index]!;
+    const buffer = Buffer.alloc(chunkOffsets[index + 1]! - position);
+    return (await file.read({ buffer, position })).buffer;
+  }
+  const chunkCount = chunkOffsets.length - 1;
+  return { rowCount, chunkCount, fieldNames, readChunk, close: () => file.close() };
+}
+
+export async function* readChunks(spool: Omit<Spool, 'close'>): AsyncGenerator<Buffer> {
+  for (let index = 0; index < spool.chunkCount; index++) yield await spool.readChunk(index);
+}
+
+export function toRowSpool<Row>(spool: Omit<Spool, 'close'>): RowSpool<Row> {
+  const decodeRows = createDecoder<Row>(spool.fieldNames);
+  return {
+    rowCount: spool.rowCount,
+    async *readBatches() {
+      for await (const chunk of readChunks(spool)) yield decodeRows(chunk.toString());
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@aftermark/domain';
 import excel from 'exceljs';
 import { expect, test } from 'vitest';
-import { submitAssessment } from '../../../test/support/assessmentWrites';
+import { submitAssessment } from '../../../test/support/api/assessmentWrites';
 import {
   downloadExport,
   downloadReport,
@@ -11,8 +11,8 @@ import {
   readPdfText,
   readSheetRecords,
   readWorkbook,
-} from '../../../test/support/exportFiles';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/exportFiles';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const FORMULAS = ['=SUM(A1:A9)', '+1+1', '-2+3', '@SUM(A1)'];
 const VIETNAMESE_NAME = 'Nguyễn Thị Phượng';

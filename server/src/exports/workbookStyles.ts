@@ -10,6 +10,7 @@ const NUMBER_FORMATS: Record<CellType, string> = {
   money: '"$"#,##0.00',
   moneyRate: '"$"#,##0.00',
   percent: '0.0%',
+  wholePercent: '0%',
   date: 'mmm d, yyyy',
   timestamp: 'mmm d, yyyy h:mm AM/PM',
 };
@@ -35,11 +36,19 @@ export function createHeaderStyle({ type }: TableColumn): CellStyle {
   };
 }
 
-export function createCellStyle({ type, isChange }: TableColumn, isTotal = false): CellStyle {
+export function createCellStyle(
+  { type, isChange, isProse }: TableColumn,
+  isTotal = false,
+): CellStyle {
   const format = NUMBER_FORMATS[type];
   return {
     numFmt: isChange ? `+${format};-${format};${format}` : format,
     font: createFont({ bold: isTotal }),
+    alignment: {
+      horizontal: type === 'text' ? 'left' : 'right',
+      vertical: 'top',
+      wrapText: isProse,
+    },
     ...(isTotal && {
       fill: { type: 'pattern', pattern: 'solid', fgColor: toColor(LIGHT_PALETTE.inset) },
     }),

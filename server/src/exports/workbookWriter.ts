@@ -21,6 +21,9 @@ import {
 
 /** ExcelJS ignores backpressure, so its compressor needs a turn of the event loop this often. */
 const CELLS_PER_TURN = 400;
+/** Excel refuses a longer cell. The merged notes of four visits can exceed it. */
+const MAX_CELL_LENGTH = 32_767;
+const TRUNCATION_NOTICE = '… (The CSV export has the full text.)';
 const HEADER_HEIGHT_PT = 32;
 /** Widths are in characters. */
 const MAX_COLUMN_WIDTH = 48;
@@ -31,6 +34,7 @@ const MIN_COLUMN_WIDTHS: Record<CellType, number> = {
   money: 19,
   moneyRate: 12,
   percent: 12,
+  wholePercent: 12,
   date: 14,
   timestamp: 23,
 };
@@ -55,7 +59,9 @@ function toExcelValue(value: CellValue, type: CellType): CellValue | Date {
     return type === 'integer' || type === 'decimal' ? value : value / 100;
   if (type === 'date' || type === 'timestamp') return new Date(value);
   // XML forbids these two code points, and Excel decodes `_x0041_` unless its underscore is escaped.
-  return value.replace(/[\ufffe\uffff]/g, '\ufffd').replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  const text = value.replace(/[\ufffe\uffff]/g, '\ufffd').replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  if (text.length <= MAX_CELL_LENGTH) return text;
+  return text.slice(0, MAX_CELL_LENGTH - TRUNCATION_NOTICE.length) + TRUNCATION_NOTICE;
 }
 
 function appendRow(

@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
-import { submitAssessment } from '../../../test/support/assessmentWrites';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { useTestServer } from '../../../test/support/server/useTestServer';
+import { version } from '../../package.json';
 import { createLogger } from '../createLogger';
 
 const dashboardDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-dashboard-'));
@@ -113,4 +114,23 @@ test('no token, body, address, position or contact reaches the log', async () =>
   for (const privateText of ['Private', '44.20084', organization.admin.token]) {
     expect(logText).not.toContain(privateText);
   }
+});
+
+describe('versions', () => {
+  test.each([
+    ['/health', 200],
+    ['/license', 401],
+    ['/unknown-route', 404],
+    ['/health?unknown=1', 422],
+  ])('the response to %s identifies the server', async (requestPath, expectedStatus) => {
+    const { status, headers } = await fetch(server.url + requestPath);
+
+    expect([status, headers.get('Aftermark-Server')]).toEqual([expectedStatus, version]);
+  });
+
+  test("the log names the client's version", async () => {
+    await fetch(`${server.url}/license`, { headers: { 'Aftermark-Client': 'phone/7.8.9' } });
+
+    await expect.poll(() => logText).toContain('"clientVersion":"phone/7.8.9"');
+  });
 });

@@ -28,6 +28,8 @@ const CONNECTION_ERROR_CODE =
 // pg reports these connection failures without a code.
 const CONNECTION_ERROR_MESSAGE = /^Connection terminated|is not queryable$|trying to connect$/;
 const DISK_FULL_ERROR_CODE = /^(ENOSPC|EDQUOT|53100)$/;
+// The media volume is read-only, unmounted or failing, or the process has no file descriptor left.
+const VOLUME_ERROR_CODE = /^(EROFS|EACCES|EIO|ESTALE|E[MN]FILE)$/;
 
 interface LibraryError {
   /** A Node.js error code or a SQLSTATE. */
@@ -95,6 +97,7 @@ export function toHttpError(error: unknown): HttpError {
   if (status === 413) return new HttpError('payload_too_large');
   if (status < 500) return new HttpError('validation_failed', 'The URL or body is malformed.');
   if (DISK_FULL_ERROR_CODE.test(code)) return new HttpError('storage_full');
+  if (VOLUME_ERROR_CODE.test(code)) return new HttpError('unavailable');
   const isConnectionError =
     severity === 'FATAL' ||
     CONNECTION_ERROR_CODE.test(code) ||

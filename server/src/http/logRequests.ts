@@ -1,6 +1,8 @@
-import type { User } from '@aftermark/domain';
+import { CLIENT_VERSION_HEADER, type User } from '@aftermark/domain';
 import type { Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+
+const MAX_CLIENT_VERSION_LENGTH = 40;
 
 export function getRoutePattern({ baseUrl, route }: Request): string | undefined {
   return route && baseUrl + route.path;
@@ -18,6 +20,7 @@ export function logRequests(logger: Logger): RequestHandler {
           route: getRoutePattern(request),
           statusCode: response.statusCode,
           durationMs: Math.round(performance.now() - startTimeMs),
+          clientVersion: request.get(CLIENT_VERSION_HEADER)?.slice(0, MAX_CLIENT_VERSION_LENGTH),
           userId: user?.id,
           organizationId: user?.orgId,
         },

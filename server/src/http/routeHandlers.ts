@@ -1,7 +1,11 @@
-import type { RouteName, Routes } from '@aftermark/domain';
+import type { RouteName, Routes, Session } from '@aftermark/domain';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
-import type { AuthenticatedSession } from '../auth/sessionQueries';
+import type { SerializedJson } from './sendJson';
+
+export interface AuthenticatedSession extends Session {
+  tokenHash: Buffer;
+}
 
 type SchemaOutput<Route, Key extends string> =
   Route extends Record<Key, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
@@ -20,7 +24,9 @@ export interface RouteRequest<Name extends RouteName> {
 export type RouteHandler<Name extends RouteName> = (
   input: RouteRequest<Name>,
 ) => Promise<
-  Routes[Name] extends { response: z.ZodType } ? SchemaOutput<Routes[Name], 'response'> : void
+  Routes[Name] extends { response: z.ZodType }
+    ? SchemaOutput<Routes[Name], 'response'> | SerializedJson
+    : void
 >;
 
 export type RouteHandlers = { [Name in RouteName]: RouteHandler<Name> };

@@ -1,10 +1,10 @@
 import type { incidentRoutes } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { commitChange } from '../database/commitChange';
-import { requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
-import { findIncident, listIncidents, upsertIncident } from './incidentQueries';
+import { applyEdit } from '../users/applyEdit';
+import { findIncident, listIncidents, requireIncident, upsertIncident } from './incidentQueries';
 
 const INCIDENT_DEFAULTS = { open: true, population: null, perCapitaIndicator: null };
 
@@ -15,22 +15,27 @@ export function createIncidentHandlers(context: ServerContext): HandlersFor<type
     },
 
     async getIncident({ session, params }) {
-      return requireFound(await findIncident(context.pool, session.user.orgId, params.id));
+      return requireIncident(context.pool, session.user.orgId, params.id);
     },
 
-    createIncident({ session, body }) {
-      const { orgId } = session.user;
-      const incident = { id: randomUUID(), orgId, ...INCIDENT_DEFAULTS, ...body };
-      return commitChange(context, orgId, (transaction, changeSequence) =>
-        upsertIncident(transaction, incident, changeSequence),
+    createIncident({ session, body: { newId = randomUUID(), ...fields } }) {
+      const organizationId = session.user.orgId;
+      const incident = { id: newId, orgId: organizationId, ...INCIDENT_DEFAULTS, ...fields };
+      return commitChange(
+        context,
+        organizationId,
+        async (transaction, changeSequence) =>
+          (await findIncident(transaction, organizationId, incident.id)) ??
+          upsertIncident(transaction, incident, changeSequence),
       );
     },
 
     updateIncident({ session, params, body }) {
-      const { orgId } = session.user;
-      return commitChange(context, orgId, async (transaction, changeSequence) => {
-        const stored = requireFound(await findIncident(transaction, orgId, params.id));
-        return upsertIncident(transaction, { ...stored, ...body }, changeSequence);
+      const organizationId = session.user.orgId;
+      return commitChange(context, organizationId, async (transaction, changeSequence) => {
+        const stored = await requireIncident(transaction, organizationId, params.id);
+        const incident = await applyEdit(transaction, session.user, stored, body);
+        return upsertIncident(transaction, incident, changeSequence);
       });
     },
   };

@@ -1,5 +1,7 @@
+import { createNewEntitySaver } from '@aftermark/domain';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const server = await useTestServer();
 
@@ -35,4 +37,37 @@ test('refuses a blank name and an impossible date, each under its field', async 
     statusCode: 422,
     fieldErrors: { name: 'Enter a name.', startDate: 'Enter a valid date.' },
   });
+});
+
+const ICE_STORM = { name: 'Ice Storm', hazardType: 'winter' as const, startDate: '2025-01-01' };
+
+test('a retry creates nothing, keeps a later edit and saves a retyped field', async () => {
+  const { admin, incident } = await server.createOrganization();
+  const { client } = admin;
+  const id = randomUUID();
+  const saveValues = createNewEntitySaver(id, client.createIncident, client.updateIncident);
+  await saveValues(ICE_STORM);
+  await client.updateIncident({ params: { id }, body: { hazardType: 'wind' } });
+
+  await saveValues(ICE_STORM);
+  await saveValues({ ...ICE_STORM, name: 'January Storm' });
+
+  expect((await client.listIncidents()).incidents).toMatchObject([
+    { id, name: 'January Storm', hazardType: 'wind' },
+    incident,
+  ]);
+});
+
+test("a creation with another organization's id changes nothing", async () => {
+  const { admin, incident, municipality } = await server.createOrganization();
+  const { client } = (await server.createOrganization()).admin;
+  const refusal = { statusCode: 404 };
+  await expect(
+    client.createIncident({ body: { ...ICE_STORM, newId: incident.id } }),
+  ).rejects.toMatchObject(refusal);
+  await expect(
+    client.createMunicipality({ body: { ...municipality, newId: municipality.id, name: 'Cabot' } }),
+  ).rejects.toMatchObject(refusal);
+  expect(await admin.client.getIncident({ params: incident })).toEqual(incident);
+  expect(await admin.client.getMunicipality({ params: municipality })).toEqual(municipality);
 });

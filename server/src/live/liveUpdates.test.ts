@@ -1,10 +1,10 @@
 import { CHANGES_EVENT } from '@aftermark/domain';
 import { io, type ManagerOptions, type SocketOptions } from 'socket.io-client';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { submitAssessment } from '../../../test/support/assessmentWrites';
-import { queryDatabaseServer } from '../../../test/support/testDatabase';
-import { startTestServer, type TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { queryDatabaseServer } from '../../../test/support/server/testDatabase';
+import { startTestServer, type TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { createLogger } from '../createLogger';
 import { insertOrganization } from '../organizations/organizationQueries';
 

@@ -1,7 +1,7 @@
 import { CHANGES_EVENT, createThrottle, MINUTE_MS, ROLES, type Role } from '@aftermark/domain';
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
-import { authenticateHandshake } from '../auth/authenticate';
+import { createAuthenticator } from '../auth/authenticate';
 import { toHttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { attachPostgresAdapter } from './postgresAdapter';
@@ -34,9 +34,10 @@ export async function startLiveUpdates(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
   const adapterPool = await attachPostgresAdapter(io, context.settings.databaseUrl, context.logger);
+  const { authenticateHandshake } = createAuthenticator(context);
 
   async function joinRoom(socket: Socket): Promise<void> {
-    const { user } = await authenticateHandshake(context, socket.handshake);
+    const { user } = await authenticateHandshake(socket.handshake);
     await socket.join(getRoomName(user.orgId, user.role));
   }
 
@@ -48,7 +49,7 @@ export async function startLiveUpdates(
   });
   io.on('connection', socket => {
     const sessionTimer = setInterval(() => {
-      authenticateHandshake(context, socket.handshake).catch(() => socket.disconnect(true));
+      authenticateHandshake(socket.handshake).catch(() => socket.disconnect(true));
     }, SESSION_CHECK_INTERVAL_MS);
     socket.on('disconnect', () => clearInterval(sessionTimer));
   });

@@ -29,13 +29,13 @@ export async function attachPostgresAdapter(
   databaseUrl: string,
   logger: Logger,
 ): Promise<Pool> {
-  const errorHandler = (error: Error): void => logger.warn({ err: error }, 'Live update failed');
-  const pool = createPool({ databaseUrl, size: POOL_SIZE, onConnectionError: errorHandler });
+  const logError = (error: Error): void => logger.warn({ err: error }, 'Live update failed');
+  const pool = createPool({ databaseUrl, size: POOL_SIZE, onConnectionError: logError });
   releaseDroppedClients(pool);
   // The adapter acquires this idle client and runs LISTEN on it.
   const listeningClient = await pool.connect();
   listeningClient.release();
-  io.adapter(createAdapter(pool, { errorHandler }));
+  io.adapter(createAdapter(pool, { errorHandler: logError }));
   await once(listeningClient, 'drain');
   return pool;
 }

@@ -1,11 +1,11 @@
 import { createApiClient } from '@aftermark/api-client';
 import { expect, onTestFinished, test } from 'vitest';
-import { startSmtpInbox } from '../../../test/support/smtpInbox';
+import { startSmtpInbox } from '../../../test/support/server/smtpInbox';
 import {
   startTestServer,
   type TestServer,
   type TestServerOptions,
-} from '../../../test/support/testServer';
+} from '../../../test/support/server/testServer';
 import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 
 const POLL_OPTIONS = { timeout: 30_000 };
@@ -31,23 +31,30 @@ test('an SMTP outage loses no invitation', async () => {
     .poll(async () => (await listAttemptCounts(server))[0], POLL_OPTIONS)
     .toBeGreaterThan(1);
 
+  const fetchInvitee = async () =>
+    (await admin.client.listUsers()).users.find(({ email }) => email === 'ana@example.org');
+  expect((await fetchInvitee())?.invitationFailure).toContain('keeps trying');
+
   const inbox = await startSmtpInbox(server.inbox.port);
   onTestFinished(inbox.close);
   const message = await inbox.waitForMessage('ana@example.org');
   expect(message.subject).toBe('Join Doña Ana County on Aftermark');
   expect((await fetch(message.link)).status).toBe(200);
+  await expect
+    .poll(fetchInvitee, POLL_OPTIONS)
+    .toMatchObject({ isInvitationQueued: false, invitationFailure: null });
 });
 
 test('two instances deliver each message once and keep no copy of its link', async () => {
   const server = await startServer();
-  const second = await startServer({
+  const secondInstance = await startServer({
     database: server.database,
     settings: { smtpUrl: server.inbox.url },
   });
   const { admin } = await server.createOrganization();
   const clients = [
     admin.client,
-    createApiClient({ baseUrl: second.url, getToken: () => admin.token }),
+    createApiClient({ baseUrl: secondInstance.url, getToken: () => admin.token }),
   ];
   const emails = Array.from({ length: 10 }, (_, index) => `member${index}@example.org`);
   await Promise.all(

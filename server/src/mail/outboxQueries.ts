@@ -1,13 +1,22 @@
 import { hashToken } from '../auth/tokens';
 import type { Queryable } from '../database/pool';
-import type { MailMessage } from './messages';
 
-/** If the instance that claimed a message dies, another sends it after this interval. */
+export interface MailMessage {
+  recipient: string;
+  subject: string;
+  /** Plain text. */
+  body: string;
+}
+
+/** If the instance that claimed a message crashes, another sends it after this interval. */
 const CLAIM_DURATION = '2 minutes';
 
 export interface QueuedMessage extends MailMessage {
   id: number;
   attemptCount: number;
+  failureReason: string | null;
+  /** The inviting organization; `null` for a reset link. */
+  organizationId: string | null;
 }
 
 /** Stores `message` until it is delivered or `linkToken`, the token in its link, is deleted. */
@@ -31,7 +40,10 @@ export async function claimNextMessage(database: Queryable): Promise<QueuedMessa
        WHERE next_attempt_at <= now() AND expires_at > now()
        ORDER BY next_attempt_at LIMIT 1 FOR UPDATE OF mail_outbox SKIP LOCKED
      )
-     RETURNING id, recipient, subject, body, attempt_count AS "attemptCount"`,
+     RETURNING id, recipient, subject, body, attempt_count AS "attemptCount",
+       failure_reason AS "failureReason",
+       (SELECT org_id FROM one_time_tokens JOIN users ON users.id = user_id
+        WHERE token_hash = mail_outbox.token_hash) AS "organizationId"`,
     [CLAIM_DURATION],
   );
   return rows[0];
@@ -41,10 +53,12 @@ export async function rescheduleMessage(
   database: Queryable,
   messageId: number,
   delaySeconds: number,
+  failureReason: string,
 ): Promise<void> {
   await database.query(
-    'UPDATE mail_outbox SET next_attempt_at = now() + make_interval(secs => $2) WHERE id = $1',
-    [messageId, delaySeconds],
+    `UPDATE mail_outbox SET next_attempt_at = now() + make_interval(secs => $2), failure_reason = $3
+     WHERE id = $1`,
+    [messageId, delaySeconds, failureReason],
   );
 }
 

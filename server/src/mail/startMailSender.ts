@@ -1,11 +1,12 @@
+import { sanitizeText } from '@aftermark/domain';
 import type { ServerContext } from '../serverContext';
 import { LOOPBACK_HOSTNAME, type Settings } from '../settings';
 import { startPeriodicTask, type PeriodicTask } from '../startPeriodicTask';
-import type { MailMessage } from './messages';
 import {
   claimNextMessage,
   deleteMessage,
   rescheduleMessage,
+  type MailMessage,
   type QueuedMessage,
 } from './outboxQueries';
 
@@ -15,10 +16,21 @@ const SMTP_TIMEOUT_MS = 20_000;
 const MAX_BACKOFF_SECONDS = 30;
 /** A 5xx reply is retried too, since the operator may correct the relay or `SMTP_URL`. */
 const REFUSAL_BACKOFF_SECONDS = 15 * 60;
+const MAX_REPLY_LENGTH = 300;
 
-interface SmtpError {
+interface SmtpError extends Error {
   code?: string;
   responseCode?: number;
+  response?: string;
+}
+
+/** The text for admins, who must not see a token that the relay's reply quotes. */
+function describeFailure({ responseCode, response }: SmtpError): string {
+  if (!responseCode || !response) return 'The mail server does not answer. Aftermark keeps trying.';
+  const reply = sanitizeText(response.replace(/token=\S+/g, '')).slice(0, MAX_REPLY_LENGTH);
+  return responseCode >= 500
+    ? `The mail server refused it: ${reply}`
+    : `Aftermark keeps trying. The mail server answered: ${reply}`;
 }
 
 async function sendMessage(
@@ -43,27 +55,31 @@ export function startMailSender({
   pool,
   settings,
   logger,
-}: Pick<ServerContext, 'pool' | 'settings' | 'logger'>): PeriodicTask {
+  notifyChanges,
+}: Pick<ServerContext, 'pool' | 'settings' | 'logger' | 'notifyChanges'>): PeriodicTask {
   async function deliverMessage({
     id,
     attemptCount,
+    failureReason: previousReason,
+    organizationId,
     ...mailMessage
   }: QueuedMessage): Promise<void> {
     try {
       await sendMessage(settings, mailMessage);
     } catch (error) {
-      const { code, responseCode = 0, message } = error as Error & SmtpError;
+      const { code, responseCode = 0, message } = error as SmtpError;
       // A reply from the relay may quote the recipient, so only its code is logged.
       const reason = responseCode || message;
       logger.warn({ messageId: id, attemptCount, code, reason }, 'Mail delivery failed');
       const backoffSeconds = Math.min(2 ** (attemptCount - 1), MAX_BACKOFF_SECONDS);
-      return rescheduleMessage(
-        pool,
-        id,
-        responseCode >= 500 ? REFUSAL_BACKOFF_SECONDS : backoffSeconds,
-      );
+      const delaySeconds = responseCode >= 500 ? REFUSAL_BACKOFF_SECONDS : backoffSeconds;
+      const failureReason = describeFailure(error as SmtpError);
+      await rescheduleMessage(pool, id, delaySeconds, failureReason);
+      if (organizationId && failureReason !== previousReason) notifyChanges(organizationId);
+      return;
     }
     await deleteMessage(pool, id);
+    if (organizationId) notifyChanges(organizationId);
   }
 
   return startPeriodicTask({

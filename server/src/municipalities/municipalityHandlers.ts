@@ -1,18 +1,13 @@
 import type { Municipality, municipalityRoutes } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { commitChange } from '../database/commitChange';
+import type { Queryable } from '../database/pool';
 import { createFieldError, requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
-import { toCountyKey, toPlaceKey } from '../places/placeKeys';
 import type { ServerContext } from '../serverContext';
+import { applyEdit } from '../users/applyEdit';
+import { getNameKey, selectUnlistedPlaces, type NewMunicipality } from './listedPlaces';
 import { listMunicipalities, upsertMunicipalities } from './municipalityQueries';
-
-type NewMunicipality = Omit<Municipality, 'id' | 'orgId' | 'active'>;
-
-/** A name is unique within its county: New Jersey has five Washington townships. */
-function getNameKey({ name, county }: NewMunicipality): string {
-  return `${toPlaceKey(name)},${toCountyKey(county)}`;
-}
 
 function assertNameUnused(municipality: Municipality, stored: Municipality[]): void {
   const nameKey = getNameKey(municipality);
@@ -24,20 +19,17 @@ function assertNameUnused(municipality: Municipality, stored: Municipality[]): v
   throw createFieldError('name', `${existing.name} is already in the list. ${hint}`);
 }
 
-/** Returns the `places` whose name and Census id are in neither `stored` nor an earlier place. */
-function selectUnlistedPlaces(
-  places: NewMunicipality[],
-  stored: Municipality[],
-): NewMunicipality[] {
-  const nameKeys = new Set(stored.map(getNameKey));
-  const placeIds = new Set(stored.map(municipality => municipality.externalPlaceId));
+/** Returns the `places` whose name and Census id no earlier place has. */
+function removeRepeatedPlaces(places: NewMunicipality[]): NewMunicipality[] {
+  const nameKeys = new Set<string>();
+  const placeIds = new Set<string | null>();
   return places.filter(place => {
     const nameKey = getNameKey(place);
-    const isListed =
+    const isRepeated =
       nameKeys.has(nameKey) || (place.externalPlaceId && placeIds.has(place.externalPlaceId));
     nameKeys.add(nameKey);
     placeIds.add(place.externalPlaceId);
-    return !isListed;
+    return !isRepeated;
   });
 }
 
@@ -45,23 +37,37 @@ function requireMunicipality(stored: Municipality[], id: string): Municipality {
   return requireFound(stored.find(municipality => municipality.id === id));
 }
 
-function buildMunicipality(orgId: string, fields: NewMunicipality): Municipality {
-  return { id: randomUUID(), orgId, ...fields, active: true };
+function buildMunicipality(
+  organizationId: string,
+  fields: NewMunicipality,
+  id: string = randomUUID(),
+): Municipality {
+  return { id, orgId: organizationId, ...fields, active: true };
 }
 
 export function createMunicipalityHandlers(
   context: ServerContext,
+  relinkAssessments: (organizationId: string) => Promise<void>,
+  keepMatchedNames: (database: Queryable, renamed: Municipality) => Promise<void>,
 ): HandlersFor<typeof municipalityRoutes> {
   /** Stores and returns the rows that `getChanges` derives from the locked list. */
-  function changeMunicipalities<Changes extends Municipality[] | [Municipality]>(
+  async function changeMunicipalities<Changes extends Municipality[] | [Municipality]>(
     organizationId: string,
-    getChanges: (stored: Municipality[]) => Changes,
+    getChanges: (stored: Municipality[], transaction: Queryable) => Changes | Promise<Changes>,
   ): Promise<Changes> {
-    return commitChange(context, organizationId, async (transaction, changeSequence) => {
-      const changes = getChanges(await listMunicipalities(transaction, organizationId));
-      await upsertMunicipalities(transaction, changes, changeSequence);
-      return changes;
-    });
+    const savedChanges = await commitChange(
+      context,
+      organizationId,
+      async (transaction, changeSequence) => {
+        const stored = await listMunicipalities(transaction, organizationId);
+        const changes = await getChanges(stored, transaction);
+        await upsertMunicipalities(transaction, changes, changeSequence);
+        return changes;
+      },
+    );
+    // An address point belongs to the municipality that has its name.
+    await relinkAssessments(organizationId);
+    return savedChanges;
   }
 
   return {
@@ -76,9 +82,10 @@ export function createMunicipalityHandlers(
       );
     },
 
-    async createMunicipality({ session: { user }, body }) {
+    async createMunicipality({ session: { user }, body: { newId, ...fields } }) {
       const [created] = await changeMunicipalities(user.orgId, stored => {
-        const municipality = buildMunicipality(user.orgId, body);
+        const municipality =
+          stored.find(({ id }) => id === newId) ?? buildMunicipality(user.orgId, fields, newId);
         assertNameUnused(municipality, stored);
         return [municipality];
       });
@@ -86,20 +93,28 @@ export function createMunicipalityHandlers(
     },
 
     async importMunicipalities({ session: { user }, body }) {
-      const municipalities = await changeMunicipalities(user.orgId, stored =>
-        selectUnlistedPlaces(body.places, stored).map(place =>
-          buildMunicipality(user.orgId, place),
+      const municipalities = await changeMunicipalities(user.orgId, async (stored, transaction) =>
+        removeRepeatedPlaces(await selectUnlistedPlaces(transaction, body.places, stored)).map(
+          place => buildMunicipality(user.orgId, place),
         ),
       );
       return { municipalities };
     },
 
     async updateMunicipality({ session: { user }, params, body }) {
-      const [updated] = await changeMunicipalities(user.orgId, stored => {
-        const municipality = { ...requireMunicipality(stored, params.id), ...body };
-        assertNameUnused(municipality, stored);
-        return [municipality];
-      });
+      const listed = await listMunicipalities(context.pool, user.orgId);
+      const renamed = { ...requireMunicipality(listed, params.id), ...body };
+      assertNameUnused(renamed, listed);
+      await keepMatchedNames(context.pool, renamed);
+      const [updated] = await changeMunicipalities(
+        user.orgId,
+        async (stored, transaction): Promise<[Municipality]> => {
+          const current = requireMunicipality(stored, params.id);
+          const municipality = await applyEdit(transaction, user, current, body);
+          assertNameUnused(municipality, stored);
+          return [municipality];
+        },
+      );
       return updated;
     },
   };

@@ -1,14 +1,14 @@
 import type { RequestInput } from '@aftermark/api-client';
+import { FOLLOW_UP_PAGE_SIZE } from '@aftermark/domain';
 import { beforeEach, expect, it } from 'vitest';
 import {
   createWrite,
   sendWrites,
   submitAssessment,
   type TestWrite,
-} from '../../../test/support/assessmentWrites';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
-import { FOLLOW_UP_PAGE_SIZE } from './followUpQueries';
+} from '../../../test/support/api/assessmentWrites';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const HOUSE = { street: '52 Canal St', lat: 44.26, lng: -72.57 };
 const OXYGEN: Partial<TestWrite> = { specialNeeds: true, specialNeedsCategories: ['oxygen'] };
@@ -56,12 +56,14 @@ it('lists power-dependent households without power first', async () => {
   });
 });
 
-it('lists a household once, also when only an uncounted visit recorded its need', async () => {
-  const firstVisit = await submitAssessment(organization, { ...HOUSE, ...OXYGEN });
+it('lists a household once, with the needs of all its visits', async () => {
+  await submitAssessment(organization, { ...HOUSE, ...OXYGEN });
   await submitAssessment(organization, { ...HOUSE, ...MOBILITY });
-  await submitAssessment(organization, HOUSE);
+  const { id } = await submitAssessment(organization, HOUSE);
 
-  expect((await fetchPage()).entries).toMatchObject([{ id: firstVisit.id }]);
+  expect((await fetchPage()).entries).toMatchObject([
+    { id, specialNeedsCategories: expect.arrayContaining(['oxygen', 'mobility']) },
+  ]);
 });
 
 it.each([
@@ -113,5 +115,7 @@ it('pages without gaps or repeats, and refuses an invalid cursor', async () => {
     writes.map(write => write.id),
   );
   expect(secondPage.cursor).toBeNull();
+  expect(firstPage.countByStatus.all).toBe(writes.length);
+  expect((await fetchPage({ limit: 1_000 })).entries).toHaveLength(writes.length);
   await expect(fetchPage({ cursor: '-1' })).rejects.toMatchObject({ code: 'validation_failed' });
 });

@@ -32,7 +32,7 @@ export async function listMapCells(
      FROM (
        SELECT avg(lat) AS lat, avg(lng) AS lng, count(*), ${DESIGNATION_COUNTS},
          (array_agg(id))[1] AS "assessmentId"
-       FROM assessments
+       FROM properties
        WHERE incident_id = $1 AND is_counted AND lat BETWEEN $2 AND $3 AND lng BETWEEN $4 AND $5
        GROUP BY floor(lat / $6), floor(lng / $7)
      ) AS cells`,

@@ -1,18 +1,16 @@
-import type { Incident, IncidentSummary, overviewRoutes, Session } from '@aftermark/domain';
-import { listAddressPositions } from '../addresses/addressQueries';
+import type { Incident, IncidentSummary, overviewRoutes } from '@aftermark/domain';
+import { selectRelation } from '../assessments/assessmentFilterSql';
+import { checkRecords } from '../assessments/checkRecords';
+import { listAssessments } from '../assessments/listAssessments';
 import { createGroupCommitQueue } from '../database/groupCommit';
-import { requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
-import { findIncident } from '../incidents/incidentQueries';
+import { requireIncident } from '../incidents/incidentQueries';
 import type { ServerContext } from '../serverContext';
-import { countAssessments } from './countQueries';
-import { listFollowUpEntries } from './followUpQueries';
 import { listMapCells } from './mapQueries';
-import { getIncidentSummary } from './summaryQueries';
+import { countRecords, getIncidentSummary } from './summaryQueries';
 
 export function createOverviewHandlers({
   pool,
-  settings,
 }: ServerContext): HandlersFor<typeof overviewRoutes> {
   // Every open dashboard requests the summary after each change. The requests that arrive during
   // one computation share the next, so they cannot exhaust the pool and never get an older result.
@@ -24,34 +22,31 @@ export function createOverviewHandlers({
     },
   });
 
-  async function requireIncident({ user }: Session, incidentId: string): Promise<Incident> {
-    return requireFound(await findIncident(pool, user.orgId, incidentId));
-  }
-
   return {
     async getIncidentSummary({ session, params }) {
-      return enqueueSummaryRequest(params.id, await requireIncident(session, params.id));
+      const incident = await requireIncident(pool, session.user.orgId, params.id);
+      return enqueueSummaryRequest(params.id, incident);
+    },
+
+    async listProperties({ session, query }) {
+      if (query.incidentId) await requireIncident(pool, session.user.orgId, query.incidentId);
+      const { assessments, cursor } = await listAssessments(
+        pool,
+        selectRelation(session.user, query),
+        session.user,
+        query,
+      );
+      return { properties: await checkRecords(pool, assessments), cursor };
     },
 
     async countAssessments({ session, params, query }) {
-      const incident = await requireIncident(session, params.id);
-      return countAssessments(pool, session.user, { ...query, incidentId: incident.id });
+      const incident = await requireIncident(pool, session.user.orgId, params.id);
+      return countRecords(pool, session.user, incident, query);
     },
 
     async listMapCells({ session, params, query }) {
-      const incident = await requireIncident(session, params.id);
+      const incident = await requireIncident(pool, session.user.orgId, params.id);
       return { cells: await listMapCells(pool, incident.id, query) };
-    },
-
-    async getBaseMap({ session, query }) {
-      if (settings.mapTileUrl) return { tileUrl: settings.mapTileUrl, addressPoints: [] };
-      const positions = await listAddressPositions(pool, session.user.orgId, query);
-      return { tileUrl: null, addressPoints: positions.map(({ lat, lng }) => [lat, lng]) };
-    },
-
-    async listFollowUpEntries({ session, params, query }) {
-      const incident = await requireIncident(session, params.id);
-      return listFollowUpEntries(pool, incident.id, query);
     },
   };
 }

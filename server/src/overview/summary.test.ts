@@ -11,9 +11,9 @@ import {
   sendWrites,
   submitAssessment,
   type TestWrite,
-} from '../../../test/support/assessmentWrites';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { importAddresses } from '../addresses/import/importAddresses';
 
 const HOUSE = { street: '52 Canal St', lat: 44.26, lng: -72.57 };
@@ -121,9 +121,16 @@ it.each([
   ['duplicate', { countedTotal: 1, uncountedTotal: 1, countByDesignation: { major: 1, minor: 0 } }],
   ['separate', { countedTotal: 2, uncountedTotal: 0, countByDesignation: { major: 1, minor: 1 } }],
 ] as const)('follows the resolution %s', async (resolution, expected) => {
-  const [first, second] = await submitAll({ ...HOUSE, designation: 'major' }, HOUSE);
+  const [firstAssessment, secondAssessment] = await submitAll(
+    { ...HOUSE, designation: 'major' },
+    HOUSE,
+  );
   await organization.reviewer.client.resolveDuplicate({
-    body: { primaryAssessmentId: first!.id, otherAssessmentId: second!.id, resolution },
+    body: {
+      primaryAssessmentId: firstAssessment!.id,
+      otherAssessmentId: secondAssessment!.id,
+      resolution,
+    },
   });
 
   expect(await fetchSummary()).toMatchObject({ ...expected, likelyDuplicateCount: 0 });
@@ -179,7 +186,13 @@ it('sums only counted records in a filtered count', async () => {
     query: { search: 'canal' },
   });
 
-  expect(counts).toEqual({ recordCount: 2, countedTotal: 1, estimatedLossTotal: 500 });
+  expect(counts).toEqual({
+    recordCount: 2,
+    propertyCount: 1,
+    countedTotal: 1,
+    estimatedLossTotal: 500,
+    noValueCount: 0,
+  });
 });
 
 it("charts by submission time, and by receipt time when the phone's clock is wrong", async () => {

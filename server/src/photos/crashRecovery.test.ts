@@ -2,14 +2,14 @@ import { createApiClient } from '@aftermark/api-client';
 import { LIMITS } from '@aftermark/domain';
 import path from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { startServerProcess } from '../../../test/support/serverProcess';
 import {
   createPhotoEntry,
   fetchAssessment,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import { createTestJpeg, uploadPhoto } from '../../../test/support/testPhotos';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import { createTestJpeg, uploadPhoto } from '../../../test/support/api/testPhotos';
+import { startServerProcess } from '../../../test/support/server/serverProcess';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const CONCURRENT_UPLOAD_COUNT = 4;
 const ACKNOWLEDGMENTS_BEFORE_KILL = 6;

@@ -1,4 +1,4 @@
-import { getVisibility, PHOTO_PART_NAME } from '@aftermark/domain';
+import { PHOTO_PART_NAME } from '@aftermark/domain';
 import { readFile } from 'node:fs/promises';
 import { createGroupCommitQueue } from '../database/groupCommit';
 import { runInTransaction } from '../database/transaction';
@@ -8,6 +8,7 @@ import type { ServerContext } from '../serverContext';
 import { discardPhotoFiles } from './discardedFiles';
 import { assertValidJpeg } from './jpeg';
 import { buildRemoteKey, createMediaStore } from './mediaStore';
+import { assertCanDownload, assertCanUpload } from './photoAccess';
 import { findListedPhoto, saveReceipts, type PhotoReceipt } from './photoQueries';
 import { receiveUpload } from './receiveUpload';
 
@@ -32,9 +33,7 @@ export function createPhotoHandlers(
   return {
     async uploadPhoto({ session: { user }, params, request }) {
       const photo = requireFound(await findListedPhoto(pool, user.orgId, params.id));
-      if (photo.assessorId !== user.id) {
-        throw new HttpError('forbidden', "Only an assessment's creator can upload its photos.");
-      }
+      assertCanUpload(photo, user);
 
       // A repeated upload is stored again, which also restores a file that a backup lacked.
       const remoteKey = photo.remoteKey ?? buildRemoteKey(user.orgId, photo.sha256);
@@ -62,10 +61,7 @@ export function createPhotoHandlers(
     async downloadPhoto({ session: { user }, params, query, response }) {
       const photo = requireFound(await findListedPhoto(pool, user.orgId, params.id));
       const isThumbnail = query.size === 'thumbnail';
-      const visibility = getVisibility(photo, user);
-      if (visibility === 'none') throw new HttpError('not_found');
-      if (visibility === 'summary' && !(photo.isCover && isThumbnail))
-        throw new HttpError('forbidden');
+      assertCanDownload(photo, user, isThumbnail);
       if (photo.remoteKey === null)
         throw new HttpError('not_found', 'This photo has not been received yet.');
 

@@ -1,12 +1,11 @@
-import type { Assessment } from '@aftermark/domain';
 import { reserveChangeSequences } from '../database/changeCounter';
-import { forceIndexLookups } from '../database/indexLookups';
 import type { Queryable } from '../database/pool';
+import type { PhotoAccess } from './photoAccess';
+import { COVER_PHOTO_ID } from './photoSql';
 
-export interface ListedPhoto extends Pick<Assessment, 'assessorId' | 'status'> {
+export interface ListedPhoto extends PhotoAccess {
   sha256: string;
   remoteKey: string | null;
-  isCover: boolean;
 }
 
 export interface PhotoReceipt {
@@ -22,7 +21,8 @@ export async function findListedPhoto(
 ): Promise<ListedPhoto | undefined> {
   const { rows } = await database.query<ListedPhoto & { orgId: string }>({
     name: 'find-listed-photo',
-    text: `SELECT sha256, remote_key AS "remoteKey", list_index = 0 AS "isCover",
+    text: `SELECT sha256, remote_key AS "remoteKey", coalesce(added_by_id, assessor_id) AS "authorId",
+             coalesce(list_index = 0, photos.id = ${COVER_PHOTO_ID}, false) AS "isCover",
              org_id AS "orgId", assessor_id AS "assessorId", status
            FROM photos JOIN assessments ON assessments.id = assessment_id
            WHERE photos.id = $1`,
@@ -42,12 +42,10 @@ export async function saveReceipts(
   organizationId: string,
   receipts: PhotoReceipt[],
 ): Promise<(string | undefined)[]> {
-  await forceIndexLookups(transaction);
   const changeSequence = await reserveChangeSequences(transaction, organizationId);
   const receiptIds = receipts.map(({ photoId, sha256 }) => photoId + sha256);
   // The receipts are not joined, because a plan for that join may scan `photos` or its hash index.
   const { rows } = await transaction.query<{ receiptId: string; remoteKey: string }>({
-    name: 'save-photo-receipts',
     text: `WITH received_photos AS (
        UPDATE photos
        SET remote_key = coalesce(remote_key, ($3::text[])[array_position($2::text[], id || sha256)])

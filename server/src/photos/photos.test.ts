@@ -12,10 +12,10 @@ import {
   sendReview,
   sendWrite,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import { createTestJpeg, encodeUpload, uploadPhoto } from '../../../test/support/testPhotos';
-import type { TestMember, TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import { createTestJpeg, encodeUpload, uploadPhoto } from '../../../test/support/api/testPhotos';
+import type { TestMember, TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { deleteDiscardedFiles } from './discardedFiles';
 import { createMediaStore } from './mediaStore';
 
@@ -73,7 +73,7 @@ function openUpload(photoId: string, contentType: string) {
 }
 
 describe('POST /photos/{id}', () => {
-  it('stores the file byte for byte, and answers a repeat with the same key', async () => {
+  it('stores the file byte for byte, and returns the same key for a repeat', async () => {
     const { photoIds } = await submitPhotoEntries(jpeg);
     const responses = await Promise.all(
       [1, 2, 3].map(() => uploadPhoto(assessor, photoIds[0], jpeg)),
@@ -261,7 +261,7 @@ describe('GET /photos/{id}', () => {
     });
   });
 
-  it('answers 404 for the thumbnail of a JPEG whose image data cannot be decoded', async () => {
+  it('returns 404 for the thumbnail of a JPEG whose image data cannot be decoded', async () => {
     const frameHeaderEnd = jpeg.indexOf('\xff\xc0', 0, 'latin1') + 19;
     const bytes = Buffer.concat([jpeg.subarray(0, frameHeaderEnd), jpeg.subarray(-2)]);
     const { photoIds } = await submitPhotoEntries(bytes);

@@ -24,3 +24,8 @@ export function toPlaceKey(name: string): string {
 export function toCountyKey(name: string): string {
   return toPlaceKey(name).replace(COUNTY_SUFFIX, '');
 }
+
+/** Puts a key in the Census's word order: "city of barre" becomes "barre city". */
+export function moveTypeToEnd(key: string): string {
+  return key.replace(/^(city|town|village|borough|twp) of (.+)/, '$2 $1');
+}

@@ -1,7 +1,7 @@
 import { LIMITS, type Place } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 import type { CountyPlace } from './joinCensusRows';
-import { toPlaceKey } from './placeKeys';
+import { moveTypeToEnd, toPlaceKey } from './placeKeys';
 
 /** "District of Columbia" has the most words. */
 const STATE_WORD_COUNTS = [1, 2, 3];
@@ -29,8 +29,22 @@ export async function hasPlaces(database: Queryable): Promise<boolean> {
   return (await database.query('SELECT FROM places LIMIT 1')).rowCount === 1;
 }
 
+interface Interpretation {
+  name: string;
+  state?: string;
+}
+
+export async function listPlacesByNameKeys(database: Queryable, keys: string[]): Promise<Place[]> {
+  const { rows } = await database.query<Place>(
+    `SELECT external_place_id AS "externalPlaceId", name, county, state, lat, lng FROM places
+     WHERE name_key = ANY ($1)`,
+    [keys],
+  );
+  return rows;
+}
+
 /** Lists each way to read `text` as a name and an optional state, since the comma is optional. */
-function listInterpretations(text: string): { name: string; state?: string }[] {
+function listInterpretations(text: string): Interpretation[] {
   const words = toPlaceKey(text).split(' ');
   const withState = STATE_WORD_COUNTS.map(count => ({
     name: words.slice(0, -count).join(' ').replace(/ co$/, ' county'),
@@ -40,8 +54,26 @@ function listInterpretations(text: string): { name: string; state?: string }[] {
     .filter(({ name }) => name)
     .map(search => ({
       ...search,
-      name: search.name.replace(/^(city|town|village|borough|twp) of (.+)/, '$2 $1'),
+      name: moveTypeToEnd(search.name),
     }));
+}
+
+/** Adds the stored spellings of `typed` that differ only in spaces: "de kalb" for "dekalb". */
+async function listSpellings(
+  database: Queryable,
+  typed: Interpretation,
+): Promise<Interpretation[]> {
+  const letters = typed.name.replaceAll(' ', '');
+  const selections = ['name_key', 'county_key'].map(
+    column => `SELECT string_to_array(${column}, ' ') AS words FROM places
+      WHERE replace(${column}, ' ', '') ~>=~ $1 AND replace(${column}, ' ', '') ~<~ ($1 || '~')`,
+  );
+  const { rows } = await database.query<{ words: string[] }>(selections.join(' UNION '), [letters]);
+  const names = rows
+    .flatMap(({ words }) => words.map((_, index) => words.slice(0, index + 1)))
+    .filter(words => words.join('') === letters)
+    .map(words => words.join(' '));
+  return [...new Set([typed.name, ...names])].map(name => ({ ...typed, name }));
 }
 
 /**
@@ -49,6 +81,9 @@ function listInterpretations(text: string): { name: string; state?: string }[] {
  * A county also matches without the word "County", unless a place has that name.
  */
 export async function searchPlaces(database: Queryable, text: string): Promise<Place[]> {
+  const interpretations: Interpretation[] = [];
+  for (const typed of listInterpretations(text))
+    interpretations.push(...(await listSpellings(database, typed)));
   // The ranges are prefix matches that can use the text_pattern_ops indexes in a join.
   const { rows } = await database.query<Place>(
     `WITH matches AS (
@@ -65,7 +100,7 @@ export async function searchPlaces(database: Queryable, text: string): Promise<P
      WHERE is_exact OR NOT is_in_county OR NOT EXISTS (SELECT FROM matches WHERE is_exact)
      ORDER BY is_exact DESC, state, county, external_place_id = county_id, name
      LIMIT $2`,
-    [JSON.stringify(listInterpretations(text)), LIMITS.idsPerList],
+    [JSON.stringify(interpretations), LIMITS.idsPerList],
   );
   return rows;
 }

@@ -4,8 +4,8 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { getTestDataPath, hasTestData } from '../../../test/support/testData';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { getTestDataPath, hasTestData } from '../../../test/support/data/testData';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { importPlaces } from './importPlaces';
 
 const server = await useTestServer();
@@ -63,16 +63,18 @@ describe('search', () => {
     'Alder Co., CO',
     'Alder, Colorado',
     'Alder County',
+    'Al Der County, CO',
   ])('"%s" lists the county', async q => {
     expect((await searchPlaces(q)).map(place => place.name)).toEqual(ALDER_COUNTY_NAMES);
   });
 
-  test.each(['St. Iñigo', 'saint inigo, CO', 'st in', 'City of St Inigo'])(
+  test.each(['St. Iñigo', 'saint inigo, CO', 'st in', 'City of St Inigo', 'StInigo'])(
     '"%s" finds the place once, in the county of most residents',
     async q => {
       expect(await searchPlaces(q)).toEqual([
         {
           externalPlaceId: '0800100',
+          isListed: false,
           name: 'St. Iñigo city',
           county: 'Alder County',
           state: 'CO',

@@ -2,7 +2,11 @@ import { DESIGNATIONS, formatInteger, offsetPosition, type Designation } from '@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { retypeAddress } from '../../../bench/duplicates/retypeAddress';
-import { createWrite, sendWrites, type TestWrite } from '../../../test/support/assessmentWrites';
+import {
+  createWrite,
+  sendWrites,
+  type TestWrite,
+} from '../../../test/support/api/assessmentWrites';
 import {
   downloadExport,
   downloadReport,
@@ -12,11 +16,11 @@ import {
   readFeatures,
   readPdfText,
   readSheetRecords,
-} from '../../../test/support/exportFiles';
-import { createRandomGenerator } from '../../../test/support/random';
-import { getTestDataPath, hasTestData } from '../../../test/support/testData';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/exportFiles';
+import { createRandomGenerator } from '../../../test/support/data/random';
+import { getTestDataPath, hasTestData } from '../../../test/support/data/testData';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const EXPECTED_COUNTS = [229, 40, 13, 1_528];
 const SECOND_VISIT_INTERVAL = 10;
@@ -80,10 +84,14 @@ function countDesignations(labels: unknown[]): number[] {
   );
 }
 
-/** Counts the printed rows, and checks that the totals on the first page agree with them. */
+/** Counts the printed rows, and checks that the list's tiles or the report's total row agree. */
 async function countPdfRows(bytes: Uint8Array): Promise<number[]> {
   const text = await readPdfText(bytes);
   const counts = countDesignations(text.match(/\w+(?= (Submitted )?Unknown – –)/g) ?? []);
+  if (text.includes('Initial Damage Assessment')) {
+    expect(text).toContain(`Total ${counts.map(formatInteger).join(' ')} `);
+    return counts;
+  }
   DESIGNATIONS.forEach((designation, index) => {
     expect(text.replaceAll(' ', '')).toContain(
       designation.toUpperCase() + formatInteger(counts[index]!),

@@ -1,4 +1,5 @@
 import type { ReportCheck, ReportFinding, ReportPreview } from '@aftermark/domain';
+import { IS_REVIEWABLE } from '../assessments/assessmentFilterSql';
 import type { Queryable } from '../database/pool';
 
 const LISTED_FINDING_COUNT = 50;
@@ -6,17 +7,17 @@ const LISTED_FINDING_COUNT = 50;
 // Each statement selects (counted_id, other_count, other_designations) for the incident $1.
 
 const CONFLICTING_DUPLICATES = `
-  SELECT duplicate_group_id, count(*), array_agg(DISTINCT designation)
-  FROM assessments AS duplicate
-  WHERE incident_id = $1 AND is_likely_duplicate
-    AND designation <> (SELECT designation FROM assessments WHERE id = duplicate.duplicate_group_id)
-  GROUP BY duplicate_group_id`;
+  SELECT property_id, count(*), array_agg(DISTINCT designation)
+  FROM assessments
+  WHERE incident_id = $1 AND needs_decision AND ${IS_REVIEWABLE}
+    AND designation <> (SELECT designation FROM properties WHERE id = assessments.property_id)
+  GROUP BY property_id`;
 
 // An outbuilding is not a unit of its house, and a street without a house number is not a building.
 const BUILDINGS_BESIDE_UNITS = `
   SELECT (min(id::text) FILTER (WHERE unit_key = ''))::uuid, count(*) FILTER (WHERE unit_key <> ''),
     array_agg(DISTINCT designation) FILTER (WHERE unit_key <> '')
-  FROM assessments
+  FROM properties
   WHERE incident_id = $1 AND is_counted
     AND dwelling_type IS DISTINCT FROM 'outbuilding' AND street_key ~ '^[A-Z]?[0-9]'
   GROUP BY street_key, municipality_id, structure_type

@@ -12,8 +12,8 @@ import {
   sendReview,
   sendWrites,
   type TestWrite,
-} from '../../../test/support/assessmentWrites';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/api/assessmentWrites';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 
 const server = await useTestServer();
 
@@ -49,11 +49,11 @@ test('the summary counts records by structure type, with loss and approvals', as
   await sendReview(reviewer, records[0]!, 'approve');
   const { jurisdiction, municipalities } = await getPreview();
   expect(listCells(buildSummaryTable(jurisdiction))).toEqual([
-    ['Residential', 1, 0, 1, 0, 2, 500, 1],
-    ['Public/Infrastructure', 0, 0, 0, 0, 0, 0, 0],
-    ['Business', 0, 0, 0, 1, 1, 70, 0],
-    ['Agricultural', 0, 0, 0, 0, 0, 0, 0],
-    ['Total', 1, 0, 1, 1, 3, 570, 1],
+    ['Residential', 1, 0, 1, 0, 2, 500, '1 of 2', 1],
+    ['Public/Infrastructure', 0, 0, 0, 0, 0, null, null, 0],
+    ['Business', 0, 0, 0, 1, 1, 70, '1 of 1', 0],
+    ['Agricultural', 0, 0, 0, 0, 0, null, null, 0],
+    ['Total', 1, 0, 1, 1, 3, 570, '2 of 3', 1],
   ]);
   expect(municipalities).toMatchObject([{ ...jurisdiction, name: 'Barre city' }]);
 });
@@ -131,6 +131,22 @@ test('the SBA counts cover homes and businesses with a loss of 40% or more', asy
   });
 });
 
+test('the SBA counts are in dwelling units, without non-primary homes', async () => {
+  const destroyed = { floodInsured: 'no', designation: 'destroyed' } as const;
+  const { getPreview } = await createSurvey([
+    { ...destroyed, dwellingType: 'multi_family', dwellingUnitCount: 8 },
+    { ...destroyed, estimatedLoss: 100, structureValue: 1_000 },
+    { ...destroyed, primaryResidence: false },
+    { ...destroyed, damagePercent: 30 },
+    { designation: 'major', dwellingType: 'multi_family', dwellingUnitCount: 3 },
+    { designation: 'major', floodInsured: 'yes' },
+  ]);
+  expect((await getPreview()).jurisdiction).toMatchObject({
+    totals: { sbaUninsured: 9, sbaInsuranceUnknown: 0 },
+    breakdown: { sbaMajorWithoutPercent: 3 },
+  });
+});
+
 test('only public damage is compared with the per-capita indicator', async () => {
   const { getPreview, updateIncident } = await createSurvey([
     {
@@ -149,8 +165,8 @@ test('only public damage is compared with the per-capita indicator', async () =>
   await updateIncident({ population: 1_000, perCapitaIndicator: 472 });
   const preview = await getPreview();
   expect(listCells(buildPublicDamageTable(preview, preview.jurisdiction))).toEqual([
-    ['Barre city', 0, 0, 200_000, 0, 0, 0, 0, 36_000, 236_000],
-    ['Total', 0, 0, 200_000, 0, 0, 0, 0, 36_000, 236_000],
+    ['Barre city', null, null, 200_000, null, null, null, null, 36_000, 236_000],
+    ['Total', null, null, 200_000, null, null, null, null, 36_000, 236_000],
   ]);
   expect(listCells(buildPerCapitaTable(preview)).map(([, value]) => value)).toEqual([
     236_000, 1_000, 236, 472, 50,
@@ -177,13 +193,13 @@ test('data quality counts what is left out or incomplete', async () => {
     excluded: 1,
     addressesToVerify: 1,
     withoutValue: 1,
-    outstandingPhotos: 2,
+    outstandingPhotos: 3,
   });
 });
 
 test('undecided duplicates are listed while their designations differ', async () => {
   const { reviewer, records, getPreview } = await createSurvey([
-    { street: '1 Elm St', designation: 'minor' },
+    { street: '1 Elm St', designation: 'minor', visitedAt: '2024-07-11T12:00:00Z' },
     { street: '1 Elm St', designation: 'major' },
     { street: '2 Elm St' },
     { street: '2 Elm St' },

@@ -9,14 +9,12 @@ import type { DownloadSender } from '../exports/downloadSender';
 import { toFileName } from '../exports/fileNames';
 import { requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
-import { findIncident } from '../incidents/incidentQueries';
+import { requireIncident } from '../incidents/incidentQueries';
 import type { ServerContext } from '../serverContext';
 import { issueReport, previewReport, type ReportRequest } from './buildReport';
-import { renderReportPdf } from './reportPdf';
-import { buildReportRowQuery, findReport, listReports, type ReportRow } from './reportQueries';
-import { renderReportWorkbook } from './reportWorkbook';
+import { buildReportRowQuery, findReport, listReports } from './reportQueries';
 
-const RENDERERS = { pdf: renderReportPdf, xlsx: renderReportWorkbook };
+const RENDERER_NAMES = { pdf: 'reportPdf', xlsx: 'reportWorkbook' } as const;
 
 export function createReportHandlers(
   { pool, notifyChanges }: ServerContext,
@@ -34,7 +32,7 @@ export function createReportHandlers(
   async function getReportRequest(session: Session, incidentId: string): Promise<ReportRequest> {
     return {
       session,
-      incident: requireFound(await findIncident(pool, session.user.orgId, incidentId)),
+      incident: await requireIncident(pool, session.user.orgId, incidentId),
     };
   }
 
@@ -55,17 +53,17 @@ export function createReportHandlers(
     },
 
     downloadReport: ({ session, params, query: { format }, response }) =>
-      sendDownload({ session, response }, async spoolRows => {
+      sendDownload({ session, response }, async (spoolRows, renderFile) => {
         const report = requireFound(await findReport(pool, session.user.orgId, params.id));
-        const rows = await spoolRows<ReportRow>(buildReportRowQuery(report));
+        const spool = await spoolRows(buildReportRowQuery(report));
         return {
           ...NO_DISCLOSURE,
           incidentId: report.incident.id,
           fileName: `${toFileName(report.incident.name)} Initial Damage Assessment ${report.number}.${format}`,
           format,
           filters: null,
-          recordCount: rows.rowCount,
-          content: RENDERERS[format](report, rows),
+          recordCount: spool.rowCount,
+          content: renderFile(RENDERER_NAMES[format], report, spool),
         };
       }),
   };

@@ -1,48 +1,44 @@
 import type {
   Incident,
   InsuranceAnswer,
+  RecordGroup,
   Report,
-  ReportGroup,
   ReportListItem,
+  StoredReport,
   User,
 } from '@aftermark/domain';
 import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import type { StreetRecord } from '../exports/pdf/writeStreetSheet';
 import type { SpoolQuery } from '../exports/rowSpool';
-import { buildGroupSelect, getInsuranceColumn } from './reportGroupSql';
+import { buildGroupSelect, getInsuranceColumn } from '../overview/recordGroupQueries';
+import { buildLegacyLayout } from './buildLegacyLayout';
+import type { IssuedReport, ReportLayout } from './reportLayout';
 
 export interface ReportRow extends StreetRecord {
   insurance: InsuranceAnswer;
 }
 
-const ROW_PARSERS: Record<keyof ReportRow, (text: string) => unknown> = {
-  municipalityName: String,
-  street: String,
-  unit: String,
-  postalCode: String,
-  structureType: String,
-  dwellingType: String,
-  designation: String,
-  waterDepthInches: Number,
-  insurance: String,
-  estimatedLoss: Number,
-};
-
-export async function listReportGroups(
-  database: Queryable,
-  incident: Incident,
-): Promise<ReportGroup[]> {
-  return (await database.query<ReportGroup>(buildGroupSelect(incident), [incident.id])).rows;
-}
+const ROW_FIELD_NAMES: (keyof ReportRow)[] = [
+  'municipalityName',
+  'street',
+  'unit',
+  'postalCode',
+  'structureType',
+  'dwellingType',
+  'designation',
+  'waterDepthInches',
+  'insurance',
+  'estimatedLoss',
+];
 
 /** One statement copies the street sheet and reads the groups, so that both see the same records. */
 export async function snapshotRecords(
   transaction: Queryable,
   incident: Incident,
   reportId: string,
-): Promise<ReportGroup[]> {
-  const { rows } = await transaction.query<ReportGroup>(
+): Promise<RecordGroup[]> {
+  const { rows } = await transaction.query<RecordGroup>(
     `WITH street_sheet AS (
        INSERT INTO report_rows (report_id, row_index, municipality_id, municipality_name, street, unit,
          postal_code, structure_type, dwelling_type, designation, water_depth_inches, insurance,
@@ -50,7 +46,7 @@ export async function snapshotRecords(
        SELECT $2, row_number() OVER (ORDER BY address_sort_key, arrival_order), municipality_id,
          municipalities.name, street, unit, postal_code, structure_type, dwelling_type, designation,
          water_depth_inches, ${getInsuranceColumn(incident)}, estimated_loss
-       FROM assessments JOIN municipalities ON municipalities.id = assessments.municipality_id
+       FROM properties JOIN municipalities ON municipalities.id = properties.municipality_id
        WHERE incident_id = $1 AND is_counted
      ) ${buildGroupSelect(incident)}`,
     [incident.id, reportId],
@@ -69,11 +65,12 @@ export async function insertReport(
   transaction: Queryable,
   issuer: User,
   report: Report,
+  layout: ReportLayout,
 ): Promise<void> {
   await transaction.query(
-    `INSERT INTO reports (id, org_id, incident_id, number, issued_by, content)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [report.id, issuer.orgId, report.incident.id, report.number, issuer.id, report],
+    `INSERT INTO reports (id, org_id, incident_id, number, issued_by, content, layout)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [report.id, issuer.orgId, report.incident.id, report.number, issuer.id, report, layout],
   );
 }
 
@@ -81,19 +78,21 @@ export async function findReport(
   database: Queryable,
   organizationId: string,
   id: string,
-): Promise<Report | null> {
-  const { rows } = await database.query<{ content: Report }>(
-    'SELECT content FROM reports WHERE org_id = $1 AND id = $2',
+): Promise<IssuedReport | null> {
+  const { rows } = await database.query<{ content: StoredReport; layout: ReportLayout | null }>(
+    'SELECT content, layout FROM reports WHERE org_id = $1 AND id = $2',
     [organizationId, id],
   );
-  return rows[0]?.content ?? null;
+  if (!rows[0]) return null;
+  const { content, layout } = rows[0];
+  return { ...content, layout: layout ?? buildLegacyLayout(content) };
 }
 
 export async function findLatestReport(
   database: Queryable,
   incidentId: string,
-): Promise<Report | null> {
-  const { rows } = await database.query<{ content: Report }>(
+): Promise<StoredReport | null> {
+  const { rows } = await database.query<{ content: StoredReport }>(
     'SELECT content FROM reports WHERE incident_id = $1 ORDER BY number DESC LIMIT 1',
     [incidentId],
   );
@@ -114,13 +113,9 @@ export async function listReports(
 }
 
 /** Selects the street sheet in the order of the report's municipalities. */
-export function buildReportRowQuery(report: Report): SpoolQuery {
+export function buildReportRowQuery(report: StoredReport): SpoolQuery {
   return {
-    fields: Object.entries(ROW_PARSERS).map(([name, parseText]) => ({
-      name,
-      expression: toColumnName(name),
-      parseText,
-    })),
+    expressions: Object.fromEntries(ROW_FIELD_NAMES.map(name => [name, toColumnName(name)])),
     source: `FROM report_rows WHERE report_id = $1
       ORDER BY array_position($2::uuid[], municipality_id), row_index`,
     values: [report.id, report.municipalities.map(({ id }) => id)],

@@ -1,23 +1,27 @@
 import { createApiClient } from '@aftermark/api-client';
+import { LIMITS } from '@aftermark/domain';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import {
+  createRevision,
   createWrite,
   sendReview,
+  sendWrite,
   sendWrites,
   submitAssessment,
-} from '../../../test/support/assessmentWrites';
-import { createCompleteFields } from '../../../test/support/completeFields';
-import { pullAllChanges } from '../../../test/support/pullChanges';
-import { createTestDatabase, queryDatabaseServer } from '../../../test/support/testDatabase';
+} from '../../../test/support/api/assessmentWrites';
+import { pullAllChanges } from '../../../test/support/api/pullChanges';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
+import { createTestDatabase, queryDatabaseServer } from '../../../test/support/server/testDatabase';
 import {
   startTestServer,
   type TestMember,
   type TestOrganization,
-} from '../../../test/support/testServer';
-import { useTestServer } from '../../../test/support/useTestServer';
+} from '../../../test/support/server/testServer';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { reserveChangeSequences } from '../database/changeCounter';
 import { runInTransaction } from '../database/transaction';
-import { RECORDS_PER_PULL } from './syncHandlers';
+import { SCOPED_WHOLE_RECORD_CHARACTERS } from './readSyncPage';
+import { RECORDS_PER_PULL } from './syncQueries';
 
 const server = await useTestServer();
 let organization: TestOrganization;
@@ -84,7 +88,59 @@ it('skips no row when records change between the pages of a pull', async () => {
   expect(pulledIds.sort()).toEqual(saved.map(({ id }) => id).sort());
 });
 
-it('answers a pull without changes in a few hundred bytes', async () => {
+it('does not send a prefetched page after its record was withdrawn', async () => {
+  const { assessor, reviewer } = organization;
+  const writes = Array.from({ length: RECORDS_PER_PULL + 1 }, () => createWrite(organization));
+  const lastRecord = (await sendWrites(assessor, writes)).at(-1)!;
+  const { cursor } = await reviewer.client.pullChanges();
+  expect((await pullAllChanges(reviewer, cursor)).assessments).toEqual([lastRecord]);
+
+  await sendWrite(assessor, createRevision(lastRecord, { status: 'draft' }));
+
+  expect(await pullAllChanges(reviewer, cursor)).toMatchObject({
+    assessments: [],
+    deletedAssessmentIds: [lastRecord.id],
+  });
+});
+
+it("reports the progress of an incident's pull", async () => {
+  const totalCount = RECORDS_PER_PULL + 10;
+  const writes = Array.from({ length: totalCount }, () => createWrite(organization));
+  await sendWrites(organization.assessor, writes);
+  const query = { incidentId: organization.incident.id };
+
+  const { progress, cursor } = await organization.reviewer.client.pullChanges({ query });
+
+  expect(progress).toEqual({ loadedCount: RECORDS_PER_PULL, totalCount });
+  expect((await pullAllChanges(organization.reviewer, cursor, query)).progress).toBeUndefined();
+});
+
+it('limits the size of a page of long own records', async () => {
+  const { assessor } = organization;
+  const damageDescription = 'x'.repeat(LIMITS.noteLength);
+  const writes = Array.from({ length: 40 }, () => createWrite(organization, { damageDescription }));
+  const saved = await sendWrites(assessor, writes);
+
+  const text = await fetchText(assessor, '/sync?scope=own');
+
+  expect(text.length).toBeLessThan(SCOPED_WHOLE_RECORD_CHARACTERS + 2_000);
+  expect((await pullAllChanges(assessor, undefined, { scope: 'own' })).assessments).toEqual(saved);
+});
+
+it('counts the records that wait for a review or a fix, without excluded ones', async () => {
+  const { assessor, reviewer, incident } = organization;
+  const writes = Array.from({ length: 5 }, () => createWrite(organization));
+  const [approved, returned, excluded] = await sendWrites(assessor, writes);
+  await sendReview(reviewer, approved!, 'approve');
+  await sendReview(reviewer, returned!, 'return');
+  await reviewer.client.setExclusion({ params: excluded!, body: { reason: 'practice' } });
+
+  expect(await reviewer.client.listUnfinishedIncidents()).toEqual({
+    incidents: [{ incidentId: incident.id, submittedCount: 2, returnedCount: 1 }],
+  });
+});
+
+it('responds to a pull without changes in a few hundred bytes', async () => {
   await submitAssessment(organization);
   const { cursor } = await pullAllChanges(organization.assessor);
 

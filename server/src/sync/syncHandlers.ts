@@ -1,84 +1,40 @@
-import { partitionChanges, ROLES, type Role, type SyncPage } from '@aftermark/domain';
-import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../http/pageCursor';
+import pLimit from 'p-limit';
+import { getSyncHead } from '../database/changeCounter';
 import type { RouteHandlers } from '../http/routeHandlers';
+import { SerializedJson } from '../http/sendJson';
 import type { ServerContext } from '../serverContext';
-import {
-  getSyncHead,
-  listChangedRecords,
-  listReferenceChanges,
-  type ChangePosition,
-  type SyncHead,
-} from './syncQueries';
+import { readSyncPage, type SerializedPage } from './readSyncPage';
+import { createPullSource, listUnfinishedCounts } from './syncQueries';
 
-export const RECORDS_PER_PULL = 500;
+/** Hundreds of first downloads wait here, and leave the pool and the processors to the writes. */
+const MAX_CONCURRENT_BULK_READS = 2;
 
-const cursorSchema = z.tuple([
-  z.string(),
-  z.enum(ROLES),
-  z.int().min(0),
-  z.int().min(0),
-  z.int().nullable(),
-]);
+export function createSyncHandlers({
+  pool,
+}: ServerContext): Pick<RouteHandlers, 'pullChanges' | 'listUnfinishedIncidents'> {
+  const limitBulkRead = pLimit(MAX_CONCURRENT_BULK_READS);
+  // An otherwise idle instance reads the next page while the client parses this one. The key has the
+  // head, so the page is used only if nothing has changed since.
+  let prefetch: { key: string; page: Promise<SerializedPage | null> } | undefined;
 
-interface PullStart {
-  restartReason: SyncPage['restartReason'];
-  /** Municipalities and incidents are not paged, so they have their own position. */
-  referenceSequence: number;
-  position: ChangePosition;
-}
-
-function startCompletePull(restartReason: SyncPage['restartReason']): PullStart {
-  return { restartReason, referenceSequence: 0, position: { sequence: 0, arrivalOrder: null } };
-}
-
-function resolveCursor(since: string | undefined, head: SyncHead, currentRole: Role): PullStart {
-  if (since === undefined) return startCompletePull(null);
-  const [epoch, role, referenceSequence, sequence, arrivalOrder] = decodeCursor(
-    cursorSchema,
-    since,
-    'since',
-  );
-  // A restored disk snapshot keeps the epoch, but its counter is behind the cursor.
-  const isCursorAhead = Math.max(referenceSequence, sequence) > head.lastSequence;
-  if (epoch !== head.epoch || isCursorAhead) return startCompletePull('epoch');
-  if (role !== currentRole) return startCompletePull('role');
-  return { restartReason: null, referenceSequence, position: { sequence, arrivalOrder } };
-}
-
-export function createSyncHandlers({ pool }: ServerContext): Pick<RouteHandlers, 'pullChanges'> {
   return {
     async pullChanges({ session: { user }, query }) {
-      // The order of the reads replaces a snapshot: the later two include every change up to the
-      // head, and the last one includes every municipality and incident that a record refers to.
       const head = await getSyncHead(pool, user.orgId);
-      const { restartReason, referenceSequence, position } = resolveCursor(
-        query.since,
-        head,
-        user.role,
-      );
-      const isIdle = position.arrivalOrder === null && referenceSequence === head.lastSequence;
-      const records = isIdle
-        ? []
-        : await listChangedRecords(pool, user.orgId, position, RECORDS_PER_PULL + 1);
-      const referenceChanges = isIdle
-        ? { municipalities: [], incidents: [] }
-        : await listReferenceChanges(pool, user.orgId, referenceSequence);
+      const source = createPullSource(pool, user.orgId, limitBulkRead);
+      const getKey = (since?: string): string =>
+        JSON.stringify([user.id, user.role, head, query.incidentId, query.scope, since]);
+      const prefetchedPage = prefetch?.key === getKey(query.since) ? await prefetch.page : null;
+      const page = prefetchedPage ?? (await readSyncPage(source, user, query, head));
+      // A pull with a `scope` is a phone's, whose link is slower than the read.
+      if (page.hasMore && !query.scope && limitBulkRead.pendingCount === 0) {
+        const nextPage = readSyncPage(source, user, { ...query, since: page.cursor }, head);
+        prefetch = { key: getKey(page.cursor), page: nextPage.catch(() => null) };
+      }
+      return new SerializedJson(page.json);
+    },
 
-      const hasMore = records.length > RECORDS_PER_PULL;
-      const pageRecords = records.slice(0, RECORDS_PER_PULL);
-      const lastRecord = pageRecords.at(-1);
-      const lastSequence = lastRecord?.changeSequence ?? 0;
-      const nextPosition = hasMore
-        ? [lastSequence, lastRecord?.arrivalOrder]
-        : [Math.max(lastSequence, head.lastSequence), null];
-      return {
-        ...referenceChanges,
-        ...partitionChanges(pageRecords, user),
-        cursor: encodeCursor([head.epoch, user.role, head.lastSequence, ...nextPosition]),
-        hasMore,
-        restartReason,
-      };
+    async listUnfinishedIncidents({ session: { user } }) {
+      return { incidents: await listUnfinishedCounts(pool, user.orgId) };
     },
   };
 }

@@ -1,73 +1,114 @@
-import type { Assessment, Incident, Municipality } from '@aftermark/domain';
-import { ASSESSMENT_COLUMNS } from '../assessments/assessmentQueries';
+import {
+  REFERENCE_ENTITIES,
+  REFERENCE_NAMES,
+  UNFINISHED_STATUSES,
+  type ReferenceName,
+  type StoredReference,
+  type UnfinishedCounts,
+} from '@aftermark/domain';
+import { addParameter, IS_REVIEWABLE } from '../assessments/assessmentFilterSql';
+import { PULLED_AREA_COLUMNS } from '../coverage/areaQueries';
+import { PULLED_REQUEST_COLUMNS } from '../coverage/visitRequestQueries';
 import type { Queryable } from '../database/pool';
 import { INCIDENT_COLUMNS } from '../incidents/incidentQueries';
 import { MUNICIPALITY_COLUMNS } from '../municipalities/municipalityQueries';
+import type { Change, ChangeRange, PullSource } from './readSyncPage';
+import { serializeRecords } from './recordJson';
 
-export interface SyncHead {
-  epoch: string;
-  /** Every change up to this sequence has been committed. */
-  lastSequence: number;
-}
+export const RECORDS_PER_PULL = 500;
 
-/** A position in commit order. A `null` arrival order is after every record of `sequence`. */
-export interface ChangePosition {
-  sequence: number;
-  arrivalOrder: number | null;
-}
+const REFERENCE_COLUMNS: Record<ReferenceName, string> = {
+  municipalities: MUNICIPALITY_COLUMNS,
+  incidents: INCIDENT_COLUMNS,
+  areas: PULLED_AREA_COLUMNS,
+  visitRequests: PULLED_REQUEST_COLUMNS,
+};
 
-export interface ChangedRecord {
-  assessment: Assessment;
-  isDeleted: boolean;
-  changeSequence: number;
-  arrivalOrder: number;
-}
+const REFERENCE_CHANGES_SQL = `SELECT ${REFERENCE_NAMES.map(
+  name => `to_json(ARRAY(SELECT item FROM (
+    SELECT ${REFERENCE_COLUMNS[name]} FROM ${REFERENCE_ENTITIES[name].tableName}
+    WHERE org_id = $1 AND change_sequence > $2
+  ) AS item)) AS "${name}"`,
+).join()}`;
 
-export async function getSyncHead(database: Queryable, organizationId: string): Promise<SyncHead> {
-  const { rows } = await database.query<SyncHead>({
-    name: 'get-sync-head',
-    text: `SELECT get_database_epoch() AS epoch, last_sequence AS "lastSequence"
-           FROM change_counters WHERE org_id = $1`,
-    values: [organizationId],
-  });
-  return rows[0]!;
-}
-
-export async function listReferenceChanges(
+async function listReferenceChanges(
   database: Queryable,
   organizationId: string,
   afterSequence: number,
-): Promise<{ municipalities: Municipality[]; incidents: Incident[] }> {
-  const selectChanges = (tableName: string, columns: string): string =>
-    `to_json(ARRAY(SELECT item FROM (
-       SELECT ${columns} FROM ${tableName} WHERE org_id = $1 AND change_sequence > $2
-     ) AS item)) AS ${tableName}`;
+): Promise<Record<ReferenceName, StoredReference[]>> {
   const { rows } = await database.query({
     name: 'list-reference-changes',
-    text: `SELECT ${selectChanges('municipalities', MUNICIPALITY_COLUMNS)},
-             ${selectChanges('incidents', INCIDENT_COLUMNS)}`,
+    text: REFERENCE_CHANGES_SQL,
     values: [organizationId, afterSequence],
   });
   return rows[0];
 }
 
-export async function listChangedRecords(
+/** `isImportedRecord` in SQL. */
+const IS_IMPORTED = `(source -> 'rowNumber' IS NOT NULL AND supersedes_id IS NULL AND status <> 'draft')`;
+
+/** Uses only columns of `assessments_pull_index`. Its parameters are appended to `values`. */
+function selectChanges(
+  organizationId: string,
+  { after, lastSequence, filter }: ChangeRange,
+  values: unknown[],
+): string {
+  const bindValue = (value: unknown): string => addParameter(values, value);
+  const source = `assessments WHERE org_id = ${bindValue(organizationId)}
+    AND (change_sequence, arrival_order) >
+      (${bindValue(after.sequence)}, ${bindValue(after.arrivalOrder ?? Number.MAX_SAFE_INTEGER)})
+    AND change_sequence <= ${bindValue(lastSequence)}`;
+  if (!filter) return source;
+  const isOwn = `assessor_id = ${bindValue(filter.assessorId)} AND NOT ${IS_IMPORTED} AND
+    (status = ANY (${bindValue(UNFINISHED_STATUSES)}) OR change_sequence > ${bindValue(filter.historySequence)})`;
+  return filter.incidentId
+    ? `${source} AND (incident_id = ${bindValue(filter.incidentId)} OR has_moved OR ${isOwn})`
+    : `${source} AND ${isOwn}`;
+}
+
+export function createPullSource(
   database: Queryable,
   organizationId: string,
-  after: ChangePosition,
-  limit: number,
-): Promise<ChangedRecord[]> {
-  const { rows } = await database.query<Assessment & Omit<ChangedRecord, 'assessment'>>(
-    `SELECT ${ASSESSMENT_COLUMNS}, is_deleted AS "isDeleted", change_sequence AS "changeSequence",
-       arrival_order AS "arrivalOrder"
-     FROM assessments WHERE org_id = $1 AND (change_sequence, arrival_order) > ($2, $3)
-     ORDER BY change_sequence, arrival_order LIMIT $4`,
-    [organizationId, after.sequence, after.arrivalOrder ?? Number.MAX_SAFE_INTEGER, limit],
+  runBulkRead: PullSource['runBulkRead'],
+): PullSource {
+  return {
+    pageSize: RECORDS_PER_PULL,
+    runBulkRead,
+    async listChanges(range, limit) {
+      const values = [limit];
+      // With a limit that it cannot see, the planner reads in index order even without statistics.
+      const { rows } = await database.query<Change>(
+        `SELECT id, incident_id AS "incidentId", assessor_id AS "assessorId", status,
+           is_deleted AS "isDeleted", change_sequence AS sequence, arrival_order AS "arrivalOrder",
+           ${IS_IMPORTED} AS "isImported"
+         FROM ${selectChanges(organizationId, range, values)}
+         ORDER BY change_sequence, arrival_order LIMIT (SELECT $1::int)`,
+        values,
+      );
+      return rows;
+    },
+    async countChanges(range) {
+      const values: unknown[] = [];
+      const text = `SELECT count(*) FROM ${selectChanges(organizationId, range, values)}`;
+      return (await database.query<{ count: number }>(text, values)).rows[0]!.count;
+    },
+    serializeRecords: (...parameters) => serializeRecords(database, ...parameters),
+    listReferenceChanges: sequence => listReferenceChanges(database, organizationId, sequence),
+  };
+}
+
+/** Omits the incidents that have neither kind of record. */
+export async function listUnfinishedCounts(
+  database: Queryable,
+  organizationId: string,
+): Promise<UnfinishedCounts[]> {
+  const { rows } = await database.query<UnfinishedCounts>(
+    `SELECT incident_id AS "incidentId",
+       count(*) FILTER (WHERE status = 'submitted') AS "submittedCount",
+       count(*) FILTER (WHERE status = 'returned') AS "returnedCount"
+     FROM assessments WHERE org_id = $1 AND status IN ('submitted', 'returned') AND ${IS_REVIEWABLE}
+     GROUP BY incident_id`,
+    [organizationId],
   );
-  return rows.map(({ isDeleted, changeSequence, arrivalOrder, ...assessment }) => ({
-    assessment,
-    isDeleted,
-    changeSequence,
-    arrivalOrder,
-  }));
+  return rows;
 }

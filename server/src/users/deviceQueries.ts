@@ -8,12 +8,22 @@ export async function upsertDevice(
 ): Promise<Pick<Device, 'lastSyncAt'>> {
   const { id, model, appVersion, draftCount, unsentAssessmentCount, unsentPhotoCount } = device;
   const { rows } = await database.query<Pick<Device, 'lastSyncAt'>>(
-    `INSERT INTO devices (user_id, id, model, app_version, draft_count, unsent_assessment_count, unsent_photo_count)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO devices (user_id, id, model, app_version, draft_count, unsent_assessment_count,
+       unsent_photo_count, unsent_outcome_count)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (user_id, id) DO UPDATE SET model = $3, app_version = $4, draft_count = $5,
-       unsent_assessment_count = $6, unsent_photo_count = $7, last_sync_at = now()
+       unsent_assessment_count = $6, unsent_photo_count = $7, unsent_outcome_count = $8, last_sync_at = now()
      RETURNING last_sync_at AS "lastSyncAt"`,
-    [userId, id, model, appVersion, draftCount, unsentAssessmentCount, unsentPhotoCount],
+    [
+      userId,
+      id,
+      model,
+      appVersion,
+      draftCount,
+      unsentAssessmentCount,
+      unsentPhotoCount,
+      device.unsentOutcomeCount,
+    ],
   );
   return rows[0]!;
 }

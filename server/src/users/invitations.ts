@@ -1,18 +1,35 @@
+import { ROLE_LABELS } from '@aftermark/domain';
 import type { Pool } from 'pg';
 import { findAccountById, updatePasswordHash } from '../auth/accountQueries';
 import {
   consumeOneTimeToken,
   createOneTimeToken,
   findOneTimeToken,
+  TOKEN_LIFETIMES,
 } from '../auth/oneTimeTokenQueries';
 import { hashPassword } from '../auth/passwords';
 import type { Queryable } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
 import { HttpError } from '../http/httpError';
-import { composeInvitationMessage } from '../mail/messages';
-import { enqueueMessage } from '../mail/outboxQueries';
+import { enqueueMessage, type MailMessage } from '../mail/outboxQueries';
 import { deleteInvitationTokens, findInvitation, type Invitation } from './invitationQueries';
 import { markUserJoined } from './userQueries';
+
+function composeInvitationMessage(
+  { email, organizationName, role }: Invitation,
+  url: string,
+): MailMessage {
+  return {
+    recipient: email,
+    subject: `Join ${organizationName} on Aftermark`,
+    body: [
+      `${organizationName} has invited you to Aftermark, its damage assessment app.`,
+      `Your role: ${ROLE_LABELS[role]}`,
+      `Open this link to join:\n${url}`,
+      `The link works once, for ${TOKEN_LIFETIMES.invitation}. If you did not expect this invitation, ignore it.`,
+    ].join('\n\n'),
+  };
+}
 
 /** Replaces the member's invitation link and returns the new URL. */
 export async function issueInvitation(
@@ -53,6 +70,7 @@ export async function acceptInvitation(
       await updatePasswordHash(transaction, claims.accountId, passwordHash);
     }
     await markUserJoined(transaction, claims.userId, name);
+    await createOneTimeToken(transaction, 'invitation_receipt', claims, token);
     return true;
   });
 }

@@ -1,10 +1,17 @@
-import type { Member, userRoutes } from '@aftermark/domain';
+import {
+  getMemberStatus,
+  type InvitationResult,
+  type Member,
+  type MemberStatus,
+  type userRoutes,
+} from '@aftermark/domain';
 import { deleteUserSessions } from '../auth/sessionQueries';
 import { commitChange } from '../database/commitChange';
 import type { Queryable } from '../database/pool';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { HandlersFor, RouteHandlers } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
+import { applyEdit } from './applyEdit';
 import { upsertDevice } from './deviceQueries';
 import { deleteInvitedUser } from './invitationQueries';
 import { issueInvitation } from './invitations';
@@ -15,19 +22,29 @@ const ALREADY_INVITED_MESSAGE =
 const LAST_ADMIN_MESSAGE =
   'This is the last administrator. Make another member an administrator first.';
 
+const OUTCOME_BY_STATUS: Record<MemberStatus, InvitationResult['outcome']> = {
+  active: 'already_member',
+  invited: 'already_invited',
+  invitation_queued: 'already_invited',
+  invitation_failed: 'invited',
+  invitation_expired: 'invited',
+  deactivated: 'deactivated',
+};
+
 type UserHandlers = HandlersFor<typeof userRoutes> & Pick<RouteHandlers, 'reportDevice'>;
 
 export function createUserHandlers(context: ServerContext): UserHandlers {
+  const linkOptions = { publicUrl: context.settings.publicUrl, sendsMail: true };
+
   /** Mails a new link to the member whose id `getUserId` returns. The admin never sees the link. */
   async function sendInvitation(
-    orgId: string,
+    organizationId: string,
     getUserId: (transaction: Queryable) => Promise<string>,
   ): Promise<Member> {
-    const member = await commitChange(context, orgId, async transaction => {
+    const member = await commitChange(context, organizationId, async transaction => {
       const userId = await getUserId(transaction);
-      const { publicUrl } = context.settings;
-      await issueInvitation(transaction, userId, { publicUrl, sendsMail: true });
-      return requireFound(await findMember(transaction, orgId, userId));
+      await issueInvitation(transaction, userId, linkOptions);
+      return requireFound(await findMember(transaction, organizationId, userId));
     });
     context.sendQueuedMail();
     return member;
@@ -35,12 +52,12 @@ export function createUserHandlers(context: ServerContext): UserHandlers {
 
   /** The change counter's lock keeps two admins from removing each other at once. */
   function changeMember<Result>(
-    orgId: string,
+    organizationId: string,
     userId: string,
     operation: (transaction: Queryable, member: Member) => Promise<Result>,
   ): Promise<Result> {
-    return commitChange(context, orgId, async transaction =>
-      operation(transaction, requireFound(await findMember(transaction, orgId, userId))),
+    return commitChange(context, organizationId, async transaction =>
+      operation(transaction, requireFound(await findMember(transaction, organizationId, userId))),
     );
   }
 
@@ -54,19 +71,41 @@ export function createUserHandlers(context: ServerContext): UserHandlers {
     },
 
     inviteUser({ session, body }) {
-      const { orgId } = session.user;
-      return sendInvitation(orgId, async transaction => {
-        const user = await insertUser(transaction, { orgId, ...body });
+      const organizationId = session.user.orgId;
+      return sendInvitation(organizationId, async transaction => {
+        const user = await insertUser(transaction, { orgId: organizationId, ...body });
         if (!user) throw createFieldError('email', ALREADY_INVITED_MESSAGE);
         return user.id;
       });
     },
 
-    resendInvitation({ session, params }) {
+    async inviteUsers({ session, body: { emails, role } }) {
       const { orgId } = session.user;
+      const results: InvitationResult[] = [];
+      await commitChange(context, orgId, async transaction => {
+        const members = await listMembers(transaction, orgId);
+        for (const email of new Set(emails)) {
+          const member = members.find(other => other.email === email);
+          const outcome = member
+            ? OUTCOME_BY_STATUS[getMemberStatus(member, Date.now())]
+            : 'invited';
+          results.push({ email, outcome });
+          if (outcome !== 'invited') continue;
+          if (member) await updateUser(transaction, { ...member, role });
+          const user = member ?? (await insertUser(transaction, { orgId, email, role }));
+          await issueInvitation(transaction, requireFound(user).id, linkOptions);
+        }
+      });
+      context.sendQueuedMail();
+      return { results };
+    },
+
+    resendInvitation({ session, params }) {
+      const organizationId = session.user.orgId;
       return sendInvitation(
-        orgId,
-        async transaction => requireFound(await findMember(transaction, orgId, params.id)).id,
+        organizationId,
+        async transaction =>
+          requireFound(await findMember(transaction, organizationId, params.id)).id,
       );
     },
 
@@ -82,7 +121,7 @@ export function createUserHandlers(context: ServerContext): UserHandlers {
 
     updateUser({ session, params, body }) {
       return changeMember(session.user.orgId, params.id, async (transaction, stored) => {
-        const member = { ...stored, ...body };
+        const member = await applyEdit(transaction, session.user, stored, body);
         await updateUser(transaction, member);
         if (!(await hasActiveAdmin(transaction, member.orgId))) {
           throw createFieldError(member.active ? 'role' : 'active', LAST_ADMIN_MESSAGE);

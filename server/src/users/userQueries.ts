@@ -1,21 +1,25 @@
 import type { Member, Role, User } from '@aftermark/domain';
 import { v5 as createNameBasedUuid } from 'uuid';
+import { USER_COLUMNS } from '../auth/accountQueries';
+import { formatTimestamp } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 
-/** Selects a `User` from `users` joined with `accounts`. */
-export const USER_COLUMNS = `users.id, users.account_id AS "authSubject", users.org_id AS "orgId",
-  accounts.email, users.display_name AS "displayName", users.role, users.active`;
-
 const SELECT_MEMBERS = `SELECT ${USER_COLUMNS},
-    (SELECT max(expires_at) FROM one_time_tokens WHERE user_id = users.id AND purpose = 'invitation')
-      AS "invitationExpiresAt",
+    invitation.*,
     (SELECT coalesce(json_agg(device ORDER BY "lastSyncAt" DESC), '[]') FROM (
        SELECT id, model, app_version AS "appVersion", draft_count AS "draftCount",
          unsent_assessment_count AS "unsentAssessmentCount", unsent_photo_count AS "unsentPhotoCount",
-         to_char(last_sync_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSyncAt"
+         unsent_outcome_count AS "unsentOutcomeCount",
+         ${formatTimestamp('last_sync_at')} AS "lastSyncAt"
        FROM devices WHERE user_id = users.id
      ) AS device) AS devices
-  FROM users JOIN accounts ON accounts.id = users.account_id
+  FROM users JOIN accounts ON accounts.id = users.account_id,
+    LATERAL (
+      SELECT max(expires_at) AS "invitationExpiresAt", count(mail_outbox.id) > 0 AS "isInvitationQueued",
+        max(failure_reason) AS "invitationFailure"
+      FROM one_time_tokens LEFT JOIN mail_outbox USING (token_hash)
+      WHERE user_id = users.id AND purpose = 'invitation'
+    ) AS invitation
   WHERE users.org_id = $1`;
 
 export interface NewUser {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { signIn, submitForm } from '../../../test/support/signIn';
-import { useTestServer } from '../../../test/support/useTestServer';
+import { sendReview, submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { signIn, submitForm } from '../../../test/support/api/signIn';
+import { useTestServer } from '../../../test/support/server/useTestServer';
 import { findAccountByEmail } from '../auth/accountQueries';
 import { generateToken } from '../auth/tokens';
 
-const server = await useTestServer();
+const server = await useTestServer({ settings: { appDownloadUrl: 'https://example.gov/app' } });
 
 async function inviteToNewOrganization(email = `${randomUUID()}@example.org`) {
   const { admin } = await server.createOrganization();
@@ -20,12 +21,23 @@ describe('invitations', () => {
     expect(member.invitationExpiresAt).not.toBeNull();
     const page = await fetch(link);
     const fields = { name: ' Ana Peña ', password: generateToken() };
-    expect((await submitForm(page, fields)).status).toBe(200);
-    expect((await submitForm(page, fields)).status).toBe(410);
+    for (const response of await Promise.all([
+      submitForm(page, fields),
+      submitForm(page, fields),
+    ])) {
+      expect(await response.text()).toMatch(/You have joined.*href="https:\/\/example.gov\/app"/s);
+    }
+    expect((await submitForm(page, { ...fields, name: 'Other' })).status).toBe(200);
+    expect((await submitForm(page, { ...fields, password: generateToken() })).status).toBe(410);
 
     await expect(signIn(server.url, { email, ...fields })).resolves.toBeTypeOf('string');
     const { users } = await admin.client.listUsers();
-    expect(users).toContainEqual({ ...member, displayName: 'Ana Peña', invitationExpiresAt: null });
+    expect(users).toContainEqual({
+      ...member,
+      displayName: 'Ana Peña',
+      invitationExpiresAt: null,
+      isInvitationQueued: false,
+    });
   });
 
   test('a refused form keeps the name and the link', async () => {
@@ -44,6 +56,7 @@ describe('invitations', () => {
 
     const page = await fetch(link);
     expect((await submitForm(page, { name: 'Ana', password: generateToken() })).status).toBe(200);
+    expect((await submitForm(page, { name: 'Ana' })).status).toBe(200);
     expect(await page.text()).not.toContain('type="password"');
     expect(await findAccountByEmail(server.pool, user.email)).toEqual(account);
   });
@@ -58,6 +71,22 @@ describe('invitations', () => {
     await expect(inviteAddress('a@example.org\r\nBcc: b@example.org')).rejects.toThrow(
       'Enter an e-mail address',
     );
+  });
+
+  test('a list gets a result for each address, and a retry sends nothing', async () => {
+    const { admin, assessor, reviewer } = await server.createOrganization();
+    await admin.client.updateUser({ params: reviewer.user, body: { active: false } });
+    const email = `${randomUUID()}@example.org`;
+    const emails = [email, email.toUpperCase(), assessor.user.email, reviewer.user.email];
+    const inviteList = async () =>
+      (await admin.client.inviteUsers({ body: { emails, role: 'assessor' } })).results.map(
+        result => result.outcome,
+      );
+
+    expect(await inviteList()).toEqual(['invited', 'already_member', 'deactivated']);
+    const { link } = await server.inbox.waitForMessage(email);
+    expect(await inviteList()).toEqual(['already_invited', 'already_member', 'deactivated']);
+    expect((await fetch(link)).status).toBe(200);
   });
 
   test('an expired link says what to do, and resending replaces it', async () => {
@@ -97,6 +126,24 @@ describe('members', () => {
     await expect(admin.client.listUsers()).rejects.toMatchObject({ code: 'forbidden' });
   });
 
+  test('an assessor who becomes a reviewer cannot review their own record', async () => {
+    const organization = await server.createOrganization();
+    const { admin, assessor } = organization;
+    const record = await submitAssessment(organization);
+    await admin.client.updateUser({ params: assessor.user, body: { role: 'reviewer' } });
+    for (const action of ['approve', 'return'] as const)
+      await expect(sendReview(assessor, record, action)).rejects.toThrow('Another reviewer must');
+  });
+
+  test('a stale role change names who acted first', async () => {
+    const { admin, assessor } = await server.createOrganization();
+    await admin.client.updateUser({ params: assessor.user, body: { role: 'reviewer' } });
+    const body = { role: 'admin', seenValues: { role: 'assessor' } } as const;
+    await expect(admin.client.updateUser({ params: assessor.user, body })).rejects.toThrow(
+      `${admin.user.displayName} has just changed the role to Reviewer.`,
+    );
+  });
+
   test('deactivation ends the sessions, and reactivation allows a new sign-in', async () => {
     const { admin, assessor } = await server.createOrganization();
     const credentials = { email: assessor.user.email, password: assessor.password };
@@ -126,10 +173,10 @@ describe('members', () => {
 
   test('of two admins who deactivate each other at once, one remains', async () => {
     const { id, admin } = await server.createOrganization();
-    const second = await server.createMember(id, 'admin');
+    const secondAdmin = await server.createMember(id, 'admin');
     const results = await Promise.allSettled([
-      admin.client.updateUser({ params: second.user, body: { active: false } }),
-      second.client.updateUser({ params: admin.user, body: { active: false } }),
+      admin.client.updateUser({ params: secondAdmin.user, body: { active: false } }),
+      secondAdmin.client.updateUser({ params: admin.user, body: { active: false } }),
     ]);
     expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
   });
@@ -143,6 +190,7 @@ describe('members', () => {
         draftCount: 1,
         unsentAssessmentCount,
         unsentPhotoCount: 2,
+        unsentOutcomeCount: 4,
       };
       return { id, ...body, ...(await assessor.client.reportDevice({ params: { id }, body })) };
     }

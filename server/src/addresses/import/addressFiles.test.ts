@@ -2,8 +2,8 @@ import { LIMITS, type AddressImportOptions } from '@aftermark/domain';
 import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { readAddressFile } from '../../../../test/support/readAddressFile';
-import { AddressImportError } from './AddressImportError';
+import { readAddressFile } from '../../../../test/support/data/readAddressFile';
+import { DataFileError } from '../../dataFiles/DataFileError';
 
 const HEADER = 'address,unit,city,zip,latitude,longitude';
 const ROW = '12 N Peña St,2,Barre,05641,44.2,-72.5';
@@ -126,16 +126,25 @@ describe('equivalent files', () => {
     const { points } = await readAddressFile(
       `address,y,x,building,floor,unit_type,unit\n1 Oak St,44,-72,${cells}`,
     );
-    expect(points).toMatchObject([{ unit }]);
+    expect(points.map(point => point.floorUnit ?? point.unit)).toEqual([unit]);
   });
 
   it('reads structure values, and counts those that are ambiguous or above the limit', async () => {
-    const values = ['"$210,000"', '210000.50000000', '"210.000,5"', '0', '210.000', '900000000'];
+    const values = [
+      '"$210,000"',
+      '210000.50000000',
+      '"210.000,5"',
+      '"210 000,50"',
+      '0',
+      '210.000',
+      '900000000',
+    ];
     const { points, ignoredValueCount } = await readAddressFile(
       [`${HEADER},Bldg_Value`, ...values.map(value => `${ROW},${value}`)].join('\n'),
     );
     expect(points.map(point => point.structureValue)).toEqual([
       21_000_000,
+      21_000_050,
       21_000_050,
       21_000_050,
       null,
@@ -191,7 +200,7 @@ describe('bad input', () => {
     [/more than 1,000 columns/, `${HEADER}${',x'.repeat(1_000)}\n${ROW}`],
   ])('refuses a file with %s', async (message, content, options) => {
     await expect(readAddressFile(content, options)).rejects.toMatchObject({
-      name: 'AddressImportError',
+      name: 'DataFileError',
       message: expect.stringMatching(message),
     });
   });
@@ -246,7 +255,7 @@ describe('bad input', () => {
               expect(Object.values(point).join()).not.toMatch(/[\0\p{Cs}]/u);
             }
           },
-          error => void expect(error).toBeInstanceOf(AddressImportError),
+          error => void expect(error).toBeInstanceOf(DataFileError),
         ),
       ),
       { seed: 4, numRuns: 1_500 },

@@ -4,7 +4,7 @@ import {
   type AddressColumn,
   type AddressImportOptions,
 } from '@aftermark/domain';
-import { AddressImportError } from './AddressImportError';
+import { DataFileError } from '../../dataFiles/DataFileError';
 import type { ColumnIndexes } from './resolveColumns';
 
 const LISTED_HEADERS_LENGTH = 400;
@@ -20,20 +20,20 @@ export function assertColumnsSufficient(
 
   const absentColumn = ADDRESS_COLUMNS.find(column => options[column] && !hasColumn(column));
   if (absentColumn) {
-    throw new AddressImportError(
+    throw new DataFileError(
       `The column "${options[absentColumn]}" (${ADDRESS_COLUMN_LABELS[absentColumn]}) is not in the file. ${headerList}`,
       [absentColumn],
     );
   }
   if (!hasColumn('fullAddress') && !hasColumn('fullStreetName') && !hasColumn('streetName')) {
-    throw new AddressImportError(
+    throw new DataFileError(
       `No address column was recognized. Name the full address column, or the house number and street name columns. ${headerList}`,
       ['fullAddress', 'houseNumber', 'streetName'],
     );
   }
   const absentAxes = (['latitude', 'longitude'] as const).filter(column => !hasColumn(column));
   if (absentAxes.length > 0 && !hasColumn('geometry')) {
-    throw new AddressImportError(
+    throw new DataFileError(
       `No ${absentAxes.join(' or ')} column was recognized. ${headerList}`,
       absentAxes,
     );

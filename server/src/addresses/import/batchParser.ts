@@ -1,24 +1,29 @@
 import {
   formatCount,
+  LIMITS,
   SKIP_REASON_LABELS,
   type AddressImportOptions,
   type AddressImportReport,
   type SkippedRows,
   type SkipReason,
 } from '@aftermark/domain';
-import { AddressImportError } from './AddressImportError';
+import { DataFileError } from '../../dataFiles/DataFileError';
 import { assertColumnsSufficient } from './assertColumnsSufficient';
+import { toCellText } from './cellText';
 import { parsePoint, type ParsedPoint } from './parsePoint';
-import type { RowBatch } from './readRowBatches';
+import { LINE_GEOMETRY_TEXT } from './parsePosition';
+import { LINE_LAYER_MESSAGE, type RowBatch } from './readRowBatches';
 
 export const LISTED_ROW_COUNT = 5;
 
 /** Reasons that describe the whole file when they apply to more rows than were read correctly. */
 const COORDINATE_MESSAGES: Partial<Record<SkipReason, string>> = {
   projected_position:
-    'The coordinates are projected (feet or meters, as in State Plane), not latitude and longitude. Export the file again in WGS 84 (EPSG:4326).',
+    'The coordinates are projected (feet or meters, as in State Plane), not latitude and longitude. Choose their coordinate system.',
+  wrong_system: 'That coordinate system puts the points outside the United States. Choose another.',
   swapped_axes:
     'Latitude and longitude are swapped. Name each column as the other, or export the file again with longitude as X.',
+  line_geometry: LINE_LAYER_MESSAGE,
   unsigned_longitude: 'The longitudes have no minus sign, which places the points in Asia.',
   invalid_position: 'The coordinates are not decimal degrees such as 44.2008 and -72.4923.',
 };
@@ -27,11 +32,22 @@ const COORDINATE_MESSAGES: Partial<Record<SkipReason, string>> = {
 export interface BatchParser {
   parseBatch(batch: RowBatch): ParsedPoint[];
   /** Returns the counts, or throws when the rows so far show that the file or its columns are wrong. */
-  finishParsing(): Pick<AddressImportReport, 'skippedRows' | 'ignoredValueCount'>;
+  finishParsing(): Pick<AddressImportReport, 'skippedRows' | 'ignoredValueCount' | 'unusedHeaders'>;
+}
+
+export function listUnusedHeaders(
+  headers: readonly string[],
+  usedIndexes: ReadonlySet<number>,
+): string[] {
+  return headers
+    .filter((header, index) => header !== '' && !usedIndexes.has(index))
+    .map(header => toCellText(header).slice(0, LIMITS.nameLength) || header);
 }
 
 export function createBatchParser(options: AddressImportOptions): BatchParser {
   const skippedRowsByReason = new Map<SkipReason, SkippedRows>();
+  const usedIndexes = new Set<number>();
+  let allHeaders: readonly string[] = [];
   let pointCount = 0;
   let ignoredValueCount = 0;
   let numberedPointCount = 0;
@@ -44,12 +60,17 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
   }
 
   return {
-    parseBatch({ headers, columnIndexes, rows }) {
+    parseBatch(batch) {
+      const { headers, columnIndexes, rows } = batch;
+      allHeaders = headers;
+      for (const index of Object.values(columnIndexes)) usedIndexes.add(index);
+      if (pointCount === 0 && rows.every(row => row.cells[0] === LINE_GEOMETRY_TEXT))
+        throw new DataFileError(LINE_LAYER_MESSAGE);
       assertColumnsSufficient(headers, columnIndexes, options);
       hasHouseNumberColumn ||= columnIndexes.houseNumber !== undefined;
       const points: ParsedPoint[] = [];
       for (const row of rows) {
-        const result = parsePoint(row, columnIndexes);
+        const result = parsePoint(row, batch);
         if (typeof result === 'string') skipRow(result, row.rowNumber);
         else points.push(result);
       }
@@ -66,25 +87,31 @@ export function createBatchParser(options: AddressImportOptions): BatchParser {
       for (const { reason, count, rowNumbers } of skippedRows) {
         const extent = `This affects ${formatCount(count, 'row')}, first row ${rowNumbers[0]}.`;
         if (COORDINATE_MESSAGES[reason] && count > pointCount) {
-          throw new AddressImportError(`${COORDINATE_MESSAGES[reason]} ${extent}`, [
-            'latitude',
-            'longitude',
-          ]);
+          throw new DataFileError(
+            `${COORDINATE_MESSAGES[reason]} ${extent}`,
+            reason === 'projected_position' || reason === 'wrong_system'
+              ? ['crs']
+              : ['latitude', 'longitude'],
+          );
         }
         if (pointCount === 0) {
-          throw new AddressImportError(
+          throw new DataFileError(
             `No row is a usable address. ${SKIP_REASON_LABELS[reason]}. ${extent}`,
           );
         }
       }
       // Some street names begin with a number, such as "10 Acre Ln".
       if (!hasHouseNumberColumn && numberedPointCount < pointCount / 2) {
-        throw new AddressImportError(
+        throw new DataFileError(
           'No house number column was recognized, and most addresses do not begin with a number.',
           ['houseNumber'],
         );
       }
-      return { skippedRows, ignoredValueCount };
+      return {
+        skippedRows,
+        ignoredValueCount,
+        unusedHeaders: listUnusedHeaders(allHeaders, usedIndexes),
+      };
     },
   };
 }

@@ -1,4 +1,9 @@
-import { isDirectional, isStreetType, type AddressColumn } from '@aftermark/domain';
+import {
+  isDirectional,
+  isStreetType,
+  proposeStructure,
+  type AddressColumn,
+} from '@aftermark/domain';
 import { isLatitudeText, isLongitudeText, parseGeometry } from './parsePosition';
 
 /** How GIS offices spell each word of a header. */
@@ -77,12 +82,29 @@ export const COLUMN_ALIASES: Record<AddressColumn, string> = {
   unit: `unit_(ID|NUMBER)? (BUILDING|STREET|sub|sec|UNIT)?_UNIT_(ID|NUMBER|NAME|VALUE)?
     sub_ADDRESS_(ID|NUMBER)? subid1 ~ADDRESS_(line)?2`,
   municipality: `incmuni incorporatedmunicipality MUNICIPALITY_NAME? ctuname town_NAME? city_NAME? ^mcn
-    township jurisdiction POSTAL_(COMMUNITY|city|town)_NAME? msag_COMMUNITY? ^community ^COMMUNITY_NAME`,
+    township jurisdiction POSTAL_(COMMUNITY|city|town)_NAME? msag_COMMUNITY? ^community ^COMMUNITY_NAME
+    (city|town)_POSTAL`,
+  // Beside a municipality column, which takes the first of these in a file that has no other.
+  postalCity:
+    'POSTAL_(COMMUNITY|city|town)_NAME? (city|town)_POSTAL msag_COMMUNITY? ^COMMUNITY_NAME?',
   postalCode: 'post(al)?code (pstl)?zip_CODE?5? ~postal',
-  structureValue: '(structure|BUILDING)_VALUE (assessed)?_IMPROVEMENT_VALUE',
+  structureValue: '(structure|BUILDING)_VALUE (assessed)?_IMPROVEMENT_VALUE ~^improvements?',
+  siteType: `^site_TYPE ^place_TYPE ~(struc(t|ture)?|BUILDING|dwelling)_(TYPE|use|desc)
+    ~(ADDRESS|point|pt|prop(erty)?)_(TYPE|use|class)_(desc(ription)?)?
+    ~((land)?use|class|lu)_(TYPE|CODE|desc(ription)?)? ~occupancy ~category ~^structure ~^TYPE`,
+  unitCount: `(res(idential)?|dwelling|dwel|living|liv|housing)_units?_(count|cnt)? unit_(count|cnt)
+    (NUMBER_(of)?|total|tot)_(res)?_units ~^units`,
+  parcelId: `^parcel_(ID|NUMBER|key|pin) ^apn ^pin ^pid ^parid ^span ^tax_(parcel|map|lot|acct|account)_(ID|NUMBER)?
+    ^[a-z]?cad_(ID|NUMBER) ^printkey ^sbl ^bbl ^folio ^maplot ~^parcel`,
+  status: '~^(ADDRESS|point|pt|site|life(cycle)?|record)?_status ~^life_cycle',
   // Row numbers such as OBJECTID and FID are absent: they change with each export.
   sourceId: 'nguid ^esiteid ^siteaddid ^uuid ^globalid ^guid ^addresspointid ^addressid',
 };
+
+export const INACTIVE_STATUS =
+  /^(retired|in-?active|not active|deleted|removed|demolished|historic(al)?|obsolete|void(ed)?|invalid|cancell?ed|expired)$/i;
+const ACTIVE_STATUS =
+  /^(active|current|existing|pending|proposed|provisional|reserved|temporary|official|valid)$/i;
 
 /** Whether a cell's text can be a value of the column. */
 export const VALUE_TESTS: Partial<Record<AddressColumn, (text: string) => boolean>> = {
@@ -97,5 +119,11 @@ export const VALUE_TESTS: Partial<Record<AddressColumn, (text: string) => boolea
   houseNumberSuffix: text => /^([a-z]|\d\/\d)$/i.test(text),
   unit: text => /^(\S+ |#)?(\D?-?\d{1,4}-?\D?|\D)$/.test(text),
   municipality: text => /\p{L}/u.test(text),
+  postalCity: text => /\p{L}/u.test(text),
+  status: text => ACTIVE_STATUS.test(text) || INACTIVE_STATUS.test(text),
   postalCode: text => /^\d{3}/.test(text),
+  structureValue: text => /^\$?[\d,]{5,}(\.\d+)?$/.test(text),
+  siteType: siteType => proposeStructure({ siteType, unitCount: null }) !== null,
+  unitCount: text => /^\d{1,4}(\.0+)?$/.test(text),
+  parcelId: text => /\d/.test(text),
 };

@@ -1,19 +1,22 @@
 import { abbreviateStreetPart, type AddressColumn } from '@aftermark/domain';
-import { restoreFromDate, toPlainInteger } from './cellText';
-
-/** Returns the text of a row's cell; empty for a blank cell or an absent column. */
-export type CellReader = (column: AddressColumn) => string;
+import { restoreFromDate, toPlainInteger, type CellReader } from './cellText';
 
 const LEADING_HOUSE_NUMBER = /^\S?\d+(?!\d|st|nd|rd|th)/i;
 /** A word, or a grid street such as "300 S" after a house number. */
 const STREET_TEXT = /\p{L}{2}|\S \d+ ?[NSEW]\b/iu;
+const UNIT_AFTER_NUMBER =
+  /(?<=\S),? ?(?:#|\b(?:unit|apt|apartment|ste|suite|lot|bldg|trlr|spc|rm)\b).*$/i;
+const DECIMAL_HALF = /^(\d+)[.,](?:50?|50{3,})(?= |$)/;
 
 function joinParts(parts: string[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
 function composeHouseNumber(readCell: CellReader, numberText: string): string {
-  const number = restoreFromDate(toPlainInteger(numberText), '-');
+  const number = restoreFromDate(
+    toPlainInteger(numberText.replace(UNIT_AFTER_NUMBER, '')),
+    '-',
+  ).replace(DECIMAL_HALF, '$1 1/2');
   if (/^(0*|-\d+)$/.test(number)) return '';
   // A prefix of digits is the first part of a hyphenated number, as in Queens and Hawaii.
   const prefix = readCell('houseNumberPrefix').replace(/^[1-9]\d*$/, '$&-');
@@ -55,16 +58,23 @@ function composeStreetName(readCell: CellReader): string {
 
 /** The full address if the row has one, else the line that its parts make. Empty without a street. */
 export function composeAddressLine(readCell: CellReader): string {
-  const fullAddress = readCell('fullAddress');
+  const numberText = readCell('houseNumber');
+  // A full address that was concatenated from the parts has their unit before the street.
+  const fullAddress = readCell('fullAddress').replace(numberText, text =>
+    text.replace(UNIT_AFTER_NUMBER, ''),
+  );
   // In some exports, a column named "address" holds only the number, or only the street.
   if (STREET_TEXT.test(fullAddress)) {
     const houseNumber = LEADING_HOUSE_NUMBER.test(fullAddress)
       ? ''
-      : composeHouseNumber(readCell, readCell('houseNumber'));
-    return joinParts([houseNumber, fullAddress.replace(/^0+ /, '')]);
+      : composeHouseNumber(readCell, numberText);
+    return joinParts([
+      houseNumber,
+      fullAddress.replace(/^0+ /, '').replace(DECIMAL_HALF, '$1 1/2'),
+    ]);
   }
   const streetName = composeStreetName(readCell);
-  const houseNumber = composeHouseNumber(readCell, readCell('houseNumber') || fullAddress);
+  const houseNumber = composeHouseNumber(readCell, numberText || fullAddress);
   const hasHouseNumber =
     streetName.startsWith(`${houseNumber} `) && streetName.split(' ').length > 2;
   return streetName && joinParts([hasHouseNumber ? '' : houseNumber, streetName]);
@@ -83,12 +93,28 @@ function composeUnitPart(designator: 'Bldg' | 'Floor', text: string): string {
   return BARE_IDENTIFIER.test(identifier) ? `${designator} ${identifier}` : '';
 }
 
-/** The floor is part of the unit only without a unit number, which already implies it. */
-export function composeUnit(readCell: CellReader): string {
+/** The building and unit, without the floor. `lineUnit` applies when no cell has a unit. */
+export function composeUnit(readCell: CellReader, lineUnit = ''): string {
   const building = composeUnitPart('Bldg', readIdentifier(readCell, 'building'));
-  const unit = readIdentifier(readCell, 'unit');
-  if (unit === '')
-    return joinParts([building, composeUnitPart('Floor', readIdentifier(readCell, 'floor'))]);
+  const unit =
+    readIdentifier(readCell, 'unit') ||
+    (UNIT_AFTER_NUMBER.exec(readCell('houseNumber'))?.[0].replace(/^,? ?(#|unit\b)? ?/i, '') ??
+      lineUnit);
+  if (unit === '') return building;
   const designator = readCell('unitType') || (building && 'Unit');
-  return joinParts([building, BARE_IDENTIFIER.test(unit) ? designator : '', unit]);
+  const namedUnit = joinParts([BARE_IDENTIFIER.test(unit) ? designator : '', unit]);
+  const ownBuilding = composeUnitPart(
+    'Bldg',
+    /\b(bldg|building)\b\.? ?[^\s,]+/i.exec(namedUnit)?.[0] ?? '',
+  );
+  return ownBuilding.toUpperCase() === building.toUpperCase()
+    ? namedUnit
+    : joinParts([building, namedUnit]);
+}
+
+/** Empty for a row with a unit number, which already implies its floor. */
+export function composeFloor(readCell: CellReader, unit: string): string {
+  return /^(Bldg \S+)?$/i.test(unit)
+    ? composeUnitPart('Floor', readIdentifier(readCell, 'floor'))
+    : '';
 }

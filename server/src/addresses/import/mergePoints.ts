@@ -3,7 +3,10 @@ import type { Queryable } from '../../database/pool';
 import { pairPoints } from './pairPoints';
 import { POINT_COLUMNS } from './stagePoints';
 
-type MergeCounts = Omit<AddressImportReport, 'skippedRows' | 'ignoredValueCount'>;
+type MergeCounts = Pick<
+  AddressImportReport,
+  `${'added' | 'updated' | 'unchanged' | 'removed'}Count`
+>;
 
 function listColumns(table: string): string {
   return POINT_COLUMNS.map(column => `${table}.${column}`).join();
@@ -109,7 +112,9 @@ export async function mergePoints(
   await countMunicipalityNames(transaction, organizationId);
   // Phones download at once. Without statistics, each of their pages would sort all points.
   if (addedCount > 0)
-    await transaction.query('ANALYZE address_points (org_id, change_sequence, position_key)');
+    await transaction.query(
+      'ANALYZE address_points (org_id, change_sequence, position_key, street_key)',
+    );
   return {
     addedCount,
     updatedCount,

@@ -8,14 +8,26 @@ const CHANGED_POINT_KEYS = [
   // Moved further.
   ['street_key', 'unit_key', "coalesce(municipality_name, postal_code, '')"],
 ];
-/** Identifies a renamed point in a complete file. In a partial one, it would hide an addition. */
-const RENAMED_POINT_KEY = ['position_key', 'unit_key'];
+/** What identifies a renamed point in a complete file. In a partial one, it would hide an addition. */
+const RENAMED_POINT_KEYS = [
+  ['position_key', 'unit_key'],
+  // Its unit changed too. With several points left at a position, nothing tells which is which.
+  ['position_key', 'nullif(count(*) OVER (PARTITION BY position_key) = 1, false)'],
+];
+
+function listKeyColumns(expressions: string[]): string {
+  return expressions.map((_expression, index) => `key_${index}`).join();
+}
 
 /** Numbers the rows that share a key, so that they pair one to one. */
-function selectKeys(expressions: string[], idColumn: string): string {
+function selectKeys(expressions: string[], idColumn: 'id' | 'row_number'): string {
   const columns = expressions.map((expression, index) => `${expression} AS key_${index}`);
-  return `SELECT ${idColumn}, ${columns.join()},
-    row_number() OVER (PARTITION BY ${expressions.join()} ORDER BY position_key, ${idColumn}) AS ordinal`;
+  return `SELECT *, row_number() OVER (
+      PARTITION BY ${listKeyColumns(expressions)} ORDER BY position_key, ${idColumn}
+    ) AS ordinal
+    FROM (
+      SELECT ${idColumn}, position_key, ${columns.join()} FROM unpaired_points WHERE ${idColumn} IS NOT NULL
+    ) AS keys`;
 }
 
 /**
@@ -55,14 +67,16 @@ export async function pairPoints(
   );
   await transaction.query('ANALYZE unpaired_points (id, row_number)');
 
-  for (const key of isAppend ? CHANGED_POINT_KEYS : [...CHANGED_POINT_KEYS, RENAMED_POINT_KEY]) {
+  for (const key of isAppend
+    ? CHANGED_POINT_KEYS
+    : [...CHANGED_POINT_KEYS, ...RENAMED_POINT_KEYS]) {
     await transaction.query(
       `WITH pairs AS (
          INSERT INTO point_pairs
          SELECT id, row_number
-         FROM (${selectKeys(key, 'id')} FROM unpaired_points WHERE id IS NOT NULL) AS stored
-         JOIN (${selectKeys(key, 'row_number')} FROM unpaired_points WHERE id IS NULL) AS staged
-           USING (${key.map((_expression, index) => `key_${index}`).join()}, ordinal)
+         FROM (${selectKeys(key, 'id')}) AS stored
+         JOIN (${selectKeys(key, 'row_number')}) AS staged
+           USING (${listKeyColumns(key)}, ordinal)
          RETURNING *
        ), paired_stored AS (DELETE FROM unpaired_points WHERE id IN (SELECT id FROM pairs))
        DELETE FROM unpaired_points WHERE row_number IN (SELECT row_number FROM pairs)`,

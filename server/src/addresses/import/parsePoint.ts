@@ -5,38 +5,30 @@ import {
   normalizeAddress,
   splitAddressLine,
   toTitleCase,
-  type Position,
   type SkipReason,
   type SourcePoint,
 } from '@aftermark/domain';
-import { toCellText, toPlainInteger } from './cellText';
-import { composeAddressLine, composeUnit, type CellReader } from './composeAddress';
-import { parseGeometry, parsePosition } from './parsePosition';
-import type { ColumnIndexes } from './resolveColumns';
-import type { SourceRow } from './SourceRow';
+import { createCellReader, toPlainInteger, toTypedAmount, type CellReader } from './cellText';
+import { INACTIVE_STATUS } from './columnAliases';
+import { composeAddressLine, composeFloor, composeUnit } from './composeAddress';
+import type { RowBatch } from './readRowBatches';
+import { repairAddressLine, splitFiveDigitUnit } from './repairAddressLine';
+import { readPosition, type AddressRow } from './rowPosition';
 
 export interface ParsedPoint extends SourcePoint {
   rowNumber: number;
   sourceId: string | null;
   streetKey: string;
   unitKey: string;
+  /** The unit with its floor, which replaces `unit` where floors distinguish points; else `null`. */
+  floorUnit: string | null;
+  floorUnitKey: string | null;
   hasHouseNumber: boolean;
   isValueIgnored: boolean;
 }
 
-/** "210000,50" and "1.250.000", but not "210.000", which has two readings. */
-const DECIMAL_COMMA_NUMBER = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$|^\d{1,3}(\.\d{3}){2,}$/;
-
-/** A layer in a projected system often has latitude and longitude as attributes. */
-function readPosition(readCell: CellReader): Position | SkipReason {
-  const geometryResult = parseGeometry(readCell('geometry'));
-  if (typeof geometryResult === 'object') return geometryResult;
-  const columnResult = parsePosition(readCell('latitude'), readCell('longitude'));
-  return columnResult === 'no_position' ? geometryResult : columnResult;
-}
-
 /** Restores the leading zeros that a spreadsheet drops, and drops the +4 part. */
-function parsePostalCode(text: string): string | null {
+export function parsePostalCode(text: string): string | null {
   const digits = /^(\d{3,5})(?:[- ]?\d{4}|-)?$/.exec(toPlainInteger(text))?.[1];
   return digits && Number(digits) > 0 ? digits.padStart(5, '0') : null;
 }
@@ -44,58 +36,96 @@ function parsePostalCode(text: string): string | null {
 /** Cents, or `null` for no value; `undefined` when `text` is unreadable or above the limit. */
 function parseStructureValue(text: string): number | null | undefined {
   if (text === '') return null;
-  const dollars = DECIMAL_COMMA_NUMBER.test(text)
-    ? text.replaceAll('.', '').replace(',', '.')
-    : text;
-  // A GIS tool writes a double with many decimals, which cannot be a thousands separator.
-  const cents = /^\d+\.\d{4,}$/.test(text)
-    ? Math.round(Number(text) * 100)
-    : moneyInputSchema.safeParse(dollars).data;
+  const cents = moneyInputSchema.safeParse(toTypedAmount(text)).data;
   return cents == null || cents < 0 || cents > LIMITS.enteredMoneyCents ? undefined : cents || null;
+}
+
+function parseUnitCount(text: string): number | null {
+  const count = Number(toPlainInteger(text));
+  return Number.isInteger(count) && count > 0 && count <= LIMITS.dwellingUnitCount ? count : null;
+}
+
+/** A long ID in a number format. Short ones, such as lot "12.00", are written that way. */
+const FORMATTED_INTEGER = /^(\d{7,}|\d{1,3}(,\d{3}){2,})(\.0+)?$/;
+
+/** Excel rewrites a long ID as "4.012E+11", which no longer names the parcel. */
+function parseParcelId(text: string): string | null {
+  return /^(0*|\d([.,]\d+)?E\+\d+)$/i.test(text)
+    ? null
+    : text.replace(FORMATTED_INTEGER, toPlainInteger);
+}
+
+/**
+ * A point with only a postal city is outside that municipality as often as inside it. The suffix
+ * makes it match none, so that the admin maps it.
+ */
+function readMunicipalityName(readCell: CellReader): string {
+  const postalCity = readCell('postalCity');
+  return (
+    toTitleCase(readCell('municipality')) ||
+    (postalCity && `${toTitleCase(postalCity)} (postal city)`)
+  );
 }
 
 /** Returns the row's point, or the reason to skip the row. */
 export function parsePoint(
-  { headers, cells, rowNumber }: SourceRow,
-  columnIndexes: ColumnIndexes,
+  row: AddressRow,
+  { columnIndexes, hasZipSuffixes }: RowBatch,
 ): ParsedPoint | SkipReason {
+  const { headers, cells, rowNumber } = row;
   // An unquoted delimiter has shifted the later cells into other columns.
   if (cells.slice(headers.length).some(Boolean)) return 'extra_cells';
-  const readCell: CellReader = column => {
-    const index = columnIndexes[column];
-    return index === undefined ? '' : toCellText(cells[index]);
-  };
+  const readCell = createCellReader(row, columnIndexes);
+  if (INACTIVE_STATUS.test(readCell('status'))) return 'inactive';
 
-  const position = readPosition(readCell);
+  const position = row.convertedPosition ?? readPosition(readCell);
   if (typeof position === 'string') return position;
 
-  const line = composeAddressLine(readCell);
-  const unitCell = composeUnit(readCell);
-  const [municipalityName, sourceId] = [readCell('municipality'), readCell('sourceId')];
-  const nameLength = Math.max(municipalityName.length, sourceId.length);
-  if (line.length > LIMITS.streetLength || nameLength > LIMITS.nameLength) return 'too_long';
+  const sourceLine = composeAddressLine(readCell);
+  const [municipalityName, sourceId] = [readMunicipalityName(readCell), readCell('sourceId')];
+  const [siteType, parcelId] = [readCell('siteType'), readCell('parcelId')];
+  const nameLength = Math.max(
+    municipalityName.length,
+    sourceId.length,
+    siteType.length,
+    parcelId.length,
+  );
+  if (sourceLine.length > LIMITS.streetLength || nameLength > LIMITS.nameLength) return 'too_long';
 
-  const { street, unit } = splitAddressLine(line, unitCell);
+  const line = repairAddressLine(sourceLine);
+  const postalCode = parsePostalCode(readCell('postalCode'));
+  const split = splitFiveDigitUnit(line, postalCode, hasZipSuffixes);
+  const { street, unit } = splitAddressLine(
+    split?.line ?? line,
+    composeUnit(readCell, split?.unit),
+  );
   if (unit.length > LIMITS.unitLength) return 'too_long';
   const address = normalizeAddress(street, unit);
   if (address.street.nameWords.length === 0) return 'no_street';
 
+  const zipSuffix = / (\d{5})(-\d{4})?(, USA?)?$/i.exec(line.slice(street.length))?.[1];
+  const floor = composeFloor(readCell, unit);
+  const floorUnit = floor ? toTitleCase(`${unit} ${floor}`.trim()) : null;
+  if (floorUnit && floorUnit.length > LIMITS.unitLength) return 'too_long';
   const structureValue = parseStructureValue(readCell('structureValue'));
   return {
     rowNumber,
     street: toTitleCase(street),
     unit: toTitleCase(unit) || null,
-    postalCode: parsePostalCode(
-      readCell('postalCode') ||
-        (/ [A-Z]{2},? (\d{5})(-\d{4})?(, USA?)?$/i.exec(line.slice(street.length))?.[1] ?? ''),
-    ),
-    municipalityName: toTitleCase(municipalityName) || null,
+    postalCode:
+      postalCode ?? (zipSuffix && !unit.endsWith(zipSuffix) ? parsePostalCode(zipSuffix) : null),
+    municipalityName: municipalityName || null,
     lat: position.lat,
     lng: position.lng,
     structureValue: structureValue ?? null,
+    siteType: siteType || null,
+    unitCount: parseUnitCount(readCell('unitCount')),
+    parcelId: parseParcelId(parcelId),
     sourceId: sourceId || null,
     streetKey: address.streetKey,
     unitKey: address.unitKey,
+    floorUnit,
+    floorUnitKey: floorUnit && normalizeAddress(street, floorUnit).unitKey,
     hasHouseNumber: hasHouseNumber(address),
     isValueIgnored: structureValue === undefined,
   };

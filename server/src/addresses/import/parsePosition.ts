@@ -5,11 +5,12 @@ const COORDINATE_SCALE = 1e7;
 
 const COORDINATE = /^([+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?) ?°? ?([NSEW])?$/i;
 const WKT_POINT = /^(?:SRID=\d+;)?(?:MULTI)?POINT ?Z?M? ?\(\(? ?([^ ]+) ([^ ),]+)/i;
+export const LINE_GEOMETRY_TEXT = 'LINESTRING';
 /** A portal's location column may have the address before the pair. */
 const LATITUDE_AND_LONGITUDE = /(?:^|\()(-?[\d.]+)°?, ?(-?[\d.]+)°?\)?$/;
 
 /** Accepts a decimal comma, which is unambiguous because degrees have no thousands. */
-function parseCoordinate(text: string): number {
+export function parseCoordinate(text: string): number {
   const decimalText = text.includes('.') ? text.replace(/,(?=\d{3})/g, '') : text.replace(',', '.');
   const match = COORDINATE.exec(decimalText.replace(/^[−–]/, '-').replace(/^\((.+)\)$/, '-$1'));
   if (!match) return NaN;
@@ -25,7 +26,7 @@ function isUsLongitude(lng: number): boolean {
   return Math.abs(lng) <= 180 && (lng <= -64 || lng >= 144);
 }
 
-function isInUnitedStates(lat: number, lng: number): boolean {
+export function isInUnitedStates(lat: number, lng: number): boolean {
   return isUsLatitude(lat) && isUsLongitude(lng);
 }
 
@@ -53,11 +54,15 @@ export function parsePosition(latitudeText: string, longitudeText: string): Posi
   };
 }
 
-/** Parses well-known text, "POINT (-72.49 44.20)", or a city portal's "(44.20, -72.49)". */
+/** X and Y of well-known text, "POINT (-72.49 44.20)", or of a city portal's "(44.20, -72.49)". */
+export function splitGeometry(text: string): string[] | undefined {
+  return WKT_POINT.exec(text)?.slice(1) ?? LATITUDE_AND_LONGITUDE.exec(text)?.slice(1).reverse();
+}
+
 export function parseGeometry(text: string): Position | SkipReason {
   if (text === '') return 'no_position';
-  const [longitudeText, latitudeText] =
-    WKT_POINT.exec(text)?.slice(1) ?? LATITUDE_AND_LONGITUDE.exec(text)?.reverse() ?? [];
+  if (text.includes(LINE_GEOMETRY_TEXT)) return 'line_geometry';
+  const [longitudeText, latitudeText] = splitGeometry(text) ?? [];
   return latitudeText && longitudeText
     ? parsePosition(latitudeText, longitudeText)
     : 'invalid_position';

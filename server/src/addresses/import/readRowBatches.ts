@@ -1,56 +1,59 @@
-import { formatInteger, LIMITS, type AddressImportOptions } from '@aftermark/domain';
-import { AddressImportError } from './AddressImportError';
-import { readCsvRows } from './readCsvRows';
-import { isGeoJson, readGeoJsonRows } from './readGeoJsonRows';
-import { peekChunks, readText } from './readText';
-import { createColumnResolver, type ColumnIndexes } from './resolveColumns';
-import type { SourceRow } from './SourceRow';
+import type { AddressImportOptions } from '@aftermark/domain';
+import { DataFileError } from '../../dataFiles/DataFileError';
+import { selectLayer, type DataFileOptions, type DataRow } from '../../dataFiles/dataLayer';
+import { readDataFile, type DataFile } from '../../dataFiles/readDataFile';
+import { addGeometryColumn } from './addGeometryColumn';
+import { createZipSuffixDetector } from './repairAddressLine';
+import { countRecognizedHeaders, createColumnResolver, type ColumnIndexes } from './resolveColumns';
+import { convertPositions, type AddressRow } from './rowPosition';
 
-const SAMPLE_LENGTH = 64 * 1024;
-const ROWS_PER_BATCH = 200;
+export const ROWS_PER_BATCH = 200;
+export const LINE_LAYER_MESSAGE =
+  'The layer holds lines, such as roads. Addresses need a layer of points or parcels.';
 
 export interface RowBatch {
   headers: readonly string[];
   columnIndexes: ColumnIndexes;
-  rows: SourceRow[];
+  /** Most full addresses so far end in a ZIP code. */
+  hasZipSuffixes: boolean;
+  rows: AddressRow[];
 }
 
-function assertWithinLimits({ headers, rowNumber }: SourceRow): void {
-  if (rowNumber > LIMITS.addressFileRows) {
-    throw new AddressImportError(
-      `The file has more than ${formatInteger(LIMITS.addressFileRows)} rows.`,
-    );
-  }
-  if (headers.length > LIMITS.addressFileColumns) {
-    throw new AddressImportError(
-      `The file has more than ${formatInteger(LIMITS.addressFileColumns)} columns.`,
-    );
-  }
-}
-
-/** Yields the non-blank rows of a file in at least one batch. The content decides the format, not the name. */
-export async function* readRowBatches(
+/** `readDataFile`, with the header row that has the most address columns. */
+export function openAddressFile<Result>(
   bytes: AsyncIterable<Buffer>,
+  options: AddressImportOptions & DataFileOptions,
+  readFile: (file: DataFile) => Promise<Result>,
+): Promise<Result> {
+  return readDataFile(
+    bytes,
+    { ...options, countKnownHeaders: cells => countRecognizedHeaders(cells, options) },
+    readFile,
+  );
+}
+
+/** Yields the non-blank rows of the chosen layer in at least one batch. */
+export async function* readRowBatches(
+  file: DataFile,
   options: AddressImportOptions,
 ): AsyncGenerator<RowBatch> {
-  const { firstChunks, allChunks } = await peekChunks(
-    readText(bytes, options.encoding),
-    SAMPLE_LENGTH,
-  );
-  const sample = firstChunks.join('').slice(0, SAMPLE_LENGTH);
-  if (sample.trim() === '') throw new AddressImportError('The file is empty.');
+  const layer = selectLayer(file.layers, options.layer);
+  if (layer.geometryType === 'line')
+    throw new DataFileError(LINE_LAYER_MESSAGE, file.layers.length > 1 ? ['layer'] : []);
 
   const resolveColumns = createColumnResolver(options);
-  function createBatch(rows: SourceRow[]): RowBatch {
+  const detectZipSuffixes = createZipSuffixDetector();
+  async function createBatch(rows: DataRow[]): Promise<RowBatch> {
     const { headers } = rows[rows.length - 1]!;
-    return { headers, columnIndexes: resolveColumns(headers, rows), rows };
+    const columnIndexes = resolveColumns(headers, rows);
+    if (options.crs) await convertPositions(file.gdal, rows, columnIndexes, options.crs);
+    const lineIndex = columnIndexes.fullAddress ?? columnIndexes.streetName ?? -1;
+    const hasZipSuffixes = detectZipSuffixes(rows.map(row => row.cells[lineIndex]));
+    return { headers, columnIndexes, hasZipSuffixes, rows };
   }
 
-  let rows: SourceRow[] = [];
-  for await (const row of isGeoJson(sample)
-    ? readGeoJsonRows(allChunks)
-    : readCsvRows(allChunks, sample, options)) {
-    assertWithinLimits(row);
+  let rows: DataRow[] = [];
+  for await (const row of addGeometryColumn(layer.readRows())) {
     if (row.cells.every(cell => cell === '')) continue;
     if (rows.length === ROWS_PER_BATCH) {
       yield createBatch(rows);
@@ -58,6 +61,6 @@ export async function* readRowBatches(
     }
     rows.push(row);
   }
-  if (rows.length === 0) throw new AddressImportError('The file has no address rows.');
+  if (rows.length === 0) throw new DataFileError('The file has no address rows.');
   yield createBatch(rows);
 }

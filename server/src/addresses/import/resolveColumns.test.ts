@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readAddressFile } from '../../../../test/support/readAddressFile';
+import { readAddressFile } from '../../../../test/support/data/readAddressFile';
 
 /** Reads a CSV with a position added to each row, and returns each street with its unit. */
 async function readAddresses(header: string, ...rows: string[]): Promise<string[]> {

@@ -7,12 +7,12 @@ import {
 import { toCellText } from './cellText';
 import { COLUMN_ALIASES, VALUE_TESTS } from './columnAliases';
 import { matchHeader, type HeaderMatch } from './matchHeader';
-import type { SourceRow } from './SourceRow';
+import type { DataRow } from '../../dataFiles/dataLayer';
 
 export type ColumnIndexes = Partial<Record<AddressColumn, number>>;
 
 /** Finds the index of each column for one batch of a file's rows. */
-type ColumnResolver = (headers: readonly string[], rows: readonly SourceRow[]) => ColumnIndexes;
+type ColumnResolver = (headers: readonly string[], rows: readonly DataRow[]) => ColumnIndexes;
 
 interface ColumnCandidate extends HeaderMatch {
   index: number;
@@ -55,6 +55,8 @@ function listOverriddenColumns(options: AddressImportOptions): Set<AddressColumn
   if (options.streetName || options.fullStreetName)
     columns.add('fullAddress').add('fullStreetName');
   if (options.latitude || options.longitude) columns.add('geometry');
+  // The postal city would stand in for a municipality that was turned off.
+  if (options.municipality === '') columns.add('postalCity');
   return columns;
 }
 

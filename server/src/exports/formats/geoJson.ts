@@ -1,10 +1,14 @@
-import type { ExportColumn, ExportRecord } from '@aftermark/domain';
-import type { FileContent } from '../downloadSender';
-import type { RecordExport } from '../RecordExport';
+import type { RecordColumn } from '@aftermark/domain';
+import type { TextFileEncoder } from '../downloadSender';
+import type { ExportRow } from '../recordQueries';
+import { readChunks } from '../rowSpool';
 
-function toFeature(record: ExportRecord, columns: ExportColumn[]): object {
+/** `field` names the property, or else the header does. */
+type FeatureColumn = RecordColumn<ExportRow> & { field?: string };
+
+function toFeature(record: ExportRow, columns: FeatureColumn[]): object {
   const { id, lat, lng } = record;
-  const properties = columns.map(({ field, type, getCell }) => {
+  const properties = columns.map(({ header, field = header, type, getCell }) => {
     const value = getCell(record);
     // The suffix distinguishes the property from the API's field, which is in cents.
     return type === 'money' ? [`${field}Dollars`, value && Number(value) / 100] : [field, value];
@@ -17,12 +21,16 @@ function toFeature(record: ExportRecord, columns: ExportColumn[]): object {
   };
 }
 
-export async function* renderGeoJson({ columns, records }: RecordExport): FileContent {
-  yield '{"type":"FeatureCollection","features":[';
-  let separator = '\n';
-  for await (const batch of records.readBatches()) {
-    yield separator + batch.map(record => JSON.stringify(toFeature(record, columns))).join(',\n');
-    separator = ',\n';
-  }
-  yield '\n]}\n';
+export function createGeoJsonEncoder(columns: FeatureColumn[]): TextFileEncoder<ExportRow> {
+  let featureCount = 0;
+  const encodeFeature = (record: ExportRow): string =>
+    (featureCount++ === 0 ? '\n' : ',\n') + JSON.stringify(toFeature(record, columns));
+  return {
+    encodeRows: rows => rows.map(encodeFeature).join(''),
+    async *composeFile(spool) {
+      yield '{"type":"FeatureCollection","features":[';
+      yield* readChunks(spool);
+      yield '\n]}\n';
+    },
+  };
 }

@@ -2,15 +2,15 @@ import { LIMITS } from '@aftermark/domain';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { createPhotoEntry, submitAssessment } from '../../../../test/support/assessmentWrites';
+import { createPhotoEntry, submitAssessment } from '../../../../test/support/api/assessmentWrites';
 import {
   downloadExport,
   readArchive,
   readCsv,
   readPdfText,
-} from '../../../../test/support/exportFiles';
-import { submitWithPhotos } from '../../../../test/support/testPhotos';
-import { useTestServer } from '../../../../test/support/useTestServer';
+} from '../../../../test/support/api/exportFiles';
+import { submitWithPhotos } from '../../../../test/support/api/testPhotos';
+import { useTestServer } from '../../../../test/support/server/useTestServer';
 
 const server = await useTestServer();
 

@@ -1,31 +1,56 @@
 import {
   COVERAGE_LABELS,
-  formatCount,
-  describeHazard,
+  formatPhoneNumber,
   getPerilInsuranceField,
-  type ExportRecord,
+  listPropertyContacts,
 } from '@aftermark/domain';
 import type { FileContent } from '../downloadSender';
-import { formatZonedTime } from '../formatZonedTime';
-import { writeFacts, writeTitle, writeTotalTiles, type TileName } from '../pdf/pdfBlocks';
-import { createPdfWriter } from '../pdf/PdfWriter';
 import { STREET_COLUMNS, writeStreetSheet, type StreetColumn } from '../pdf/writeStreetSheet';
-import type { RecordExport } from '../RecordExport';
-import { describeDisclosure } from './describeDisclosure';
+import { listRecordColumns, type RecordExport } from '../RecordExport';
+import type { ExportRow, ExportRows } from '../recordQueries';
+import { startSelectionPdf } from './startSelectionPdf';
 
-function listColumns({
-  columns,
-  disclosure,
-  incident,
-  filters,
-}: RecordExport): StreetColumn<ExportRecord>[] {
+/** A continuation holds a further contact of the record above it. */
+type PrintedRow = ExportRow & { isContinuation?: boolean };
+
+const CONTACT_FIELDS: unknown[] = ['contactName', 'contactPhone'] satisfies (keyof ExportRow)[];
+
+async function* readListRows(
+  { disclosure }: RecordExport,
+  records: ExportRows,
+): AsyncGenerator<PrintedRow[]> {
+  const addContinuations = (record: ExportRow): PrintedRow[] => {
+    // An export of visits does not select `otherContacts`.
+    const contacts = listPropertyContacts({ ...record, otherContacts: record.otherContacts ?? [] });
+    return contacts.length === 0
+      ? [record]
+      : contacts.map((contact, index) => ({ isContinuation: index > 0, ...record, ...contact }));
+  };
+  for await (const batch of records.readBatches())
+    yield disclosure.personalData ? batch.flatMap(addContinuations) : batch;
+}
+
+function clearInContinuations(
+  column: StreetColumn<ExportRow> & { field?: string },
+): StreetColumn<PrintedRow> {
+  if (CONTACT_FIELDS.includes(column.field)) return column;
+  return {
+    ...column,
+    getCell: row => (row.isContinuation ? '' : column.getCell(row)),
+    getMarkerColor: row => (row.isContinuation ? undefined : column.getMarkerColor?.(row)),
+  };
+}
+
+function listColumns(recordExport: RecordExport): StreetColumn<ExportRow>[] {
+  const { disclosure, incident, filters } = recordExport;
+  const columns = listRecordColumns(recordExport);
   const { address, postalCode, type, designation, waterDepth, loss } = STREET_COLUMNS;
   /** Empty when the export withholds `field`. */
   const selectColumn = (
-    field: keyof ExportRecord,
+    field: keyof ExportRow,
     width: number,
-    overrides?: Partial<StreetColumn<ExportRecord>>,
-  ): StreetColumn<ExportRecord>[] =>
+    overrides?: Partial<StreetColumn<ExportRow>>,
+  ): StreetColumn<ExportRow>[] =>
     columns
       .filter(column => column.field === field)
       .map(column => ({ ...column, width, ...overrides }));
@@ -41,65 +66,26 @@ function listColumns({
       getCell: record => COVERAGE_LABELS[record[insuranceField]],
     }),
     ...selectColumn('contactName', 90),
-    ...selectColumn('contactPhone', 80),
+    ...selectColumn('contactPhone', 80, {
+      getCell: ({ contactPhone, contactPhoneExtension }) =>
+        contactPhone && formatPhoneNumber(contactPhone, contactPhoneExtension),
+    }),
     ...selectColumn('specialNeedsCategories', 64, { header: 'Special needs' }),
     waterDepth,
     loss,
   ];
 }
 
-function describeScope({ filters: { counted, ...otherFilters } }: RecordExport): [string, string] {
-  const detail = Object.values(otherFilters).some(Boolean)
-    ? 'A filtered selection'
-    : 'The whole incident';
-  if (counted === undefined) return ['Counted and left-out records', detail];
-  return [counted ? 'Counted records' : 'Records left out of the totals', detail];
-}
-
-async function sumRecords({
-  records,
-}: RecordExport): Promise<Record<TileName | 'withoutValue', number>> {
-  const totals = {
-    counted: records.rowCount,
-    affected: 0,
-    minor: 0,
-    major: 0,
-    destroyed: 0,
-    estimatedLoss: 0,
-    withoutValue: 0,
-  };
-  for await (const batch of records.readBatches()) {
-    for (const { designation, estimatedLoss } of batch) {
-      if (designation) totals[designation]++;
-      if (estimatedLoss === null) totals.withoutValue++;
-      else totals.estimatedLoss += estimatedLoss;
-    }
-  }
-  return totals;
-}
-
-export async function* renderRecordList(recordExport: RecordExport): FileContent {
-  const { session, incident, disclosure, exportedAt, timeZone, records } = recordExport;
-  const { user, organization } = session;
-  const totals = await sumRecords(recordExport);
-  const writer = await createPdfWriter({
-    title: `Assessments: ${incident.name}`,
-    headerText: describeDisclosure(disclosure),
-    footerText: `${incident.name} · ${organization.jurisdictionName}`,
-    createdAt: exportedAt,
-    layout: 'landscape',
-  });
-  writeTitle(writer, organization.jurisdictionName, 'Assessments');
-  writeFacts(writer, {
-    Incident: [incident.name, describeHazard(incident)],
-    Records: describeScope(recordExport),
-    'As of': [formatZonedTime(exportedAt, timeZone)],
-    'Exported by': [user.displayName, organization.name],
-  });
-  writeTotalTiles(writer, 'Records', totals, {
-    counted: 'In this list',
-    estimatedLoss: `${formatCount(totals.withoutValue, 'record')} without a value`,
-  });
-  yield* writeStreetSheet(writer, listColumns(recordExport), records.readBatches());
+export async function* renderRecordList(
+  recordExport: RecordExport,
+  records: ExportRows,
+): FileContent {
+  const options = { title: 'Assessments', layout: 'landscape' } as const;
+  const writer = await startSelectionPdf(options, recordExport, records);
+  yield* writeStreetSheet(
+    writer,
+    listColumns(recordExport).map(clearInContinuations),
+    readListRows(recordExport, records),
+  );
   yield* writer.endDocument();
 }

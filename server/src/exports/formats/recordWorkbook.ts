@@ -1,13 +1,17 @@
 import type { FileContent } from '../downloadSender';
-import type { RecordExport } from '../RecordExport';
+import { listRecordColumns, type RecordExport } from '../RecordExport';
+import type { ExportRows } from '../recordQueries';
 import { createWorkbookWriter } from '../workbookWriter';
 
-export async function* renderRecordWorkbook({
-  columns,
-  records,
-  exportedAt,
-}: RecordExport): FileContent {
-  const writer = await createWorkbookWriter(exportedAt);
-  yield* writer.addRecordSheet('Assessments', columns, records.readBatches());
+export async function* renderRecordWorkbook(
+  recordExport: RecordExport,
+  records: ExportRows,
+): FileContent {
+  const writer = await createWorkbookWriter(recordExport.exportedAt);
+  yield* writer.addRecordSheet(
+    'Assessments',
+    listRecordColumns(recordExport),
+    records.readBatches(),
+  );
   yield* writer.endWorkbook();
 }

@@ -2,7 +2,6 @@ import { LIGHT_PALETTE } from '@aftermark/domain';
 import type { Font } from 'fontkit';
 import { setImmediate } from 'node:timers/promises';
 import type { FileContent } from '../downloadSender';
-import { drawLogo } from './drawLogo';
 import { loadFonts, MISSING_CHARACTER_MARK, toPrintableText, type FontName } from './fonts';
 import {
   getLineHeight,
@@ -18,6 +17,11 @@ const LOGO_SIZE = 18;
 const CONTENT_TOP = 68;
 const FOOTER_HEIGHT = 52;
 const MISSING_CHARACTER_NOTE = `${MISSING_CHARACTER_MARK} marks a character that this document cannot print. The Excel file has the full text.`;
+
+/** The geometry of views/assets/logo.svg. */
+const LOGO_VIEW_BOX_SIZE = 64;
+const LOGO_HOUSE_PATH = 'M32 10 50 25V42H40L32 54 24 42H14V25Z';
+const LOGO_CHECK_PATH = 'M24 30l6 6 11-12';
 
 export interface PdfOptions {
   title: string;
@@ -44,6 +48,20 @@ export interface TextBlock {
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
+function drawLogo(document: PDFKit.PDFDocument, x: number, y: number, size: number): void {
+  const { accent, onAccent } = LIGHT_PALETTE;
+  document
+    .save()
+    .translate(x, y)
+    .scale(size / LOGO_VIEW_BOX_SIZE)
+    .lineJoin('round')
+    .lineCap('round');
+  document.roundedRect(0, 0, LOGO_VIEW_BOX_SIZE, LOGO_VIEW_BOX_SIZE, 15).fill(accent);
+  document.lineWidth(2).path(LOGO_HOUSE_PATH).fillAndStroke(onAccent, onAccent);
+  document.lineWidth(4.5).path(LOGO_CHECK_PATH).stroke(accent);
+  document.restore();
+}
+
 /** A Letter-size document with a running header and footer, written from top to bottom. */
 export class PdfWriter {
   readonly document: PDFKit.PDFDocument;
@@ -53,9 +71,9 @@ export class PdfWriter {
   y = CONTENT_TOP;
   /** Printed before the page number. */
   sectionName = '';
+  pageNumber = 0;
   private readonly options: PdfOptions;
   private readonly fonts: Record<FontName, Font>;
-  private pageNumber = 0;
   private hasMissingCharacter = false;
 
   constructor(document: PDFKit.PDFDocument, fonts: Record<FontName, Font>, options: PdfOptions) {

@@ -2,9 +2,12 @@ import {
   DESIGNATION_COLORS,
   DESIGNATION_LABELS,
   DESIGNATIONS,
-  formatCell,
-  getTotalType,
+  formatInteger,
+  formatLoss,
+  formatRoundedMoney,
+  getTotalLoss,
   LIGHT_PALETTE,
+  sumNumbers,
   type Designation,
 } from '@aftermark/domain';
 import { CORNER_RADIUS, getLineHeight, RULE_WIDTH, SECTION_GAP, TEXT_STYLES } from './pdfStyles';
@@ -13,16 +16,17 @@ import type { PdfWriter } from './PdfWriter';
 const FACT_PADDING = 9;
 const FACT_GAP = 12;
 const TILE = { height: 58, gap: 6, padding: 8, stripeHeight: 2.5 };
-const TILE_WEIGHTS = {
-  counted: 1.2,
-  affected: 1,
-  minor: 1,
-  major: 1,
-  destroyed: 1,
-  estimatedLoss: 1.75,
-};
 
 export type TileName = 'counted' | Designation | 'estimatedLoss';
+
+export interface Tile {
+  label: string;
+  value: string;
+  caption: string;
+  color: string;
+  /** The width, relative to the other tiles. */
+  weight: number;
+}
 
 export function writeTitle(writer: PdfWriter, eyebrow: string, title: string): void {
   writer.writeParagraphs(eyebrow.toUpperCase(), TEXT_STYLES.eyebrow);
@@ -63,33 +67,39 @@ export function writeFacts(
   writer.y += SECTION_GAP;
 }
 
-/** Writes the dashboard's row of totals: the record count, each designation and the loss. */
-export function writeTotalTiles(
-  writer: PdfWriter,
+/** The record count, each designation and the loss. */
+export function buildTotalTiles(
   countLabel: string,
-  totals: Record<TileName, number>,
-  captions: Partial<Record<TileName, string>>,
-): void {
-  const { document } = writer;
-  const { accent, card, border } = LIGHT_PALETTE;
-  const tiles = [
-    { name: 'counted' as const, label: countLabel, color: accent, defaultCaption: '' },
+  totals: Record<TileName | 'withoutValue', number>,
+  captions: Record<'counted' | 'estimatedLoss', string>,
+): Tile[] {
+  const color = LIGHT_PALETTE.accent;
+  const count = formatInteger(totals.counted);
+  const loss = formatLoss(getTotalLoss(totals), formatRoundedMoney);
+  return [
+    { label: countLabel, value: count, caption: captions.counted, color, weight: 1.2 },
     ...DESIGNATIONS.map(name => ({
-      name,
       label: DESIGNATION_LABELS[name],
+      value: formatInteger(totals[name]),
+      caption: `${((100 * totals[name]) / (totals.counted || 1)).toFixed(1)}% of total`,
       color: DESIGNATION_COLORS[name].background,
-      defaultCaption: `${((100 * totals[name]) / (totals.counted || 1)).toFixed(1)}% of total`,
+      weight: 1,
     })),
-    { name: 'estimatedLoss' as const, label: 'Estimated loss', color: accent, defaultCaption: '' },
+    { label: 'Estimated loss', value: loss, caption: captions.estimatedLoss, color, weight: 1.75 },
   ];
-  const weightSum = Object.values(TILE_WEIGHTS).reduce((sum, weight) => sum + weight);
+}
+
+export function writeTiles(writer: PdfWriter, tiles: Tile[]): void {
+  const { document } = writer;
+  const { card, border } = LIGHT_PALETTE;
+  const weightSum = sumNumbers(tiles.map(tile => tile.weight));
   const unitWidth = (writer.width - TILE.gap * (tiles.length - 1)) / weightSum;
 
   writer.ensureSpace(TILE.height);
   const { y } = writer;
   let x = writer.left;
-  for (const { name, label, color, defaultCaption } of tiles) {
-    const width = unitWidth * TILE_WEIGHTS[name];
+  for (const { label, value, caption, color, weight } of tiles) {
+    const width = unitWidth * weight;
     document
       .lineWidth(RULE_WIDTH)
       .roundedRect(x, y, width, TILE.height, CORNER_RADIUS)
@@ -99,11 +109,8 @@ export function writeTotalTiles(
 
     const box = { x: x + TILE.padding, width: width - 2 * TILE.padding };
     writer.drawText(label.toUpperCase(), TEXT_STYLES.label, { ...box, y: y + 10 });
-    writer.drawText(formatCell(totals[name], { type: getTotalType(name) }), TEXT_STYLES.figure, {
-      ...box,
-      y: y + 20,
-    });
-    writer.drawText(captions[name] ?? defaultCaption, TEXT_STYLES.note, { ...box, y: y + 42 });
+    writer.drawText(value, TEXT_STYLES.figure, { ...box, y: y + 20 });
+    writer.drawText(caption, TEXT_STYLES.note, { ...box, y: y + 42 });
     x += width + TILE.gap;
   }
   writer.y += TILE.height + SECTION_GAP;

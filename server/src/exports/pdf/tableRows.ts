@@ -34,7 +34,12 @@ export function fitColumns<Column extends SizedColumn>(
 }
 
 /** Text wraps and is never truncated. Numbers stay on one line, aligned to the right. */
-export function layOutRow(writer: PdfWriter, columns: SizedColumn[], cells: Cell[]): RowLayout {
+export function layOutRow(
+  writer: PdfWriter,
+  columns: SizedColumn[],
+  cells: Cell[],
+  minHeight = 0,
+): RowLayout {
   let columnLeft = writer.left;
   const boxes = cells.map((cell, index) => {
     const column = columns[index]!;
@@ -50,14 +55,16 @@ export function layOutRow(writer: PdfWriter, columns: SizedColumn[], cells: Cell
     };
   });
   const lineCount = Math.max(...boxes.map(({ lines }) => lines?.length ?? 1));
-  const height = ROW_HEIGHT + (lineCount - 1) * getLineHeight(TEXT_STYLES.body);
+  const textHeight = ROW_HEIGHT + (lineCount - 1) * getLineHeight(TEXT_STYLES.body);
+  const height = Math.max(textHeight, minHeight);
 
   return {
     height,
     drawRow(backgroundColor) {
-      const { document, y: top } = writer;
+      const { document } = writer;
+      const top = writer.y + (height - textHeight) / 2;
       if (backgroundColor)
-        document.rect(writer.left, top, writer.width, height).fill(backgroundColor);
+        document.rect(writer.left, writer.y, writer.width, height).fill(backgroundColor);
       for (const { cell, x } of boxes) {
         if (!cell.markerColor) continue;
         document

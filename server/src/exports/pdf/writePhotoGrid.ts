@@ -1,4 +1,11 @@
-import { LIGHT_PALETTE, PHOTO_JPEG_QUALITY, type Photo } from '@aftermark/domain';
+import {
+  describeAddition,
+  isAttachment,
+  LIGHT_PALETTE,
+  NO_TIME_LABEL,
+  PHOTO_JPEG_QUALITY,
+  type RecordPhoto,
+} from '@aftermark/domain';
 import { resizeJpeg } from '../../photos/jpeg';
 import type { FileContent } from '../downloadSender';
 import { formatZonedTime } from '../formatZonedTime';
@@ -8,7 +15,6 @@ import { writeHeading } from './pdfBlocks';
 import { CORNER_RADIUS, getLineHeight, TEXT_STYLES } from './pdfStyles';
 import type { PdfWriter } from './PdfWriter';
 
-const PHOTOS_PER_ROW = 2;
 const GAP = 12;
 const CAPTION_GAP = 4;
 const ASPECT_RATIO = 4 / 3;
@@ -24,41 +30,53 @@ interface Frame {
 
 async function drawPhoto(
   writer: PdfWriter,
-  photo: Photo,
+  photo: RecordPhoto,
   frame: Frame,
-  { mediaStore }: ExportContext,
+  { mediaDirectory }: ExportContext,
 ): Promise<void> {
   const { document } = writer;
   const { x, y, width, height } = frame;
-  const original = await readPhotoFile(mediaStore, photo);
+  const original = await readPhotoFile(mediaDirectory, photo);
+  // An upload checks only a file's markers, and one undecodable file must not fail the document.
+  const jpeg =
+    original && (await resizeJpeg(original, LONG_EDGE_PX, PHOTO_JPEG_QUALITY).catch(() => null));
   document.save().roundedRect(x, y, width, height, CORNER_RADIUS).clip();
   document.rect(x, y, width, height).fill(LIGHT_PALETTE.inset);
-  if (original) {
-    const jpeg = await resizeJpeg(original, LONG_EDGE_PX, PHOTO_JPEG_QUALITY);
+  if (jpeg) {
     document.image(jpeg, x, y, { fit: [width, height], align: 'center', valign: 'center' });
   } else {
-    writer.drawText(describeAbsentPhoto(photo), TEXT_STYLES.muted, {
-      ...frame,
-      y: y + height / 2 - CAPTION_GAP,
-      align: 'center',
-    });
+    writer.drawText(
+      original ? 'The file is damaged' : describeAbsentPhoto(photo),
+      TEXT_STYLES.muted,
+      {
+        ...frame,
+        y: y + height / 2 - CAPTION_GAP,
+        align: 'center',
+      },
+    );
   }
   document.restore();
 }
 
 export async function* writePhotoGrid(
   writer: PdfWriter,
-  photos: Photo[],
+  photos: RecordPhoto[],
   context: ExportContext,
+  photosPerRow = 2,
 ): FileContent {
   const { body, note } = TEXT_STYLES;
-  const width = (writer.width + GAP) / PHOTOS_PER_ROW - GAP;
+  const width = (writer.width + GAP) / photosPerRow - GAP;
   const height = width / ASPECT_RATIO;
+  const formatTimestamp = (timestamp: string): string =>
+    formatZonedTime(timestamp, context.timeZone);
 
-  for (let startIndex = 0; startIndex < photos.length; startIndex += PHOTOS_PER_ROW) {
-    const rowPhotos = photos.slice(startIndex, startIndex + PHOTOS_PER_ROW);
-    const captions = rowPhotos.map(({ caption }) =>
-      caption ? writer.wrapText(caption, body, width) : [],
+  for (let startIndex = 0; startIndex < photos.length; startIndex += photosPerRow) {
+    const rowPhotos = photos.slice(startIndex, startIndex + photosPerRow);
+    const captions = rowPhotos.map(photo =>
+      [
+        context.disclosure.personalData && photo.caption,
+        isAttachment(photo) && describeAddition(photo, formatTimestamp),
+      ].flatMap(text => (text ? writer.wrapText(text, body, width) : [])),
     );
     const captionHeight = getLineHeight(body) * Math.max(...captions.map(lines => lines.length));
     const rowHeight = height + CAPTION_GAP + getLineHeight(note) + captionHeight;
@@ -68,7 +86,7 @@ export async function* writePhotoGrid(
     for (const [index, photo] of rowPhotos.entries()) {
       const x = writer.left + index * (width + GAP);
       const labelY = writer.y + height + CAPTION_GAP;
-      const label = `${startIndex + index + 1} of ${photos.length} · ${formatZonedTime(photo.takenAt, context.timeZone)}`;
+      const label = `${startIndex + index + 1} of ${photos.length} · ${photo.takenAt ? formatTimestamp(photo.takenAt) : NO_TIME_LABEL}`;
       await drawPhoto(writer, photo, { x, y: writer.y, width, height }, context);
       const labelHeight = writer.drawLines([label], note, x, labelY);
       writer.drawLines(captions[index]!, body, x, labelY + labelHeight);

@@ -30,7 +30,7 @@ const MAX_EXTRA_WIDTH = 18;
 function toCells(columns: TableColumn[], row: TableRow): Cell[] {
   return getRowColumns(columns, row).map((column, index) => {
     const value = row.cells[index] ?? null;
-    const style = value ? TEXT_STYLES.body : TEXT_STYLES.muted;
+    const style = value && !row.isNote ? TEXT_STYLES.body : TEXT_STYLES.muted;
     return { text: formatCell(value, column), style: row.isTotal ? TEXT_STYLES.strong : style };
   });
 }

@@ -1,0 +1,160 @@
+import type { ImportEntry } from '@aftermark/domain';
+import type { Queryable } from '../database/pool';
+
+interface ImportedRow {
+  /** The id of its record. */
+  id: string;
+  cellHash: string;
+  valueHash: string;
+}
+
+export interface ImportHistory {
+  /** Without those that were undone. */
+  importedRows: ImportedRow[];
+  importCount: number;
+  undoneCount: number;
+}
+
+interface NewImport {
+  incidentId: string;
+  userId: string;
+  fileName: string | null;
+  contentHash: string;
+  pendingCount: number;
+}
+
+/** A running import commits several times a second. */
+const PROGRESS_TIMEOUT = "interval '20 seconds'";
+
+export async function readImportHistory(
+  database: Queryable,
+  incidentId: string,
+): Promise<ImportHistory> {
+  const { rows: imports } = await database.query<{ id: string; isUndone: boolean }>(
+    'SELECT id, is_undone AS "isUndone" FROM imports WHERE incident_id = $1',
+    [incidentId],
+  );
+  const { rows: importedRows } = await database.query<ImportedRow>(
+    `SELECT assessment_id AS id, cell_hash AS "cellHash", value_hash AS "valueHash"
+     FROM imported_rows WHERE import_id = ANY ($1)`,
+    [imports.map(({ id }) => id)],
+  );
+  return {
+    importedRows,
+    importCount: imports.length,
+    undoneCount: imports.filter(({ isUndone }) => isUndone).length,
+  };
+}
+
+/** Those of `ids` that are visits to a property of the incident. */
+export async function listVisitIds(
+  database: Queryable,
+  incidentId: string,
+  ids: string[],
+): Promise<Set<string>> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM assessments WHERE id = ANY ($2) AND incident_id = $1 AND property_id IS NOT NULL',
+    [incidentId, ids],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Returns the id of a new import, or of the one with the same content, which then resumes. */
+export async function startImport(
+  database: Queryable,
+  { incidentId, userId, fileName, contentHash, pendingCount }: NewImport,
+): Promise<string> {
+  const { rows } = await database.query<{ id: string }>(
+    `INSERT INTO imports (incident_id, user_id, file_name, content_hash, pending_count)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (incident_id, content_hash) WHERE NOT is_undone
+       DO UPDATE SET pending_count = $5, updated_at = now()
+     RETURNING id`,
+    [incidentId, userId, fileName, contentHash, pendingCount],
+  );
+  return rows[0]!.id;
+}
+
+/** Returns false, and stores nothing, when the import has been undone. */
+export async function saveProgress(
+  transaction: Queryable,
+  importId: string,
+  rows: (ImportedRow & { row: { rowNumber: number } })[],
+  pendingCount: number,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    `WITH import AS (
+       UPDATE imports SET created_count = created_count + cardinality($3::uuid[]),
+         pending_count = least(pending_count, $2), updated_at = now()
+       WHERE id = $1 AND NOT is_undone RETURNING id
+     ), inserted AS (
+       INSERT INTO imported_rows (import_id, assessment_id, row_number, cell_hash, value_hash)
+       SELECT * FROM import, unnest($3::uuid[], $4::int[], $5::text[], $6::text[])
+     )
+     SELECT FROM import`,
+    [
+      importId,
+      pendingCount,
+      rows.map(({ id }) => id),
+      rows.map(({ row }) => row.rowNumber),
+      rows.map(({ cellHash }) => cellHash),
+      rows.map(({ valueHash }) => valueHash),
+    ],
+  );
+  return rowCount === 1;
+}
+
+export async function listImports(database: Queryable, incidentId: string): Promise<ImportEntry[]> {
+  const { rows } = await database.query<ImportEntry>(
+    `SELECT imports.id, file_name AS "fileName", display_name AS "userName",
+       imports.created_at AS "createdAt", created_count AS "createdCount", pending_count AS "pendingCount",
+       CASE
+         WHEN is_undone AND EXISTS (SELECT FROM imported_rows WHERE import_id = imports.id)
+           THEN 'partly_undone'
+         WHEN is_undone THEN 'undone'
+         WHEN pending_count = 0 THEN 'finished'
+         WHEN imports.updated_at > now() - ${PROGRESS_TIMEOUT} THEN 'running'
+         ELSE 'interrupted'
+       END AS state
+     FROM imports JOIN users ON users.id = user_id
+     WHERE incident_id = $1 AND created_count + pending_count > 0
+     ORDER BY imports.created_at DESC`,
+    [incidentId],
+  );
+  return rows;
+}
+
+/** Also stops a running import. Returns false when the organization has no import `importId`. */
+export async function markImportUndone(
+  database: Queryable,
+  organizationId: string,
+  importId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `UPDATE imports SET is_undone = true
+     WHERE id = $2 AND incident_id IN (SELECT id FROM incidents WHERE org_id = $1)`,
+    [organizationId, importId],
+  );
+  return rowCount === 1;
+}
+
+/** The ids of the records of the import's last `rowCount` rows, and of their corrections. */
+export async function listLastRecordIds(
+  database: Queryable,
+  importId: string,
+  rowCount: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `WITH RECURSIVE records (id) AS (
+       (SELECT assessment_id FROM imported_rows WHERE import_id = $1 ORDER BY row_number DESC LIMIT $2)
+       UNION SELECT assessments.id FROM records JOIN assessments ON supersedes_id = records.id
+     )
+     SELECT id FROM records`,
+    [importId, rowCount],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteImportedRows(transaction: Queryable, ids: string[]): Promise<void> {
+  await transaction.query('DELETE FROM imported_rows WHERE assessment_id = ANY ($1)', [ids]);
+}

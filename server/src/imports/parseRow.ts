@@ -1,0 +1,212 @@
+// Turns a row into the values of the phone's form, so that the form's schema validates them.
+import {
+  BLANK_OPTION,
+  createEmptyFields,
+  createPin,
+  DAY_MS,
+  IMPORT_FIELD_TARGETS,
+  IMPORT_TARGET_DEFINITIONS,
+  LIMITS,
+  parseVisitDate,
+  parseVisitInstant,
+  SKIP_REASON_LABELS,
+  splitAddressLine,
+  STATUS_LABELS,
+  toFormValues,
+  toTitleCase,
+  type AssessmentFormValues,
+  type ImportFieldTarget,
+  type ImportTarget,
+  type Pin,
+} from '@aftermark/domain';
+import {
+  toCellText,
+  toPlainInteger,
+  toTypedAmount,
+  type CellReader,
+} from '../addresses/import/cellText';
+import { composeAddressLine, composeUnit } from '../addresses/import/composeAddress';
+import { parsePostalCode } from '../addresses/import/parsePoint';
+import { parseCoordinate } from '../addresses/import/parsePosition';
+import { readPosition } from '../addresses/import/rowPosition';
+import { BARE_NUMBER, isFraction, type Notation } from './notation';
+import type { SheetRow } from './readSheet';
+import { listSkippingTargets, type ResolvedMapping } from './resolveMapping';
+import { describeCell, markUnreadable, type SkippedRow } from './skippedRows';
+
+export interface ParsedRow {
+  row: SheetRow;
+  values: AssessmentFormValues;
+  /** An ISO 8601 date or instant; `null` in an undated row. */
+  visitTime: string | null;
+  observerName: string | null;
+}
+
+const INCHES_PER_FOOT = 12;
+
+/** Returns why `row` is left out on purpose, or `null`. */
+export function findSkippedValue(row: SheetRow, mapping: ResolvedMapping): SkippedRow | null {
+  const [target] = listSkippingTargets(row, mapping);
+  if (target) {
+    const message = describeCell(target, mapping.sources.get(target)!.readText(row));
+    return { row, reason: 'skipped_value', message };
+  }
+  const { isCounted = -1, exclusionReason = -1, status = -1 } = mapping.exportIndexes ?? {};
+  const isUncounted =
+    /^(no|false)$/i.test(row.cells[isCounted] ?? '') ||
+    toCellText(row.cells[exclusionReason]) !== '' ||
+    row.cells[status] === STATUS_LABELS.draft;
+  return isUncounted
+    ? { row, reason: 'skipped_value', message: 'Not counted in the export' }
+    : null;
+}
+
+/** Rewrites a cell as it would be typed into the form. */
+function toFormInput(
+  target: ImportFieldTarget,
+  text: string,
+  { fractionTargets, feetTargets }: Notation,
+): string | number | null {
+  if (text === '') return null;
+  switch (IMPORT_TARGET_DEFINITIONS[target].kind) {
+    case 'money':
+      return toTypedAmount(text);
+    case 'percent':
+      return fractionTargets.has(target) && isFraction(text)
+        ? (Number(text) * 100).toFixed(0)
+        : text;
+    case 'inches':
+      return feetTargets.has(target) && BARE_NUMBER.test(text)
+        ? (Number(text) * INCHES_PER_FOOT).toFixed(0)
+        : text;
+    case 'count':
+      return text === '0' ? null : text;
+    case 'decimal':
+      return parseCoordinate(text);
+    case 'phone':
+      return toPlainInteger(text);
+    default:
+      return text;
+  }
+}
+
+export function createRowParser(
+  incidentId: string,
+  { sources, exportIndexes }: ResolvedMapping,
+  notation: Notation,
+): (row: SheetRow) => ParsedRow | SkippedRow {
+  const emptyValues = toFormValues({ fields: createEmptyFields(incidentId), invalidInputs: {} });
+  const fieldTargets = IMPORT_FIELD_TARGETS.filter(target => sources.has(target));
+  const isExport = exportIndexes !== null;
+
+  return row => {
+    const errors: string[] = [];
+    const readText = (target: ImportTarget): string => sources.get(target)?.readText(row) ?? '';
+    const readCell: CellReader = column => {
+      const text = toCellText(readText(column as ImportTarget));
+      return column === 'streetType' && /^other$/i.test(text) ? '' : text;
+    };
+
+    function addError(target: ImportTarget, message: string): null {
+      errors.push(`${describeCell(target, readText(target))}: ${message}`);
+      return null;
+    }
+
+    /** An export has what a user typed. In another file, "N/A" stands for a blank. */
+    function readFreeText(target: ImportTarget): string | null {
+      const text = readText(target);
+      return (isExport ? text : toCellText(text) && text) || null;
+    }
+
+    function readOption(target: ImportTarget): string | null {
+      const source = sources.get(target);
+      const option = source ? source.findOption(readText(target)) : BLANK_OPTION;
+      if (option === null) return addError(target, 'Choose what it means.');
+      return option === BLANK_OPTION ? null : option;
+    }
+
+    function readOptionList(target: ImportTarget): (string | null)[] | null {
+      const options = (readFreeText(target) ?? '')
+        .split(/[,;/|&\n]| and /)
+        .map(sources.get(target)!.findOption);
+      if (!options.includes(null)) return options.filter(option => option !== BLANK_OPTION);
+      const labels = Object.values(IMPORT_TARGET_DEFINITIONS[target].options!);
+      return addError(target, `Use any of ${labels.join(', ')}.`);
+    }
+
+    function readField(target: ImportFieldTarget): unknown {
+      switch (IMPORT_TARGET_DEFINITIONS[target].kind) {
+        case 'choice':
+          return readOption(target);
+        case 'boolean': {
+          const option = readOption(target);
+          return option && option === 'yes';
+        }
+        case 'choices':
+          return readOptionList(target);
+        case 'text':
+        case 'note':
+          return readFreeText(target);
+        default:
+          return toFormInput(target, toCellText(readText(target)), notation);
+      }
+    }
+
+    function readAddress(): { street: string; unit: string } {
+      if (isExport) return { street: readText('fullAddress'), unit: readText('unit') };
+      const [line, unitText] = [composeAddressLine(readCell), composeUnit(readCell)];
+      if (line.length > LIMITS.streetLength || unitText.length > LIMITS.unitLength)
+        return { street: line, unit: unitText };
+      const { street, unit } = splitAddressLine(line, unitText);
+      return { street: toTitleCase(street), unit: toTitleCase(unit) };
+    }
+
+    function readPin({ locationSource, locationAccuracyM }: AssessmentFormValues): Pin | null {
+      const position = readPosition(readCell);
+      if (position === 'no_position') return null;
+      if (typeof position === 'string') {
+        errors.push(`${SKIP_REASON_LABELS[position]}.`);
+        return null;
+      }
+      const [lat, lng] = [readCell('latitude'), readCell('longitude')].map(parseCoordinate);
+      const pin = createPin(
+        isExport && lat && lng ? { lat, lng } : position,
+        readText('locationSource') ? locationSource : 'pin',
+      );
+      return { ...pin, locationAccuracyM };
+    }
+
+    function readVisitTime(): string | null {
+      const text = toCellText(readText('visitedAt'));
+      if (text === '') return null;
+      const time = parseVisitInstant(text, isExport) ?? parseVisitDate(text, notation.dateOrder);
+      if (time === null)
+        return addError('visitedAt', 'Enter a date with its year, like 7/14/2024.');
+      const isFuture = Date.parse(time) > Date.now() + DAY_MS;
+      return isFuture ? addError('visitedAt', 'This date is in the future.') : time;
+    }
+
+    // An unquoted delimiter has shifted the later cells into other columns.
+    if (row.cells.slice(row.headers.length).some(Boolean))
+      return markUnreadable(row, `${SKIP_REASON_LABELS.extra_cells}.`);
+
+    const values = { ...emptyValues };
+    for (const target of fieldTargets)
+      (values as Record<string, unknown>)[target] = readField(target) ?? emptyValues[target];
+    Object.assign(values, readAddress(), readPin(values));
+    const postalCode = readCell('postalCode');
+    values.postalCode = /^\d{5}\D\d{4}$/.test(postalCode)
+      ? postalCode
+      : (parsePostalCode(postalCode) ?? postalCode.replace(/^0+$/, ''));
+    values.municipalityId = readOption('municipality');
+    // A reported need is not dropped for lack of a column, or of a category.
+    values.specialNeeds ||= Boolean(values.specialNeedsCategories[0] ?? values.specialNeedsNote);
+    if (values.specialNeeds && !values.specialNeedsCategories[0])
+      values.specialNeedsCategories = ['other'];
+
+    const [visitTime, observerName] = [readVisitTime(), readFreeText('observerName')];
+    if (observerName && observerName.length > LIMITS.nameLength)
+      addError('observerName', `Use at most ${LIMITS.nameLength} characters.`);
+    return errors[0] ? markUnreadable(row, errors[0]) : { row, values, visitTime, observerName };
+  };
+}
