@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RenderErrorBoundary } from './src/components/RenderErrorBoundary';
 import { AppThemeProvider } from './src/components/AppThemeProvider';
-import { OverlayProvider, ToastProvider } from './src/components/ui';
+import { DoubleTapProvider, OverlayProvider, ToastProvider } from './src/components/ui';
 import { RuntimeProvider } from './src/hooks/RuntimeProvider';
 import { ReducedMotionProvider } from './src/hooks/useIsMotionReduced';
 import { SessionRouter } from './src/navigation/SessionRouter';
@@ -16,13 +16,15 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <AppThemeProvider>
             <ReducedMotionProvider>
-              <OverlayProvider>
-                <ToastProvider>
-                  <RenderErrorBoundary screenName="App">
-                    <SessionRouter />
-                  </RenderErrorBoundary>
-                </ToastProvider>
-              </OverlayProvider>
+              <DoubleTapProvider>
+                <OverlayProvider>
+                  <ToastProvider>
+                    <RenderErrorBoundary screenName="App">
+                      <SessionRouter />
+                    </RenderErrorBoundary>
+                  </ToastProvider>
+                </OverlayProvider>
+              </DoubleTapProvider>
             </ReducedMotionProvider>
           </AppThemeProvider>
         </SafeAreaProvider>

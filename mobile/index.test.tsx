@@ -40,7 +40,7 @@ function expectNoRawText(): void {
 }
 
 async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), { nativeEvent: {} });
   expectNoRawText();
 }
 
@@ -94,6 +94,12 @@ describe('the entry point', () => {
     await pressControl('button', 'New assessment');
     await pressControl('button', 'Use my location');
     await screen.findByText(/Type the address/);
+    // On iOS 26 a full-screen back swipe would close the form when its map is panned.
+    const formScreen = screen.UNSAFE_root.findAll(
+      ({ props }) =>
+        'fullScreenSwipeEnabled' in props && props.screenId?.startsWith('AssessmentForm'),
+    )[0];
+    expect(formScreen.props.fullScreenSwipeEnabled).toBe(false);
     fireEvent.changeText(screen.getByLabelText('Street address'), '31 Onward St');
     await pressControl('button', 'Next: Structure');
     await pressControl('radio', /^Residential/);

@@ -14,9 +14,11 @@ const UNTRANSPILED_PACKAGES = [
   'exifreader',
   'expo',
   'immer',
+  'kdbush',
   'react-native',
   'react-redux',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ];
 

@@ -2,9 +2,9 @@ import type { RuntimeConfig } from './config/RuntimeConfig';
 import type { DeviceServices } from './services/DeviceServices';
 import type { AppRuntime } from './store/AppRuntime';
 import { baseApi } from './store/baseApi';
+import { createPreferenceLoader } from './store/createPreferenceLoader';
 import { createQueryInvalidator } from './store/createQueryInvalidator';
 import { createStore, type AppStore } from './store/createStore';
-import { persistPreferences } from './store/persistPreferences';
 import { setSessionState } from './store/sessionSlice';
 import { updateSyncStatus } from './store/syncSlice';
 import { SYNC_INTERVAL_MINUTES } from './sync/startSyncTriggers';
@@ -17,23 +17,24 @@ export function createAppRuntime(services: DeviceServices, config: RuntimeConfig
     services,
     config,
     getPreferences: () => store.getState().preferences,
-    onSessionChange(state) {
-      store.dispatch(setSessionState(state));
-      if (state.phase === 'signed_out') store.dispatch(baseApi.util.resetApiState());
-    },
+    loadPreferences: (userId): Promise<void> => preferenceLoader.loadUserPreferences(userId),
+    onSessionChange: state => store.dispatch(setSessionState(state)),
+    onSessionEnd: () => store.dispatch(baseApi.util.resetApiState()),
     onSyncStatusChange: status => store.dispatch(updateSyncStatus(status)),
     onDataChange: tags => invalidateQueries(tags),
   });
   const store: AppStore = createStore({ sessions, errorReporter });
   const invalidateQueries = createQueryInvalidator(store, clock);
-  let preferencesLoad: Promise<void> | undefined;
+  const preferenceLoader = createPreferenceLoader(store, services, (preferences, previous) => {
+    if (
+      preferences.photoUpload !== previous.photoUpload ||
+      preferences.activeIncidentId !== previous.activeIncidentId
+    )
+      sessions.getContext()?.sync.requestSync();
+  });
 
   async function restoreState(): Promise<void> {
-    preferencesLoad ??= persistPreferences(store, services, (preferences, previous) => {
-      if (preferences.photoUpload !== previous.photoUpload)
-        sessions.getContext()?.sync.requestSync();
-    });
-    await preferencesLoad;
+    await preferenceLoader.loadDevicePreferences();
     await sessions.restoreSession();
   }
 
@@ -41,7 +42,7 @@ export function createAppRuntime(services: DeviceServices, config: RuntimeConfig
     await restoreState();
     const sync = sessions.getContext()?.sync;
     sync?.requestPull();
-    await sync?.waitUntilIdle();
+    await Promise.all([sync?.waitUntilIdle(), sessions.revokeEndedSessions()]);
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from '../services/SqlDriver';
 import { SessionClosedError } from '../types/errors';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import type { ChangeTag } from './changeTags';
+import { createSerialQueue } from './createSerialQueue';
 
 export interface SqlReader {
   queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;

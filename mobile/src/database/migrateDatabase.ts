@@ -1,4 +1,7 @@
-import type { Database, SqlReader } from './Database';
+import type { Database, SqlReader, Transaction } from './Database';
+
+/** A statement, or a function for values that only domain code can derive. */
+export type MigrationStep = string | ((transaction: Transaction) => Promise<void>);
 
 export async function getSchemaVersion(reader: SqlReader): Promise<number> {
   const [row] = await reader.queryRows<{ user_version: number }>('PRAGMA user_version');
@@ -8,7 +11,7 @@ export async function getSchemaVersion(reader: SqlReader): Promise<number> {
 /** Applies each outstanding migration in its own transaction. */
 export async function migrateDatabase(
   database: Database,
-  migrations: readonly (readonly string[])[],
+  migrations: readonly (readonly MigrationStep[])[],
 ): Promise<void> {
   const schemaVersion = await getSchemaVersion(database);
   if (schemaVersion > migrations.length) {
@@ -18,7 +21,8 @@ export async function migrateDatabase(
   }
   for (let version = schemaVersion; version < migrations.length; version++) {
     await database.runTransaction(async transaction => {
-      for (const statement of migrations[version]!) await transaction.execute(statement);
+      for (const step of migrations[version]!)
+        await (typeof step === 'string' ? transaction.execute(step) : step(transaction));
       await transaction.execute(`PRAGMA user_version = ${version + 1}`);
     });
   }

@@ -13,6 +13,8 @@ const CONNECTION_PRAGMAS = [
   'synchronous = FULL',
   'fullfsync = ON',
   'foreign_keys = ON',
+  // A temporary file would not be encrypted, and could not be written on a full disk.
+  'temp_store = MEMORY',
 ];
 
 type StorageServices = Pick<DeviceServices, 'sql' | 'keychain' | 'ids'>;
@@ -33,13 +35,21 @@ async function getEncryptionKey(
   return newKey;
 }
 
+function getFileName(userId: string): string {
+  return `aftermark-${userId}.db`;
+}
+
+export function hasUserDatabase({ sql }: StorageServices, userId: string): Promise<boolean> {
+  return sql.hasDatabase(getFileName(userId));
+}
+
 /** Opens and migrates the encrypted database of `userId`. A failure leaves key and file in place. */
 export async function openUserDatabase(
   services: StorageServices,
   userId: string,
   onChange: ChangeListener,
 ): Promise<Database> {
-  const fileName = `aftermark-${userId}.db`;
+  const fileName = getFileName(userId);
   const encryptionKey = await getEncryptionKey(services, fileName);
   const connection = await services.sql.openDatabase(fileName, encryptionKey);
   try {

@@ -1,12 +1,13 @@
 import type { Incident } from '@aftermark/domain';
 import { useMemo } from 'react';
+import { selectActiveIncident } from '../rules/activeIncident';
 import { useAppSelector } from '../store/hooks';
-import { useIncidentsQuery } from '../store/referenceEndpoints';
+import { useListIncidentsQuery } from '../store/referenceEndpoints';
 
 interface ActiveIncident {
-  /** The chosen incident, also after it has closed; otherwise the only open one. */
   incident: Incident | null;
   openIncidents: Incident[];
+  closedIncidents: Incident[];
   isLoading: boolean;
   error: unknown;
   refetch: () => void;
@@ -14,11 +15,11 @@ interface ActiveIncident {
 
 export function useActiveIncident(): ActiveIncident {
   const activeIncidentId = useAppSelector(state => state.preferences.activeIncidentId);
-  const { data: incidents, isLoading, error, refetch } = useIncidentsQuery();
+  const { data: incidents, isLoading, error, refetch } = useListIncidentsQuery();
   return useMemo(() => {
     const openIncidents = incidents?.filter(incident => incident.open) ?? [];
-    const chosenIncident = incidents?.find(incident => incident.id === activeIncidentId);
-    const incident = chosenIncident ?? (openIncidents.length === 1 ? openIncidents[0]! : null);
-    return { incident, openIncidents, isLoading, error, refetch };
+    const closedIncidents = incidents?.filter(incident => !incident.open) ?? [];
+    const incident = selectActiveIncident(incidents ?? [], activeIncidentId);
+    return { incident, openIncidents, closedIncidents, isLoading, error, refetch };
   }, [incidents, activeIncidentId, isLoading, error, refetch]);
 }

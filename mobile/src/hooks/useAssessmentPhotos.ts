@@ -1,7 +1,12 @@
-import { getPhotoDistanceM, getPhotoNotices, type PhotoNotice } from '@aftermark/domain';
-import { useAssessmentQuery } from '../store/assessmentEndpoints';
-import { usePhotosQuery } from '../store/photoEndpoints';
-import { useIncidentsQuery } from '../store/referenceEndpoints';
+import {
+  getPhotoDistanceM,
+  getPhotoNotices,
+  type PhotoNotice,
+  type TeamAssessment,
+} from '@aftermark/domain';
+import { useGetAssessmentQuery, useGetTeamAssessmentQuery } from '../store/assessmentEndpoints';
+import { useListRecordPhotosQuery } from '../store/photoEndpoints';
+import { useListIncidentsQuery } from '../store/referenceEndpoints';
 import type { LocalAssessment } from '../types/assessments';
 import type { LocalPhoto } from '../types/photos';
 
@@ -14,7 +19,8 @@ export interface AnnotatedPhoto extends LocalPhoto {
 
 interface AssessmentPhotos {
   /** `null` also for a form that has not been saved yet. */
-  assessment: LocalAssessment | null;
+  assessment: LocalAssessment | TeamAssessment | null;
+  /** The record's own list, then the attachments that the user may see. */
   photos: AnnotatedPhoto[];
   isLoading: boolean;
   isError: boolean;
@@ -22,9 +28,11 @@ interface AssessmentPhotos {
 }
 
 export function useAssessmentPhotos(assessmentId: string): AssessmentPhotos {
-  const { data: assessment = null } = useAssessmentQuery(assessmentId);
-  const { currentData: photos, isError, refetch } = usePhotosQuery(assessmentId);
-  const { data: incidents } = useIncidentsQuery();
+  const { data: wholeRecord } = useGetAssessmentQuery(assessmentId);
+  const { data: summary } = useGetTeamAssessmentQuery(assessmentId, { skip: wholeRecord !== null });
+  const assessment = wholeRecord ?? summary ?? null;
+  const { currentData: photos, isError, refetch } = useListRecordPhotosQuery(assessmentId);
+  const { data: incidents } = useListIncidentsQuery();
   const startDate = incidents?.find(({ id }) => id === assessment?.incidentId)?.startDate ?? null;
   return {
     assessment,

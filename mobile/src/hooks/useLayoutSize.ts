@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../utils/geometry';
+import type { Size } from '../geometry/transforms';
 
 /** Returns a view's size, `null` until it is measured, and the view's `onLayout` handler. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

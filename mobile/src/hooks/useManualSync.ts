@@ -1,7 +1,7 @@
 import { useToast } from '../components/ui';
 import { getErrorMessage } from '../store/appError';
 import { useSyncNowMutation } from '../store/syncEndpoints';
-import { SYNC_FAILURE_MESSAGES } from '../utils/syncSummary';
+import { SYNC_FAILURE_MESSAGES } from '../sync/syncSummary';
 
 /** A sync that the user asked for. A failure is shown as a toast. */
 export function useManualSync(): { isSyncing: boolean; startSync: () => void } {

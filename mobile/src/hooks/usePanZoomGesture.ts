@@ -6,7 +6,7 @@ import {
   IDENTITY_TRANSFORM,
   type Size,
   type Transform,
-} from '../utils/geometry';
+} from '../geometry/transforms';
 
 interface PanZoomGesture {
   /** Attach it to a view of the given size that the transform does not move. */

@@ -6,6 +6,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
+import { AreaAssignmentScreen } from '../screens/admin/AreaAssignmentScreen';
+import { AreasScreen } from '../screens/admin/AreasScreen';
 import { IncidentFormScreen } from '../screens/admin/IncidentFormScreen';
 import { IncidentsScreen } from '../screens/admin/IncidentsScreen';
 import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen';
@@ -16,14 +18,16 @@ import { PlaceImportScreen } from '../screens/admin/PlaceImportScreen';
 import { UsersScreen } from '../screens/admin/UsersScreen';
 import { AssessmentDetailScreen } from '../screens/detail/AssessmentDetailScreen';
 import { AssessmentFormScreen } from '../screens/form/AssessmentFormScreen';
+import { FollowUpScreen } from '../screens/followUp/FollowUpScreen';
 import { IncidentPickerScreen } from '../screens/home/IncidentPickerScreen';
 import { CameraScreen } from '../screens/photos/CameraScreen';
 import { MatchPhotosScreen } from '../screens/photos/MatchPhotosScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
-import { CompareDuplicatesScreen } from '../screens/review/CompareDuplicatesScreen';
+import { CompareVisitsScreen } from '../screens/review/CompareVisitsScreen';
 import { ReviewDetailScreen } from '../screens/review/ReviewDetailScreen';
 import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen';
 import { DeviceDiagnosticsScreen } from '../screens/settings/DeviceDiagnosticsScreen';
+import { StreetScreen } from '../screens/streets/StreetScreen';
 import { ConflictScreen } from '../screens/sync/ConflictScreen';
 import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { useSession } from '../store/hooks';
@@ -52,7 +56,12 @@ export function StackNavigator(): ReactNode {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // On iOS 26 the default is true, and panning a map would close its screen.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="LicenseRequired" component={LicenseRequiredScreen} />
@@ -66,13 +75,15 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="MatchPhotos" component={MatchPhotosScreen} />
         <Stack.Screen name="AssessmentForm" component={AssessmentFormScreen} />
         <Stack.Screen name="AssessmentDetail" component={AssessmentDetailScreen} />
+        <Stack.Screen name="Street" component={StreetScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
         <Stack.Screen name="Diagnostics" component={DeviceDiagnosticsScreen} />
         {role !== 'assessor' && (
           <>
             <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
-            <Stack.Screen name="CompareDuplicates" component={CompareDuplicatesScreen} />
+            <Stack.Screen name="CompareVisits" component={CompareVisitsScreen} />
+            <Stack.Screen name="FollowUp" component={FollowUpScreen} />
           </>
         )}
         {role === 'admin' && (
@@ -82,6 +93,8 @@ export function StackNavigator(): ReactNode {
             <Stack.Screen name="PlaceImport" component={PlaceImportScreen} />
             <Stack.Screen name="Incidents" component={IncidentsScreen} />
             <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />
+            <Stack.Screen name="Areas" component={AreasScreen} />
+            <Stack.Screen name="AreaAssignment" component={AreaAssignmentScreen} />
             <Stack.Screen name="Users" component={UsersScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
             <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />

@@ -4,15 +4,20 @@ import { JSON_VALUES } from '../database/queryRecords';
 import type { AddressAvailability } from '../types/addresses';
 import { readState, writeState } from './stateRepository';
 
-async function savePoints(transaction: Transaction, points: AddressPage['points']): Promise<void> {
-  const rows = points.map(point => {
+async function savePoints(
+  transaction: Transaction,
+  { points, details }: AddressPage,
+): Promise<void> {
+  const rows = points.map((point, index) => {
     const [, street, , , , lat, lng] = point;
     const address = normalizeAddress(street);
-    return [...point, getPositionKey({ lat, lng }), address.houseNumber, getNameKey(address)];
+    const keys = [getPositionKey({ lat, lng }), address.houseNumber, getNameKey(address)];
+    return [...point, ...keys, ...(details[index] ?? [null, null, null])];
   });
   if (!rows[0]) return;
   await transaction.execute(
-    `INSERT OR REPLACE INTO address_points
+    `INSERT OR REPLACE INTO address_points (id, street, unit, postal_code, municipality_name, lat, lng,
+      structure_value, position_key, house_number, name_key, site_type, unit_count, parcel_id)
     SELECT ${rows[0].map((_value, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
     [JSON.stringify(rows)],
   );
@@ -22,7 +27,7 @@ async function savePoints(transaction: Transaction, points: AddressPage['points'
 export async function saveAddressPage(transaction: Transaction, page: AddressPage): Promise<void> {
   const previous = page.isFirstPage ? null : await readState(transaction, 'addressDownload');
   if (page.isFirstPage) await transaction.execute('DELETE FROM address_points');
-  await savePoints(transaction, page.points);
+  await savePoints(transaction, page);
   await transaction.execute(`DELETE FROM address_points WHERE id IN ${JSON_VALUES}`, [
     JSON.stringify(page.deletedIds),
   ]);

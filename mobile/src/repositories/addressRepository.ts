@@ -1,57 +1,128 @@
 import {
   createMunicipalityResolver,
+  createPointProfile,
   GEOCODE_RADIUS_M,
   getBoundsAround,
   getKeysPerTile,
+  getNameKey,
   listPositionKeyRanges,
   resolveAddressPoints,
+  SAME_ADDRESS_RADIUS_M,
   type AddressPoint,
   type AddressSearch,
   type Bounds,
+  type MunicipalityResolver,
+  type NormalizedAddress,
+  type PointProfile,
   type Position,
+  type SiteProfile,
   type StoredAddressPoint,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
 import type { LocalAssessment } from '../types/assessments';
+import type { MapAddressPoint } from '../types/map';
 import { listMunicipalities } from './referenceRepository';
 import { readState } from './stateRepository';
 
 const MAP_TILES_PER_SIDE = 64;
+const MAP_RANGES_PER_SIDE = 16;
 /** How many buildings a name prefix reads; a short prefix matches thousands. */
 const SEARCH_LIMIT = 25;
 
-const POINT_COLUMNS = `CAST(address_points.id AS TEXT) AS addressPointId, street, unit,
+export const POINT_COLUMNS = `CAST(address_points.id AS TEXT) AS addressPointId, street, unit,
   postal_code AS postalCode, municipality_name AS municipalityName, lat, lng,
-  structure_value AS structureValue`;
+  structure_value AS structureValue, site_type AS siteType, unit_count AS unitCount,
+  parcel_id AS parcelId`;
 const IN_BOUNDS = 'lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?';
 
 function toParameters({ south, north, west, east }: Bounds): number[] {
   return [south, north, west, east];
 }
 
+export async function loadMunicipalityResolver(reader: SqlReader): Promise<MunicipalityResolver> {
+  const mappings = (await readState(reader, 'addressDownload'))?.mappings ?? [];
+  return createMunicipalityResolver(await listMunicipalities(reader), mappings);
+}
+
 export async function resolveMunicipalities(
   reader: SqlReader,
   points: readonly StoredAddressPoint[],
 ): Promise<AddressPoint[]> {
-  const mappings = (await readState(reader, 'addressDownload'))?.mappings ?? [];
-  return resolveAddressPoints(
-    points,
-    createMunicipalityResolver(await listMunicipalities(reader), mappings),
-  );
+  return resolveAddressPoints(points, await loadMunicipalityResolver(reader));
 }
 
-/** The points in the square around the geocoding radius. */
+/** The points in the square around `radiusM`; with `houseNumber`, only those that have it. */
 export function listPointsAround(
   reader: SqlReader,
   position: Position,
+  radiusM: number = GEOCODE_RADIUS_M,
+  houseNumber: string | null = null,
 ): Promise<StoredAddressPoint[]> {
-  const bounds = getBoundsAround(position, GEOCODE_RADIUS_M);
+  const bounds = getBoundsAround(position, radiusM);
   return reader.queryRows(
     `SELECT ${POINT_COLUMNS} FROM json_each(?)
     CROSS JOIN address_points ON position_key BETWEEN value ->> 0 AND value ->> 1
-    WHERE ${IN_BOUNDS}`,
-    [JSON.stringify(listPositionKeyRanges(bounds)), ...toParameters(bounds)],
+    WHERE ${IN_BOUNDS} AND (house_number = ? OR ? IS NULL)`,
+    [
+      JSON.stringify(listPositionKeyRanges(bounds)),
+      ...toParameters(bounds),
+      houseNumber,
+      houseNumber,
+    ],
+  );
+}
+
+/** Builds the profiles that the county link compares. */
+export async function createPointProfiles(
+  reader: SqlReader,
+  points: readonly StoredAddressPoint[],
+): Promise<PointProfile[]> {
+  if (points.length === 0) return [];
+  return (await resolveMunicipalities(reader, points)).map(createPointProfile);
+}
+
+/** The points with the house number and street name of one of `addresses`, in any municipality. */
+export function listPointsAtAddresses(
+  reader: SqlReader,
+  addresses: readonly NormalizedAddress[],
+): Promise<StoredAddressPoint[]> {
+  // The street key of "12E Main St" equals that of "12 E Main St", so both numbers are looked up.
+  const keys = addresses.flatMap(address => {
+    const [, digits, letter] = /^(\d+) ([NSEW]) /.exec(address.streetKey) ?? [];
+    const numbers = digits ? [digits, `${digits}${letter}`] : [address.houseNumber];
+    return numbers.map(number => JSON.stringify([number, getNameKey(address)]));
+  });
+  return reader.queryRows(
+    `SELECT ${POINT_COLUMNS} FROM json_each(?)
+    CROSS JOIN address_points INDEXED BY address_points_by_number
+      ON house_number = value ->> 0 AND name_key = value ->> 1`,
+    [`[${[...new Set(keys)].join()}]`],
+  );
+}
+
+export async function findParcelIds(
+  reader: SqlReader,
+  addressPointIds: readonly (string | null)[],
+): Promise<Map<string | null, string | null>> {
+  const points = await reader.queryRows<{ addressPointId: string; parcelId: string | null }>(
+    `SELECT CAST(id AS TEXT) AS addressPointId, parcel_id AS parcelId FROM address_points
+    WHERE id IN (SELECT CAST(value AS INTEGER) FROM json_each(?))`,
+    [JSON.stringify(addressPointIds)],
+  );
+  return new Map(points.map(point => [point.addressPointId, point.parcelId]));
+}
+
+/** The points with the house number of `site`: around its pin, else on the streets with its initial. */
+export function listPointsWithNumber(
+  reader: SqlReader,
+  site: SiteProfile,
+): Promise<StoredAddressPoint[]> {
+  const { houseNumber, position } = site;
+  if (position) return listPointsAround(reader, position, SAME_ADDRESS_RADIUS_M, houseNumber);
+  return reader.queryRows(
+    `SELECT ${POINT_COLUMNS} FROM address_points WHERE house_number = ? AND substr(name_key, 1, 1) = ?`,
+    [houseNumber, getNameKey(site).slice(0, 1)],
   );
 }
 
@@ -84,22 +155,25 @@ export async function searchPoints(
 }
 
 /** One point for each small tile of `bounds`. A skip scan reads one index entry for each tile. */
-export function listAddressPositions(reader: SqlReader, bounds: Bounds): Promise<Position[]> {
-  const selectFirstKey = (firstKey: string, lastKey: string): string =>
-    `(SELECT min(position_key) FROM address_points WHERE position_key BETWEEN ${firstKey} AND ${lastKey})`;
+export function listAddressPositions(
+  reader: SqlReader,
+  bounds: Bounds,
+  tilesPerSide = MAP_TILES_PER_SIDE,
+): Promise<MapAddressPoint[]> {
   return reader.queryRows(
-    `WITH RECURSIVE sample (point_key, last_key) AS (
-      SELECT ${selectFirstKey('value ->> 0', 'value ->> 1')}, value ->> 1 FROM json_each(?)
+    `WITH RECURSIVE sample (next_key, last_key, id, street, lat, lng) AS (
+      SELECT value ->> 0, value ->> 1, NULL, NULL, NULL, NULL FROM json_each(?)
       UNION ALL
-      SELECT ${selectFirstKey('(point_key | ?) + 1', 'last_key')}, last_key
-      FROM sample WHERE point_key IS NOT NULL
+      SELECT (position_key | ?) + 1, last_key, point.id, point.street, point.lat, point.lng
+      FROM sample CROSS JOIN address_points AS point ON point.id = (
+        SELECT id FROM address_points WHERE position_key BETWEEN next_key AND last_key
+        ORDER BY position_key LIMIT 1
+      )
     )
-    SELECT lat, lng FROM sample CROSS JOIN address_points
-      ON id = (SELECT id FROM address_points WHERE position_key = point_key)
-    WHERE ${IN_BOUNDS}`,
+    SELECT CAST(id AS TEXT) AS addressPointId, street, lat, lng FROM sample WHERE ${IN_BOUNDS}`,
     [
-      JSON.stringify(listPositionKeyRanges(bounds)),
-      getKeysPerTile(bounds, MAP_TILES_PER_SIDE) - 1,
+      JSON.stringify(listPositionKeyRanges(bounds, MAP_RANGES_PER_SIDE)),
+      getKeysPerTile(bounds, tilesPerSide) - 1,
       ...toParameters(bounds),
     ],
   );
@@ -113,15 +187,4 @@ export function listUnaddressedDrafts(reader: SqlReader): Promise<(LocalAssessme
     WHERE unsent_reason = 'draft' AND cell_key IS NOT NULL
       AND record ->> 'street' IS NULL AND record ->> 'addressStatus' = 'to_verify'`,
   );
-}
-
-export async function findStructureValue(
-  reader: SqlReader,
-  addressPointId: string,
-): Promise<number | null> {
-  const [point] = await reader.queryRows<{ cents: number | null }>(
-    'SELECT structure_value AS cents FROM address_points WHERE id = ?',
-    [addressPointId],
-  );
-  return point?.cents ?? null;
 }

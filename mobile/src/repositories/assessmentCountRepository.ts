@@ -6,14 +6,20 @@ import {
   type AssessmentStatus,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
-import type { AssessmentCounts, ReviewQueueFilter } from '../types/assessments';
+import { INTERNED_KEY } from '../database/teamSummaryRows';
+import type { ListCounts, ReviewQueueFilter } from '../types/assessments';
 import type { UnsentCounts } from '../types/sync';
-import { ASSESSMENT_IDS_WITH_UNSENT_PHOTOS } from './photoRepository';
+import { countUnsentOutcomes } from './outcomeRepository';
+import {
+  ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS,
+  ASSESSMENT_IDS_WITH_UNSENT_PHOTOS,
+  ASSESSMENT_IDS_WITH_UNSETTLED_ATTACHMENTS,
+} from './photoRepository';
 
 interface CountRow {
-  status: AssessmentStatus;
-  designation: string;
-  structure_type: string;
+  status: AssessmentStatus | null;
+  designation: string | null;
+  structure_type: string | null;
   row_count: number;
 }
 
@@ -21,7 +27,7 @@ function sumCounts(rows: readonly CountRow[]): number {
   return sumNumbers(rows.map(row => row.row_count));
 }
 
-function toAssessmentCounts(rows: readonly CountRow[]): AssessmentCounts {
+function toListCounts(rows: readonly CountRow[]): ListCounts {
   const countByValue = <Value extends string>(
     column: keyof CountRow,
     values: readonly Value[],
@@ -37,42 +43,55 @@ function toAssessmentCounts(rows: readonly CountRow[]): AssessmentCounts {
   };
 }
 
-function listCountRows(
-  reader: SqlReader,
-  incidentId: string,
-  listKey: string,
-): Promise<CountRow[]> {
-  return reader.queryRows(
-    `SELECT status, designation, structure_type, row_count FROM assessment_counts
-    WHERE incident_id = ? AND list_key = ?`,
-    [incidentId, listKey],
-  );
-}
-
+/** An excluded or superseded record needs no fix, so it is not counted as returned. */
 export async function countOwnAssessments(
   reader: SqlReader,
   incidentId: string,
-): Promise<AssessmentCounts> {
-  return toAssessmentCounts(await listCountRows(reader, incidentId, 'own'));
+): Promise<ListCounts> {
+  const rows = await reader.queryRows<CountRow>(
+    `SELECT iif(status = 'returned' AND is_excluded, NULL, status) AS status,
+      designation, structure_type, count(*) AS row_count
+    FROM assessments WHERE incident_id = ? AND is_own
+    GROUP BY assessments.status, is_excluded, designation, structure_type`,
+    [incidentId],
+  );
+  return toListCounts(rows);
 }
 
+/** An excluded or superseded record needs no review, so it is not counted as submitted. */
 export async function countReviewQueue(
   reader: SqlReader,
   { incidentId, status = 'submitted', municipalityId, designation }: ReviewQueueFilter,
-): Promise<AssessmentCounts> {
-  const rows = await listCountRows(reader, incidentId, municipalityId ?? 'all');
-  return toAssessmentCounts(
-    rows.filter(row => row.status === status && (!designation || row.designation === designation)),
+): Promise<ListCounts> {
+  const rows = await reader.queryRows<CountRow>(
+    `SELECT status, designation, structure_type, count(*) AS row_count
+    FROM team_summaries INDEXED BY team_summaries_counts
+    WHERE version IS NOT NULL AND incident_key = ${INTERNED_KEY} AND status = ?
+      ${status === 'submitted' ? 'AND is_excluded = 0' : ''}
+      ${municipalityId ? `AND municipality_key = ${INTERNED_KEY}` : ''}
+    GROUP BY is_excluded, designation, structure_type`,
+    [incidentId, status, ...(municipalityId ? [municipalityId] : [])],
   );
+  return toListCounts(rows.filter(row => !designation || row.designation === designation));
 }
 
 export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts> {
   const [counts] = await reader.queryRows<UnsentCounts>(
-    `SELECT
+    `WITH attention_ids AS (
+      SELECT id FROM assessments WHERE unsent_reason IN ('conflict', 'refusal')
+      UNION ${ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS}
+    )
+    SELECT
+      (SELECT count(*) FROM attention_ids) AS attentionCount,
       count(*) FILTER (WHERE sync_state = 'pending') AS pendingCount,
-      count(*) FILTER (WHERE sync_state = 'pending') + (
-        SELECT count(*) FROM assessments
-        WHERE id IN (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS}) AND sync_state = 'synced'
+      count(*) FILTER (WHERE sync_state = 'pending' AND id NOT IN attention_ids) + (
+        SELECT count(*) FROM (
+          ${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS} AND (assessment_id IS NULL
+            OR (SELECT sync_state FROM assessments WHERE id = assessment_id) = 'synced')
+          UNION ${ASSESSMENT_IDS_WITH_UNSETTLED_ATTACHMENTS}
+        )
+        WHERE record_id NOT IN attention_ids
+          AND (SELECT sync_state FROM assessments WHERE id = record_id) IS NOT 'pending'
       ) AS waitingCount,
       count(*) FILTER (WHERE unsent_reason = 'conflict') AS conflictCount,
       count(*) FILTER (WHERE unsent_reason = 'refusal') AS refusalCount,
@@ -80,5 +99,11 @@ export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts>
       (SELECT count(*) FROM (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS})) AS unsentPhotoCount
     FROM assessments WHERE unsent_reason IS NOT NULL`,
   );
-  return counts!;
+  const outcomes = await countUnsentOutcomes(reader);
+  return {
+    ...counts!,
+    waitingCount: counts!.waitingCount + outcomes.pendingCount,
+    attentionCount: counts!.attentionCount + outcomes.refusalCount,
+    unsentOutcomeCount: outcomes.pendingCount + outcomes.refusalCount,
+  };
 }

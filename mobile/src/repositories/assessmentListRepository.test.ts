@@ -1,9 +1,9 @@
 import { DESIGNATIONS } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { createWrite, sendWrites } from '../../../test/support/assessmentWrites';
-import { test } from '../../../test/support/phoneFixtures';
-import { reviewRecord, submitAndSync } from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+import { createWrite, sendWrites } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { reviewRecord, submitAndSync } from '../../../test/support/phone/phoneScenarios';
+import { createFields } from '../../../test/support/phone/testPhone';
 import type { AssessmentPage, OwnAssessmentFilter, PageCursor } from '../types/assessments';
 import { deleteDraft } from '../usecases/deleteDraft';
 import { countOwnAssessments, countReviewQueue } from './assessmentCountRepository';

@@ -1,4 +1,5 @@
 import type { SqlReader } from '../database/Database';
+import { INTERNED_KEY } from '../database/teamSummaryRows';
 import type { SqlValue } from '../services/SqlDriver';
 import type {
   AssessmentListItem,
@@ -6,11 +7,14 @@ import type {
   LocalAssessment,
   OwnAssessmentFilter,
   PageCursor,
+  QueueItem,
   ReviewQueueQuery,
 } from '../types/assessments';
 import type { UnsentItem, UnsentReason } from '../types/sync';
-import { normalizeSearchText } from '../utils/normalizeSearchText';
+import { parseAssessment } from './assessmentRepository';
 import { selectPhotoSummary, toPhotoSummary } from './photoRepository';
+import { listSearchConditions, type Condition } from './searchConditions';
+import { selectMunicipalityName } from './referenceRepository';
 
 const PAGE_SIZE = 30;
 
@@ -19,22 +23,35 @@ type ListRow = Parameters<typeof toPhotoSummary>[0] & {
   record: string;
   municipality_name: string | null;
   updated_at: string;
-  received_at: string;
   unsent_reason: UnsentReason;
 };
 
-type Condition = readonly [sql: string, ...parameters: SqlValue[]];
-
 const SELECT_LIST_ROWS = `
-  SELECT a.id, a.record, a.updated_at, a.received_at, a.unsent_reason,
-    m.name AS municipality_name, ${selectPhotoSummary('a.id')}
-  FROM assessments a LEFT JOIN municipalities m ON m.id = a.municipality_id`;
+  SELECT a.id, a.record, a.updated_at, a.unsent_reason,
+    ${selectMunicipalityName('a.municipality_id')} AS municipality_name, ${selectPhotoSummary('a.id')}
+  FROM assessments a`;
 
 function toListItem(row: ListRow): AssessmentListItem {
-  return Object.assign(JSON.parse(row.record) as LocalAssessment, toPhotoSummary(row), {
+  return Object.assign(parseAssessment<LocalAssessment>(row.record), toPhotoSummary(row), {
     municipalityName: row.municipality_name,
     editedAt: row.updated_at,
   });
+}
+
+async function queryQueueItems(
+  reader: SqlReader,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<QueueItem[]> {
+  const rows = await reader.queryRows<{ record: string; details: string; name: string | null }>(
+    `SELECT record, review_details AS details,
+      ${selectMunicipalityName('municipality_id')} AS name
+    FROM team_assessments ${clauses}`,
+    parameters,
+  );
+  return rows.map(({ record, details, name }) =>
+    Object.assign(parseAssessment(record), JSON.parse(details), { municipalityName: name }),
+  );
 }
 
 function matchColumns(valuesByColumn: Record<string, string | undefined>): Condition[] {
@@ -43,54 +60,52 @@ function matchColumns(valuesByColumn: Record<string, string | undefined>): Condi
   );
 }
 
-/** Each word of `search` must occur in the address, contact or municipality. */
-function matchSearch(search = ''): Condition[] {
-  return normalizeSearchText(search)
-    .split(' ')
-    .filter(Boolean)
-    .map(word => ['(instr(a.search_text, ?) OR instr(lower(m.name), ?))', word, word]);
+/** An excluded or superseded record needs no review and no fix, so a list of tasks omits it. */
+function matchTasks(isTaskList: boolean): Condition[] {
+  return isTaskList ? [['NOT a.is_excluded']] : [];
 }
 
-/** Keyset pagination on (`sortColumn`, id). */
-async function queryPage(
-  reader: SqlReader,
-  filterConditions: readonly Condition[],
-  [sortColumn, direction]: ['updated_at' | 'received_at', 'ASC' | 'DESC'],
-  cursor: PageCursor | null,
-): Promise<AssessmentPage> {
-  const conditions = [...filterConditions];
-  if (cursor) {
-    const operator = direction === 'ASC' ? '>' : '<';
-    conditions.push([`(a.${sortColumn}, a.id) ${operator} (?, ?)`, cursor.timestamp, cursor.id]);
-  }
-  const rows = await reader.queryRows<ListRow>(
-    `${SELECT_LIST_ROWS} WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
-    ORDER BY a.${sortColumn} ${direction}, a.id ${direction} LIMIT ${PAGE_SIZE}`,
+function joinConditions(conditions: readonly Condition[]): [sql: string, parameters: SqlValue[]] {
+  return [
+    conditions.map(([sql]) => sql).join(' AND '),
     conditions.flatMap(([, ...parameters]) => parameters),
-  );
-  const lastRow = rows[PAGE_SIZE - 1];
+  ];
+}
+
+function toPage<Item extends { id: string }>(
+  items: Item[],
+  getTimestamp: (item: Item) => string,
+): AssessmentPage<Item> {
+  const lastItem = items[PAGE_SIZE - 1];
   return {
-    items: rows.map(toListItem),
-    nextCursor: lastRow ? { timestamp: lastRow[sortColumn], id: lastRow.id } : null,
+    items,
+    nextCursor: lastItem ? { timestamp: getTimestamp(lastItem), id: lastItem.id } : null,
   };
 }
 
 /** Last edited first. */
-export function listOwnAssessments(
+export async function listOwnAssessments(
   reader: SqlReader,
   { incidentId, status, search }: OwnAssessmentFilter,
   cursor: PageCursor | null,
 ): Promise<AssessmentPage> {
-  return queryPage(
-    reader,
-    [['a.is_own'], ...matchColumns({ incident_id: incidentId, status }), ...matchSearch(search)],
-    ['updated_at', 'DESC'],
-    cursor,
+  const conditions: Condition[] = [
+    ['a.is_own'],
+    ...matchColumns({ incident_id: incidentId, status }),
+    ...matchTasks(status === 'returned'),
+    ...(await listSearchConditions(reader, search, 'municipality_id')),
+  ];
+  if (cursor) conditions.push(['(a.updated_at, a.id) < (?, ?)', cursor.timestamp, cursor.id]);
+  const [condition, parameters] = joinConditions(conditions);
+  const rows = await reader.queryRows<ListRow>(
+    `${SELECT_LIST_ROWS} WHERE ${condition} ORDER BY a.updated_at DESC, a.id DESC LIMIT ${PAGE_SIZE}`,
+    parameters,
   );
+  return toPage(rows.map(toListItem), item => item.editedAt);
 }
 
-/** Ordered by the server's time of receipt. */
-export function listReviewQueue(
+/** Ordered by the server's time of receipt. A search also finds excluded records, to include them again. */
+export async function listReviewQueue(
   reader: SqlReader,
   {
     incidentId,
@@ -101,14 +116,37 @@ export function listReviewQueue(
     isOldestFirst,
   }: ReviewQueueQuery,
   cursor: PageCursor | null,
-): Promise<AssessmentPage> {
-  const columns = { incident_id: incidentId, status, municipality_id: municipalityId, designation };
-  return queryPage(
+): Promise<AssessmentPage<QueueItem>> {
+  const [operator, direction] = isOldestFirst ? ['>', 'ASC'] : ['<', 'DESC'];
+  const conditions: Condition[] = [
+    [`a.version IS NOT NULL AND a.incident_key = ${INTERNED_KEY}`, incidentId],
+    ...matchColumns({ status, designation }),
+    ...matchTasks(status === 'submitted' && !search),
+    ...(await listSearchConditions(reader, search, 'municipality_key')),
+  ];
+  if (municipalityId) conditions.push([`a.municipality_key = ${INTERNED_KEY}`, municipalityId]);
+  if (cursor)
+    conditions.push([
+      `(a.received_at_ms, a.id) ${operator} (?, ?)`,
+      Date.parse(cursor.timestamp),
+      cursor.id,
+    ]);
+  const [condition, parameters] = joinConditions(conditions);
+  const order = `ORDER BY a.received_at_ms ${direction}, a.id ${direction}`;
+  const items = await queryQueueItems(
     reader,
-    [['NOT a.is_summary'], ...matchColumns(columns), ...matchSearch(search)],
-    ['received_at', isOldestFirst ? 'ASC' : 'DESC'],
-    cursor,
+    `a WHERE row_id IN (
+      SELECT a.rowid FROM team_summaries a INDEXED BY team_summaries_queue
+      WHERE ${condition} ${order} LIMIT ${PAGE_SIZE}
+    ) ${order}`,
+    parameters,
   );
+  return toPage(items, item => item.receivedAt);
+}
+
+export async function findQueueItem(reader: SqlReader, id: string): Promise<QueueItem | null> {
+  const [item] = await queryQueueItems(reader, 'WHERE id = ? AND version IS NOT NULL', [id]);
+  return item ?? null;
 }
 
 /**

@@ -1,46 +1,62 @@
 import {
+  applyRecordDefaults,
+  buildSearchText,
   createMatchProfile,
-  formatAddress,
   getMatchKeys,
+  UNFINISHED_STATUSES,
   type TeamAssessment,
 } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
-import { JSON_VALUES, queryRecords } from '../database/queryRecords';
+import { JSON_VALUES } from '../database/queryRecords';
+import type { SqlValue } from '../services/SqlDriver';
 import type { LocalAssessment } from '../types/assessments';
-import { normalizeSearchText } from '../utils/normalizeSearchText';
 
-function getSearchText(assessment: LocalAssessment): string {
-  const { postalCode, contactName } = assessment;
-  return normalizeSearchText([formatAddress(assessment), postalCode, contactName].join(' '));
+/** Every read of `assessments.record` goes through here, because an older release may have written it. */
+export function parseAssessment<Result extends LocalAssessment | TeamAssessment>(
+  json: string,
+): Result {
+  const record = applyRecordDefaults(JSON.parse(json) as Result);
+  if ('serverAssessment' in record && record.serverAssessment)
+    applyRecordDefaults(record.serverAssessment);
+  return record;
+}
+
+/** Runs `sql`, which selects `assessments.record`. */
+export async function queryAssessments<Result extends LocalAssessment | TeamAssessment>(
+  reader: SqlReader,
+  sql: string,
+  parameters: readonly SqlValue[],
+): Promise<Result[]> {
+  const rows = await reader.queryRows<{ record: string }>(sql, parameters);
+  return rows.map(row => parseAssessment<Result>(row.record));
 }
 
 /** An upsert, because `INSERT OR REPLACE` would delete the record's photos by cascade. */
-function writeRows(
-  transaction: Transaction,
-  records: readonly (LocalAssessment | TeamAssessment)[],
-): Promise<void> {
+function writeRows(transaction: Transaction, records: readonly LocalAssessment[]): Promise<void> {
   const rows = records.map(record => ({
-    isSummary: !('syncState' in record),
-    searchText: 'syncState' in record ? getSearchText(record) : null,
+    searchText: buildSearchText(record),
     ...getMatchKeys(createMatchProfile(record)),
     record,
   }));
   return transaction.execute(
-    `INSERT INTO assessments (id, is_summary, search_text, street_key, cell_key, number_key, record)
-    SELECT value ->> '$.record.id', value ->> 'isSummary', value ->> 'searchText',
-      value ->> 'streetKey', value ->> 'cellKey', value ->> 'numberKey', value -> 'record'
+    `INSERT INTO assessments (id, search_text, street_key, cell_key, number_key,
+      municipal_number_key, record)
+    SELECT value ->> '$.record.id', value ->> 'searchText',
+      value ->> 'streetKey', value ->> 'cellKey', value ->> 'numberKey',
+      value ->> 'municipalNumberKey', value -> 'record'
     FROM json_each(?) WHERE true
     ON CONFLICT DO UPDATE SET
-      is_summary = excluded.is_summary, search_text = excluded.search_text,
+      search_text = excluded.search_text,
       street_key = excluded.street_key, cell_key = excluded.cell_key,
-      number_key = excluded.number_key, record = excluded.record`,
+      number_key = excluded.number_key, municipal_number_key = excluded.municipal_number_key,
+      record = excluded.record`,
     [JSON.stringify(rows)],
   );
 }
 
 export async function saveAssessments(
   transaction: Transaction,
-  records: readonly (LocalAssessment | TeamAssessment)[],
+  records: readonly LocalAssessment[],
 ): Promise<void> {
   if (records.length === 0) return;
   await writeRows(transaction, records);
@@ -61,10 +77,9 @@ export function findAssessments(
   reader: SqlReader,
   ids: readonly string[],
 ): Promise<LocalAssessment[]> {
-  return queryRecords(
+  return queryAssessments(
     reader,
-    `SELECT record FROM json_each(?) AS ids CROSS JOIN assessments ON assessments.id = ids.value
-    WHERE NOT is_summary`,
+    'SELECT record FROM json_each(?) AS ids CROSS JOIN assessments ON assessments.id = ids.value',
     [JSON.stringify(ids)],
   );
 }
@@ -78,13 +93,28 @@ export async function findAssessment(
   return assessment && !assessment.isDeleted ? assessment : null;
 }
 
+/** The user's latest correction of `original` that is neither excluded nor superseded. */
+export async function findOwnCorrection(
+  reader: SqlReader,
+  original: LocalAssessment,
+): Promise<LocalAssessment | null> {
+  const corrections = await queryAssessments<LocalAssessment>(
+    reader,
+    `SELECT record FROM assessments
+    WHERE is_own AND incident_id = ? AND NOT is_excluded AND record ->> 'supersedesId' = ?
+    ORDER BY updated_at DESC`,
+    [original.incidentId, original.id],
+  );
+  return corrections.find(({ isDeleted }) => !isDeleted) ?? null;
+}
+
 export async function findTeamAssessment(
   reader: SqlReader,
   id: string,
 ): Promise<TeamAssessment | null> {
-  const [summary] = await queryRecords<TeamAssessment>(
+  const [summary] = await queryAssessments<TeamAssessment>(
     reader,
-    'SELECT record FROM assessments WHERE id = ? AND is_summary',
+    'SELECT record FROM team_assessments WHERE id = ? AND NOT is_own',
     [id],
   );
   return summary ?? null;
@@ -110,7 +140,17 @@ export async function deleteAssessments(
   transaction.markChanged('Assessments', 'Photos');
 }
 
-export async function deleteOtherUsersAssessments(transaction: Transaction): Promise<void> {
-  await transaction.execute('DELETE FROM assessments WHERE NOT is_own');
-  transaction.markChanged('Assessments', 'Photos');
+export async function hasOwnAssessments(reader: SqlReader): Promise<boolean> {
+  return (await reader.queryRows('SELECT 1 FROM assessments WHERE is_own LIMIT 1')).length > 0;
+}
+
+/** The drafts and the records to fix, by incident id. */
+export async function countOwnUnfinished(reader: SqlReader): Promise<Record<string, number>> {
+  const rows = await reader.queryRows<{ id: string; rowCount: number }>(
+    `SELECT incident_id AS id, count(*) AS rowCount FROM assessments INDEXED BY assessments_own_counts
+    WHERE is_own AND incident_id IN (SELECT id FROM incidents) AND status IN ${JSON_VALUES}
+      AND is_excluded = 0 GROUP BY incident_id`,
+    [JSON.stringify(UNFINISHED_STATUSES)],
+  );
+  return Object.fromEntries(rows.map(row => [row.id, row.rowCount]));
 }

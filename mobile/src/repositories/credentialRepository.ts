@@ -2,6 +2,7 @@ import type { Session } from '@aftermark/domain';
 import type { KeyValueStore } from '../services/KeyValueStore';
 
 const CREDENTIALS_KEY = 'credentials';
+const ENDED_TOKENS_KEY = 'endedTokens';
 
 /** The session is stored with its token, so that a start-up needs no network. */
 export interface Credentials {
@@ -20,4 +21,15 @@ export function writeCredentials(keychain: KeyValueStore, credentials: Credentia
 
 export function deleteCredentials(keychain: KeyValueStore): Promise<void> {
   return keychain.removeItem(CREDENTIALS_KEY);
+}
+
+/** The tokens of sessions that have ended on this phone and may still be valid on the server. */
+export async function readEndedTokens(keychain: KeyValueStore): Promise<string[]> {
+  return JSON.parse((await keychain.getItem(ENDED_TOKENS_KEY)) ?? '[]') as string[];
+}
+
+export function writeEndedTokens(keychain: KeyValueStore, tokens: string[]): Promise<void> {
+  return tokens.length > 0
+    ? keychain.setItem(ENDED_TOKENS_KEY, JSON.stringify(tokens))
+    : keychain.removeItem(ENDED_TOKENS_KEY);
 }

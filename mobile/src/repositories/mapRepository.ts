@@ -1,73 +1,112 @@
-import type { Bounds, Designation, Position } from '@aftermark/domain';
+import {
+  DESIGNATIONS,
+  type Bounds,
+  type Designation,
+  type KeyRange,
+  type Position,
+} from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
-import { MAP_CELL_LEVELS } from '../database/migrations/mapSchema';
-import type { MapCluster, MapRecord, MapScope } from '../types/map';
+import { queryRecords } from '../database/queryRecords';
+import { INTERNED_KEY } from '../database/teamSummaryRows';
+import type { MapRecord, MapScope } from '../types/map';
 
-const WORLD_BOUNDS: Bounds = { south: -90, west: -180, north: 90, east: 180 };
+/** With more own records than this, an overview shows clusters instead of pins. */
+const MAX_OVERVIEW_RECORDS = 20;
 
-function buildScopeCondition({ includesTeam }: MapScope): string {
-  return `incident_id = ? AND is_own IN (${includesTeam ? '0, 1' : '1'})`;
+/** The own or the team's records of one designation in one tile, at their centroid. */
+export interface MapCell extends Position {
+  /** An index into the result of `listSources`. */
+  sourceIndex: number;
+  designation: Designation | null;
+  keyRange: KeyRange;
+  recordCount: number;
 }
 
-/** Returns the coarsest level whose cells span at most `maxDegrees`, or `null` if there is none. */
-export function findCellLevel(maxDegrees: number): number | null {
-  return MAP_CELL_LEVELS.find(level => 2 ** -level <= maxDegrees) ?? null;
+/** `rows` takes the incident id, and `address` selects `street` and `unit`. */
+function listSources({ includesTeam }: MapScope): { rows: string; address: string }[] {
+  const ownSource = {
+    rows: `assessments AS source INDEXED BY assessments_map
+      WHERE incident_id = ? AND is_own ${includesTeam ? 'AND is_on_team_map' : ''}`,
+    address: `record ->> 'street' AS street, record ->> 'unit' AS unit`,
+  };
+  const teamSource = {
+    rows: `team_summaries AS source INDEXED BY team_summaries_map
+      WHERE incident_key = ${INTERNED_KEY} AND is_counted AND NOT is_own`,
+    address: 'street, unit',
+  };
+  return includesTeam ? [ownSource, teamSource] : [ownSource];
 }
 
-/** Lists the occupied cells of `level` that intersect `bounds`, each at its records' centroid. */
-export async function listMapCells(
+/** Each cell is one range of an index. A `GROUP BY` would sort the rows, at four times the cost. */
+export function listMapCells(
   reader: SqlReader,
   scope: MapScope,
-  level: number,
-  bounds = WORLD_BOUNDS,
-): Promise<MapCluster[]> {
-  const indexBounds = [bounds.south + 90, bounds.north + 90, bounds.west + 180, bounds.east + 180];
-  const rows = await reader.queryRows<Position & Record<Designation | 'recordCount', number>>(
-    `SELECT sum(record_count) AS recordCount,
-       sum(lat_sum) / sum(record_count) AS lat, sum(lng_sum) / sum(record_count) AS lng,
-       sum(affected) AS affected, sum(minor) AS minor,
-       sum(major) AS major, sum(destroyed) AS destroyed
-     FROM map_cells
-     WHERE ${buildScopeCondition(scope)} AND level = ? AND record_count > 0
-       AND row_index BETWEEN ? AND ? AND column_index BETWEEN ? AND ?
-     GROUP BY row_index, column_index`,
-    [scope.incidentId, level, ...indexBounds.map(degrees => Math.floor(degrees * 2 ** level))],
+  keyRanges: KeyRange[],
+): Promise<MapCell[]> {
+  const queries = listSources(scope).map(
+    ({ rows }, sourceIndex) => `SELECT (
+      SELECT json_object('sourceIndex', ${sourceIndex}, 'designation', designations.value,
+        'keyRange', json(tiles.value), 'recordCount', count(*), 'lat', avg(lat), 'lng', avg(lng))
+      FROM ${rows} AND designation IS designations.value
+        AND position_key BETWEEN tiles.value ->> 0 AND tiles.value ->> 1
+      HAVING count(*) > 0
+    ) AS record
+    FROM json_each(?) AS tiles, json_each(?) AS designations`,
   );
-  return rows.map(({ lat, lng, recordCount, ...countByDesignation }) => ({
-    lat,
-    lng,
-    recordCount,
-    countByDesignation,
-    records: [],
-  }));
+  return queryRecords(
+    reader,
+    `WITH cells AS MATERIALIZED (${queries.join(' UNION ALL ')})
+     SELECT record FROM cells WHERE record IS NOT NULL`,
+    queries.flatMap(() => [
+      scope.incidentId,
+      JSON.stringify(keyRanges),
+      JSON.stringify([...DESIGNATIONS, null]),
+    ]),
+  );
 }
 
-/** Lists the records inside `areas`, which must not overlap. */
 export function listMapRecords(
   reader: SqlReader,
   scope: MapScope,
-  areas: Bounds[],
+  cells: MapCell[],
 ): Promise<MapRecord[]> {
+  const queries = listSources(scope).map(
+    ({ rows, address }) => `SELECT source.id, lat, lng, designation, status, ${address}
+    FROM json_each(?) AS cell CROSS JOIN ${rows} AND designation IS cell.value ->> 'designation'
+      AND position_key BETWEEN cell.value ->> '$.keyRange[0]' AND cell.value ->> '$.keyRange[1]'`,
+  );
   return reader.queryRows(
-    `SELECT assessments.id, lat, lng, designation, status,
-       record ->> 'street' AS street, record ->> 'unit' AS unit
-     FROM json_each(?) CROSS JOIN assessments INDEXED BY assessments_map_index
-     WHERE ${buildScopeCondition(scope)}
-       AND lat BETWEEN value ->> 'south' AND value ->> 'north'
-       AND lng BETWEEN value ->> 'west' AND value ->> 'east'`,
-    [JSON.stringify(areas), scope.incidentId],
+    queries.join(' UNION ALL '),
+    queries.flatMap((_query, index) => [
+      JSON.stringify(cells.filter(cell => cell.sourceIndex === index)),
+      scope.incidentId,
+    ]),
   );
 }
 
-/** The positions of the user's records, last changed first. */
-export function listRecentPositions(
+/** The area in which the scope's markers lie, or `null` when no record has a position. */
+export async function findMapExtent(reader: SqlReader, scope: MapScope): Promise<Bounds | null> {
+  const queries = listSources(scope).map(
+    ({ rows }) =>
+      `SELECT min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east FROM ${rows}`,
+  );
+  const [extent] = await reader.queryRows<Bounds>(
+    `SELECT min(south) AS south, min(west) AS west, max(north) AS north, max(east) AS east
+     FROM (${queries.join(' UNION ALL ')}) HAVING min(south + west) IS NOT NULL`,
+    queries.map(() => scope.incidentId),
+  );
+  return extent ?? null;
+}
+
+/** The user's last changed position, or `null` when the map should open on an overview. */
+export async function findMapFocus(
   reader: SqlReader,
   incidentId: string,
-  limit: number,
-): Promise<Position[]> {
-  return reader.queryRows(
+): Promise<Position | null> {
+  const positions = await reader.queryRows<Position>(
     `SELECT lat, lng FROM assessments WHERE incident_id = ? AND is_own AND lat IS NOT NULL
-     ORDER BY updated_at DESC LIMIT ?`,
-    [incidentId, limit],
+     ORDER BY updated_at DESC LIMIT ${MAX_OVERVIEW_RECORDS + 1}`,
+    [incidentId],
   );
+  return positions.length > MAX_OVERVIEW_RECORDS ? positions[0]! : null;
 }

@@ -1,14 +1,12 @@
 import type { PhotoEntry } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
+import { NEXT_LIST_INDEX } from './photoRepository';
 import { RESET_BACKOFF } from './photoUploadRepository';
 
 export interface NewPhoto extends Omit<PhotoEntry, 'caption'> {
   relativePath: string;
   sizeBytes: number;
 }
-
-const NEXT_LIST_INDEX =
-  '(SELECT coalesce(max(list_index) + 1, 0) FROM photos WHERE assessment_id = ?)';
 
 export async function appendPhoto(
   transaction: Transaction,
@@ -33,7 +31,7 @@ export async function reassignPhoto(
   { assessmentId, newPhotoId }: { assessmentId: string; newPhotoId: string },
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE photos SET id = ?, assessment_id = ?, list_index = ${NEXT_LIST_INDEX},
+    `UPDATE photos SET id = ?, assessment_id = ?, attached_to_id = NULL, list_index = ${NEXT_LIST_INDEX},
        remote_key = NULL, is_listed = 0, is_detached = 0, is_uploading = 0, ${RESET_BACKOFF}
      WHERE id = ?`,
     [newPhotoId, assessmentId, assessmentId, photoId],
@@ -58,6 +56,12 @@ export async function movePhotoToFront(transaction: Transaction, photoId: string
      ) WHERE id = ?`,
     [photoId],
   );
+  transaction.markChanged('Photos');
+}
+
+/** Takes an unsent photo out of its record's list, and keeps its file. */
+export async function detachPhoto(transaction: Transaction, photoId: string): Promise<void> {
+  await transaction.execute('UPDATE photos SET is_detached = 1 WHERE id = ?', [photoId]);
   transaction.markChanged('Photos');
 }
 

@@ -46,10 +46,9 @@ export async function releaseUploadedFilesOfIncidents(
 ): Promise<void> {
   if (incidentIds.length === 0) return;
   const releasedRows = await transaction.queryRows(
-    `${RELEASE_UPLOADED_FILES} AND assessment_id IN (
-       SELECT id FROM assessments
-       WHERE incident_id IN ${JSON_VALUES} AND is_own = 1
-     ) RETURNING id`,
+    `${RELEASE_UPLOADED_FILES} AND coalesce(
+       incident_id, (SELECT incident_id FROM assessments WHERE id = assessment_id)
+     ) IN ${JSON_VALUES} RETURNING id`,
     [JSON.stringify(incidentIds)],
   );
   if (releasedRows.length > 0) transaction.markChanged('Photos');

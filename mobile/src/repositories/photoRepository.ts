@@ -1,11 +1,16 @@
-import { MAX_UPLOAD_ATTEMPTS, type Assessment, type PhotoEntry } from '@aftermark/domain';
+import { MAX_UPLOAD_ATTEMPTS, type RecordPhoto } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import { JSON_VALUES } from '../database/queryRecords';
 import type { SqlValue } from '../services/SqlDriver';
-import type { LocalPhoto, PhotoSummary } from '../types/photos';
+import type { LocalPhoto, PhotoAddition, PhotoSummary } from '../types/photos';
 
 type FlagName = 'isDetached' | 'isForced';
-type ServerPhotoList = Pick<Assessment, 'id' | 'photos'>;
+type PhotoRow = Omit<LocalPhoto, FlagName> & Record<FlagName, number> & { addition: string | null };
+
+interface ServerPhotoList {
+  id: string;
+  photos: readonly RecordPhoto[];
+}
 
 export interface PhotoSummaryRow {
   photo_count: number;
@@ -17,19 +22,34 @@ export interface PhotoSummaryRow {
 const ENTRY_COLUMNS = `id, sha256, taken_at AS takenAt, width_px AS widthPx, height_px AS heightPx,
   caption, lat, lng`;
 
+/** Takes the record's id. */
+export const NEXT_LIST_INDEX =
+  '(SELECT coalesce(max(list_index) + 1, 0) FROM photos WHERE assessment_id = ?)';
+
 /** The condition of `photos_unsent_index`: only this phone has the file. */
 export const IS_UNSENT = 'relative_path IS NOT NULL AND remote_key IS NULL';
 
 /** Unsent photos, except those of edits that the user has not submitted. */
-export const IS_BACKLOG = `${IS_UNSENT} AND (is_listed OR is_detached
+export const IS_BACKLOG = `${IS_UNSENT} AND (is_listed OR is_detached OR assessment_id IS NULL
   OR (SELECT sync_state FROM assessments WHERE id = assessment_id) = 'pending')`;
 
-export const ASSESSMENT_IDS_WITH_UNSENT_PHOTOS = `SELECT assessment_id
+/** The condition of `photos_unsettled_index`: an attachment has a pending change, or waits. */
+export const IS_UNSETTLED = 'coalesce(pending_change, refusal) IS NOT NULL';
+
+export const ASSESSMENT_IDS_WITH_UNSETTLED_ATTACHMENTS = `SELECT record_id
+  FROM photos INDEXED BY photos_unsettled_index WHERE ${IS_UNSETTLED}`;
+
+export const ASSESSMENT_IDS_WITH_UNSENT_PHOTOS = `SELECT record_id
   FROM photos INDEXED BY photos_unsent_index WHERE ${IS_BACKLOG}`;
+
+/** A blocked photo, failed, detached or refused, needs the user's attention. */
+export const ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS = `${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS}
+  AND (is_detached OR attempts >= ${MAX_UPLOAD_ATTEMPTS})
+  UNION ${ASSESSMENT_IDS_WITH_UNSETTLED_ATTACHMENTS} AND refusal IS NOT NULL`;
 
 /** The select list of a `PhotoSummaryRow`, for the record whose id is `idExpression`. */
 export function selectPhotoSummary(idExpression: string): string {
-  const source = `FROM photos WHERE assessment_id = ${idExpression} AND is_detached = 0`;
+  const source = `FROM photos WHERE record_id = ${idExpression} AND is_detached = 0 AND is_removed = 0`;
   return `(SELECT count(*) ${source}) AS photo_count,
     (SELECT count(remote_key) ${source}) AS received_photo_count,
     (SELECT json_object('id', photos.id, 'relativePath', relative_path, 'remoteKey', remote_key)
@@ -50,8 +70,9 @@ export async function queryPhotos(
   clauses: string,
   parameters?: SqlValue[],
 ): Promise<LocalPhoto[]> {
-  const rows = await reader.queryRows<Omit<LocalPhoto, FlagName> & Record<FlagName, number>>(
-    `SELECT ${ENTRY_COLUMNS}, assessment_id AS assessmentId, relative_path AS relativePath,
+  const rows = await reader.queryRows<PhotoRow>(
+    `SELECT ${ENTRY_COLUMNS}, record_id AS assessmentId, relative_path AS relativePath,
+       addition, incident_id AS incidentId, pending_change AS pendingChange, refusal,
        remote_key AS remoteKey, attempts, retry_at_ms AS retryAtMs,
        failure_reason AS failureReason, is_detached AS isDetached, is_forced AS isForced,
        CASE WHEN remote_key IS NOT NULL THEN 'done'
@@ -61,14 +82,15 @@ export async function queryPhotos(
      FROM photos ${clauses}`,
     parameters,
   );
-  return rows.map(row => ({
+  return rows.map(({ addition, ...row }) => ({
     ...row,
+    ...(addition !== null && (JSON.parse(addition) as PhotoAddition)),
     isDetached: row.isDetached === 1,
     isForced: row.isForced === 1,
   }));
 }
 
-/** The record's photos, cover first. */
+/** The record's own list, cover first, without attachments. */
 export function listPhotos(reader: SqlReader, assessmentId: string): Promise<LocalPhoto[]> {
   return queryPhotos(reader, 'WHERE assessment_id = ? AND is_detached = 0 ORDER BY list_index', [
     assessmentId,
@@ -78,15 +100,6 @@ export function listPhotos(reader: SqlReader, assessmentId: string): Promise<Loc
 export async function findPhoto(reader: SqlReader, photoId: string): Promise<LocalPhoto | null> {
   const [photo] = await queryPhotos(reader, 'WHERE id = ?', [photoId]);
   return photo ?? null;
-}
-
-/** The `photos` list of the record's next write. */
-export function listPhotoEntries(reader: SqlReader, assessmentId: string): Promise<PhotoEntry[]> {
-  return reader.queryRows(
-    `SELECT ${ENTRY_COLUMNS} FROM photos
-     WHERE assessment_id = ? AND is_detached = 0 ORDER BY list_index`,
-    [assessmentId],
-  );
 }
 
 function serializeIds(assessments: readonly ServerPhotoList[]): string {
@@ -99,6 +112,30 @@ function serializePhotos(assessments: readonly ServerPhotoList[]): string {
       photos.map((photo, listIndex) => ({ ...photo, assessmentId: id, listIndex })),
     ),
   );
+}
+
+/** Takes the result of `serializePhotos`, and needs an `ON CONFLICT` clause. */
+function buildEntryInsert(listIndexExpression: string): string {
+  return `INSERT INTO photos (id, assessment_id, list_index, sha256, taken_at, width_px, height_px,
+       caption, lat, lng, remote_key, is_listed)
+     SELECT value ->> 'id', value ->> 'assessmentId', ${listIndexExpression}, value ->> 'sha256',
+       iif(value ->> 'isTimeUnknown', NULL, value ->> 'takenAt'),
+       value ->> 'widthPx', value ->> 'heightPx', value ->> 'caption',
+       value ->> 'lat', value ->> 'lng', value ->> 'remoteKey', 1
+     FROM json_each(?) WHERE true`;
+}
+
+/** Appends entries that the server lists to the local list, unless it has them. */
+export async function appendServerPhotos(
+  transaction: Transaction,
+  assessment: ServerPhotoList,
+): Promise<void> {
+  await transaction.execute(
+    `${buildEntryInsert(`${NEXT_LIST_INDEX} + key`)} ON CONFLICT (id) DO UPDATE
+     SET remote_key = excluded.remote_key, is_listed = 1, is_detached = 0`,
+    [assessment.id, serializePhotos([assessment])],
+  );
+  transaction.markChanged('Photos');
 }
 
 /**
@@ -117,12 +154,7 @@ export async function applyServerPhotos(
     assessmentIds,
   );
   await transaction.execute(
-    `INSERT INTO photos (id, assessment_id, list_index, sha256, taken_at, width_px, height_px,
-       caption, lat, lng, remote_key, is_listed)
-     SELECT value ->> 'id', value ->> 'assessmentId', value ->> 'listIndex', value ->> 'sha256',
-       value ->> 'takenAt', value ->> 'widthPx', value ->> 'heightPx', value ->> 'caption',
-       value ->> 'lat', value ->> 'lng', value ->> 'remoteKey', 1
-     FROM json_each(?) WHERE true
+    `${buildEntryInsert("value ->> 'listIndex'")}
      ON CONFLICT (id) DO UPDATE SET list_index = excluded.list_index, caption = excluded.caption,
        remote_key = excluded.remote_key, is_listed = 1, is_detached = 0`,
     [serializePhotos(assessments)],

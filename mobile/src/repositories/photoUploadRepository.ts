@@ -1,15 +1,23 @@
-import { MAX_UPLOAD_ATTEMPTS } from '@aftermark/domain';
+import { groupItems, MAX_UPLOAD_ATTEMPTS } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
-import type { LocalPhoto, PhotoBacklogGroup, UploadFailureReason } from '../types/photos';
+import type {
+  AbsentPhotoGroup,
+  LocalPhoto,
+  PhotoBacklogGroup,
+  UploadFailureReason,
+  UploadOutage,
+} from '../types/photos';
 import {
-  ASSESSMENT_IDS_WITH_UNSENT_PHOTOS,
+  ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS,
   IS_BACKLOG,
   IS_UNSENT,
+  IS_UNSETTLED,
   queryPhotos,
   selectPhotoSummary,
   toPhotoSummary,
   type PhotoSummaryRow,
 } from './photoRepository';
+import { readState, writeState } from './stateRepository';
 
 export type QueuedPhoto = LocalPhoto & { relativePath: string };
 
@@ -34,7 +42,10 @@ const IS_IN_BACKOFF = 'coalesce(? BETWEEN failed_at_ms AND retry_at_ms - 1, fals
 export const RESET_BACKOFF =
   'attempts = 0, failure_reason = NULL, failed_at_ms = NULL, retry_at_ms = NULL';
 
-/** Retries follow first attempts, and every record's cover precedes the other photos. */
+/**
+ * Retries follow first attempts, oldest failure first, so each probe of an outage is another photo.
+ * Every record's cover precedes the other photos.
+ */
 export async function findNextUpload(
   reader: SqlReader,
   { nowMs, isNetworkAllowed }: UploadConditions,
@@ -42,7 +53,7 @@ export async function findNextUpload(
   const [photo] = await queryPhotos(
     reader,
     `${UNSENT_INDEX} WHERE ${IS_ELIGIBLE} AND NOT ${IS_IN_BACKOFF}
-     ORDER BY attempts, list_index LIMIT 1`,
+     ORDER BY attempts, failed_at_ms, list_index LIMIT 1`,
     [Number(isNetworkAllowed), nowMs],
   );
   return (photo as QueuedPhoto | undefined) ?? null;
@@ -62,30 +73,55 @@ export async function findNextUploadDelayMs(
 }
 
 export async function listPhotoBacklog(reader: SqlReader): Promise<PhotoBacklogGroup[]> {
+  const isIncluded = `rowid IN (SELECT rowid FROM photos ${UNSENT_INDEX} WHERE ${IS_BACKLOG}
+    UNION ALL SELECT rowid FROM photos INDEXED BY photos_unsettled_index WHERE ${IS_UNSETTLED})`;
   const rows = await reader.queryRows<
-    Pick<PhotoBacklogGroup, 'assessmentId' | 'street' | 'unit'> & PhotoSummaryRow
+    Omit<PhotoBacklogGroup, 'counts' | 'photos'> & PhotoSummaryRow
   >(
-    `SELECT id AS assessmentId, record ->> 'street' AS street, record ->> 'unit' AS unit,
-       ${selectPhotoSummary('assessments.id')}
-     FROM assessments WHERE id IN (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS}) ORDER BY rowid`,
+    `SELECT record_id AS assessmentId, coalesce(record ->> 'street', street) AS street,
+       iif(record IS NULL, unit, record ->> 'unit') AS unit, ${selectPhotoSummary('backlog.record_id')}
+     FROM photos AS backlog LEFT JOIN assessments AS a ON a.id = record_id
+     WHERE backlog.${isIncluded} GROUP BY record_id ORDER BY min(backlog.rowid)`,
   );
-  const groupsById = new Map<string, PhotoBacklogGroup>();
-  for (const { assessmentId, street, unit, ...summary } of rows) {
-    groupsById.set(assessmentId, {
+  const photos = await queryPhotos(reader, `WHERE ${isIncluded} ORDER BY list_index`);
+  const photosByRecordId = groupItems(photos, photo => photo.assessmentId);
+  return rows
+    .map(({ assessmentId, street, unit, ...summary }) => ({
       assessmentId,
       street,
       unit,
       counts: toPhotoSummary(summary),
-      photos: [],
-    });
-  }
-  for (const photo of await queryPhotos(
-    reader,
-    `${UNSENT_INDEX} WHERE ${IS_BACKLOG} ORDER BY list_index`,
-  )) {
-    groupsById.get(photo.assessmentId)?.photos.push(photo);
-  }
-  return [...groupsById.values()].filter(group => group.photos.length > 0);
+      photos: photosByRecordId.get(assessmentId) ?? [],
+    }))
+    .filter(group => group.photos.length > 0);
+}
+
+export async function listBlockedAssessmentIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.queryRows<{ record_id: string }>(ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS);
+  return rows.map(row => row.record_id);
+}
+
+export function listAbsentPhotos(reader: SqlReader): Promise<AbsentPhotoGroup[]> {
+  return reader.queryRows(
+    `SELECT assessments.id, record ->> 'street' AS street, record ->> 'unit' AS unit,
+       count(*) AS absentCount
+     FROM assessments INDEXED BY assessments_own CROSS JOIN photos ON assessment_id = assessments.id
+     WHERE assessments.is_own AND status <> 'draft' AND sync_state = 'synced'
+       AND is_listed AND relative_path IS NULL AND remote_key IS NULL
+     GROUP BY assessments.rowid`,
+  );
+}
+
+export function findUploadOutage(reader: SqlReader): Promise<UploadOutage | null> {
+  return readState(reader, 'uploadOutage');
+}
+
+export async function saveUploadOutage(
+  transaction: Transaction,
+  outage: UploadOutage | null,
+): Promise<void> {
+  await writeState(transaction, 'uploadOutage', outage);
+  transaction.markChanged('Photos');
 }
 
 /** Marks the one upload in progress. `null` also clears a mark that a killed process left. */
@@ -128,14 +164,26 @@ export async function saveUploadFailure(
   transaction.markChanged('Photos');
 }
 
-/** Makes the unsent photos of `assessmentId` due now, with a new series of attempts. */
-export async function resetUploadBackoff(
+/** Makes every queued photo due now. Attempts keep their count. */
+export async function skipUploadBackoff(transaction: Transaction): Promise<void> {
+  await transaction.execute(
+    `UPDATE photos ${UNSENT_INDEX} SET retry_at_ms = NULL WHERE ${IS_UNSENT} AND retry_at_ms`,
+  );
+  const outage = await findUploadOutage(transaction);
+  if (outage) await saveUploadOutage(transaction, { ...outage, retryAtMs: outage.failedAtMs });
+  transaction.markChanged('Photos');
+}
+
+/** Starts a new series of attempts for the unsent photos of `assessmentId`, or of all records. */
+export async function resetUploadAttempts(
   transaction: Transaction,
-  assessmentId: string,
+  assessmentId: string | null,
 ): Promise<void> {
-  await transaction.execute(`UPDATE photos SET ${RESET_BACKOFF} WHERE assessment_id = ?`, [
-    assessmentId,
-  ]);
+  await transaction.execute(
+    `UPDATE photos ${UNSENT_INDEX} SET ${RESET_BACKOFF}
+     WHERE ${IS_UNSENT} AND record_id = coalesce(?, record_id)`,
+    [assessmentId],
+  );
   transaction.markChanged('Photos');
 }
 

@@ -1,14 +1,24 @@
+import type { FollowUpEntryPage, FollowUpList } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
 import type { AddressDownloadState } from '../types/addresses';
+import type { UploadOutage } from '../types/photos';
 import type { LicenseCache } from '../types/session';
+import type { IncidentPull } from '../types/sync';
 
 interface StoredState {
   addressDownload: AddressDownloadState;
+  uploadOutage: UploadOutage | null;
   deviceId: string;
+  incidentPulls: Record<string, IncidentPull>;
   lastSyncAt: string;
   licenseCache: LicenseCache;
+  outdatedAttachmentIncidentIds: string[];
   pullCursor: string;
+  /** The `PULL_FORMAT` with which the last complete pull began. */
+  pullFormat: string;
+  summaryGeneration: number;
+  urgentLists: ({ incidentId: string } & Partial<Record<FollowUpList, FollowUpEntryPage>>) | null;
 }
 
 export async function readState<Key extends keyof StoredState>(
@@ -34,9 +44,26 @@ export function writeState<Key extends keyof StoredState>(
   );
 }
 
+export async function findIncidentPull(
+  reader: SqlReader,
+  incidentId: string,
+): Promise<IncidentPull | null> {
+  return (await readState(reader, 'incidentPulls'))?.[incidentId] ?? null;
+}
+
+export async function saveIncidentPull(
+  transaction: Transaction,
+  incidentId: string,
+  pull: IncidentPull,
+): Promise<void> {
+  const pulls = await readState(transaction, 'incidentPulls');
+  await writeState(transaction, 'incidentPulls', { ...pulls, [incidentId]: pull });
+  transaction.markChanged('IncidentPulls');
+}
+
 export async function getDatabaseSizeBytes(reader: SqlReader): Promise<number> {
   const [pageCount] = await reader.queryRows<object>('PRAGMA page_count');
-  // SQLCipher answers this pragma as text, in a column named `cipher_page_size`.
+  // SQLCipher returns this pragma as text, in a column named `cipher_page_size`.
   const [pageSize] = await reader.queryRows<object>('PRAGMA page_size');
   return Number(Object.values(pageCount!)[0]) * Number(Object.values(pageSize!)[0]);
 }

@@ -1,14 +1,12 @@
+import { REFERENCE_ENTITIES } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import { JSON_VALUES } from '../database/queryRecords';
 
 /** Marks each row that the server once held, and that a restore from backup may have removed. */
 export function markRowsUnconfirmed(transaction: Transaction): Promise<void> {
-  return transaction.execute(
-    `INSERT OR IGNORE INTO unconfirmed_rows
-    SELECT id FROM assessments WHERE is_own
-    UNION ALL SELECT id FROM incidents
-    UNION ALL SELECT id FROM municipalities`,
-  );
+  const tableNames = Object.values(REFERENCE_ENTITIES).map(entity => entity.tableName);
+  const queries = ['assessments WHERE is_own', ...tableNames].map(rows => `SELECT id FROM ${rows}`);
+  return transaction.execute(`INSERT OR IGNORE INTO unconfirmed_rows ${queries.join(' UNION ')}`);
 }
 
 /** Removes the mark from `ids`, and returns those that had it. */

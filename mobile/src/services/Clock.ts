@@ -1,8 +1,13 @@
 export interface Clock {
   /** Wall-clock time. The user can change it. */
   getTimeMs(): number;
-  /** Time that never decreases while the process lives. Its origin is arbitrary. */
+  /** Time that never decreases while the process runs. Its origin is arbitrary. */
   getMonotonicTimeMs(): number;
   /** Calls `callback` once after `delayMs` and returns the function that cancels the timer. */
   startTimer(callback: () => void, delayMs: number): () => void;
+}
+
+/** The wall-clock time in ISO 8601. */
+export function getTimestamp(clock: Clock): string {
+  return new Date(clock.getTimeMs()).toISOString();
 }

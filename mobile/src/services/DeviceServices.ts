@@ -1,21 +1,33 @@
 import type { ComponentType } from 'react';
-import type { DeviceCamera } from './DeviceCamera';
 import type { Clock } from './Clock';
-import type { DeviceInfo } from './DeviceInfo';
+import type { DeviceCamera } from './DeviceCamera';
+import type { DeviceNetwork } from './DeviceNetwork';
 import type { ErrorReporter } from './ErrorReporter';
 import type { FileService } from './FileService';
-import type { IdGenerator } from './IdGenerator';
+import type { Geolocator } from './Geolocator';
 import type { ImageResizer } from './ImageResizer';
 import type { ImageViewProps } from './ImageView';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LifecycleService } from './LifecycleService';
-import type { Geolocator } from './Geolocator';
-import type { DeviceNetwork } from './DeviceNetwork';
 import type { PhotoPicker } from './PhotoPicker';
 import type { SharingService } from './SharingService';
 import type { SignInBrowser } from './SignInBrowser';
 import type { SqlDriver } from './SqlDriver';
 import type { TileMapViewProps } from './TileMapView';
+
+/** Both methods use a cryptographically secure source. */
+interface IdGenerator {
+  createUuid(): string;
+  createRandomBytes(byteCount: number): Uint8Array;
+}
+
+export interface DeviceInfo {
+  model: string;
+  systemName: string;
+  systemVersion: string;
+  appVersion: string;
+  buildNumber: string;
+}
 
 /** Every device capability that the app uses. The entry point provides the implementations. */
 export interface DeviceServices {

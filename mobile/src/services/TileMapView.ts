@@ -12,6 +12,8 @@ export interface MapMarker {
   position: Position;
   content: ReactElement;
   anchor: 'center' | 'bottom';
+  /** The width of `content`, which labels avoid. The default is that of a pin. */
+  size?: number;
   accessibilityLabel: string;
   onPress?: () => void;
   /** Makes the marker draggable. */

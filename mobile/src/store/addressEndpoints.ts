@@ -1,50 +1,38 @@
-import type { Bounds } from '@aftermark/domain';
 import { getAddressAvailability } from '../repositories/addressDownloadRepository';
-import { listAddressPositions } from '../repositories/addressRepository';
-import { checkDuplicates } from '../usecases/checkDuplicates';
-import { findCountyValue } from '../usecases/findCountyValue';
+import { findDuplicateWarning } from '../usecases/findDuplicateWarning';
+import { findSiteFacts } from '../usecases/findSiteFacts';
 import { listNearbyAddresses } from '../usecases/listNearbyAddresses';
 import { suggestAddresses } from '../usecases/suggestAddresses';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 
-const addressApi = baseApi.injectEndpoints({
+export const addressApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    addressAvailability: build.query({
-      queryFn: createQueryFn(({ database }, _argument: void) => getAddressAvailability(database)),
+    getAddressAvailability: build.query({
+      queryFn: createReadQueryFn(getAddressAvailability),
       providesTags: ['Addresses'],
     }),
-    addressPositions: build.query({
-      queryFn: createQueryFn(({ database }, bounds: Bounds) =>
-        listAddressPositions(database, bounds),
-      ),
-      providesTags: ['Addresses'],
-    }),
-    nearbyAddresses: build.query({
+    listNearbyAddresses: build.query({
       queryFn: createQueryFn(listNearbyAddresses),
       providesTags: ['Addresses', 'Municipalities', 'Assessments'],
     }),
-    addressSuggestions: build.query({
+    listAddressSuggestions: build.query({
       queryFn: createQueryFn(suggestAddresses),
       providesTags: ['Addresses', 'Municipalities'],
     }),
-    countyValue: build.query({
-      queryFn: createQueryFn(findCountyValue),
-      providesTags: ['Addresses', 'Assessments'],
-    }),
-    duplicateMatches: build.query({
-      queryFn: createQueryFn(checkDuplicates),
-      providesTags: ['Assessments', 'Photos'],
+    // Not cached, because the result becomes part of a form's state.
+    findSiteFacts: build.mutation({ queryFn: createQueryFn(findSiteFacts) }),
+    findDuplicateWarning: build.query({
+      queryFn: createQueryFn(findDuplicateWarning),
+      providesTags: ['Addresses', 'Assessments', 'Photos'],
     }),
   }),
 });
 
 export const {
-  useAddressAvailabilityQuery,
-  useAddressPositionsQuery,
-  useAddressSuggestionsQuery,
-  useCountyValueQuery,
-  useDuplicateMatchesQuery,
-  useLazyDuplicateMatchesQuery,
-  useLazyNearbyAddressesQuery,
-  useNearbyAddressesQuery,
+  useGetAddressAvailabilityQuery,
+  useListAddressSuggestionsQuery,
+  useFindDuplicateWarningQuery,
+  useLazyFindDuplicateWarningQuery,
+  useLazyListNearbyAddressesQuery,
+  useListNearbyAddressesQuery,
 } = addressApi;

@@ -1,38 +1,31 @@
 import type { RequestInput, ResponseBody } from '@aftermark/api-client';
-import type { Member, Place } from '@aftermark/domain';
-import {
-  createIncident,
-  createMunicipality,
-  importPlaces,
-  updateIncident,
-  updateMunicipality,
-} from '../usecases/manageReferenceData';
+import { createReturnedRecordsQuery, type Member } from '@aftermark/domain';
+import { importPlaces } from '../usecases/importPlaces';
+import { saveIncident } from '../usecases/saveIncident';
+import { saveMunicipality } from '../usecases/saveMunicipality';
 import { baseApi, createQueryFn } from './baseApi';
 
 const adminApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    createIncident: build.mutation<void, RequestInput<'createIncident'>>({
-      queryFn: createQueryFn(createIncident),
-    }),
-    updateIncident: build.mutation<void, RequestInput<'updateIncident'>>({
-      queryFn: createQueryFn(updateIncident),
-    }),
-    createMunicipality: build.mutation<void, RequestInput<'createMunicipality'>>({
-      queryFn: createQueryFn(createMunicipality),
-    }),
-    updateMunicipality: build.mutation<void, RequestInput<'updateMunicipality'>>({
-      queryFn: createQueryFn(updateMunicipality),
-    }),
-    importPlaces: build.mutation<number, Place[]>({ queryFn: createQueryFn(importPlaces) }),
-    places: build.query<ResponseBody<'searchPlaces'>, string>({
+    saveIncident: build.mutation({ queryFn: createQueryFn(saveIncident) }),
+    saveMunicipality: build.mutation({ queryFn: createQueryFn(saveMunicipality) }),
+    importPlaces: build.mutation({ queryFn: createQueryFn(importPlaces) }),
+    searchPlaces: build.query<ResponseBody<'searchPlaces'>, string>({
       queryFn: createQueryFn(({ api }, q) => api.searchPlaces({ query: { q } })),
+      providesTags: ['Municipalities'],
     }),
-    members: build.query<Member[], void>({
+    listMembers: build.query<Member[], void>({
       queryFn: createQueryFn(async ({ api }) => (await api.listUsers()).users),
       providesTags: ['Members'],
     }),
-    inviteUser: build.mutation<Member, RequestInput<'inviteUser'>>({
-      queryFn: createQueryFn(({ api }, input) => api.inviteUser(input)),
+    listReturnedRecords: build.query<ResponseBody<'listAssessments'>, string>({
+      queryFn: createQueryFn(({ api }, id) =>
+        api.listAssessments({ query: createReturnedRecordsQuery(id) }),
+      ),
+      providesTags: ['Assessments'],
+    }),
+    inviteUsers: build.mutation<ResponseBody<'inviteUsers'>, RequestInput<'inviteUsers'>>({
+      queryFn: createQueryFn(({ api }, input) => api.inviteUsers(input)),
       invalidatesTags: ['Members'],
     }),
     updateUser: build.mutation<void, RequestInput<'updateUser'>>({
@@ -58,14 +51,13 @@ const adminApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useCreateIncidentMutation,
-  useUpdateIncidentMutation,
-  useCreateMunicipalityMutation,
-  useUpdateMunicipalityMutation,
+  useSaveIncidentMutation,
+  useSaveMunicipalityMutation,
   useImportPlacesMutation,
-  usePlacesQuery,
-  useMembersQuery,
-  useInviteUserMutation,
+  useSearchPlacesQuery,
+  useListMembersQuery,
+  useListReturnedRecordsQuery,
+  useInviteUsersMutation,
   useUpdateUserMutation,
   useResendInvitationMutation,
   useRevokeInvitationMutation,

@@ -1,6 +1,6 @@
 import { ApiError, NetworkError } from '@aftermark/api-client';
+import { isDiskFullError } from '../services/storageErrors';
 import { ActionError, type AppError } from '../types/errors';
-import { isDiskFullError } from '../utils/storageErrors';
 
 export const UNEXPECTED_ERROR: AppError = {
   code: 'internal_error',
@@ -37,4 +37,8 @@ export function isAppError(error: unknown): error is AppError {
 
 export function getErrorMessage(error: unknown): string {
   return (isAppError(error) ? error : UNEXPECTED_ERROR).message;
+}
+
+export function isVersionConflict(error: unknown): error is AppError {
+  return isAppError(error) && error.code === 'version_conflict';
 }

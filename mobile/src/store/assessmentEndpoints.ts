@@ -1,75 +1,84 @@
-import type { TeamAssessment } from '@aftermark/domain';
 import { countOwnAssessments } from '../repositories/assessmentCountRepository';
 import { listOwnAssessments } from '../repositories/assessmentListRepository';
 import { findAssessment, findTeamAssessment } from '../repositories/assessmentRepository';
-import type {
-  AssessmentCounts,
-  AssessmentPage,
-  LocalAssessment,
-  OwnAssessmentFilter,
-  PageCursor,
-} from '../types/assessments';
+import type { AssessmentPage, OwnAssessmentFilter, PageCursor } from '../types/assessments';
 import { deleteDraft } from '../usecases/deleteDraft';
 import type { EditInput } from '../usecases/editAssessment';
-import { resolveConflict, type ConflictResolution } from '../usecases/resolveConflict';
-import { saveDraft, type DraftInput } from '../usecases/saveDraft';
+import {
+  openAssessmentForm,
+  type FormRequest,
+  type InitialForm,
+} from '../usecases/openAssessmentForm';
+import { resolveConflict } from '../usecases/resolveConflict';
+import { saveDraft } from '../usecases/saveDraft';
+import { shareAssessmentList } from '../usecases/shareAssessmentList';
+import { sharePropertySheet } from '../usecases/sharePropertySheet';
+import { startCorrection } from '../usecases/startCorrection';
 import { submitAssessment } from '../usecases/submitAssessment';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 import { updatePreferences } from './preferencesSlice';
 
 export const ASSESSMENT_PAGING = {
   initialPageParam: null,
-  getNextPageParam: (lastPage: AssessmentPage): PageCursor | null => lastPage.nextCursor,
+  getNextPageParam: (lastPage: AssessmentPage<unknown>): PageCursor | null => lastPage.nextCursor,
 };
 
 export const assessmentApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    ownAssessments: build.infiniteQuery<AssessmentPage, OwnAssessmentFilter, PageCursor | null>({
-      infiniteQueryOptions: ASSESSMENT_PAGING,
-      queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
-        listOwnAssessments(database, queryArg, pageParam),
-      ),
-      providesTags: ['Assessments', 'Photos', 'Municipalities'],
-    }),
-    ownAssessmentCounts: build.query<AssessmentCounts, string>({
-      queryFn: createQueryFn(({ database }, incidentId) =>
-        countOwnAssessments(database, incidentId),
-      ),
+    listOwnAssessments: build.infiniteQuery<AssessmentPage, OwnAssessmentFilter, PageCursor | null>(
+      {
+        infiniteQueryOptions: ASSESSMENT_PAGING,
+        queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
+          listOwnAssessments(database, queryArg, pageParam),
+        ),
+        providesTags: ['Assessments', 'Photos', 'Municipalities'],
+      },
+    ),
+    getOwnAssessmentCounts: build.query({
+      queryFn: createReadQueryFn(countOwnAssessments),
       providesTags: ['Assessments'],
     }),
-    assessment: build.query<LocalAssessment | null, string>({
-      queryFn: createQueryFn(({ database }, id) => findAssessment(database, id)),
+    getAssessment: build.query({
+      queryFn: createReadQueryFn(findAssessment),
       providesTags: ['Assessments'],
     }),
-    teamAssessment: build.query<TeamAssessment | null, string>({
-      queryFn: createQueryFn(({ database }, id) => findTeamAssessment(database, id)),
+    getTeamAssessment: build.query({
+      queryFn: createReadQueryFn(findTeamAssessment),
       providesTags: ['Assessments'],
     }),
-    saveDraft: build.mutation<void, DraftInput>({ queryFn: createQueryFn(saveDraft) }),
+    saveDraft: build.mutation({ queryFn: createQueryFn(saveDraft) }),
     submitAssessment: build.mutation<void, EditInput>({
       queryFn: createQueryFn(submitAssessment),
       onQueryStarted({ fields: { municipalityId } }, { dispatch }) {
         if (municipalityId) dispatch(updatePreferences({ lastMunicipalityId: municipalityId }));
       },
     }),
-    withdrawAssessment: build.mutation<void, string>({
-      queryFn: createQueryFn(withdrawAssessment),
+    withdrawAssessment: build.mutation({ queryFn: createQueryFn(withdrawAssessment) }),
+    startCorrection: build.mutation({ queryFn: createQueryFn(startCorrection) }),
+    deleteDraft: build.mutation({ queryFn: createQueryFn(deleteDraft) }),
+    resolveConflict: build.mutation({ queryFn: createQueryFn(resolveConflict) }),
+    // No tags: the open form owns its values, and its autosave must not reload them.
+    // `routeKey` keeps a second form of the same record from reading the first one's cache entry.
+    getInitialForm: build.query<InitialForm, FormRequest & { routeKey: string }>({
+      queryFn: createQueryFn(openAssessmentForm),
     }),
-    deleteDraft: build.mutation<void, string>({ queryFn: createQueryFn(deleteDraft) }),
-    resolveConflict: build.mutation<void, ConflictResolution>({
-      queryFn: createQueryFn(resolveConflict),
-    }),
+    shareAssessmentList: build.mutation({ queryFn: createQueryFn(shareAssessmentList) }),
+    sharePropertySheet: build.mutation({ queryFn: createQueryFn(sharePropertySheet) }),
   }),
 });
 
 export const {
-  useOwnAssessmentsInfiniteQuery,
-  useOwnAssessmentCountsQuery,
-  useAssessmentQuery,
-  useTeamAssessmentQuery,
+  useListOwnAssessmentsInfiniteQuery,
+  useGetOwnAssessmentCountsQuery,
+  useGetAssessmentQuery,
+  useGetTeamAssessmentQuery,
   useSubmitAssessmentMutation,
   useWithdrawAssessmentMutation,
+  useStartCorrectionMutation,
   useDeleteDraftMutation,
   useResolveConflictMutation,
+  useGetInitialFormQuery,
+  useShareAssessmentListMutation,
+  useSharePropertySheetMutation,
 } = assessmentApi;

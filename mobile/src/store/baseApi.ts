@@ -1,5 +1,6 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { CHANGE_TAGS } from '../database/changeTags';
+import type { SqlReader } from '../database/Database';
 import type { ErrorReporter } from '../services/ErrorReporter';
 import { SessionClosedError, type AppError, type AppErrorCode } from '../types/errors';
 import type { SessionManager } from '../usecases/SessionManager';
@@ -60,4 +61,11 @@ export function createQueryFn<Argument, Result>(
     if (!context) throw new SessionClosedError();
     return operation(context, argument);
   });
+}
+
+/** Creates the `queryFn` of an endpoint that only reads the signed-in user's database. */
+export function createReadQueryFn<Result, Argument = void>(
+  readResult: (reader: SqlReader, argument: Argument) => Promise<Result>,
+): QueryFn<NoInfer<Argument>, Result> {
+  return createQueryFn(({ database }, argument: Argument) => readResult(database, argument));
 }

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/support/phoneFixtures';
-import { holdNextRequest, LICENSE_ROUTE } from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { holdNextRequest, LICENSE_ROUTE } from '../../../test/support/phone/phoneScenarios';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { assessmentApi } from './assessmentEndpoints';
 import { syncApi } from './syncEndpoints';
 
@@ -12,9 +12,9 @@ test('a list shows a submission while a network call is pending', async ({
   organization,
 }) => {
   const { store } = phone.runtime;
-  const { ownAssessments } = assessmentApi.endpoints;
+  const { listOwnAssessments } = assessmentApi.endpoints;
   const filter = { incidentId: organization.incident.id };
-  await store.dispatch(ownAssessments.initiate(filter));
+  await store.dispatch(listOwnAssessments.initiate(filter));
   const heldRequest = holdNextRequest(phone, LICENSE_ROUTE);
   void store.dispatch(syncApi.endpoints.syncNow.initiate());
   await heldRequest;
@@ -22,7 +22,7 @@ test('a list shows a submission while a network call is pending', async ({
   const id = await phone.submitAssessment(createFields(organization));
 
   await expect
-    .poll(() => ownAssessments.select(filter)(store.getState()).data?.pages, POLL_OPTIONS)
+    .poll(() => listOwnAssessments.select(filter)(store.getState()).data?.pages, POLL_OPTIONS)
     .toMatchObject([{ items: [{ id, syncState: 'pending', municipalityName: 'Barre city' }] }]);
 });
 
@@ -31,29 +31,29 @@ test('a query that was running during a commit is fetched again', async ({
   organization,
 }) => {
   const { store } = phone.runtime;
-  const { unsentCounts } = syncApi.endpoints;
+  const { getUnsentCounts } = syncApi.endpoints;
   phone.network.setConnection({ isConnected: false });
   phone.storageInterceptor = () => {
     phone.storageInterceptor = null;
     void phone.submitAssessment(createFields(organization));
   };
 
-  const firstResult = await store.dispatch(unsentCounts.initiate()).unwrap();
+  const firstResult = await store.dispatch(getUnsentCounts.initiate()).unwrap();
 
   expect(firstResult.pendingCount).toBe(0);
   await expect
-    .poll(() => unsentCounts.select()(store.getState()).data?.pendingCount, POLL_OPTIONS)
+    .poll(() => getUnsentCounts.select()(store.getState()).data?.pendingCount, POLL_OPTIONS)
     .toBe(1);
 });
 
 test('autosaves refresh a list once, after typing pauses', async ({ phone, organization }) => {
   const { store } = phone.runtime;
-  const { ownAssessmentCounts } = assessmentApi.endpoints;
+  const { getOwnAssessmentCounts } = assessmentApi.endpoints;
   const fields = createFields(organization);
-  await store.dispatch(ownAssessmentCounts.initiate(fields.incidentId));
+  await store.dispatch(getOwnAssessmentCounts.initiate(fields.incidentId));
   let queryCount = 0;
   phone.storageInterceptor = operation => {
-    if (operation.includes('FROM assessment_counts')) queryCount++;
+    if (operation.startsWith("SELECT iif(status = 'returned'")) queryCount++;
   };
 
   const id = await phone.saveDraft(fields);
@@ -63,7 +63,7 @@ test('autosaves refresh a list once, after typing pauses', async ({ phone, organ
   }
   phone.clock.advanceTime(1_000);
 
-  const selectCounts = ownAssessmentCounts.select(fields.incidentId);
+  const selectCounts = getOwnAssessmentCounts.select(fields.incidentId);
   await expect.poll(() => selectCounts(store.getState()).data?.totalCount, POLL_OPTIONS).toBe(1);
   expect(queryCount).toBe(1);
 });

@@ -1,18 +1,16 @@
-import type { Bounds, Position } from '@aftermark/domain';
+import { findMapExtent, findMapFocus } from '../repositories/mapRepository';
 import type { MapCluster, MapScope, MapViewport } from '../types/map';
-import { loadMapClusters, loadMapExtent, loadMapFocus } from '../usecases/loadMap';
-import { baseApi, createQueryFn } from './baseApi';
+import { loadMapClusters } from '../usecases/loadMapClusters';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 
 const mapApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    mapExtent: build.query<Bounds | null, MapScope>({
-      queryFn: createQueryFn(({ database }, scope) => loadMapExtent(database, scope)),
+    getMapExtent: build.query({
+      queryFn: createReadQueryFn(findMapExtent),
       providesTags: ['Assessments'],
     }),
-    mapFocus: build.query<Position | null, string>({
-      queryFn: createQueryFn(({ database }, incidentId) => loadMapFocus(database, incidentId)),
-    }),
-    mapClusters: build.query<MapCluster[], { scope: MapScope; viewport: MapViewport }>({
+    getMapFocus: build.query({ queryFn: createReadQueryFn(findMapFocus) }),
+    listMapClusters: build.query<MapCluster[], { scope: MapScope; viewport: MapViewport }>({
       queryFn: createQueryFn(({ database }, { scope, viewport }) =>
         loadMapClusters(database, scope, viewport),
       ),
@@ -21,4 +19,4 @@ const mapApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useMapExtentQuery, useMapFocusQuery, useMapClustersQuery } = mapApi;
+export const { useGetMapExtentQuery, useGetMapFocusQuery, useListMapClustersQuery } = mapApi;

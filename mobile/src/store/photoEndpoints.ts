@@ -1,112 +1,94 @@
-import type { AssessmentFields } from '@aftermark/domain';
-import { listPhotoDestinations } from '../repositories/photoDestinationRepository';
+import { listPhotosWithAttachments } from '../repositories/attachmentRepository';
 import { getPhotoStorageUsage } from '../repositories/photoFileRepository';
 import { listPhotos } from '../repositories/photoRepository';
 import { listPhotoBacklog } from '../repositories/photoUploadRepository';
 import type { ImageSource } from '../services/ImageView';
-import type {
-  LocalPhoto,
-  PhotoBacklogGroup,
-  PhotoBatch,
-  PhotoDestination,
-  PhotoRejection,
-  PhotoSource,
-  PhotoStorageUsage,
-} from '../types/photos';
-import {
-  addCapturedPhoto,
-  addPhotos,
-  addPickedPhotos,
-  deleteTemporaryFiles,
-} from '../usecases/addPhotos';
-import {
-  movePhotos,
-  removePhotos,
-  setCoverPhoto,
-  setPhotoCaption,
-  type CaptionChange,
-  type PhotoMove,
-} from '../usecases/changePhotos';
-import { freePhotoSpace, retryPhotoUploads, sendPhotosNow } from '../usecases/managePhotoBacklog';
+import type { PhotoTarget } from '../types/photos';
+import { addCapturedPhoto } from '../usecases/addCapturedPhoto';
+import { deleteTemporaryFiles } from '../usecases/addPhotos';
+import { addPickedPhotos } from '../usecases/addPickedPhotos';
+import { attachPhotoGroup } from '../usecases/attachPhotoGroup';
+import { changeTeamAttachment } from '../usecases/changeTeamAttachment';
+import { freePhotoSpace } from '../usecases/freePhotoSpace';
+import { listPhotoDestinations } from '../usecases/listPhotoDestinations';
 import { matchPhotoBatch } from '../usecases/matchPhotoBatch';
-import { baseApi, createQueryFn } from './baseApi';
+import { movePhotos } from '../usecases/movePhotos';
+import { pickBatchPhotos } from '../usecases/pickBatchPhotos';
+import { removePhotos } from '../usecases/removePhotos';
+import { retryPhotoUploads } from '../usecases/retryPhotoUploads';
+import { sendPhotosNow } from '../usecases/sendPhotosNow';
+import { setCoverPhoto } from '../usecases/setCoverPhoto';
+import { setPhotoCaption } from '../usecases/setPhotoCaption';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 
 const photoApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    photos: build.query<LocalPhoto[], string>({
-      queryFn: createQueryFn(({ database }, assessmentId) => listPhotos(database, assessmentId)),
+    listPhotos: build.query({
+      queryFn: createReadQueryFn(listPhotos),
       providesTags: ['Photos'],
     }),
-    remotePhotoSource: build.query<ImageSource, { id: string; size?: 'thumbnail' }>({
-      queryFn: createQueryFn(async ({ api, token }, { id, size }) => ({
+    listRecordPhotos: build.query({
+      queryFn: createReadQueryFn(listPhotosWithAttachments),
+      providesTags: ['Photos'],
+    }),
+    getRemotePhotoSource: build.query<ImageSource, { id: string; size?: 'thumbnail' }>({
+      queryFn: createQueryFn(async ({ api }, { id, size }) => ({
         uri: api.getUrl('downloadPhoto', { params: { id }, query: { size } }),
-        headers: { Authorization: `Bearer ${token}` },
+        headers: api.getHeaders(),
       })),
     }),
-    photoDestinations: build.query<PhotoDestination[], string>({
-      queryFn: createQueryFn(({ database }, incidentId) =>
-        listPhotoDestinations(database, incidentId),
-      ),
+    listPhotoDestinations: build.query({
+      queryFn: createQueryFn(listPhotoDestinations),
+      // Read once for each opening of a sheet, so that no row moves under the user's finger.
+      keepUnusedDataFor: 0,
+    }),
+    getPhotoBacklog: build.query({
+      queryFn: createReadQueryFn(listPhotoBacklog),
       providesTags: ['Assessments', 'Photos'],
     }),
-    photoBacklog: build.query<PhotoBacklogGroup[], void>({
-      queryFn: createQueryFn(({ database }) => listPhotoBacklog(database)),
-      providesTags: ['Assessments', 'Photos'],
-    }),
-    photoStorage: build.query<PhotoStorageUsage, void>({
-      queryFn: createQueryFn(({ database }) => getPhotoStorageUsage(database)),
+    getPhotoStorage: build.query({
+      queryFn: createReadQueryFn(getPhotoStorageUsage),
       providesTags: ['Photos'],
     }),
-    addCapturedPhoto: build.mutation<
-      PhotoRejection[],
-      { assessmentId: string; source: PhotoSource }
-    >({
-      queryFn: createQueryFn(addCapturedPhoto),
-    }),
-    addPickedPhotos: build.mutation<PhotoRejection[], string>({
-      queryFn: createQueryFn(addPickedPhotos),
-    }),
-    matchPhotoBatch: build.mutation<PhotoBatch, string>({
-      queryFn: createQueryFn(matchPhotoBatch),
-    }),
-    addBatchPhotos: build.mutation<
-      PhotoRejection[],
-      { assessmentId: string; sources: PhotoSource[]; newDraftFields?: AssessmentFields }
-    >({
-      queryFn: createQueryFn((context, { assessmentId, sources, newDraftFields }) =>
-        addPhotos(context, assessmentId, sources, newDraftFields),
+    addCapturedPhoto: build.mutation({ queryFn: createQueryFn(addCapturedPhoto) }),
+    addPickedPhotos: build.mutation({
+      queryFn: createQueryFn((context, { assessmentId, ...options }: PhotoTarget) =>
+        addPickedPhotos(context, assessmentId, options),
       ),
     }),
-    discardPhotoSources: build.mutation<void, PhotoSource[]>({
-      queryFn: createQueryFn(deleteTemporaryFiles),
-    }),
-    setPhotoCaption: build.mutation<void, CaptionChange>({
-      queryFn: createQueryFn(setPhotoCaption),
-    }),
-    setCoverPhoto: build.mutation<void, string>({ queryFn: createQueryFn(setCoverPhoto) }),
-    movePhotos: build.mutation<void, PhotoMove>({ queryFn: createQueryFn(movePhotos) }),
-    removePhotos: build.mutation<void, string[]>({ queryFn: createQueryFn(removePhotos) }),
-    retryPhotoUploads: build.mutation<void, string>({ queryFn: createQueryFn(retryPhotoUploads) }),
+    pickBatchPhotos: build.mutation({ queryFn: createQueryFn(pickBatchPhotos) }),
+    matchPhotoBatch: build.mutation({ queryFn: createQueryFn(matchPhotoBatch) }),
+    attachPhotoGroup: build.mutation({ queryFn: createQueryFn(attachPhotoGroup) }),
+    discardPhotoSources: build.mutation({ queryFn: createQueryFn(deleteTemporaryFiles) }),
+    setPhotoCaption: build.mutation({ queryFn: createQueryFn(setPhotoCaption) }),
+    setCoverPhoto: build.mutation({ queryFn: createQueryFn(setCoverPhoto) }),
+    movePhotos: build.mutation({ queryFn: createQueryFn(movePhotos) }),
+    removePhotos: build.mutation({ queryFn: createQueryFn(removePhotos) }),
+    changeTeamAttachment: build.mutation({ queryFn: createQueryFn(changeTeamAttachment) }),
+    retryPhotoUploads: build.mutation({ queryFn: createQueryFn(retryPhotoUploads) }),
     sendPhotosNow: build.mutation<void, void>({ queryFn: createQueryFn(sendPhotosNow) }),
     freePhotoSpace: build.mutation<void, void>({ queryFn: createQueryFn(freePhotoSpace) }),
   }),
 });
 
 export const {
-  usePhotosQuery,
-  useRemotePhotoSourceQuery,
-  usePhotoDestinationsQuery,
-  usePhotoBacklogQuery,
-  usePhotoStorageQuery,
+  useListPhotosQuery,
+  useListRecordPhotosQuery,
+  useGetRemotePhotoSourceQuery,
+  useListPhotoDestinationsQuery,
+  useGetPhotoBacklogQuery,
+  useGetPhotoStorageQuery,
   useAddCapturedPhotoMutation,
   useAddPickedPhotosMutation,
+  usePickBatchPhotosMutation,
   useMatchPhotoBatchMutation,
-  useAddBatchPhotosMutation,
+  useAttachPhotoGroupMutation,
   useDiscardPhotoSourcesMutation,
   useSetPhotoCaptionMutation,
   useSetCoverPhotoMutation,
   useMovePhotosMutation,
   useRemovePhotosMutation,
+  useChangeTeamAttachmentMutation,
   useRetryPhotoUploadsMutation,
   useSendPhotosNowMutation,
   useFreePhotoSpaceMutation,

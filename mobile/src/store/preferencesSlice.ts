@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Preferences } from '../types/preferences';
+import type { Preferences, UserPreferences } from '../types/preferences';
 import { setSessionState } from './sessionSlice';
 
 const initialState: Preferences = {
@@ -17,6 +17,10 @@ export const preferencesSlice = createSlice({
     updatePreferences(state, action: PayloadAction<Partial<Preferences>>) {
       Object.assign(state, action.payload);
     },
+    replaceUserPreferences: (
+      { theme, lastOrganization },
+      { payload }: PayloadAction<Partial<UserPreferences>>,
+    ) => ({ ...initialState, ...payload, theme, lastOrganization }),
   },
   extraReducers: builder =>
     builder.addCase(setSessionState, (state, { payload }) => {
@@ -24,4 +28,4 @@ export const preferencesSlice = createSlice({
     }),
 });
 
-export const { updatePreferences } = preferencesSlice.actions;
+export const { replaceUserPreferences, updatePreferences } = preferencesSlice.actions;

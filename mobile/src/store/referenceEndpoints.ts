@@ -1,18 +1,29 @@
-import type { Incident, Municipality } from '@aftermark/domain';
+import { qualifyMunicipalityNames } from '@aftermark/domain';
 import { listIncidents, listMunicipalities } from '../repositories/referenceRepository';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createReadQueryFn } from './baseApi';
 
 const referenceApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    incidents: build.query<Incident[], void>({
-      queryFn: createQueryFn(({ database }) => listIncidents(database)),
+    listIncidents: build.query({
+      queryFn: createReadQueryFn(listIncidents),
       providesTags: ['Incidents'],
     }),
-    municipalities: build.query<Municipality[], void>({
-      queryFn: createQueryFn(({ database }) => listMunicipalities(database)),
+    /** With the names to display. */
+    listMunicipalities: build.query({
+      queryFn: createReadQueryFn(async reader =>
+        qualifyMunicipalityNames(await listMunicipalities(reader)),
+      ),
+      providesTags: ['Municipalities'],
+    }),
+    listStoredMunicipalities: build.query({
+      queryFn: createReadQueryFn(listMunicipalities),
       providesTags: ['Municipalities'],
     }),
   }),
 });
 
-export const { useIncidentsQuery, useMunicipalitiesQuery } = referenceApi;
+export const {
+  useListIncidentsQuery,
+  useListMunicipalitiesQuery,
+  useListStoredMunicipalitiesQuery,
+} = referenceApi;

@@ -1,58 +1,92 @@
-import type { DuplicatePair } from '@aftermark/domain';
+import type { RequestInput } from '@aftermark/api-client';
+import type { DecisionResult, PropertyGroup } from '@aftermark/domain';
+import type { BaseQueryFn, TypedMutationOnQueryStarted } from '@reduxjs/toolkit/query';
 import { countReviewQueue } from '../repositories/assessmentCountRepository';
-import { listReviewQueue } from '../repositories/assessmentListRepository';
+import { findQueueItem, listReviewQueue } from '../repositories/assessmentListRepository';
 import type {
-  AssessmentCounts,
   AssessmentPage,
+  LocalAssessment,
   PageCursor,
-  ReviewQueueFilter,
+  QueueItem,
   ReviewQueueQuery,
 } from '../types/assessments';
-import {
-  resolveDuplicate,
-  reviewAssessment,
-  setExclusion,
-  type DuplicateDecisionInput,
-  type ExclusionInput,
-  type ReviewInput,
-} from '../usecases/reviewAssessment';
+import { decideProperty } from '../usecases/decideProperty';
+import { fetchAssessment } from '../usecases/fetchAssessment';
+import { findNextReview } from '../usecases/findNextReview';
+import { reviewAssessment } from '../usecases/reviewAssessment';
+import { setExclusion } from '../usecases/setExclusion';
+import { undoPropertyDecision } from '../usecases/undoPropertyDecision';
 import { ASSESSMENT_PAGING } from './assessmentEndpoints';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
+
+/** Caches the group of a decision's response. After a failure the group is fetched again. */
+const updateCachedGroup: TypedMutationOnQueryStarted<
+  DecisionResult,
+  { params: { id: string } },
+  BaseQueryFn,
+  'api'
+> = async ({ params }, { dispatch, queryFulfilled }) => {
+  try {
+    const { data } = await queryFulfilled;
+    dispatch(reviewApi.util.updateQueryData('getProperty', params.id, () => data.group));
+  } catch {
+    dispatch(baseApi.util.invalidateTags(['Assessments']));
+  }
+};
 
 export const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    reviewQueue: build.infiniteQuery<AssessmentPage, ReviewQueueQuery, PageCursor | null>({
+    listReviewQueue: build.infiniteQuery<
+      AssessmentPage<QueueItem>,
+      ReviewQueueQuery,
+      PageCursor | null
+    >({
       infiniteQueryOptions: ASSESSMENT_PAGING,
       queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
         listReviewQueue(database, queryArg, pageParam),
       ),
       providesTags: ['Assessments', 'Photos', 'Municipalities'],
     }),
-    reviewQueueCounts: build.query<AssessmentCounts, ReviewQueueFilter>({
-      queryFn: createQueryFn(({ database }, filter) => countReviewQueue(database, filter)),
+    getReviewQueueCounts: build.query({
+      queryFn: createReadQueryFn(countReviewQueue),
       providesTags: ['Assessments'],
     }),
-    assessmentMatches: build.query<DuplicatePair[], string>({
-      queryFn: createQueryFn(
-        async ({ api }, id) => (await api.listAssessmentMatches({ params: { id } })).pairs,
-      ),
+    getQueueItem: build.query({
+      queryFn: createReadQueryFn(findQueueItem),
       providesTags: ['Assessments'],
     }),
-    reviewAssessment: build.mutation<void, ReviewInput>({
-      queryFn: createQueryFn(reviewAssessment),
+    /** `summary` and `isOnline` are only part of the cache key, so that a change repeats the request. */
+    fetchAssessment: build.query<
+      LocalAssessment | null,
+      { id: string; summary: QueueItem | null | undefined; isOnline: boolean }
+    >({ queryFn: createQueryFn((context, { id }) => fetchAssessment(context, id)) }),
+    getProperty: build.query<PropertyGroup, string>({
+      queryFn: createQueryFn(({ api }, id) => api.getProperty({ params: { id } })),
+      providesTags: ['Assessments'],
     }),
-    setExclusion: build.mutation<void, ExclusionInput>({ queryFn: createQueryFn(setExclusion) }),
-    resolveDuplicate: build.mutation<void, DuplicateDecisionInput>({
-      queryFn: createQueryFn(resolveDuplicate),
+    reviewAssessment: build.mutation({ queryFn: createQueryFn(reviewAssessment) }),
+    setExclusion: build.mutation({ queryFn: createQueryFn(setExclusion) }),
+    decideProperty: build.mutation<DecisionResult, RequestInput<'decideProperty'>>({
+      queryFn: createQueryFn(decideProperty),
+      onQueryStarted: updateCachedGroup,
     }),
+    undoPropertyDecision: build.mutation<DecisionResult, RequestInput<'undoPropertyDecision'>>({
+      queryFn: createQueryFn(undoPropertyDecision),
+      onQueryStarted: updateCachedGroup,
+    }),
+    findNextReview: build.query({ queryFn: createQueryFn(findNextReview) }),
   }),
 });
 
 export const {
-  useReviewQueueInfiniteQuery,
-  useReviewQueueCountsQuery,
-  useAssessmentMatchesQuery,
+  useListReviewQueueInfiniteQuery,
+  useGetReviewQueueCountsQuery,
+  useGetQueueItemQuery,
+  useFetchAssessmentQuery,
+  useGetPropertyQuery,
   useReviewAssessmentMutation,
   useSetExclusionMutation,
-  useResolveDuplicateMutation,
+  useDecidePropertyMutation,
+  useUndoPropertyDecisionMutation,
+  useLazyFindNextReviewQuery,
 } = reviewApi;

@@ -1,40 +1,62 @@
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { listUnsentItems } from '../repositories/assessmentListRepository';
+import {
+  findUploadOutage,
+  listAbsentPhotos,
+  listBlockedAssessmentIds,
+} from '../repositories/photoUploadRepository';
 import { getDatabaseSizeBytes } from '../repositories/stateRepository';
-import type { SyncFailure, UnsentCounts, UnsentItem } from '../types/sync';
-import { getDiagnostics, shareDiagnostics, type DiagnosticEntry } from '../usecases/diagnostics';
-import { baseApi, createQueryFn } from './baseApi';
+import type { SyncFailure } from '../types/sync';
+import { getDiagnostics, type DiagnosticEntry } from '../usecases/getDiagnostics';
+import { shareDiagnostics } from '../usecases/shareDiagnostics';
+import { syncNow } from '../usecases/syncNow';
+import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 
 export const syncApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    unsentCounts: build.query<UnsentCounts, void>({
-      queryFn: createQueryFn(({ database }) => countUnsentItems(database)),
-      providesTags: ['Assessments', 'Photos'],
+    getUnsentCounts: build.query({
+      queryFn: createReadQueryFn(countUnsentItems),
+      providesTags: ['Assessments', 'Photos', 'Outcomes'],
     }),
-    unsentItems: build.query<UnsentItem[], void>({
-      queryFn: createQueryFn(({ database }) => listUnsentItems(database)),
+    listUnsentItems: build.query({
+      queryFn: createReadQueryFn(listUnsentItems),
       providesTags: ['Assessments', 'Photos', 'Municipalities'],
     }),
-    syncNow: build.mutation<SyncFailure | null, void>({
-      queryFn: createQueryFn(({ sync }) => sync.syncRecords()),
+    getUploadOutage: build.query({
+      queryFn: createReadQueryFn(findUploadOutage),
+      providesTags: ['Photos'],
     }),
-    databaseSize: build.query<number, void>({
-      queryFn: createQueryFn(({ database }) => getDatabaseSizeBytes(database)),
+    listBlockedAssessmentIds: build.query({
+      queryFn: createReadQueryFn(listBlockedAssessmentIds),
+      providesTags: ['Assessments', 'Photos'],
+    }),
+    listAbsentPhotos: build.query({
+      queryFn: createReadQueryFn(listAbsentPhotos),
+      providesTags: ['Assessments', 'Photos'],
+    }),
+    syncNow: build.mutation<SyncFailure | null, void>({
+      queryFn: createQueryFn(syncNow),
+    }),
+    getDatabaseSize: build.query({
+      queryFn: createReadQueryFn(getDatabaseSizeBytes),
       providesTags: ['Assessments', 'Addresses'],
     }),
-    diagnostics: build.query<DiagnosticEntry[], void>({
+    listDiagnostics: build.query<DiagnosticEntry[], void>({
       queryFn: createQueryFn(getDiagnostics),
-      providesTags: ['Assessments', 'Photos'],
+      providesTags: ['Assessments', 'Photos', 'Outcomes'],
     }),
     shareDiagnostics: build.mutation<void, void>({ queryFn: createQueryFn(shareDiagnostics) }),
   }),
 });
 
 export const {
-  useUnsentCountsQuery,
-  useUnsentItemsQuery,
+  useGetUnsentCountsQuery,
+  useListUnsentItemsQuery,
+  useGetUploadOutageQuery,
+  useListBlockedAssessmentIdsQuery,
+  useListAbsentPhotosQuery,
   useSyncNowMutation,
-  useDatabaseSizeQuery,
-  useDiagnosticsQuery,
+  useGetDatabaseSizeQuery,
+  useListDiagnosticsQuery,
   useShareDiagnosticsMutation,
 } = syncApi;

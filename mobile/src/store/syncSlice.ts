@@ -4,6 +4,7 @@ import type { SyncStatus } from '../types/sync';
 const initialState: SyncStatus = {
   isOnline: true,
   isSyncing: false,
+  isStorageLow: false,
   lastSyncAt: null,
   failure: null,
   licenseState: 'active',

@@ -1,4 +1,6 @@
 import { NetworkError, REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
+import { listIncidents } from '../repositories/referenceRepository';
+import { selectActiveIncident } from '../rules/activeIncident';
 import type { ConnectionState } from '../services/DeviceNetwork';
 import type { SyncContext } from './SyncContext';
 
@@ -19,6 +21,8 @@ export interface CycleContext extends SyncContext {
     timeoutMs?: number,
   ): Promise<Result>;
   getConnectionState(): Promise<ConnectionState>;
+  /** The incident whose records this phone downloads. */
+  findActiveIncidentId(): Promise<string | null>;
   /** Whether a small request succeeds, which tells a failure of one transfer from an outage. */
   isServerReachable(): Promise<boolean>;
 }
@@ -60,6 +64,10 @@ export function createCycleContext(context: SyncContext, stopSignal: AbortSignal
     sendRequest,
     getConnectionState: () =>
       runStep(() => context.services.network.getConnectionState(), CONNECTION_CHECK_TIMEOUT_MS),
+    async findActiveIncidentId() {
+      const incidents = await listIncidents(context.database);
+      return selectActiveIncident(incidents, context.getPreferences().activeIncidentId)?.id ?? null;
+    },
     isServerReachable: () =>
       sendRequest(context.api.getLicense).then(
         () => true,

@@ -1,16 +1,16 @@
 import { DAY_MS, LICENSE_STATUSES } from '@aftermark/domain';
 import { expect } from 'vitest';
 import { updateLicense } from '../../../server/src/organizations/organizationQueries';
-import { dropConnection } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   holdNextRequest,
   interceptRoute,
   LICENSE_ROUTE,
   reconnectPhone,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 
 function getLicenseState(phone: TestPhone): string {
   return phone.runtime.store.getState().sync.licenseState;

@@ -1,4 +1,4 @@
-import { ApiError } from '@aftermark/api-client';
+import { ApiError, UnreadableResponseError } from '@aftermark/api-client';
 import { DAY_MS, MINUTE_MS, type License } from '@aftermark/domain';
 import { readState, writeState } from '../repositories/stateRepository';
 import type { LicenseCache, LicenseState } from '../types/session';
@@ -12,7 +12,7 @@ const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * MINUTE_MS;
 export interface LicenseMonitor {
   /** Adds the elapsed time to the cache's age, and stores it. */
   updateCacheAge(): Promise<void>;
-  /** Rejects unless the server confirms the license, or fails to answer while the cache is valid. */
+  /** Rejects unless the server confirms the license, or does not respond while the cache is valid. */
   checkLicense(): Promise<void>;
 }
 
@@ -67,6 +67,10 @@ export async function createLicenseMonitor(
     try {
       license = await cycle.sendRequest(cycle.api.getLicense, LICENSE_TIMEOUT_MS);
     } catch (error) {
+      // The route responds with 200 only while the license is active.
+      if (error instanceof UnreadableResponseError && error.statusCode === 200) {
+        return storeCache({ isExpired: false, ageMs: 0 });
+      }
       if (error instanceof ApiError && error.code === 'license_expired') {
         await storeCache({ isExpired: true, ageMs: 0 });
         await cycle.sendRequest(cycle.refreshSession);

@@ -9,7 +9,7 @@ export interface SyncContext {
   services: DeviceServices;
   database: Database;
   api: AftermarkClient;
-  /** The bearer token, for requests that do not go through `api`, such as an image source. */
+  /** The bearer token, for the live-update socket. */
   token: string;
   getSession(): Session;
   /** Reads the user's role and the organization's license from the server, and stores them. */

@@ -1,9 +1,8 @@
 import type { LiveUpdateOptions } from '@aftermark/api-client';
 import { MINUTE_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { fetchAssessment, submitAssessment } from '../../../test/support/assessmentWrites';
-import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
+import { fetchAssessment, submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   countRequests,
@@ -13,8 +12,9 @@ import {
   PUSH_ROUTE,
   reconnectPhone,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { updatePreferences } from '../store/preferencesSlice';
 import { TRANSFER_TIMEOUT_MS } from './CycleContext';
@@ -48,13 +48,13 @@ test.for(Object.keys(TRIGGERS))(
   'a cycle runs at launch and after %s',
   async (trigger, { phone }) => {
     await startWithoutSocket(phone);
-    expect(countRequests(phone, PULL_ROUTE)).toBe(1);
+    expect(countRequests(phone, LICENSE_ROUTE)).toBe(1);
     expect(phone.lifecycle.backgroundTask?.intervalMinutes).toBe(15);
 
     await TRIGGERS[trigger]!(phone);
     await phone.context.sync.waitUntilIdle();
 
-    expect(countRequests(phone, PULL_ROUTE)).toBe(2);
+    expect(countRequests(phone, LICENSE_ROUTE)).toBe(2);
   },
 );
 
@@ -66,7 +66,7 @@ test("a submission reaches a reviewer's phone through the socket", async ({
   phone.network.sentRoutes = [];
   await phone.runtime.start();
   // The second pull follows the socket's connection.
-  await expect.poll(() => countRequests(phone, PULL_ROUTE), { timeout: 30_000 }).toBe(2);
+  await expect.poll(() => countRequests(phone, LICENSE_ROUTE), { timeout: 30_000 }).toBe(2);
   await phone.context.sync.waitUntilIdle();
 
   const { id } = await submitAssessment(organization);
@@ -88,11 +88,32 @@ test('a burst of notifications causes one pull at once and one after the interva
     notifyChanges();
     await phone.context.sync.waitUntilIdle();
   }
-  expect(countRequests(phone, PULL_ROUTE)).toBe(1);
+  expect(countRequests(phone, LICENSE_ROUTE)).toBe(1);
 
   phone.clock.advanceTime(60_000);
   await phone.context.sync.waitUntilIdle();
-  expect(countRequests(phone, PULL_ROUTE)).toBe(2);
+  expect(countRequests(phone, LICENSE_ROUTE)).toBe(2);
+});
+
+test('sustained notifications cost one request every 8 s, and the other requests once a minute', async ({
+  phone,
+}) => {
+  const notifyChanges = await startWithoutSocket(phone);
+  async function notifyEachSecond(durationSeconds: number) {
+    for (let index = 0; index < durationSeconds; index++) {
+      notifyChanges();
+      phone.clock.advanceTime(1_000);
+      await phone.context.sync.waitUntilIdle();
+    }
+  }
+  await notifyEachSecond(150);
+  phone.network.sentRoutes = [];
+
+  await notifyEachSecond(120);
+
+  expect(countRequests(phone, LICENSE_ROUTE)).toBe(2);
+  expect(countRequests(phone, PULL_ROUTE)).toBeGreaterThanOrEqual(120 / 8);
+  expect(countRequests(phone, PULL_ROUTE)).toBeLessThanOrEqual(120 / 8 + 4);
 });
 
 test('coinciding triggers run one cycle', async ({ phone }) => {

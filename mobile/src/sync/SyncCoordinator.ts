@@ -1,38 +1,54 @@
+import { MINUTE_MS } from '@aftermark/domain';
 import { setUploadingPhoto } from '../repositories/photoUploadRepository';
 import { readState, writeState } from '../repositories/stateRepository';
+import { getTimestamp } from '../services/Clock';
+import { reportStorageError } from '../services/storageErrors';
 import type { SyncFailure, SyncStatus } from '../types/sync';
-import { getTimestamp } from '../utils/getTimestamp';
-import { reportStorageError } from '../utils/storageErrors';
 import { createCycleContext } from './CycleContext';
 import { createLicenseMonitor } from './LicenseMonitor';
 import { getNextUploadDelayMs } from './photoUploader';
 import type { SyncContext } from './SyncContext';
-import { exchangeRecords, toSyncFailure, transferFiles } from './syncCycle';
+import { runCycle, toSyncFailure, type CycleMilestone } from './syncCycle';
+import type { SyncStep } from './syncSteps';
+import { isVersionFailure } from './syncSummary';
 
 /** By the number of consecutive failed cycles. The last delay repeats. */
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000, 30_000, 60_000];
 
-/** Runs one cycle at a time: license, push, pull, photos, addresses. Requests are merged. */
+/** Notifications run the throttled steps this many times in a burst, and then once an interval. */
+const THROTTLE_BURST_COUNT = 10;
+const THROTTLE_INTERVAL_MS = MINUTE_MS;
+
+/** Runs one cycle at a time. Requests are merged. */
 export interface SyncCoordinator {
   getStatus(): SyncStatus;
   /** Publishes a change of connection at once. The next cycle corrects it if necessary. */
   setOnline(isOnline: boolean): void;
-  /** Starts a cycle. A running cycle yields before its next file transfer. */
+  /** Starts a cycle. A running cycle yields before its next photo or page. */
   requestSync(): void;
-  /** Like `requestSync`, but a running cycle first transfers a file, so that none starves. */
+  /** Like `requestSync`, but a running cycle first completes a round, so that no step starves. */
   requestPull(): void;
-  /** Starts a cycle even if the system reports no connection, and resolves after its pull. */
-  syncRecords(): Promise<SyncFailure | null>;
+  /** Starts a cycle even if the system reports no connection, and resolves at `milestone`. */
+  syncRecords(milestone?: CycleMilestone): Promise<SyncFailure | null>;
   /** Resolves when no cycle is running or requested. */
   waitUntilIdle(): Promise<void>;
   /** Aborts the running cycle. The coordinator cannot be restarted. */
   stop(): Promise<void>;
 }
 
+/** A caller of `syncRecords`. */
+interface CycleListener {
+  milestone: CycleMilestone;
+  resolve(failure: SyncFailure | null): void;
+}
+
 interface CycleRequest {
   isUrgent: boolean;
-  /** The callers of `syncRecords`. */
-  listeners: ((failure: SyncFailure | null) => void)[];
+  listeners: Set<CycleListener>;
+}
+
+function getFirstFailure(errors: readonly unknown[]): SyncFailure | null {
+  return errors.length > 0 ? toSyncFailure(errors[0]) : null;
 }
 
 export async function createSyncCoordinator(
@@ -49,6 +65,7 @@ export async function createSyncCoordinator(
   let status: SyncStatus = {
     isOnline: true,
     isSyncing: false,
+    isStorageLow: false,
     lastSyncAt: await readState(database, 'lastSyncAt'),
     failure: null,
     licenseState: 'active',
@@ -56,6 +73,8 @@ export async function createSyncCoordinator(
   let nextRequest: CycleRequest | null = null;
   let runningLoop: Promise<void> | null = null;
   let failedCycleCount = 0;
+  let throttledUntilMs = -Infinity;
+  const finishedSteps = new Set<SyncStep>();
   let cancelRetry: (() => void) | undefined;
   const license = await createLicenseMonitor(cycle, licenseState => updateStatus({ licenseState }));
 
@@ -64,8 +83,9 @@ export async function createSyncCoordinator(
     if (!stopController.signal.aborted) onStatusChange(status);
   }
 
-  function scheduleRetry(delayMs: number | null): void {
-    if (delayMs === null || stopController.signal.aborted) return;
+  function scheduleRetry(delaysMs: (number | null)[]): void {
+    const delayMs = Math.min(...delaysMs.map(value => value ?? Infinity));
+    if (delayMs === Infinity || stopController.signal.aborted) return;
     cancelRetry = services.clock.startTimer(() => requestCycle(false), delayMs);
   }
 
@@ -75,34 +95,72 @@ export async function createSyncCoordinator(
     updateStatus({ lastSyncAt });
   }
 
-  async function runCycleSteps({ listeners }: CycleRequest): Promise<SyncFailure | null> {
-    await license.updateCacheAge();
-    const { isConnected } = await cycle.getConnectionState();
-    if (!isConnected && listeners.length === 0) return 'offline';
+  /** A token bucket. Returns the time until the throttled steps are due, or `null` if they are. */
+  function applyThrottle({ isUrgent }: CycleRequest): number | null {
+    const nowMs = services.clock.getMonotonicTimeMs();
+    if (!isUrgent) {
+      if (throttledUntilMs > nowMs) return throttledUntilMs - nowMs;
+      const earliestMs = nowMs - THROTTLE_BURST_COUNT * THROTTLE_INTERVAL_MS;
+      throttledUntilMs = Math.max(throttledUntilMs, earliestMs) + THROTTLE_INTERVAL_MS;
+    }
+    finishedSteps.clear();
+    return null;
+  }
 
-    updateStatus({ isSyncing: true });
-    await license.checkLicense();
-    const pushError = await exchangeRecords(cycle);
-    const failure = pushError ? toSyncFailure(pushError) : null;
-    if (!failure) await storeSyncTime();
-    updateStatus({ isOnline: true, failure });
-    for (const listener of listeners.splice(0)) listener(failure);
+  async function publishMilestone(
+    { listeners }: CycleRequest,
+    milestone: CycleMilestone,
+    failure: SyncFailure | null,
+  ): Promise<void> {
+    if (milestone === 'incident' && !failure) await storeSyncTime();
+    if (milestone === 'records' || failure) updateStatus({ isOnline: true, failure });
+    for (const listener of listeners) {
+      if (listener.milestone === milestone && listeners.delete(listener)) listener.resolve(failure);
+    }
+  }
 
-    await transferFiles(
-      cycle,
-      transferCount => nextRequest !== null && (nextRequest.isUrgent || transferCount > 0),
-    );
-    if (pushError) throw pushError;
-    scheduleRetry(await getNextUploadDelayMs(cycle));
+  /** Reports `errors`, and returns the delay of the retry that they need. */
+  function handleErrors(errors: readonly unknown[]): number | null {
+    for (const error of errors) {
+      if (toSyncFailure(error) === 'storage_error')
+        reportStorageError(services.errorReporter, error, 'sync');
+    }
+    // A version failure lasts until an update, so it gets no early retry.
+    if (errors.some(error => !isVersionFailure(toSyncFailure(error))))
+      return RETRY_DELAYS_MS[failedCycleCount++] ?? RETRY_DELAYS_MS.at(-1)!;
     failedCycleCount = 0;
     return null;
   }
 
-  function handleCycleError(error: unknown): SyncFailure {
-    const failure = toSyncFailure(error);
-    if (failure === 'storage_error') reportStorageError(services.errorReporter, error, 'sync');
-    scheduleRetry(RETRY_DELAYS_MS[failedCycleCount++] ?? RETRY_DELAYS_MS.at(-1)!);
-    return failure;
+  async function runRequest(request: CycleRequest): Promise<SyncFailure | null> {
+    await license.updateCacheAge();
+    const { isConnected } = await cycle.getConnectionState();
+    if (!isConnected && request.listeners.size === 0) return 'offline';
+
+    updateStatus({ isSyncing: true });
+    const throttleDelayMs = applyThrottle(request);
+    const { errors, hasYielded } = await runCycle(
+      { ...cycle, license, requestSync: () => requestCycle(true) },
+      {
+        finishedSteps,
+        getNextRequest: () => nextRequest,
+        onMilestone: (milestone, stepErrors) =>
+          publishMilestone(request, milestone, getFirstFailure(stepErrors)),
+        onFreeSpaceCheck: isStorageLow => updateStatus({ isStorageLow }),
+      },
+    );
+    if (hasYielded) {
+      for (const listener of request.listeners) nextRequest!.listeners.add(listener);
+      request.listeners.clear();
+    }
+    scheduleRetry([await getNextUploadDelayMs(cycle), handleErrors(errors), throttleDelayMs]);
+    return getFirstFailure(errors);
+  }
+
+  function handleCommonError(error: unknown): SyncFailure {
+    finishedSteps.clear();
+    scheduleRetry([handleErrors([error])]);
+    return toSyncFailure(error);
   }
 
   async function runRequestedCycles(): Promise<void> {
@@ -112,17 +170,17 @@ export async function createSyncCoordinator(
       cancelRetry?.();
       const failure = stopController.signal.aborted
         ? 'signed_out'
-        : await runCycleSteps(request).catch(handleCycleError);
+        : await runRequest(request).catch(handleCommonError);
       updateStatus({ failure, isOnline: failure !== 'offline', isSyncing: false });
-      for (const listener of request.listeners) listener(failure);
+      for (const listener of request.listeners) listener.resolve(failure);
     }
     runningLoop = null;
   }
 
-  function requestCycle(isUrgent: boolean, listener?: CycleRequest['listeners'][number]): void {
-    nextRequest ??= { isUrgent, listeners: [] };
+  function requestCycle(isUrgent: boolean, listener?: CycleListener): void {
+    nextRequest ??= { isUrgent, listeners: new Set() };
     nextRequest.isUrgent ||= isUrgent;
-    if (listener) nextRequest.listeners.push(listener);
+    if (listener) nextRequest.listeners.add(listener);
     runningLoop ??= Promise.resolve().then(runRequestedCycles);
   }
 
@@ -135,7 +193,8 @@ export async function createSyncCoordinator(
     setOnline: isOnline => updateStatus({ isOnline, failure: isOnline ? null : 'offline' }),
     requestSync: () => requestCycle(true),
     requestPull: () => requestCycle(false),
-    syncRecords: () => new Promise(resolve => requestCycle(true, resolve)),
+    syncRecords: (milestone = 'records') =>
+      new Promise(resolve => requestCycle(true, { milestone, resolve })),
     waitUntilIdle,
     stop() {
       stopController.abort();

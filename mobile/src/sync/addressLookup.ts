@@ -1,7 +1,9 @@
 import { ApiError, NetworkError } from '@aftermark/api-client';
 import {
-  getAddressFields,
+  reduceForm,
+  restoreFormState,
   selectNearbyAddresses,
+  toFormDraft,
   type NearbyAddress,
   type Position,
 } from '@aftermark/domain';
@@ -12,7 +14,7 @@ import {
   resolveMunicipalities,
 } from '../repositories/addressRepository';
 import { saveAssessments } from '../repositories/assessmentRepository';
-import { getTimestamp } from '../utils/getTimestamp';
+import { getTimestamp } from '../services/Clock';
 import { reviseAssessment } from './revisions';
 import type { SyncContext } from './SyncContext';
 
@@ -53,12 +55,10 @@ export async function fillUnverifiedAddresses(context: SyncContext): Promise<voi
       // The assessor may have typed a street or moved the pin during the lookup.
       const draft = (await listUnaddressedDrafts(transaction)).find(current => current.id === id);
       if (draft?.lat !== lat || draft.lng !== lng) return;
-      const fields = addresses[0] ? getAddressFields(addresses[0]) : { addressStatus: null };
-      const changes = {
-        ...fields,
-        ...(draft.unit !== null && { unit: draft.unit }),
-        ...(draft.postalCode !== null && { postalCode: draft.postalCode }),
-      };
+      const state = restoreFormState(draft, undefined);
+      const action = { type: 'receiveNearestAddress', point: addresses[0] ?? null } as const;
+      const { fields, ...metadata } = toFormDraft(reduceForm(state, action));
+      const changes = { ...fields, ...metadata };
       await saveAssessments(transaction, [
         reviseAssessment(draft, changes, getTimestamp(services.clock)),
       ]);

@@ -1,11 +1,11 @@
 import type { Transaction } from '../database/Database';
-import { listIncidents } from '../repositories/referenceRepository';
 import {
   releaseUploadedFilesOfIncidents,
   dequeueUnreferencedFiles,
 } from '../repositories/photoFileRepository';
+import { listIncidents } from '../repositories/referenceRepository';
 import type { FileService } from '../services/FileService';
-import { reportStorageError } from '../utils/storageErrors';
+import { reportStorageError } from '../services/storageErrors';
 import type { SyncContext } from './SyncContext';
 
 /** Bounds the time for which a deletion blocks other transactions, such as an autosave. */

@@ -3,34 +3,36 @@ import { countPhotos, formatPhotoDelivery, HOUR_MS } from '@aftermark/domain';
 import { mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
 import { createNodeFileService } from '../../../test/support/phone/nodeFileService';
-import {
-  createResponse,
-  dropConnection,
-  type RequestInterceptor,
-} from '../../../test/support/phone/testNetwork';
-import { test as baseTest } from '../../../test/support/phoneFixtures';
-import { countFiles, getPhotoUri, readPhotos } from '../../../test/support/phonePhotos';
+import { test as baseTest } from '../../../test/support/phone/phoneFixtures';
+import { countFiles, getPhotoUri, readPhotos } from '../../../test/support/phone/phonePhotos';
 import {
   attachPhoto,
   holdNextRequest,
   interceptRoute,
   reconnectPhone,
-} from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import {
+  createResponse,
+  dropConnection,
+  type RequestInterceptor,
+} from '../../../test/support/phone/testNetwork';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { listPhotoBacklog } from '../repositories/photoUploadRepository';
 import { updatePreferences } from '../store/preferencesSlice';
 import type { LocalPhoto } from '../types/photos';
-import { removePhotos } from '../usecases/changePhotos';
-import { freePhotoSpace, retryPhotoUploads, sendPhotosNow } from '../usecases/managePhotoBacklog';
+import { freePhotoSpace } from '../usecases/freePhotoSpace';
+import { removePhotos } from '../usecases/removePhotos';
+import { retryPhotoUploads } from '../usecases/retryPhotoUploads';
+import { sendPhotosNow } from '../usecases/sendPhotosNow';
 import { PHOTO_UPLOAD_TIMEOUT_MS } from './photoUploader';
 
 interface DraftWithPhotos {
   id: string;
   firstPhoto: LocalPhoto;
   firstRoute: string;
-  submit(): Promise<void>;
+  submitDraft(): Promise<void>;
   readFirstPhoto(): Promise<LocalPhoto>;
   readUploadStates(): Promise<string[]>;
 }
@@ -54,7 +56,7 @@ const test = baseTest.extend<{ draft: DraftWithPhotos }>({
       id,
       firstPhoto,
       firstRoute: `POST /photos/${firstPhoto.id}`,
-      submit: () => phone.submitAssessment(fields, id).then(phone.context.sync.waitUntilIdle),
+      submitDraft: () => phone.submitAssessment(fields, id).then(phone.context.sync.waitUntilIdle),
       readFirstPhoto: async () => (await readSettledPhotos())[0]!,
       readUploadStates: async () => (await readSettledPhotos()).map(photo => photo.uploadState),
     });
@@ -67,7 +69,7 @@ test('both sides show "2 of 3 photos received" while one photo is not uploaded',
   draft,
 }) => {
   interceptRoute(phone, draft.firstRoute, respondWithServerError);
-  await draft.submit();
+  await draft.submitDraft();
 
   const [backlogGroup] = await listPhotoBacklog(phone.context.database);
   const { photos } = await fetchAssessment(organization.reviewer, draft);
@@ -80,7 +82,7 @@ test('the backoff survives restarts, ends in "failed" after 10 failures, and Ret
   draft,
 }) => {
   interceptRoute(phone, draft.firstRoute, respondWithServerError);
-  await draft.submit();
+  await draft.submitDraft();
 
   const delaysMs = [30_000, 120_000, 600_000, ...Array(6).fill(HOUR_MS)];
   for (const [index, delayMs] of delaysMs.entries()) {
@@ -107,7 +109,7 @@ test('the backoff survives restarts, ends in "failed" after 10 failures, and Ret
 
 test('setting the clock back does not extend the backoff', async ({ phone, draft }) => {
   interceptRoute(phone, draft.firstRoute, respondWithServerError);
-  await draft.submit();
+  await draft.submitDraft();
   phone.clock.shiftWallClock(-24 * HOUR_MS);
   await reconnectPhone(phone);
   expect(await draft.readUploadStates()).toEqual(ALL_DONE);
@@ -121,7 +123,7 @@ test('a photo that arrives truncated fails the checksum and is sent again', asyn
     config.data.set('file', config.data.get('file').slice(0, 100));
     return forwardRequest();
   });
-  await draft.submit();
+  await draft.submitDraft();
   expect(await draft.readFirstPhoto()).toMatchObject({ attempts: 1, failureReason: 'interrupted' });
 
   phone.network.interceptor = null;
@@ -137,7 +139,7 @@ test.for(['missing_file', 'damaged_file'])(
     await (failureReason === 'missing_file'
       ? files.deleteFile(uri)
       : files.writeBytes(uri, new Uint8Array(9)));
-    await draft.submit();
+    await draft.submitDraft();
 
     expect(await draft.readUploadStates()).toEqual(['failed', 'done', 'done']);
     expect(await draft.readFirstPhoto()).toMatchObject({ failureReason });
@@ -152,7 +154,7 @@ test('a stalled upload times out, counts one attempt, and the queue continues', 
   draft,
 }) => {
   const heldRequest = holdNextRequest(phone, draft.firstRoute);
-  void draft.submit();
+  void draft.submitDraft();
   await heldRequest;
   phone.clock.advanceTime(PHOTO_UPLOAD_TIMEOUT_MS);
 
@@ -166,7 +168,7 @@ test('a photo on a slow link has its own, longer timeout', async ({ phone, draft
     phone.clock.advanceTime(durationMs);
     return config.timeout! > durationMs ? forwardRequest() : dropConnection();
   });
-  await draft.submit();
+  await draft.submitDraft();
   expect(await draft.readUploadStates()).toEqual(ALL_DONE);
 });
 
@@ -178,7 +180,7 @@ test('no attempt is counted, and the photo is queued again, when the app is kill
     phone.process.kill();
     return dropConnection();
   });
-  await draft.submit();
+  await draft.submitDraft();
   await phone.restartApp();
 
   expect(await draft.readFirstPhoto()).toMatchObject({ uploadState: 'queued', attempts: 0 });
@@ -194,7 +196,7 @@ test.for<[string, RequestInterceptor]>([
     phone.network.interceptor = interceptor;
     return interceptor(request);
   });
-  await draft.submit();
+  await draft.submitDraft();
 
   expect(await draft.readFirstPhoto()).toMatchObject({ uploadState: 'queued', attempts: 0 });
   await reconnectPhone(phone);
@@ -207,7 +209,7 @@ test('"Wi-Fi only" holds photos on a hotspot, and "Send now" sends only the curr
 }) => {
   phone.runtime.store.dispatch(updatePreferences({ photoUpload: 'wifi_only' }));
   phone.network.setConnection({ isWifi: true, isMetered: true });
-  await draft.submit();
+  await draft.submitDraft();
   expect(await phone.findAssessment(draft.id)).toMatchObject({ syncState: 'synced' });
   expect(await draft.readUploadStates()).toEqual(['queued', 'queued', 'queued']);
 
@@ -227,7 +229,7 @@ test("relative paths still resolve after an update moves the app's directory", a
   phone.services.files = createNodeFileService(newDirectory);
   await phone.restartApp();
 
-  await draft.submit();
+  await draft.submitDraft();
   expect(await draft.readUploadStates()).toEqual(ALL_DONE);
 });
 
@@ -235,7 +237,7 @@ test.for(['the user frees space', 'the incident closes'])(
   'only uploaded files are deleted when %s',
   async (trigger, { phone, organization, draft }) => {
     interceptRoute(phone, draft.firstRoute, respondWithServerError);
-    await draft.submit();
+    await draft.submitDraft();
     expect(await countFiles(phone)).toMatchObject({ storedCount: 3 });
 
     if (trigger === 'the user frees space') {

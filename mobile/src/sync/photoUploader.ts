@@ -1,3 +1,5 @@
+// Sends one photo at a time. Only a failure that concerns the photo uses one of its attempts.
+// An outage of the server suspends the whole queue, which then sends one photo for each backoff.
 import { ApiError, NetworkError } from '@aftermark/api-client';
 import {
   getUploadRetryDelayMs,
@@ -5,17 +7,20 @@ import {
   MINUTE_MS,
   PHOTO_PART_NAME,
 } from '@aftermark/domain';
+import type { Transaction } from '../database/Database';
 import {
   findNextUpload,
   findNextUploadDelayMs,
+  findUploadOutage,
   saveUploadFailure,
+  saveUploadOutage,
   saveUploadReceipt,
   setUploadingPhoto,
   type QueuedPhoto,
   type UploadConditions,
 } from '../repositories/photoUploadRepository';
 import type { ConnectionState } from '../services/DeviceNetwork';
-import type { UploadFailureReason } from '../types/photos';
+import type { OutageReason, UploadFailureReason, UploadOutage } from '../types/photos';
 import type { Preferences } from '../types/preferences';
 import type { CycleContext } from './CycleContext';
 
@@ -33,6 +38,15 @@ export function isUploadAllowed(
 /** Whether the local file is the cause, so that another attempt cannot succeed. */
 export function isFileFailure(reason: UploadFailureReason | null): boolean {
   return reason === 'missing_file' || reason === 'damaged_file';
+}
+
+export function isOutage(reason: UploadFailureReason | null): reason is OutageReason {
+  return reason === 'server_full' || reason === 'server_unavailable';
+}
+
+/** A time before the failure means that the clock was set back, which must not extend the delay. */
+function getOutageDelayMs(outage: UploadOutage | null, nowMs: number): number {
+  return outage && nowMs >= outage.failedAtMs ? Math.max(0, outage.retryAtMs - nowMs) : 0;
 }
 
 async function getUploadConditions({
@@ -72,8 +86,29 @@ async function diagnoseFailure(
   if (error instanceof NetworkError) return (await isServerReachable()) ? 'interrupted' : null;
   if (!(error instanceof ApiError) || [401, 403].includes(error.statusCode)) return null;
   if (error.code === 'storage_full') return 'server_full';
+  if ([429, 503].includes(error.statusCode)) return 'server_unavailable';
   if (error.code === 'validation_failed') return 'interrupted';
   return error.statusCode >= 500 ? 'server_error' : 'refused';
+}
+
+async function recordFailure(
+  transaction: Transaction,
+  photo: QueuedPhoto,
+  reason: UploadFailureReason,
+  failedAtMs: number,
+): Promise<void> {
+  const failure = { reason, attempts: photo.attempts, failedAtMs, retryAtMs: failedAtMs };
+  const outage = await findUploadOutage(transaction);
+  if (isOutage(reason)) {
+    const failureCount = (outage?.failureCount ?? 0) + 1;
+    const retryAtMs = failedAtMs + getUploadRetryDelayMs(failureCount);
+    await saveUploadOutage(transaction, { reason, failureCount, failedAtMs, retryAtMs });
+  } else {
+    if (outage) await saveUploadOutage(transaction, null);
+    failure.attempts = isFileFailure(reason) ? MAX_UPLOAD_ATTEMPTS : photo.attempts + 1;
+    failure.retryAtMs += getUploadRetryDelayMs(failure.attempts);
+  }
+  await saveUploadFailure(transaction, photo.id, failure);
 }
 
 /**
@@ -85,15 +120,19 @@ export async function uploadNextPhoto(
   signal: AbortSignal,
 ): Promise<'uploaded' | 'failed' | 'idle'> {
   const { database, services } = context;
-  const photo = await findNextUpload(database, await getUploadConditions(context));
+  const conditions = await getUploadConditions(context);
+  const outage = await findUploadOutage(database);
+  if (getOutageDelayMs(outage, conditions.nowMs) > 0) return 'idle';
+  const photo = await findNextUpload(database, conditions);
   if (!photo) return 'idle';
 
   await database.runTransaction(transaction => setUploadingPhoto(transaction, photo.id));
   try {
     const { remoteKey } = await sendPhoto(context, photo);
-    await database.runTransaction(transaction =>
-      saveUploadReceipt(transaction, photo.id, remoteKey),
-    );
+    await database.runTransaction(async transaction => {
+      await saveUploadReceipt(transaction, photo.id, remoteKey);
+      if (outage) await saveUploadOutage(transaction, null);
+    });
     return 'uploaded';
   } catch (error) {
     const reason = signal.aborted ? null : await diagnoseFailure(context, photo, error);
@@ -101,11 +140,8 @@ export async function uploadNextPhoto(
       await database.runTransaction(transaction => setUploadingPhoto(transaction, null));
       throw error;
     }
-    const attempts = isFileFailure(reason) ? MAX_UPLOAD_ATTEMPTS : photo.attempts + 1;
-    const failedAtMs = services.clock.getTimeMs();
-    const retryAtMs = failedAtMs + getUploadRetryDelayMs(attempts);
     await database.runTransaction(transaction =>
-      saveUploadFailure(transaction, photo.id, { reason, attempts, failedAtMs, retryAtMs }),
+      recordFailure(transaction, photo, reason, services.clock.getTimeMs()),
     );
     return 'failed';
   }
@@ -113,5 +149,9 @@ export async function uploadNextPhoto(
 
 /** The time until an upload is due, or `null` when none waits for a timer. */
 export async function getNextUploadDelayMs(context: CycleContext): Promise<number | null> {
-  return findNextUploadDelayMs(context.database, await getUploadConditions(context));
+  const conditions = await getUploadConditions(context);
+  const delayMs = await findNextUploadDelayMs(context.database, conditions);
+  if (delayMs === null) return null;
+  const outage = await findUploadOutage(context.database);
+  return Math.max(delayMs, getOutageDelayMs(outage, conditions.nowMs));
 }

@@ -1,22 +1,24 @@
 import { HOUR_MS, LIMITS } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { createWrite, sendWrites } from '../../../test/support/assessmentWrites';
-import { dropConnection } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
+import { createWrite, sendWrites } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   countRequests,
+  interceptIncidentPull,
   interceptRoute,
   PULL_ROUTE,
   reconnectPhone,
   reviewRecord,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { createResponse, dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { countOwnAssessments } from '../repositories/assessmentCountRepository';
 import { findTeamAssessment } from '../repositories/assessmentRepository';
+import { listPhotosWithAttachments } from '../repositories/attachmentRepository';
 import { listPhotos } from '../repositories/photoRepository';
-import { listMunicipalities } from '../repositories/referenceRepository';
+import { listIncidents, listMunicipalities } from '../repositories/referenceRepository';
 import { updatePreferences } from '../store/preferencesSlice';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
@@ -126,24 +128,27 @@ test('a teammate gets a summary without contact fields, and loses it at withdraw
   expect(await findTeamAssessment(database, id)).toBeNull();
 });
 
-test('a former reviewer drops the records that they may no longer read', async ({
+test('a former reviewer at once drops what they may no longer read, and keeps the summaries', async ({
   phone,
   createPhone,
   organization,
 }) => {
   const { admin, reviewer } = organization;
-  const { id } = await submitAndSync(phone, organization);
+  const { id } = await submitAndSync(phone, organization, { contactName: 'Rosa Peña' });
   const reviewerPhone = await createPhone({ member: reviewer });
   expect(await reviewerPhone.findAssessment(id)).toMatchObject({ isOwn: false });
 
   await admin.client.updateUser({ params: { id: reviewer.user.id }, body: { role: 'assessor' } });
+  interceptIncidentPull(reviewerPhone, dropConnection);
   await reviewerPhone.runSync();
 
   expect(reviewerPhone.runtime.store.getState().session).toMatchObject({
     user: { role: 'assessor' },
   });
   expect(await reviewerPhone.findAssessment(id)).toBeNull();
-  expect(await findTeamAssessment(reviewerPhone.context.database, id)).not.toBeNull();
+  const rows = await reviewerPhone.context.database.queryRows('SELECT * FROM team_summaries');
+  expect(rows).toMatchObject([{ id, special_needs: null }]);
+  expect(JSON.stringify(rows)).not.toMatch(/rosa/i);
 });
 
 test('unsent work of a member who became a reviewer waits until the role returns', async ({
@@ -160,7 +165,7 @@ test('unsent work of a member who became a reviewer waits until the role returns
   await admin.client.updateUser({ params, body: { role: 'reviewer' } });
   phone.network.setConnection({ isWifi: true });
   const id = await phone.submitAssessment(createFields(organization));
-  const readPhotos = () => listPhotos(phone.context.database, recordWithPhoto.id);
+  const readPhotos = () => listPhotosWithAttachments(phone.context.database, recordWithPhoto.id);
 
   expect(await phone.runSync()).toBe('forbidden');
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'pending' });
@@ -202,4 +207,44 @@ test('added and deactivated municipalities arrive with the pull', async ({
     { name: 'Adamant', active: true },
     { id: municipality.id, active: false },
   ]);
+});
+
+test.for([
+  ['1.0.0', "DELETE FROM stored_state WHERE key = 'pullFormat'"],
+  ['a later version', `UPDATE stored_state SET value = '"id,name"' WHERE key = 'pullFormat'`],
+])(
+  'an upgrade from %s receives the rows and properties that its cursor has passed',
+  async ([, stateSql], { phone, organization }) => {
+    const { database } = phone.context;
+    const { id } = await submitAndSync(phone, organization, { secondContactName: 'Ana' });
+    await database.runTransaction(async transaction => {
+      await transaction.execute('DELETE FROM incidents');
+      await transaction.execute(
+        "UPDATE assessments SET record = json_remove(record, '$.secondContactName')",
+      );
+      await transaction.execute(stateSql!);
+    });
+
+    expect(await phone.runSync()).toBeNull();
+    expect(await listIncidents(database)).toEqual([organization.incident]);
+    expect(await phone.findAssessment(id)).toMatchObject({ secondContactName: 'Ana' });
+
+    phone.network.sentRoutes.length = 0;
+    await phone.runSync();
+    expect(countRequests(phone, PULL_ROUTE)).toBe(2);
+  },
+);
+
+test('a deleted reference row leaves the phone', async ({ phone, organization }) => {
+  interceptRoute(phone, PULL_ROUTE, async request => {
+    const page = JSON.parse((await request.forwardRequest()).data);
+    return createResponse(request, 200, {
+      ...page,
+      deletedReferenceIds: [organization.incident.id],
+    });
+  });
+
+  expect(await phone.runSync()).toBeNull();
+
+  expect(await listIncidents(phone.context.database)).toEqual([]);
 });

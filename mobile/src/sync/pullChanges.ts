@@ -1,105 +1,107 @@
-import type { Assessment, SyncPage, User } from '@aftermark/domain';
-import type { SqlReader, Transaction } from '../database/Database';
+// The phone runs two pulls, each with its own cursor: one for reference entities and own records, and
+// one for the active incident. Only the first handles a restore or a change of role. A page and its
+// cursor commit together, so an interrupted pull skips nothing.
+import { OVERSIGHT_ROLES, PULL_FORMAT, type PullQuery, type SyncPage } from '@aftermark/domain';
+import type { SqlReader } from '../database/Database';
+import { hasOwnAssessments } from '../repositories/assessmentRepository';
+import { restartAttachmentSync } from '../repositories/attachmentSyncRepository';
+import { restartOutcomeSync } from '../repositories/outcomeRepository';
+import { resetCachedVersions } from '../repositories/recordCacheRepository';
 import {
-  deleteOtherUsersAssessments,
-  findAssessments,
-  saveAssessments,
-} from '../repositories/assessmentRepository';
-import { deleteReferenceRows, saveReferenceRows } from '../repositories/referenceRepository';
-import { readState, writeState } from '../repositories/stateRepository';
+  findIncidentPull,
+  readState,
+  saveIncidentPull,
+  writeState,
+} from '../repositories/stateRepository';
 import {
-  clearUnconfirmedRows,
-  confirmRows,
-  markRowsUnconfirmed,
-} from '../repositories/unconfirmedRowRepository';
-import type { LocalAssessment } from '../types/assessments';
+  deleteOutdatedSummaries,
+  deleteReviewData,
+  restartIncidentPulls,
+} from '../repositories/teamSummaryRepository';
+import { markRowsUnconfirmed } from '../repositories/unconfirmedRowRepository';
+import { applyPage, reconcileUnconfirmedRows } from './applyChanges';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
-import {
-  reconcileRestoredRecord,
-  reconcileServerDeletion,
-  reconcileServerRecord,
-} from './pullRules';
-import { applyReconciliations } from './reconciliation';
 
-async function findAssessmentsById(
-  reader: SqlReader,
-  ids: readonly string[],
-): Promise<Map<string, LocalAssessment>> {
-  return new Map((await findAssessments(reader, ids)).map(local => [local.id, local]));
-}
-
-/** Stores the records of a response outside the sync cycle, such as that of a review. */
-export async function applyServerRecords(
-  transaction: Transaction,
-  assessments: readonly Assessment[],
-  user: User,
-): Promise<void> {
-  const localsById = await findAssessmentsById(
-    transaction,
-    assessments.map(remote => remote.id),
-  );
-  await applyReconciliations(
-    transaction,
-    assessments.map(remote => reconcileServerRecord(localsById.get(remote.id), remote, user)),
+function requestPage(cycle: CycleContext, query: PullQuery): Promise<SyncPage> {
+  return cycle.sendRequest(
+    options => cycle.api.pullChanges({ query, ...options }),
+    TRANSFER_TIMEOUT_MS,
   );
 }
 
-/** Queues the own records that a complete pull did not contain, and drops the other such rows. */
-async function reconcileUnconfirmedRows(transaction: Transaction, user: User): Promise<void> {
-  const ids = await clearUnconfirmedRows(transaction);
-  if (ids.length === 0) return;
-  const assessments = await findAssessments(transaction, ids);
-  await applyReconciliations(
-    transaction,
-    assessments.map(local => reconcileRestoredRecord(local, null, user)),
-  );
-  await deleteReferenceRows(transaction, ids);
+async function pullOwnPage(cycle: CycleContext, since?: string): Promise<boolean> {
+  // A stored own record that a complete pull omits would count as lost in a restore.
+  const isNewPhone = since === undefined && !(await hasOwnAssessments(cycle.database));
+  const page = await requestPage(cycle, { since, scope: isNewPhone ? 'unfinished' : 'own' });
+  const isFirstPage = page.restartReason !== null || since === undefined;
+  // The role is stored before the cursor, because only the first page can reveal a change.
+  if (isFirstPage) await cycle.sendRequest(cycle.refreshSession);
+  const { user } = cycle.getSession();
+  await cycle.database.runTransaction(async transaction => {
+    // Without a cursor the server cannot tell that a restore followed this phone's earlier pushes.
+    const isEpochUnknown = (await readState(transaction, 'pullCursor')) === null;
+    if (page.restartReason === 'epoch' || isEpochUnknown) {
+      await markRowsUnconfirmed(transaction);
+      await resetCachedVersions(transaction);
+      await restartOutcomeSync(transaction);
+      await restartAttachmentSync(transaction);
+    }
+    if (isFirstPage) {
+      if (!OVERSIGHT_ROLES.includes(user.role)) await deleteReviewData(transaction);
+      await restartIncidentPulls(transaction);
+      await writeState(transaction, 'pullFormat', PULL_FORMAT);
+    }
+    await applyPage(transaction, page, user, null);
+    if (!page.hasMore) await reconcileUnconfirmedRows(transaction, user);
+    await writeState(transaction, 'pullCursor', page.cursor);
+  });
+  return page.hasMore;
 }
 
-/** The rows and the cursor commit together, so an interrupted pull skips nothing. */
-export async function applyPage(
-  transaction: Transaction,
-  page: SyncPage,
-  user: User,
-): Promise<void> {
-  // Without a cursor the server cannot tell that a restore followed this phone's earlier pushes.
-  const isEpochUnknown = (await readState(transaction, 'pullCursor')) === null;
-  if (page.restartReason === 'epoch' || isEpochUnknown) await markRowsUnconfirmed(transaction);
-  if (page.restartReason) await deleteOtherUsersAssessments(transaction);
-
-  const assessmentIds = [...page.assessments.map(({ id }) => id), ...page.deletedAssessmentIds];
-  const referenceIds = [...page.incidents, ...page.municipalities].map(({ id }) => id);
-  const restoredIds = await confirmRows(transaction, [...assessmentIds, ...referenceIds]);
-  const localsById = await findAssessmentsById(transaction, assessmentIds);
-
-  await saveReferenceRows(transaction, page);
-  await saveAssessments(transaction, page.teamAssessments);
-  await applyReconciliations(transaction, [
-    ...page.assessments.map(remote => {
-      const local = localsById.get(remote.id);
-      return local && restoredIds.has(local.id)
-        ? reconcileRestoredRecord(local, remote, user)
-        : reconcileServerRecord(local, remote, user);
-    }),
-    ...page.deletedAssessmentIds.map(id => reconcileServerDeletion(localsById.get(id), id)),
-  ]);
-  if (!page.hasMore) await reconcileUnconfirmedRows(transaction, user);
-  await writeState(transaction, 'pullCursor', page.cursor);
+/** Pulls one page of reference entities and own records. Returns true while more remain. */
+export async function pullOwnChanges(cycle: CycleContext): Promise<boolean> {
+  const since = (await readState(cycle.database, 'pullCursor')) ?? undefined;
+  if (await pullOwnPage(cycle, since)) return true;
+  // An earlier release dropped the entities and properties that it did not know. The stored cursor
+  // is used first, because only it reveals a restore or a change of role.
+  return (await readState(cycle.database, 'pullFormat')) !== PULL_FORMAT && pullOwnPage(cycle);
 }
 
-export async function pullChanges(cycle: CycleContext): Promise<void> {
-  const { api, database } = cycle;
-  let page: SyncPage;
-  do {
-    const since = (await readState(database, 'pullCursor')) ?? undefined;
-    page = await cycle.sendRequest(
-      options => api.pullChanges({ query: { since }, ...options }),
-      TRANSFER_TIMEOUT_MS,
-    );
-    // The role is stored before the cursor, because only the first page can reveal a change.
-    if (page.restartReason || since === undefined) await cycle.sendRequest(cycle.refreshSession);
-    await database.runTransaction(transaction =>
-      applyPage(transaction, page, cycle.getSession().user),
-    );
-  } while (page.hasMore);
+/** Pulls one page of the active incident. Returns true while more remain. */
+export async function pullIncidentChanges(
+  cycle: CycleContext & { requestSync(): void },
+): Promise<boolean> {
+  const { database } = cycle;
+  const incidentId = await cycle.findActiveIncidentId();
+  if (!incidentId) return false;
+  const previous = await findIncidentPull(database, incidentId);
+  // The other pull's cursor starts this one from the beginning, and reveals a restore in between.
+  const since = previous?.cursor ?? (await readState(database, 'pullCursor'));
+  if (!since) return false;
+  const page = await requestPage(cycle, { since, scope: 'summaries', incidentId });
+  if (page.restartReason) {
+    await pullOwnPage(cycle, since);
+    cycle.requestSync();
+    return false;
+  }
+  const { cursor, hasMore, progress } = page;
+  await database.runTransaction(async transaction => {
+    await applyPage(transaction, page, cycle.getSession().user, incidentId);
+    if (!hasMore && !previous?.hasCompleted) await deleteOutdatedSummaries(transaction, incidentId);
+    const hasCompleted = previous?.hasCompleted || !hasMore;
+    await saveIncidentPull(transaction, incidentId, { cursor, hasCompleted, progress });
+  });
+  return hasMore;
+}
+
+/** Below 100, which is reserved for a finished download. */
+export function getDownloadPercent(loadedCount: number, totalCount: number): number {
+  return Math.min(99, Math.floor((100 * loadedCount) / Math.max(totalCount, 1)));
+}
+
+export async function getTeamPercent(reader: SqlReader, incidentId: string): Promise<number> {
+  const pull = await findIncidentPull(reader, incidentId);
+  if (pull?.progress)
+    return getDownloadPercent(pull.progress.loadedCount, pull.progress.totalCount);
+  return pull ? 100 : 0;
 }

@@ -31,7 +31,18 @@ function keepUnsentChanges(local: LocalAssessment, remote: Assessment | null): R
     local.syncState === 'conflict'
       ? queueAssessment({ ...local, serverAssessment: remote })
       : local;
-  return keepLocalVersion(updated, remote?.photos ?? []);
+  const attachments = remote?.attachments ?? [];
+  return keepLocalVersion({ ...updated, attachments }, remote?.photos ?? []);
+}
+
+/** The server can accept a delayed copy of a submission after it has refused another copy. */
+function isConflictAccepted(local: LocalAssessment, remote: Assessment): boolean {
+  const submissionId = local.unsentEventIds.at(-1);
+  return (
+    local.syncState === 'conflict' &&
+    local.status === 'submitted' &&
+    remote.statusEvents.some(({ id }) => id === submissionId)
+  );
 }
 
 /** A row of equal version is applied, because duplicate flags and photo receipts keep `version`. */
@@ -41,7 +52,8 @@ export function reconcileServerRecord(
   user: User,
 ): Reconciliation {
   if (local && remote.version < (local.serverAssessment ?? local).version) return IGNORE;
-  if (local && local.syncState !== 'synced') return keepUnsentChanges(local, remote);
+  if (local && local.syncState !== 'synced' && !isConflictAccepted(local, remote))
+    return keepUnsentChanges(local, remote);
   return acceptServerVersion(remote, user);
 }
 

@@ -1,9 +1,8 @@
 import { DAY_MS, normalizeFields } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { createCompleteFields } from '../../../test/support/completeFields';
-import { dropConnection } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   holdNextRequest,
   interceptRoute,
@@ -12,8 +11,9 @@ import {
   reconnectPhone,
   reviewRecord,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 const YEAR_MS = 365 * DAY_MS;

@@ -1,21 +1,29 @@
-import { ApiError, NetworkError } from '@aftermark/api-client';
-import { LIMITS, STATUS_CODE_BY_ERROR_CODE, type ErrorDetail } from '@aftermark/domain';
+import { ApiError, NetworkError, UnreadableResponseError } from '@aftermark/api-client';
+import {
+  getRequiredFields,
+  LIMITS,
+  STATUS_CODE_BY_ERROR_CODE,
+  type ErrorDetail,
+} from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import {
   findAssessments,
   listPendingIds,
   saveAssessments,
 } from '../repositories/assessmentRepository';
-import { listPhotoEntries } from '../repositories/photoRepository';
+import { listPhotos } from '../repositories/photoRepository';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 import {
   isReadyForDeleteRequest,
   isTransientError,
+  partialResultsSchema,
   reconcileWriteResult,
   toQueuedWrite,
+  type PartialResult,
   type QueuedWrite,
 } from './pushRules';
 import { acceptServerVersion, applyReconciliations, type Reconciliation } from './reconciliation';
+import { isServerOutdated } from './serverErrors';
 
 /** At 3 bytes per character, below the 1 MB that reverse proxies commonly allow for a body. */
 const MAX_BATCH_CHARACTERS = 320_000;
@@ -41,17 +49,16 @@ async function prepareWrites(
   await saveAssessments(transaction, assessments);
   const writes: QueuedWrite[] = [];
   for (const assessment of assessments) {
-    writes.push(toQueuedWrite(assessment, await listPhotoEntries(transaction, assessment.id)));
+    writes.push(toQueuedWrite(assessment, await listPhotos(transaction, assessment.id)));
   }
   return writes;
 }
 
-/** Stores every result, and then throws if a write stays queued. */
-async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<void> {
-  const { results } = await cycle.sendRequest(
-    options => cycle.api.saveAssessments({ body: { assessments: writes }, ...options }),
-    TRANSFER_TIMEOUT_MS,
-  );
+async function saveResults(
+  cycle: CycleContext,
+  writes: QueuedWrite[],
+  results: PartialResult[],
+): Promise<void> {
   const writesById = new Map(writes.map(write => [write.id, write]));
   const resultsById = new Map(results.map(result => [result.id, result]));
   const { user } = cycle.getSession();
@@ -64,33 +71,62 @@ async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<vo
       ),
     );
   });
+}
+
+/** Stores every result, and then throws if a write stays queued or its result is unreadable. */
+async function pushBatch(cycle: CycleContext, writes: QueuedWrite[]): Promise<void> {
+  const query = { requiredFields: getRequiredFields(writes) };
+  const body = { assessments: writes };
+  const { results } = await cycle
+    .sendRequest(
+      options => cycle.api.saveAssessments({ query, body, ...options }),
+      TRANSFER_TIMEOUT_MS,
+    )
+    .catch(async (error: unknown) => {
+      if (error instanceof UnreadableResponseError) {
+        const { data } = partialResultsSchema.safeParse(error.getBody());
+        await saveResults(cycle, writes, data?.results ?? []);
+      }
+      throw error;
+    });
+  await saveResults(cycle, writes, results);
   const error = results.flatMap(result => result.error ?? []).find(isTransientError);
   if (error) throw toApiError(error);
 }
 
+function groupByRequiredFields(writes: QueuedWrite[]): QueuedWrite[][] {
+  const keys = writes.map(write => getRequiredFields([write]));
+  return [...new Set(keys)].map(key => writes.filter((_, index) => keys[index] === key));
+}
+
 /**
  * Returns the errors of the writes that stay queued. A batch that fails while the server is
- * reachable is bisected: it is too large for the link or a proxy, or a proxy rejects one record.
+ * reachable is split: it is too large for the link or a proxy, a proxy rejects one record, or some
+ * records use a field that the server lacks.
  */
 async function pushWrites(cycle: CycleContext, writes: QueuedWrite[]): Promise<ApiError[]> {
   const isSingleWrite = writes.length === 1;
+  const middleIndex = Math.ceil(writes.length / 2);
+  let parts = [writes.slice(0, middleIndex), writes.slice(middleIndex)];
   if (isSingleWrite || JSON.stringify(writes).length <= MAX_BATCH_CHARACTERS) {
     try {
       await pushBatch(cycle, writes);
       return [];
     } catch (error) {
-      if (error instanceof ApiError) return [error];
-      if (!(error instanceof NetworkError)) throw error;
-      const isLinkUnusable = isSingleWrite && error.reason !== 'invalid_response';
-      if (isLinkUnusable || !(await cycle.isServerReachable())) throw error;
-      if (isSingleWrite) return [toApiError({ code: 'unavailable', message: error.message })];
+      if (error instanceof ApiError) {
+        parts = isServerOutdated(error) ? groupByRequiredFields(writes) : [writes];
+        if (parts.length === 1) return [error];
+      } else {
+        if (!(error instanceof NetworkError)) throw error;
+        const isLinkUnusable = isSingleWrite && error.reason !== 'invalid_response';
+        if (isLinkUnusable || !(await cycle.isServerReachable())) throw error;
+        if (isSingleWrite) return [toApiError({ code: 'unavailable', message: error.message })];
+      }
     }
   }
-  const middleIndex = Math.ceil(writes.length / 2);
-  return [
-    ...(await pushWrites(cycle, writes.slice(0, middleIndex))),
-    ...(await pushWrites(cycle, writes.slice(middleIndex))),
-  ];
+  const errors: ApiError[] = [];
+  for (const part of parts) errors.push(...(await pushWrites(cycle, part)));
+  return errors;
 }
 
 async function requestDeletion(cycle: CycleContext, id: string): Promise<Reconciliation> {

@@ -1,19 +1,19 @@
 import type { AssessmentFields } from '@aftermark/domain';
 import { expect } from 'vitest';
-import {
-  createResponse,
-  dropConnection,
-  type RequestInterceptor,
-} from '../../../test/support/phone/testNetwork';
-import { test as baseTest } from '../../../test/support/phoneFixtures';
+import { test as baseTest } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   countRequests,
   interceptRoute,
   PUSH_ROUTE,
   reconnectPhone,
-} from '../../../test/support/phoneScenarios';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import {
+  createResponse,
+  dropConnection,
+  type RequestInterceptor,
+} from '../../../test/support/phone/testNetwork';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { listPendingIds } from '../repositories/assessmentRepository';
 import { TRANSFER_TIMEOUT_MS } from './CycleContext';

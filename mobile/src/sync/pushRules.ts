@@ -1,14 +1,18 @@
+import type { ApiErrorCode } from '@aftermark/api-client';
 import {
   LIMITS,
   normalizeFields,
+  photoSchema,
+  writeResultSchema,
   type Assessment,
   type AssessmentWrite,
   type ErrorDetail,
   type PhotoEntry,
   type User,
-  type WriteResult,
 } from '@aftermark/domain';
+import { z } from 'zod';
 import type { LocalAssessment } from '../types/assessments';
+import type { LocalPhoto } from '../types/photos';
 import {
   acceptServerVersion,
   IGNORE,
@@ -18,6 +22,19 @@ import {
 import { hasUnacknowledgedMutation, startRevision } from './revisions';
 
 export type QueuedWrite = AssessmentWrite & { id: string };
+
+/** The part of a write's result that has no enum, and so is readable in every version. */
+const receiptSchema = z.object({
+  id: z.string(),
+  isDeleted: z.boolean().optional(),
+  assessment: z.object({ photos: z.array(photoSchema) }).optional(),
+});
+
+/** For a batch response in which some results are unreadable. */
+export const partialResultsSchema = z.object({
+  results: z.array(writeResultSchema.or(receiptSchema)),
+});
+export type PartialResult = z.output<typeof partialResultsSchema>['results'][number];
 
 const AWAITING_DELETE_REQUEST: Partial<LocalAssessment> = {
   isDeleted: true,
@@ -40,15 +57,20 @@ export function isReadyForDeleteRequest(assessment: LocalAssessment): boolean {
 }
 
 /** The server may accept the same request later: it failed, or the user's role must change first. */
-export function isTransientError({ code }: Pick<ErrorDetail, 'code'>): boolean {
+export function isTransientError({ code }: { code: ApiErrorCode }): boolean {
   return !['validation_failed', 'version_conflict', 'not_found', 'payload_too_large'].includes(
     code,
   );
 }
 
+export function toPhotoEntry(photo: LocalPhoto): PhotoEntry {
+  const { id, sha256, takenAt, widthPx, heightPx, caption, lat, lng } = photo;
+  return { id, sha256, takenAt, widthPx, heightPx, caption, lat, lng };
+}
+
 export function toQueuedWrite(
   assessment: LocalAssessment & { mutationId: string },
-  photos: PhotoEntry[],
+  photos: LocalPhoto[],
 ): QueuedWrite {
   return Object.assign(normalizeFields(assessment), {
     id: assessment.id,
@@ -56,9 +78,14 @@ export function toQueuedWrite(
     previousMutationIds: assessment.previousMutationIds.slice(-LIMITS.idsPerList),
     version: assessment.version,
     status: assessment.status,
+    visitedAt: assessment.visitedAt,
+    supersedesId: assessment.supersedesId,
+    source: assessment.source,
+    hasCurrentAnswers: true,
     createdAt: assessment.createdAt,
     updatedAt: assessment.updatedAt,
-    photos,
+    photos: photos.map(toPhotoEntry),
+    unavailablePhotoIds: photos.filter(photo => !photo.relativePath).map(photo => photo.id),
     statusEvents: assessment.statusEvents
       .filter(event => assessment.unsentEventIds.includes(event.id))
       .map(({ id, fromStatus, toStatus, at }) => ({ id, fromStatus, toStatus, at })),
@@ -70,16 +97,28 @@ function serializeContent(record: Assessment | QueuedWrite): string {
   return JSON.stringify([record.status, normalizeFields(record), photos]);
 }
 
+function getAcknowledgedState(
+  { isDeleted, invalidInputs }: LocalAssessment,
+  { status }: Pick<Assessment, 'status'>,
+): Partial<LocalAssessment> {
+  if (status !== 'draft') return { syncState: 'synced' };
+  if (isDeleted) return AWAITING_DELETE_REQUEST;
+  return { invalidInputs, syncState: Object.keys(invalidInputs).length > 0 ? 'local' : 'synced' };
+}
+
 function acknowledgeRevision(
   local: LocalAssessment,
   remote: Assessment,
   user: User,
 ): Reconciliation {
-  if (remote.status !== 'draft') return acceptServerVersion(remote, user);
-  if (local.isDeleted) return acceptServerVersion(remote, user, AWAITING_DELETE_REQUEST);
-  const { invalidInputs } = local;
-  const syncState = Object.keys(invalidInputs).length > 0 ? 'local' : 'synced';
-  return acceptServerVersion(remote, user, { invalidInputs, syncState });
+  return acceptServerVersion(remote, user, getAcknowledgedState(local, remote));
+}
+
+/** `version` and `mutationId` stay, so a later write cannot overwrite the unreadable values. */
+function acknowledgeReceipt(local: LocalAssessment, { assessment }: PartialResult): Reconciliation {
+  if (!assessment) return IGNORE;
+  const state = getAcknowledgedState(local, local);
+  return keepLocalVersion({ ...local, unsentEventIds: [], ...state }, assessment.photos);
 }
 
 /**
@@ -114,17 +153,21 @@ function storeRefusal(local: LocalAssessment, error: ErrorDetail): LocalAssessme
   };
 }
 
-/** `local` is the record as stored when `result`, the answer to `write`, arrives. */
+/** `local` is the record as stored when `result`, the response to `write`, arrives. */
 export function reconcileWriteResult(
   local: LocalAssessment,
   write: QueuedWrite,
-  { assessment, isDeleted, currentAssessment, error }: WriteResult,
+  result: PartialResult,
   user: User,
 ): Reconciliation {
-  if (local.mutationId !== write.mutationId) {
-    return assessment && !isDeleted ? acknowledgeEarlierRevision(local, assessment) : IGNORE;
-  }
-  if (isDeleted) return { action: 'delete', id: local.id };
+  const isCurrentRevision = local.mutationId === write.mutationId;
+  if (result.isDeleted) return isCurrentRevision ? { action: 'delete', id: local.id } : IGNORE;
+  if (!('statusCode' in result))
+    return isCurrentRevision ? acknowledgeReceipt(local, result) : IGNORE;
+
+  const { assessment, currentAssessment, error } = result;
+  if (!isCurrentRevision)
+    return assessment ? acknowledgeEarlierRevision(local, assessment) : IGNORE;
   if (assessment) return acknowledgeRevision(local, assessment, user);
 
   if (currentAssessment) {

@@ -5,7 +5,7 @@ import { applyPhotoReceipts, applyServerPhotos } from '../repositories/photoRepo
 import type { LocalAssessment } from '../types/assessments';
 import { toLocalAssessment } from './revisions';
 
-/** The effect of one answer of the server on one local record. */
+/** The effect of one server response on one local record. */
 export type Reconciliation =
   | { action: 'ignore' }
   | { action: 'delete'; id: string }

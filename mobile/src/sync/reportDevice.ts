@@ -23,6 +23,7 @@ export async function reportDevice(cycle: CycleContext): Promise<void> {
     draftCount: counts.draftCount,
     unsentAssessmentCount: counts.pendingCount + counts.conflictCount + counts.refusalCount,
     unsentPhotoCount: counts.unsentPhotoCount,
+    unsentOutcomeCount: counts.unsentOutcomeCount,
   };
   try {
     await cycle.sendRequest(options => cycle.api.reportDevice({ params, body, ...options }));

@@ -5,8 +5,14 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFakeApi } from '../../../test/fake-api/createFakeApi';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { createStreetRows, importRows } from '../../../test/support/api/addressFiles';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import {
+  createOutcome,
+  getPointIdsByAddress,
+  pullOutcomes,
+  sendOutcomes,
+} from '../../../test/support/api/coverage';
 import {
   attachPhoto,
   countRequests,
@@ -17,18 +23,25 @@ import {
   reviewRecord,
   signIn,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createTestDatabase } from '../../../test/support/testDatabase';
+  submitWithPhotos,
+} from '../../../test/support/phone/phoneScenarios';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
 import {
   createFields,
   createTestPhone,
   type TestPhoneOptions,
-} from '../../../test/support/testPhone';
-import { startTestServer, type TestServer } from '../../../test/support/testServer';
+} from '../../../test/support/phone/testPhone';
+import { createTestDatabase } from '../../../test/support/server/testDatabase';
+import { startTestServer, type TestServer } from '../../../test/support/server/testServer';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { listUnsentItems } from '../repositories/assessmentListRepository';
+import { listOutcomes } from '../repositories/outcomeRepository';
 import { listIncidents } from '../repositories/referenceRepository';
-import { freePhotoSpace } from '../usecases/managePhotoBacklog';
+import { freePhotoSpace } from '../usecases/freePhotoSpace';
+import { movePhotos } from '../usecases/movePhotos';
+import { recordOutcomes } from '../usecases/recordOutcomes';
+import { removePhotos } from '../usecases/removePhotos';
+import { retractOutcomes } from '../usecases/retractOutcomes';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 const runProgram = promisify(execFile);
@@ -112,6 +125,35 @@ test('after pg_restore, phones that synced since the backup send again what the 
   );
 });
 
+test('after pg_restore, outcomes and retractions are sent again, and lost ones disappear', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const organization = await server.createOrganization();
+  const { admin, assessor, incident } = organization;
+  await importRows(organization, createStreetRows(3));
+  const pointIds = [...(await getPointIdsByAddress(admin)).values()];
+  const phone = await startPhone({ serverUrl: server.url, member: assessor });
+  const markPoint = (id: string) =>
+    recordOutcomes(phone.context, {
+      incidentId: incident.id,
+      addressPointIds: [id],
+      outcome: 'no_damage',
+    });
+  const retractedIds = await markPoint(pointIds[0]!);
+  await phone.runSync();
+  const restoreServer = await backUpServer(server);
+
+  await retractOutcomes(phone.context, retractedIds);
+  const [id] = await markPoint(pointIds[1]!);
+  await sendOutcomes(admin, incident, [createOutcome(pointIds[2]!)]);
+  await phone.runSync();
+  await restoreServer();
+  expect(await phone.runSync()).toBeNull();
+
+  expect(await pullOutcomes(admin, incident)).toMatchObject({ outcomes: [{ id }], retractedIds });
+  expect(await listOutcomes(phone.context.database, incident.id, pointIds)).toMatchObject([{ id }]);
+});
+
 test('a member whom the backup lacks sends their work after a new invitation', async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
@@ -130,16 +172,14 @@ test('a member whom the backup lacks sends their work after a new invitation', a
   await phone.runSync();
 
   expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
-    photos: [{ remoteKey: expect.any(String) }],
+    attachments: [{ remoteKey: expect.any(String) }],
   });
 });
 
 test('a photo whose file was released before the restore is listed as not received', async () => {
   const { api, organization, phone } = await startWithFakeApi();
   const restoreBackup = api.createBackup();
-  const { id } = await submitAndSync(phone, organization);
-  await attachPhoto(phone, id);
-  await phone.runSync();
+  const { id } = await submitWithPhotos(phone, organization, 1);
   await freePhotoSpace(phone.context);
   await attachPhoto(phone, id);
   await phone.runSync();
@@ -148,7 +188,8 @@ test('a photo whose file was released before the restore is listed as not receiv
   expect(await phone.runSync()).toBeNull();
 
   expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
-    photos: [{ remoteKey: null }, { remoteKey: expect.any(String) }],
+    photos: [{ remoteKey: null }],
+    attachments: [{ remoteKey: expect.any(String) }],
   });
   expect(await countUnsentItems(phone.context.database)).toMatchObject({ waitingCount: 0 });
 });
@@ -229,4 +270,38 @@ test('records and drafts whose incident the backup lacks are listed in Sync stat
     { id, status: 'draft', refusal: { fieldErrors: { incidentId: expect.any(String) } } },
     { id: draftId, reason: 'draft' },
   ]);
+});
+
+test("after pg_restore, attachments, moves and removals are sent again, also before a teammate's record", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const organization = await server.createOrganization();
+  const { assessor, admin, reviewer } = organization;
+  const writer = await startPhone({ serverUrl: server.url, member: admin });
+  const phone = await startPhone({ serverUrl: server.url, member: assessor });
+  const keptRecord = await submitAndSync(writer, organization);
+  await phone.runSync();
+  const moved = await attachPhoto(phone, keptRecord.id);
+  const removed = await attachPhoto(phone, keptRecord.id);
+  await phone.runSync();
+  const restoreServer = await backUpServer(server);
+
+  const lostRecord = await submitAndSync(writer, organization);
+  await phone.runSync();
+  const added = await attachPhoto(phone, lostRecord.id);
+  await movePhotos(phone.context, { photoIds: [moved.id], assessmentId: lostRecord.id });
+  await removePhotos(phone.context, [removed.id]);
+  await phone.runSync();
+
+  await restoreServer();
+  for (const device of [phone, writer, phone]) expect(await device.runSync()).toBeNull();
+
+  expect((await fetchAssessment(reviewer, keptRecord)).attachments).toEqual([]);
+  const { attachments } = await fetchAssessment(reviewer, lostRecord);
+  const receivedIds = attachments.filter(photo => photo.remoteKey).map(photo => photo.id);
+  expect(receivedIds.sort()).toEqual([added.id, moved.id].sort());
+  expect(await countUnsentItems(phone.context.database)).toMatchObject({
+    waitingCount: 0,
+    attentionCount: 0,
+  });
 });

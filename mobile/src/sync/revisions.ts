@@ -1,12 +1,13 @@
 import {
   createStatusEvent,
+  isOwnRecord,
   type Assessment,
   type AssessmentFields,
   type AssessmentStatus,
   type User,
 } from '@aftermark/domain';
+import { getTimestamp } from '../services/Clock';
 import type { LocalAssessment, LocalMetadata } from '../types/assessments';
-import { getTimestamp } from '../utils/getTimestamp';
 import type { SyncContext } from './SyncContext';
 
 const SYNCED_METADATA: Omit<LocalMetadata, 'isOwn'> = {
@@ -24,7 +25,7 @@ export function toLocalAssessment(
   { photos, ...assessment }: Assessment,
   user: User,
 ): LocalAssessment {
-  return Object.assign(assessment, SYNCED_METADATA, { isOwn: assessment.assessorId === user.id });
+  return Object.assign(assessment, SYNCED_METADATA, { isOwn: isOwnRecord(assessment, user) });
 }
 
 export function createLocalDraft(
@@ -52,9 +53,17 @@ export function createLocalDraft(
     duplicateReason: null,
     duplicateResolution: null,
     exclusionReason: null,
+    exclusionEvents: [],
+    attachments: [],
     isCounted: false,
+    propertyId: null,
+    visitCount: 0,
+    needsDecision: false,
+    supersededById: null,
     createdAt: timestamp,
     updatedAt: timestamp,
+    visitedAt: null,
+    supersedesId: null,
     submittedAt: null,
     receivedAt: null,
   };
@@ -107,6 +116,7 @@ export function changeStatus(
     status: toStatus,
     statusEvents: [...assessment.statusEvents, event],
     unsentEventIds: [...assessment.unsentEventIds, event.id],
+    visitedAt: assessment.visitedAt ?? (toStatus === 'submitted' ? at : null),
     submittedAt: toStatus === 'submitted' ? at : assessment.submittedAt,
   };
   return reviseAssessment(assessment, changes, at);

@@ -9,6 +9,9 @@ export const SYNC_INTERVAL_MINUTES = 15;
 /** The minimum time between two pulls for notifications. Most connected phones are assessors'. */
 const OVERSIGHT_PULL_INTERVAL_MS = 1_000;
 const ASSESSOR_PULL_INTERVAL_MS = 3_000;
+/** A request's headers cost as much as ten summaries, so pulls without a pause get a longer interval. */
+const SUSTAINED_PULL_COUNT = 8;
+const SUSTAINED_PULL_INTERVAL_MS = 8_000;
 
 /** Syncs now, and on each change of connection, foreground, server notification and interval. */
 export function startSyncTriggers(
@@ -20,8 +23,12 @@ export function startSyncTriggers(
     ? OVERSIGHT_PULL_INTERVAL_MS
     : ASSESSOR_PULL_INTERVAL_MS;
   const pullThrottle = createThrottle<void>({
-    callback: coordinator.requestPull,
-    getIntervalMs: () => pullIntervalMs,
+    callback() {
+      // Each notification would download the same unreadable page again.
+      if (coordinator.getStatus().failure !== 'update_required') coordinator.requestPull();
+    },
+    getIntervalMs: (_key, callCount) =>
+      callCount < SUSTAINED_PULL_COUNT ? pullIntervalMs : SUSTAINED_PULL_INTERVAL_MS,
     startTimer: clock.startTimer,
   });
   let closeSocket: Unsubscribe | undefined;

@@ -1,6 +1,6 @@
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@aftermark/domain';
 
-export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'info' | 'error';
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'info' | 'error' | 'inaccessible';
 
 export interface ToneColors {
   solid: string;
@@ -52,6 +52,7 @@ function createTheme(palette: Palette, isDark: boolean): AppTheme {
       warning: createTone(palette.warning),
       info: createTone(palette.info),
       error: createTone(palette.error),
+      inaccessible: createTone(palette.inaccessible),
     },
   };
 }

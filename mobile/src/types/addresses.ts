@@ -2,10 +2,10 @@ import type {
   AddressCandidate,
   AssessmentStatus,
   Designation,
+  FormMatch,
   MatchRecord,
   MunicipalityMapping,
   NearbyAddress,
-  RecordMatch,
 } from '@aftermark/domain';
 import type { PhotoReference } from './photos';
 
@@ -22,15 +22,19 @@ export interface AddressVisit {
 
 /** An own or a teammate's record, with what its card shows. */
 export interface ExistingAssessment extends MatchRecord, AddressVisit {
+  /** The id of the property's primary visit, once the server has grouped the record. */
+  propertyId: string | null;
+  supersededById: string | null;
   municipalityName: string | null;
   photoCount: number;
   coverPhoto: PhotoReference | null;
 }
 
-export type DuplicateMatch = RecordMatch<ExistingAssessment>;
+export type DuplicateMatch = FormMatch<ExistingAssessment>;
 
 export interface DuplicateCheckInput extends MatchRecord {
   incidentId: string;
+  confirmedSameId?: string | null;
 }
 
 export interface MarkedAddressCandidate extends AddressCandidate {
@@ -50,7 +54,7 @@ export interface AddressDownloadState {
 }
 
 export interface AddressAvailability {
-  /** `unknown`: the server has not answered yet. `none`: the county has imported no points. */
+  /** `unknown`: the server has not responded yet. `none`: the county has imported no points. */
   state: 'unknown' | 'none' | 'downloading' | 'ready';
   downloadedCount: number;
   totalCount: number;

@@ -3,13 +3,15 @@ import type {
   AssessmentStatus,
   Designation,
   FieldErrors,
+  FormSources,
   InvalidInputs,
+  ReviewSummary,
   StructureType,
   SyncState,
 } from '@aftermark/domain';
 import type { PhotoSummary } from './photos';
 
-export interface Refusal {
+export interface PushRefusal {
   message: string;
   fieldErrors: FieldErrors;
 }
@@ -29,7 +31,10 @@ export interface LocalMetadata {
   isDeleted: boolean;
   /** Never sent. The corresponding fields are empty. */
   invalidInputs: InvalidInputs;
-  refusal: Refusal | null;
+  /** Never sent. Absent until a form has saved the record, like `saveCount`. */
+  formSources?: FormSources;
+  saveCount?: number;
+  refusal: PushRefusal | null;
   /** The server's version, while `syncState` is `conflict`. */
   serverAssessment: Assessment | null;
 }
@@ -46,14 +51,28 @@ export interface AssessmentListItem extends LocalAssessment, PhotoSummary {
   editedAt: string;
 }
 
+/** The properties of a summary that the phone stores only as part of its search text. */
+export const SEARCH_ONLY_NAMES = [
+  'postalCode',
+  'contactName',
+  'contactPhone',
+  'secondContactName',
+  'secondContactPhone',
+] as const;
+
+export interface QueueItem extends Omit<ReviewSummary, (typeof SEARCH_ONLY_NAMES)[number]> {
+  municipalityName: string | null;
+  contactNames: string | null;
+}
+
 /** The sort key of the last item of a page. */
 export interface PageCursor {
   timestamp: string;
   id: string;
 }
 
-export interface AssessmentPage {
-  items: AssessmentListItem[];
+export interface AssessmentPage<Item = AssessmentListItem> {
+  items: Item[];
   nextCursor: PageCursor | null;
 }
 
@@ -76,7 +95,7 @@ export interface ReviewQueueQuery extends ReviewQueueFilter {
   isOldestFirst?: boolean;
 }
 
-export interface AssessmentCounts {
+export interface ListCounts {
   totalCount: number;
   countByStatus: Record<AssessmentStatus, number>;
   countByDesignation: Record<Designation, number>;

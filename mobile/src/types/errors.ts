@@ -1,6 +1,7 @@
-import type { Assessment, ErrorCode, FieldErrors } from '@aftermark/domain';
+import type { ApiErrorCode } from '@aftermark/api-client';
+import type { Assessment, FieldErrors } from '@aftermark/domain';
 
-export type AppErrorCode = ErrorCode | 'offline' | 'not_editable';
+export type AppErrorCode = ApiErrorCode | 'offline' | 'not_editable';
 
 /** The serializable error of every store endpoint. `message` is written for the user. */
 export interface AppError {

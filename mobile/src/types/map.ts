@@ -1,4 +1,4 @@
-import type { Assessment, Bounds, Designation, Position } from '@aftermark/domain';
+import type { Assessment, Bounds, Designation, MapAddress, Position } from '@aftermark/domain';
 
 export interface MapScope {
   incidentId: string;
@@ -9,6 +9,10 @@ export interface MapViewport {
   bounds: Bounds;
   /** The ground distance of one layout point. */
   metersPerPoint: number;
+}
+
+export interface MapAddressPoint extends MapAddress {
+  addressPointId: string;
 }
 
 export interface MapRecord

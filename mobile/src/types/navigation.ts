@@ -1,11 +1,14 @@
-import type { Designation } from '@aftermark/domain';
+import type { AddressPoint, FollowUpList, Position } from '@aftermark/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReviewQueueQuery } from './assessments';
+import type { PhotoTarget } from './photos';
 
 export type MainTabParamList = {
   /** With `submittedAssessmentId`, Home offers "Next property" and "Another unit here". */
   Home: { submittedAssessmentId?: string } | undefined;
+  Streets: undefined;
   Review: undefined;
   Map: undefined;
   Admin: undefined;
@@ -16,24 +19,35 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   LicenseRequired: undefined;
   IncidentPicker: undefined;
-  /** Edits `assessmentId`; otherwise starts a record, with the location of `template` if set. */
+  /** Edits `assessmentId`; otherwise starts a record, at the address of `template` or `point` if set. */
   AssessmentForm:
     | {
         assessmentId?: string;
-        template?: { assessmentId: string; kind: 'next_property' | 'another_unit' };
+        point?: AddressPoint;
+        /** After the submission, shows the previous screen instead of Home. */
+        returnsToCaller?: boolean;
+        template?: {
+          assessmentId: string;
+          kind: 'next_property' | 'another_unit' | 'another_visit';
+        };
       }
     | undefined;
+  /** The list opens at the address nearest to `position`. */
+  Street: { incidentId: string; streetId: string; isAreaOnly: boolean; position: Position | null };
   AssessmentDetail: { assessmentId: string };
-  Camera: { assessmentId: string };
+  /** With `newDraftFields`, the first photo creates the record. `isSingleShot` closes after it. */
+  Camera: PhotoTarget & { isSingleShot?: boolean };
   PhotoViewer: { assessmentId: string; photoId: string };
   MatchPhotos: undefined;
   SyncStatus: undefined;
   Conflict: { assessmentId: string };
   ReviewDetail: {
     assessmentId: string;
-    filters?: { municipalityId?: string; designation?: Designation; isOldestFirst?: boolean };
+    filters?: Omit<ReviewQueueQuery, 'incidentId'>;
   };
-  CompareDuplicates: { assessmentId: string; otherAssessmentId: string };
+  /** `otherAssessmentId` adds a neighbor or another unit to the group. */
+  CompareVisits: { assessmentId: string; otherAssessmentId?: string };
+  FollowUp: { incidentId: string; list: FollowUpList };
   Municipalities: undefined;
   MunicipalityForm: { municipalityId: string } | undefined;
   PlaceImport: undefined;
@@ -42,6 +56,8 @@ export type RootStackParamList = {
   MemberDetail: { userId: string };
   Incidents: undefined;
   IncidentForm: { incidentId: string } | undefined;
+  Areas: undefined;
+  AreaAssignment: { incidentId: string; areaId: string };
   Diagnostics: undefined;
 };
 

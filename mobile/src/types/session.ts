@@ -7,7 +7,7 @@ export type SessionState =
   | { phase: 'starting' }
   /** The keychain or the database failed to open. Nothing was deleted, so a retry may succeed. */
   | { phase: 'storage_error' }
-  /** `wasRevoked`: the server answered 401. */
+  /** `wasRevoked`: the server returned 401. */
   | { phase: 'signed_out'; wasRevoked: boolean }
   | { phase: 'signed_in'; user: User; organization: Organization };
 

@@ -1,15 +1,15 @@
 import { readdirSync } from 'node:fs';
 import { HOUR_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { fetchAssessment, submitAssessment } from '../../../test/support/assessmentWrites';
+import { fetchAssessment, submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { signIn, submitAndSync } from '../../../test/support/phone/phoneScenarios';
 import {
   createResponse,
   dropConnection,
   type RequestInterceptor,
 } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
-import { signIn, submitAndSync } from '../../../test/support/phoneScenarios';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 import { updatePreferences } from '../store/preferencesSlice';
 
 function getPhase(phone: TestPhone): string {
@@ -22,7 +22,7 @@ function failOperation(phone: TestPhone, prefix: string): void {
   };
 }
 
-test('sign-in completes the first pull', async ({ createPhone, organization }) => {
+test('sign-in starts the first pull', async ({ createPhone, organization }) => {
   const { id } = await submitAssessment(organization);
   const phone = await createPhone();
   expect(getPhase(phone)).toBe('signed_out');
@@ -33,6 +33,7 @@ test('sign-in completes the first pull', async ({ createPhone, organization }) =
     phase: 'signed_in',
     user: organization.assessor.user,
   });
+  await phone.context.sync.waitUntilIdle();
   expect(await phone.findAssessment(id)).toMatchObject({ isOwn: true });
 });
 

@@ -1,5 +1,6 @@
 import { createApiClient, type AftermarkClient } from '@aftermark/api-client';
 import type { RuntimeConfig } from '../config/RuntimeConfig';
+import { createSerialQueue } from '../database/createSerialQueue';
 import type { ChangeListener } from '../database/Database';
 import { openUserDatabase } from '../database/openUserDatabase';
 import {
@@ -13,12 +14,15 @@ import type { DeviceServices } from '../services/DeviceServices';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
 import type { SyncContext } from '../sync/SyncContext';
 import { createSyncCoordinator } from '../sync/SyncCoordinator';
+import { createTokenRevoker } from '../sync/TokenRevoker';
 import type { Preferences } from '../types/preferences';
 import type { SessionState } from '../types/session';
 import type { SyncStatus } from '../types/sync';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import { authenticateUser } from './authenticateUser';
 import type { UserContext } from './UserContext';
+
+/** Bounds the wait for a holder that never releases the session. */
+const HOLD_TIMEOUT_MS = 5_000;
 
 /** Opens and closes the context of the signed-in user. No method deletes a database or its key. */
 export interface SessionManager {
@@ -28,6 +32,13 @@ export interface SessionManager {
   /** Resolves after the first pull, or when the user closes the browser. */
   signIn(): Promise<void>;
   signOut(): Promise<void>;
+  /**
+   * Keeps the context open after the session has ended, until the returned function is called, so
+   * that a screen which is being unmounted can store its last edits.
+   */
+  holdSession(): () => void;
+  /** Ends the server's sessions of earlier offline sign-outs. */
+  revokeEndedSessions(): Promise<void>;
   /** From now on an open session syncs by itself. The headless task does not call this. */
   enableSyncTriggers(): void;
   /** Stops sync and closes the database. The stored session stays. */
@@ -38,7 +49,10 @@ interface SessionManagerOptions {
   services: DeviceServices;
   config: RuntimeConfig;
   getPreferences(): Preferences;
+  loadPreferences(userId: string): Promise<void>;
   onSessionChange(state: SessionState): void;
+  /** Called when the user's context is no longer available to new operations. */
+  onSessionEnd(): void;
   onSyncStatusChange(status: SyncStatus): void;
   onDataChange: ChangeListener;
 }
@@ -47,6 +61,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   const { services, config, getPreferences } = options;
   const { errorReporter, keychain, network } = services;
   const enqueueTransition = createSerialQueue();
+  const revoker = createTokenRevoker(services, createClient);
+  const holds = new Set<Promise<void>>();
   let context: UserContext | null = null;
   let phase: SessionState['phase'] = 'starting';
   let isSigningOut = false;
@@ -57,6 +73,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     return createApiClient({
       baseUrl: config.serverUrl,
       getToken: () => token,
+      clientVersion: `phone/${services.deviceInfo.appVersion}`,
       httpAdapter: network.httpAdapter,
     });
   }
@@ -77,6 +94,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
   async function openContext({ token, session }: Credentials): Promise<UserContext> {
     errorReporter.setIdentity({ userId: session.user.id, organizationId: session.organization.id });
+    await options.loadPreferences(session.user.id);
     const database = await openUserDatabase(services, session.user.id, options.onDataChange);
     const api = createClient(token);
     const syncContext: SyncContext = {
@@ -119,7 +137,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       errorReporter.reportError(error, 'session.open');
       return publishState({ phase: 'storage_error' });
     }
-    if (shouldAwaitPull) await context.sync.syncRecords();
+    if (shouldAwaitPull) await context.sync.syncRecords('essentials');
     publishState({ phase: 'signed_in', ...context.getSession() });
     startTriggers();
   }
@@ -134,7 +152,25 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     errorReporter.setIdentity(null);
   }
 
+  function holdSession(): () => void {
+    let releaseHold: () => void;
+    const hold = new Promise<void>(resolve => (releaseHold = resolve));
+    holds.add(hold);
+    return () => {
+      holds.delete(hold);
+      releaseHold();
+    };
+  }
+
+  function waitForHolds(): Promise<void> {
+    return new Promise(resolve => {
+      const cancelTimer = services.clock.startTimer(resolve, HOLD_TIMEOUT_MS);
+      void Promise.all(holds).then(cancelTimer).then(resolve);
+    });
+  }
+
   async function endSession(wasRevoked: boolean): Promise<void> {
+    if (context && !wasRevoked) await revoker.enqueueToken(context.token);
     // The flag stops a concurrent `refreshSession` from storing the credentials again.
     isSigningOut = true;
     try {
@@ -142,14 +178,15 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     } finally {
       isSigningOut = false;
     }
-    // Sign-out works offline; the server's session then expires unused.
-    if (!wasRevoked) context?.api.endSession().catch(() => undefined);
     publishState({ phase: 'signed_out', wasRevoked });
+    await waitForHolds();
+    options.onSessionEnd();
+    void revoker.revokeTokens();
     await closeContext();
   }
 
   async function signIn(): Promise<void> {
-    const credentials = await authenticateUser(services, config.serverUrl, createClient);
+    const credentials = await authenticateUser(services, config.serverUrl, createClient, revoker);
     if (!credentials) return;
     await enqueueTransition(async () => {
       await closeContext();
@@ -163,13 +200,16 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     restoreSession: () =>
       enqueueTransition(async () => {
         if (phase !== 'signed_out') await openStoredSession(false);
+        if (phase !== 'storage_error') void revoker.revokeTokens();
       }),
     signIn,
     signOut: () => enqueueTransition(() => endSession(false)),
+    holdSession,
+    revokeEndedSessions: revoker.revokeTokens,
     enableSyncTriggers() {
       areTriggersEnabled = true;
       startTriggers();
     },
-    closeSession: () => enqueueTransition(closeContext),
+    closeSession: () => enqueueTransition(closeContext).finally(revoker.cancelRetry),
   };
 }

@@ -1,6 +1,6 @@
+import type { SerialQueue } from '../database/createSerialQueue';
 import type { SyncContext } from '../sync/SyncContext';
 import type { SyncCoordinator } from '../sync/SyncCoordinator';
-import type { SerialQueue } from '../utils/createSerialQueue';
 
 /** The first parameter of every use case. */
 export interface UserContext extends SyncContext {

@@ -1,20 +1,20 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 import { describe, expect } from 'vitest';
-import { test as baseTest } from '../../../test/support/phoneFixtures';
+import { createTestJpeg } from '../../../test/support/api/testPhotos';
+import { getTestDataPath, hasTestData } from '../../../test/support/data/testData';
+import { test as baseTest } from '../../../test/support/phone/phoneFixtures';
 import {
   countFiles,
   getPhotoUri,
   readPhotos,
   setPickedFiles,
-} from '../../../test/support/phonePhotos';
-import { attachPhoto } from '../../../test/support/phoneScenarios';
-import { getTestDataPath, hasTestData } from '../../../test/support/testData';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
-import { createTestJpeg } from '../../../test/support/testPhotos';
+} from '../../../test/support/phone/phonePhotos';
+import { attachPhoto } from '../../../test/support/phone/phoneScenarios';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
+import { describeRejections } from '../rules/photoRules';
 import type { LocalPhoto } from '../types/photos';
-import { describeRejections } from '../utils/photoRejections';
-import { addPickedPhotos } from './addPhotos';
+import { addPickedPhotos } from './addPickedPhotos';
 import { pickPhotos } from './pickPhotos';
 
 const test = baseTest.extend<{ draftId: string }>({
@@ -55,13 +55,9 @@ test('time and position are read first, and the stored file is resized and has n
   expect(metadata.exif).toBeUndefined();
 });
 
-test('a photo without a time gets the current time, and 0, 0 is no position', async ({
-  phone,
-  draftId,
-}) => {
+test('a photo without a time keeps none, and 0, 0 is no position', async ({ phone, draftId }) => {
   await addFiles(phone, draftId, [await createTestJpeg({ position: { lat: 0, lng: 0 } })]);
-  const takenAt = new Date(phone.clock.getTimeMs()).toISOString();
-  expect(await readPhotos(phone, draftId)).toMatchObject([{ takenAt, lat: null, lng: null }]);
+  expect(await readPhotos(phone, draftId)).toMatchObject([{ takenAt: null, lat: null, lng: null }]);
 });
 
 test('a non-image file, a repeated photo and a 21st photo each get a message, and the others stay', async ({
@@ -110,7 +106,7 @@ test('after a crash the draft and each earlier photo are already saved, and no o
   phone.storageInterceptor = operation => {
     if (operation.startsWith('INSERT INTO photos')) phone.process.kill();
   };
-  await expect(attachPhoto(phone, draftId)).rejects.toThrow('The process died');
+  await expect(attachPhoto(phone, draftId)).rejects.toThrow('The process was killed');
   await phone.restartApp();
   await phone.runSync();
 
@@ -176,7 +172,7 @@ describe.skipIf(!hasTestData)('real photos', () => {
     'time and position are read from %s',
     async ([fileName, takenAt, lat, lng], { phone }) => {
       setPickedFiles(phone, [readDataFile(`formats/${fileName}`)]);
-      expect(await pickPhotos(phone.context, 1)).toMatchObject([
+      expect((await pickPhotos(phone.context, 1)).sources).toMatchObject([
         {
           takenAtMs: Date.parse(takenAt),
           position: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) },

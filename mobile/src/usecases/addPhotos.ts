@@ -1,20 +1,13 @@
-import {
-  LIMITS,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_LONG_EDGE_PX,
-  type AssessmentFields,
-} from '@aftermark/domain';
+import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PX } from '@aftermark/domain';
 import { saveAssessments } from '../repositories/assessmentRepository';
+import { insertAttachment, listPhotosWithAttachments } from '../repositories/attachmentRepository';
 import { appendPhoto, type NewPhoto } from '../repositories/photoEditRepository';
 import { addUnreferencedFiles } from '../repositories/photoFileRepository';
-import { listPhotoEntries } from '../repositories/photoRepository';
+import { findListRejection } from '../rules/photoRules';
 import { deleteUnreferencedFiles } from '../sync/photoFiles';
-import { ActionError } from '../types/errors';
-import type { PhotoRejection, PhotoSource } from '../types/photos';
-import { findListRejection, REJECTION_MESSAGES } from '../utils/photoRejections';
-import { changePhotoLists } from './changePhotos';
+import type { PhotoRejection, PhotoSource, PhotoTarget, PhotoTargetOptions } from '../types/photos';
+import { changePhotoLists, prepareAddition } from './changePhotoLists';
 import { findOrBuildDraft } from './editAssessment';
-import { pickPhotos } from './pickPhotos';
 import type { UserContext } from './UserContext';
 
 /** Photos leave this much space free, so that the database can still save the form. */
@@ -39,7 +32,7 @@ async function processPhoto(
   context: UserContext,
   source: PhotoSource,
 ): Promise<ProcessedPhoto | PhotoRejection> {
-  const { files, imageResizer, ids, clock } = context.services;
+  const { files, imageResizer, ids } = context.services;
   const isStorageFull = async (): Promise<boolean> =>
     (await files.getFreeSpaceBytes()) < RESERVED_SPACE_BYTES;
   if (await isStorageFull()) return { source, reason: 'storage_full' };
@@ -58,7 +51,7 @@ async function processPhoto(
     sha256: await files.computeSha256(uri),
     sizeBytes: await files.getSizeBytes(uri),
     relativePath: `photos/${context.getSession().user.id}/${id}.jpg`,
-    takenAt: new Date(source.takenAtMs ?? clock.getTimeMs()).toISOString(),
+    takenAt: source.takenAtMs === null ? null : new Date(source.takenAtMs).toISOString(),
     lat: source.position?.lat ?? null,
     lng: source.position?.lng ?? null,
   };
@@ -68,10 +61,10 @@ async function processPhoto(
 /** The paths are journaled first, so a crash between a move and the commit leaves no orphan. */
 async function storePhotos(
   context: UserContext,
-  assessmentId: string,
+  target: PhotoTarget,
   processedPhotos: ProcessedPhoto[],
-  newDraftFields?: AssessmentFields,
 ): Promise<PhotoRejection[]> {
+  const { assessmentId, newDraftFields } = target;
   const { files } = context.services;
   const rejections: PhotoRejection[] = [];
   const relativePaths = processedPhotos.map(({ photo }) => photo.relativePath);
@@ -83,28 +76,27 @@ async function storePhotos(
       const input = { id: assessmentId, fields: newDraftFields };
       await saveAssessments(transaction, [await findOrBuildDraft(context, transaction, input)]);
     }
+    const addition = await prepareAddition(context, transaction, target);
     for (const { source, uri, photo } of processedPhotos) {
-      const reason = findListRejection(
-        await listPhotoEntries(transaction, assessmentId),
-        photo.sha256,
-      );
+      const photos = await listPhotosWithAttachments(transaction, assessmentId);
+      const reason = findListRejection(photos, photo.sha256, addition !== null);
       if (reason) {
         rejections.push({ source, reason });
       } else {
         await files.moveFile(uri, files.getDocumentUri(photo.relativePath));
-        await appendPhoto(transaction, assessmentId, photo);
+        if (addition) await insertAttachment(transaction, assessmentId, photo, addition);
+        else await appendPhoto(transaction, assessmentId, photo);
       }
     }
-    return rejections.length < processedPhotos.length ? [assessmentId] : [];
+    return !addition && rejections.length < processedPhotos.length ? [assessmentId] : [];
   });
   return rejections;
 }
 
 async function importPhotos(
   context: UserContext,
-  assessmentId: string,
+  target: PhotoTarget,
   sources: readonly PhotoSource[],
-  newDraftFields?: AssessmentFields,
 ): Promise<PhotoRejection[]> {
   const processedPhotos: ProcessedPhoto[] = [];
   const rejections: PhotoRejection[] = [];
@@ -116,10 +108,7 @@ async function importPhotos(
       else processedPhotos.push(result);
     }
     if (processedPhotos.length === 0) return rejections;
-    return [
-      ...rejections,
-      ...(await storePhotos(context, assessmentId, processedPhotos, newDraftFields)),
-    ];
+    return [...rejections, ...(await storePhotos(context, target, processedPhotos))];
   } catch (error) {
     await deleteUnreferencedFiles(context);
     throw error;
@@ -129,39 +118,16 @@ async function importPhotos(
 }
 
 /**
- * Resizes `sources`, appends them to the record and returns those that were not added. The caller
- * deletes the source files. With `newDraftFields`, the record is created with its first photos.
+ * Resizes `sources`, adds them to the record, and returns those that were not added. A submitted
+ * record takes them as attachments. The caller deletes the source files.
  */
 export function addPhotos(
   context: UserContext,
   assessmentId: string,
   sources: readonly PhotoSource[],
-  newDraftFields?: AssessmentFields,
+  options: PhotoTargetOptions = {},
 ): Promise<PhotoRejection[]> {
   return context.enqueuePhotoImport(() =>
-    importPhotos(context, assessmentId, sources, newDraftFields),
-  );
-}
-
-export function addCapturedPhoto(
-  context: UserContext,
-  { assessmentId, source }: { assessmentId: string; source: PhotoSource },
-): Promise<PhotoRejection[]> {
-  return addPhotos(context, assessmentId, [source]).finally(() =>
-    deleteTemporaryFiles(context, [source]),
-  );
-}
-
-export async function addPickedPhotos(
-  context: UserContext,
-  assessmentId: string,
-): Promise<PhotoRejection[]> {
-  const photos = await listPhotoEntries(context.database, assessmentId);
-  const remainingCount = LIMITS.photosPerAssessment - photos.length;
-  if (remainingCount <= 0)
-    throw new ActionError('validation_failed', REJECTION_MESSAGES.limit_reached);
-  const sources = await pickPhotos(context, remainingCount);
-  return addPhotos(context, assessmentId, sources).finally(() =>
-    deleteTemporaryFiles(context, sources),
+    importPhotos(context, { ...options, assessmentId }, sources),
   );
 }

@@ -1,11 +1,31 @@
-import type { AftermarkClient } from '@aftermark/api-client';
+import { ApiError, NetworkError, type AftermarkClient } from '@aftermark/api-client';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Credentials } from '../repositories/credentialRepository';
 import type { DeviceServices } from '../services/DeviceServices';
+import type { TokenRevoker } from '../sync/TokenRevoker';
 import { ActionError } from '../types/errors';
 
 const RANDOM_VALUE_BYTES = 32;
+/** With the request timeout, all attempts fit in the minute for which a code is valid. */
+const MAX_ATTEMPTS = 4;
+/** Fewer, because the user has typed nothing yet and may have no usable connection. */
+const MAX_HEALTH_ATTEMPTS = 2;
+
+/** Repeats the idempotent `request` after a network or server failure. */
+async function sendWithRetries<Result>(
+  request: () => Promise<Result>,
+  attemptCount = MAX_ATTEMPTS,
+): Promise<Result> {
+  try {
+    return await request();
+  } catch (error) {
+    const isTransient =
+      error instanceof NetworkError || (error instanceof ApiError && error.statusCode >= 500);
+    if (!isTransient || attemptCount === 1) throw error;
+    return sendWithRetries(request, attemptCount - 1);
+  }
+}
 
 /** The S256 method of RFC 7636. */
 function computeCodeChallenge(codeVerifier: string): string {
@@ -18,10 +38,11 @@ export async function authenticateUser(
   { ids, signInBrowser }: DeviceServices,
   serverUrl: string,
   createClient: (token: string | null) => AftermarkClient,
+  revoker: TokenRevoker,
 ): Promise<Credentials | null> {
   const anonymousClient = createClient(null);
   // Without this request, an offline user would get the browser's error page, not the app's.
-  await anonymousClient.getHealth();
+  await sendWithRetries(anonymousClient.getHealth, MAX_HEALTH_ATTEMPTS);
 
   const codeVerifier = bytesToHex(ids.createRandomBytes(RANDOM_VALUE_BYTES));
   const state = bytesToHex(ids.createRandomBytes(RANDOM_VALUE_BYTES));
@@ -39,6 +60,14 @@ export async function authenticateUser(
   if (!code || searchParams.get('state') !== state) {
     throw new ActionError('unauthenticated', 'Sign-in didn’t finish. Try again.');
   }
-  const { token } = await anonymousClient.exchangeCode({ body: { code, codeVerifier } });
-  return { token, session: await createClient(token).getSession() };
+  const body = { code, codeVerifier, requestId: ids.createUuid() };
+  const { token } = await sendWithRetries(() => anonymousClient.exchangeCode({ body }));
+  try {
+    return { token, session: await sendWithRetries(createClient(token).getSession) };
+  } catch (error) {
+    // The token is not kept for the next sign-in, which may be another user's.
+    await revoker.enqueueToken(token);
+    void revoker.revokeTokens();
+    throw error;
+  }
 }

@@ -1,14 +1,18 @@
 import { createEmptyFields } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { test } from '../../../test/support/phoneFixtures';
-import { countRequests, listStatuses, PUSH_ROUTE } from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import {
+  countRequests,
+  listStatuses,
+  PUSH_ROUTE,
+} from '../../../test/support/phone/phoneScenarios';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { assessmentApi } from '../store/assessmentEndpoints';
 import { saveDraft } from './saveDraft';
 
-test('every change is already saved when the process dies mid-form', async ({
+test('every change is already saved when the process is killed mid-form', async ({
   phone,
   organization,
 }) => {

@@ -3,10 +3,10 @@ import {
   findAssessment,
   saveAssessments,
 } from '../repositories/assessmentRepository';
+import { getAssessmentPermissions } from '../rules/assessmentPermissions';
 import { deleteUnreferencedFiles } from '../sync/photoFiles';
 import { queueAssessment, wasEverSent } from '../sync/revisions';
 import { ActionError } from '../types/errors';
-import { getAssessmentPermissions } from '../utils/assessmentPermissions';
 import type { UserContext } from './UserContext';
 
 /** A draft that the server may hold is hidden, and keeps its photos until the server confirms. */

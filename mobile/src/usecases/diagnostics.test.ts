@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/support/phoneFixtures';
-import { createFields } from '../../../test/support/testPhone';
-import { shareDiagnostics } from './diagnostics';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { createFields } from '../../../test/support/phone/testPhone';
+import { shareDiagnostics } from './shareDiagnostics';
 
 test('shared diagnostics hold counts and no personal data', async ({ phone, organization }) => {
   const { files, sharing } = phone.services;

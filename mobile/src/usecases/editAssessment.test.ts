@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { test } from '../../../test/support/phoneFixtures';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   reconnectPhone,
   reviewRecord,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { listUnsentItems } from '../repositories/assessmentListRepository';
 import { resolveConflict } from './resolveConflict';
 import { saveDraft } from './saveDraft';
@@ -37,6 +38,28 @@ test.for([true, false])(
     });
   },
 );
+
+test('a form that another one has saved over can neither save nor submit', async ({
+  phone,
+  organization,
+}) => {
+  const input = { id: randomUUID(), fields: createFields(organization), invalidInputs: {} };
+  await saveDraft(phone.context, { ...input, saveCount: 0 });
+  await saveDraft(phone.context, {
+    ...input,
+    saveCount: 1,
+    fields: { ...input.fields, carrier: 'Newest' },
+  });
+  for (const writeRecord of [saveDraft, submitAssessment]) {
+    await expect(writeRecord(phone.context, { ...input, saveCount: 1 })).rejects.toMatchObject({
+      code: 'version_conflict',
+    });
+  }
+  expect(await phone.findAssessment(input.id)).toMatchObject({
+    carrier: 'Newest',
+    status: 'draft',
+  });
+});
 
 test('a withdrawal that is acknowledged while the form is open is no conflict', async ({
   phone,

@@ -1,11 +1,11 @@
 import { canEditAssessment, type AssessmentFields } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import { findAssessment, findAssessments } from '../repositories/assessmentRepository';
+import { getAssessmentPermissions } from '../rules/assessmentPermissions';
+import { getTimestamp } from '../services/Clock';
 import { createLocalDraft } from '../sync/revisions';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
-import { getAssessmentPermissions } from '../utils/assessmentPermissions';
-import { getTimestamp } from '../utils/getTimestamp';
 import type { UserContext } from './UserContext';
 
 export interface EditInput {
@@ -13,6 +13,8 @@ export interface EditInput {
   fields: AssessmentFields;
   /** The stored record as it was when the form opened. */
   initialAssessment?: LocalAssessment | null;
+  /** The record's `saveCount` as the form last read or wrote it. */
+  saveCount?: number;
 }
 
 export async function requireAssessment(
@@ -29,7 +31,8 @@ export function requireEditable(
   context: UserContext,
   assessment: LocalAssessment,
 ): LocalAssessment {
-  if (assessment.isDeleted || !canEditAssessment(assessment, context.getSession().user)) {
+  const { isOwn, isDeleted } = assessment;
+  if (!isOwn || isDeleted || !canEditAssessment(assessment, context.getSession().user)) {
     throw new ActionError(
       'not_editable',
       'Only your own drafts and returned assessments can be edited.',
@@ -66,9 +69,15 @@ function restoreBaseVersion(stored: LocalAssessment, initial: LocalAssessment): 
 export async function findOrBuildDraft(
   { services, sync, getSession }: UserContext,
   transaction: Transaction,
-  { id, fields, initialAssessment }: EditInput,
+  { id, fields, initialAssessment, saveCount = Infinity }: EditInput,
 ): Promise<LocalAssessment> {
   const [stored] = await findAssessments(transaction, [id]);
+  if ((stored?.saveCount ?? 0) > saveCount) {
+    throw new ActionError(
+      'version_conflict',
+      'This draft was changed on another screen. Check it, and try again.',
+    );
+  }
   if (stored) return initialAssessment ? restoreBaseVersion(stored, initialAssessment) : stored;
   if (sync.getStatus().licenseState === 'expired') {
     throw new ActionError('license_expired', 'New assessments need an active license.');

@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { test } from '../../../test/support/phoneFixtures';
-import { countFiles, readPhotos, setPickedFiles } from '../../../test/support/phonePhotos';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { createTestJpeg } from '../../../test/support/api/testPhotos';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { countFiles, readPhotos, setPickedFiles } from '../../../test/support/phone/phonePhotos';
 import {
   attachPhoto,
   holdNextRequest,
   PULL_ROUTE,
   PUSH_ROUTE,
   signIn,
-} from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
-import { createTestJpeg } from '../../../test/support/testPhotos';
+} from '../../../test/support/phone/phoneScenarios';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
-import { addCapturedPhoto, addPickedPhotos } from './addPhotos';
+import { readEndedTokens } from '../repositories/credentialRepository';
+import { addCapturedPhoto } from './addCapturedPhoto';
+import { addPickedPhotos } from './addPickedPhotos';
 import { pickPhotos } from './pickPhotos';
 
 test('photos that are being processed when a 401 arrives are stored in their order', async ({
@@ -24,7 +28,7 @@ test('photos that are being processed when a 401 arrives are stored in their ord
   const assessmentId = await phone.saveDraft(createFields(organization));
   const widthsPx = [900, 32, 48];
   setPickedFiles(phone, await Promise.all(widthsPx.map(widthPx => createTestJpeg({ widthPx }))));
-  const sources = await pickPhotos(phone.context, widthsPx.length);
+  const { sources } = await pickPhotos(phone.context, widthsPx.length);
   const { imageResizer } = phone.services;
   const { resizeImage } = imageResizer;
   const { store } = phone.runtime;
@@ -100,5 +104,39 @@ test.for([PUSH_ROUTE, PULL_ROUTE, 'POST /photos'])(
       version: 1,
       photos: [{ remoteKey: expect.any(String) }],
     });
+  },
+);
+
+test('a held session stores an edit that follows the 401', async ({ phone, organization }) => {
+  const { sessions, store } = phone.runtime;
+  const releaseSession = sessions.holdSession();
+  await organization.assessor.client.endSession();
+  await phone.runSync();
+  await expect.poll(() => store.getState().session.phase).toBe('signed_out');
+
+  const id = await phone.saveDraft(createFields(organization, { unit: 'Garage' }));
+  releaseSession();
+
+  await expect.poll(sessions.getContext).toBeNull();
+  await signIn(phone, organization.assessor);
+  expect(await phone.findAssessment(id)).toMatchObject({ unit: 'Garage' });
+});
+
+test.for(['the connection returns', 'the app restarts', 'the server is reachable again'])(
+  "an offline sign-out ends the server's session when %s",
+  async (trigger, { phone, organization: { assessor } }) => {
+    const { network, runtime, services } = phone;
+    network.interceptor = dropConnection;
+    network.setConnection({ isConnected: trigger !== 'the connection returns' });
+    await runtime.sessions.signOut();
+    expect(await assessor.client.getSession()).toMatchObject({ user: assessor.user });
+
+    network.interceptor = null;
+    if (trigger === 'the connection returns') network.setConnection({ isConnected: true });
+    else if (trigger === 'the app restarts') await phone.restartApp();
+    else phone.clock.advanceTime(MINUTE_MS);
+
+    await expect.poll(() => readEndedTokens(services.keychain), { timeout: 30_000 }).toEqual([]);
+    await expect(assessor.client.getSession()).rejects.toMatchObject({ code: 'unauthenticated' });
   },
 );

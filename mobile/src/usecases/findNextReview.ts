@@ -2,7 +2,7 @@ import { listReviewQueue } from '../repositories/assessmentListRepository';
 import type { PageCursor, ReviewQueueQuery } from '../types/assessments';
 import type { UserContext } from './UserContext';
 
-export interface NextReviewRequest {
+interface NextReviewRequest {
   filter: ReviewQueueQuery;
   /** The queue position of the current record. */
   cursor: PageCursor | null;

@@ -1,5 +1,6 @@
 import {
   createMatchProfile,
+  createPointProfile,
   getSearchKeys,
   matchProfiles,
   type AddressCandidate,
@@ -7,29 +8,20 @@ import {
   type Position,
 } from '@aftermark/domain';
 import {
+  assignCountyLinks,
   listCandidates,
   toAddressVisit,
-  type CandidateRecord,
+  type LocalCandidate,
 } from '../repositories/duplicateRepository';
 import { findNearbyAddresses } from '../sync/addressLookup';
 import type { MarkedAddressCandidate, MarkedNearbyAddress } from '../types/addresses';
 import type { UserContext } from './UserContext';
 
-export interface NearbyAddressesInput {
+interface NearbyAddressesInput {
   position: Position;
   incidentId: string;
   /** The record being edited, which does not mark its own address. */
   assessmentId: string;
-}
-
-function createPointProfile(point: AddressCandidate): MatchProfile {
-  return createMatchProfile({
-    id: '',
-    locationSource: 'address_point',
-    structureType: null,
-    dwellingType: null,
-    ...point,
-  });
 }
 
 function hasSameAddress(point: MatchProfile, record: MatchProfile): boolean {
@@ -37,7 +29,7 @@ function hasSameAddress(point: MatchProfile, record: MatchProfile): boolean {
   return reason === 'same_address' || reason === 'similar_address';
 }
 
-function compareNewestFirst(left: CandidateRecord, right: CandidateRecord): number {
+function compareNewestFirst(left: LocalCandidate, right: LocalCandidate): number {
   return (left.submittedAt ?? '') > (right.submittedAt ?? '') ? -1 : 1;
 }
 
@@ -49,11 +41,20 @@ export async function listNearbyAddresses(
   const addresses = await findNearbyAddresses(context, position);
   if (addresses === null) return null;
 
-  const keys = getSearchKeys(addresses.map(createPointProfile));
-  const records = await listCandidates(context.database, incidentId, { ...keys, cellKeys: [] });
-  const profilesByUnit = new Map<string, MatchProfile<CandidateRecord>[]>();
-  for (const record of records.filter(({ id }) => id !== assessmentId).sort(compareNewestFirst)) {
-    const profile = createMatchProfile(record);
+  const buildings = addresses.map(createPointProfile);
+  const keys = buildings.map(building => ({ ...getSearchKeys(building), cellKeys: [] }));
+  const records = await listCandidates(context.database, incidentId, keys);
+  const profilesByUnit = new Map<string, MatchProfile<LocalCandidate>[]>();
+  const otherRecords = records.filter(({ id }) => id !== assessmentId).sort(compareNewestFirst);
+  const profiles = otherRecords.map(createMatchProfile);
+  // A record at "12 N Main St" marks "12 Main St" only if the list lacks its own address.
+  await assignCountyLinks(
+    context.database,
+    profiles.filter(({ houseNumber, streetKey }) =>
+      buildings.some(other => other.houseNumber === houseNumber && other.streetKey !== streetKey),
+    ),
+  );
+  for (const profile of profiles) {
     profilesByUnit.set(profile.unitKey, [...(profilesByUnit.get(profile.unitKey) ?? []), profile]);
   }
 

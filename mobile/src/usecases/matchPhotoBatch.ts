@@ -1,79 +1,72 @@
 import {
-  createEmptyFields,
-  getAddressFields,
-  getPinPosition,
+  correctCaptureTime,
   groupPhotosBySite,
-  LIMITS,
   matchPhotos,
-  type AssessmentFields,
-  type Position,
+  toMatchVisit,
 } from '@aftermark/domain';
-import { listPhotoDestinations } from '../repositories/photoDestinationRepository';
-import { findDefaultMunicipality } from '../repositories/referenceRepository';
-import { findNearbyAddresses } from '../sync/addressLookup';
-import type { BatchPhoto, PhotoBatch, PhotoDestination } from '../types/photos';
-import { pickPhotos } from './pickPhotos';
+import {
+  findPhotoDestinations,
+  listVisitRecords,
+} from '../repositories/photoDestinationRepository';
+import type { BatchPhoto, BatchSource, PhotoBatch } from '../types/photos';
+import { proposeDrafts } from './proposeDrafts';
 import type { UserContext } from './UserContext';
 
-async function proposeDraft(
-  context: UserContext,
-  incidentId: string,
-  position: Position,
-): Promise<PhotoDestination> {
-  const addresses = await findNearbyAddresses(context, position);
-  const { lastMunicipalityId } = context.getPreferences();
-  const municipality = await findDefaultMunicipality(context.database, lastMunicipalityId);
-  const fields: AssessmentFields = {
-    ...createEmptyFields(incidentId),
-    ...position,
-    municipalityId: municipality?.id ?? null,
-    addressStatus: addresses === null ? 'to_verify' : null,
-    ...(addresses?.[0] && getAddressFields(addresses[0])),
-  };
-  return {
-    ...fields,
-    id: context.services.ids.createUuid(),
-    status: 'draft',
-    syncState: 'local',
-    reviewerId: null,
-    photoCount: 0,
-    receivedPhotoCount: 0,
-    coverPhoto: null,
-    newDraftFields: fields,
-  };
+interface BatchInput {
+  incidentId: string;
+  /** Every photo picked so far, because each is evidence for its camera's clock. */
+  sources: readonly BatchSource[];
 }
 
-/** Opens the photo library and proposes a record, or a new draft, for each picked photo. */
+/** Proposes any user's record, or a new draft, for each source. It stores nothing. */
 export async function matchPhotoBatch(
   context: UserContext,
-  incidentId: string,
+  { incidentId, sources }: BatchInput,
 ): Promise<PhotoBatch> {
-  const sources = await pickPhotos(context, LIMITS.photosPerSelection);
-  sources.sort((left, right) => (left.takenAtMs ?? 0) - (right.takenAtMs ?? 0));
-  const visits = (await listPhotoDestinations(context.database, incidentId)).map(destination => ({
-    assessmentId: destination.id,
-    position: getPinPosition(destination),
-    startMs: Date.parse(destination.visitStartedAt),
-    endMs: Date.parse(destination.visitEndedAt),
-  }));
-  const photos = matchPhotos(sources, visits).map((match, index): BatchPhoto => ({
-    source: sources[index]!,
-    match,
-    destinationId: match.outcome === 'proposed' ? match.assessmentIds[0]! : null,
-  }));
+  const { database } = context;
+  const records = await listVisitRecords(database, incidentId);
+  const positions = groupPhotosBySite(
+    sources.flatMap(({ position }) => (position ? { position } : [])),
+  ).map(site => site.position);
+  const drafts = await proposeDrafts(context, incidentId, positions, records);
+  const { matches, cameras } = matchPhotos({
+    photos: sources,
+    visits: records.map(toMatchVisit),
+    addresses: drafts.addresses,
+    libraryOwnerId: context.getSession().user.id,
+  });
 
-  const sites = groupPhotosBySite(
-    photos.flatMap(photo => {
-      const { position } = photo.source;
-      return photo.match.outcome === 'none' && position ? [{ position, photo }] : [];
-    }),
-  );
-  const newDrafts = await Promise.all(
-    sites.map(async site => {
-      const draft = await proposeDraft(context, incidentId, site.position);
-      for (const { photo } of site.photos) photo.destinationId = draft.id;
-      return draft;
-    }),
-  );
-  return { photos, newDrafts };
+  const proposedIds = matches.flatMap(({ targets }) => targets[0]?.id ?? []);
+  const destinations = [
+    ...(await findPhotoDestinations(database, incidentId, proposedIds)),
+    ...drafts.addressDrafts,
+  ];
+  const photos = matches.map((match, index): BatchPhoto => {
+    const source = sources[index]!;
+    const camera = cameras.find(({ cameraId }) => cameraId === source.cameraId);
+    const takenAtMs = correctCaptureTime(source.takenAtMs, camera?.offsetMs ?? null);
+    const proposedId = match.outcome === 'proposed' && match.targets[0]!.id;
+    const destination = destinations.find(({ id }) => id === proposedId) ?? null;
+    return { source: { ...source, takenAtMs }, match, destination };
+  });
+  const unmatchedPhotos = photos.flatMap(photo => {
+    const { position } = photo.source;
+    return photo.match.outcome === 'none' && position ? { position, photo } : [];
+  });
+  for (const site of groupPhotosBySite(unmatchedPhotos)) {
+    // The first photo's position keeps the draft's id when the batch grows.
+    const draft = drafts.proposeSiteDraft(site.photos[0]!.position);
+    for (const { photo } of site.photos) photo.destination = draft;
+  }
+
+  const getSortKey = ({ source }: BatchPhoto): number =>
+    source.takenAtMs ?? Number.MAX_SAFE_INTEGER;
+  return {
+    photos: photos.sort((left, right) => getSortKey(left) - getSortKey(right)),
+    cameras: cameras.map(({ cameraId, offsetMs, questionPhotoIndex }) => ({
+      cameraId,
+      offsetMs,
+      questionUri: questionPhotoIndex === null ? null : sources[questionPhotoIndex]!.uri,
+    })),
+  };
 }

@@ -1,9 +1,9 @@
-import { createEmptyFields } from '@aftermark/domain';
+import { createEmptyFields, toFormDraft } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { createCompleteFields } from '../../../test/support/completeFields';
-import { test } from '../../../test/support/phoneFixtures';
-import { createFields } from '../../../test/support/testPhone';
+import { createCompleteFields } from '../../../test/support/data/completeFields';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { updatePreferences } from '../store/preferencesSlice';
 import { openAssessmentForm } from './openAssessmentForm';
 
@@ -17,7 +17,7 @@ test('a new form starts at the last used municipality, else the first active one
   });
   await phone.runSync();
   const request = { assessmentId: randomUUID(), activeIncidentId: incident.id };
-  const openFields = async () => (await openAssessmentForm(phone.context, request)).fields;
+  const openFields = async () => (await openAssessmentForm(phone.context, request)).state.values;
   expect(await openFields()).toMatchObject({ municipalityId: municipality.id });
 
   phone.runtime.store.dispatch(updatePreferences({ lastMunicipalityId: berlin.id }));
@@ -33,7 +33,7 @@ test('a new form starts at the last used municipality, else the first active one
   expect(await phone.findAssessment(request.assessmentId)).toBeNull();
 });
 
-test('a template keeps the municipality or the address, and nothing else', async ({
+test('a template keeps the municipality, or the address and type, and nothing else', async ({
   organization: { incident, municipality },
   phone,
 }) => {
@@ -48,7 +48,7 @@ test('a template keeps the municipality or the address, and nothing else', async
       activeIncidentId: incident.id,
       template: { assessmentId, kind },
     };
-    return (await openAssessmentForm(phone.context, request)).fields;
+    return toFormDraft((await openAssessmentForm(phone.context, request)).state).fields;
   };
   const blankFields = { ...createEmptyFields(incident.id), municipalityId: municipality.id };
   const { street, postalCode, lat, lng, locationAccuracyM, addressStatus } = previous;
@@ -61,6 +61,8 @@ test('a template keeps the municipality or the address, and nothing else', async
     lng,
     locationAccuracyM,
     addressStatus,
+    structureType: 'residential',
+    dwellingType: 'multi_family',
   });
   expect(await openFields('next_property')).toEqual({
     ...blankFields,

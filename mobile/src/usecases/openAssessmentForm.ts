@@ -1,17 +1,24 @@
 import {
   createEmptyFields,
-  getBuildingLocation,
-  getMunicipalityChanges,
-  normalizeFields,
+  createFormState,
+  createTemplateState,
+  reduceForm,
+  restoreFormState,
+  toSiteQuery,
+  type AddressPoint,
   type AssessmentFields,
-  type DraftContent,
+  type FormState,
+  type TeamAssessment,
 } from '@aftermark/domain';
-import { findAssessment } from '../repositories/assessmentRepository';
-import { findDefaultMunicipality } from '../repositories/referenceRepository';
+import type { SqlReader } from '../database/Database';
+import { listPointsAround } from '../repositories/addressRepository';
+import { findAssessment, findTeamAssessment } from '../repositories/assessmentRepository';
+import { findDefaultMunicipality, listMunicipalities } from '../repositories/referenceRepository';
+import { getAssessmentPermissions } from '../rules/assessmentPermissions';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
 import type { RootStackParamList } from '../types/navigation';
-import { getAssessmentPermissions } from '../utils/assessmentPermissions';
+import { findSiteFacts } from './findSiteFacts';
 import type { UserContext } from './UserContext';
 
 export interface FormRequest {
@@ -19,29 +26,67 @@ export interface FormRequest {
   assessmentId: string;
   activeIncidentId: string | null;
   template?: NonNullable<RootStackParamList['AssessmentForm']>['template'];
+  /** The county address of a new record. */
+  point?: AddressPoint;
 }
 
-export interface InitialForm extends DraftContent {
+export interface InitialForm {
   assessmentId: string;
+  state: FormState;
   /** The record as it was when the form opened; `null` for a new form. */
   storedAssessment: LocalAssessment | null;
 }
 
-async function createInitialFields(
-  { database, getPreferences }: UserContext,
-  { activeIncidentId, template }: FormRequest,
+/** A summary has no ZIP code, so the county's address point supplies it. */
+async function completeSummary(
+  reader: SqlReader,
+  summary: TeamAssessment,
 ): Promise<AssessmentFields> {
-  const previous = template ? await findAssessment(database, template.assessmentId) : null;
-  if (previous && template?.kind === 'another_unit') {
-    return { ...createEmptyFields(previous.incidentId), ...getBuildingLocation(previous) };
+  const points = await listPointsAround(reader, summary);
+  const point = points.find(({ addressPointId }) => addressPointId === summary.addressPointId);
+  return {
+    ...createEmptyFields(summary.incidentId),
+    ...summary,
+    postalCode: point?.postalCode ?? null,
+    addressStatus: summary.addressPointId === null ? 'entered' : 'matched',
+  };
+}
+
+async function findTemplateFields(reader: SqlReader, id: string): Promise<AssessmentFields | null> {
+  const summary = await findTeamAssessment(reader, id);
+  return summary ? completeSummary(reader, summary) : findAssessment(reader, id);
+}
+
+async function createInitialState(
+  { database, getPreferences }: UserContext,
+  { activeIncidentId, template, point }: FormRequest,
+): Promise<FormState> {
+  const previous = template ? await findTemplateFields(database, template.assessmentId) : null;
+  const preferredId = previous?.municipalityId ?? getPreferences().lastMunicipalityId;
+  const municipality = await findDefaultMunicipality(database, preferredId);
+  if (previous && template && template.kind !== 'next_property') {
+    return createTemplateState(
+      template.kind,
+      { ...previous, id: template.assessmentId },
+      municipality,
+    );
   }
   if (activeIncidentId === null) {
     throw new ActionError('validation_failed', 'Choose an incident on Home first.');
   }
-  const fields = createEmptyFields(activeIncidentId);
-  const preferredId = previous?.municipalityId ?? getPreferences().lastMunicipalityId;
-  const municipality = await findDefaultMunicipality(database, preferredId);
-  return { ...fields, ...(municipality && getMunicipalityChanges(fields, municipality)) };
+  const state = createFormState(activeIncidentId, municipality);
+  return point ? reduceForm(state, { type: 'chooseAddress', point }) : state;
+}
+
+async function readStoredState(context: UserContext, record: LocalAssessment): Promise<FormState> {
+  const municipalities = await listMunicipalities(context.database);
+  const municipality = municipalities.find(({ id }) => id === record.municipalityId);
+  if (record.addressPointId === null) return restoreFormState(record, municipality);
+  const site = await findSiteFacts(context, {
+    assessmentId: record.id,
+    query: toSiteQuery(record),
+  });
+  return restoreFormState(record, municipality, site.point);
 }
 
 /** Reads the values that a form starts with. Opening a form writes nothing. */
@@ -52,17 +97,11 @@ export async function openAssessmentForm(
   const { assessmentId } = request;
   const storedAssessment = await findAssessment(context.database, assessmentId);
   if (!storedAssessment) {
-    const fields = await createInitialFields(context, request);
-    return { assessmentId, storedAssessment, fields, invalidInputs: {} };
+    return { assessmentId, storedAssessment, state: await createInitialState(context, request) };
   }
   if (!getAssessmentPermissions(storedAssessment, context.getSession().user).canEdit) {
     throw new ActionError('not_editable', 'Only a draft or a returned assessment can be edited.');
   }
-  const { invalidInputs } = storedAssessment;
-  return {
-    assessmentId,
-    storedAssessment,
-    fields: normalizeFields(storedAssessment),
-    invalidInputs,
-  };
+  const state = await readStoredState(context, storedAssessment);
+  return { assessmentId, storedAssessment, state };
 }

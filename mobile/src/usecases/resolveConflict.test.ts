@@ -1,14 +1,15 @@
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { test as baseTest } from '../../../test/support/phoneFixtures';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { test as baseTest } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   listStatuses,
   reviewRecord,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
+} from '../../../test/support/phone/phoneScenarios';
 import { findPhoto } from '../repositories/photoRepository';
-import { removePhotos } from './changePhotos';
+import { reconcileServerRecord } from '../sync/pullRules';
+import { removePhotos } from './removePhotos';
 import { resolveConflict } from './resolveConflict';
 import { withdrawAssessment } from './withdrawAssessment';
 
@@ -35,6 +36,19 @@ test('an edit of an older version is a conflict that holds both versions', async
     syncState: 'conflict',
     waterDepthInches: 18,
     serverAssessment: { waterDepthInches: 40 },
+  });
+});
+
+test('a conflict ends when a pull shows that the server has accepted its submission', async ({
+  phone,
+  organization,
+  conflict,
+}) => {
+  const local = (await phone.findAssessment(conflict.id))!;
+  const remote = { ...local.serverAssessment!, statusEvents: local.statusEvents };
+
+  expect(reconcileServerRecord(local, remote, organization.assessor.user)).toMatchObject({
+    assessment: { syncState: 'synced', serverAssessment: null },
   });
 });
 

@@ -1,7 +1,8 @@
-import { isEditableStatus, normalizeFields, type Assessment } from '@aftermark/domain';
+import { isEditableStatus, LIMITS, normalizeFields, type Assessment } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
-import { deletePhoto } from '../repositories/photoEditRepository';
-import { listPhotos } from '../repositories/photoRepository';
+import { deletePhoto, detachPhoto } from '../repositories/photoEditRepository';
+import { appendServerPhotos, listPhotos } from '../repositories/photoRepository';
+import { canKeepLocalVersion } from '../rules/assessmentPermissions';
 import {
   acceptServerVersion,
   applyReconciliations,
@@ -15,13 +16,14 @@ import {
 } from '../sync/revisions';
 import type { LocalAssessment } from '../types/assessments';
 import { ActionError } from '../types/errors';
-import { canKeepLocalVersion } from '../utils/assessmentPermissions';
 import { requireAssessment } from './editAssessment';
 import type { UserContext } from './UserContext';
 
-export interface ConflictResolution {
+interface ConflictResolution {
   id: string;
   choice: 'local' | 'server';
+  /** The server's photos that the user chose to leave out of the local version. */
+  omittedPhotoIds?: string[];
 }
 
 /** Applies the local fields on top of the server's version and status history. */
@@ -45,21 +47,31 @@ function rebaseAssessment(
   return isEditInProgress ? rebased : queueAssessment(changeStatus(context, rebased, local.status));
 }
 
-/** Drops the entries of photos that another phone took and has since removed: no file exists. */
-async function removeUnavailablePhotos(
+/**
+ * Gives the local version the photos of both, because its write replaces the server's list.
+ * Local photos beyond the limit are detached. An entry whose file neither side has is dropped.
+ */
+async function mergePhotoLists(
   transaction: Transaction,
-  remote: Assessment,
+  { id, photos: serverPhotos }: Assessment,
+  omittedPhotoIds: readonly string[],
 ): Promise<void> {
-  for (const { id, relativePath } of await listPhotos(transaction, remote.id)) {
-    const isAvailable = relativePath !== null || remote.photos.some(photo => photo.id === id);
-    if (!isAvailable) await deletePhoto(transaction, id);
+  const keptPhotos = serverPhotos.filter(photo => !omittedPhotoIds.includes(photo.id));
+  await appendServerPhotos(transaction, { id, photos: keptPhotos });
+  const serverIds = new Set(serverPhotos.map(photo => photo.id));
+  const photos = await listPhotos(transaction, id);
+  const localPhotos = photos.filter(photo => !serverIds.has(photo.id));
+  let photoCount = photos.length - localPhotos.length;
+  for (const photo of localPhotos) {
+    if (photo.relativePath === null) await deletePhoto(transaction, photo.id);
+    else if (++photoCount > LIMITS.photosPerAssessment) await detachPhoto(transaction, photo.id);
   }
 }
 
 /** With the server's version, unsent photos that it does not list stay on the phone as detached. */
 export async function resolveConflict(
   context: UserContext,
-  { id, choice }: ConflictResolution,
+  { id, choice, omittedPhotoIds = [] }: ConflictResolution,
 ): Promise<void> {
   await context.database.runTransaction(async transaction => {
     const local = await requireAssessment(transaction, id);
@@ -70,7 +82,7 @@ export async function resolveConflict(
         ? acceptServerVersion(remote, context.getSession().user)
         : keepLocalVersion(rebaseAssessment(context, local, remote), remote.photos),
     ]);
-    await removeUnavailablePhotos(transaction, remote);
+    if (choice === 'local') await mergePhotoLists(transaction, remote, omittedPhotoIds);
   });
   context.sync.requestSync();
 }

@@ -1,10 +1,12 @@
 import { offsetPosition } from '@aftermark/domain';
 import { expect } from 'vitest';
-import { submitAssessment } from '../../../test/support/assessmentWrites';
-import { test } from '../../../test/support/phoneFixtures';
-import { reconnectPhone, reviewRecord } from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
-import { resolveDuplicate, reviewAssessment, setExclusion } from './reviewAssessment';
+import { submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { reconnectPhone, reviewRecord } from '../../../test/support/phone/phoneScenarios';
+import { createFields } from '../../../test/support/phone/testPhone';
+import { decideProperty } from './decideProperty';
+import { reviewAssessment } from './reviewAssessment';
+import { setExclusion } from './setExclusion';
 
 test('two offline phones that assess one house give a total of 1, and 2 after "separate"', async ({
   server,
@@ -32,11 +34,10 @@ test('two offline phones that assess one house give a total of 1, and 2 after "s
   expect(await getCountedTotal()).toBe(1);
 
   const reviewerPhone = await createPhone({ member: reviewer });
-  await resolveDuplicate(reviewerPhone.context, {
-    primaryAssessmentId: firstId,
-    otherAssessmentId: secondId,
-    resolution: 'separate',
-  });
+  const params = { id: firstId };
+  const { groupVersion } = await reviewer.client.getProperty({ params });
+  const properties = [firstId, secondId].map(id => ({ primaryId: id, visitIds: [id] }));
+  await decideProperty(reviewerPhone.context, { params, body: { groupVersion, properties } });
   expect(await getCountedTotal()).toBe(2);
   for (const id of [firstId, secondId]) {
     expect(await reviewerPhone.findAssessment(id)).toMatchObject({ isCounted: true });

@@ -1,11 +1,17 @@
 import { expect } from 'vitest';
-import { createWrite, sendWrites, submitAssessment } from '../../../test/support/assessmentWrites';
-import { createCompleteOverrides } from '../../../test/support/completeFields';
-import { downloadExport, readCsv, readPdfText } from '../../../test/support/exportFiles';
-import { test } from '../../../test/support/phoneFixtures';
-import { createFields, type TestPhone } from '../../../test/support/testPhone';
-import type { TestOrganization } from '../../../test/support/testServer';
-import { shareAssessmentList, sharePropertySheet } from './shareAssessments';
+import {
+  createWrite,
+  sendWrites,
+  submitAssessment,
+} from '../../../test/support/api/assessmentWrites';
+import { getPointIdsByAddress } from '../../../test/support/api/coverage';
+import { downloadExport, readCsv, readPdfText } from '../../../test/support/api/exportFiles';
+import { createCompleteOverrides } from '../../../test/support/data/completeFields';
+import { test } from '../../../test/support/phone/phoneFixtures';
+import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
+import type { TestOrganization } from '../../../test/support/server/testServer';
+import { shareAssessmentList } from './shareAssessmentList';
+import { sharePropertySheet } from './sharePropertySheet';
 
 async function captureSharedFile(
   { services: { files, sharing } }: TestPhone,
@@ -35,7 +41,28 @@ test("the offline CSV equals the server's, byte for byte", async ({ phone, organ
 
   const expected = await downloadExport(organization, { format: 'csv' }, organization.assessor);
   expect(Buffer.from(bytes).toString()).toBe(Buffer.from(expected).toString());
-  expect(Buffer.from(bytes).toString()).not.toMatch(/Rosa|HO-004417|Oxygen/);
+  expect(Buffer.from(bytes).toString()).not.toMatch(/Rosa|HO-004417|Oxygen|Kitchen|Propane/);
+});
+
+test('the CSV has the county and the parcel', async ({ createPhone, organization }) => {
+  await organization.admin.client.importAddresses({
+    query: {},
+    body: new Blob(['address,lat,lng,parcel_id\n9 Canal St,44.3,-72.6,036-011\n']),
+  });
+  await submitAssessment(organization, {
+    street: '9 Canal St',
+    lat: 44.3,
+    lng: -72.6,
+    addressPointId: (await getPointIdsByAddress(organization.admin)).get('9 Canal St'),
+    addressStatus: 'matched',
+  });
+  const phone = await createPhone({ member: organization.assessor });
+
+  const { bytes } = await shareList(phone, organization);
+
+  expect(readCsv(bytes)).toContainEqual(
+    expect.objectContaining({ County: 'Washington County', 'Parcel ID': '036-011' }),
+  );
 });
 
 test('the CSV has every page of the list, with drafts and unsent records marked', async ({
@@ -77,7 +104,11 @@ test('sharing a sheet sends its unsent record first, and leaves out personal dat
   const phone = await createPhone({ member: organization.admin });
   phone.network.setConnection({ isConnected: false });
   const id = await phone.submitAssessment(
-    createFields(organization, { street: '7 Quarry Rd', contactName: 'Rosa Peña' }),
+    createFields(organization, {
+      street: '7 Quarry Rd',
+      contactName: 'Rosa Peña',
+      damageDescription: 'Rosa needs dialysis.',
+    }),
   );
   await expect(sharePropertySheet(phone.context, id)).rejects.toMatchObject({ code: 'offline' });
 

@@ -4,6 +4,7 @@ import {
   submissionFieldsSchema,
   type AssessmentFields,
 } from '@aftermark/domain';
+import type { Transaction } from '../database/Database';
 import { saveAssessments } from '../repositories/assessmentRepository';
 import { changeStatus, queueAssessment } from '../sync/revisions';
 import { ActionError } from '../types/errors';
@@ -20,19 +21,27 @@ function validateFields(fields: AssessmentFields): AssessmentFields {
   );
 }
 
-/** Commits the fields, the status event and the pending mark as one row. A repeat does nothing. */
-export async function submitAssessment(context: UserContext, input: EditInput): Promise<void> {
+/** Writes the fields, the status event and the pending mark as one row. A repeat does nothing. */
+export async function storeSubmission(
+  context: UserContext,
+  transaction: Transaction,
+  input: EditInput,
+): Promise<void> {
   const fields = validateFields(input.fields);
-  await context.database.runTransaction(async transaction => {
-    const assessment = await findOrBuildDraft(context, transaction, input);
-    const isRepeat =
-      assessment.status === 'submitted' &&
-      JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);
-    if (isRepeat) return;
-    const editedRecord = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
-    await saveAssessments(transaction, [
-      queueAssessment(changeStatus(context, editedRecord, 'submitted')),
-    ]);
-  });
+  const assessment = await findOrBuildDraft(context, transaction, input);
+  const isRepeat =
+    assessment.status === 'submitted' &&
+    JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);
+  if (isRepeat) return;
+  const editedRecord = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
+  await saveAssessments(transaction, [
+    queueAssessment(changeStatus(context, editedRecord, 'submitted')),
+  ]);
+}
+
+export async function submitAssessment(context: UserContext, input: EditInput): Promise<void> {
+  await context.database.runTransaction(transaction =>
+    storeSubmission(context, transaction, input),
+  );
   context.sync.requestSync();
 }

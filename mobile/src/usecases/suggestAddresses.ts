@@ -11,7 +11,7 @@ import {
 } from '../repositories/addressRepository';
 import type { UserContext } from './UserContext';
 
-export interface AddressSuggestionsInput {
+interface AddressSuggestionsInput {
   text: string;
   position: Position | null;
 }

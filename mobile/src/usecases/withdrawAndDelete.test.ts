@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/assessmentWrites';
-import { dropConnection, type InterceptedRequest } from '../../../test/support/phone/testNetwork';
-import { test } from '../../../test/support/phoneFixtures';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
   countRequests,
@@ -11,8 +10,9 @@ import {
   reconnectPhone,
   reviewRecord,
   submitAndSync,
-} from '../../../test/support/phoneScenarios';
-import { createFields } from '../../../test/support/testPhone';
+} from '../../../test/support/phone/phoneScenarios';
+import { dropConnection, type InterceptedRequest } from '../../../test/support/phone/testNetwork';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { listOwnAssessments, listUnsentItems } from '../repositories/assessmentListRepository';
 import { updatePreferences } from '../store/preferencesSlice';
 import { deleteDraft } from './deleteDraft';

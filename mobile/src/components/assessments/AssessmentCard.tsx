@@ -7,7 +7,9 @@ import { DesignationBadge, useDesignationColor } from './DesignationBadge';
 
 interface AssessmentCardProps {
   assessment: Pick<AssessmentFields, 'street' | 'unit' | 'designation'>;
-  /** The parts of the second line. Empty parts are omitted. */
+  /** Shown under the address of a search result. */
+  contactNames?: string | null;
+  /** The parts of the caption. Empty parts are omitted. */
   details: ReadonlyArray<string | null | undefined>;
   coverPhoto: PhotoReference | null;
   onPress: () => void;
@@ -17,6 +19,7 @@ interface AssessmentCardProps {
 
 export function AssessmentCard({
   assessment,
+  contactNames,
   details,
   coverPhoto,
   onPress,
@@ -30,6 +33,7 @@ export function AssessmentCard({
         <Column gap="xs" isFlexible>
           <Column>
             <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>
+            {contactNames ? <AppText>{contactNames}</AppText> : null}
             <AppText variant="caption" color="mutedText">
               {details.filter(Boolean).join(' · ')}
             </AppText>

@@ -4,6 +4,14 @@ import { getErrorMessage } from '../../store/appError';
 import { useDeleteDraftMutation } from '../../store/assessmentEndpoints';
 import { Button, ConfirmDialog, useToast } from '../ui';
 
+export const DRAFT_DELETION_PROMPT = {
+  title: 'Delete this draft?',
+  message: 'Its answers and photos are deleted. This can’t be undone.',
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep draft',
+  isDestructive: true,
+};
+
 interface DeleteDraftButtonProps {
   assessmentId: string;
   onStart?: () => void;
@@ -43,12 +51,8 @@ export function DeleteDraftButton({
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
+        {...DRAFT_DELETION_PROMPT}
         isOpen={isConfirming}
-        title="Delete this draft?"
-        message="Its answers and photos are deleted. This can’t be undone."
-        confirmLabel="Delete"
-        cancelLabel="Keep draft"
-        isDestructive
         isLoading={isLoading}
         error={error && getErrorMessage(error)}
         onConfirm={confirmDeletion}

@@ -1,15 +1,35 @@
 import {
   DUPLICATE_LEVEL_LABELS,
   DUPLICATE_LEVEL_TONES,
-  getOpenDuplicateLevel,
+  getDuplicateBadgeLevel,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import type { LocalAssessment } from '../../types/assessments';
+import { getOtherPrimaryId } from '../../rules/visitRules';
+import type { LocalAssessment, QueueItem } from '../../types/assessments';
 import { Badge } from '../ui';
 
-/** The duplicate, special-needs and exclusion badges. A `neighbor` match has none. */
-export function RecordFlags({ assessment }: { assessment: LocalAssessment }): ReactNode {
-  const duplicateLevel = getOpenDuplicateLevel(assessment);
+/** Marks a record that is not the one that counts for its property. */
+export function CountingBadge({
+  assessment,
+}: {
+  assessment: LocalAssessment | QueueItem;
+}): ReactNode {
+  if (assessment.supersededById) return <Badge label="Corrected" icon="layers-outline" />;
+  if (assessment.exclusionReason) return <Badge label="Excluded" icon="remove-circle-outline" />;
+  if ('supersedesId' in assessment && assessment.supersedesId)
+    return <Badge label="Correction" icon="create-outline" />;
+  return (
+    getOtherPrimaryId(assessment) && <Badge label="Kept with another visit" icon="layers-outline" />
+  );
+}
+
+/** The duplicate, special-needs and counting badges. A neighbor or another unit has none. */
+export function RecordFlags({
+  assessment,
+}: {
+  assessment: LocalAssessment | QueueItem;
+}): ReactNode {
+  const duplicateLevel = getDuplicateBadgeLevel(assessment);
   return (
     <>
       {duplicateLevel && (
@@ -20,7 +40,7 @@ export function RecordFlags({ assessment }: { assessment: LocalAssessment }): Re
         />
       )}
       {assessment.specialNeeds && <Badge label="Special needs" tone="info" />}
-      {assessment.exclusionReason && <Badge label="Excluded" icon="remove-circle-outline" />}
+      {!assessment.needsDecision && <CountingBadge assessment={assessment} />}
     </>
   );
 }

@@ -4,9 +4,9 @@ import { getErrorMessage } from '../../store/appError';
 import {
   useShareAssessmentListMutation,
   useSharePropertySheetMutation,
-} from '../../store/shareEndpoints';
+} from '../../store/assessmentEndpoints';
 import { SIZES, useAppTheme } from '../../theme';
-import type { ListShareRequest } from '../../usecases/shareAssessments';
+import type { ListShareRequest } from '../../usecases/shareAssessmentList';
 import { IconButton, useToast } from '../ui';
 
 const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';

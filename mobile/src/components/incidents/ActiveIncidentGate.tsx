@@ -5,7 +5,8 @@ import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useSession } from '../../store/hooks';
 import { LicenseNotice } from '../license/LicenseNotice';
 import { QueryFallback } from '../QueryFallback';
-import { EmptyState, PageTitle, Screen } from '../ui';
+import { Button, EmptyState, PageTitle, Screen } from '../ui';
+import { ClosedIncidentCard } from './ClosedIncidentCard';
 import { NoIncidentState } from './NoIncidentState';
 
 interface ActiveIncidentGateProps {
@@ -18,15 +19,26 @@ interface ActiveIncidentGateProps {
 export function ActiveIncidentGate({ title, children }: ActiveIncidentGateProps): ReactNode {
   const navigation = useNavigation();
   const { organization } = useSession();
-  const { incident, openIncidents, ...query } = useActiveIncident();
+  const { incident, openIncidents, closedIncidents, ...query } = useActiveIncident();
   if (incident) return <Fragment key={incident.id}>{children(incident)}</Fragment>;
   return (
     <Screen>
       <PageTitle overline={organization.jurisdictionName} title={title} />
       <LicenseNotice />
+      <ClosedIncidentCard kind="finish" />
+      <ClosedIncidentCard kind="review" />
       <QueryFallback query={query}>
         {openIncidents.length === 0 ? (
-          <NoIncidentState />
+          <>
+            <NoIncidentState />
+            {closedIncidents.length > 0 && (
+              <Button
+                label="Closed incidents"
+                variant="text"
+                onPress={() => navigation.navigate('IncidentPicker')}
+              />
+            )}
+          </>
         ) : (
           <EmptyState
             icon="thunderstorm-outline"

@@ -15,9 +15,16 @@ const HAZARD_ICONS: Record<HazardType, IconName> = {
 interface IncidentRowProps {
   incident: Incident;
   isActive?: boolean;
+  /** Such as "3 to finish". */
+  workLabels?: (string | null)[];
 }
 
-export function IncidentRow({ incident, isActive }: IncidentRowProps): ReactNode {
+export function IncidentRow({ incident, isActive, workLabels }: IncidentRowProps): ReactNode {
+  const badges = [
+    isActive && <Badge key="active" label="Active" tone="accent" icon="checkmark" />,
+    !incident.open && <Badge key="closed" label="Closed" />,
+    ...(workLabels ?? []).map(label => label && <Badge key={label} label={label} tone="warning" />),
+  ].filter(Boolean);
   return (
     <ListRow
       hasChevron
@@ -26,11 +33,7 @@ export function IncidentRow({ incident, isActive }: IncidentRowProps): ReactNode
       title={incident.name}
       description={`${HAZARD_TYPE_LABELS[incident.hazardType]} · Began ${formatDate(incident.startDate)}`}
     >
-      {incident.open ? (
-        isActive && <Badge label="Active" tone="accent" icon="checkmark" />
-      ) : (
-        <Badge label="Closed" />
-      )}
+      {badges.length > 0 && badges}
     </ListRow>
   );
 }

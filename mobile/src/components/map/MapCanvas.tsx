@@ -1,22 +1,27 @@
-import { formatPosition, type Position } from '@aftermark/domain';
+import { formatPosition, getMapColors, getScaleBar, type Position } from '@aftermark/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { zoomCamera } from '../../geometry/mapProjection';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsOnline } from '../../store/hooks';
-import { BORDER_WIDTHS, createStylesHook, RADII, SPACING, useAppTheme } from '../../theme';
-import { zoomCamera } from '../../utils/mapProjection';
-import { AppText, Column, DoubleTapGuard, IconButton, Toolbar } from '../ui';
-import { GridMap } from './GridMap';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
+import { AppText, Column, IconButton, Row, Toolbar } from '../ui';
 import type { MapLayerProps } from './mapLayerProps';
+import { OfflineMap } from './OfflineMap';
 import { TileMap } from './TileMap';
 import type { MapController } from './useMapController';
+import { useMapScene } from './useMapScene';
 
 const ZOOM_STEP = 2;
 
-interface MapCanvasProps extends Pick<MapLayerProps, 'markers' | 'isInteractive' | 'onPress'> {
+interface MapCanvasProps extends Pick<
+  MapLayerProps,
+  'markers' | 'isInteractive' | 'onPress' | 'onAddressPress'
+> {
   controller: MapController;
   accuracy?: { center: Position; radiusM: number };
-  /** Shows only the coordinates, without the reason for the grid. */
+  /** Shows only the coordinates, without the reason for a plain grid. */
   isCompact?: boolean;
   /** Buttons above the zoom buttons. */
   controls?: ReactNode;
@@ -25,17 +30,34 @@ interface MapCanvasProps extends Pick<MapLayerProps, 'markers' | 'isInteractive'
   style: StyleProp<ViewStyle>;
 }
 
-/** Google's tiles when the build has a key and they load; otherwise a grid with coordinates. */
-export function MapCanvas({
-  controller,
+type MapLayersProps = Omit<MapCanvasProps, 'controller' | 'style'> &
+  Pick<MapLayerProps, 'projection' | 'onCameraChange'>;
+
+function ScaleBar({
+  metersPerPoint,
+  maxWidth,
+}: {
+  metersPerPoint: number;
+  maxWidth?: number;
+}): ReactNode {
+  const styles = useStyles();
+  const { label, widthPx } = getScaleBar(metersPerPoint, maxWidth);
+  return (
+    <Row accessible role="img" aria-label={`Scale: ${label}`} gap="xs">
+      <View style={[styles.scaleBar, { width: widthPx }]} />
+      <AppText variant="small">{label}</AppText>
+    </Row>
+  );
+}
+
+function MapLayers({
   accuracy,
   isCompact,
   controls,
   children,
-  style,
   ...sharedProps
-}: MapCanvasProps): ReactNode {
-  const { projection, setCamera, handleLayout } = controller;
+}: MapLayersProps): ReactNode {
+  const { projection, markers, isInteractive, onCameraChange } = sharedProps;
   const { TileMapView } = useServices();
   const { colors, tones } = useAppTheme();
   const styles = useStyles();
@@ -44,16 +66,35 @@ export function MapCanvas({
   const handleTimeout = useCallback(() => setHasTimedOut(true), []);
   // The next connection gets a new attempt.
   if (hasTimedOut && !isOnline) setHasTimedOut(false);
-
-  if (!projection) return <View onLayout={handleLayout} style={[styles.canvas, style]} />;
-
   const hasTiles = TileMapView !== null && isOnline && !hasTimedOut;
-  const gridReason = isOnline ? 'No map tiles' : 'No map tiles offline';
+  // Google's terms require its logo to stay visible.
+  const footerOffset = hasTiles ? SPACING.xxl : SPACING.sm;
+
+  const [captionSize, handleCaptionLayout] = useLayoutSize();
+  const [buttonsSize, handleButtonsLayout] = useLayoutSize();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const corner = { x: SPACING.sm, y: SPACING.sm };
+  const controlBoxes = [
+    captionSize && { ...corner, ...captionSize },
+    buttonsSize && {
+      ...corner,
+      ...buttonsSize,
+      x: projection.width - SPACING.sm - buttonsSize.width,
+    },
+    footerSize && {
+      ...corner,
+      ...footerSize,
+      y: projection.height - footerOffset - footerSize.height,
+    },
+  ].filter(box => box !== null);
+  const scene = useMapScene(projection, markers, controlBoxes, hasTiles);
+
   const coordinates = formatPosition(projection.center, 4);
+  const gridReason = isOnline ? 'No map tiles' : 'No map tiles offline';
+  const hasReason = !isCompact && scene.shapes[0]?.key === 'grid';
   const layerProps: MapLayerProps = {
     ...sharedProps,
-    projection,
-    onCameraChange: setCamera,
+    scene,
     accuracyCircle: accuracy && {
       ...accuracy,
       fillColor: colors.translucentAccent,
@@ -61,51 +102,70 @@ export function MapCanvas({
     },
   };
   return (
-    <View onLayout={handleLayout} style={[styles.canvas, style]}>
+    <>
       {hasTiles ? (
         <TileMap {...layerProps} TileMapView={TileMapView} onTimeout={handleTimeout} />
       ) : (
-        <GridMap {...layerProps} />
+        <OfflineMap {...layerProps} />
       )}
       <Toolbar style={[styles.overlay, styles.topOverlay]}>
-        {!hasTiles && (
-          <View style={[styles.coordinates, isCompact && styles.compactCoordinates]}>
+        <View onLayout={handleCaptionLayout} style={styles.caption}>
+          {!hasTiles && (
             <AppText variant="small">
-              {isCompact ? coordinates : `${gridReason} · ${coordinates}`}
+              {hasReason ? `${gridReason} · ${coordinates}` : coordinates}
             </AppText>
-          </View>
-        )}
-        {sharedProps.isInteractive && (
-          <Column gap="sm" style={styles.controls}>
+          )}
+          <ScaleBar
+            metersPerPoint={projection.metersPerPoint}
+            maxWidth={isCompact ? SIZES.compactScaleBar : undefined}
+          />
+        </View>
+        {isInteractive && (
+          <Column gap="sm" onLayout={handleButtonsLayout} style={styles.controls}>
             {controls}
             <IconButton
               icon="add"
               label="Zoom in"
+              isRepeatable
               variant="outlined"
-              onPress={() => setCamera(zoomCamera(projection, ZOOM_STEP))}
+              onPress={() => onCameraChange(zoomCamera(projection, ZOOM_STEP))}
             />
             <IconButton
               icon="remove"
               label="Zoom out"
+              isRepeatable
               variant="outlined"
-              onPress={() => setCamera(zoomCamera(projection, 1 / ZOOM_STEP))}
+              onPress={() => onCameraChange(zoomCamera(projection, 1 / ZOOM_STEP))}
             />
           </Column>
         )}
       </Toolbar>
       <Column
         gap="sm"
-        style={[styles.overlay, hasTiles ? styles.aboveAttribution : styles.bottomOverlay]}
+        onLayout={handleFooterLayout}
+        style={[styles.overlay, { bottom: footerOffset }]}
       >
         {children}
       </Column>
-      {sharedProps.onPress && <DoubleTapGuard />}
+    </>
+  );
+}
+
+/** Google's tiles when the build has a key and they load; otherwise the base map, with coordinates. */
+export function MapCanvas({ controller, style, ...layersProps }: MapCanvasProps): ReactNode {
+  const { projection, setCamera, handleLayout } = controller;
+  const styles = useStyles();
+  return (
+    <View onLayout={handleLayout} style={[styles.canvas, style]}>
+      {projection && (
+        <MapLayers {...layersProps} projection={projection} onCameraChange={setCamera} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, isDark }) => ({
-  canvas: { overflow: 'hidden', backgroundColor: isDark ? colors.card : colors.inset },
+  canvas: { overflow: 'hidden', backgroundColor: getMapColors(isDark).land },
   overlay: {
     position: 'absolute',
     left: SPACING.sm,
@@ -114,19 +174,21 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     pointerEvents: 'box-none',
   },
   topOverlay: { top: SPACING.sm },
-  bottomOverlay: { bottom: SPACING.sm },
-  // Google's terms require its logo to stay visible.
-  aboveAttribution: { bottom: SPACING.xxl },
-  coordinates: {
+  caption: {
     flexShrink: 1,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderWidth: BORDER_WIDTHS.thin,
     borderColor: colors.border,
-    borderRadius: RADII.card,
+    borderRadius: RADII.thumbnail,
     backgroundColor: colors.page,
     pointerEvents: 'none',
   },
-  compactCoordinates: { paddingHorizontal: SPACING.sm, paddingVertical: BORDER_WIDTHS.thick },
   controls: { marginLeft: 'auto', pointerEvents: 'box-none' },
+  scaleBar: {
+    height: SPACING.xs + BORDER_WIDTHS.thick,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderTopWidth: 0,
+    borderColor: colors.text,
+  },
 }));

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, useAppTheme } from '../../theme';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
 import type { MapCluster } from '../../types/map';
 import { AppText, Icon } from '../ui';
 
@@ -92,6 +92,19 @@ export function LocationPin(): ReactNode {
   );
 }
 
+/** A county's house number over Google's tiles. */
+export function HouseNumberPin({ number }: { number: string }): ReactNode {
+  return (
+    <AppText aria-hidden variant="small" allowFontScaling={false} style={useStyles().houseNumber}>
+      {number}
+    </AppText>
+  );
+}
+
+export function SelectedAddressRing(): ReactNode {
+  return <View style={useStyles().ring} />;
+}
+
 export function OwnPositionDot(): ReactNode {
   const styles = useStyles();
   return (
@@ -117,6 +130,14 @@ const useStyles = createStylesHook(({ colors }) => {
       backgroundColor: colors.banner,
     },
     cluster: { ...circle, width: SIZES.mapCluster, height: SIZES.mapCluster },
+    houseNumber: { padding: SPACING.xs },
+    ring: {
+      ...circle,
+      width: SIZES.positionDot,
+      height: SIZES.positionDot,
+      borderWidth: BORDER_WIDTHS.thick,
+      borderColor: colors.accent,
+    },
     halo: { backgroundColor: colors.translucentAccent },
     dot: { width: SIZES.positionDot, height: SIZES.positionDot, backgroundColor: colors.accent },
   };

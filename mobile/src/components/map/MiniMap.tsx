@@ -6,12 +6,13 @@ import {
   type Position,
 } from '@aftermark/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { getVisibleBounds } from '../../geometry/mapProjection';
 import type { MapMarker } from '../../services/TileMapView';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES } from '../../theme';
-import { getVisibleBounds } from '../../utils/mapProjection';
+import type { MapAddressPoint } from '../../types/map';
 import { Badge, Button, Toolbar } from '../ui';
 import { MapCanvas } from './MapCanvas';
-import { DesignationPin, LocationPin } from './MapPins';
+import { DesignationPin, LocationPin, SelectedAddressRing } from './MapPins';
 import { useMapController } from './useMapController';
 
 const INITIAL_METERS_PER_POINT = 0.75;
@@ -22,9 +23,19 @@ interface MiniMapProps {
   designation?: Designation | null;
   /** Makes the map interactive: the user drags the pin, or taps its new position. */
   onPinMove?: (position: Position) => void;
+  /** The county's position for the chosen address, which gets a ring. */
+  addressPosition?: Position | null;
+  onAddressPress?: (address: MapAddressPoint) => void;
 }
 
-export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMapProps): ReactNode {
+export function MiniMap({
+  position,
+  accuracyM,
+  designation,
+  onPinMove,
+  addressPosition,
+  onAddressPress,
+}: MiniMapProps): ReactNode {
   const styles = useStyles();
   const controller = useMapController(() => ({
     center: position,
@@ -58,6 +69,17 @@ export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMap
     accessibilityLabel: `Pin at ${formatPosition(position)}`,
     onDragEnd: onPinMove,
   };
+  const markers = [marker];
+  if (addressPosition) {
+    markers.unshift({
+      key: 'address',
+      position: addressPosition,
+      content: <SelectedAddressRing />,
+      anchor: 'center',
+      size: SIZES.positionDot,
+      accessibilityLabel: 'The chosen house',
+    });
+  }
   const accuracyBadge = accuracyM ? (
     <Badge
       icon="locate-outline"
@@ -68,11 +90,12 @@ export function MiniMap({ position, accuracyM, designation, onPinMove }: MiniMap
   return (
     <MapCanvas
       controller={controller}
-      markers={[marker]}
+      markers={markers}
       accuracy={accuracyM ? { center: position, radiusM: accuracyM } : undefined}
       isCompact
       isInteractive={onPinMove !== undefined}
       onPress={onPinMove}
+      onAddressPress={onAddressPress}
       style={styles.map}
     >
       <Toolbar>

@@ -1,8 +1,15 @@
 import { useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
-import type { MapHandle, MapRegion, TileMapViewProps } from '../../services/TileMapView';
+import {
+  fitRegion,
+  getVisibleBounds,
+  toRegion,
+  unprojectPoint,
+  type MapCamera,
+} from '../../geometry/mapProjection';
+import type { MapHandle, MapMarker, MapRegion, TileMapViewProps } from '../../services/TileMapView';
 import { useAppTheme } from '../../theme';
-import { fitRegion, getVisibleBounds, toRegion, type MapCamera } from '../../utils/mapProjection';
 import type { MapLayerProps } from './mapLayerProps';
+import { HouseNumberPin } from './MapPins';
 
 const TILE_LOAD_TIMEOUT_MS = 15_000;
 
@@ -15,7 +22,10 @@ interface TileMapProps extends MapLayerProps {
 export function TileMap({
   TileMapView,
   projection,
+  scene,
+  markers,
   onCameraChange,
+  onAddressPress,
   onTimeout,
   ...viewProps
 }: TileMapProps): ReactNode {
@@ -41,9 +51,25 @@ export function TileMap({
     onCameraChange(nativeCamera.current);
   }
 
+  const numberMarkers = scene.labels.flatMap((label): MapMarker[] => {
+    const address = scene.addresses[label.addressIndex ?? -1];
+    if (!address) return [];
+    return [
+      {
+        key: `number ${address.addressPointId} ${label.text}`,
+        position: unprojectPoint(projection, label),
+        content: <HouseNumberPin number={label.text} />,
+        anchor: 'center',
+        accessibilityLabel: address.street,
+        onPress: onAddressPress && (() => onAddressPress(address)),
+      },
+    ];
+  });
+
   return (
     <TileMapView
       {...viewProps}
+      markers={[...numberMarkers, ...markers]}
       ref={mapRef}
       initialRegion={toRegion(getVisibleBounds(projection))}
       isDark={isDark}

@@ -1,8 +1,10 @@
+import { getDistanceM } from '@aftermark/domain';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import type { MapCamera, MapProjection } from '../../geometry/mapProjection';
+import type { Size } from '../../geometry/transforms';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { Size } from '../../utils/geometry';
-import type { MapCamera, MapProjection } from '../../utils/mapProjection';
+import { SIZES } from '../../theme';
 
 export interface MapController {
   /** `null` until the map has been measured. */
@@ -11,11 +13,33 @@ export interface MapController {
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Holds the camera of a `MapCanvas`, so that it survives a switch between tiles and the grid. */
-export function useMapController(getInitialCamera: (size: Size) => MapCamera): MapController {
+/** The native map reports its camera once at the start, slightly changed. */
+function hasMoved(initialCamera: MapCamera, { center, metersPerPoint }: MapCamera): boolean {
+  return (
+    getDistanceM(initialCamera.center, center) / metersPerPoint > SIZES.touchTarget ||
+    Math.abs(Math.log2(metersPerPoint / initialCamera.metersPerPoint)) > 0.25
+  );
+}
+
+/**
+ * Holds the camera of a `MapCanvas`, so that it survives a switch between tiles and the base map.
+ * When `isProvisional` turns false, a map that the user has not moved takes its initial camera again.
+ */
+export function useMapController(
+  getInitialCamera: (size: Size) => MapCamera,
+  isProvisional = false,
+): MapController {
   const [size, handleLayout] = useLayoutSize();
   const [camera, setCamera] = useState<MapCamera | null>(null);
-  if (size && !camera) setCamera(getInitialCamera(size));
+  const [provisionalCamera, setProvisionalCamera] = useState<MapCamera | null>(null);
+  if (size && !camera) {
+    const initialCamera = getInitialCamera(size);
+    setCamera(initialCamera);
+    if (isProvisional) setProvisionalCamera(initialCamera);
+  } else if (size && camera && provisionalCamera && !isProvisional) {
+    setProvisionalCamera(null);
+    if (!hasMoved(provisionalCamera, camera)) setCamera(getInitialCamera(size));
+  }
   const projection = useMemo(() => camera && size && { ...camera, ...size }, [camera, size]);
   return { projection, setCamera, handleLayout };
 }

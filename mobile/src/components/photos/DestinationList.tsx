@@ -1,26 +1,25 @@
 import {
-  formatAddress,
+  buildSearchText,
+  filterBySearch,
   formatCount,
   formatDistance,
   getPhotoDistanceM,
-  LIMITS,
-  type Position,
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
+import { useListPhotoDestinationsQuery } from '../../store/photoEndpoints';
 import type { PhotoDestination } from '../../types/photos';
-import { getPhotoLockMessage } from '../../utils/getPhotoLockMessage';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import type { DestinationQuery } from '../../usecases/listPhotoDestinations';
 import { AssessmentCard } from '../assessments/AssessmentCard';
 import { StatusBadge } from '../assessments/StatusBadge';
-import { AppText, Badge, SearchField } from '../ui';
+import { AppText, Badge, Button, ErrorState, SearchField, SkeletonCards } from '../ui';
 
-const VISIBLE_COUNT = 8;
-
-interface DestinationListProps {
-  destinations: readonly PhotoDestination[];
-  photoPosition: Position | null;
-  /** Listed first, in this order. The others follow by distance. */
-  suggestedIds?: readonly string[];
+interface DestinationListProps extends Omit<DestinationQuery, 'search'> {
+  /** The photo's present destination. */
+  excludedId?: string;
+  /** A draft can take only a photo whose file is on this phone. */
+  excludesDrafts?: boolean;
+  /** The drafts that other photos of the batch would start. They follow the search results. */
+  batchDrafts?: readonly PhotoDestination[];
   onSelect: (destination: PhotoDestination) => void;
 }
 
@@ -32,60 +31,66 @@ export function DestinationBadge({ destination }: { destination: PhotoDestinatio
   );
 }
 
-/** The records that can take one more photo. */
+/** The likely destinations of one photo, and a search through the incident's records. */
 export function DestinationList({
-  destinations,
-  photoPosition,
-  suggestedIds = [],
+  excludedId,
+  excludesDrafts,
+  batchDrafts = [],
   onSelect,
+  ...query
 }: DestinationListProps): ReactNode {
   const [search, setSearch] = useState('');
-  const options = destinations
-    .filter(
-      destination =>
-        !getPhotoLockMessage(destination) && destination.photoCount < LIMITS.photosPerAssessment,
-    )
-    .map(destination => {
-      const distanceM = photoPosition && getPhotoDistanceM(photoPosition, destination);
-      const suggestionIndex = suggestedIds.indexOf(destination.id);
-      const sortKey =
-        suggestionIndex >= 0
-          ? suggestionIndex - suggestedIds.length
-          : (distanceM ?? Number.MAX_VALUE);
-      return { destination, distanceM, sortKey };
-    })
-    .sort((left, right) => left.sortKey - right.sortKey);
-  const searchText = normalizeSearchText(search);
-  const visibleOptions = options
-    .filter(({ destination }) =>
-      normalizeSearchText(formatAddress(destination)).includes(searchText),
-    )
-    .slice(0, VISIBLE_COUNT);
+  const { data, isError, refetch } = useListPhotoDestinationsQuery({
+    ...query,
+    search: search.trim(),
+  });
+  const otherDrafts = filterBySearch(
+    batchDrafts.filter(draft => !data?.some(({ id }) => id === draft.id)),
+    search,
+    draft => buildSearchText(draft),
+  );
+  const destinations = data
+    ?.concat(otherDrafts)
+    .filter(({ id, status }) => id !== excludedId && !(excludesDrafts && status === 'draft'));
 
+  function renderDestination(destination: PhotoDestination): ReactNode {
+    const { id, newDraftFields, isOwn, assessorName, photoCount } = destination;
+    const onPress = (): void => onSelect(destination);
+    if (newDraftFields && !newDraftFields.street && !batchDrafts.some(draft => draft.id === id)) {
+      const label = 'Start a separate draft here';
+      return (
+        <Button key={id} label={label} icon="add-circle" variant="secondary" onPress={onPress} />
+      );
+    }
+    const distanceM = query.position && getPhotoDistanceM(query.position, destination);
+    return (
+      <AssessmentCard
+        key={id}
+        assessment={destination}
+        details={[
+          distanceM === null ? null : `${formatDistance(distanceM)} away`,
+          isOwn ? null : assessorName,
+          newDraftFields ? 'Not assessed yet' : formatCount(photoCount, 'photo'),
+        ]}
+        coverPhoto={destination.coverPhoto}
+        onPress={onPress}
+      >
+        <DestinationBadge destination={destination} />
+      </AssessmentCard>
+    );
+  }
+
+  if (isError) return <ErrorState onRetry={refetch} />;
+  if (!destinations) return <SkeletonCards cardCount={2} />;
   return (
     <>
-      {options.length > VISIBLE_COUNT && (
-        <SearchField label="Search your assessments" value={search} onChangeText={setSearch} />
-      )}
-      {visibleOptions.map(({ destination, distanceM }) => (
-        <AssessmentCard
-          key={destination.id}
-          assessment={destination}
-          details={[
-            distanceM === null ? null : `${formatDistance(distanceM)} away`,
-            formatCount(destination.photoCount, 'photo'),
-          ]}
-          coverPhoto={destination.coverPhoto}
-          onPress={() => onSelect(destination)}
-        >
-          <DestinationBadge destination={destination} />
-        </AssessmentCard>
-      ))}
-      {visibleOptions.length === 0 && (
+      <SearchField label="Search assessments" value={search} onChangeText={setSearch} />
+      {destinations.map(renderDestination)}
+      {destinations.length === 0 && (
         <AppText color="mutedText">
-          {options.length === 0
-            ? 'You have no other assessment that can take this photo. Start one from Home first.'
-            : 'No address matches your search.'}
+          {search
+            ? 'No address matches your search.'
+            : 'No other assessment can take this photo. Start one from Home first.'}
         </AppText>
       )}
     </>

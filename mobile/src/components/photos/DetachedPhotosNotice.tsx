@@ -1,28 +1,26 @@
 import { formatCount } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { useAssessmentQuery } from '../../store/assessmentEndpoints';
 import { useMovePhotosMutation } from '../../store/photoEndpoints';
-import { getPhotoLockMessage } from '../../utils/getPhotoLockMessage';
+import type { LocalPhoto } from '../../types/photos';
 import { Button, Notice } from '../ui';
+import { BlockedPhotoRow } from './BlockedPhotoRow';
 import { PhotoErrors } from './PhotoMessages';
+import { BLOCKED_PHOTO_HINT } from './photoText';
 import { RemovePhotosDialog } from './RemovePhotosDialog';
 
 interface DetachedPhotosNoticeProps {
   assessmentId: string;
-  photoIds: string[];
+  photos: readonly LocalPhoto[];
 }
 
 /** Offers to attach the unsent photos that a conflict left out of their record. */
 export function DetachedPhotosNotice({
   assessmentId,
-  photoIds,
+  photos,
 }: DetachedPhotosNoticeProps): ReactNode {
-  const { data: assessment } = useAssessmentQuery(assessmentId);
   const [movePhotos, { error, isLoading }] = useMovePhotosMutation();
   const [isRemoving, setIsRemoving] = useState(false);
-  if (!assessment) return null;
-
-  const lockMessage = getPhotoLockMessage(assessment);
+  const photoIds = photos.map(photo => photo.id);
   const attachAction = {
     label: 'Attach',
     isLoading,
@@ -33,14 +31,14 @@ export function DetachedPhotosNotice({
       <Notice
         tone="warning"
         title={`${formatCount(photoIds.length, 'photo')} not attached`}
-        message={`Kept on this phone. ${lockMessage ?? 'The assessment can take photos again.'}`}
-        action={lockMessage ? undefined : attachAction}
-      />
+        message={`Kept on this phone. ${BLOCKED_PHOTO_HINT}`}
+        action={attachAction}
+      >
+        <BlockedPhotoRow photos={photos} />
+      </Notice>
       <PhotoErrors error={error} />
       <Button label="Remove from this phone" variant="text" onPress={() => setIsRemoving(true)} />
-      {isRemoving && (
-        <RemovePhotosDialog photoIds={photoIds} onCancel={() => setIsRemoving(false)} />
-      )}
+      {isRemoving && <RemovePhotosDialog photos={photos} onCancel={() => setIsRemoving(false)} />}
     </>
   );
 }

@@ -4,8 +4,9 @@ import { useRemovePhotosMutation, useRetryPhotoUploadsMutation } from '../../sto
 import { isFileFailure } from '../../sync/photoUploader';
 import type { LocalPhoto } from '../../types/photos';
 import { Button, Notice } from '../ui';
+import { BlockedPhotoRow } from './BlockedPhotoRow';
 import { PhotoErrors } from './PhotoMessages';
-import { UPLOAD_FAILURE_MESSAGES } from './photoText';
+import { BLOCKED_PHOTO_HINT, UPLOAD_FAILURE_MESSAGES } from './photoText';
 
 /** Appears when some of one record's `photos` have used up their automatic attempts. */
 export function FailedUploadNotice({ photos }: { photos: readonly LocalPhoto[] }): ReactNode {
@@ -19,14 +20,19 @@ export function FailedUploadNotice({ photos }: { photos: readonly LocalPhoto[] }
   const lostPhotoIds = failedPhotos
     .filter(photo => isFileFailure(photo.failureReason))
     .map(photo => photo.id);
+  const intactPhotos = failedPhotos.filter(photo => !isFileFailure(photo.failureReason));
+  const messages = [...reasons].map(reason => UPLOAD_FAILURE_MESSAGES[reason]);
+  if (intactPhotos.length > 0) messages.push(BLOCKED_PHOTO_HINT);
   return (
     <>
       <Notice
         tone="error"
         title={`${formatCount(failedPhotos.length, 'photo')} failed`}
-        message={[...reasons].map(reason => UPLOAD_FAILURE_MESSAGES[reason]).join(' ')}
+        message={messages.join(' ')}
         action={{ label: 'Retry', icon: 'refresh', onPress: () => void retryUploads(assessmentId) }}
-      />
+      >
+        <BlockedPhotoRow photos={intactPhotos} />
+      </Notice>
       {lostPhotoIds.length > 0 && (
         <Button
           label={`Remove ${formatCount(lostPhotoIds.length, 'lost photo')}`}

@@ -1,46 +1,50 @@
 import { formatAddress, getPhotoPosition } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { useMovePhotosMutation, usePhotoDestinationsQuery } from '../../store/photoEndpoints';
+import { useChangeTeamAttachmentMutation, useMovePhotosMutation } from '../../store/photoEndpoints';
 import type { LocalPhoto, PhotoDestination } from '../../types/photos';
-import { BottomSheet, ErrorState, SkeletonCards, useToast } from '../ui';
+import { BottomSheet, useToast } from '../ui';
 import { DestinationList } from './DestinationList';
 import { PhotoErrors } from './PhotoMessages';
 
 interface MovePhotoSheetProps {
   photo: LocalPhoto;
   incidentId: string;
+  onMoved?: () => void;
   onCancel: () => void;
 }
 
 /** The parent unmounts it when the photo has left its record. */
-export function MovePhotoSheet({ photo, incidentId, onCancel }: MovePhotoSheetProps): ReactNode {
-  const { data: destinations, isLoading, isError, refetch } = usePhotoDestinationsQuery(incidentId);
-  const [movePhotos, move] = useMovePhotosMutation();
+export function MovePhotoSheet({
+  photo,
+  incidentId,
+  onMoved,
+  onCancel,
+}: MovePhotoSheetProps): ReactNode {
+  const [movePhotos, localMove] = useMovePhotosMutation();
+  const [changeTeamAttachment, remoteMove] = useChangeTeamAttachmentMutation();
+  const move = photo.isRemote ? remoteMove : localMove;
   const showToast = useToast();
 
   async function handleSelect(destination: PhotoDestination): Promise<void> {
     if (move.isLoading) return;
-    const { error } = await movePhotos({ photoIds: [photo.id], assessmentId: destination.id });
-    if (!error) showToast(`Photo moved to ${formatAddress(destination)}`);
+    const { error } = await (photo.isRemote
+      ? changeTeamAttachment({ attachment: photo, destinationId: destination.id })
+      : movePhotos({ photoIds: [photo.id], assessmentId: destination.id }));
+    if (error) return;
+    showToast(`Photo moved to ${formatAddress(destination)}`);
+    onMoved?.();
   }
 
   return (
-    <BottomSheet
-      isOpen
-      title="Move photo"
-      message="A submitted assessment is sent again with the photo."
-      onClose={onCancel}
-    >
+    <BottomSheet isOpen title="Move photo" onClose={onCancel}>
       <PhotoErrors error={move.error} />
-      {isLoading && <SkeletonCards cardCount={2} />}
-      {isError && <ErrorState onRetry={refetch} />}
-      {destinations && (
-        <DestinationList
-          destinations={destinations.filter(({ id }) => id !== photo.assessmentId)}
-          photoPosition={getPhotoPosition(photo)}
-          onSelect={destination => void handleSelect(destination)}
-        />
-      )}
+      <DestinationList
+        incidentId={incidentId}
+        position={getPhotoPosition(photo)}
+        excludedId={photo.assessmentId}
+        excludesDrafts={photo.relativePath === null}
+        onSelect={destination => void handleSelect(destination)}
+      />
     </BottomSheet>
   );
 }

@@ -9,7 +9,6 @@ import {
   AppText,
   BottomSheet,
   Button,
-  ButtonRow,
   Chip,
   ChipRow,
   Column,
@@ -17,9 +16,9 @@ import {
   Notice,
   Row,
   TextField,
-  type ButtonProps,
 } from '../ui';
 import { MovePhotoSheet } from './MovePhotoSheet';
+import { PhotoActionRow, type PhotoAction } from './PhotoActionRow';
 import { PhotoImage } from './PhotoImage';
 import { PhotoErrors } from './PhotoMessages';
 import { describeCapture } from './photoText';
@@ -38,7 +37,7 @@ interface PhotoEditorProps {
 /** Every change is saved at once, so closing the sheet in any way loses nothing. */
 export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditorProps): ReactNode {
   const navigation = useNavigation();
-  const [step, setStep] = useState<'edit' | 'move' | 'remove'>('edit');
+  const [step, setStep] = useState<'edit' | PhotoAction>('edit');
   const [caption, setCaption] = useState(photo.caption ?? '');
   const [saveCaption, captionSave] = useSetPhotoCaptionMutation();
   const [setCoverPhoto, coverSave] = useSetCoverPhotoMutation();
@@ -58,24 +57,8 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
       <MovePhotoSheet photo={photo} incidentId={incidentId} onCancel={() => setStep('edit')} />
     );
   if (step === 'remove')
-    return <RemovePhotosDialog photoIds={[photo.id]} onCancel={() => setStep('edit')} />;
+    return <RemovePhotosDialog photos={[photo]} onCancel={() => setStep('edit')} />;
 
-  const actions: ButtonProps[] = [
-    {
-      label: 'Move',
-      icon: 'swap-horizontal',
-      variant: 'secondary',
-      isCompact: true,
-      onPress: () => setStep('move'),
-    },
-    {
-      label: 'Remove',
-      icon: 'trash-outline',
-      variant: 'dangerSecondary',
-      isCompact: true,
-      onPress: () => setStep('remove'),
-    },
-  ];
   return (
     <BottomSheet isOpen title={photo.label} onClose={onClose}>
       <Column gap="xs">
@@ -122,7 +105,7 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
         ))}
       </ChipRow>
       <PhotoErrors error={captionSave.error ?? coverSave.error} />
-      <ButtonRow buttons={actions} />
+      <PhotoActionRow canMove={photo.relativePath !== null} onPress={setStep} />
       <Button label="Done" onPress={onClose} />
     </BottomSheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImageViewProps } from '../../services/ImageView';
 import { useIsOnline } from '../../store/hooks';
-import { useRemotePhotoSourceQuery } from '../../store/photoEndpoints';
+import { useGetRemotePhotoSourceQuery } from '../../store/photoEndpoints';
 import type { PhotoReference } from '../../types/photos';
 import { Icon } from '../ui';
 
@@ -40,7 +40,7 @@ function ImageLoader({
   const relativePath = hasFileFailed ? null : photo.relativePath;
   const isReceived = photo.remoteKey !== null;
   const shouldDownload = relativePath === null && isReceived && !downloadFailure;
-  const { currentData: remoteSource } = useRemotePhotoSourceQuery(
+  const { currentData: remoteSource } = useGetRemotePhotoSourceQuery(
     { id: photo.id, size },
     { skip: !shouldDownload },
   );

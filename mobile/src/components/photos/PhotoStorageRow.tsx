@@ -1,11 +1,11 @@
 import { formatByteCount, formatCount } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/appError';
-import { useFreePhotoSpaceMutation, usePhotoStorageQuery } from '../../store/photoEndpoints';
+import { useFreePhotoSpaceMutation, useGetPhotoStorageQuery } from '../../store/photoEndpoints';
 import { Button, ConfirmDialog, ListRow } from '../ui';
 
 export function PhotoStorageRow(): ReactNode {
-  const { data: usage } = usePhotoStorageQuery();
+  const { data: usage } = useGetPhotoStorageQuery();
   const [freePhotoSpace, { error, isLoading }] = useFreePhotoSpaceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!usage) return <ListRow icon="images" title="Photos" />;

@@ -1,4 +1,9 @@
-import type { UploadState } from '@aftermark/domain';
+import {
+  describeAddition,
+  formatDateTime,
+  isAttachment,
+  type UploadState,
+} from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
@@ -44,6 +49,7 @@ export function PhotoTile({
     photo.caption,
     isCover && 'cover',
     !isEditable && indicator.label,
+    isAttachment(photo) && describeAddition(photo),
   ];
   return (
     <Touchable
@@ -55,6 +61,7 @@ export function PhotoTile({
         <PhotoImage photo={photo} size="thumbnail" contentFit="cover" />
         <Row gap="xs" isWrapping>
           {isCover && <Badge label="Cover" icon="star" tone="accent" />}
+          {photo.isAddedAfterApproval && <Badge label="After approval" tone="info" />}
           {photo.notices.length > 0 && <Badge label="Check" icon="warning" tone="warning" />}
         </Row>
       </View>
@@ -68,6 +75,14 @@ export function PhotoTile({
           size="sm"
         />
       </Row>
+      {isAttachment(photo) && (
+        <View style={styles.addition}>
+          <AppText variant="small">Added by {photo.addedByName}</AppText>
+          <AppText variant="small" color="mutedText">
+            {formatDateTime(photo.addedAt)}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -81,5 +96,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   image: { height: SIZES.photoTileImageHeight, padding: SPACING.sm, backgroundColor: colors.inset },
+  addition: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   footer: { justifyContent: 'space-between', padding: SPACING.sm },
 }));

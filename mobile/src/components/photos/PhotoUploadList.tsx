@@ -1,6 +1,7 @@
 import { formatAddress, formatCount, formatPhotoDelivery, formatTime } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { usePhotoBacklogQuery, useRetryPhotoUploadsMutation } from '../../store/photoEndpoints';
+import { useGetPhotoBacklogQuery, useRetryPhotoUploadsMutation } from '../../store/photoEndpoints';
+import { isOutage } from '../../sync/photoUploader';
 import type { LocalPhoto, PhotoBacklogGroup } from '../../types/photos';
 import {
   AppText,
@@ -15,21 +16,27 @@ import {
 } from '../ui';
 import { DetachedPhotosNotice } from './DetachedPhotosNotice';
 import { FailedUploadNotice } from './FailedUploadNotice';
-import { WifiOnlyNotice } from './PhotoMessages';
+import { PhotoErrors, UploadOutageNotice, WifiOnlyNotice } from './PhotoMessages';
 import { UPLOAD_FAILURE_MESSAGES } from './photoText';
 import { PhotoThumbnail } from './PhotoThumbnail';
+import { WaitingAttachmentsNotice } from './WaitingAttachmentsNotice';
 
 const PAGE_SIZE = 10;
 
-function requiresUserAction({ photos }: PhotoBacklogGroup): boolean {
-  return photos.some(photo => photo.isDetached || photo.uploadState === 'failed');
+function hasFailedPhoto({ photos }: PhotoBacklogGroup): boolean {
+  return photos.some(photo => photo.uploadState === 'failed' && !photo.isDetached);
+}
+
+function requiresUserAction(group: PhotoBacklogGroup): boolean {
+  return hasFailedPhoto(group) || group.photos.some(photo => photo.isDetached || photo.refusal);
 }
 
 /** Appears while one of a record's `photos` waits for its next automatic attempt. */
 function BackoffRow({ photos }: { photos: LocalPhoto[] }): ReactNode {
   const [retryUploads] = useRetryPhotoUploadsMutation();
   const photo = photos.find(
-    ({ uploadState, attempts }) => uploadState === 'queued' && attempts > 0,
+    ({ uploadState, attempts, failureReason }) =>
+      uploadState === 'queued' && attempts > 0 && !isOutage(failureReason),
   );
   if (!photo?.failureReason || photo.retryAtMs === null) return null;
   const retryTime = formatTime(new Date(photo.retryAtMs).toISOString());
@@ -51,10 +58,12 @@ function BackoffRow({ photos }: { photos: LocalPhoto[] }): ReactNode {
 }
 
 function BacklogCard({ group }: { group: PhotoBacklogGroup }): ReactNode {
-  const listedPhotos = group.photos.filter(photo => !photo.isDetached);
-  const detachedIds = group.photos.filter(photo => photo.isDetached).map(photo => photo.id);
+  const listedPhotos = group.photos.filter(photo => !photo.isDetached && !photo.refusal);
+  const detachedPhotos = group.photos.filter(photo => photo.isDetached);
   const uploadingPhoto = listedPhotos.find(photo => photo.uploadState === 'uploading');
-  const queuedCount = listedPhotos.filter(photo => photo.uploadState === 'queued').length;
+  const queuedCount = listedPhotos.filter(
+    photo => photo.uploadState === 'queued' || photo.pendingChange,
+  ).length;
   return (
     <Card>
       <Row gap="md">
@@ -73,31 +82,19 @@ function BacklogCard({ group }: { group: PhotoBacklogGroup }): ReactNode {
       </Row>
       <BackoffRow photos={listedPhotos} />
       <FailedUploadNotice photos={listedPhotos} />
-      {detachedIds.length > 0 && (
-        <DetachedPhotosNotice assessmentId={group.assessmentId} photoIds={detachedIds} />
+      <WaitingAttachmentsNotice photos={group.photos} />
+      {detachedPhotos.length > 0 && (
+        <DetachedPhotosNotice assessmentId={group.assessmentId} photos={detachedPhotos} />
       )}
     </Card>
   );
 }
 
-/** The photos that only this phone has, by record. Those that need the user come first. */
-export function PhotoUploadList(): ReactNode {
-  const { data: groups = [], isError, refetch } = usePhotoBacklogQuery();
+function BacklogCards({ groups }: { groups: PhotoBacklogGroup[] }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (isError)
-    return <ErrorState title="The waiting photos could not be loaded" onRetry={refetch} />;
-  if (groups.length === 0) return null;
-
-  const photos = groups.flatMap(group => group.photos);
-  const sortedGroups = [
-    ...groups.filter(requiresUserAction),
-    ...groups.filter(group => !requiresUserAction(group)),
-  ];
   return (
-    <Column gap="md">
-      <SectionTitle>{formatCount(photos.length, 'photo')} to send</SectionTitle>
-      <WifiOnlyNotice photos={photos} />
-      {sortedGroups.slice(0, visibleCount).map(group => (
+    <>
+      {groups.slice(0, visibleCount).map(group => (
         <BacklogCard key={group.assessmentId} group={group} />
       ))}
       {groups.length > visibleCount && (
@@ -107,6 +104,47 @@ export function PhotoUploadList(): ReactNode {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </Column>
+    </>
+  );
+}
+
+/** Appears when several of `groups` have a failed photo. */
+function RetryAllButton({ groups }: { groups: PhotoBacklogGroup[] }): ReactNode {
+  const [retryUploads, { error, isLoading }] = useRetryPhotoUploadsMutation();
+  if (groups.filter(hasFailedPhoto).length < 2) return null;
+  return (
+    <>
+      <Button
+        label="Retry all"
+        icon="refresh"
+        variant="secondary"
+        isLoading={isLoading}
+        onPress={() => void retryUploads(null)}
+      />
+      <PhotoErrors error={error} />
+    </>
+  );
+}
+
+/** The photos that reviewers cannot see yet, by record. Those that need the user come first. */
+export function PhotoUploadList(): ReactNode {
+  const { data: groups = [], isError, refetch } = useGetPhotoBacklogQuery();
+  if (isError)
+    return <ErrorState title="The waiting photos could not be loaded" onRetry={refetch} />;
+
+  const blockedGroups = groups.filter(requiresUserAction);
+  const queuedGroups = groups.filter(group => !requiresUserAction(group));
+  const photos = groups.flatMap(group => group.photos);
+  const queuedCount = queuedGroups.flatMap(group => group.photos).length;
+  return (
+    <>
+      <WifiOnlyNotice photos={photos} />
+      <UploadOutageNotice photos={photos} />
+      {blockedGroups.length > 0 && <SectionTitle>Needs your attention</SectionTitle>}
+      <RetryAllButton groups={blockedGroups} />
+      <BacklogCards groups={blockedGroups} />
+      {queuedCount > 0 && <SectionTitle>{formatCount(queuedCount, 'photo')} to send</SectionTitle>}
+      <BacklogCards groups={queuedGroups} />
+    </>
   );
 }

@@ -1,81 +1,35 @@
-import { LIMITS } from '@aftermark/domain';
+import { isAttachment, LIMITS } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
-import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useOpenCamera } from '../../hooks/useOpenCamera';
-import { useServices } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../store/appError';
-import { useAddPickedPhotosMutation } from '../../store/photoEndpoints';
+import type { PrepareDraft } from '../../hooks/useOpenCamera';
 import { SPACING } from '../../theme';
-import { AppText, Button, Column, ErrorState, Notice, Row, useToast } from '../ui';
+import { AppText, Column, ErrorState, Notice } from '../ui';
+import { AddPhotoButtons } from './AddPhotoButtons';
 import { PhotoEditor } from './PhotoEditor';
-import { CAMERA_DENIED_MESSAGE, CAMERA_DENIED_TITLE, PhotoErrors } from './PhotoMessages';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotosSectionProps {
   assessmentId: string;
-  /** Saves the form, so that the record exists before a photo does. */
-  ensureDraft: () => Promise<void>;
+  prepareDraft: PrepareDraft;
 }
 
-export function PhotosSection({ assessmentId, ensureDraft }: PhotosSectionProps): ReactNode {
-  const { sharing } = useServices();
-  const { assessment, photos, isError, refetch } = useAssessmentPhotos(assessmentId);
-  const isCameraDenied = useCameraPermission({ canPrompt: false }) === 'denied';
-  const openCamera = useOpenCamera(assessmentId, ensureDraft);
-  const showToast = useToast();
+export function PhotosSection({ assessmentId, prepareDraft }: PhotosSectionProps): ReactNode {
+  const { assessment, photos: allPhotos, isError, refetch } = useAssessmentPhotos(assessmentId);
+  const photos = allPhotos.filter(photo => !isAttachment(photo));
   const isLargeText = useIsLargeText();
-  const [addPickedPhotos, picking] = useAddPickedPhotosMutation();
   const [editedPhotoId, setEditedPhotoId] = useState<string | null>(null);
   const editedPhoto = photos.find(photo => photo.id === editedPhotoId);
-
-  function openPicker(): void {
-    ensureDraft().then(
-      () => addPickedPhotos(assessmentId),
-      (error: unknown) => showToast(getErrorMessage(error), 'error'),
-    );
-  }
-
-  function openEditor(photoId: string): void {
-    if (!picking.isLoading) picking.reset();
-    setEditedPhotoId(photoId);
-  }
 
   if (isError) return <ErrorState title="The photos could not be loaded" onRetry={refetch} />;
   return (
     <Column gap="md">
-      {isCameraDenied && (
-        <Notice
-          tone="warning"
-          title={CAMERA_DENIED_TITLE}
-          message={CAMERA_DENIED_MESSAGE}
-          action={{ label: 'Open Settings', onPress: () => void sharing.openAppSettings() }}
-        />
-      )}
-      <Row isWrapping>
-        {!isCameraDenied && (
-          <Button
-            label="Take photos"
-            icon="camera"
-            variant="secondary"
-            isCompact
-            onPress={openCamera}
-            style={styles.action}
-          />
-        )}
-        <Button
-          label="Choose photos"
-          icon="images"
-          variant="secondary"
-          isCompact
-          isLoading={picking.isLoading}
-          onPress={openPicker}
-          style={styles.action}
-        />
-      </Row>
-      <PhotoErrors error={picking.error} rejections={picking.data} />
+      <AddPhotoButtons
+        assessmentId={assessmentId}
+        prepareDraft={prepareDraft}
+        isDismissed={editedPhoto !== undefined}
+      />
       {photos.length > 0 && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (
@@ -84,7 +38,7 @@ export function PhotosSection({ assessmentId, ensureDraft }: PhotosSectionProps)
                 photo={photo}
                 isEditable
                 isCover={index === 0}
-                onPress={() => openEditor(photo.id)}
+                onPress={() => setEditedPhotoId(photo.id)}
               />
             </View>
           ))}
@@ -119,7 +73,6 @@ export function PhotosSection({ assessmentId, ensureDraft }: PhotosSectionProps)
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '50%', padding: SPACING.xs },
   fullCell: { width: '100%' },

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSyncStatus } from '../../store/hooks';
-import { useUnsentCountsQuery } from '../../store/syncEndpoints';
+import { useGetUnsentCountsQuery } from '../../store/syncEndpoints';
+import { summarizeSync, type SyncSummary } from '../../sync/syncSummary';
 import { SPACING, type Tone } from '../../theme';
-import { summarizeSync, type SyncSummary } from '../../utils/syncSummary';
 import { Card, ListRow, type IconName } from '../ui';
 
 const STATE_ICONS: Record<SyncSummary['state'], { icon: IconName; tone: Tone }> = {
@@ -19,7 +19,7 @@ const UNKNOWN_SUMMARY: SyncSummary = { state: 'paused', title: 'Sync status', de
 export function SyncSummaryCard({ onPress }: { onPress?: () => void }): ReactNode {
   const status = useSyncStatus();
   const nowMs = useNowMs();
-  const { data: counts } = useUnsentCountsQuery();
+  const { data: counts } = useGetUnsentCountsQuery();
   const { state, title, description } = counts
     ? summarizeSync(status, counts, nowMs)
     : UNKNOWN_SUMMARY;

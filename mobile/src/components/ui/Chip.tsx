@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,6 +10,8 @@ interface ChipProps {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** For a chip on a card, whose background is too close to the plain chip's. */
+  isOutlined?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   'aria-label'?: string;
@@ -25,6 +27,7 @@ export function Chip({
   label,
   role = 'button',
   isSelected = false,
+  isOutlined,
   icon,
   trailingIcon,
   ...touchableProps
@@ -37,7 +40,7 @@ export function Chip({
       {...touchableProps}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isOutlined && styles.outlined, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size="sm" color={color} />}
       <AppText variant="captionStrong" color={color}>
@@ -76,7 +79,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.inset,
   },
-  selected: { backgroundColor: colors.accent },
+  outlined: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

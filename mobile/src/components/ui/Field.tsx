@@ -7,6 +7,8 @@ import { Column, Row } from './Layout';
 
 export interface FieldProps {
   label: string;
+  /** Shown instead of `label` where a heading gives the rest. `label` stays the accessible name. */
+  shortLabel?: string;
   isRequired?: boolean;
   /** Shown under the control while there is no `error`. */
   hint?: string;
@@ -17,6 +19,7 @@ export interface FieldProps {
 /** The label, hint and error around a control. `role` makes it a named group of controls. */
 export function Field({
   label,
+  shortLabel = label,
   isRequired,
   hint,
   error,
@@ -27,7 +30,7 @@ export function Field({
   return (
     <Column gap="sm" role={role} aria-label={role && label} style={style}>
       <AppText variant="overline" color="mutedText">
-        {label}
+        {shortLabel}
         {isRequired && (
           <AppText variant="overline" color="error">
             {' *'}

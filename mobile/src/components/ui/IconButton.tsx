@@ -13,6 +13,7 @@ interface IconButtonProps {
   variant?: 'plain' | 'outlined' | 'overlay';
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function IconButton({
   variant = 'plain',
   color = variant === 'overlay' ? 'white' : 'accent',
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >

@@ -1,3 +1,4 @@
+import { NOT_RECORDED_LABEL } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -51,13 +52,17 @@ export function ListRow({
 }
 
 /** A label and its value, on one line when both fit. */
-export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
+export function ValueRow({ label, value }: { label: string; value: string | null }): ReactNode {
   return (
     <Row gap="xs" isWrapping style={styles.valueRow}>
       <AppText color="mutedText">{label}</AppText>
-      <AppText variant="bodyStrong" selectable>
-        {value}
-      </AppText>
+      {value === null ? (
+        <AppText color="mutedText">{NOT_RECORDED_LABEL}</AppText>
+      ) : (
+        <AppText variant="bodyStrong" selectable style={styles.value}>
+          {value}
+        </AppText>
+      )}
     </Row>
   );
 }
@@ -65,4 +70,6 @@ export function ValueRow({ label, value }: { label: string; value: string }): Re
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.avatar },
   valueRow: { justifyContent: 'space-between' },
+  // In a wrapping row, a word without a break would otherwise set the width.
+  value: { maxWidth: '100%' },
 });

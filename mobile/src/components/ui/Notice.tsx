@@ -13,9 +13,21 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonProps;
+  /** A text button under `action`. */
+  secondaryAction?: ButtonProps;
+  /** Content between the message and the actions. */
+  children?: ReactNode;
 }
 
-export function Notice({ message, title, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  secondaryAction,
+  children,
+}: NoticeProps): ReactNode {
   const { solid, text, background } = useAppTheme().tones[tone];
   return (
     <Card
@@ -34,7 +46,9 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
           <AppText>{message}</AppText>
         </Column>
       </Row>
+      {children}
       {action && <Button variant="secondary" isCompact {...action} />}
+      {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
     </Card>
   );
 }

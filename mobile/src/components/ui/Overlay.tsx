@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, RADII, SIZES, SPACING, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard, useAcceptPress } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -41,6 +41,7 @@ function Overlay({
   const { tones } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const acceptPress = useAcceptPress();
   const queue = useContext(ModalQueueContext);
   const [isPresented, setIsPresented] = useState(false);
   useEffect(() => queue?.enqueue(() => setIsPresented(true)), [queue]);
@@ -57,7 +58,12 @@ function Overlay({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={event => acceptPress(event) && onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.viewport,

@@ -4,7 +4,6 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../store/hooks';
 import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -60,12 +59,7 @@ export function Screen({
       <View
         style={[Boolean(footer) && styles.footer, !hasTabBar && { paddingBottom: insets.bottom }]}
       >
-        {footer ? (
-          <View style={[styles.column, styles.footerContent]}>
-            {footer}
-            <DoubleTapGuard />
-          </View>
-        ) : null}
+        {footer ? <View style={[styles.column, styles.footerContent]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -83,6 +83,7 @@ function renderUnit(unit: string | undefined): ReactNode {
 
 export function TextField({
   label,
+  shortLabel,
   isRequired,
   hint,
   error,
@@ -92,7 +93,14 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   return (
-    <Field label={label} isRequired={isRequired} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      shortLabel={shortLabel}
+      isRequired={isRequired}
+      hint={hint}
+      error={error}
+      style={style}
+    >
       <FramedInput
         aria-label={label}
         aria-required={isRequired}

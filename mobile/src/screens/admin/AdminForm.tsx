@@ -1,3 +1,4 @@
+import type { ConfirmationText } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
@@ -11,6 +12,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import {
   Button,
   Column,
+  ConfirmDialog,
   Notice,
   TextField,
   useToast,
@@ -23,8 +25,10 @@ interface AdminFormProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
-  /** Resolves to the success message. After a rejection the form keeps its values. */
-  saveValues: (values: Output) => Promise<string>;
+  /** A question about doubtful values, which the user confirms before they are saved. */
+  findQuestion?: (values: Output) => ConfirmationText | null;
+  /** Resolves to the success message, or to `null` to stay. After a rejection the values are kept. */
+  saveValues: (values: Output) => Promise<string | null>;
   /** Shown under the submit button. */
   secondaryAction?: ReactNode;
   children: ReactNode;
@@ -35,6 +39,7 @@ export function AdminForm<Values extends FieldValues, Output>({
   title,
   form,
   submitLabel,
+  findQuestion,
   saveValues,
   secondaryAction,
   children,
@@ -42,6 +47,7 @@ export function AdminForm<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const showToast = useToast();
   const [isSaved, setIsSaved] = useState(false);
+  const [question, setQuestion] = useState({ title: '', message: '', isOpen: false });
   const { errors, isDirty, isSubmitting } = form.formState;
 
   // Runs after the render that disables the guard.
@@ -49,9 +55,14 @@ export function AdminForm<Values extends FieldValues, Output>({
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  const submitForm = form.handleSubmit(async values => {
+  async function submitValues(values: Output, isConfirmed: boolean): Promise<void> {
+    const newQuestion = isConfirmed ? null : findQuestion?.(values);
+    setQuestion({ ...question, ...newQuestion, isOpen: Boolean(newQuestion) });
+    if (newQuestion) return;
     try {
-      showToast(await saveValues(values));
+      const successMessage = await saveValues(values);
+      if (successMessage === null) return;
+      showToast(successMessage);
       setIsSaved(true);
     } catch (error) {
       const fieldErrors = Object.entries((isAppError(error) && error.fieldErrors) || {}).filter(
@@ -60,9 +71,14 @@ export function AdminForm<Values extends FieldValues, Output>({
       for (const [name, message] of fieldErrors) {
         form.setError(name as Path<Values>, { message }, { shouldFocus: true });
       }
-      if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
+      const type = isAppError(error) ? error.code : undefined;
+      if (fieldErrors.length === 0)
+        form.setError('root', { type, message: getErrorMessage(error) });
     }
-  });
+  }
+
+  const submitForm = (isConfirmed = false): Promise<void> =>
+    form.handleSubmit(values => submitValues(values, isConfirmed))();
 
   return (
     <AdminScreenFrame title={title}>
@@ -72,12 +88,23 @@ export function AdminForm<Values extends FieldValues, Output>({
         </Column>
         <Column gap="md">
           {errors.root?.message ? (
-            <Notice tone="error" title="Not saved" message={errors.root.message} />
+            <Notice
+              tone="error"
+              title={errors.root.type === 'offline' ? 'May not be saved' : 'Not saved'}
+              message={errors.root.message}
+            />
           ) : null}
           <Button label={submitLabel} isLoading={isSubmitting} onPress={() => submitForm()} />
           {secondaryAction}
         </Column>
       </Column>
+      <ConfirmDialog
+        {...question}
+        icon="help-circle-outline"
+        confirmLabel="Save anyway"
+        onConfirm={() => submitForm(true)}
+        onClose={() => setQuestion({ ...question, isOpen: false })}
+      />
       <DiscardGuard
         hasUnsavedChanges={isDirty && !isSaved}
         message="What you entered has not been saved."

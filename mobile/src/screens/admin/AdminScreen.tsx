@@ -4,15 +4,15 @@ import { OrganizationCard } from '../../components/license/OrganizationCard';
 import { Card, ListRow, PageTitle, ScreenSection } from '../../components/ui';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../store/hooks';
-import { useIncidentsQuery, useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { TabScreenProps } from '../../types/navigation';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
 export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode {
   const { organization } = useSession();
   const { serverUrl } = useRuntime().config;
-  const activeCount = useMunicipalitiesQuery().data?.filter(({ active }) => active).length;
-  const openCount = useIncidentsQuery().data?.filter(({ open }) => open).length;
+  const activeCount = useListMunicipalitiesQuery().data?.filter(({ active }) => active).length;
+  const openCount = useListIncidentsQuery().data?.filter(({ open }) => open).length;
   return (
     <AdminScreenFrame>
       <PageTitle overline={organization.jurisdictionName} title="Administration" />
@@ -37,6 +37,9 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
             }
             hasChevron
           />
+        </Card>
+        <Card onPress={() => navigation.navigate('Areas')}>
+          <ListRow icon="flag" title="Areas" description="Who covers which streets" hasChevron />
         </Card>
         <Card onPress={() => navigation.navigate('Users')}>
           <ListRow

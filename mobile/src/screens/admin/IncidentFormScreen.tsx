@@ -1,21 +1,25 @@
 import {
+  createEditSaver,
+  createNewEntitySaver,
   createOptions,
   describeIncidentClosure,
+  findStartDateQuestion,
   HAZARD_TYPE_LABELS,
   incidentFormSchema,
   toIncidentFormValues,
   type Incident,
   type IncidentFormValues,
+  type IncidentValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type { z } from 'zod';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Notice, Select } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
-import { useCreateIncidentMutation, useUpdateIncidentMutation } from '../../store/adminEndpoints';
-import { useIncidentsQuery } from '../../store/referenceEndpoints';
+import { useSaveIncidentMutation } from '../../store/adminEndpoints';
+import { useListIncidentsQuery } from '../../store/referenceEndpoints';
+import { useListUnfinishedIncidentsQuery } from '../../store/incidentEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
 import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
@@ -24,7 +28,7 @@ import { AdminScreenFrame } from './AdminScreenFrame';
 const HAZARD_OPTIONS = createOptions(HAZARD_TYPE_LABELS);
 
 export function IncidentFormScreen({ route }: RootScreenProps<'IncidentForm'>): ReactNode {
-  const query = useIncidentsQuery();
+  const query = useListIncidentsQuery();
   return query.data ? (
     <IncidentForm incident={query.data.find(({ id }) => id === route.params?.incidentId)} />
   ) : (
@@ -35,10 +39,16 @@ export function IncidentFormScreen({ route }: RootScreenProps<'IncidentForm'>): 
 }
 
 function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNode {
-  const { clock } = useServices();
-  const [createIncident] = useCreateIncidentMutation();
-  const [updateIncident] = useUpdateIncidentMutation();
-  const form = useForm<IncidentFormValues, unknown, z.output<typeof incidentFormSchema>>({
+  const { clock, ids } = useServices();
+  const [saveIncident] = useSaveIncidentMutation();
+  const sendRequest = (input: Parameters<typeof saveIncident>[0]): Promise<Incident> =>
+    saveIncident(input).unwrap();
+  const [saveValues] = useState(() =>
+    incident
+      ? createEditSaver<IncidentValues>(incident, sendRequest)
+      : createNewEntitySaver<IncidentValues>(ids.createUuid(), sendRequest, sendRequest),
+  );
+  const form = useForm<IncidentFormValues, unknown, IncidentValues>({
     resolver: zodResolver(incidentFormSchema),
     defaultValues: toIncidentFormValues(incident, clock.getTimeMs()),
   });
@@ -47,12 +57,10 @@ function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNo
       title={incident ? 'Edit incident' : 'New incident'}
       form={form}
       submitLabel={incident ? 'Save changes' : 'Open incident'}
-      saveValues={async body => {
-        const request = incident
-          ? updateIncident({ params: { id: incident.id }, body })
-          : createIncident({ body });
-        await request.unwrap();
-        return `${body.name} was ${incident ? 'saved' : 'opened'}.`;
+      findQuestion={values => findStartDateQuestion(values, incident, clock.getTimeMs())}
+      saveValues={async values => {
+        await saveValues(values, incident);
+        return `${values.name} was ${incident ? 'saved' : 'opened'}.`;
       }}
       secondaryAction={incident && <OpenStateButton incident={incident} />}
     >
@@ -107,13 +115,16 @@ function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNo
 
 function OpenStateButton({ incident }: { incident: Incident }): ReactNode {
   const { id, name, open } = incident;
-  const [updateIncident] = useUpdateIncidentMutation();
+  const { data: unfinishedCounts } = useListUnfinishedIncidentsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [saveIncident] = useSaveIncidentMutation();
   return (
     <ActionButton
       label={open ? 'Close incident' : 'Reopen incident'}
       icon={open ? 'lock-closed-outline' : 'lock-open-outline'}
-      confirmation={open ? describeIncidentClosure(incident) : undefined}
-      runAction={() => updateIncident({ params: { id }, body: { open: !open } })}
+      confirmation={open ? describeIncidentClosure(incident, unfinishedCounts) : undefined}
+      runAction={() => saveIncident({ params: { id }, body: { open: !open } })}
       successMessage={`${name} was ${open ? 'closed' : 'reopened'}.`}
     />
   );

@@ -3,14 +3,14 @@ import { IncidentRow } from '../../components/incidents/IncidentRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Card, CardList, EmptyState } from '../../components/ui';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import { useIncidentsQuery } from '../../store/referenceEndpoints';
+import { useListIncidentsQuery } from '../../store/referenceEndpoints';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
 export function IncidentsScreen({ navigation }: RootScreenProps<'Incidents'>): ReactNode {
   const { colors } = useAppTheme();
-  const query = useIncidentsQuery();
+  const query = useListIncidentsQuery();
   const refreshProps = usePullToSync();
   return (
     <AdminScreenFrame

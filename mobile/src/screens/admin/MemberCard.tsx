@@ -4,27 +4,20 @@ import {
   formatElapsedTime,
   getMemberStatus,
   MEMBER_STATUS_LABELS,
+  MEMBER_STATUS_TONES,
   ROLE_LABELS,
   type Member,
-  type MemberStatus,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { Badge, Card, ListRow } from '../../components/ui';
 import { useSession } from '../../store/hooks';
-import { useAppTheme, type Tone } from '../../theme';
+import { useAppTheme } from '../../theme';
 
 interface MemberCardProps {
   member: Member;
   nowMs: number;
   onPress?: () => void;
 }
-
-const MEMBER_STATUS_TONES: Record<MemberStatus, Tone> = {
-  active: 'accent',
-  invited: 'info',
-  invitation_expired: 'error',
-  deactivated: 'neutral',
-};
 
 function describeActivity(member: Member, nowMs: number): string {
   const {
@@ -33,9 +26,9 @@ function describeActivity(member: Member, nowMs: number): string {
     devices: [lastDevice],
   } = member;
   if (invitationExpiresAt !== null) {
-    return getMemberStatus(member, nowMs) === 'invited'
-      ? `The link works until ${formatDate(invitationExpiresAt)}`
-      : 'Resend the invitation for a new link';
+    return getMemberStatus(member, nowMs) === 'invitation_expired'
+      ? 'Resend the invitation for a new link'
+      : (member.invitationFailure ?? `The link works until ${formatDate(invitationExpiresAt)}`);
   }
   const lastSync = lastDevice
     ? `Last synced ${formatElapsedTime(lastDevice.lastSyncAt, nowMs)}`
@@ -47,7 +40,7 @@ export function MemberCard({ member, nowMs, onPress }: MemberCardProps): ReactNo
   const { tones } = useAppTheme();
   const { user } = useSession();
   const status = getMemberStatus(member, nowMs);
-  const tone = MEMBER_STATUS_TONES[status];
+  const tone = member.active ? MEMBER_STATUS_TONES[status] : 'neutral';
   const name = member.invitationExpiresAt === null ? member.displayName : member.email;
   const unsentWork = describeUnsentWork(member.devices);
   return (

@@ -1,15 +1,23 @@
-import { describeUnsentWork, formatElapsedTime, ROLE_LABELS, type Member } from '@aftermark/domain';
-import type { ReactNode } from 'react';
+import {
+  createEditSaver,
+  describeUnsentWork,
+  findRoleQuestion,
+  formatElapsedTime,
+  type Member,
+} from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Card, EmptyState, ListRow, Notice } from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useUpdateUserMutation } from '../../store/adminEndpoints';
+import { useSession } from '../../store/hooks';
 import type { RootScreenProps } from '../../types/navigation';
 import { AdminForm } from './AdminForm';
 import { AdminScreenFrame } from './AdminScreenFrame';
 import { InvitationActions, MemberActions } from './MemberActions';
 import { MemberCard } from './MemberCard';
+import { ReturnedRecords } from './ReturnedRecords';
 import { RoleField } from './RoleField';
 import { useMembers } from './useMembers';
 
@@ -34,6 +42,10 @@ export function MemberDetailScreen({ route }: RootScreenProps<'MemberDetail'>): 
 function MemberForm({ member }: { member: Member }): ReactNode {
   const nowMs = useNowMs();
   const [updateUser] = useUpdateUserMutation();
+  const { user } = useSession();
+  const [saveValues] = useState(() =>
+    createEditSaver<Pick<Member, 'role'>>(member, input => updateUser(input).unwrap()),
+  );
   const form = useForm({ defaultValues: { role: member.role } });
   const role = useWatch({ control: form.control, name: 'role' });
   const unsentWork = describeUnsentWork(member.devices);
@@ -42,9 +54,10 @@ function MemberForm({ member }: { member: Member }): ReactNode {
       title="User"
       form={form}
       submitLabel="Save role"
-      saveValues={async body => {
-        await updateUser({ params: { id: member.id }, body }).unwrap();
-        return `The role is now ${ROLE_LABELS[body.role]}.`;
+      findQuestion={values => findRoleQuestion(member, values.role, user)}
+      saveValues={async values => {
+        await saveValues(values, member);
+        return 'The role was saved.';
       }}
       secondaryAction={
         member.invitationExpiresAt === null ? (
@@ -76,6 +89,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
           message={`Reviewers can’t send assessments, so the work on their phone (${unsentWork}) would wait there.`}
         />
       )}
+      {member.invitationExpiresAt === null && <ReturnedRecords member={member} />}
     </AdminForm>
   );
 }

@@ -1,3 +1,4 @@
+import { buildNameSearchText, filterBySearch } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
@@ -10,19 +11,17 @@ import {
   SearchField,
 } from '../../components/ui';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useListStoredMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
 export function MunicipalitiesScreen({ navigation }: RootScreenProps<'Municipalities'>): ReactNode {
   const { colors } = useAppTheme();
-  const query = useMunicipalitiesQuery();
+  const query = useListStoredMunicipalitiesQuery();
   const refreshProps = usePullToSync();
   const [search, setSearch] = useState('');
   const hasMunicipalities = Boolean(query.data?.length);
-  const searchText = normalizeSearchText(search);
   return (
     <AdminScreenFrame
       title="Municipalities"
@@ -52,7 +51,9 @@ export function MunicipalitiesScreen({ navigation }: RootScreenProps<'Municipali
             <SearchField label="Search municipalities" value={search} onChangeText={setSearch} />
           )
         }
-        data={query.data?.filter(({ name }) => normalizeSearchText(name).includes(searchText))}
+        data={
+          query.data && filterBySearch(query.data, search, ({ name }) => buildNameSearchText(name))
+        }
         keyExtractor={municipality => municipality.id}
         renderItem={({ item: { id, name, county, active } }) => (
           <Card

@@ -1,18 +1,20 @@
 import {
+  createEditSaver,
+  createNewEntitySaver,
+  findCenterQuestion,
   municipalityFormSchema,
   toMunicipalityFormValues,
   type Municipality,
+  type MunicipalityValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Notice } from '../../components/ui';
-import {
-  useCreateMunicipalityMutation,
-  useUpdateMunicipalityMutation,
-} from '../../store/adminEndpoints';
-import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useServices } from '../../hooks/useRuntime';
+import { useSaveMunicipalityMutation } from '../../store/adminEndpoints';
+import { useListStoredMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
 import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
@@ -21,11 +23,11 @@ import { MunicipalityCenterFields } from './MunicipalityCenterFields';
 
 interface MunicipalityFormProps {
   municipality: Municipality | undefined;
-  defaultCounty: string | undefined;
+  municipalities: Municipality[];
 }
 
 export function MunicipalityFormScreen({ route }: RootScreenProps<'MunicipalityForm'>): ReactNode {
-  const query = useMunicipalitiesQuery();
+  const query = useListStoredMunicipalitiesQuery();
   if (!query.data) {
     return (
       <AdminScreenFrame title="Municipality">
@@ -36,29 +38,34 @@ export function MunicipalityFormScreen({ route }: RootScreenProps<'MunicipalityF
   return (
     <MunicipalityForm
       municipality={query.data.find(({ id }) => id === route.params?.municipalityId)}
-      defaultCounty={query.data[0]?.county}
+      municipalities={query.data}
     />
   );
 }
 
-function MunicipalityForm({ municipality, defaultCounty }: MunicipalityFormProps): ReactNode {
-  const [createMunicipality] = useCreateMunicipalityMutation();
-  const [updateMunicipality] = useUpdateMunicipalityMutation();
+function MunicipalityForm({ municipality, municipalities }: MunicipalityFormProps): ReactNode {
+  const [saveMunicipality] = useSaveMunicipalityMutation();
+  const { ids } = useServices();
+  const sendRequest = (input: Parameters<typeof saveMunicipality>[0]): Promise<Municipality> =>
+    saveMunicipality(input).unwrap();
+  const [saveValues] = useState(() =>
+    municipality
+      ? createEditSaver<MunicipalityValues>(municipality, sendRequest)
+      : createNewEntitySaver<MunicipalityValues>(ids.createUuid(), sendRequest, sendRequest),
+  );
   const form = useForm({
     resolver: zodResolver(municipalityFormSchema),
-    defaultValues: toMunicipalityFormValues(municipality ?? { county: defaultCounty }),
+    defaultValues: toMunicipalityFormValues(municipality ?? { county: municipalities[0]?.county }),
   });
   return (
     <AdminForm
       title={municipality ? 'Edit municipality' : 'New municipality'}
       form={form}
       submitLabel={municipality ? 'Save changes' : 'Add municipality'}
-      saveValues={async body => {
-        const request = municipality
-          ? updateMunicipality({ params: { id: municipality.id }, body })
-          : createMunicipality({ body });
-        await request.unwrap();
-        return `${body.name} was ${municipality ? 'saved' : 'added'}.`;
+      findQuestion={values => findCenterQuestion(values, municipalities)}
+      saveValues={async values => {
+        await saveValues(values, municipality);
+        return `${values.name} was ${municipality ? 'saved' : 'added'}.`;
       }}
       secondaryAction={municipality && <ActivationButton municipality={municipality} />}
     >
@@ -89,7 +96,7 @@ function ActivationButton({
 }: {
   municipality: Municipality;
 }): ReactNode {
-  const [updateMunicipality] = useUpdateMunicipalityMutation();
+  const [saveMunicipality] = useSaveMunicipalityMutation();
   const confirmation = {
     title: `Deactivate ${name}?`,
     message: 'It disappears from new forms. Its assessments stay and still count.',
@@ -99,7 +106,7 @@ function ActivationButton({
       label={active ? 'Deactivate' : 'Reactivate'}
       icon={active ? 'remove-circle-outline' : 'refresh'}
       confirmation={active ? confirmation : undefined}
-      runAction={() => updateMunicipality({ params: { id }, body: { active: !active } })}
+      runAction={() => saveMunicipality({ params: { id }, body: { active: !active } })}
       successMessage={`${name} was ${active ? 'deactivated' : 'reactivated'}.`}
     />
   );

@@ -1,4 +1,4 @@
-import { formatCount, isPlaceListed, type Place } from '@aftermark/domain';
+import { formatCount, type Place } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
@@ -15,10 +15,9 @@ import {
   SectionTitle,
   useToast,
 } from '../../components/ui';
-import { useImportPlacesMutation, usePlacesQuery } from '../../store/adminEndpoints';
+import { useImportPlacesMutation, useSearchPlacesQuery } from '../../store/adminEndpoints';
 import { getErrorMessage } from '../../store/appError';
 import { useSession } from '../../store/hooks';
-import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
 import { AdminScreenFrame } from './AdminScreenFrame';
 
@@ -33,12 +32,11 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
   const [searchInput, setSearchInput] = useState(jurisdictionName);
   const [submittedSearch, setSubmittedSearch] = useState(jurisdictionName);
   const [chosenPlaces, setChosenPlaces] = useState<Place[] | null>(null);
-  const query = usePlacesQuery(submittedSearch);
-  const { data: municipalities = [] } = useMunicipalitiesQuery();
+  const query = useSearchPlacesQuery(submittedSearch);
   const [importPlaces, { isLoading, error }] = useImportPlacesMutation();
 
   const places = query.currentData?.places ?? [];
-  const newPlaces = places.filter(place => !isPlaceListed(place, municipalities));
+  const newPlaces: Place[] = places.filter(place => !place.isListed);
   const selectedPlaces = chosenPlaces ?? (isSingleCounty(places) ? newPlaces : []);
   const isAllSelected = selectedPlaces.length === newPlaces.length;
   const manualAction = {

@@ -1,10 +1,10 @@
+import { buildNameSearchText, filterBySearch } from '@aftermark/domain';
 import { useState, useTransition, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, CardList, EmptyState, Notice, SearchField } from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
 import { getErrorMessage } from '../../store/appError';
 import type { RootScreenProps } from '../../types/navigation';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { AdminScreenFrame } from './AdminScreenFrame';
 import { MemberCard } from './MemberCard';
 import { useMembers } from './useMembers';
@@ -14,7 +14,6 @@ export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactNode
   const query = useMembers();
   const [search, setSearch] = useState('');
   const [isRefreshing, startRefresh] = useTransition();
-  const searchText = normalizeSearchText(search);
   const refreshMembers = (): void => startRefresh(async () => void (await query.refetch()));
   return (
     <AdminScreenFrame
@@ -46,9 +45,12 @@ export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactNode
             </>
           )
         }
-        data={query.data?.filter(({ displayName, email }) =>
-          normalizeSearchText(`${displayName} ${email}`).includes(searchText),
-        )}
+        data={
+          query.data &&
+          filterBySearch(query.data, search, ({ displayName, email }) =>
+            buildNameSearchText(`${displayName} ${email}`),
+          )
+        }
         keyExtractor={member => member.id}
         renderItem={({ item }) => (
           <MemberCard

@@ -1,16 +1,18 @@
 import type { Member } from '@aftermark/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { QueryState } from '../../components/QueryFallback';
-import { useMembersQuery } from '../../store/adminEndpoints';
-import { useIsOnline } from '../../store/hooks';
+import { useListMembersQuery } from '../../store/adminEndpoints';
+import { useSyncStatus } from '../../store/hooks';
 
-/** Members are not stored on the phone, so they are read again whenever the connection returns. */
+/** Members are not stored on the phone, so a visible screen reads them again after each sync. */
 export function useMembers(): QueryState & { data?: Member[] } {
-  const query = useMembersQuery();
+  const query = useListMembersQuery();
   const { refetch } = query;
-  const isOnline = useIsOnline();
+  const { isOnline, lastSyncAt } = useSyncStatus();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isOnline) void refetch();
-  }, [isOnline, refetch]);
+    if (isOnline && isFocused) void refetch();
+  }, [isOnline, isFocused, lastSyncAt, refetch]);
   return query;
 }

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { DeleteDraftButton } from '../../components/assessments';
 import { Button, ConfirmDialog, FooterNote } from '../../components/ui';
+import { getAssessmentPermissions } from '../../rules/assessmentPermissions';
 import { getErrorMessage } from '../../store/appError';
 import { useWithdrawAssessmentMutation } from '../../store/assessmentEndpoints';
 import { useSession } from '../../store/hooks';
 import type { LocalAssessment } from '../../types/assessments';
-import { getAssessmentPermissions } from '../../utils/assessmentPermissions';
 
 function WithdrawButton({ assessmentId }: { assessmentId: string }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -50,12 +50,14 @@ export function AuthorActions({ assessment }: { assessment: LocalAssessment }): 
       />
     );
   }
+  if (assessment.supersededById)
+    return <FooterNote>A correction has replaced this assessment.</FooterNote>;
   if (canWithdraw) return <WithdrawButton assessmentId={assessmentId} />;
   if (!canEdit) {
     return (
       <FooterNote>
         {status === 'approved'
-          ? 'An approved assessment is final. An administrator can reopen it.'
+          ? 'An approved assessment is final. To fix it, add a correction.'
           : 'This assessment can’t be edited while it is in review.'}
       </FooterNote>
     );

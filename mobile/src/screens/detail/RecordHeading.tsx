@@ -1,4 +1,5 @@
 import {
+  describeOrigin,
   formatAddress,
   formatMoney,
   STRUCTURE_TYPE_LABELS,
@@ -24,6 +25,7 @@ export function RecordHeading({ record, children }: RecordHeadingProps): ReactNo
     municipalityName,
     record.structureType && STRUCTURE_TYPE_LABELS[record.structureType],
     estimatedLoss !== null && `${formatMoney(estimatedLoss)} estimated loss`,
+    (assessment?.source ?? assessment?.supersedesId) && describeOrigin(assessment),
   ];
   return (
     <Column gap="sm">

@@ -1,37 +1,42 @@
 import {
   formatDateTime,
   formatTime,
-  getStatusEventLabel,
+  listHistoryEntries,
   STATUS_TONES,
-  type AssessmentStatus,
-  type StatusEvent,
+  type HistoryEntry,
 } from '@aftermark/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, IconCircle, Row, type IconName } from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
+import type { LocalAssessment } from '../../types/assessments';
 
-const STATUS_ICONS: Record<AssessmentStatus, IconName> = {
+const ENTRY_TONES = { ...STATUS_TONES, excluded: 'neutral', included: 'accent' } as const;
+
+const ENTRY_ICONS: Record<HistoryEntry['kind'], IconName> = {
   draft: 'create',
   submitted: 'paper-plane',
   returned: 'arrow-undo',
   approved: 'checkmark',
+  excluded: 'remove',
+  included: 'add',
 };
 
-/** `events` are oldest first, and are shown newest first. */
-export function StatusHistory({ events }: { events: readonly StatusEvent[] }): ReactNode {
+/** Status changes and exclusions, newest first. */
+export function StatusHistory({ assessment }: { assessment: LocalAssessment }): ReactNode {
   const nowMs = useNowMs();
+  const events = listHistoryEntries(assessment).reverse();
   if (events.length === 0) return null;
   return (
     <Card title="Status history">
       <Column gap="sm" role="list" aria-label="Status history">
-        {[...events].reverse().map(event => (
+        {events.map(event => (
           <Row key={event.id} gap="md" role="listitem" style={styles.event}>
-            <IconCircle icon={STATUS_ICONS[event.toStatus]} tone={STATUS_TONES[event.toStatus]} />
+            <IconCircle icon={ENTRY_ICONS[event.kind]} tone={ENTRY_TONES[event.kind]} />
             <Column isFlexible>
               <Row isWrapping style={styles.titleRow}>
-                <AppText variant="bodyStrong">{getStatusEventLabel(event)}</AppText>
+                <AppText variant="bodyStrong">{event.label}</AppText>
                 <AppText variant="caption" color="mutedText">
                   {isSameDay(event.at, nowMs) ? formatTime(event.at) : formatDateTime(event.at)}
                 </AppText>

@@ -2,12 +2,19 @@ import { formatCount, formatDateTime, type TeamAssessment } from '@aftermark/dom
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MiniMap } from '../../components/map/MiniMap';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
-import { AppText, Card, Column, Notice, Row, SectionTitle } from '../../components/ui';
+import { AppText, Card, Column, Row, SectionTitle } from '../../components/ui';
 import { SIZES } from '../../theme';
 import { RecordHeading } from './RecordHeading';
 
-export function TeamSummary({ summary }: { summary: TeamAssessment }): ReactNode {
+interface TeamSummaryProps {
+  summary: TeamAssessment;
+  /** Says why the rest of the record is not shown. */
+  children: ReactNode;
+}
+
+export function TeamSummary({ summary, children }: TeamSummaryProps): ReactNode {
   const { lat, lng, coverPhotoId } = summary;
   return (
     <>
@@ -32,11 +39,9 @@ export function TeamSummary({ summary }: { summary: TeamAssessment }): ReactNode
           </Column>
         </Row>
       </Card>
+      <PhotoStrip assessmentId={summary.id} />
       <MiniMap position={{ lat, lng }} designation={summary.designation} />
-      <Notice
-        icon="lock-closed-outline"
-        message="You see a summary of a teammate’s assessment. Reviewers and administrators see all of it."
-      />
+      {children}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { ErrorState, Screen, AppBar, SkeletonCards } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useServices } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../store/appError';
-import { useInitialFormQuery } from '../../store/formEndpoints';
+import { useGetInitialFormQuery } from '../../store/assessmentEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
 import { AssessmentForm } from './AssessmentForm';
 
@@ -16,15 +16,13 @@ export function AssessmentFormScreen({
     assessmentId: params?.assessmentId ?? ids.createUuid(),
     activeIncidentId: incident?.id ?? null,
     template: params?.template,
+    point: params?.point,
     routeKey,
   }));
-  const { data: initialForm, error, refetch } = useInitialFormQuery(request);
+  const { data: initialForm, error, refetch } = useGetInitialFormQuery(request);
   const title = params?.assessmentId ? 'Edit assessment' : 'New assessment';
 
-  if (initialForm) {
-    const isAnotherUnit = request.template?.kind === 'another_unit';
-    return <AssessmentForm title={title} initialForm={initialForm} isAnotherUnit={isAnotherUnit} />;
-  }
+  if (initialForm) return <AssessmentForm title={title} initialForm={initialForm} />;
   return (
     <Screen header={<AppBar title={title} subtitle={incident?.name} />} offlineMessage={null}>
       {error ? (

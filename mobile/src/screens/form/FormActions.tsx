@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { DeleteDraftButton } from '../../components/assessments';
-import { Button, Column, Notice, Select, useToast } from '../../components/ui';
+import { Button, Column, Select, useToast } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
+import { useIncident } from '../../hooks/useReferenceData';
 import { getErrorMessage } from '../../store/appError';
-import { useIncidentsQuery } from '../../store/referenceEndpoints';
-import { DuplicateSheet } from './duplicates/DuplicateSheet';
-import { useAssessmentForm } from './FormContext';
-import { useSubmission } from './useSubmission';
+import { useListIncidentsQuery } from '../../store/referenceEndpoints';
+import { NearbyRecordsNotice } from './duplicates/NearbyRecordsNotice';
+import { useAssessmentForm, useEditorContext } from './FormContext';
+import type { Submission } from './useSubmission';
 
-/** Appears when there is another open incident to file the record under. */
+/** Appears when there is another open incident to file the record under. A correction cannot move. */
 function IncidentSelect(): ReactNode {
-  const { fields, changeValues } = useAssessmentForm();
-  const { data: incidents = [] } = useIncidentsQuery();
+  const { storedAssessment, fields, changeValues } = useEditorContext();
+  const { data: incidents = [] } = useListIncidentsQuery();
   const options = incidents
     .filter(({ id, open }) => open || id === fields.incidentId)
     .map(({ id, name }) => ({ value: id, label: name }));
+  if (storedAssessment?.supersedesId) return null;
   if (options.every(({ value }) => value === fields.incidentId)) return null;
   return (
     <Select
@@ -26,17 +30,26 @@ function IncidentSelect(): ReactNode {
   );
 }
 
-export function FormActions({ isReturned }: { isReturned: boolean }): ReactNode {
-  const { assessmentId, autosaver } = useAssessmentForm();
+interface FormActionsProps {
+  isReturned: boolean;
+  submission: Submission;
+  /** The submit button, unless the footer has it. */
+  children: ReactNode;
+}
+
+export function FormActions({ isReturned, submission, children }: FormActionsProps): ReactNode {
+  const { assessmentId, fields, autosaver, setAnchor } = useAssessmentForm();
+  const incident = useIncident(fields.incidentId);
+  const isListedOnHome = useActiveIncident().incident?.id === fields.incidentId;
   const navigation = useNavigation();
   const showToast = useToast();
-  const submission = useSubmission();
   const { status } = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
   async function saveAndClose(): Promise<void> {
     try {
       await autosaver.saveDraft();
-      showToast(isReturned ? 'Changes saved on this phone' : 'Draft saved on this phone');
+      const destination = incident && !isListedOnHome ? `under ${incident.name}` : 'on this phone';
+      showToast(`${isReturned ? 'Changes' : 'Draft'} saved ${destination}`);
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
@@ -44,30 +57,27 @@ export function FormActions({ isReturned }: { isReturned: boolean }): ReactNode 
   }
 
   return (
-    <Column gap="md">
-      <IncidentSelect />
-      {submission.errorMessage && (
-        <Notice tone="error" title="Not submitted" message={submission.errorMessage} />
-      )}
-      <Button
-        label={isReturned ? 'Resubmit' : 'Submit'}
-        icon="paper-plane"
-        isLoading={submission.isSubmitting}
-        onPress={submission.checkAndSubmit}
-      />
-      <Button
-        label={isReturned ? 'Save for later' : 'Save draft'}
-        variant="secondary"
-        onPress={saveAndClose}
-      />
-      {!isReturned && status === 'saved' && (
-        <DeleteDraftButton
-          assessmentId={assessmentId}
-          onStart={autosaver.stop}
-          onFailure={autosaver.resume}
+    <View ref={view => setAnchor('actions', view)} collapsable={false}>
+      <Column gap="md">
+        <IncidentSelect />
+        <NearbyRecordsNotice
+          matches={submission.nearbyMatches}
+          onSameProperty={submission.promptForNearbyMatches}
         />
-      )}
-      {submission.duplicatePrompt && <DuplicateSheet {...submission.duplicatePrompt} />}
-    </Column>
+        {children}
+        <Button
+          label={isReturned ? 'Save for later' : 'Save draft'}
+          variant="secondary"
+          onPress={saveAndClose}
+        />
+        {!isReturned && status === 'saved' && (
+          <DeleteDraftButton
+            assessmentId={assessmentId}
+            onStart={autosaver.stop}
+            onFailure={autosaver.resume}
+          />
+        )}
+      </Column>
+    </View>
   );
 }

@@ -2,14 +2,22 @@ import { createContext, useContext } from 'react';
 import type { FormEditor } from './useFormEditor';
 import type { SectionNavigation } from './useSectionNavigation';
 
-export type FormContextValue = FormEditor & SectionNavigation;
+export const FormEditorContext = createContext<FormEditor | null>(null);
+export const SectionNavigationContext = createContext<SectionNavigation | null>(null);
 
-export const FormContext = createContext<FormContextValue | null>(null);
+/** The open form, on the form's screen or in a sheet. */
+export function useEditorContext(): FormEditor {
+  const editor = useContext(FormEditorContext);
+  if (!editor) throw new Error('useEditorContext requires an enclosing FormEditorContext');
+  return editor;
+}
 
-export function useAssessmentForm(): FormContextValue {
-  const value = useContext(FormContext);
-  if (!value) throw new Error('useAssessmentForm requires an enclosing FormContext');
-  return value;
+/** The open form with its sections, on the form's screen only. */
+export function useAssessmentForm(): FormEditor & SectionNavigation {
+  const editor = useEditorContext();
+  const navigation = useContext(SectionNavigationContext);
+  if (!navigation) throw new Error('useAssessmentForm requires a SectionNavigationContext');
+  return { ...editor, ...navigation };
 }
 
 /**

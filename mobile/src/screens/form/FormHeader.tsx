@@ -6,7 +6,7 @@ import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useIncident } from '../../hooks/useReferenceData';
 import { getErrorMessage } from '../../store/appError';
 import { SPACING } from '../../theme';
-import { useAssessmentForm } from './FormContext';
+import { useEditorContext } from './FormContext';
 
 interface FormHeaderProps {
   title: string;
@@ -24,10 +24,10 @@ function SavedIndicator({ label }: { label: string }): ReactNode {
 }
 
 export function FormHeader({ title, isReturned }: FormHeaderProps): ReactNode {
-  const { assessmentId, fields, autosaver } = useAssessmentForm();
+  const { assessmentId, fields, autosaver, prepareDraft } = useEditorContext();
   const autosave = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
   const incident = useIncident(fields.incidentId);
-  const openCamera = useOpenCamera(assessmentId, autosaver.saveDraft);
+  const openCamera = useOpenCamera(assessmentId, prepareDraft);
   return (
     <>
       <AppBar

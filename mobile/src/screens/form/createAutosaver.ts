@@ -8,6 +8,8 @@ export interface Autosaver {
   saveDraft(): Promise<void>;
   /** Like `saveDraft`, for a caller that does not wait. A failure appears in the state. */
   requestSave(): void;
+  /** Resolves when every requested save has succeeded or failed. */
+  waitUntilIdle(): Promise<void>;
   /** Whether the record is stored or a save was requested. */
   hasDraft(): boolean;
   /** Whether the last write failed, unless the form has since been submitted or deleted. */
@@ -65,6 +67,7 @@ export function createAutosaver(writeDraft: () => Promise<unknown>, isStored: bo
     },
     saveDraft,
     requestSave: () => void saveDraft(),
+    waitUntilIdle: () => lastWrite,
     hasDraft: () => hasDraft,
     hasUnsavedChanges: () => state.status === 'failed' && !isStopped,
     stop: () => setStopped(true),

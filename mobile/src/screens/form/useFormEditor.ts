@@ -2,90 +2,75 @@ import {
   ASSESSMENT_FIELD_NAMES,
   assessmentFormSchema,
   toDraftContent,
-  toFormValues,
   type AssessmentFields,
-  type AssessmentFormValues,
+  type FormState,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { assessmentApi } from '../../store/assessmentEndpoints';
+import { useForm } from 'react-hook-form';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch } from '../../store/hooks';
 import type { InitialForm } from '../../usecases/openAssessmentForm';
-import { createAutosaver, type Autosaver } from './createAutosaver';
-
-export type FormChanges = Partial<AssessmentFormValues>;
-
-interface EditorActions {
-  /** Copies the typed text into `fields`. */
-  commitValues(): void;
-  /** Applies and saves a choice of the user. */
-  changeValues(changes: FormChanges): void;
-  /** Applies values that the app found by itself. They do not turn an untouched form into a draft. */
-  prefillValues(changes: FormChanges): void;
-}
+import { createFormController, type FormController, type HookForm } from './createFormController';
 
 export interface FormEditor
-  extends EditorActions, Pick<InitialForm, 'assessmentId' | 'storedAssessment'> {
-  form: UseFormReturn<AssessmentFormValues, unknown, AssessmentFields>;
-  /** The values at the last choice, blur or section change. A keystroke does not update them. */
+  extends FormController, Pick<InitialForm, 'assessmentId' | 'storedAssessment'> {
+  form: HookForm;
+  /** The state at the last choice, blur or section change. A keystroke does not update it. */
+  state: FormState;
+  /** The values of `state`, as they are stored. */
   fields: AssessmentFields;
-  autosaver: Autosaver;
 }
 
+/** When the session ends, keeps its database open until unmounting and then `waitUntilSaved`. */
+function useSessionHold(waitUntilSaved: () => Promise<void>): void {
+  const { sessions } = useRuntime();
+  useEffect(() => {
+    const releaseSession = sessions.holdSession();
+    return () => void waitUntilSaved().finally(releaseSession);
+  }, [sessions, waitUntilSaved]);
+}
+
+/** Opens `initialForm` with validation and autosave. Provide the result as `FormEditorContext`. */
 export function useFormEditor(initialForm: InitialForm): FormEditor {
-  const { assessmentId, storedAssessment, invalidInputs } = initialForm;
+  const { assessmentId, storedAssessment } = initialForm;
   const dispatch = useAppDispatch();
-  const [fields, setFields] = useState(initialForm.fields);
-  const [defaultValues] = useState(() => toFormValues(initialForm));
-  const form = useForm<AssessmentFormValues, unknown, AssessmentFields>({
-    defaultValues,
+  const navigation = useNavigation();
+  const [state, setState] = useState(initialForm.state);
+  const fields = useMemo(() => toDraftContent(state.values).fields, [state]);
+  const form: HookForm = useForm({
+    defaultValues: initialForm.state.values,
     resolver: zodResolver(assessmentFormSchema),
     mode: 'onTouched',
     shouldFocusError: false,
   });
-
-  // The mutation hook would re-render the whole form on each save.
-  const [autosaver] = useState(() =>
-    createAutosaver(() => {
-      const draft = {
-        id: assessmentId,
-        initialAssessment: storedAssessment,
-        ...toDraftContent(form.getValues()),
-      };
-      return dispatch(assessmentApi.endpoints.saveDraft.initiate(draft, { track: false })).unwrap();
-    }, storedAssessment !== null),
+  const [controller] = useState(() =>
+    createFormController({
+      initialForm,
+      form,
+      dispatch,
+      isFocused: () => navigation.isFocused(),
+      onCommit: setState,
+    }),
   );
+  useSessionHold(controller.autosaver.waitUntilIdle);
 
   useEffect(() => {
+    if (!storedAssessment) return;
+    const { refusal, invalidInputs } = storedAssessment;
     for (const name of ASSESSMENT_FIELD_NAMES) {
-      const message = storedAssessment?.refusal?.fieldErrors[name];
+      const message = refusal?.fieldErrors[name];
       if (message) form.setError(name, { message });
     }
     const invalidNames = ASSESSMENT_FIELD_NAMES.filter(name => name in invalidInputs);
     if (invalidNames.length > 0) void form.trigger(invalidNames);
-  }, [form, invalidInputs, storedAssessment]);
+  }, [form, storedAssessment]);
 
-  const actions = useMemo<EditorActions>(() => {
-    const commitValues = (): void => setFields(toDraftContent(form.getValues()).fields);
-    const applyChanges = (changes: FormChanges): void => {
-      form.setValues(changes);
-      commitValues();
-      const invalidNames = ASSESSMENT_FIELD_NAMES.filter(name => form.getFieldState(name).invalid);
-      if (invalidNames.length > 0) void form.trigger(invalidNames);
-    };
-    return {
-      commitValues,
-      changeValues(changes) {
-        applyChanges(changes);
-        autosaver.requestSave();
-      },
-      prefillValues(changes) {
-        applyChanges(changes);
-        if (autosaver.hasDraft()) autosaver.requestSave();
-      },
-    };
-  }, [form, autosaver]);
+  useEffect(() => {
+    void controller.lookUpSite();
+    return navigation.addListener('focus', () => void controller.handleFocus());
+  }, [controller, navigation]);
 
-  return { assessmentId, storedAssessment, form, fields, autosaver, ...actions };
+  return { ...controller, assessmentId, storedAssessment, form, state, fields };
 }

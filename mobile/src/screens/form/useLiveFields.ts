@@ -1,10 +1,32 @@
-import { toDraftContent, type AssessmentFields, type VisibleFieldName } from '@aftermark/domain';
+import {
+  toDraftContent,
+  type AssessmentFields,
+  type FormState,
+  type VisibleFieldName,
+} from '@aftermark/domain';
+import { useSyncExternalStore } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useAssessmentForm } from './FormContext';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { DURATIONS_MS } from '../../theme';
+import { useEditorContext } from './FormContext';
+
+/** The form's current state. The caller re-renders on each keystroke. */
+export function useLiveState(): FormState {
+  const { subscribe, getState } = useEditorContext();
+  return useSyncExternalStore(subscribe, getState);
+}
 
 /** The form's current values. The caller re-renders on each keystroke in one of `names`. */
 export function useLiveFields(names: readonly VisibleFieldName[]): AssessmentFields {
-  const { form } = useAssessmentForm();
+  const { form } = useEditorContext();
   useWatch({ control: form.control, name: names, exact: true });
   return toDraftContent(form.getValues()).fields;
+}
+
+/** The form's current values, with the street and unit as of the last pause in typing. */
+export function useDebouncedAddress(): AssessmentFields {
+  const fields = useLiveFields(['street', 'unit']);
+  const street = useDebouncedValue(fields.street, DURATIONS_MS.typingPause);
+  const unit = useDebouncedValue(fields.unit, DURATIONS_MS.typingPause);
+  return { ...fields, street, unit };
 }

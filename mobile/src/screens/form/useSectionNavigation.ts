@@ -16,7 +16,7 @@ const MAX_SECTION_TOP_RATIO = 0.3;
 /** The same for the bottom of an invalid field, where its message is. */
 const MAX_ERROR_BOTTOM_RATIO = 0.75;
 
-type AnchorKey = `section:${FormSectionId}` | `field:${VisibleFieldName}`;
+type AnchorKey = `section:${FormSectionId}` | `field:${VisibleFieldName}` | 'actions';
 
 interface ScrollTarget {
   /** Scrolls to the top of the view. */
@@ -34,6 +34,7 @@ export interface SectionNavigation {
   toggleSection(id: FormSectionId): void;
   openSectionAfter(id: FormSectionId): void;
   scrollToField(name: VisibleFieldName): void;
+  scrollToActions(): void;
   /** Opens the section of the first field in `errors` and scrolls to that field. */
   showFirstError(errors: Partial<Record<string, unknown>>): void;
 }
@@ -105,6 +106,7 @@ export function useSectionNavigation(
     toggleSection: id => openSection(id === openSectionId ? null : id),
     openSectionAfter: id => openSection(getAdjacentSectionId(id, 1) ?? null),
     scrollToField: name => setScrollTarget({ topKey: `field:${name}` }),
+    scrollToActions: () => setScrollTarget({ topKey: 'actions' }),
     showFirstError(errors) {
       for (const id of FORM_SECTION_IDS) {
         const invalidName = FORM_SECTIONS[id].fieldNames.find(name => errors[name]);

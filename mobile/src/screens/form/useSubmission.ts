@@ -1,88 +1,168 @@
-import type { AssessmentFields } from '@aftermark/domain';
-import { useNavigation } from '@react-navigation/native';
+// A record is submitted only with no open question about its address, and after its assessor has
+// seen its duplicate warning. Both checks run at each attempt, because the notices lag behind typing.
+import {
+  findAddressQuestion,
+  type AddressQuestion,
+  type AssessmentFieldName,
+  type AssessmentFields,
+} from '@aftermark/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useLazyDuplicateMatchesQuery } from '../../store/addressEndpoints';
+import { useLazyFindDuplicateWarningQuery } from '../../store/addressEndpoints';
 import { getErrorMessage } from '../../store/appError';
 import { useSubmitAssessmentMutation } from '../../store/assessmentEndpoints';
+import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { DuplicateMatch } from '../../types/addresses';
-import type { RootScreenProps } from '../../types/navigation';
+import { EMPTY_WARNING, type DuplicateWarning } from '../../usecases/findDuplicateWarning';
 import { getDuplicateCheckInput } from './duplicates/duplicateCheckInput';
 import type { DuplicateSheetProps } from './duplicates/DuplicateSheet';
-import { selectData, useAssessmentForm } from './FormContext';
+import { useDuplicateWarning } from './duplicates/useDuplicateWarning';
+import { selectData, useEditorContext } from './FormContext';
+import type { AddressQuestionSheetProps } from './location/AddressQuestions';
 
-interface Submission {
+export interface Submission {
   isSubmitting: boolean;
   errorMessage: string | null;
+  /** The matches to show above the submit button, which confirms that they are separate. */
+  nearbyMatches: DuplicateMatch[];
+  /** Set while the submission waits for the assessor's answer about the address. */
+  addressPrompt: AddressQuestionSheetProps | null;
   /** Set while the submission waits for the assessor's answer to a duplicate warning. */
   duplicatePrompt: DuplicateSheetProps | null;
   checkAndSubmit(): void;
+  /** Opens `duplicatePrompt` for `nearbyMatches`. */
+  promptForNearbyMatches(): void;
 }
 
-export function useSubmission(): Submission {
+interface SubmissionHandlers {
+  /** Shows the first of the fields that need the assessor's attention. */
+  onInvalid(errors: Partial<Record<AssessmentFieldName, unknown>>): void;
+  onSubmitted(): void;
+}
+
+const FIELD_NAME_BY_QUESTION = {
+  intended_address: 'street',
+  municipality: 'municipalityId',
+  position: 'lat',
+} as const;
+
+export function useSubmission({ onInvalid, onSubmitted }: SubmissionHandlers): Submission {
   const {
     assessmentId,
-    storedAssessment,
     form,
+    fields: { designation },
     autosaver,
+    getState,
+    getEditInput,
+    applyAction,
     commitValues,
     changeValues,
-    showFirstError,
-  } = useAssessmentForm();
-  const navigation = useNavigation<RootScreenProps<'AssessmentForm'>['navigation']>();
-  const [checkDuplicates] = useLazyDuplicateMatchesQuery({ selectFromResult: selectData });
+    lookUpSite,
+  } = useEditorContext();
+  const { data: municipalities = [] } = useListMunicipalitiesQuery();
+  const [question, setQuestion] = useState<AddressQuestion | null>(null);
+  const liveWarning = useDuplicateWarning();
+  // The sheet of a blocking match is the warning, and its answer also covers the neighbors.
+  const nearbyMatches = liveWarning.blockingMatches.length > 0 ? [] : liveWarning.nearbyMatches;
+  const [findWarning] = useLazyFindDuplicateWarningQuery({ selectFromResult: selectData });
   const [submitAssessment, { isLoading, error }] = useSubmitAssessmentMutation();
-  const [matches, setMatches] = useState<DuplicateMatch[]>([]);
+  const [promptMatches, setPromptMatches] = useState<DuplicateMatch[]>([]);
 
-  /** The server repeats the check, so a failed lookup does not block the submission. */
-  async function findUnconfirmedMatches(fields: AssessmentFields): Promise<DuplicateMatch[]> {
-    const { data = [] } = await checkDuplicates(getDuplicateCheckInput(assessmentId, fields));
-    return data.filter(({ record }) => !fields.confirmedSeparateIds.includes(record.id));
-  }
-
-  /** Submits unless the form is invalid or `shouldWarn` accepts a match. */
-  function submitUnlessMatched(shouldWarn: (match: DuplicateMatch) => boolean): void {
+  /** Calls `onValid` unless a field is invalid or a question is open. */
+  function checkForm(
+    onValid: (fields: AssessmentFields, warning: DuplicateWarning) => void | Promise<void>,
+  ): void {
     Keyboard.dismiss();
     commitValues();
-    setMatches([]);
-    void form.handleSubmit(async fields => {
-      const warnings = (await findUnconfirmedMatches(fields)).filter(shouldWarn);
-      if (warnings.length > 0) {
-        setMatches(warnings.filter(({ level }) => level === warnings[0]?.level));
+    setPromptMatches([]);
+    setQuestion(null);
+    const validateForm = form.handleSubmit(async fields => {
+      const openQuestion = findAddressQuestion(getState(), municipalities);
+      setQuestion(openQuestion);
+      if (openQuestion) return;
+      // The server repeats the check, so a failed lookup does not block the submission.
+      const { data } = await findWarning(getDuplicateCheckInput(assessmentId, fields));
+      await onValid(fields, data ?? EMPTY_WARNING);
+    }, onInvalid);
+    void lookUpSite().then(() => validateForm());
+  }
+
+  async function submitFields(fields: AssessmentFields): Promise<void> {
+    autosaver.stop();
+    const result = await submitAssessment(getEditInput(fields));
+    if (result.error) autosaver.resume();
+    else onSubmitted();
+  }
+
+  /** Omits other units and kinds of structure: their ids would hide a match after a change of type. */
+  function listSeparateIds(matches: DuplicateMatch[]): string[] {
+    const ids = matches.filter(match => match.canBeSameProperty).map(({ record }) => record.id);
+    return [...form.getValues('confirmedSeparateIds'), ...ids];
+  }
+
+  function checkAndSubmit(): void {
+    checkForm(async (fields, warning) => {
+      const level = warning.blockingMatches[0]?.level;
+      if (level) {
+        setPromptMatches(warning.blockingMatches.filter(match => match.level === level));
         return;
       }
-      autosaver.stop();
-      const result = await submitAssessment({
-        id: assessmentId,
-        initialAssessment: storedAssessment,
-        fields,
+      const closestId = warning.nearbyMatches[0]?.record.id;
+      const isNoticeStale = closestId !== undefined && closestId !== nearbyMatches[0]?.record.id;
+      if (isNoticeStale) return;
+      await submitFields({
+        ...fields,
+        confirmedSeparateIds: listSeparateIds(warning.nearbyMatches),
       });
-      if (result.error) autosaver.resume();
-      if (result.error || !navigation.isFocused()) return;
-      navigation.popTo('Tabs', { screen: 'Home', params: { submittedAssessmentId: assessmentId } });
-    }, showFirstError)();
+    });
+  }
+
+  function confirmSame(confirmedSameId: string): void {
+    changeValues({ confirmedSameId });
+    checkForm(submitFields);
   }
 
   function confirmSeparate(unit?: string): void {
-    const matchIds = matches.map(({ record }) => record.id);
-    const confirmedSeparateIds = [...form.getValues('confirmedSeparateIds'), ...matchIds];
-    changeValues({ confirmedSeparateIds, ...(unit && { unit }) });
-    // The new unit label can be that of yet another record.
-    submitUnlessMatched(({ level }) => level === 'likely');
+    const confirmedSeparateIds = listSeparateIds(promptMatches);
+    // A change of unit clears the answers, so it comes first.
+    if (unit) changeValues({ unit });
+    changeValues({ confirmedSeparateIds });
+    checkForm(async (fields, { blockingMatches }) => {
+      // The new unit label can be that of yet another record.
+      const likelyMatches = blockingMatches.filter(({ level }) => level === 'likely');
+      if (likelyMatches.length > 0) setPromptMatches(likelyMatches);
+      else await submitFields(fields);
+    });
   }
 
-  const [bestMatch, ...otherMatches] = matches;
+  const [bestMatch, ...otherMatches] = promptMatches;
   return {
     isSubmitting: isLoading,
     errorMessage: error ? getErrorMessage(error) : null,
-    checkAndSubmit: () => submitUnlessMatched(() => true),
+    nearbyMatches,
+    checkAndSubmit,
+    promptForNearbyMatches: () =>
+      checkForm(() => setPromptMatches(nearbyMatches.filter(match => match.canBeSameProperty))),
+    addressPrompt: question && {
+      question,
+      onAnswer(action) {
+        applyAction(action);
+        checkAndSubmit();
+      },
+      onEdit() {
+        setQuestion(null);
+        onInvalid({ [FIELD_NAME_BY_QUESTION[question.kind]]: true });
+      },
+      onClose: () => setQuestion(null),
+    },
     duplicatePrompt: bestMatch
       ? {
           bestMatch,
           otherMatches,
+          designation,
+          onConfirmSame: confirmSame,
           onConfirmSeparate: confirmSeparate,
-          onConfirmSecondVisit: () => submitUnlessMatched(() => false),
-          onClose: () => setMatches([]),
+          onClose: () => setPromptMatches([]),
         }
       : null,
   };

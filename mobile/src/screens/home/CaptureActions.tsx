@@ -2,15 +2,17 @@ import type { Incident } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ClosedIncidentCard } from '../../components/incidents/ClosedIncidentCard';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
+import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import { Button, Notice, Row } from '../../components/ui';
 import { useLicenseState } from '../../store/hooks';
 import { SPACING } from '../../theme';
-import { AddressAvailability } from './AddressAvailability';
+import { OfflineReadiness } from './OfflineReadiness';
 import { SubmissionCard } from './SubmissionCard';
 
-interface CaptureActionsProps {
+export interface CaptureActionsProps {
   incident: Incident;
   submittedAssessmentId: string | undefined;
   onDismissSubmission: () => void;
@@ -27,6 +29,7 @@ export function CaptureActions({
     <>
       <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
       <LicenseNotice />
+      <UpdateNotice />
       {!incident.open && (
         <Notice
           tone="warning"
@@ -38,10 +41,11 @@ export function CaptureActions({
           }}
         />
       )}
-      {canCapture && submittedAssessmentId !== undefined && (
+      {submittedAssessmentId !== undefined && (
         <SubmissionCard
           assessmentId={submittedAssessmentId}
           incidentId={incident.id}
+          canCapture={canCapture}
           onDismiss={onDismissSubmission}
         />
       )}
@@ -52,7 +56,7 @@ export function CaptureActions({
         onPress={() => navigation.navigate('AssessmentForm')}
       />
       <Row isWrapping style={styles.secondaryRow}>
-        <AddressAvailability />
+        <OfflineReadiness incidentId={incident.id} />
         <Button
           label="Match photos"
           icon="images-outline"
@@ -61,6 +65,7 @@ export function CaptureActions({
           style={styles.matchButton}
         />
       </Row>
+      <ClosedIncidentCard kind="finish" />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Card, CardList, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePullToSync } from '../../hooks/usePullToSync';
+import { useUnfinishedWork } from '../../hooks/useUnfinishedWork';
 import { useSession, useUpdatePreferences } from '../../store/hooks';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
@@ -12,7 +13,14 @@ import type { RootScreenProps } from '../../types/navigation';
 export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPicker'>): ReactNode {
   const { colors } = useAppTheme();
   const { organization } = useSession();
-  const { incident: activeIncident, openIncidents, ...query } = useActiveIncident();
+  const {
+    incident: activeIncident,
+    openIncidents,
+    closedIncidents,
+    ...query
+  } = useActiveIncident();
+  const describeOwnWork = useUnfinishedWork('finish');
+  const describeReviews = useUnfinishedWork('review');
   const updatePreferences = useUpdatePreferences();
   const refreshProps = usePullToSync();
 
@@ -28,7 +36,7 @@ export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPi
     >
       <CardList
         {...refreshProps}
-        data={openIncidents}
+        data={[...openIncidents, ...closedIncidents]}
         keyExtractor={incident => incident.id}
         renderItem={({ item: incident }) => {
           const isActive = incident.id === activeIncident?.id;
@@ -37,14 +45,20 @@ export function IncidentPickerScreen({ navigation }: RootScreenProps<'IncidentPi
               stripeColor={isActive ? colors.accent : colors.border}
               onPress={() => selectIncident(incident.id)}
             >
-              <IncidentRow incident={incident} isActive={isActive} />
+              <IncidentRow
+                incident={incident}
+                isActive={isActive}
+                workLabels={[describeOwnWork(incident.id), describeReviews(incident.id)]}
+              />
             </Card>
           );
         }}
-        ListEmptyComponent={
-          <QueryFallback query={query}>
-            <NoIncidentState />
-          </QueryFallback>
+        header={
+          openIncidents.length === 0 && (
+            <QueryFallback query={query}>
+              <NoIncidentState />
+            </QueryFallback>
+          )
         }
       />
     </Screen>

@@ -1,18 +1,26 @@
-import { formatCount, type AssessmentStatus, type Incident } from '@aftermark/domain';
+import {
+  formatCount,
+  formatInteger,
+  STATUS_LABELS,
+  type AssessmentStatus,
+  type Incident,
+} from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   AssessmentSearchBar,
   DesignationTiles,
+  SearchButton,
   ShareListButton,
 } from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   Card,
   CardList,
+  Chip,
+  ChipRow,
   EmptyState,
-  IconButton,
   ListRow,
   PageTitle,
   Screen,
@@ -20,18 +28,46 @@ import {
 import { useNowMs } from '../../hooks/useNowMs';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import {
-  useOwnAssessmentCountsQuery,
-  useOwnAssessmentsInfiniteQuery,
+  useGetOwnAssessmentCountsQuery,
+  useListOwnAssessmentsInfiniteQuery,
 } from '../../store/assessmentEndpoints';
 import { createStylesHook, SPACING } from '../../theme';
-import type { AssessmentListItem } from '../../types/assessments';
+import type { AssessmentListItem, ListCounts } from '../../types/assessments';
 import { OwnAssessmentCard } from './OwnAssessmentCard';
-import { StatusFilter } from './StatusFilter';
 
 interface OwnAssessmentListProps {
   incident: Incident;
   /** Shown under the title. A search hides it, so that the results stay above the keyboard. */
   children: ReactNode;
+}
+
+interface StatusFilterProps {
+  counts: ListCounts;
+  value: AssessmentStatus | undefined;
+  onChange: (status: AssessmentStatus | undefined) => void;
+}
+
+/** The statuses that need the assessor's work come first. `undefined` is no filter. */
+const FILTER_STATUSES = [undefined, 'draft', 'returned', 'submitted', 'approved'] as const;
+
+function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactNode {
+  return (
+    <ChipRow role="radiogroup" label="Status">
+      {FILTER_STATUSES.map(status => {
+        const label = status ? STATUS_LABELS[status] : 'All';
+        const count = status ? counts.countByStatus[status] : counts.totalCount;
+        return (
+          <Chip
+            key={label}
+            role="radio"
+            label={`${label} (${formatInteger(count)})`}
+            isSelected={status === value}
+            onPress={() => onChange(status)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
 }
 
 export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps): ReactNode {
@@ -42,8 +78,8 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
   const listRef = useRef<FlashListRef<AssessmentListItem>>(null);
   const [status, setStatus] = useState<AssessmentStatus>();
   const [search, setSearch] = useState<string>();
-  const { data: counts } = useOwnAssessmentCountsQuery(incident.id);
-  const query = useOwnAssessmentsInfiniteQuery({ incidentId: incident.id, status, search });
+  const { data: counts } = useGetOwnAssessmentCountsQuery(incident.id);
+  const query = useListOwnAssessmentsInfiniteQuery({ incidentId: incident.id, status, search });
   const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
   const hasAssessments = counts !== undefined && counts.totalCount > 0;
   const returnedCount = counts?.countByStatus.returned ?? 0;
@@ -73,12 +109,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
                 incidentName={incident.name}
                 status={status}
               />
-              <IconButton
-                icon="search"
-                label="Search"
-                variant="outlined"
-                onPress={() => setSearch('')}
-              />
+              <SearchButton onPress={() => setSearch('')} />
             </>
           )
         }
@@ -115,7 +146,9 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
         }
         data={query.isError ? [] : assessments}
         keyExtractor={assessment => assessment.id}
-        renderItem={({ item }) => <OwnAssessmentCard assessment={item} nowMs={nowMs} />}
+        renderItem={({ item }) => (
+          <OwnAssessmentCard assessment={item} nowMs={nowMs} isSearchResult={Boolean(search)} />
+        )}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         ListEmptyComponent={
           <QueryFallback query={query}>

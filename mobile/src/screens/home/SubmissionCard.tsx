@@ -1,13 +1,18 @@
 import { formatAddress } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ButtonRow, Card, IconButton, ListRow } from '../../components/ui';
-import { useAssessmentQuery } from '../../store/assessmentEndpoints';
+import { Button, ButtonRow, Card, IconButton, ListRow } from '../../components/ui';
+import { useIncident } from '../../hooks/useReferenceData';
+import { useGetAssessmentQuery } from '../../store/assessmentEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { updatePreferences } from '../../store/preferencesSlice';
 import { createStylesHook, SPACING } from '../../theme';
 
 interface SubmissionCardProps {
   assessmentId: string;
+  /** The incident that Home shows. */
   incidentId: string;
+  canCapture: boolean;
   onDismiss: () => void;
 }
 
@@ -20,35 +25,45 @@ const NEXT_ACTIONS = [
 export function SubmissionCard({
   assessmentId,
   incidentId,
+  canCapture,
   onDismiss,
 }: SubmissionCardProps): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
-  const { data: assessment } = useAssessmentQuery(assessmentId);
-  if (
-    assessment?.status !== 'submitted' ||
-    assessment.syncState === 'conflict' ||
-    assessment.incidentId !== incidentId
-  )
-    return null;
+  const { data: assessment } = useGetAssessmentQuery(assessmentId);
+  const dispatch = useAppDispatch();
+  const incident = useIncident(assessment?.incidentId ?? incidentId);
+  if (assessment?.status !== 'submitted' || assessment.syncState === 'conflict') return null;
+  const otherIncident = incident?.id === incidentId ? undefined : incident;
+  const address = formatAddress(assessment);
   return (
     <Card style={styles.card}>
       <ListRow
         icon="checkmark-circle"
         tone="success"
         title="Assessment submitted"
-        description={formatAddress(assessment)}
+        description={otherIncident ? `${address}, under ${otherIncident.name}` : address}
         trailing={<IconButton icon="close" label="Dismiss" color="mutedText" onPress={onDismiss} />}
       />
-      <ButtonRow
-        buttons={NEXT_ACTIONS.map(({ kind, label }) => ({
-          label,
-          variant: 'secondary',
-          isCompact: true,
-          onPress: () =>
-            navigation.navigate('AssessmentForm', { template: { assessmentId, kind } }),
-        }))}
-      />
+      {otherIncident && (
+        <Button
+          label={`Switch to ${otherIncident.name}`}
+          variant="secondary"
+          isCompact
+          onPress={() => dispatch(updatePreferences({ activeIncidentId: otherIncident.id }))}
+        />
+      )}
+      {canCapture && !otherIncident && (
+        <ButtonRow
+          buttons={NEXT_ACTIONS.map(({ kind, label }) => ({
+            label,
+            variant: 'secondary',
+            isCompact: true,
+            onPress: () =>
+              navigation.navigate('AssessmentForm', { template: { assessmentId, kind } }),
+          }))}
+        />
+      )}
     </Card>
   );
 }

@@ -7,12 +7,6 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { OwnPositionDot } from '../../components/map/MapPins';
 import { useMapController } from '../../components/map/useMapController';
 import { Card, Column, Divider, IconButton, Notice, SwitchRow, Toolbar } from '../../components/ui';
-import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { useSession } from '../../store/hooks';
-import { useMapClustersQuery } from '../../store/mapEndpoints';
-import { SIZES } from '../../theme';
-import type { MapCluster, MapRecord, MapScope } from '../../types/map';
-import type { Size } from '../../utils/geometry';
 import {
   fitRegion,
   getVisibleBounds,
@@ -20,10 +14,19 @@ import {
   toRegion,
   zoomCamera,
   type MapCamera,
-} from '../../utils/mapProjection';
+} from '../../geometry/mapProjection';
+import type { Size } from '../../geometry/transforms';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useSession } from '../../store/hooks';
+import { useListMapClustersQuery } from '../../store/mapEndpoints';
+import { SIZES } from '../../theme';
+import type { MapCluster, MapRecord, MapScope } from '../../types/map';
+import { UndoBar } from '../streets/UndoBar';
+import type { AddressActions } from '../streets/useAddressActions';
 import { ClusterSheet } from './ClusterSheet';
 import { createClusterMarker } from './createClusterMarker';
 import { MapLegend } from './MapLegend';
+import { useMapAddresses } from './useMapAddresses';
 
 const STREET_METERS_PER_POINT = 0.7;
 const CLUSTER_ZOOM_STEP = 4;
@@ -33,6 +36,7 @@ const UNCOVERED_FRACTION = 0.7;
 const INSEPARABLE_DISTANCE_M = SIZES.touchTarget * MIN_METERS_PER_POINT;
 
 interface AssessmentMapProps {
+  actions: AddressActions;
   scope: MapScope;
   /** The area of the scope's records. */
   extent: Bounds;
@@ -52,6 +56,7 @@ function fitExtent(extent: Bounds, size: Size): MapCamera {
 }
 
 export function AssessmentMap({
+  actions,
   scope,
   extent,
   focus,
@@ -63,8 +68,11 @@ export function AssessmentMap({
   const { role } = useSession().user;
   const { fix, requestFix } = useOwnPosition();
   const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
-  const controller = useMapController(size =>
-    focus ? { center: focus, metersPerPoint: STREET_METERS_PER_POINT } : fitExtent(extent, size),
+  const start = isEmpty ? fix : focus;
+  const controller = useMapController(
+    size =>
+      start ? { center: start, metersPerPoint: STREET_METERS_PER_POINT } : fitExtent(extent, size),
+    isEmpty && !fix,
   );
   const { projection, setCamera } = controller;
   const viewport = projection && {
@@ -75,7 +83,13 @@ export function AssessmentMap({
     data: clusters = [],
     isError,
     refetch,
-  } = useMapClustersQuery(viewport && isFocused ? { scope, viewport } : skipToken);
+  } = useListMapClustersQuery(viewport && isFocused ? { scope, viewport } : skipToken);
+  const addresses = useMapAddresses({
+    actions,
+    viewport: isFocused ? viewport : null,
+    clusters,
+    ownPosition: fix,
+  });
 
   function openRecord({ id }: MapRecord): void {
     setListedRecords(null);
@@ -115,8 +129,10 @@ export function AssessmentMap({
   return (
     <MapCanvas
       controller={controller}
-      markers={markers}
+      markers={[...addresses.markers, ...markers]}
       isInteractive
+      onPress={() => addresses.selectAddress(null)}
+      onAddressPress={addresses.selectAddress}
       controls={
         <>
           <IconButton
@@ -143,27 +159,30 @@ export function AssessmentMap({
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}
-        {isEmpty && (
+        {isEmpty && addresses.markers.length === 0 && (
           <Notice
             icon="location-outline"
             message="No assessments on the map yet. Each appears here once it has a position."
           />
         )}
-        <Toolbar>
-          <Card style={styles.legend}>
-            {onTeamChange && (
-              <>
-                <SwitchRow
-                  label="Show the team’s assessments"
-                  value={scope.includesTeam}
-                  onChange={onTeamChange}
-                />
-                <Divider />
-              </>
-            )}
-            <MapLegend />
-          </Card>
-        </Toolbar>
+        <UndoBar actions={actions} />
+        {addresses.card ?? (
+          <Toolbar>
+            <Card style={styles.legend}>
+              {onTeamChange && (
+                <>
+                  <SwitchRow
+                    label="Show the team’s assessments"
+                    value={scope.includesTeam}
+                    onChange={onTeamChange}
+                  />
+                  <Divider />
+                </>
+              )}
+              <MapLegend />
+            </Card>
+          </Toolbar>
+        )}
       </Column>
       {listedRecords && (
         <ClusterSheet

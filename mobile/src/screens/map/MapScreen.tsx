@@ -1,22 +1,26 @@
-import { getBoundsAround } from '@aftermark/domain';
+import { getBoundsAround, type Incident } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGate';
 import { QueryFallback } from '../../components/QueryFallback';
 import { EmptyState, Screen } from '../../components/ui';
 import { useSession } from '../../store/hooks';
-import { useMapExtentQuery, useMapFocusQuery } from '../../store/mapEndpoints';
-import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useGetMapExtentQuery, useGetMapFocusQuery } from '../../store/mapEndpoints';
+import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { AddressSheets } from '../streets/sheets/AddressSheets';
+import { useAddressActions } from '../streets/useAddressActions';
 import { AssessmentMap } from './AssessmentMap';
 
 const MUNICIPALITY_RADIUS_M = 1_500;
 
-function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
+function IncidentMap({ incident }: { incident: Incident }): ReactNode {
+  const incidentId = incident.id;
+  const actions = useAddressActions(incident);
   const { role } = useSession().user;
   const [includesTeam, setIncludesTeam] = useState(role !== 'assessor');
   const scope = { incidentId, includesTeam };
-  const extentQuery = useMapExtentQuery(scope);
-  const focusQuery = useMapFocusQuery(incidentId);
-  const municipalitiesQuery = useMunicipalitiesQuery();
+  const extentQuery = useGetMapExtentQuery(scope);
+  const focusQuery = useGetMapFocusQuery(incidentId);
+  const municipalitiesQuery = useListMunicipalitiesQuery();
   const isLoading = [extentQuery, focusQuery, municipalitiesQuery].some(query => query.isLoading);
   const municipality = municipalitiesQuery.data?.[0];
   const extent =
@@ -41,12 +45,14 @@ function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
     <Screen layout="fill">
       <AssessmentMap
         key={String(isEmpty)}
+        actions={actions}
         scope={scope}
         extent={extent}
         focus={focusQuery.data}
         isEmpty={isEmpty}
         onTeamChange={role === 'reviewer' ? undefined : setIncludesTeam}
       />
+      <AddressSheets actions={actions} />
     </Screen>
   );
 }
@@ -54,7 +60,7 @@ function IncidentMap({ incidentId }: { incidentId: string }): ReactNode {
 export function MapScreen(): ReactNode {
   return (
     <ActiveIncidentGate title="Map">
-      {incident => <IncidentMap incidentId={incident.id} />}
+      {incident => <IncidentMap incident={incident} />}
     </ActiveIncidentGate>
   );
 }

@@ -1,6 +1,7 @@
 import { DESIGNATION_LABELS, DESIGNATIONS, formatAddress, formatCount } from '@aftermark/domain';
 import { ClusterPin, DesignationPin } from '../../components/map/MapPins';
 import type { MapMarker } from '../../services/TileMapView';
+import { SIZES } from '../../theme';
 import type { MapCluster } from '../../types/map';
 
 export function createClusterMarker(cluster: MapCluster, onPress: () => void): MapMarker {
@@ -23,6 +24,7 @@ export function createClusterMarker(cluster: MapCluster, onPress: () => void): M
     ...marker,
     key: `${lat} ${lng} ${accessibilityLabel}`,
     content: <ClusterPin cluster={cluster} />,
+    size: SIZES.mapCluster,
     accessibilityLabel,
   };
 }

@@ -7,15 +7,17 @@ import { describeSource, SourceImage } from './BatchCards';
 
 interface AssignPhotoSheetProps {
   photo: BatchPhoto;
-  destinations: PhotoDestination[];
+  incidentId: string;
+  batchDrafts: PhotoDestination[];
   /** `null` leaves the photo out. */
-  onAssign: (destinationId: string | null) => void;
+  onAssign: (destination: PhotoDestination | null) => void;
   onClose: () => void;
 }
 
 export function AssignPhotoSheet({
-  photo: { source, match, destinationId },
-  destinations,
+  photo: { source, match, destination },
+  incidentId,
+  batchDrafts,
   onAssign,
   onClose,
 }: AssignPhotoSheetProps): ReactNode {
@@ -27,7 +29,7 @@ export function AssignPhotoSheet({
       <AppText variant="caption" color="mutedText">
         {describeSource(source)}
       </AppText>
-      {destinationId && (
+      {destination && (
         <Button
           label="Leave this photo out"
           variant="secondary"
@@ -36,10 +38,13 @@ export function AssignPhotoSheet({
         />
       )}
       <DestinationList
-        destinations={destinations.filter(({ id }) => id !== destinationId)}
-        photoPosition={source.position}
-        suggestedIds={match.assessmentIds}
-        onSelect={destination => onAssign(destination.id)}
+        incidentId={incidentId}
+        position={source.position}
+        excludedId={destination?.id}
+        includesNewDrafts
+        batchDrafts={batchDrafts}
+        suggestedIds={match.targets.map(target => target.id)}
+        onSelect={onAssign}
       />
     </BottomSheet>
   );

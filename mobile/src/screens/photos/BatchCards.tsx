@@ -1,15 +1,16 @@
 import {
   formatAddress,
   formatCount,
-  formatDateTime,
   formatTime,
   getPhotoNotices,
   LIMITS,
+  NO_TIME_LABEL,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DesignationBadge, useDesignationColor } from '../../components/assessments';
 import { DestinationBadge } from '../../components/photos/DestinationList';
+import { formatCaptureTime } from '../../components/photos/photoText';
 import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
 import {
   AppText,
@@ -42,10 +43,9 @@ function getCaptureTime({ takenAtMs }: PhotoSource): string | null {
 }
 
 export function describeSource(source: PhotoSource): string {
-  const timestamp = getCaptureTime(source);
   const parts = [
     source.fileName,
-    timestamp ? formatDateTime(timestamp) : 'No time',
+    formatCaptureTime(getCaptureTime(source)),
     !source.position && 'No position',
   ];
   return parts.filter(Boolean).join(' · ');
@@ -79,7 +79,7 @@ function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps): ReactNode {
               <SourceImage source={photo.source} />
             </PhotoFrame>
             <AppText variant="small" color="mutedText" isCentered>
-              {timestamp ? formatTime(timestamp) : 'No time'}
+              {timestamp ? formatTime(timestamp) : NO_TIME_LABEL}
             </AppText>
           </Touchable>
         );
@@ -90,7 +90,7 @@ function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps): ReactNode {
 
 function listWarnings({ destination, photos }: BatchGroup, incidentStartDate: string): string[] {
   const notices = photos.flatMap(({ source }) => {
-    const takenAt = getCaptureTime(source) ?? incidentStartDate;
+    const takenAt = getCaptureTime(source);
     return getPhotoNotices(
       { lat: null, lng: null, ...source.position, takenAt },
       destination,
@@ -99,13 +99,14 @@ function listWarnings({ destination, photos }: BatchGroup, incidentStartDate: st
   });
   const countNotices = (kind: string): number =>
     notices.filter(notice => notice.kind === kind).length;
+  const [usedCount, limit] =
+    destination.status === 'draft'
+      ? [destination.photoCount, LIMITS.photosPerAssessment]
+      : [destination.attachmentCount, LIMITS.attachmentsPerAssessment];
   const warnings = [
     [countNotices('far_from_pin'), 'taken far from this address.'],
     [countNotices('before_incident'), 'taken before the incident began.'],
-    [
-      destination.photoCount + photos.length - LIMITS.photosPerAssessment,
-      `over the limit of ${LIMITS.photosPerAssessment}.`,
-    ],
+    [usedCount + photos.length - limit, `over the limit of ${limit}.`],
   ] as const;
   return warnings
     .filter(([count]) => count > 0)
@@ -118,30 +119,26 @@ export function BatchGroupCard({
   onSelect,
   onPhotoPress,
 }: BatchGroupCardProps): ReactNode {
-  const { destination, photos, lockMessage, isSelected } = group;
-  const { designation, newDraftFields, status } = destination;
+  const { destination, photos, isSelected } = group;
+  const { designation, newDraftFields, status, isOwn, assessorName } = destination;
   const photoCount = formatCount(photos.length, 'photo');
   const warnings = listWarnings(group, incidentStartDate);
   const title =
     newDraftFields && !newDraftFields.street ? 'Unknown address' : formatAddress(destination);
   return (
     <Card role="group" aria-label={title} stripeColor={useDesignationColor(designation)}>
-      <ListRow title={title}>
+      <ListRow title={title} description={isOwn ? undefined : `Assessed by ${assessorName}`}>
         {designation && <DesignationBadge designation={designation} />}
         <DestinationBadge destination={destination} />
       </ListRow>
       <PhotoGrid photos={photos} onPhotoPress={onPhotoPress} />
       {warnings.length > 0 && <Notice tone="warning" icon="warning" message={warnings.join(' ')} />}
-      {lockMessage ? (
-        <Notice icon="lock-closed" message={lockMessage} />
-      ) : (
-        <CheckboxRow
-          label={newDraftFields ? `Start a draft with ${photoCount}` : `Add ${photoCount}`}
-          description={status === 'submitted' ? 'This submits the assessment again.' : undefined}
-          isChecked={isSelected}
-          onPress={() => onSelect(!isSelected)}
-        />
-      )}
+      <CheckboxRow
+        label={newDraftFields ? `Start a draft with ${photoCount}` : `Add ${photoCount}`}
+        description={status === 'approved' ? 'Marked as added after approval.' : undefined}
+        isChecked={isSelected}
+        onPress={() => onSelect(!isSelected)}
+      />
     </Card>
   );
 }

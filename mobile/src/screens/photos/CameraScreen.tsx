@@ -1,4 +1,4 @@
-import { formatAddress, LIMITS } from '@aftermark/domain';
+import { formatAddress, isAttachment } from '@aftermark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Badge, Button, Column, EmptyState, Row, Touchable } from '../../compone
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useServices } from '../../hooks/useRuntime';
+import { getPhotoCapacity } from '../../rules/photoRules';
 import { BORDER_WIDTHS, DARK_THEME, RADII, SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { CameraControls, FlashlightSwitch } from './CameraControls';
@@ -19,11 +20,12 @@ import { DarkScreen } from './DarkScreen';
 import { usePhotoCapture } from './usePhotoCapture';
 
 export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): ReactNode {
-  const { assessmentId } = route.params;
+  const { assessmentId, newDraftFields, isSingleShot, isOutsideForm = false } = route.params;
   const { camera, sharing, errorReporter } = useServices();
   const { assessment, photos } = useAssessmentPhotos(assessmentId);
-  const { cameraRef, isCapturing, isSaving, failure, takePhoto, choosePhotos } =
-    usePhotoCapture(assessmentId);
+  const { cameraRef, isCapturing, isSaving, failure, takePhoto, choosePhotos } = usePhotoCapture(
+    route.params,
+  );
   const permission = useCameraPermission({ canPrompt: true });
   const isFocused = useIsFocused();
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
@@ -45,10 +47,15 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
   }
 
   const isDenied = permission !== null && permission !== 'granted';
-  const lastPhoto = photos[photos.length - 1];
+  const { usedCount, limit } = getPhotoCapacity(photos, isOutsideForm);
+  // An attachment without a time sorts after the one just taken.
+  const lastPhoto = photos
+    .filter(photo => !isOutsideForm || (isAttachment(photo) && photo.relativePath && photo.takenAt))
+    .at(-1);
+  const fields = assessment ?? newDraftFields;
   const frameProps = {
-    title: assessment?.street ? formatAddress(assessment) : 'New assessment',
-    subtitle: `${photos.length} of ${LIMITS.photosPerAssessment} photos`,
+    title: fields?.street ? formatAddress(fields) : 'New assessment',
+    subtitle: `${usedCount} of ${limit} ${isOutsideForm ? 'added photos' : 'photos'}`,
     onClose: closeCamera,
   };
 
@@ -120,7 +127,10 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
       <CameraControls
         canCapture={capabilities !== null && !isCapturing}
         isClosing={isClosing}
-        onCapture={takePhoto}
+        onCapture={() => {
+          takePhoto();
+          if (isSingleShot) setIsClosing(true);
+        }}
         onChoose={choosePhotos}
         onDone={closeCamera}
       />

@@ -1,40 +1,37 @@
 import { formatCount, type Incident } from '@aftermark/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { PhotoErrors } from '../../components/photos/PhotoMessages';
 import {
   AppText,
   Button,
   CardList,
   EmptyState,
-  ErrorState,
   Notice,
   Screen,
   AppBar,
   SkeletonCards,
+  useToast,
 } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
-import { usePhotoDestinationsQuery } from '../../store/photoEndpoints';
 import type { BatchPhoto, PhotoDestination } from '../../types/photos';
 import { AssignPhotoSheet } from './AssignPhotoSheet';
 import { BatchGroupCard, UnassignedCard } from './BatchCards';
+import { CameraClock } from './CameraClock';
 import { usePhotoBatch, type BatchOutcome } from './usePhotoBatch';
 
 const TITLE = 'Match photos';
 
-function describeSuccess(outcome: BatchOutcome | null): string | null {
-  if (!outcome?.photoCount) return null;
+function describeSuccess(outcome: BatchOutcome): string | null {
+  if (outcome.photoCount === 0) return null;
   return `${formatCount(outcome.photoCount, 'photo')} attached to ${formatCount(outcome.assessmentCount, 'assessment')}`;
 }
 
-function BatchReview({
-  incident,
-  records,
-}: {
-  incident: Incident;
-  records: PhotoDestination[];
-}): ReactNode {
-  const batch = usePhotoBatch(incident.id, records);
+function BatchReview({ incident }: { incident: Incident }): ReactNode {
+  const batch = usePhotoBatch(incident.id);
+  const showToast = useToast();
+  usePreventRemove(batch.isAttaching, () => showToast('Still attaching. The result appears here.'));
   const { groups, unassignedPhotos, outcome } = batch;
   const [openPhoto, setOpenPhoto] = useState<BatchPhoto | null>(null);
   const isEmpty = groups.length === 0 && unassignedPhotos.length === 0;
@@ -42,21 +39,19 @@ function BatchReview({
     .filter(group => group.isSelected)
     .flatMap(group => group.photos).length;
   const successMessage = describeSuccess(outcome);
-  const errors = (
-    <PhotoErrors error={batch.pickError ?? outcome?.error} rejections={outcome?.rejections} />
-  );
+  const errors = <PhotoErrors error={outcome.error} rejections={outcome.rejections} />;
 
   function handlePhotoPress(photo: BatchPhoto): void {
-    if (!batch.isAttaching) setOpenPhoto(photo);
+    if (!batch.isAttaching && !batch.isMatching) setOpenPhoto(photo);
   }
 
-  function assignPhoto(photo: BatchPhoto, destinationId: string | null): void {
-    batch.assignPhoto(photo, destinationId);
+  function assignPhoto(photo: BatchPhoto, destination: PhotoDestination | null): void {
+    batch.assignPhoto(photo, destination);
     setOpenPhoto(null);
   }
 
   const pickButton = {
-    isLoading: batch.isPicking,
+    isLoading: batch.isMatching,
     isDisabled: batch.isAttaching,
     onPress: () => void batch.pickPhotos(),
   };
@@ -73,13 +68,13 @@ function BatchReview({
             icon="checkmark"
             tone="success"
             title={successMessage}
-            message="They are saved on this phone and upload with their assessments."
+            message="They are saved on this phone and upload by themselves. A draft’s photos go when you submit it."
           />
         ) : (
           <EmptyState
             icon="images-outline"
             title="Put each photo on its property"
-            message="Choose the day’s photos from your library. Aftermark proposes an assessment for each from where and when it was taken. Nothing is attached until you confirm."
+            message="Choose the day’s photos from your library. Aftermark proposes a property for each, yours or a teammate’s, from where and when it was taken. Nothing is attached until you confirm."
           />
         )}
       </Screen>
@@ -92,6 +87,7 @@ function BatchReview({
       label={`Attach ${formatCount(selectedCount, 'photo')}`}
       icon="checkmark-circle"
       isLoading={batch.isAttaching}
+      isDisabled={batch.isMatching}
       onPress={() => void batch.attachSelectedGroups()}
     />
   );
@@ -101,6 +97,10 @@ function BatchReview({
       footer={attachButton}
       layout="list"
     >
+      <DiscardGuard
+        hasUnsavedChanges={!batch.isAttaching}
+        message="These photos are not attached yet. They stay in your library, and their matches are lost."
+      />
       <CardList
         // The key returns the list to its top, where the outcome appears.
         key={String(batch.isAttaching)}
@@ -115,6 +115,14 @@ function BatchReview({
             <AppText color="mutedText">
               Check the matches. Tap a photo to change its address or leave it out.
             </AppText>
+            {batch.cameras.map(camera => (
+              <CameraClock
+                key={camera.cameraId}
+                camera={camera}
+                unassignedPhotos={unassignedPhotos}
+                onPhotoPress={handlePhotoPress}
+              />
+            ))}
             {unassignedPhotos.length > 0 && (
               <UnassignedCard photos={unassignedPhotos} onPhotoPress={handlePhotoPress} />
             )}
@@ -132,8 +140,11 @@ function BatchReview({
       {openPhoto && (
         <AssignPhotoSheet
           photo={openPhoto}
-          destinations={batch.destinations}
-          onAssign={destinationId => assignPhoto(openPhoto, destinationId)}
+          incidentId={incident.id}
+          batchDrafts={groups
+            .map(group => group.destination)
+            .filter(({ newDraftFields }) => newDraftFields)}
+          onAssign={destination => assignPhoto(openPhoto, destination)}
           onClose={() => setOpenPhoto(null)}
         />
       )}
@@ -144,11 +155,10 @@ function BatchReview({
 /** Opened from Home, which has an active incident. */
 export function MatchPhotosScreen(): ReactNode {
   const { incident } = useActiveIncident();
-  const { data: records, isError, refetch } = usePhotoDestinationsQuery(incident?.id ?? skipToken);
-  if (incident && records) return <BatchReview incident={incident} records={records} />;
+  if (incident) return <BatchReview incident={incident} />;
   return (
-    <Screen header={<AppBar title={TITLE} subtitle={incident?.name} />}>
-      {isError ? <ErrorState onRetry={refetch} /> : <SkeletonCards cardCount={3} />}
+    <Screen header={<AppBar title={TITLE} />}>
+      <SkeletonCards cardCount={3} />
     </Screen>
   );
 }

@@ -5,10 +5,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { PhotoImage, type PlaceholderReason } from '../../components/photos/PhotoImage';
 import { EmptyState } from '../../components/ui';
 import { HAS_NATIVE_ANIMATION_DRIVER } from '../../components/ui/SlideIn';
-import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
-import { usePanZoomGesture } from '../../hooks/usePanZoomGesture';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
-import { DURATIONS_MS, SPACING } from '../../theme';
 import {
   composeTransforms,
   createScaleTransform,
@@ -16,7 +12,11 @@ import {
   toTransformStyle,
   type Size,
   type Transform,
-} from '../../utils/geometry';
+} from '../../geometry/transforms';
+import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { usePanZoomGesture } from '../../hooks/usePanZoomGesture';
+import { DURATIONS_MS, SPACING } from '../../theme';
 
 export const ZOOMED_SCALE = 2.5;
 const MAX_SCALE = 6;

@@ -1,7 +1,8 @@
-import { formatAddress } from '@aftermark/domain';
+import { describeAddition, formatAddress, isAttachment } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeCapture } from '../../components/photos/photoText';
+import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppText,
   Column,
@@ -11,11 +12,13 @@ import {
   Notice,
   Row,
 } from '../../components/ui';
+import { IDENTITY_TRANSFORM } from '../../geometry/transforms';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useWholeAssessment } from '../../hooks/useWholeAssessment';
 import { SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
-import { IDENTITY_TRANSFORM } from '../../utils/geometry';
+import { AttachmentActions } from './AttachmentActions';
 import { DarkScreen } from './DarkScreen';
 import { PhotoPager, ZOOMED_SCALE } from './PhotoPager';
 
@@ -25,6 +28,8 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>): ReactNode {
   const { assessmentId, photoId } = route.params;
   const { assessment, photos, isLoading, isError, refetch } = useAssessmentPhotos(assessmentId);
+  // A comparison of visits opens photos of records that the phone may hold only as summaries.
+  const download = useWholeAssessment(assessmentId);
   const [size, handleLayout] = useLayoutSize();
   const [zoom, setZoom] = useState(IDENTITY_TRANSFORM);
   const index = photos.findIndex(({ id }) => id === photoId);
@@ -45,7 +50,9 @@ export function PhotoViewerScreen({
       <DarkScreen {...frameProps} subtitle="">
         {isError && <ErrorState onRetry={refetch} />}
         {!isError && !isLoading && (
-          <EmptyState icon="image-outline" title="This photo has been removed" />
+          <QueryFallback query={download}>
+            <EmptyState icon="image-outline" title="This photo has been removed" />
+          </QueryFallback>
         )}
       </DarkScreen>
     );
@@ -91,6 +98,7 @@ export function PhotoViewerScreen({
           <IconButton
             icon="chevron-back"
             label="Previous photo"
+            isRepeatable
             variant="outlined"
             color="white"
             isDisabled={index === 0}
@@ -105,16 +113,29 @@ export function PhotoViewerScreen({
             <AppText variant="caption" color="mutedText" isCentered>
               {describeCapture(photo).join('\n')}
             </AppText>
+            {isAttachment(photo) && (
+              <AppText variant="caption" color="white" isCentered>
+                {describeAddition(photo)}
+              </AppText>
+            )}
           </Column>
           <IconButton
             icon="chevron-forward"
             label="Next photo"
+            isRepeatable
             variant="outlined"
             color="white"
             isDisabled={index === photos.length - 1}
             onPress={() => showPhoto(index + 1)}
           />
         </Row>
+        {isAttachment(photo) && assessment && (
+          <AttachmentActions
+            photo={photo}
+            incidentId={assessment.incidentId}
+            onDone={frameProps.onClose}
+          />
+        )}
       </ScrollView>
     </DarkScreen>
   );

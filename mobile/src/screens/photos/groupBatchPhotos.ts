@@ -1,10 +1,16 @@
+import { groupItems } from '@aftermark/domain';
 import type { BatchPhoto, PhotoDestination } from '../../types/photos';
-import { getPhotoLockMessage } from '../../utils/getPhotoLockMessage';
+
+/** What the user changed. It outranks the proposals, which are recomputed when the batch grows. */
+export interface BatchChoices {
+  /** `null` leaves the photo out. */
+  destinationsByUri: Record<string, PhotoDestination | null>;
+  selectionById: Record<string, boolean>;
+}
 
 export interface BatchGroup {
   destination: PhotoDestination;
   photos: BatchPhoto[];
-  lockMessage: string | null;
   /** Confirming the batch attaches this group. */
   isSelected: boolean;
 }
@@ -14,32 +20,35 @@ export interface BatchGroups {
   unassignedPhotos: BatchPhoto[];
 }
 
-/** A new draft is selected only by the user; a record that can change is selected by default. */
+/** A new draft is selected only by the user; a record is selected by default. */
 export function groupBatchPhotos(
-  photos: readonly BatchPhoto[],
-  destinations: readonly PhotoDestination[],
-  selectionById: Record<string, boolean>,
+  proposedPhotos: readonly BatchPhoto[],
+  { destinationsByUri, selectionById }: BatchChoices,
 ): BatchGroups {
-  const destinationsById = new Map(destinations.map(destination => [destination.id, destination]));
-  const groupsById = new Map<string, BatchGroup>();
-  const unassignedPhotos: BatchPhoto[] = [];
-  for (const photo of photos) {
-    const destination = photo.destinationId && destinationsById.get(photo.destinationId);
-    if (!destination) {
-      unassignedPhotos.push(photo);
-      continue;
-    }
-    const lockMessage = getPhotoLockMessage(destination);
-    const isSelected =
-      !lockMessage && (selectionById[destination.id] ?? !destination.newDraftFields);
-    const group = groupsById.get(destination.id) ?? {
-      destination,
-      photos: [],
-      lockMessage,
-      isSelected,
-    };
-    group.photos.push(photo);
-    groupsById.set(destination.id, group);
-  }
-  return { groups: [...groupsById.values()], unassignedPhotos };
+  const allPhotos = proposedPhotos.map(photo => {
+    const destination = destinationsByUri[photo.source.uri];
+    return destination === undefined ? photo : { ...photo, destination };
+  });
+  const photosById = groupItems(allPhotos, photo => photo.destination?.id);
+  const groups = [...photosById.values()].flatMap(photos => {
+    const { destination } = photos[0]!;
+    if (!destination) return [];
+    const isSelected = selectionById[destination.id] ?? !destination.newDraftFields;
+    return { destination, photos, isSelected };
+  });
+  return { groups, unassignedPhotos: photosById.get(undefined) ?? [] };
+}
+
+/** A group that the assignment creates is selected, and one of `groups` keeps its selection. */
+export function assignBatchPhoto(
+  { destinationsByUri, selectionById }: BatchChoices,
+  groups: readonly BatchGroup[],
+  uri: string,
+  destination: PhotoDestination | null,
+): BatchChoices {
+  const isNewGroup = destination && !groups.some(group => group.destination.id === destination.id);
+  return {
+    destinationsByUri: { ...destinationsByUri, [uri]: destination },
+    selectionById: isNewGroup ? { ...selectionById, [destination.id]: true } : selectionById,
+  };
 }

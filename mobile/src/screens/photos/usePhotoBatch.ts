@@ -1,17 +1,24 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
-  useAddBatchPhotosMutation,
+  useAttachPhotoGroupMutation,
   useDiscardPhotoSourcesMutation,
   useMatchPhotoBatchMutation,
+  usePickBatchPhotosMutation,
 } from '../../store/photoEndpoints';
 import type {
+  BatchCamera,
   BatchPhoto,
+  BatchSource,
   PhotoBatch,
   PhotoDestination,
   PhotoRejection,
-  PhotoSource,
 } from '../../types/photos';
-import { groupBatchPhotos, type BatchGroups } from './groupBatchPhotos';
+import {
+  assignBatchPhoto,
+  groupBatchPhotos,
+  type BatchChoices,
+  type BatchGroups,
+} from './groupBatchPhotos';
 
 export interface BatchOutcome {
   photoCount: number;
@@ -21,91 +28,98 @@ export interface BatchOutcome {
 }
 
 interface PhotoBatchState extends BatchGroups {
-  /** The user's records and the proposed drafts. */
-  destinations: PhotoDestination[];
-  isPicking: boolean;
+  cameras: BatchCamera[];
+  isMatching: boolean;
   isAttaching: boolean;
-  pickError: unknown;
-  outcome: BatchOutcome | null;
+  /** Of the last selection, and of attaching it. */
+  outcome: BatchOutcome;
   pickPhotos: () => Promise<void>;
-  assignPhoto: (photo: BatchPhoto, destinationId: string | null) => void;
+  assignPhoto: (photo: BatchPhoto, destination: PhotoDestination | null) => void;
   selectGroup: (destinationId: string, isSelected: boolean) => void;
   attachSelectedGroups: () => Promise<void>;
 }
 
+const EMPTY_OUTCOME: BatchOutcome = { photoCount: 0, assessmentCount: 0, rejections: [] };
+
 /** Holds the picked photos until they are attached, and deletes the rest when the screen closes. */
-export function usePhotoBatch(
-  incidentId: string,
-  records: readonly PhotoDestination[],
-): PhotoBatchState {
-  const [matchPhotoBatch, picking] = useMatchPhotoBatchMutation();
-  const [addBatchPhotos] = useAddBatchPhotosMutation();
+export function usePhotoBatch(incidentId: string): PhotoBatchState {
+  const [pickBatchPhotos, picking] = usePickBatchPhotosMutation();
+  const [matchPhotoBatch, matching] = useMatchPhotoBatchMutation();
+  const [attachPhotoGroup] = useAttachPhotoGroupMutation();
   const [discardSources] = useDiscardPhotoSourcesMutation();
-  const [photos, setPhotos] = useState<PhotoBatch['photos']>([]);
-  const [newDrafts, setNewDrafts] = useState<PhotoBatch['newDrafts']>([]);
-  const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
+  // Finished sources stay, as evidence for their cameras' clocks and to recognize repeats.
+  const [sources, setSources] = useState<BatchSource[]>([]);
+  const [finishedUris, setFinishedUris] = useState<string[]>([]);
+  const [batch, setBatch] = useState<PhotoBatch>({ photos: [], cameras: [] });
+  const [choices, setChoices] = useState<BatchChoices>({
+    destinationsByUri: {},
+    selectionById: {},
+  });
   const [isAttaching, setIsAttaching] = useState(false);
-  const [outcome, setOutcome] = useState<BatchOutcome | null>(null);
+  const [pickRejections, setPickRejections] = useState<PhotoRejection[]>([]);
+  const [outcome, setOutcome] = useState(EMPTY_OUTCOME);
 
-  const destinations = [
-    ...records,
-    ...newDrafts.filter(draft => !records.some(({ id }) => id === draft.id)),
-  ];
-  const { groups, unassignedPhotos } = groupBatchPhotos(photos, destinations, selectionById);
+  const photos = batch.photos.filter(({ source }) => !finishedUris.includes(source.uri));
+  const { groups, unassignedPhotos } = groupBatchPhotos(photos, choices);
 
-  // An attachment in progress continues after the screen closes, so its files must stay.
+  // An import in progress continues when the session ends, so its files must stay.
   const discardRemainingPhotos = useEffectEvent(() => {
-    const idleGroups = groups.filter(group => !(isAttaching && group.isSelected));
-    const idlePhotos = [...unassignedPhotos, ...idleGroups.flatMap(group => group.photos)];
-    void discardSources(idlePhotos.map(photo => photo.source));
+    if (!isAttaching) void discardSources(photos.map(photo => photo.source));
   });
   useEffect(() => () => discardRemainingPhotos(), []);
 
+  async function matchSources(nextSources: BatchSource[]): Promise<void> {
+    const { data } = await matchPhotoBatch({ incidentId, sources: nextSources });
+    if (!data) return;
+    setSources(nextSources);
+    setBatch(data);
+  }
+
   async function pickPhotos(): Promise<void> {
-    const { data: batch } = await matchPhotoBatch(incidentId);
-    if (!batch?.photos.length) return;
-    setOutcome(null);
-    setPhotos(current => [...current, ...batch.photos]);
-    setNewDrafts(current => [...current, ...batch.newDrafts]);
+    const { data } = await pickBatchPhotos(sources);
+    if (!data || data.sources.length + data.rejections.length === 0) return;
+    setOutcome(EMPTY_OUTCOME);
+    setPickRejections(data.rejections);
+    await matchSources([...sources, ...data.sources]);
+  }
+
+  function assignPhoto({ source }: BatchPhoto, destination: PhotoDestination | null): void {
+    const { uri } = source;
+    setChoices(assignBatchPhoto(choices, groups, uri, destination));
+    const isAnswer = batch.cameras.some(camera => camera.questionUri === uri);
+    if (!isAnswer && !source.placedAssessmentId) return;
+    const placedAssessmentId = destination?.newDraftFields ? null : destination?.id;
+    void matchSources(
+      sources.map(item => (item.uri === uri ? { ...item, placedAssessmentId } : item)),
+    );
   }
 
   function selectGroup(destinationId: string, isSelected: boolean): void {
-    setSelectionById(current => ({ ...current, [destinationId]: isSelected }));
-  }
-
-  function assignPhoto(assignedPhoto: BatchPhoto, destinationId: string | null): void {
-    setPhotos(current =>
-      current.map(photo => (photo === assignedPhoto ? { ...photo, destinationId } : photo)),
-    );
-    if (destinationId) selectGroup(destinationId, true);
-  }
-
-  function removeSources(sources: PhotoSource[]): void {
-    setPhotos(current => current.filter(photo => !sources.includes(photo.source)));
-    void discardSources(sources);
+    const selectionById = { ...choices.selectionById, [destinationId]: isSelected };
+    setChoices({ ...choices, selectionById });
   }
 
   async function attachSelectedGroups(): Promise<void> {
     setIsAttaching(true);
-    const total: BatchOutcome = { photoCount: 0, assessmentCount: 0, rejections: [] };
-    for (const group of groups.filter(({ isSelected }) => isSelected)) {
-      const { id: assessmentId, newDraftFields } = group.destination;
-      const sources = group.photos.map(photo => photo.source);
-      const { data: rejections, error } = await addBatchPhotos({
-        assessmentId,
-        sources,
-        newDraftFields,
+    const total: BatchOutcome = { ...EMPTY_OUTCOME, rejections: [] };
+    const destinationsByUri = { ...choices.destinationsByUri };
+    for (const { destination, photos: groupPhotos } of groups.filter(group => group.isSelected)) {
+      const groupSources = groupPhotos.map(photo => photo.source);
+      const { data, error } = await attachPhotoGroup({
+        incidentId,
+        destination,
+        sources: groupSources,
       });
       total.error ??= error;
-      if (!rejections) continue;
-      total.rejections.push(...rejections);
-      total.photoCount += sources.length - rejections.length;
-      if (rejections.length < sources.length) total.assessmentCount++;
-      const retainedSources = rejections
-        .filter(({ reason }) => reason === 'limit_reached' || reason === 'storage_full')
-        .map(rejection => rejection.source);
-      removeSources(sources.filter(source => !retainedSources.includes(source)));
+      if (!data) continue;
+      const addedCount = groupSources.length - data.rejections.length;
+      total.rejections.push(...data.rejections);
+      total.photoCount += addedCount;
+      total.assessmentCount += Math.sign(addedCount);
+      for (const { uri } of groupSources) destinationsByUri[uri] = data.destination;
+      setFinishedUris(current => [...current, ...data.finishedUris]);
     }
+    setChoices(current => ({ ...current, destinationsByUri }));
     setOutcome(total);
     setIsAttaching(false);
   }
@@ -113,11 +127,14 @@ export function usePhotoBatch(
   return {
     groups,
     unassignedPhotos,
-    destinations,
-    isPicking: picking.isLoading,
+    cameras: batch.cameras,
+    isMatching: picking.isLoading || matching.isLoading,
     isAttaching,
-    pickError: picking.error,
-    outcome,
+    outcome: {
+      ...outcome,
+      rejections: [...pickRejections, ...outcome.rejections],
+      error: picking.error ?? matching.error ?? outcome.error,
+    },
     pickPhotos,
     assignPhoto,
     selectGroup,

@@ -9,10 +9,10 @@ import {
   useAddPickedPhotosMutation,
 } from '../../store/photoEndpoints';
 import { ActionError } from '../../types/errors';
-import type { PhotoRejection } from '../../types/photos';
+import type { PhotoRejection, PhotoTarget } from '../../types/photos';
 import { MAX_FIX_AGE_MS } from '../../usecases/readCurrentLocation';
 
-interface PhotoCapture {
+interface PhotoCaptureControls {
   cameraRef: RefObject<CameraHandle | null>;
   /** The sensor is busy. The next shot is possible while earlier ones are still being saved. */
   isCapturing: boolean;
@@ -27,7 +27,7 @@ function isFixReliable({ accuracyM, timestampMs }: LocationFix, nowMs: number): 
   return accuracyM <= MAX_RELIABLE_ACCURACY_M && nowMs - timestampMs <= MAX_FIX_AGE_MS;
 }
 
-export function usePhotoCapture(assessmentId: string): PhotoCapture {
+export function usePhotoCapture(target: PhotoTarget): PhotoCaptureControls {
   const { clock } = useServices();
   const { fix } = useOwnPosition();
   const [addCapturedPhoto] = useAddCapturedPhotoMutation();
@@ -35,7 +35,7 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
   const cameraRef = useRef<CameraHandle>(null);
   const [isCapturing, setIsCapturing] = useState(false);
   const [pendingCount, setPendingCount] = useState(0);
-  const [failure, setFailure] = useState<PhotoCapture['failure']>(null);
+  const [failure, setFailure] = useState<PhotoCaptureControls['failure']>(null);
 
   async function trackSave(save: Promise<PhotoRejection[]>): Promise<void> {
     setFailure(null);
@@ -62,7 +62,7 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
       );
     }
     const source = { uri, fileName: null, takenAtMs, position };
-    return addCapturedPhoto({ assessmentId, source }).unwrap();
+    return addCapturedPhoto({ ...target, source }).unwrap();
   }
 
   return {
@@ -71,6 +71,6 @@ export function usePhotoCapture(assessmentId: string): PhotoCapture {
     isSaving: pendingCount > 0,
     failure,
     takePhoto: () => void trackSave(captureAndSave()),
-    choosePhotos: () => void trackSave(addPickedPhotos(assessmentId).unwrap()),
+    choosePhotos: () => void trackSave(addPickedPhotos(target).unwrap()),
   };
 }

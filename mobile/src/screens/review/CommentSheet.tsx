@@ -1,5 +1,7 @@
 import {
   COMMON_RETURN_REASONS,
+  describeReviewChange,
+  REVIEW_RULES,
   reviewSchema,
   toggleReturnReason,
   type Review,
@@ -10,6 +12,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { BottomSheet, Button, Chip, Field, Notice, Row, TextField } from '../../components/ui';
 import { useIsOnline } from '../../store/hooks';
+import type { LocalAssessment } from '../../types/assessments';
 import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
 
 const TEXTS = {
@@ -20,7 +23,9 @@ const TEXTS = {
 interface CommentSheetProps {
   isOpen: boolean;
   action: keyof typeof TEXTS;
-  version: number;
+  assessment: LocalAssessment;
+  /** Set when a sync has replaced the version that the reviewer opened. */
+  isRevised: boolean;
   isSending: boolean;
   errorMessage: string | undefined;
   onSend: (review: Review) => void;
@@ -31,12 +36,14 @@ interface CommentSheetProps {
 export function CommentSheet({
   isOpen,
   action,
-  version,
+  assessment,
+  isRevised,
   isSending,
   errorMessage,
   onSend,
   onClose,
 }: CommentSheetProps): ReactNode {
+  const { version, status } = assessment;
   const isOnline = useIsOnline();
   const toReview = ({ comment }: { comment: string }): Review => ({ action, version, comment });
   const { control, handleSubmit } = useForm({
@@ -46,6 +53,13 @@ export function CommentSheet({
   const { field, fieldState } = useController({ control, name: 'comment' });
   return (
     <BottomSheet isOpen={isOpen} title={TEXTS[action].title} onClose={onClose}>
+      {isRevised && !isSending && (
+        <Notice
+          tone="warning"
+          title="This assessment has just changed"
+          message={describeReviewChange(assessment, action)}
+        />
+      )}
       <TextField
         ref={field.ref}
         label="Comment"
@@ -74,7 +88,7 @@ export function CommentSheet({
       <Button
         label={TEXTS[action].sendLabel}
         icon="arrow-undo"
-        isDisabled={!isOnline}
+        isDisabled={!isOnline || status !== REVIEW_RULES[action].fromStatus}
         isLoading={isSending}
         onPress={() => handleSubmit(review => onSend(review))()}
       />

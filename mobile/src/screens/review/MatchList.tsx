@@ -1,69 +1,109 @@
 import {
-  DUPLICATE_LEVEL_LABELS,
+  describeDisagreement,
+  describeGroupDecider,
   DUPLICATE_REASON_LABELS,
   DUPLICATE_RESOLUTION_LABELS,
   formatDistance,
-  needsDuplicateDecision,
+  listCurrentVisits,
+  numberVisits,
+  type Assessment,
+  type PropertyGroup,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AssessmentCard } from '../../components/assessments';
-import { Badge, Column, Notice, SectionTitle } from '../../components/ui';
-import { useMatches, type RecordMatch } from './useMatches';
+import { Badge, Column, ExpandableList, Notice, SectionTitle } from '../../components/ui';
+import type { PhotoReference } from '../../types/photos';
+import { usePropertyGroup } from './usePropertyGroup';
 
-function MatchCard({ match, onPress }: { match: RecordMatch; onPress: () => void }): ReactNode {
-  const { other, reason, distanceM, resolution } = match;
-  const photo = other.photos.find(({ remoteKey }) => remoteKey !== null);
-  return (
-    <AssessmentCard
-      assessment={other}
-      details={[
-        DUPLICATE_REASON_LABELS[reason],
-        distanceM === null ? null : `${formatDistance(distanceM)} away`,
-      ]}
-      coverPhoto={photo ? { id: photo.id, relativePath: null } : null}
-      onPress={onPress}
-    >
-      {needsDuplicateDecision(match) && (
-        <Badge label={DUPLICATE_LEVEL_LABELS.likely} tone="warning" icon="copy-outline" />
-      )}
-      {resolution !== 'unresolved' && (
-        <Badge label={DUPLICATE_RESOLUTION_LABELS[resolution]} tone="success" icon="checkmark" />
-      )}
-    </AssessmentCard>
-  );
+interface GroupProps {
+  group: PropertyGroup;
+  assessmentId: string;
 }
 
-export function MatchErrorNotice({ onRetry }: { onRetry: () => void }): ReactNode {
+function getCoverPhoto({ photos }: Assessment): PhotoReference | null {
+  const photo = photos.find(({ remoteKey }) => remoteKey !== null);
+  return photo ? { id: photo.id, relativePath: null } : null;
+}
+
+function VisitsNotice({ group, assessmentId }: GroupProps): ReactNode {
+  const navigation = useNavigation();
+  const visits = listCurrentVisits(numberVisits(group.visits));
+  const getVisitNumber = (visitId: string): number | undefined =>
+    visits.find(({ id }) => id === visitId)?.visitNumber;
+  const visitNumber = getVisitNumber(assessmentId);
+  if (visits.length < 2 || visitNumber === undefined) return null;
+  const sentences = [
+    group.id === assessmentId
+      ? `This is visit ${visitNumber}, the primary.`
+      : `This is visit ${visitNumber}, and visit ${getVisitNumber(group.id)} is the primary.`,
+    group.needsDecision ? describeDisagreement(visits) : describeGroupDecider(group),
+  ];
   return (
     <Notice
-      tone="error"
-      message="The duplicate check could not be loaded."
-      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      tone={group.needsDecision ? 'warning' : 'accent'}
+      icon="layers"
+      title={`${visits.length} visits, ${group.isCounted ? 'counted once' : 'not counted'}`}
+      message={sentences.filter(Boolean).join(' ')}
+      action={{
+        label: group.needsDecision ? 'Compare and decide' : 'Compare or change',
+        icon: 'git-compare-outline',
+        onPress: () => navigation.navigate('CompareVisits', { assessmentId }),
+      }}
     />
   );
 }
 
-export function MatchList({ assessmentId }: { assessmentId: string }): ReactNode {
+function RelatedVisits({ group, assessmentId }: GroupProps): ReactNode {
   const navigation = useNavigation();
-  const { matches = [], isError, refetch } = useMatches(assessmentId);
-  if (isError) return <MatchErrorNotice onRetry={refetch} />;
-  if (matches.length === 0) return null;
+  if (group.relatedVisits.length === 0) return null;
   return (
     <Column gap="sm" role="group" aria-label="Matching records">
       <SectionTitle>Matching records</SectionTitle>
-      {matches.map(match => (
-        <MatchCard
-          key={match.other.id}
-          match={match}
-          onPress={() =>
-            navigation.navigate('CompareDuplicates', {
-              assessmentId,
-              otherAssessmentId: match.other.id,
-            })
-          }
-        />
-      ))}
+      <ExpandableList initialCount={3} noun="record">
+        {group.relatedVisits.map(({ assessment, reason, distanceM, isSeparated }) => (
+          <AssessmentCard
+            key={assessment.id}
+            assessment={assessment}
+            details={[
+              DUPLICATE_REASON_LABELS[reason],
+              distanceM === null ? null : `${formatDistance(distanceM)} away`,
+            ]}
+            coverPhoto={getCoverPhoto(assessment)}
+            onPress={() =>
+              navigation.navigate('CompareVisits', {
+                assessmentId,
+                otherAssessmentId: assessment.id,
+              })
+            }
+          >
+            {isSeparated && (
+              <Badge label={DUPLICATE_RESOLUTION_LABELS.separate} tone="success" icon="checkmark" />
+            )}
+          </AssessmentCard>
+        ))}
+      </ExpandableList>
     </Column>
+  );
+}
+
+/** The other visits to a record's property, and the records of other properties that match it. */
+export function MatchList({ assessmentId }: { assessmentId: string }): ReactNode {
+  const { group, error, refetch } = usePropertyGroup(assessmentId);
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        message="The duplicate check could not be loaded."
+        action={{ label: 'Retry', icon: 'refresh', onPress: refetch }}
+      />
+    );
+  }
+  if (!group) return null;
+  return (
+    <>
+      <VisitsNotice group={group} assessmentId={assessmentId} />
+      <RelatedVisits group={group} assessmentId={assessmentId} />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { createOptions, DESIGNATION_LABELS, STATUS_LABELS } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { ChipRow, SelectChip } from '../../components/ui';
-import { useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { ReviewQueueFilter } from '../../types/assessments';
 
 const DESIGNATION_OPTIONS = createOptions(DESIGNATION_LABELS);
@@ -24,7 +24,7 @@ export function QueueFilterChips({
   onChange,
   children,
 }: QueueFilterChipsProps): ReactNode {
-  const { data: municipalities = [] } = useMunicipalitiesQuery();
+  const { data: municipalities = [] } = useListMunicipalitiesQuery();
   return (
     <ChipRow label="Filters">
       <SelectChip

@@ -1,10 +1,13 @@
 import {
   canReviewAssessment,
   describeLastEvent,
+  describeReviewRestriction,
+  DESIGNATION_LABELS,
   formatAddress,
-  needsDuplicateDecision,
+  getDuplicateBadgeLevel,
+  isAwaitingReview,
+  isReviewApplied,
   REVIEW_RESULT_LABELS,
-  REVIEWER_ONLY_MESSAGE,
   type Review,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -17,12 +20,12 @@ import {
   Notice,
   useToast,
 } from '../../components/ui';
-import { getErrorMessage, isAppError } from '../../store/appError';
+import { getErrorMessage, isAppError, isVersionConflict } from '../../store/appError';
 import { useIsOnline, useSession } from '../../store/hooks';
 import { useReviewAssessmentMutation } from '../../store/reviewEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import { CommentSheet } from './CommentSheet';
-import { useMatches } from './useMatches';
+import { usePropertyGroup } from './usePropertyGroup';
 
 interface ReviewActionsProps {
   assessment: LocalAssessment;
@@ -41,27 +44,42 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
   const showToast = useToast();
   const { user } = useSession();
   const isOnline = useIsOnline();
-  const { matches, isError: hasMatchError } = useMatches(id);
-  const [reviewAssessment, { isLoading, error }] = useReviewAssessmentMutation();
-  const [prompt, setPrompt] = useState<'comment' | 'duplicate' | null>(null);
+  const { group } = usePropertyGroup(id);
+  const [reviewAssessment, { isLoading, error, originalArgs: sentReview, reset }] =
+    useReviewAssessmentMutation();
+  const [prompt, setPrompt] = useState<'comment' | 'duplicate' | 'revision' | null>(null);
+  const [seenVersion, setSeenVersion] = useState(version);
 
-  const undecidedMatch = matches?.find(needsDuplicateDecision);
   const isDisabled = !isOnline || isLoading;
-  const errorMessage = error && describeFailure(error);
-  const canDecide = canReviewAssessment(assessment, user, 'approve');
+  // After a lost response, the next pull shows that the review was stored.
+  const isApplied = sentReview !== undefined && isReviewApplied(assessment, sentReview, user.id);
+  const isRevised = version !== seenVersion && !isApplied;
+  const errorMessage = error && !isApplied ? describeFailure(error) : undefined;
+  const isUnanswered = isAppError(error) && error.code === 'offline';
+  if (isApplied && prompt === 'comment') setPrompt(null);
+  const canDecide =
+    isAwaitingReview(assessment) && canReviewAssessment(assessment, user, 'approve');
   const canReopen = canReviewAssessment(assessment, user, 'reopen');
 
   async function sendReview(review: Review): Promise<void> {
     const result = await reviewAssessment({ id, ...review });
-    const isConflict = isAppError(result.error) && result.error.code === 'version_conflict';
-    if (!result.error || isConflict) setPrompt(null);
+    const current = isVersionConflict(result.error) ? result.error.currentAssessment : undefined;
+    // The server found a duplicate that this phone has not received yet.
+    if (current?.needsDecision && current.version === version) {
+      reset();
+      return setPrompt('duplicate');
+    }
     if (result.error) return;
+    setPrompt(null);
     showToast(`${REVIEW_RESULT_LABELS[review.action]} ${formatAddress(assessment)}`);
     if (review.action !== 'reopen') onNext();
   }
 
   function approveAssessment(): void {
-    if (undecidedMatch) setPrompt('duplicate');
+    setSeenVersion(version);
+    setPrompt(null);
+    const needsDecision = group?.needsDecision ?? getDuplicateBadgeLevel(assessment) === 'likely';
+    if (needsDecision) setPrompt('duplicate');
     else void sendReview({ action: 'approve', comment: null, version });
   }
 
@@ -80,9 +98,9 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
             {
               label: 'Approve',
               icon: 'checkmark',
-              isDisabled: isDisabled || (!matches && !hasMatchError),
+              isDisabled,
               isLoading: isLoading && prompt === null,
-              onPress: approveAssessment,
+              onPress: isRevised ? () => setPrompt('revision') : approveAssessment,
             },
           ]}
         />
@@ -99,8 +117,8 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
         />
       );
     }
-    return assessment.status === 'submitted' ? (
-      <FooterNote>{REVIEWER_ONLY_MESSAGE}</FooterNote>
+    return isAwaitingReview(assessment) ? (
+      <FooterNote>{describeReviewRestriction(user.role)}</FooterNote>
     ) : (
       <Button label="Next assessment" variant="secondary" onPress={onNext} />
     );
@@ -109,33 +127,45 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
   return (
     <>
       {errorMessage && prompt === null && (
-        <Notice tone="error" title="Your decision was not saved" message={errorMessage} />
+        <Notice
+          tone="error"
+          title={isUnanswered ? 'Your decision may not be saved' : 'Your decision was not saved'}
+          message={errorMessage}
+        />
       )}
       {renderButtons()}
       <CommentSheet
-        isOpen={prompt === 'comment' && (canDecide || canReopen)}
-        action={canReopen ? 'reopen' : 'return'}
-        version={version}
+        isOpen={prompt === 'comment'}
+        action={user.role === 'admin' ? 'reopen' : 'return'}
+        assessment={assessment}
+        isRevised={isRevised}
         isSending={isLoading}
         errorMessage={errorMessage}
         onSend={sendReview}
         onClose={() => setPrompt(null)}
       />
-      {undecidedMatch && (
-        <ConfirmDialog
-          isOpen={prompt === 'duplicate'}
-          title="One property or two?"
-          icon="copy"
-          message={`This is likely a duplicate of ${formatAddress(undecidedMatch.other)}, assessed by ${undecidedMatch.other.assessorName}. Decide that before you approve.`}
-          confirmLabel="Compare the records"
-          onConfirm={() => {
-            setPrompt(null);
-            const otherAssessmentId = undecidedMatch.other.id;
-            navigation.navigate('CompareDuplicates', { assessmentId: id, otherAssessmentId });
-          }}
-          onClose={() => setPrompt(null)}
-        />
-      )}
+      <ConfirmDialog
+        isOpen={prompt === 'revision' && canDecide}
+        title="This assessment changed while it was open"
+        icon="refresh"
+        message={`${describeLastEvent(assessment)} Its designation is ${assessment.designation ? DESIGNATION_LABELS[assessment.designation] : 'not set'}.`}
+        confirmLabel="Approve new version"
+        cancelLabel="Look at it again"
+        onConfirm={approveAssessment}
+        onClose={() => setPrompt(null)}
+      />
+      <ConfirmDialog
+        isOpen={prompt === 'duplicate'}
+        title="Decide on the visits first"
+        icon="copy"
+        message="This property was likely assessed more than once. Before you approve, confirm which visits belong together and which one is primary."
+        confirmLabel="Compare the visits"
+        onConfirm={() => {
+          setPrompt(null);
+          navigation.navigate('CompareVisits', { assessmentId: id });
+        }}
+        onClose={() => setPrompt(null)}
+      />
     </>
   );
 }

@@ -3,15 +3,20 @@ import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
-import { useAssessmentQuery } from '../../store/assessmentEndpoints';
-import { useLazyNextReviewQuery } from '../../store/nextReviewEndpoints';
+import { useWholeAssessment, type WholeAssessmentQuery } from '../../hooks/useWholeAssessment';
+import { useLazyFindNextReviewQuery } from '../../store/reviewEndpoints';
+import { useGetQueueItemQuery } from '../../store/reviewEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import type { RootScreenProps } from '../../types/navigation';
+import { AddCorrectionButton } from '../detail/AddCorrectionButton';
 import { ContactCard } from '../detail/ContactCard';
+import { CorrectionChanges } from '../detail/CorrectionChanges';
+import { DownloadNotice } from '../detail/DownloadNotice';
 import { MissingRecordState } from '../detail/MissingRecordState';
 import { RecordHeading } from '../detail/RecordHeading';
 import { SectionCards } from '../detail/SectionCards';
 import { StatusHistory } from '../detail/StatusHistory';
+import { TeamSummary } from '../detail/TeamSummary';
 import { ExclusionCard } from './ExclusionCard';
 import { MatchList } from './MatchList';
 import { ReviewActions } from './ReviewActions';
@@ -30,10 +35,11 @@ const SECTION_IDS = [
 
 interface ReviewedRecordProps {
   assessment: LocalAssessment;
+  query: WholeAssessmentQuery;
   onNext: () => void;
 }
 
-function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode {
+function ReviewedRecord({ assessment, query, onNext }: ReviewedRecordProps): ReactNode {
   const skipButton = assessment.status === 'submitted' && (
     <Button label="Skip" variant="text" isCompact onPress={onNext} />
   );
@@ -46,13 +52,18 @@ function ReviewedRecord({ assessment, onNext }: ReviewedRecordProps): ReactNode 
       offlineMessage={REVIEW_OFFLINE_MESSAGE}
     >
       <RecordHeading record={assessment} />
+      <DownloadNotice query={query} />
       <PreviousReviewNotice assessment={assessment} />
+      {assessment.supersedesId && (
+        <CorrectionChanges correction={assessment} originalId={assessment.supersedesId} />
+      )}
       <PhotoStrip assessmentId={assessment.id} />
       <RecordWarnings assessment={assessment} />
-      <MatchList assessmentId={assessment.id} />
+      {assessment.receivedAt !== null && <MatchList assessmentId={assessment.id} />}
       <SectionCards assessment={assessment} sectionIds={SECTION_IDS} />
       <ContactCard contact={assessment} />
-      <StatusHistory events={assessment.statusEvents} />
+      <StatusHistory assessment={assessment} />
+      {!query.isOutdated && <AddCorrectionButton assessment={assessment} />}
       <ExclusionCard assessment={assessment} />
     </Screen>
   );
@@ -64,13 +75,14 @@ export function ReviewDetailScreen({
 }: RootScreenProps<'ReviewDetail'>): ReactNode {
   const { assessmentId, filters } = route.params;
   const { incident } = useActiveIncident();
-  const query = useAssessmentQuery(assessmentId);
-  const [findNextReview] = useLazyNextReviewQuery();
-  const assessment = query.currentData;
+  const query = useWholeAssessment(assessmentId);
+  const summary = useGetQueueItemQuery(assessmentId).currentData;
+  const [findNextReview] = useLazyFindNextReviewQuery();
+  const { assessment } = query;
 
   async function openNextRecord(): Promise<void> {
-    const incidentId = assessment?.incidentId ?? incident?.id;
-    const receivedAt = assessment?.receivedAt;
+    const incidentId = (assessment ?? summary)?.incidentId ?? incident?.id;
+    const receivedAt = (assessment ?? summary)?.receivedAt;
     const cursor = receivedAt ? { timestamp: receivedAt, id: assessmentId } : null;
     const nextId =
       incidentId && (await findNextReview({ filter: { incidentId, ...filters }, cursor })).data;
@@ -80,13 +92,26 @@ export function ReviewDetailScreen({
   }
 
   if (assessment) {
-    return <ReviewedRecord key={assessmentId} assessment={assessment} onNext={openNextRecord} />;
+    return (
+      <ReviewedRecord
+        key={assessmentId}
+        assessment={assessment}
+        query={query}
+        onNext={openNextRecord}
+      />
+    );
   }
   return (
     <Screen header={<AppBar title="Review" />} offlineMessage={REVIEW_OFFLINE_MESSAGE}>
-      <QueryFallback query={{ ...query, isLoading: assessment === undefined && !query.isError }}>
-        <MissingRecordState action={{ label: 'Next assessment', onPress: openNextRecord }} />
-      </QueryFallback>
+      {summary && (query.isLoading || query.error) ? (
+        <TeamSummary summary={summary}>
+          <DownloadNotice query={query} />
+        </TeamSummary>
+      ) : (
+        <QueryFallback query={query}>
+          <MissingRecordState action={{ label: 'Next assessment', onPress: openNextRecord }} />
+        </QueryFallback>
+      )}
     </Screen>
   );
 }

@@ -1,16 +1,22 @@
-import { describeLastEvent, getLastReturnComment, listRecordWarnings } from '@aftermark/domain';
+import {
+  describeLastEvent,
+  getLastReturnComment,
+  isMergedRecord,
+  listRecordWarnings,
+} from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui';
 import { useIncident } from '../../hooks/useReferenceData';
-import { usePhotosQuery } from '../../store/photoEndpoints';
+import { useListPhotosQuery } from '../../store/photoEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
+import { usePropertyGroup } from './usePropertyGroup';
 
-interface NoticeProps {
+interface ReviewNoticeProps {
   assessment: LocalAssessment;
 }
 
 /** Who decided on a reviewed record, or what the assessor was asked to fix in a resubmitted one. */
-export function PreviousReviewNotice({ assessment }: NoticeProps): ReactNode {
+export function PreviousReviewNotice({ assessment }: ReviewNoticeProps): ReactNode {
   if (assessment.status === 'draft') return null;
   if (assessment.status !== 'submitted') {
     return <Notice tone="info" title="Latest decision" message={describeLastEvent(assessment)} />;
@@ -21,10 +27,19 @@ export function PreviousReviewNotice({ assessment }: NoticeProps): ReactNode {
   ) : null;
 }
 
-export function RecordWarnings({ assessment }: NoticeProps): ReactNode {
-  const { data: photos = [] } = usePhotosQuery(assessment.id);
+export function RecordWarnings({ assessment }: ReviewNoticeProps): ReactNode {
+  const { data: photos } = useListPhotosQuery(assessment.id);
   const incident = useIncident(assessment.incidentId);
-  const warnings = listRecordWarnings({ ...assessment, photos }, incident?.startDate ?? null);
+  const { group, error } = usePropertyGroup(assessment.id);
+  if (!photos) return null;
+  // Only the server knows the photos of other visits. When its answer fails, the warning shows.
+  const isAwaitingGroup = !group && !error && isMergedRecord(assessment);
+  const hasOtherVisitPhoto =
+    isAwaitingGroup || group?.visits.find(({ id }) => id === assessment.id)?.hasOtherVisitPhoto;
+  const warnings = listRecordWarnings(
+    { ...assessment, photos, hasOtherVisitPhoto },
+    incident?.startDate ?? null,
+  );
   if (warnings.length === 0) return null;
   return (
     <Notice

@@ -6,21 +6,31 @@ import {
   AssessmentSearchBar,
   DesignationTiles,
   RecordFlags,
+  SearchButton,
 } from '../../components/assessments';
 import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGate';
+import { ClosedIncidentCard } from '../../components/incidents/ClosedIncidentCard';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { QueryFallback } from '../../components/QueryFallback';
-import { CardList, Chip, EmptyState, IconButton, PageTitle, Screen } from '../../components/ui';
+import { DownloadProgress } from '../../components/sync/DownloadProgress';
+import { UpdateNotice } from '../../components/sync/UpdateNotice';
+import { CardList, Chip, EmptyState, PageTitle, Screen } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePullToSync } from '../../hooks/usePullToSync';
+import { useGetTeamPercentQuery } from '../../store/incidentEndpoints';
 import {
-  useReviewQueueCountsQuery,
-  useReviewQueueInfiniteQuery,
+  useGetReviewQueueCountsQuery,
+  useListReviewQueueInfiniteQuery,
 } from '../../store/reviewEndpoints';
-import type { AssessmentListItem } from '../../types/assessments';
-import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+import type { QueueItem } from '../../types/assessments';
+import { UrgentFollowUpCard } from '../followUp/UrgentFollowUpCard';
 import { QueueFilterChips, type QueueFilters } from './QueueFilterChips';
+import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
 import { StructureTypeCounts } from './StructureTypeCounts';
+
+/** A search reads every summary of the queue, so it does not run at each keystroke. */
+const SEARCH_DELAY_MS = 150;
 
 function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
@@ -29,10 +39,16 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const [search, setSearch] = useState<string>();
   const [isOldestFirst, setIsOldestFirst] = useState(false);
   const queueFilter = { incidentId: incident.id, ...filters };
-  const { data: counts } = useReviewQueueCountsQuery(queueFilter);
-  const query = useReviewQueueInfiniteQuery({ ...queueFilter, search, isOldestFirst });
+  const { data: counts } = useGetReviewQueueCountsQuery(queueFilter);
+  const query = useListReviewQueueInfiniteQuery({
+    ...queueFilter,
+    search: useDebouncedValue(search, SEARCH_DELAY_MS),
+    isOldestFirst,
+  });
   const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
-  const hasOtherIncident = useActiveIncident().openIncidents.some(({ id }) => id !== incident.id);
+  const { openIncidents, closedIncidents } = useActiveIncident();
+  const hasOtherIncident = openIncidents.length + closedIncidents.length > 1;
+  const isDownloaded = useGetTeamPercentQuery(incident.id).data === 100;
   const isFiltered = [search, ...Object.values(filters)].some(Boolean);
 
   function clearFilters(): void {
@@ -40,17 +56,14 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
     setSearch(undefined);
   }
 
-  function renderCard({ item }: { item: AssessmentListItem }): ReactElement {
-    const { municipalityId, designation } = filters;
-    const params = {
-      assessmentId: item.id,
-      filters: { municipalityId, designation, isOldestFirst },
-    };
+  function renderCard({ item }: { item: QueueItem }): ReactElement {
+    const params = { assessmentId: item.id, filters: { ...filters, search, isOldestFirst } };
     return (
       <AssessmentCard
         assessment={item}
+        contactNames={search && item.contactNames}
         details={[item.municipalityName, formatPhotoDelivery(item)]}
-        coverPhoto={item.coverPhoto}
+        coverPhoto={item.coverPhotoId ? { id: item.coverPhotoId, relativePath: null } : null}
         onPress={() => navigation.navigate('ReviewDetail', params)}
       >
         <RecordFlags assessment={item} />
@@ -61,19 +74,15 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const overview = (
     <>
       <PageTitle
-        overline={incident.name}
+        overline={incident.open ? incident.name : `${incident.name} · Closed`}
         title="Review queue"
         onPress={hasOtherIncident ? () => navigation.navigate('IncidentPicker') : undefined}
-        trailing={
-          <IconButton
-            icon="search"
-            label="Search"
-            variant="outlined"
-            onPress={() => setSearch('')}
-          />
-        }
+        trailing={<SearchButton onPress={() => setSearch('')} />}
       />
       <LicenseNotice />
+      <UpdateNotice />
+      <ClosedIncidentCard kind="review" />
+      <UrgentFollowUpCard incidentId={incident.id} />
       {counts && <DesignationTiles counts={counts.countByDesignation} isLarge />}
       {counts && <StructureTypeCounts counts={counts.countByStructureType} />}
     </>
@@ -85,6 +94,10 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       ) : (
         <AssessmentSearchBar value={search} onChange={setSearch} />
       )}
+      <DownloadProgress
+        incidentId={incident.id}
+        consequence="The queue and its counts are incomplete"
+      />
       <QueueFilterChips filters={filters} onChange={setFilters}>
         <Chip
           label={isOldestFirst ? 'Oldest first' : 'Newest first'}
@@ -118,7 +131,9 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
         keyExtractor={assessment => assessment.id}
         renderItem={renderCard}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        ListEmptyComponent={<QueryFallback query={query}>{emptyState}</QueryFallback>}
+        ListEmptyComponent={
+          <QueryFallback query={query}>{(isDownloaded || isFiltered) && emptyState}</QueryFallback>
+        }
       />
     </Screen>
   );

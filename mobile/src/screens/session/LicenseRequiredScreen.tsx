@@ -4,8 +4,8 @@ import { LicenseRow } from '../../components/license/LicenseRow';
 import { Button, Card, EmptyState, Notice, Screen } from '../../components/ui';
 import { useLicenseState, useSession } from '../../store/hooks';
 import { useSyncNowMutation } from '../../store/syncEndpoints';
+import { SYNC_FAILURE_MESSAGES } from '../../sync/syncSummary';
 import type { RootScreenProps } from '../../types/navigation';
-import { SYNC_FAILURE_MESSAGES } from '../../utils/syncSummary';
 
 export function LicenseRequiredScreen({
   navigation,

@@ -11,11 +11,11 @@ import {
   ValueRow,
 } from '../../components/ui';
 import { getErrorMessage } from '../../store/appError';
-import { useDiagnosticsQuery, useShareDiagnosticsMutation } from '../../store/syncEndpoints';
+import { useListDiagnosticsQuery, useShareDiagnosticsMutation } from '../../store/syncEndpoints';
 
 export function DeviceDiagnosticsScreen(): ReactNode {
   const showToast = useToast();
-  const query = useDiagnosticsQuery();
+  const query = useListDiagnosticsQuery();
   const [shareDiagnostics, { isLoading }] = useShareDiagnosticsMutation();
 
   async function openShareSheet(): Promise<void> {

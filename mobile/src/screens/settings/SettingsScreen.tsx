@@ -1,12 +1,15 @@
-import { ROLE_LABELS, type Option } from '@aftermark/domain';
-import type { ReactNode } from 'react';
+import { formatByteCount, ROLE_LABELS, type Option } from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
+import { PhotoStorageRow } from '../../components/photos/PhotoStorageRow';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
 import {
   AppText,
   Badge,
   Button,
   Card,
+  ConfirmDialog,
+  Divider,
   ListRow,
   PageTitle,
   Screen,
@@ -15,11 +18,13 @@ import {
 } from '../../components/ui';
 import { useManualSync } from '../../hooks/useManualSync';
 import { useServices } from '../../hooks/useRuntime';
+import { getErrorMessage } from '../../store/appError';
 import { usePreferences, useSession, useUpdatePreferences } from '../../store/hooks';
+import { useSignOutMutation } from '../../store/sessionEndpoints';
+import { useGetDatabaseSizeQuery, useGetUnsentCountsQuery } from '../../store/syncEndpoints';
+import { getSignOutWarning } from '../../sync/syncSummary';
 import type { TabScreenProps } from '../../types/navigation';
 import type { Preferences } from '../../types/preferences';
-import { SignOutButton } from './SignOutButton';
-import { StorageCard } from './StorageCard';
 
 const PHOTO_UPLOAD_OPTIONS: Option<Preferences['photoUpload']>[] = [
   { value: 'any_network', label: 'Any network' },
@@ -31,6 +36,55 @@ const THEME_OPTIONS: Option<Preferences['theme']>[] = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
+
+function SignOutButton(): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { data: counts } = useGetUnsentCountsQuery();
+  const [signOut, { isLoading, error }] = useSignOutMutation();
+  const warning = counts ? getSignOutWarning(counts) : null;
+  return (
+    <>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant="dangerSecondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        icon={warning ? 'warning' : undefined}
+        title={warning ? 'Sign out with unsynced work?' : 'Sign out?'}
+        message={warning ?? 'You will need a connection to sign in again.'}
+        confirmLabel={warning ? 'Sign out anyway' : 'Sign out'}
+        cancelLabel="Stay signed in"
+        isDestructive={warning !== null}
+        isLoading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={() => signOut()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function StorageCard(): ReactNode {
+  const { data: databaseBytes } = useGetDatabaseSizeQuery();
+  return (
+    <Card>
+      <ListRow
+        icon="server"
+        title="Assessments and addresses"
+        description={
+          databaseBytes === undefined
+            ? undefined
+            : `${formatByteCount(databaseBytes)} on this phone`
+        }
+      />
+      <Divider />
+      <PhotoStorageRow />
+    </Card>
+  );
+}
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { user, organization } = useSession();

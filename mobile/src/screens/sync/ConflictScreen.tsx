@@ -11,13 +11,14 @@ import {
   AppBar,
   useToast,
 } from '../../components/ui';
+import { canKeepLocalVersion } from '../../rules/assessmentPermissions';
 import { getErrorMessage } from '../../store/appError';
-import { useAssessmentQuery, useResolveConflictMutation } from '../../store/assessmentEndpoints';
-import { usePhotosQuery } from '../../store/photoEndpoints';
-import { useIncidentsQuery, useMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import { useGetAssessmentQuery, useResolveConflictMutation } from '../../store/assessmentEndpoints';
+import { useListPhotosQuery } from '../../store/photoEndpoints';
+import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
-import { canKeepLocalVersion } from '../../utils/assessmentPermissions';
 import { compareVersions } from './compareVersions';
+import { KeepPhotosSheet } from './KeepPhotosSheet';
 
 const CHOICE_TEXTS = {
   local: {
@@ -37,10 +38,10 @@ type Choice = keyof typeof CHOICE_TEXTS;
 export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'>): ReactNode {
   const { assessmentId } = route.params;
   const showToast = useToast();
-  const query = useAssessmentQuery(assessmentId);
-  const photosQuery = usePhotosQuery(assessmentId);
-  const { data: incidents = [] } = useIncidentsQuery();
-  const { data: municipalities = [] } = useMunicipalitiesQuery();
+  const query = useGetAssessmentQuery(assessmentId);
+  const photosQuery = useListPhotosQuery(assessmentId);
+  const { data: incidents = [] } = useListIncidentsQuery();
+  const { data: municipalities = [] } = useListMunicipalitiesQuery();
   const [resolveConflict, { isLoading, error }] = useResolveConflictMutation();
   const [pendingChoice, setPendingChoice] = useState<Choice | null>(null);
   const local = query.data;
@@ -49,8 +50,8 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
     <AppBar title="Choose a version" subtitle={local ? formatAddress(local) : undefined} />
   );
 
-  async function applyChoice(choice: Choice): Promise<void> {
-    const result = await resolveConflict({ id: assessmentId, choice });
+  async function applyChoice(choice: Choice, omittedPhotoIds?: string[]): Promise<void> {
+    const result = await resolveConflict({ id: assessmentId, choice, omittedPhotoIds });
     if (result.error) return;
     setPendingChoice(null);
     showToast(CHOICE_TEXTS[choice].toast);
@@ -73,6 +74,13 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
   }
 
   const canKeepLocal = canKeepLocalVersion(local);
+  const localPhotos = photosQuery.data.filter(
+    ({ id, relativePath }) => relativePath !== null || server.photos.some(photo => photo.id === id),
+  );
+  const serverPhotos = server.photos.filter(
+    ({ id }) => !localPhotos.some(photo => photo.id === id),
+  );
+  const isChoosingPhotos = pendingChoice === 'local' && serverPhotos.length > 0;
   return (
     <Screen
       header={header}
@@ -97,7 +105,7 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
       {canKeepLocal ? (
         <Notice
           icon="git-compare-outline"
-          message="This assessment changed on the server while you were changing it here. Choose the version to keep. No unsent photo is lost either way."
+          message="This assessment changed on the server while you were changing it here. Choose the version to keep. No photo is lost either way."
         />
       ) : (
         <Notice
@@ -121,7 +129,18 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
           ...municipalities,
         ])}
       />
-      {pendingChoice && (
+      {isChoosingPhotos && (
+        <KeepPhotosSheet
+          title={CHOICE_TEXTS.local.title}
+          serverPhotos={serverPhotos}
+          localPhotoCount={localPhotos.length}
+          isLoading={isLoading}
+          error={error}
+          onConfirm={omittedPhotoIds => applyChoice('local', omittedPhotoIds)}
+          onClose={() => setPendingChoice(null)}
+        />
+      )}
+      {pendingChoice && !isChoosingPhotos && (
         <ConfirmDialog
           isOpen
           title={CHOICE_TEXTS[pendingChoice].title}

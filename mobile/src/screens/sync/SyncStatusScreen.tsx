@@ -5,6 +5,7 @@ import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { PhotoUploadList } from '../../components/photos/PhotoUploadList';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
+import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import {
   Button,
   CardList,
@@ -18,17 +19,29 @@ import {
 import { useManualSync } from '../../hooks/useManualSync';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useSyncStatus } from '../../store/hooks';
-import { usePhotoBacklogQuery } from '../../store/photoEndpoints';
-import { useUnsentCountsQuery, useUnsentItemsQuery } from '../../store/syncEndpoints';
+import { useGetPhotoBacklogQuery } from '../../store/photoEndpoints';
+import {
+  useGetUnsentCountsQuery,
+  useListAbsentPhotosQuery,
+  useListUnsentItemsQuery,
+} from '../../store/syncEndpoints';
+import {
+  getBlockingFailure,
+  isVersionFailure,
+  SYNC_FAILURE_MESSAGES,
+} from '../../sync/syncSummary';
 import { SPACING } from '../../theme';
-import { getBlockingFailure, SYNC_FAILURE_MESSAGES } from '../../utils/syncSummary';
+import { AbsentPhotoList } from './AbsentPhotoList';
+import { OutcomeNotices } from './OutcomeNotices';
 import { UnsentItemCard } from './UnsentItemCard';
 
 export function SyncStatusScreen(): ReactNode {
   const blockingFailure = getBlockingFailure(useSyncStatus());
-  const query = useUnsentItemsQuery();
-  const draftCount = useUnsentCountsQuery().data?.draftCount ?? 0;
-  const { data: photoBacklog } = usePhotoBacklogQuery();
+  const hasOwnNotice = blockingFailure === 'license_expired' || isVersionFailure(blockingFailure);
+  const query = useListUnsentItemsQuery();
+  const { draftCount = 0, unsentOutcomeCount } = useGetUnsentCountsQuery().data ?? {};
+  const { data: photoBacklog } = useGetPhotoBacklogQuery();
+  const { data: absentPhotoGroups } = useListAbsentPhotosQuery();
   const { isSyncing, startSync } = useManualSync();
   const refreshProps = usePullToSync();
   return (
@@ -50,13 +63,15 @@ export function SyncStatusScreen(): ReactNode {
           <>
             <SyncSummaryCard />
             <LicenseNotice />
-            {blockingFailure && blockingFailure !== 'license_expired' && (
+            <UpdateNotice />
+            {blockingFailure && !hasOwnNotice && (
               <Notice
                 tone={blockingFailure === 'offline' ? 'neutral' : 'error'}
                 title="Why sync is waiting"
                 message={SYNC_FAILURE_MESSAGES[blockingFailure]}
               />
             )}
+            <OutcomeNotices unsentCount={unsentOutcomeCount ?? 0} />
             {Boolean(query.data?.length) && <SectionTitle>Assessments</SectionTitle>}
           </>
         }
@@ -65,19 +80,22 @@ export function SyncStatusScreen(): ReactNode {
         renderItem={({ item }) => <UnsentItemCard item={item} />}
         ListEmptyComponent={
           <QueryFallback query={query}>
-            {photoBacklog?.length === 0 && (
-              <EmptyState
-                icon="checkmark-done"
-                tone="success"
-                title="Nothing is waiting"
-                message="The server has every assessment and photo that you submitted."
-              />
-            )}
+            {photoBacklog?.length === 0 &&
+              absentPhotoGroups?.length === 0 &&
+              unsentOutcomeCount === 0 && (
+                <EmptyState
+                  icon="checkmark-done"
+                  tone="success"
+                  title="Nothing is waiting"
+                  message="The server has every assessment and photo that you submitted."
+                />
+              )}
           </QueryFallback>
         }
         ListFooterComponent={
           <Column gap="md" style={styles.footer}>
             <PhotoUploadList />
+            <AbsentPhotoList groups={absentPhotoGroups ?? []} />
             {draftCount > 0 && (
               <Notice
                 icon="phone-portrait-outline"

@@ -60,7 +60,7 @@ describe('with a DSN', () => {
   let reporter: ErrorReporter;
   let nativeOptions: object;
 
-  /** Returns the envelope that the JavaScript SDK hands to the native transport. */
+  /** Returns the envelope that the JavaScript SDK passes to the native transport. */
   async function reportError(error: unknown) {
     reporter.reportError(error, 'sync.push');
     await Sentry.flush();

@@ -1,9 +1,9 @@
 import { LIMITS } from '@aftermark/domain';
-import { describe, expect, jest, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-import { deviceModules } from '../../../../test/support/native/deviceModules';
+import { deviceModules, getPermissionStatus } from '../../../../test/support/native/deviceModules';
 import { writeTemporaryFile } from '../../../../test/support/native/storageModules';
 import { cameraDevice, visionCamera } from '../../../../test/support/native/viewLibraries';
 import { createDeviceCamera } from './deviceCamera';
@@ -56,10 +56,13 @@ describe('camera', () => {
   );
 });
 
-describe('photo picker', () => {
+afterEach(() => void getPermissionStatus.mockReturnValue('granted'));
+
+describe('photo picker, on iOS and on Android without ACCESS_MEDIA_LOCATION', () => {
   const { launchImageLibrary } = deviceModules.ImagePicker;
 
   function pickPhotos(response: object) {
+    getPermissionStatus.mockReturnValue('denied');
     launchImageLibrary.mockImplementation((_options, callback) => callback(response));
     return createPhotoPicker().pickPhotos(LIMITS.photosPerSelection);
   }
@@ -89,6 +92,52 @@ describe('photo picker', () => {
   test('returns no photos on cancel, and rejects on an error code', async () => {
     expect(await pickPhotos({ didCancel: true })).toEqual([]);
     await expect(pickPhotos({ errorCode: 'others' })).rejects.toThrow('code others');
+  });
+});
+
+(Platform.OS === 'android' ? describe : describe.skip)('documents picker', () => {
+  const { pick, keepLocalCopy } = deviceModules.RNDocumentPicker;
+
+  function pickDocuments(documentCount: number) {
+    pick.mockResolvedValue(
+      Array.from({ length: documentCount }, (_, index) => ({
+        uri: `content://documents/${index}`,
+        name: 'IMG_1.jpg',
+        type: 'image/jpeg',
+        nativeType: 'image/jpeg',
+      })),
+    );
+    keepLocalCopy.mockImplementation(async ({ files }) =>
+      files.map(({ fileName }, index) =>
+        index === 1 ? { status: 'error' } : { status: 'success', localUri: `file:///${fileName}` },
+      ),
+    );
+    return createPhotoPicker().pickPhotos(LIMITS.photosPerSelection);
+  }
+
+  test('opens the originals, gives equal names separate copies, and reports a failed copy', async () => {
+    const photos = await pickDocuments(3);
+    expect(photos.map(photo => photo.uri)).toEqual(['file:///photo-0', null, 'file:///photo-2']);
+    expect(photos[2]!.fileName).toBe('IMG_1.jpg');
+    expect(getPermissionStatus).toHaveBeenCalledWith('android.permission.ACCESS_MEDIA_LOCATION');
+    expect(pick.mock.lastCall![0]).toMatchObject({
+      mode: 'open',
+      type: ['image/*'],
+      allowMultiSelection: true,
+    });
+  });
+
+  test('copies no more than the selection limit', async () => {
+    const photos = await pickDocuments(LIMITS.photosPerSelection + 1);
+    expect(keepLocalCopy.mock.lastCall![0].files).toHaveLength(LIMITS.photosPerSelection);
+    expect(photos.at(-1)).toEqual({ uri: null, fileName: 'IMG_1.jpg', takenAt: null });
+  });
+
+  test('returns no photos on cancel, and rejects on another error', async () => {
+    pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+    expect(await createPhotoPicker().pickPhotos(1)).toEqual([]);
+    pick.mockRejectedValueOnce(new Error('No activity'));
+    await expect(createPhotoPicker().pickPhotos(1)).rejects.toThrow('No activity');
   });
 });
 

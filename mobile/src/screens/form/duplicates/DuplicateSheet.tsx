@@ -1,119 +1,140 @@
-import { DUPLICATE_LEVEL_TONES, DUPLICATE_REASON_LABELS, formatCount } from '@aftermark/domain';
+import { getPropertyId, type Designation } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { AssessmentCard } from '../../../components/assessments';
-import { AppText, Badge, BottomSheet, Button, Column } from '../../../components/ui';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  ButtonRow,
+  Column,
+  Divider,
+  type ButtonProps,
+} from '../../../components/ui';
 import { useNowMs } from '../../../hooks/useNowMs';
 import type { DuplicateMatch } from '../../../types/addresses';
-import { describeMatch } from './describeMatch';
+import { MatchCards } from './MatchCards';
+import { describeMatch, describeSamePropertyResult } from './matchText';
 import { UnitLabelSheet } from './UnitLabelSheet';
 
-/** More cards would push the actions off a small screen. */
-const MAX_CARD_COUNT = 2;
+/** More cards would push the answers off a small screen. */
+const INITIAL_CARD_COUNT = 2;
 
 export interface DuplicateSheetProps {
   bestMatch: DuplicateMatch;
-  /** Further matches of the same level. The assessor's answer applies to all of them. */
+  /** Further matches of the same level. "Separate" applies to all of them. */
   otherMatches: DuplicateMatch[];
+  /** Of the record being submitted. */
+  designation: Designation | null;
+  onConfirmSame: (assessmentId: string) => void;
   onConfirmSeparate: (unit?: string) => void;
-  onConfirmSecondVisit: () => void;
   onClose: () => void;
 }
 
-function MatchCard({ match, onPress }: { match: DuplicateMatch; onPress: () => void }): ReactNode {
-  const { record, level, reason } = match;
-  const photoCount = record.photoCount > 0 ? formatCount(record.photoCount, 'photo') : null;
+function AnswerButton({ result, ...buttonProps }: ButtonProps & { result: string }): ReactNode {
   return (
-    <AssessmentCard
-      assessment={record}
-      details={[record.municipalityName, photoCount]}
-      coverPhoto={record.coverPhoto}
-      onPress={onPress}
-    >
-      <Badge label={DUPLICATE_REASON_LABELS[reason]} tone={DUPLICATE_LEVEL_TONES[level]} />
-    </AssessmentCard>
+    <Column gap="xs">
+      <Button {...buttonProps} />
+      <AppText variant="caption" color="mutedText" isCentered>
+        {result}
+      </AppText>
+    </Column>
+  );
+}
+
+/** Whether naming any one of `matches` groups the record with all of them. */
+function isOneProperty(matches: DuplicateMatch[]): boolean {
+  return (
+    matches.every(({ reason }) => reason === 'same_address' || reason === 'similar_address') ||
+    new Set(matches.map(({ record }) => getPropertyId(record))).size === 1
   );
 }
 
 export function DuplicateSheet({
   bestMatch,
   otherMatches,
+  designation,
+  onConfirmSame,
   onConfirmSeparate,
-  onConfirmSecondVisit,
   onClose,
 }: DuplicateSheetProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
+  const [step, setStep] = useState<'question' | 'unit' | 'record'>('question');
   const matches = [bestMatch, ...otherMatches];
-  const hiddenCount = matches.length - MAX_CARD_COUNT;
   const isLikely = bestMatch.level === 'likely';
-  const isSameSite = bestMatch.reason === 'other_unit' || bestMatch.reason === 'other_structure';
-  const separateKind = isSameSite ? 'unit' : 'property';
+  const needsUnitLabel = bestMatch.reason === 'same_address';
 
-  function openRecord({ record }: DuplicateMatch): void {
+  function openRecord(assessmentId: string): void {
     onClose();
-    navigation.navigate('AssessmentDetail', { assessmentId: record.id });
+    navigation.navigate('AssessmentDetail', { assessmentId });
   }
 
-  function confirmSeparate(): void {
-    if (bestMatch.reason === 'same_address') setIsUnitSheetOpen(true);
-    else onConfirmSeparate();
-  }
-
-  if (isUnitSheetOpen) {
+  if (step === 'unit') {
     return (
       <UnitLabelSheet
         existingUnit={bestMatch.record.unit}
         onSubmit={onConfirmSeparate}
-        onClose={() => setIsUnitSheetOpen(false)}
+        onClose={() => setStep('question')}
       />
     );
   }
+  if (step === 'record') {
+    return (
+      <BottomSheet
+        key={step}
+        isOpen
+        title="Same as which one?"
+        message="Your visit is submitted and added to the record that you tap."
+        onClose={() => setStep('question')}
+      >
+        <MatchCards matches={matches} initialCount={matches.length} onPress={onConfirmSame} />
+      </BottomSheet>
+    );
+  }
 
-  const openButton = (
-    <Button
-      label="Open existing record"
-      icon="open-outline"
-      variant={isLikely ? 'primary' : 'secondary'}
-      onPress={() => openRecord(bestMatch)}
-    />
-  );
+  const sameAnswer = {
+    label: 'Same property',
+    result: describeSamePropertyResult(designation, matches),
+    onPress: () =>
+      isOneProperty(matches) ? onConfirmSame(bestMatch.record.id) : setStep('record'),
+  };
+  const separateAnswer = needsUnitLabel
+    ? {
+        label: 'This is a separate unit',
+        result: 'You label it, and it counts on its own.',
+        onPress: () => setStep('unit'),
+      }
+    : {
+        label: 'Separate property',
+        result: 'Yours is submitted, and counts on its own.',
+        onPress: () => onConfirmSeparate(),
+      };
   return (
     <BottomSheet
+      key={step}
       isOpen
-      title={isLikely ? 'Already assessed?' : `A separate ${separateKind}?`}
+      title={isLikely ? 'Already assessed?' : 'A separate property?'}
       icon={isLikely ? 'copy' : 'home'}
       tone={isLikely ? 'warning' : 'accent'}
       message={describeMatch(bestMatch, nowMs)}
       onClose={onClose}
     >
-      {matches.slice(0, MAX_CARD_COUNT).map(match => (
-        <MatchCard key={match.record.id} match={match} onPress={() => openRecord(match)} />
-      ))}
-      {hiddenCount > 0 && (
-        <AppText variant="caption" color="mutedText" isCentered>
-          And {formatCount(hiddenCount, 'more record')}
-        </AppText>
-      )}
-      <Column gap="sm">
-        {isLikely ? (
-          <>
-            {openButton}
-            <Button label="This is a separate unit" variant="secondary" onPress={confirmSeparate} />
-            <Button
-              label="Submit as a second visit"
-              variant="secondary"
-              onPress={onConfirmSecondVisit}
-            />
-          </>
-        ) : (
-          <>
-            <Button label={`Submit as a separate ${separateKind}`} onPress={confirmSeparate} />
-            {openButton}
-          </>
-        )}
-        <Button label="Keep editing" variant="text" onPress={onClose} />
+      <MatchCards matches={matches} initialCount={INITIAL_CARD_COUNT} onPress={openRecord} />
+      <AnswerButton {...(isLikely ? sameAnswer : separateAnswer)} />
+      <AnswerButton {...(isLikely ? separateAnswer : sameAnswer)} variant="secondary" />
+      <Column gap="xs">
+        <Divider />
+        <ButtonRow
+          buttons={[
+            {
+              label: 'Open existing record',
+              variant: 'text',
+              isCompact: true,
+              onPress: () => openRecord(bestMatch.record.id),
+            },
+            { label: 'Keep editing', variant: 'text', isCompact: true, onPress: onClose },
+          ]}
+        />
       </Column>
     </BottomSheet>
   );

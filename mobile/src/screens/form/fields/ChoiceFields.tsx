@@ -6,7 +6,14 @@ import {
   type Option,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { CheckboxRow, Field, SegmentedControl } from '../../../components/ui';
+import {
+  CheckboxRow,
+  Chip,
+  Field,
+  Row,
+  SegmentedControl,
+  type FieldProps,
+} from '../../../components/ui';
 import { ChoiceGrid } from './FieldLayout';
 import { FormField, type FieldNameOf } from './FormField';
 
@@ -23,7 +30,55 @@ interface CheckboxGroupFieldProps<Name extends FieldNameOf<string[]>> {
   isRequired?: boolean;
 }
 
-export function BooleanField({ name }: { name: 'primaryResidence' | 'ownerOccupied' }): ReactNode {
+interface ChipFieldProps<Name extends FieldNameOf<string | null>> extends Pick<
+  FieldProps,
+  'shortLabel'
+> {
+  name: Name;
+  options: readonly Option<AssessmentFormValues[Name]>[];
+  /** Lays the chips out in two columns. */
+  isGrid?: boolean;
+  /** Replaces the default, which stores the option, or clears the field for the selected one. */
+  onChoose?: (value: AssessmentFormValues[Name]) => void;
+}
+
+export function ChipField<Name extends FieldNameOf<string | null>>({
+  name,
+  options,
+  shortLabel,
+  isGrid,
+  onChoose,
+}: ChipFieldProps<Name>): ReactNode {
+  return (
+    <FormField name={name}>
+      {({ value, ...fieldProps }, handlers) => {
+        const toggleOption = (option: AssessmentFormValues[Name]): void =>
+          handlers.onChoose((option === value ? null : option) as AssessmentFormValues[Name]);
+        const chips = options.map(option => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isOutlined
+            isSelected={option.value === value}
+            onPress={() => (onChoose ?? toggleOption)(option.value)}
+          />
+        ));
+        return (
+          <Field {...fieldProps} shortLabel={shortLabel} role="radiogroup">
+            {isGrid ? <ChoiceGrid>{chips}</ChoiceGrid> : <Row isWrapping>{chips}</Row>}
+          </Field>
+        );
+      }}
+    </FormField>
+  );
+}
+
+export function BooleanField({
+  name,
+}: {
+  name: 'primaryResidence' | 'ownerOccupied' | 'occupantsDisplaced';
+}): ReactNode {
   return (
     <FormField name={name}>
       {(props, { onChoose }) => (

@@ -27,11 +27,6 @@ export function ChoiceGrid({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export const fieldRowStyles = StyleSheet.create({
-  /** Pushes the other field to the next line when its content needs the width. */
-  fitContent: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-});
-
 const styles = StyleSheet.create({
   fieldRow: { alignItems: 'flex-start' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },

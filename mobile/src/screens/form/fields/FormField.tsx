@@ -1,10 +1,11 @@
 import {
-  FIELD_LABELS,
+  ASSESSMENT_FIELDS,
+  isBlankInput,
   isFieldApplicable,
   type AssessmentFormValues,
   type VisibleFieldName,
 } from '@aftermark/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAssessmentForm } from '../FormContext';
@@ -41,14 +42,19 @@ export function FormField<Name extends VisibleFieldName>({
   style,
   children: renderControl,
 }: FormFieldProps<Name>): ReactNode {
-  const { form, fields, autosaver, changeValues, commitValues, setAnchor } = useAssessmentForm();
+  const { form, fields, enterText, changeValues, commitValues, setAnchor } = useAssessmentForm();
   const { field, fieldState } = useController({ control: form.control, name });
-  if (!isFieldApplicable(name, fields)) return null;
+  // Whatever is validated and stored is shown, and a field does not vanish when its text is deleted.
+  const hasContent = !isBlankInput(field.value as AssessmentFormValues[Name]) || fieldState.invalid;
+  const [hadContent, setHadContent] = useState(hasContent);
+  if (hasContent && !hadContent) setHadContent(true);
+  const isAsked = ASSESSMENT_FIELDS[name].isAskedFor?.(fields) ?? true;
+  if (!isFieldApplicable(name, fields) || !(isAsked || hadContent)) return null;
   return (
     <View ref={view => setAnchor(`field:${name}`, view)} collapsable={false} style={style}>
       {renderControl(
         {
-          label: FIELD_LABELS[name],
+          label: ASSESSMENT_FIELDS[name].label,
           value: field.value as AssessmentFormValues[Name],
           error: fieldState.error?.message,
         },
@@ -56,7 +62,7 @@ export function FormField<Name extends VisibleFieldName>({
           onChoose: value => changeValues({ [name]: value }),
           onType(text) {
             void field.onChange(text);
-            autosaver.requestSave();
+            enterText(name, text);
           },
           onBlur() {
             void field.onBlur();

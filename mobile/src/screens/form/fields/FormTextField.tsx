@@ -6,8 +6,9 @@ import { FormField, type FieldNameOf } from './FormField';
 interface FormTextFieldProps extends Omit<TextFieldProps, 'label' | 'value' | 'error' | 'onBlur'> {
   name: FieldNameOf<string | null>;
   isInRow?: boolean;
-  /** Rewrites the text after each keystroke. */
-  formatText?: (text: string) => string;
+  /** The width in a row, relative to that of an ordinary field. */
+  widthRatio?: number;
+  onBlur?: () => void;
 }
 
 /** The values describe someone else's property, so the assessor's own details must not be offered. */
@@ -20,14 +21,15 @@ const NO_AUTOFILL = {
 export function FormTextField({
   name,
   isInRow,
-  formatText = text => text,
+  widthRatio = 1,
+  onBlur,
   onChangeText,
   ...inputProps
 }: FormTextFieldProps): ReactNode {
-  const widthStyle = useEqualWidthStyle(SIZES.minFieldWidth);
+  const widthStyle = useEqualWidthStyle(SIZES.minFieldWidth * widthRatio);
   return (
     <FormField name={name} style={isInRow && widthStyle}>
-      {({ value, ...fieldProps }, { onType, onBlur }) => (
+      {({ value, ...fieldProps }, handlers) => (
         <TextField
           {...NO_AUTOFILL}
           autoCorrect={Boolean(inputProps.multiline)}
@@ -37,9 +39,12 @@ export function FormTextField({
           value={value ?? ''}
           onChangeText={text => {
             onChangeText?.(text);
-            onType(formatText(text));
+            handlers.onType(text);
           }}
-          onBlur={onBlur}
+          onBlur={() => {
+            onBlur?.();
+            handlers.onBlur();
+          }}
         />
       )}
     </FormField>

@@ -2,7 +2,7 @@ import { formatDistance, GEOCODE_RADIUS_M, isPositionInaccurate } from '@afterma
 import type { ReactNode } from 'react';
 import { Notice } from '../../../components/ui';
 import { useServices } from '../../../hooks/useRuntime';
-import { useAddressAvailabilityQuery } from '../../../store/addressEndpoints';
+import { useGetAddressAvailabilityQuery } from '../../../store/addressEndpoints';
 import { useAssessmentForm } from '../FormContext';
 import type { LocationEditor } from './useLocationEditor';
 
@@ -43,7 +43,7 @@ export function AddressLookupNotice({
 }: {
   addresses: LocationEditor['nearbyAddresses'];
 }): ReactNode {
-  const { data: availability } = useAddressAvailabilityQuery();
+  const { data: availability } = useGetAddressAvailabilityQuery();
   if (addresses === undefined) return null;
   if (addresses === null) {
     return (

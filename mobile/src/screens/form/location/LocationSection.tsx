@@ -1,24 +1,44 @@
-import { getPinChanges, type AddressPoint } from '@aftermark/domain';
+import { getCountyPoint, type AddressPoint, type DerivableName } from '@aftermark/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MiniMap } from '../../../components/map/MiniMap';
 import { Button, Column, FieldError } from '../../../components/ui';
-import { LikelyDuplicateNotice } from '../duplicates/LikelyDuplicateNotice';
+import { AlreadyAssessedNotice } from '../duplicates/AlreadyAssessedNotice';
 import { FieldRow } from '../fields/FieldLayout';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
+import { useLiveState } from '../useLiveFields';
+import { AddressQuestionNotice, useHasOpenQuestion } from './AddressQuestions';
 import { AddressLookupNotice, PositionNotice } from './LocationNotices';
 import { MunicipalityField } from './MunicipalityField';
 import { NearbyAddressList } from './NearbyAddressList';
 import { StreetField } from './StreetField';
 import { useLocationEditor } from './useLocationEditor';
 
-/** `isAnotherUnit` marks a form that starts with the address of the previous record. */
-export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): ReactNode {
-  const { fields, openSectionId, changeValues, openSectionAfter, scrollToField } =
-    useAssessmentForm();
+/** A typed ZIP code stays when the address changes, so the county's is shown where it differs. */
+function PostalCodeField(): ReactNode {
+  const { values, sources } = useLiveState();
+  const listedCode = getCountyPoint(sources)?.postalCode?.slice(0, 5);
+  const typedCode = values.postalCode?.trim().slice(0, 5) ?? '';
+  const hint =
+    listedCode?.startsWith(typedCode) === false ? `The county lists ${listedCode}` : undefined;
+  return <FormTextField name="postalCode" isInRow inputMode="numeric" hint={hint} />;
+}
+
+export function LocationSection(): ReactNode {
+  const {
+    storedAssessment,
+    state,
+    fields,
+    openSectionId,
+    applyAction,
+    openSectionAfter,
+    scrollToField,
+  } = useAssessmentForm();
   const editor = useLocationEditor();
+  const hasOpenQuestion = useHasOpenQuestion();
+  const isAnotherUnit = !storedAssessment && state.sources.template?.kind === 'another_unit';
   const { lat, lng, street, municipalityId } = fields;
 
   // The county's own units are listed under the address, at the top of the section.
@@ -31,15 +51,22 @@ export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): 
     if (needsUnitLabel) revealUnitField();
   }, [needsUnitLabel]);
 
-  function chooseAddressAndContinue(point: AddressPoint): void {
-    editor.chooseAddress(point);
+  function chooseAddress(point: AddressPoint, replacedNames?: DerivableName[]): void {
+    applyAction({ type: 'chooseAddress', point, replacedNames });
+  }
+
+  function chooseAddressAndContinue(point: AddressPoint, replacedNames?: DerivableName[]): void {
+    chooseAddress(point, replacedNames);
     if (point.municipalityId === null) scrollToField('street');
     else openSectionAfter('location');
   }
 
   return (
     <>
-      <FormSection id="location" isIncomplete={!street || !municipalityId || lat === null}>
+      <FormSection
+        id="location"
+        isIncomplete={!street || !municipalityId || lat === null || hasOpenQuestion}
+      >
         <FormField name="lat">
           {({ error }) => (
             <Column gap="sm">
@@ -47,7 +74,9 @@ export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): 
                 <MiniMap
                   position={{ lat, lng }}
                   accuracyM={fields.locationAccuracyM}
-                  onPinMove={position => changeValues(getPinChanges(position, 'pin'))}
+                  onPinMove={position => applyAction({ type: 'movePin', position })}
+                  addressPosition={getCountyPoint(state.sources)}
+                  onAddressPress={editor.chooseMapAddress}
                 />
               )}
               <Button
@@ -66,13 +95,16 @@ export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): 
         {editor.nearbyAddresses?.length ? (
           <NearbyAddressList
             addresses={editor.nearbyAddresses}
-            onChooseBuilding={editor.chooseAddress}
+            onChooseBuilding={chooseAddress}
             onChoose={chooseAddressAndContinue}
           />
         ) : (
           <AddressLookupNotice addresses={editor.nearbyAddresses} />
         )}
-        <StreetField onChoose={editor.chooseAddress} />
+        <StreetField
+          onChoose={chooseAddress}
+          fallback={<AddressQuestionNotice kinds={['intended_address']} />}
+        />
         <FieldRow>
           <FormTextField
             name="unit"
@@ -80,15 +112,17 @@ export function LocationSection({ isAnotherUnit }: { isAnotherUnit: boolean }): 
             autoCapitalize="words"
             placeholder={isAnotherUnit ? 'Like Apt 2' : 'Optional'}
           />
-          <FormTextField name="postalCode" isInRow inputMode="numeric" />
+          <PostalCodeField />
         </FieldRow>
-        <LikelyDuplicateNotice />
-        <MunicipalityField
-          isConfirmed={editor.isMunicipalityConfirmed}
-          onChoose={editor.chooseMunicipality}
+        <AlreadyAssessedNotice />
+        <MunicipalityField />
+        <AddressQuestionNotice
+          kinds={['municipality', 'position']}
+          onResolved={() => openSectionAfter('location')}
         />
       </FormSection>
-      {openSectionId !== 'location' && <LikelyDuplicateNotice />}
+      {openSectionId !== 'location' && <AddressQuestionNotice />}
+      {openSectionId !== 'location' && <AlreadyAssessedNotice />}
     </>
   );
 }

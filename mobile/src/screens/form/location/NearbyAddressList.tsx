@@ -4,6 +4,7 @@ import {
   formatDistance,
   formatElapsedTime,
   type AddressPoint,
+  type DerivableName,
 } from '@aftermark/domain';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ interface NearbyAddressListProps {
   addresses: MarkedNearbyAddress[];
   /** Called for an entry with units, which then lists them. */
   onChooseBuilding: (point: AddressPoint) => void;
-  onChoose: (point: AddressPoint) => void;
+  onChoose: (point: AddressPoint, replacedNames?: DerivableName[]) => void;
 }
 
 function describeAddress({ assessment, units }: MarkedNearbyAddress, nowMs: number): string {
@@ -74,7 +75,7 @@ export function NearbyAddressList({
                     aria-label={`${formatAddress(unit)}${unit.assessment ? ', assessed' : ''}`}
                     icon={unit.assessment ? 'checkmark-circle' : undefined}
                     isSelected={isChosen(unit) && unit.unit === fields.unit}
-                    onPress={() => onChoose(unit)}
+                    onPress={() => onChoose(unit, ['unit'])}
                   />
                 ))}
               </Row>

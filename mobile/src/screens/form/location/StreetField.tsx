@@ -3,14 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Column, RadioRow } from '../../../components/ui';
 import { useMunicipalityName } from '../../../hooks/useReferenceData';
-import { useAddressSuggestionsQuery } from '../../../store/addressEndpoints';
+import { useListAddressSuggestionsQuery } from '../../../store/addressEndpoints';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
+import { useLiveState } from '../useLiveFields';
 
 const MIN_SEARCH_LENGTH = 2;
 
 interface StreetFieldProps {
   onChoose: (point: AddressPoint) => void;
+  /** Shown under the field while there are no suggestions. */
+  fallback?: ReactNode;
 }
 
 function Suggestion({ point, onChoose }: StreetFieldProps & { point: AddressPoint }): ReactNode {
@@ -26,11 +29,15 @@ function Suggestion({ point, onChoose }: StreetFieldProps & { point: AddressPoin
   );
 }
 
-function SuggestionList({ text, onChoose }: StreetFieldProps & { text: string }): ReactNode {
+function SuggestionList({
+  text,
+  onChoose,
+  fallback,
+}: StreetFieldProps & { text: string }): ReactNode {
   const { lat, lng } = useAssessmentForm().fields;
   const position = lat === null || lng === null ? null : { lat, lng };
-  const { data: points = [] } = useAddressSuggestionsQuery({ text, position });
-  if (points.length === 0) return null;
+  const { data: points = [] } = useListAddressSuggestionsQuery({ text, position });
+  if (points.length === 0) return fallback;
   return (
     <Column gap="xs" role="radiogroup" aria-label="Suggestions">
       {points.map(point => (
@@ -40,17 +47,12 @@ function SuggestionList({ text, onChoose }: StreetFieldProps & { text: string })
   );
 }
 
-export function StreetField({ onChoose }: StreetFieldProps): ReactNode {
-  const { form, scrollToField } = useAssessmentForm();
-  const [searchText, setSearchText] = useState('');
-  const isSearching =
-    searchText.length >= MIN_SEARCH_LENGTH && form.getValues('addressPointId') === null;
-
-  function handleChangeText(text: string): void {
-    setSearchText(text.trim());
-    form.setValue('addressPointId', null);
-    form.setValue('addressStatus', text.trim() === '' ? null : 'entered');
-  }
+export function StreetField({ onChoose, fallback }: StreetFieldProps): ReactNode {
+  const { scrollToField } = useAssessmentForm();
+  const { street, addressPointId } = useLiveState().values;
+  const [hasTyped, setHasTyped] = useState(false);
+  const searchText = street?.trim() ?? '';
+  const isSearching = hasTyped && searchText.length >= MIN_SEARCH_LENGTH && addressPointId === null;
 
   function chooseSuggestion(point: AddressPoint): void {
     Keyboard.dismiss();
@@ -64,10 +66,14 @@ export function StreetField({ onChoose }: StreetFieldProps): ReactNode {
         isRequired
         autoCapitalize="words"
         placeholder="House number and street"
-        onChangeText={handleChangeText}
+        onChangeText={() => setHasTyped(true)}
         onFocus={() => scrollToField('street')}
       />
-      {isSearching && <SuggestionList text={searchText} onChoose={chooseSuggestion} />}
+      {isSearching ? (
+        <SuggestionList text={searchText} onChoose={chooseSuggestion} fallback={fallback} />
+      ) : (
+        fallback
+      )}
     </Column>
   );
 }

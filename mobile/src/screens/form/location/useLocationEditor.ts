@@ -1,94 +1,68 @@
-import {
-  getAddressChanges,
-  getMunicipalityChanges,
-  getPinChanges,
-  getPinPosition,
-  hasTypedStreet,
-  type AddressPoint,
-  type LocationChanges,
-  type Municipality,
-} from '@aftermark/domain';
+import { getPinPosition, type MapAddress } from '@aftermark/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 import {
-  useLazyNearbyAddressesQuery,
-  useNearbyAddressesQuery,
+  useLazyListNearbyAddressesQuery,
+  useListNearbyAddressesQuery,
 } from '../../../store/addressEndpoints';
 import type { MarkedNearbyAddress } from '../../../types/addresses';
-import { selectData, useAssessmentForm } from '../FormContext';
+import { selectData, useEditorContext } from '../FormContext';
 import { useDeviceLocation, type DeviceLocationStatus } from './useDeviceLocation';
 
 export interface LocationEditor {
   deviceStatus: DeviceLocationStatus;
   /** `null` when they cannot be looked up now; `undefined` until the pin has been placed. */
   nearbyAddresses: MarkedNearbyAddress[] | null | undefined;
-  /** False while the municipality is only the form's default. */
-  isMunicipalityConfirmed: boolean;
   locateDevice(): Promise<void>;
-  chooseAddress(point: AddressPoint): void;
-  chooseMunicipality(municipality: Municipality): void;
+  chooseMapAddress(address: MapAddress): Promise<void>;
 }
 
+/** Passes the device's position and the addresses near the pin to the form's reducer. */
 export function useLocationEditor(): LocationEditor {
-  const { assessmentId, form, fields, autosaver, changeValues, prefillValues } =
-    useAssessmentForm();
-  const [lookUpAddresses] = useLazyNearbyAddressesQuery({ selectFromResult: selectData });
-  // A draft may be reopened far from its property.
-  const [isNewForm] = useState(() => !autosaver.hasDraft());
-  const [isMunicipalityConfirmed, setIsMunicipalityConfirmed] = useState(fields.street !== null);
+  const { assessmentId, storedAssessment, fields, applyAction } = useEditorContext();
+  const [lookUpAddresses] = useLazyListNearbyAddressesQuery({ selectFromResult: selectData });
   const { incidentId } = fields;
   const pin = getPinPosition(fields);
-  const { data: nearbyAddresses } = useNearbyAddressesQuery(
+  const { data: nearbyAddresses } = useListNearbyAddressesQuery(
     pin ? { position: pin, incidentId, assessmentId } : skipToken,
     { selectFromResult: selectData },
   );
 
   const { status: deviceStatus, requestFix } = useDeviceLocation(fix => {
-    if (isNewForm && !getPinPosition(form.getValues())) prefillValues(getPinChanges(fix, 'gps'));
+    // A draft may be reopened far from its property.
+    if (!storedAssessment) applyAction({ type: 'receiveFix', fix });
   });
 
-  const prefillBlankAddress = useEffectEvent((addresses: typeof nearbyAddresses) => {
-    const values = form.getValues();
-    const nearest = addresses?.[0];
-    if (values.street) return;
-    if (addresses === null) {
-      prefillValues({ addressStatus: 'to_verify' });
-    } else if (nearest && values.addressStatus === 'to_verify') {
-      prefillValues(getAddressChanges(values, nearest));
-    } else if (nearest?.municipalityId && isNewForm && !isMunicipalityConfirmed) {
-      prefillValues({ municipalityId: nearest.municipalityId });
-    }
-  });
-  useEffect(() => prefillBlankAddress(nearbyAddresses), [nearbyAddresses]);
-
-  function chooseAddress(point: AddressPoint, pinChanges?: LocationChanges): void {
-    changeValues({ ...getAddressChanges(form.getValues(), point), ...pinChanges });
-    setIsMunicipalityConfirmed(point.municipalityId !== null);
-  }
+  useEffect(() => {
+    if (nearbyAddresses === undefined) return;
+    applyAction(
+      nearbyAddresses
+        ? { type: 'receiveNearestAddress', point: nearbyAddresses[0] ?? null }
+        : { type: 'receiveLookupFailure' },
+    );
+  }, [applyAction, nearbyAddresses]);
 
   async function locateDevice(): Promise<void> {
-    const initialPointId = form.getValues('addressPointId');
     const fix = await requestFix();
     if (!fix) return;
-    const pinChanges = getPinChanges(fix, 'gps');
-    changeValues(pinChanges);
+    applyAction({ type: 'locateDevice', fix });
     const query = { position: { lat: fix.lat, lng: fix.lng }, incidentId, assessmentId };
     const { data: addresses } = await lookUpAddresses(query);
-    // A fix can take seconds, in which the assessor may have picked an address.
-    const values = form.getValues();
-    const canFill = values.addressPointId === initialPointId && !hasTypedStreet(values);
-    if (addresses?.[0] && canFill) chooseAddress(addresses[0], pinChanges);
+    if (!addresses) return;
+    applyAction({ type: 'receiveNearestAddress', point: addresses[0] ?? null, shouldFill: true });
+  }
+
+  // The lookup gives a building without a unit where its points have several.
+  async function chooseMapAddress({ street, lat, lng }: MapAddress): Promise<void> {
+    const { data } = await lookUpAddresses({ position: { lat, lng }, incidentId, assessmentId });
+    const point = data?.find(address => address.street === street);
+    if (point) applyAction({ type: 'chooseAddress', point });
   }
 
   return {
+    chooseMapAddress,
     deviceStatus,
-    nearbyAddresses,
-    isMunicipalityConfirmed,
+    nearbyAddresses: pin ? nearbyAddresses : undefined,
     locateDevice,
-    chooseAddress,
-    chooseMunicipality(municipality) {
-      changeValues(getMunicipalityChanges(form.getValues(), municipality));
-      setIsMunicipalityConfirmed(true);
-    },
   };
 }

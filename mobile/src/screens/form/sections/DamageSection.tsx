@@ -5,15 +5,14 @@ import { FieldRow } from '../fields/FieldLayout';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
-import { DesignationWarnings } from './DesignationWarnings';
+import { DesignationWarningNotice, LossWarningNotice } from './FormWarnings';
 import { LossField } from './LossEstimate';
 
 const UTILITY_OPTIONS = createOptions(UTILITY_LABELS);
 const ISSUE_OPTIONS = createOptions(ENVIRONMENTAL_ISSUE_LABELS);
 
 export function DamageSection(): ReactNode {
-  const { fields, openSectionId } = useAssessmentForm();
-  const hasNoteField = fields.environmentalIssues.length > 0 || fields.environmentalNote !== null;
+  const { openSectionId } = useAssessmentForm();
   return (
     <>
       <FormSection id="damage">
@@ -30,19 +29,24 @@ export function DamageSection(): ReactNode {
             isInRow
             inputMode="numeric"
             suffix="in"
-            hint="Above the main floor"
+            hint="In the living space"
           />
         </FieldRow>
-        <DesignationWarnings />
+        <FormTextField
+          name="basementWaterDepthInches"
+          inputMode="numeric"
+          suffix="in"
+          hint="A flooded furnace or water heater is at least Minor. A basement with a bedroom in use is living space, so enter its depth above too."
+        />
+        <DesignationWarningNotice />
         <LossField />
+        <LossWarningNotice />
         <CheckboxGroupField name="utilities" options={UTILITY_OPTIONS} />
         <CheckboxGroupField name="environmentalIssues" options={ISSUE_OPTIONS} />
-        {hasNoteField && (
-          <FormTextField name="environmentalNote" multiline placeholder="What is it, and where?" />
-        )}
+        <FormTextField name="environmentalNote" multiline placeholder="What is it, and where?" />
         <FormTextField name="damageDescription" multiline placeholder="Describe the damage" />
       </FormSection>
-      {openSectionId !== 'damage' && openSectionId !== 'structure' && <DesignationWarnings />}
+      {openSectionId !== 'damage' && openSectionId !== 'structure' && <DesignationWarningNotice />}
     </>
   );
 }

@@ -55,6 +55,11 @@ export function DesignationGuideSheet({
           <AppText variant="heading" aria-live="polite">
             {step.question.prompt}
           </AppText>
+          {step.question.hint && (
+            <AppText variant="caption" color="mutedText">
+              {step.question.hint}
+            </AppText>
+          )}
           {step.question.answers.map(answer => (
             <RadioRow
               key={answer.label}

@@ -4,7 +4,7 @@ import { Notice } from '../../../components/ui';
 import { FormMoneyField } from '../fields/FormTextField';
 import { useLiveFields } from '../useLiveFields';
 
-const LOSS_FIELD_NAMES = [
+export const LOSS_FIELD_NAMES = [
   'damagePercent',
   'structureValue',
   'contentsValue',

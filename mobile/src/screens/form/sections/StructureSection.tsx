@@ -1,8 +1,6 @@
 import {
   createOptions,
-  DESIGNATION_HELP,
-  DESIGNATION_LABELS,
-  DESIGNATIONS,
+  deriveStructure,
   DWELLING_TYPE_LABELS,
   formatPublicAssistanceCategory,
   getGuideCategory,
@@ -10,20 +8,30 @@ import {
   STRUCTURE_TYPE_HELP,
   STRUCTURE_TYPE_SHORT_LABELS,
   STRUCTURE_TYPES,
+  summarizeSection,
   type Designation,
   type StructureType,
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { DesignationBadge } from '../../../components/assessments';
-import { Button, Field, RadioRow, Select, type IconName } from '../../../components/ui';
-import { BooleanField } from '../fields/ChoiceFields';
-import { ChoiceGrid, FieldRow, fieldRowStyles } from '../fields/FieldLayout';
+import {
+  AppText,
+  Button,
+  Field,
+  Icon,
+  RadioRow,
+  Row,
+  Select,
+  type IconName,
+} from '../../../components/ui';
+import { BooleanField, ChipField } from '../fields/ChoiceFields';
+import { DesignationRows } from '../fields/DesignationRows';
+import { ChoiceGrid } from '../fields/FieldLayout';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
 import { FormSection } from '../FormSection';
 import { DesignationGuideSheet } from './DesignationGuideSheet';
-import { DesignationWarnings } from './DesignationWarnings';
+import { DesignationWarningNotice } from './FormWarnings';
 
 const STRUCTURE_TYPE_ICONS = {
   residential: 'home',
@@ -39,16 +47,9 @@ const CATEGORY_OPTIONS = PUBLIC_ASSISTANCE_CATEGORIES.map(value => ({
 }));
 
 function StructureTypeField(): ReactNode {
-  const { form, changeValues } = useAssessmentForm();
-
-  function chooseType(structureType: StructureType): void {
-    const needsDefault = structureType === 'residential' && !form.getValues('dwellingType');
-    changeValues({ structureType, ...(needsDefault && { dwellingType: 'single_family' }) });
-  }
-
   return (
     <FormField name="structureType">
-      {({ value, ...fieldProps }) => (
+      {({ value, ...fieldProps }, { onChoose }) => (
         <Field {...fieldProps} role="radiogroup" isRequired>
           <ChoiceGrid>
             {STRUCTURE_TYPES.map(type => (
@@ -58,13 +59,30 @@ function StructureTypeField(): ReactNode {
                 description={STRUCTURE_TYPE_HELP[type]}
                 icon={`${STRUCTURE_TYPE_ICONS[type]}${type === value ? '' : '-outline'}`}
                 isChecked={type === value}
-                onPress={() => chooseType(type)}
+                onPress={() => onChoose(type)}
               />
             ))}
           </ChoiceGrid>
         </Field>
       )}
     </FormField>
+  );
+}
+
+/** Says where a type that the assessor has not chosen comes from. */
+function ProposalNote(): ReactNode {
+  const { state, fields } = useAssessmentForm();
+  const isProposed = (['structureType', 'dwellingType'] as const).some(
+    name => fields[name] !== null && !state.sources.enteredNames.includes(name),
+  );
+  if (!isProposed) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="information-circle-outline" size="sm" color="accent" />
+      <AppText variant="caption" color="mutedText">
+        {deriveStructure(state).note}
+      </AppText>
+    </Row>
   );
 }
 
@@ -85,20 +103,11 @@ function DesignationField(): ReactNode {
       <FormField name="designation">
         {({ value, ...fieldProps }) => (
           <Field {...fieldProps} role="radiogroup" isRequired>
-            {DESIGNATIONS.map(designation => (
-              <RadioRow
-                key={designation}
-                label={DESIGNATION_LABELS[designation]}
-                description={DESIGNATION_HELP[category][designation]}
-                isChecked={designation === value}
-                onPress={() => chooseDesignation(designation)}
-                trailing={<DesignationBadge designation={designation} isLabelHidden />}
-              />
-            ))}
+            <DesignationRows structure={fields} value={value} onChoose={chooseDesignation} />
           </Field>
         )}
       </FormField>
-      <DesignationWarnings />
+      <DesignationWarningNotice />
       <Button
         label="Help me choose"
         icon="help-circle-outline"
@@ -118,26 +127,47 @@ function DesignationField(): ReactNode {
 }
 
 export function StructureSection(): ReactNode {
-  const { structureType, designation } = useAssessmentForm().fields;
+  const { fields, changeValues } = useAssessmentForm();
+  const { structureType, designation, dwellingType } = fields;
+  const summary = summarizeSection('structure', { ...fields, municipalityName: null });
   return (
-    <FormSection id="structure" isIncomplete={structureType === null || designation === null}>
+    <FormSection
+      id="structure"
+      summary={dwellingType && `${summary} · ${DWELLING_TYPE_LABELS[dwellingType]}`}
+      isIncomplete={structureType === null || designation === null}
+    >
       <StructureTypeField />
-      {structureType === 'residential' && (
-        <FieldRow>
-          <FormField name="dwellingType" style={fieldRowStyles.fitContent}>
-            {(props, { onChoose }) => (
-              <Select {...props} options={DWELLING_TYPE_OPTIONS} onChange={onChoose} />
-            )}
-          </FormField>
-          <FormTextField name="dwellingUnitCount" isInRow inputMode="numeric" placeholder="1" />
-        </FieldRow>
-      )}
+      <ChipField
+        name="dwellingType"
+        options={DWELLING_TYPE_OPTIONS}
+        isGrid
+        onChoose={value => changeValues({ structureType, dwellingType: value })}
+      />
+      <ProposalNote />
+      <FormTextField
+        name="dwellingUnitCount"
+        inputMode="numeric"
+        placeholder="1"
+        hint="The homes that this assessment covers"
+      />
       <BooleanField name="primaryResidence" />
+      <FormTextField
+        name="publicAssistanceApplicant"
+        autoCapitalize="words"
+        placeholder="Town, district or utility"
+      />
       <FormField name="publicAssistanceCategory">
         {(props, { onChoose }) => (
           <Select {...props} options={CATEGORY_OPTIONS} onChange={onChoose} />
         )}
       </FormField>
+      <FormTextField name="damageDimensions" placeholder="Like 120 ft × 18 ft × 3 ft" />
+      <FormTextField
+        name="workCompletePercent"
+        inputMode="numeric"
+        suffix="%"
+        hint="Of the repair, as of today"
+      />
       <DesignationField />
     </FormSection>
   );

@@ -1,0 +1,147 @@
+// Applies the shared address status rule to what this phone holds, unsent work included.
+import {
+  createMatchProfile,
+  createPointLinker,
+  createPointProfile,
+  getAddressState,
+  getNameKey,
+  getStreetNameKey,
+  groupItems,
+  hasHouseNumber,
+  locateProperties,
+  normalizeAddress,
+  type AddressPoint,
+  type NormalizedAddress,
+  type SearchKeys,
+  type StoredAddressPoint,
+  type VisitRequest,
+} from '@aftermark/domain';
+import type { SqlReader } from '../database/Database';
+import { JSON_VALUES, queryRecords } from '../database/queryRecords';
+import type { AddressRecord, ListedAddress } from '../types/streets';
+import { listPointsAtAddresses, resolveMunicipalities } from './addressRepository';
+import { listCandidates, toAddressVisit, type LocalCandidate } from './duplicateRepository';
+import { listOutcomes } from './outcomeRepository';
+
+const NO_KEYS: SearchKeys = {
+  streetKeys: [],
+  cellKeys: [],
+  numberKeys: [],
+  municipalNumberKeys: [],
+  addressPointIds: [],
+  photoHashes: [],
+};
+
+/** What separates two streets of one name: the town, or the ZIP code in a list without towns. */
+export const LOCALITY_SQL = "coalesce(municipality_name, postal_code, '')";
+
+/** A JSON array whose first two elements are the point's `name_key` and `LOCALITY_SQL`. */
+export function getStreetId(point: StoredAddressPoint, address: NormalizedAddress): string {
+  const locality = point.municipalityName ?? point.postalCode ?? '';
+  return JSON.stringify([getNameKey(address), locality, getStreetNameKey(address)]);
+}
+
+/** The records at `addresses`, and the primary visits of their properties. */
+async function listRecords(
+  reader: SqlReader,
+  incidentId: string,
+  addresses: readonly NormalizedAddress[],
+): Promise<LocalCandidate[]> {
+  const streetKeys = [...new Set(addresses.map(address => address.streetKey))];
+  const records = await listCandidates(reader, incidentId, [{ ...NO_KEYS, streetKeys }]);
+  const ids = new Set(records.map(record => record.id));
+  const primaryIds = records.flatMap(({ propertyId }) =>
+    propertyId && !ids.has(propertyId) ? propertyId : [],
+  );
+  if (primaryIds.length > 0)
+    records.push(...(await listCandidates(reader, incidentId, [], primaryIds)));
+  // The server has yet to group an unsent record, so its assessor's answer stands in.
+  for (const record of records) {
+    if (!('syncState' in record) || record.syncState === 'synced' || record.propertyId) continue;
+    const earlier = records.find(({ id }) => id === record.confirmedSameId);
+    if (earlier?.isCounted) record.propertyId = earlier.id;
+    else record.isCounted = record.status !== 'draft' && !record.exclusionReason;
+  }
+  return records;
+}
+
+/** The drafts and further visits at each point, which `locateProperties` does not report. */
+function locateOtherRecords(
+  points: readonly AddressPoint[],
+  records: readonly LocalCandidate[],
+): Map<string, LocalCandidate[]> {
+  const otherRecords = records.filter(
+    ({ id, status, propertyId, supersededById }) =>
+      status === 'draft' || (propertyId !== null && propertyId !== id && !supersededById),
+  );
+  if (otherRecords.length === 0) return new Map();
+  const findLinkedPointId = createPointLinker(points.map(createPointProfile));
+  return groupItems(otherRecords, record => String(findLinkedPointId(createMatchProfile(record))));
+}
+
+function toAddressRecord(record: LocalCandidate): AddressRecord {
+  return Object.assign(toAddressVisit(record), { unit: record.unit, isCounted: record.isCounted });
+}
+
+/** The state of each of `storedPoints` that has a house number, in their order. */
+export async function loadAddressStates(
+  reader: SqlReader,
+  incidentId: string,
+  storedPoints: readonly StoredAddressPoint[],
+): Promise<ListedAddress[]> {
+  const entries = storedPoints
+    .map(point => ({ point, address: normalizeAddress(point.street, point.unit) }))
+    .filter(({ address }) => hasHouseNumber(address));
+  const pointIds = entries.map(({ point }) => point.addressPointId);
+  const records = await listRecords(
+    reader,
+    incidentId,
+    entries.map(({ address }) => address),
+  );
+  // A record may belong to a unit that is not in `storedPoints`, or to the same address in another town.
+  const linkablePoints = await listPointsAtAddresses(
+    reader,
+    [...new Set(records.map(record => record.street))].map(street => normalizeAddress(street)),
+  );
+  const listedIds = new Set(pointIds);
+  const allPoints = await resolveMunicipalities(reader, [
+    ...entries.map(({ point }) => point),
+    ...linkablePoints.filter(point => !listedIds.has(point.addressPointId)),
+  ]);
+  const points = allPoints.slice(0, entries.length);
+  const linkTargets = records.length > 0 ? allPoints : [];
+  const outcomes = await listOutcomes(reader, incidentId, pointIds);
+  const requests = await queryRecords<VisitRequest>(
+    reader,
+    `SELECT record FROM visit_requests WHERE incident_id = ? AND address_point_id IN ${JSON_VALUES}`,
+    [incidentId, JSON.stringify(pointIds.map(Number))],
+  );
+
+  const visits = records.filter(record => record.status !== 'draft');
+  const visitsById = new Map(visits.map(visit => [visit.id, visit]));
+  const propertiesByPointId = locateProperties(linkTargets, visits);
+  const otherRecordsByPointId = locateOtherRecords(linkTargets, records);
+  const outcomesByPointId = groupItems(outcomes, outcome => outcome.addressPointId);
+  const requestsByPointId = groupItems(requests, request => request.addressPointId);
+
+  return points.map((point, index) => {
+    const { addressPointId } = point;
+    const properties = propertiesByPointId.get(addressPointId) ?? [];
+    const otherRecords = otherRecordsByPointId.get(addressPointId) ?? [];
+    const { status, property, latestOutcome, openRequests } = getAddressState(
+      properties,
+      outcomesByPointId.get(addressPointId) ?? [],
+      requestsByPointId.get(addressPointId) ?? [],
+    );
+    const recordIds = [property, ...properties, ...otherRecords].flatMap(item => item?.id ?? []);
+    return {
+      point,
+      streetId: getStreetId(entries[index]!.point, entries[index]!.address),
+      status,
+      records: [...new Set(recordIds)].flatMap(id => visitsById.get(id) ?? []).map(toAddressRecord),
+      draftId: otherRecords.find(record => record.status === 'draft')?.id ?? null,
+      latestOutcome,
+      openRequests,
+    };
+  });
+}

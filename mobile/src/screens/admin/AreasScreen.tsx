@@ -1,0 +1,54 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Badge, Card, CardList, EmptyState, ListRow, SectionTitle } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import { useListAreasQuery } from '../../store/streetEndpoints';
+import { useAppTheme } from '../../theme';
+import type { RootScreenProps } from '../../types/navigation';
+import { AdminScreenFrame } from './AdminScreenFrame';
+
+export function AreasScreen({ navigation }: RootScreenProps<'Areas'>): ReactNode {
+  const { colors } = useAppTheme();
+  const { incident } = useActiveIncident();
+  const query = useListAreasQuery(incident?.id ?? skipToken);
+  return (
+    <AdminScreenFrame title="Areas" layout="list">
+      <CardList
+        {...usePullToSync()}
+        header={incident && <SectionTitle>{incident.name}</SectionTitle>}
+        data={query.data}
+        keyExtractor={area => area.id}
+        renderItem={({ item: area }) => (
+          <Card
+            stripeColor={area.assigneeIds.length > 0 ? colors.accent : colors.warning}
+            onPress={() =>
+              navigation.navigate('AreaAssignment', {
+                incidentId: area.incidentId,
+                areaId: area.id,
+              })
+            }
+          >
+            <ListRow title={area.name} description={area.assigneeNames.join(', ')} hasChevron>
+              {area.assigneeIds.length === 0 && <Badge label="Not assigned" tone="warning" />}
+            </ListRow>
+          </Card>
+        )}
+        ListEmptyComponent={
+          <QueryFallback query={query}>
+            <EmptyState
+              icon="flag-outline"
+              title={incident ? 'No areas yet' : 'No active incident'}
+              message={
+                incident
+                  ? 'Draw areas on the dashboard’s Coverage page. You can then hand them to other people here.'
+                  : 'Areas belong to an incident. Choose one on Home.'
+              }
+            />
+          </QueryFallback>
+        }
+      />
+    </AdminScreenFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DownloadProgress } from '../../components/sync/DownloadProgress';
+import { AppText, Icon, Row } from '../../components/ui';
+import { useGetAddressAvailabilityQuery } from '../../store/addressEndpoints';
+import { getDownloadPercent } from '../../sync/pullChanges';
+import { SPACING } from '../../theme';
+
+/** How much of what the duplicate check needs is on this phone. */
+export function OfflineReadiness({ incidentId }: { incidentId: string }): ReactNode {
+  const { data: addresses } = useGetAddressAvailabilityQuery();
+  if (!addresses) return null;
+  const hasList = addresses.state !== 'none';
+  const percent =
+    addresses.state === 'ready'
+      ? 100
+      : getDownloadPercent(addresses.downloadedCount, addresses.totalCount);
+  return (
+    <View style={styles.container}>
+      <DownloadProgress
+        incidentId={incidentId}
+        otherDownload={hasList ? { label: 'Addresses', percent } : undefined}
+        consequence="Duplicate warnings are incomplete"
+      >
+        <Row gap="xs">
+          <Icon
+            name={hasList ? 'checkmark-circle' : 'information-circle-outline'}
+            size="sm"
+            color={hasList ? 'success' : 'mutedText'}
+          />
+          <AppText variant="caption" color="mutedText">
+            {hasList ? 'Addresses ready offline' : 'No county address list'}
+          </AppText>
+        </Row>
+      </DownloadProgress>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },
+});

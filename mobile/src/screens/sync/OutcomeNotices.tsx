@@ -1,0 +1,46 @@
+import { COVERAGE_STATUS_LABELS, formatCount } from '@aftermark/domain';
+import type { ReactNode } from 'react';
+import { AppText, Column, ExpandableList, Notice } from '../../components/ui';
+import {
+  useDismissRefusedOutcomesMutation,
+  useListRefusedOutcomesQuery,
+} from '../../store/streetEndpoints';
+
+/** The addresses marked "No damage" or "Inaccessible" that the server does not have. */
+export function OutcomeNotices({ unsentCount }: { unsentCount: number }): ReactNode {
+  const { data: refusals = [] } = useListRefusedOutcomesQuery();
+  const [dismissRefusals] = useDismissRefusedOutcomesMutation();
+  const pendingCount = unsentCount - refusals.length;
+  return (
+    <>
+      {refusals.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(refusals.length, 'marked address was', 'marked addresses were')} not saved`}
+          message="The rest of your work is not affected. If Streets lists the address again, mark it again."
+          action={{
+            label: 'Dismiss',
+            onPress: () => dismissRefusals(refusals.map(({ id }) => id)),
+          }}
+        >
+          <ExpandableList initialCount={5} noun="row">
+            {refusals.map(({ id, address, outcome, message }) => (
+              <Column key={id}>
+                <AppText variant="bodyStrong">
+                  {address}: {COVERAGE_STATUS_LABELS[outcome].toLowerCase()}
+                </AppText>
+                <AppText variant="caption">{message}</AppText>
+              </Column>
+            ))}
+          </ExpandableList>
+        </Notice>
+      )}
+      {pendingCount > 0 && (
+        <Notice
+          icon="walk-outline"
+          message={`${formatCount(pendingCount, 'change from Streets is', 'changes from Streets are')} saved on this phone and waiting to sync.`}
+        />
+      )}
+    </>
+  );
+}

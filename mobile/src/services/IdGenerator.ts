@@ -1,5 +1,0 @@
-/** Both methods use a cryptographically secure source. */
-export interface IdGenerator {
-  createUuid(): string;
-  createRandomBytes(byteCount: number): Uint8Array;
-}

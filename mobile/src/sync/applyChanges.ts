@@ -1,0 +1,117 @@
+import {
+  isOwnRecord,
+  OVERSIGHT_ROLES,
+  REFERENCE_NAMES,
+  toReviewSummary,
+  type Assessment,
+  type SyncPage,
+  type User,
+} from '@aftermark/domain';
+import type { SqlReader, Transaction } from '../database/Database';
+import type { SummaryInput } from '../database/teamSummaryRows';
+import { findAssessments } from '../repositories/assessmentRepository';
+import { noteRecordChanges } from '../repositories/attachmentSyncRepository';
+import { moveRecordsToCache, trimRecordCache } from '../repositories/recordCacheRepository';
+import { deleteReferenceRows, saveReferenceChanges } from '../repositories/referenceRepository';
+import {
+  advanceTeamSummaries,
+  deleteTeamSummaries,
+  saveTeamSummaries,
+} from '../repositories/teamSummaryRepository';
+import { clearUnconfirmedRows, confirmRows } from '../repositories/unconfirmedRowRepository';
+import type { LocalAssessment } from '../types/assessments';
+import {
+  reconcileRestoredRecord,
+  reconcileServerDeletion,
+  reconcileServerRecord,
+} from './pullRules';
+import { applyReconciliations } from './reconciliation';
+
+async function findAssessmentsById(
+  reader: SqlReader,
+  ids: readonly string[],
+): Promise<Map<string, LocalAssessment>> {
+  return new Map((await findAssessments(reader, ids)).map(local => [local.id, local]));
+}
+
+/** The review queue reads only summaries, so a record that arrives whole gets one too. */
+function toQueueSummaries(assessments: readonly Assessment[], user: User): SummaryInput[] {
+  return assessments
+    .filter(({ status }) => status !== 'draft' && OVERSIGHT_ROLES.includes(user.role))
+    .map(record => ({ ...toReviewSummary(record), isOwn: isOwnRecord(record, user) }));
+}
+
+/** Stores the records of a response that is not a pull, such as that of a review. */
+export async function applyServerRecords(
+  transaction: Transaction,
+  assessments: readonly Assessment[],
+  user: User,
+): Promise<void> {
+  const localsById = await findAssessmentsById(
+    transaction,
+    assessments.map(remote => remote.id),
+  );
+  await applyReconciliations(
+    transaction,
+    assessments.map(remote => reconcileServerRecord(localsById.get(remote.id), remote, user)),
+  );
+  await advanceTeamSummaries(transaction, toQueueSummaries(assessments, user));
+  await trimRecordCache(transaction);
+}
+
+/** Queues the own records that a complete pull did not contain, and drops the other such rows. */
+export async function reconcileUnconfirmedRows(
+  transaction: Transaction,
+  user: User,
+): Promise<void> {
+  const ids = await clearUnconfirmedRows(transaction);
+  if (ids.length === 0) return;
+  const assessments = await findAssessments(transaction, ids);
+  await applyReconciliations(
+    transaction,
+    assessments.map(local => reconcileRestoredRecord(local, null, user)),
+  );
+  await deleteReferenceRows(transaction, ids);
+}
+
+/** `incidentId` is that of the request for `page`. */
+export async function applyPage(
+  transaction: Transaction,
+  page: SyncPage,
+  user: User,
+  incidentId: string | null,
+): Promise<void> {
+  const assessmentIds = [...page.assessments.map(({ id }) => id), ...page.deletedAssessmentIds];
+  const referenceIds = REFERENCE_NAMES.flatMap(name => page[name].map(({ id }) => id));
+  const restoredIds = await confirmRows(transaction, [...assessmentIds, ...referenceIds]);
+  const localsById = await findAssessmentsById(transaction, assessmentIds);
+  const summaries = [...page.teamAssessments, ...page.reviewSummaries];
+
+  await saveReferenceChanges(transaction, page);
+  await noteRecordChanges(transaction, [
+    ...summaries,
+    ...page.assessments.map(record => ({
+      id: record.id,
+      incidentId: record.incidentId,
+      attachmentCount: record.status === 'draft' ? null : record.attachments.length,
+    })),
+    ...page.deletedAssessmentIds.map(id => ({ id, incidentId, attachmentCount: null })),
+  ]);
+  await saveTeamSummaries(transaction, [...summaries, ...toQueueSummaries(page.assessments, user)]);
+  // The user's imported records arrive only as summaries. Release 1.0.0 stored them as own.
+  const importedIds = summaries
+    .filter(({ assessorId }) => assessorId === user.id)
+    .map(({ id }) => id);
+  await moveRecordsToCache(transaction, importedIds);
+  const draftIds = page.assessments.filter(({ status }) => status === 'draft').map(({ id }) => id);
+  await deleteTeamSummaries(transaction, [...page.deletedAssessmentIds, ...draftIds], incidentId);
+  await applyReconciliations(transaction, [
+    ...page.assessments.map(remote => {
+      const local = localsById.get(remote.id);
+      return local && restoredIds.has(local.id)
+        ? reconcileRestoredRecord(local, remote, user)
+        : reconcileServerRecord(local, remote, user);
+    }),
+    ...page.deletedAssessmentIds.map(id => reconcileServerDeletion(localsById.get(id), id)),
+  ]);
+}

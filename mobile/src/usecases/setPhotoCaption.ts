@@ -1,0 +1,19 @@
+import { photoEntrySchema } from '@aftermark/domain';
+import { updateCaption } from '../repositories/photoEditRepository';
+import { changePhotoLists, requirePhoto } from './changePhotoLists';
+import type { UserContext } from './UserContext';
+
+interface CaptionChange {
+  photoId: string;
+  caption: string;
+}
+
+export function setPhotoCaption(
+  context: UserContext,
+  { photoId, caption }: CaptionChange,
+): Promise<void> {
+  return changePhotoLists(context, async transaction => {
+    await updateCaption(transaction, photoId, photoEntrySchema.shape.caption.parse(caption));
+    return [(await requirePhoto(transaction, photoId)).assessmentId];
+  });
+}

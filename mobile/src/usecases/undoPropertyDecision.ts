@@ -1,0 +1,12 @@
+import type { RequestInput } from '@aftermark/api-client';
+import type { DecisionResult } from '@aftermark/domain';
+import { runOnlineAction } from './runOnlineAction';
+import type { UserContext } from './UserContext';
+
+/** Rejects with `version_conflict` when `groupVersion` is stale. */
+export function undoPropertyDecision(
+  context: UserContext,
+  request: RequestInput<'undoPropertyDecision'>,
+): Promise<DecisionResult> {
+  return runOnlineAction(context, () => context.api.undoPropertyDecision(request));
+}
