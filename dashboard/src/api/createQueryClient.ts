@@ -9,6 +9,10 @@ export function refetchSession(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: [SESSION_ROUTE_NAME] });
 }
 
+export function shouldRetry(failureCount: number, error: Error): boolean {
+  return error instanceof NetworkError && failureCount < 1;
+}
+
 /** Every mutation refetches the active queries when it settles. */
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
@@ -26,7 +30,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         staleTime: STALE_TIME_MS,
-        retry: (failureCount, error) => error instanceof NetworkError && failureCount < 1,
+        retry: shouldRetry,
       },
       mutations: { networkMode: 'always' },
     },

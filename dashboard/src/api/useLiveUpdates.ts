@@ -5,15 +5,15 @@ import { createContext, useEffect, useState } from 'react';
 import { refetchSession } from './createQueryClient';
 import { createRefetchScheduler } from './createRefetchScheduler';
 
-export type ConnectionState = 'connecting' | 'live' | 'offline';
+export type LiveUpdateState = 'connecting' | 'live' | 'offline';
 
-export const ConnectionContext = createContext<ConnectionState>('connecting');
+export const ConnectionContext = createContext<LiveUpdateState>('connecting');
 
 /** Refetches the visible data whenever the server reports changes. */
-export function useLiveUpdates(): ConnectionState {
+export function useLiveUpdates(): LiveUpdateState {
   const queryClient = useQueryClient();
   const { online: isOnline } = useNetwork();
-  const [socketState, setSocketState] = useState<ConnectionState>('connecting');
+  const [socketState, setSocketState] = useState<LiveUpdateState>('connecting');
 
   useEffect(() => {
     if (!isOnline) return undefined;

@@ -1,8 +1,8 @@
 import { Modal, type ModalProps } from '@mantine/core';
 import { useEffect, useState, type ReactNode } from 'react';
 
-/** A modal that is open while it is mounted, so that its state resets each time it opens. */
-export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
+/** Returns the focus, on unmount, to the element that had it at the mount. */
+export function useFocusRestoration(): void {
   const [trigger] = useState(document.activeElement);
 
   // Mantine restores the focus only when `opened` becomes false, not on unmount.
@@ -12,6 +12,10 @@ export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
     },
     [trigger],
   );
+}
 
+/** A modal that is open while it is mounted, so that its state resets each time it opens. */
+export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
+  useFocusRestoration();
   return <Modal opened size={500} {...props} />;
 }

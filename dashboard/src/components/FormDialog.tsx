@@ -1,6 +1,7 @@
 import { ApiError } from '@aftermark/api-client';
+import type { ConfirmationText } from '@aftermark/domain';
 import { Button, Group, Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues, Path, UseFormRegisterReturn, UseFormReturn } from 'react-hook-form';
 import { getErrorMessage } from '../api/feedback';
 import type { Tone } from '../theme/mantineTheme';
@@ -10,9 +11,13 @@ import { Notice } from './Notice';
 interface FormDialogProps<Input extends FieldValues, Output> {
   title: string;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   tone?: Tone;
   form: UseFormReturn<Input, unknown, Output>;
-  /** The dialog closes when this resolves. A rejection is shown, and the input is kept. */
+  /** A question about doubtful values, which the user confirms by submitting them again. */
+  findQuestion?: (values: Output) => ConfirmationText | null;
+  staysOpen?: boolean;
+  /** Unless `staysOpen`, success closes the dialog. A rejection is shown, and the input is kept. */
   onSubmit: (values: Output) => Promise<unknown>;
   onClose: () => void;
   children: ReactNode;
@@ -30,18 +35,25 @@ export function getFieldProps<Input extends FieldValues, Output>(
 export function FormDialog<Input extends FieldValues, Output>({
   title,
   submitLabel,
+  isSubmitDisabled,
   tone,
   form,
+  findQuestion,
+  staysOpen,
   onSubmit,
   onClose,
   children,
 }: FormDialogProps<Input, Output>): ReactNode {
   const { errors, isDirty, isSubmitting } = form.formState;
+  const [question, setQuestion] = useState<ConfirmationText | null>(null);
 
   async function submitValues(values: Output): Promise<void> {
+    const newQuestion = findQuestion?.(values) ?? null;
+    setQuestion(newQuestion);
+    if (newQuestion && newQuestion.message !== question?.message) return;
     try {
       await onSubmit(values);
-      onClose();
+      if (!staysOpen) onClose();
     } catch (error) {
       const fieldErrors = error instanceof ApiError ? error.fieldErrors : undefined;
       const fieldName = Object.keys(fieldErrors ?? {})[0];
@@ -56,16 +68,34 @@ export function FormDialog<Input extends FieldValues, Output>({
 
   return (
     <Dialog title={title} onClose={onClose} closeOnClickOutside={!isDirty} closeOnEscape={!isDirty}>
-      <form noValidate onSubmit={form.handleSubmit(submitValues)}>
+      <form
+        noValidate
+        onSubmit={form.handleSubmit(submitValues)}
+        onChange={() => setQuestion(null)}
+      >
         <Stack>
           {children}
+          {question && (
+            <div role="alert">
+              <Notice tone="warning" title={question.title}>
+                {question.message}
+              </Notice>
+            </div>
+          )}
           {errors.root && <Notice tone="error">{errors.root.message}</Notice>}
           <Group justify="flex-end" gap="xs" mt="xs">
             <Button variant="default" onClick={onClose}>
               Cancel
             </Button>
-            <Button type="submit" color={tone} loading={isSubmitting}>
-              {submitLabel}
+            <Button
+              type="submit"
+              color={tone}
+              disabled={isSubmitDisabled}
+              loading={isSubmitting}
+              // The second click of a double click must not answer the question.
+              onClick={event => question && event.detail > 1 && event.preventDefault()}
+            >
+              {question ? `${submitLabel} anyway` : submitLabel}
             </Button>
           </Group>
         </Stack>

@@ -1,10 +1,3 @@
-.layout {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-items: start;
-  gap: var(--mantine-spacing-md);
-}
-
 .master {
   max-height: 19rem;
 }

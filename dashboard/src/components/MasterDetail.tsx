@@ -1,5 +1,6 @@
 import { Box, Stack, UnstyledButton } from '@mantine/core';
 import { useEffect, useRef, type ReactNode } from 'react';
+import layout from '../theme/layout.module.css';
 import classes from './MasterDetail.module.css';
 
 interface MasterDetailProps {
@@ -20,7 +21,7 @@ export function MasterDetail({
   children,
 }: MasterDetailProps): ReactNode {
   return (
-    <div className={classes.layout}>
+    <div className={`${layout.columns} ${classes.layout}`}>
       <Stack gap="xs" className={classes.master}>
         {listHeader}
         <ul className={classes.list} aria-label={listLabel}>

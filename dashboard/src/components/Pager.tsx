@@ -10,30 +10,50 @@ interface PagerProps {
   isLoading?: boolean;
 }
 
+interface Paging {
+  /** `null` on the first page. */
+  cursor: string | null;
+  previousCursors: (string | null)[];
+  openNextPage: (nextCursor: string) => void;
+  openPreviousPage: () => void;
+}
+
 /** The `cursor` search parameter selects the page; the history state holds the preceding cursors. */
-export function Pager({ nextCursor, isLoading }: PagerProps): ReactNode {
+export function usePaging(): Paging {
   const [searchParams, setSearchParams] = useSearchParams();
   const previousCursors: (string | null)[] = useLocation().state?.previousCursors ?? [];
   const cursor = searchParams.get('cursor');
-  if (cursor === null && nextCursor === null) return null;
-
-  // A shared link has a cursor and no history state, so its page number is unknown.
-  const isPageNumberKnown = cursor === null || previousCursors[0] === null;
 
   function openPage(pageCursor: string | null, precedingCursors: (string | null)[]): void {
-    if (isLoading) return;
     const nextParams = new URLSearchParams(searchParams);
+    // The open record belongs to the page that is left.
+    nextParams.delete('assessmentId');
     if (pageCursor === null) nextParams.delete('cursor');
     else nextParams.set('cursor', pageCursor);
     setSearchParams(nextParams, { state: { previousCursors: precedingCursors } });
   }
+
+  return {
+    cursor,
+    previousCursors,
+    openNextPage: nextCursor => openPage(nextCursor, [...previousCursors, cursor]),
+    openPreviousPage: () => openPage(previousCursors.at(-1) ?? null, previousCursors.slice(0, -1)),
+  };
+}
+
+export function Pager({ nextCursor, isLoading }: PagerProps): ReactNode {
+  const { cursor, previousCursors, openNextPage, openPreviousPage } = usePaging();
+  if (cursor === null && nextCursor === null) return null;
+
+  // A shared link has a cursor and no history state, so its page number is unknown.
+  const isPageNumberKnown = cursor === null || previousCursors[0] === null;
 
   return (
     <Group component="nav" aria-label="Pages" justify="center">
       <ActionIcon
         aria-label="Previous page"
         disabled={cursor === null}
-        onClick={() => openPage(previousCursors.at(-1) ?? null, previousCursors.slice(0, -1))}
+        onClick={() => !isLoading && openPreviousPage()}
       >
         <IoChevronBack />
       </ActionIcon>
@@ -43,7 +63,7 @@ export function Pager({ nextCursor, isLoading }: PagerProps): ReactNode {
       <ActionIcon
         aria-label="Next page"
         disabled={nextCursor === null}
-        onClick={() => openPage(nextCursor, [...previousCursors, cursor])}
+        onClick={() => !isLoading && nextCursor && openNextPage(nextCursor)}
       >
         <IoChevronForward />
       </ActionIcon>

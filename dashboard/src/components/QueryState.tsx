@@ -1,14 +1,36 @@
 import { Button, Skeleton } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { use, type ReactNode } from 'react';
+import { IoAlertCircleOutline, IoRefresh } from 'react-icons/io5';
+import { getErrorMessage, hasErrorCode } from '../api/feedback';
 import { ConnectionContext } from '../api/useLiveUpdates';
-import { ErrorState } from './ErrorState';
+import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
 interface QueryStateProps<Data> {
   query: UseQueryResult<Data>;
   skeletonHeight?: number;
   children: (data: Data) => ReactNode;
+}
+
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={IoAlertCircleOutline}
+        tone="error"
+        title="This didn't load"
+        description={getErrorMessage(error)}
+        action={
+          !hasErrorCode(error, 'update_required') && (
+            <Button variant="default" leftSection={<IoRefresh />} onClick={() => onRetry()}>
+              Retry
+            </Button>
+          )
+        }
+      />
+    </div>
+  );
 }
 
 /** Renders a skeleton, an error with Retry, or the data. Data stays visible when a refetch fails. */

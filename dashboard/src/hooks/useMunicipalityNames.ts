@@ -1,3 +1,4 @@
+import { qualifyMunicipalityNames } from '@aftermark/domain';
 import { useMemo } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 
@@ -5,7 +6,10 @@ import { useApiQuery } from '../api/useApiQuery';
 export function useMunicipalityNames(): Record<string, string> {
   const { data } = useApiQuery('listMunicipalities', {});
   return useMemo(
-    () => Object.fromEntries(data?.municipalities.map(({ id, name }) => [id, name]) ?? []),
+    () =>
+      Object.fromEntries(
+        qualifyMunicipalityNames(data?.municipalities ?? []).map(({ id, name }) => [id, name]),
+      ),
     [data],
   );
 }

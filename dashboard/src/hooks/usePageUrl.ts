@@ -1,8 +1,8 @@
-import type { AssessmentFilters, AssessmentSortKey } from '@aftermark/domain';
+import type { AddressFilters, AssessmentFilters, AssessmentSortKey } from '@aftermark/domain';
 import { createPath } from 'react-router';
 import { useSelectedIncident } from '../incident/useSelectedIncident';
 
-type SearchValues = Record<string, string | boolean | undefined>;
+type SearchValues = Record<string, string | number | boolean | undefined>;
 export type PageUrlBuilder = (pathname: string, searchValues?: SearchValues) => string;
 
 /** Returns a function that builds a link target that keeps the selected incident. */
@@ -17,10 +17,16 @@ export function usePageUrl(): PageUrlBuilder {
   };
 }
 
-export type AssessmentListState = AssessmentFilters & { sort?: AssessmentSortKey };
+export type PropertyListState = AssessmentFilters & { sort?: AssessmentSortKey };
 
-/** Returns a function that builds the link from a number to the records behind it. */
-export function useAssessmentsUrl(): (state: AssessmentListState) => string {
+/** Returns a function that builds the link from a number to the properties behind it. */
+export function usePropertiesUrl(): (state: PropertyListState) => string {
   const getPageUrl = usePageUrl();
-  return state => getPageUrl('/assessments', state);
+  return state => getPageUrl('/properties', state);
+}
+
+/** Returns a function that builds the link from a coverage figure to its addresses. */
+export function useAddressesUrl(): (filters: AddressFilters) => string {
+  const getPageUrl = usePageUrl();
+  return filters => getPageUrl('/coverage/addresses', filters);
 }

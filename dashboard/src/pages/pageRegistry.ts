@@ -8,10 +8,16 @@ import {
   IoCopyOutline,
   IoDocumentText,
   IoDocumentTextOutline,
+  IoFileTray,
+  IoFileTrayOutline,
   IoGrid,
   IoGridOutline,
+  IoImages,
+  IoImagesOutline,
   IoList,
   IoListOutline,
+  IoMap,
+  IoMapOutline,
   IoMedkit,
   IoMedkitOutline,
   IoPeople,
@@ -22,6 +28,8 @@ import {
 
 export interface PageDefinition {
   path: string;
+  /** Redirects to `path` with the same parameters, so that users' saved links keep working. */
+  aliasPath?: string;
   /** `incident` provides `useIncident`; `admin` requires that role. */
   scope: 'incident' | 'record' | 'admin';
   loadComponent: () => Promise<ComponentType>;
@@ -42,15 +50,54 @@ export const PAGES: PageDefinition[] = [
     navigationItem: { label: 'Overview', icon: IoGridOutline, activeIcon: IoGrid },
   },
   {
-    path: '/assessments',
+    path: '/properties',
+    aliasPath: '/assessments',
     scope: 'incident',
-    loadComponent: async () => (await import('./assessments/AssessmentsPage')).AssessmentsPage,
-    navigationItem: { label: 'Assessments', icon: IoListOutline, activeIcon: IoList },
+    loadComponent: async () => (await import('./properties/PropertiesPage')).PropertiesPage,
+    navigationItem: { label: 'Properties', icon: IoListOutline, activeIcon: IoList },
   },
   {
-    path: '/assessments/:id',
+    path: '/properties/:id',
     scope: 'record',
-    loadComponent: async () => (await import('./assessments/AssessmentPage')).AssessmentPage,
+    loadComponent: async () => (await import('./properties/PropertyPage')).PropertyPage,
+  },
+  {
+    path: '/properties/visits/:id',
+    aliasPath: '/assessments/:id',
+    scope: 'record',
+    loadComponent: async () => (await import('./properties/VisitPage')).VisitPage,
+  },
+  {
+    path: '/properties/visits/:id/correction',
+    scope: 'admin',
+    loadComponent: async () => (await import('./desk/CorrectionPage')).CorrectionPage,
+  },
+  {
+    path: '/coverage',
+    scope: 'incident',
+    loadComponent: async () => (await import('./coverage/CoveragePage')).CoveragePage,
+    navigationItem: { label: 'Coverage', icon: IoMapOutline, activeIcon: IoMap },
+  },
+  {
+    path: '/coverage/addresses',
+    scope: 'incident',
+    loadComponent: async () => (await import('./coverage/AddressesPage')).AddressesPage,
+  },
+  {
+    path: '/desk',
+    scope: 'incident',
+    loadComponent: async () => (await import('./desk/PaperEntryPage')).PaperEntryPage,
+    navigationItem: { label: 'Desk', icon: IoFileTrayOutline, activeIcon: IoFileTray },
+  },
+  {
+    path: '/desk/calls',
+    scope: 'incident',
+    loadComponent: async () => (await import('./desk/CallsPage')).CallsPage,
+  },
+  {
+    path: '/desk/imports',
+    scope: 'incident',
+    loadComponent: async () => (await import('./imports/ImportsPage')).ImportsPage,
   },
   {
     path: '/review',
@@ -71,8 +118,14 @@ export const PAGES: PageDefinition[] = [
       label: 'Duplicates',
       icon: IoCopyOutline,
       activeIcon: IoCopy,
-      getCount: summary => summary.likelyDuplicateCount,
+      getCount: summary => summary.undecidedPropertyCount,
     },
+  },
+  {
+    path: '/photos',
+    scope: 'incident',
+    loadComponent: async () => (await import('./photos/PhotosPage')).PhotosPage,
+    navigationItem: { label: 'Photos', icon: IoImagesOutline, activeIcon: IoImages },
   },
   {
     path: '/follow-up',
@@ -82,7 +135,7 @@ export const PAGES: PageDefinition[] = [
       label: 'Follow-up',
       icon: IoMedkitOutline,
       activeIcon: IoMedkit,
-      getCount: summary => summary.specialNeedsCount,
+      getCount: summary => summary.followUp.special_needs.unresolvedCount,
     },
   },
   {

@@ -1,12 +1,36 @@
 import { OVERSIGHT_ROLES } from '@aftermark/domain';
-import { Button, Center, Loader } from '@mantine/core';
+import { Button, Center, Loader, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLogIn, IoRefresh } from 'react-icons/io5';
 import { getErrorMessage, hasErrorCode } from '../api/feedback';
 import { useApiQuery } from '../api/useApiQuery';
-import { GateScreen } from './GateScreen';
+import logoUrl from '../assets/logo.svg';
 import { SessionContext } from './SessionContext';
 import { useSignOut } from './useSignOut';
+
+interface GateScreenProps {
+  title: string;
+  description: string;
+  children: ReactNode;
+}
+
+/** A full-window message for a visitor who cannot enter the dashboard. */
+function GateScreen({ title, description, children }: GateScreenProps): ReactNode {
+  return (
+    <Center component="main" mih="100dvh" p="lg">
+      <Stack w={380} maw="100%" align="center" ta="center" gap="sm">
+        <img src={logoUrl} alt="" width={80} height={80} />
+        <Title mt="xs">{title}</Title>
+        <Text size="xl" c="dimmed" lh="md">
+          {description}
+        </Text>
+        <Stack w="100%" mt="md" gap="xs">
+          {children}
+        </Stack>
+      </Stack>
+    </Center>
+  );
+}
 
 function getSignInUrl(): string {
   const { pathname, search } = window.location;
@@ -31,8 +55,12 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   if (hasErrorCode(error, 'unauthenticated')) {
     return (
       <GateScreen
-        title="Aftermark"
-        description="Sign in to see live damage totals, review assessments and issue your report."
+        title={session ? 'Your session has ended' : 'Aftermark'}
+        description={
+          session
+            ? 'Sign in again to continue where you left off.'
+            : 'Sign in to see live damage totals, review assessments and issue your report.'
+        }
       >
         <Button component="a" href={getSignInUrl()} leftSection={<IoLogIn />}>
           Sign in

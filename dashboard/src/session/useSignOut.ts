@@ -1,9 +1,12 @@
 import { useApiMutation } from '../api/useApiMutation';
 
-/** Returns a function that ends the session and reloads, which discards every cached record. */
+/** Returns a function that ends the session and reloads, which discards every cached record and draft. */
 export function useSignOut(): () => void {
   const { mutate } = useApiMutation('endSession', {
-    onSuccess: () => window.location.assign(import.meta.env.BASE_URL),
+    onSuccess: () => {
+      sessionStorage.clear();
+      window.location.assign(import.meta.env.BASE_URL);
+    },
   });
   return () => mutate({});
 }

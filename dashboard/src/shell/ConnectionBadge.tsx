@@ -1,9 +1,9 @@
 import { Badge, type BoxProps } from '@mantine/core';
 import { use, type ReactNode } from 'react';
 import { IoCloudOfflineOutline, IoRadioOutline } from 'react-icons/io5';
-import { ConnectionContext, type ConnectionState } from '../api/useLiveUpdates';
+import { ConnectionContext, type LiveUpdateState } from '../api/useLiveUpdates';
 
-const CONNECTION_LABELS: Record<ConnectionState, string> = {
+const CONNECTION_LABELS: Record<LiveUpdateState, string> = {
   connecting: 'Connecting',
   live: 'Live',
   offline: 'Offline',

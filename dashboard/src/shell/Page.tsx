@@ -17,11 +17,20 @@ interface PageProps {
   heading?: ReactNode;
   /** Defaults to the incident menu in an incident's pages, and to the jurisdiction elsewhere. */
   eyebrow?: ReactNode;
+  /** Shown beside the heading. */
+  badges?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 }
 
-export function Page({ title, heading = title, eyebrow, actions, children }: PageProps): ReactNode {
+export function Page({
+  title,
+  heading = title,
+  eyebrow,
+  badges,
+  actions,
+  children,
+}: PageProps): ReactNode {
   const { organization } = useSession();
   const connectionState = use(ConnectionContext);
   const defaultEyebrow = use(IncidentContext) ? <IncidentMenu /> : organization.jurisdictionName;
@@ -32,7 +41,12 @@ export function Page({ title, heading = title, eyebrow, actions, children }: Pag
       <Group justify="space-between" gap="sm">
         <Box flex="100 1 auto" miw={0} style={{ overflowWrap: 'anywhere' }}>
           <Eyebrow>{eyebrow ?? defaultEyebrow}</Eyebrow>
-          <Title size="h2">{heading}</Title>
+          <Group gap="xs">
+            <Title size="h2" miw={0}>
+              {heading}
+            </Title>
+            {badges}
+          </Group>
         </Box>
         <Group gap="sm" className={`${classes.actions} screen-only`}>
           <ConnectionBadge visibleFrom="sm" />

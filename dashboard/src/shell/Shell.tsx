@@ -1,19 +1,38 @@
-import { AppShell, Box, Burger, Drawer, Group } from '@mantine/core';
+import { AppShell, Box, Burger, Drawer, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { ConnectionContext, useLiveUpdates } from '../api/useLiveUpdates';
-import { Brand } from './Brand';
+import logoUrl from '../assets/logo.svg';
+import { DefaultIncidentContext, useDefaultIncidentId } from '../incident/useSelectedIncident';
 import { ConnectionBadge } from './ConnectionBadge';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
 
+function Brand(): ReactNode {
+  return (
+    <Group component="span" gap="sm" wrap="nowrap">
+      <img src={logoUrl} alt="" width={32} height={32} />
+      <Text span fz="h2" fw={700}>
+        Aftermark
+      </Text>
+    </Group>
+  );
+}
+
+function ShellProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ConnectionContext value={useLiveUpdates()}>
+      <DefaultIncidentContext value={useDefaultIncidentId()}>{children}</DefaultIncidentContext>
+    </ConnectionContext>
+  );
+}
+
 export function Shell(): ReactNode {
-  const connectionState = useLiveUpdates();
   const [isDrawerOpen, drawer] = useDisclosure();
 
   return (
-    <ConnectionContext value={connectionState}>
+    <ShellProviders>
       <AppShell
         header={{ height: { base: 56, sm: 0 } }}
         navbar={{ width: { base: 196, md: 220 }, breakpoint: 'sm' }}
@@ -64,6 +83,6 @@ export function Shell(): ReactNode {
         </AppShell.Main>
       </AppShell>
       <ScrollRestoration />
-    </ConnectionContext>
+    </ShellProviders>
   );
 }

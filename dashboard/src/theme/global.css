@@ -61,6 +61,10 @@ svg {
   font-size: var(--mantine-font-size-md);
 }
 
+.mantine-Combobox-option[data-combobox-selected] {
+  color: var(--color-on-accent);
+}
+
 .mantine-Modal-content {
   border: var(--border);
 }
@@ -70,6 +74,43 @@ svg {
   font-weight: 700;
   line-height: 1.3;
   overflow-wrap: anywhere;
+}
+
+.mantine-SegmentedControl-root {
+  padding: 0;
+  border: 1px solid var(--color-input-border);
+  background: var(--color-page);
+}
+
+.mantine-SegmentedControl-control {
+  flex: auto;
+}
+
+.mantine-SegmentedControl-indicator {
+  display: none;
+}
+
+.mantine-SegmentedControl-label {
+  display: grid;
+  align-items: center;
+  height: 100%;
+  min-height: var(--target-size);
+  padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
+  border-radius: 0;
+  color: var(--color-muted-text);
+  font-size: var(--mantine-font-size-md);
+  white-space: normal;
+  outline-offset: -4px;
+
+  &::before {
+    display: none;
+  }
+
+  &[data-active] {
+    background: color-mix(in srgb, var(--color-accent) 14%, var(--color-page));
+    box-shadow: inset 0 -3px var(--color-accent);
+    color: var(--color-text);
+  }
 }
 
 .mantine-Table-table {

@@ -1,10 +1,8 @@
 import {
   describeSections,
-  getMailtoUrl,
-  getTelephoneUrl,
   NOT_RECORDED_LABEL,
   type Assessment,
-  type VisibleFieldName,
+  type FieldDescription,
 } from '@aftermark/domain';
 import { Anchor, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
@@ -13,7 +11,7 @@ import { Eyebrow } from '../Eyebrow';
 import { Panel } from '../Panel';
 import classes from './RecordFields.module.css';
 
-function FieldValue({ value, url }: { value: string | null; url?: string | null }): ReactNode {
+function FieldValue({ value, url }: FieldDescription): ReactNode {
   if (value === null)
     return (
       <Text span c="dimmed">
@@ -25,11 +23,6 @@ function FieldValue({ value, url }: { value: string | null; url?: string | null 
 
 export function RecordFields({ assessment }: { assessment: Assessment }): ReactNode {
   const municipalityName = useMunicipalityName(assessment.municipalityId);
-  const { contactPhone, contactEmail } = assessment;
-  const urlsByField: Partial<Record<VisibleFieldName, string | null>> = {
-    contactPhone: contactPhone && getTelephoneUrl(contactPhone),
-    contactEmail: contactEmail && getMailtoUrl(contactEmail),
-  };
   return (
     <Panel isFlush>
       {describeSections({ ...assessment, municipalityName }).map(({ id, title, fields }) => (
@@ -40,7 +33,7 @@ export function RecordFields({ assessment }: { assessment: Assessment }): ReactN
               <Fragment key={field.name}>
                 <dt>{field.label}</dt>
                 <dd>
-                  <FieldValue value={field.value} url={urlsByField[field.name]} />
+                  <FieldValue {...field} />
                 </dd>
               </Fragment>
             ))}

@@ -1,17 +1,13 @@
 import {
-  DUPLICATE_NOT_COUNTED_MESSAGE,
+  describeExcluder,
+  describeExclusionEffect,
   EXCLUSION_REASON_LABELS,
   getLastReturnComment,
   listRecordWarnings,
   type CheckedAssessment,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import {
-  IoArrowUndoOutline,
-  IoCopyOutline,
-  IoRemoveCircleOutline,
-  IoWarningOutline,
-} from 'react-icons/io5';
+import { IoArrowUndoOutline, IoRemoveCircleOutline, IoWarningOutline } from 'react-icons/io5';
 import { useRecordIncident } from '../../hooks/useRecordIncident';
 import { Notice } from '../Notice';
 
@@ -19,7 +15,7 @@ interface RecordNoticesProps {
   assessment: CheckedAssessment;
 }
 
-function ReturnNotice({ assessment }: RecordNoticesProps): ReactNode {
+export function ReturnNotice({ assessment }: RecordNoticesProps): ReactNode {
   const comment = getLastReturnComment(assessment);
   if (!comment || assessment.status === 'approved') return null;
   const isReturned = assessment.status === 'returned';
@@ -34,16 +30,15 @@ function ReturnNotice({ assessment }: RecordNoticesProps): ReactNode {
   );
 }
 
-function CountingNotice({ assessment }: RecordNoticesProps): ReactNode {
-  const { status, isCounted, exclusionReason } = assessment;
-  if (isCounted || status === 'draft') return null;
-  return exclusionReason ? (
+export function ExclusionNotice({ assessment }: RecordNoticesProps): ReactNode {
+  const { exclusionReason } = assessment;
+  if (!exclusionReason) return null;
+  return (
     <Notice tone="mutedText" icon={IoRemoveCircleOutline} title="Left out of the totals:">
-      {EXCLUSION_REASON_LABELS[exclusionReason]}
-    </Notice>
-  ) : (
-    <Notice tone="mutedText" icon={IoCopyOutline}>
-      {DUPLICATE_NOT_COUNTED_MESSAGE}
+      {EXCLUSION_REASON_LABELS[exclusionReason]}.
+      {exclusionReason === 'no_damage' &&
+        ` ${describeExclusionEffect(assessment, exclusionReason)}`}{' '}
+      {describeExcluder(assessment)}
     </Notice>
   );
 }
@@ -53,7 +48,7 @@ export function RecordNotices({ assessment }: RecordNoticesProps): ReactNode {
   return (
     <>
       <ReturnNotice assessment={assessment} />
-      <CountingNotice assessment={assessment} />
+      <ExclusionNotice assessment={assessment} />
       {warnings.length > 0 && (
         <Notice tone="warning" icon={IoWarningOutline}>
           {warnings.map(warning => warning.message).join('\n')}

@@ -1,49 +1,49 @@
 import {
   formatDateTime,
-  getStatusEventLabel,
+  listHistoryEntries,
   STATUS_TONES,
-  type AssessmentStatus,
-  type StatusEvent,
+  type Assessment,
+  type HistoryEntry,
 } from '@aftermark/domain';
 import { Box, Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
-import { IoArrowUndo, IoCheckmark, IoPaperPlane, IoPencil } from 'react-icons/io5';
+import { IoAdd, IoArrowUndo, IoCheckmark, IoPaperPlane, IoPencil, IoRemove } from 'react-icons/io5';
 import { Panel } from '../Panel';
 
-const STATUS_ICONS: Record<AssessmentStatus, IconType> = {
+const ENTRY_ICONS: Record<HistoryEntry['kind'], IconType> = {
   draft: IoPencil,
   submitted: IoPaperPlane,
   returned: IoArrowUndo,
   approved: IoCheckmark,
+  excluded: IoRemove,
+  included: IoAdd,
 };
+const ENTRY_TONES = { ...STATUS_TONES, excluded: 'neutral', included: 'neutral' };
 
-export function StatusHistory({ events }: { events: StatusEvent[] }): ReactNode {
+export function StatusHistory({ assessment }: { assessment: Assessment }): ReactNode {
   return (
     <Panel title="Status history">
       <Stack component="ol" gap="sm" m={0} p={0}>
-        {events.toReversed().map(event => {
-          const Icon = STATUS_ICONS[event.toStatus];
-          return (
-            <Group component="li" key={event.id} gap="sm" align="flex-start" wrap="nowrap">
-              <ThemeIcon
-                variant="light"
-                color={STATUS_TONES[event.toStatus]}
-                size={36}
-                radius="50%"
-              >
-                <Icon />
-              </ThemeIcon>
-              <Box miw={0}>
-                <Text fw={600}>{getStatusEventLabel(event)}</Text>
-                <Text size="sm" c="dimmed">
-                  {event.userName} · {formatDateTime(event.at)}
-                </Text>
-                {event.comment && <Text mt="xxs">{event.comment}</Text>}
-              </Box>
-            </Group>
-          );
-        })}
+        {listHistoryEntries(assessment)
+          .toReversed()
+          .map(entry => {
+            const Icon = ENTRY_ICONS[entry.kind];
+            return (
+              <Group component="li" key={entry.id} gap="sm" align="flex-start" wrap="nowrap">
+                <ThemeIcon variant="light" color={ENTRY_TONES[entry.kind]} size={36} radius="50%">
+                  <Icon />
+                </ThemeIcon>
+                <Box miw={0}>
+                  <Text fw={600}>{entry.label}</Text>
+                  <Text size="sm" c="dimmed">
+                    {entry.userName} · {formatDateTime(entry.at)}
+                  </Text>
+                  {entry.comment && <Text mt="xxs">{entry.comment}</Text>}
+                </Box>
+              </Group>
+            );
+          })}
       </Stack>
     </Panel>
   );

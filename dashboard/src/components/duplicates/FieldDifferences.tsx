@@ -1,42 +1,67 @@
 import {
-  compareFields,
+  compareVisits,
   formatCount,
   NOT_RECORDED_LABEL,
-  type DuplicatePair,
-  type FieldComparison,
+  type NumberedVisit,
+  type VisitComparison,
 } from '@aftermark/domain';
-import { Checkbox, Text } from '@mantine/core';
+import { Checkbox, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
+import { IoGitCompareOutline } from 'react-icons/io5';
+import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
+import { getCssColor } from '../../theme/mantineTheme';
 import { DataTable, type Column } from '../DataTable';
 import { Panel } from '../Panel';
-import { PAIR_LABELS } from './describePair';
 
-const COLUMNS: Column<FieldComparison>[] = [
-  { header: 'Field', width: '24%', renderCell: ({ label }) => <Text c="dimmed">{label}</Text> },
-  ...(['leftValue', 'rightValue'] as const).map((side, index) => ({
-    header: `Record ${PAIR_LABELS[index]}`,
-    width: '38%',
-    renderCell: (field: FieldComparison) =>
-      field[side] === null ? (
+const LABEL_WIDTH_PERCENT = 25;
+
+const LABEL_COLUMN: Column<VisitComparison> = {
+  header: 'Field',
+  width: `${LABEL_WIDTH_PERCENT}%`,
+  renderCell: ({ label, agreement }) => (
+    <Group gap="xs" wrap="nowrap">
+      <Text c="dimmed">{label}</Text>
+      {agreement === 'conflict' && (
+        <IoGitCompareOutline role="img" aria-label="Disagreement" color={getCssColor('warning')} />
+      )}
+    </Group>
+  ),
+};
+
+function describeDifferences(fields: VisitComparison[]): string {
+  const conflictCount = fields.filter(field => field.agreement === 'conflict').length;
+  const otherCount = fields.length - conflictCount;
+  const conflicts =
+    conflictCount === 0 ? 'No disagreements' : formatCount(conflictCount, 'disagreement');
+  return otherCount === 0
+    ? conflicts
+    : `${conflicts}, ${formatCount(otherCount, 'other difference')}`;
+}
+
+export function FieldDifferences({ visits }: { visits: NumberedVisit[] }): ReactNode {
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const municipalityNames = useMunicipalityNames();
+  const fields = compareVisits(
+    visits.map(visit => ({
+      ...visit,
+      municipalityName: municipalityNames[visit.municipalityId ?? ''] ?? null,
+    })),
+  );
+  const differingFields = fields.filter(field => field.agreement !== 'equal');
+  const visitColumns = visits.map(({ visitNumber }, index): Column<VisitComparison> => ({
+    header: `Visit ${visitNumber}`,
+    width: `${(100 - LABEL_WIDTH_PERCENT) / visits.length}%`,
+    renderCell: ({ values, agreement }) =>
+      values[index] === null ? (
         <Text c="dimmed">{NOT_RECORDED_LABEL}</Text>
       ) : (
-        <Text fw={field.isDifferent ? 600 : 400}>{field[side]}</Text>
+        <Text fw={agreement === 'conflict' ? 600 : 400}>{values[index]}</Text>
       ),
-  })),
-];
-
-export function FieldDifferences({ pair: { earlier, later } }: { pair: DuplicatePair }): ReactNode {
-  const [isShowingAll, setIsShowingAll] = useState(false);
-  const fields = compareFields(
-    { ...earlier, municipalityName: useMunicipalityName(earlier.municipalityId) },
-    { ...later, municipalityName: useMunicipalityName(later.municipalityId) },
-  );
-  const differingFields = fields.filter(field => field.isDifferent);
+  }));
   return (
     <Panel
       isFlush
-      title={formatCount(differingFields.length, 'field differs', 'fields differ')}
+      title={describeDifferences(differingFields)}
       actions={
         <Checkbox
           label="Show matching fields"
@@ -46,8 +71,8 @@ export function FieldDifferences({ pair: { earlier, later } }: { pair: Duplicate
       }
     >
       <DataTable
-        label="Fields of both records"
-        columns={COLUMNS}
+        label="Fields of each visit"
+        columns={[LABEL_COLUMN, ...visitColumns]}
         rows={isShowingAll ? fields : differingFields}
         getRowKey={field => field.name}
       />

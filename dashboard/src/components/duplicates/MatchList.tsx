@@ -1,59 +1,76 @@
-import { formatAddress, getOtherAssessment } from '@aftermark/domain';
-import { Box, Button, Group, Stack, Text } from '@mantine/core';
+import {
+  DUPLICATE_LEVEL_LABELS,
+  DUPLICATE_REASON_LABELS,
+  DUPLICATE_RESOLUTION_LABELS,
+  formatAddress,
+  formatDistance,
+  isGroupMatch,
+  type PropertyGroup,
+  type RelatedVisit,
+} from '@aftermark/domain';
+import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useApiQuery } from '../../api/useApiQuery';
 import { usePageUrl } from '../../hooks/usePageUrl';
 import { Panel } from '../Panel';
-import { QueryState } from '../QueryState';
 import { TextLink } from '../TextLink';
-import { describeMatch, getPairKey } from './describePair';
-import { PairBadge } from './PairBadge';
-import { PairDialog } from './PairDialog';
+import { GroupDialog } from './GroupDialog';
 
-/** The records that match `assessmentId`, neighbors included. Renders nothing when there are none. */
-export function MatchList({ assessmentId }: { assessmentId: string }): ReactNode {
+function MatchRow({ match, onCompare }: { match: RelatedVisit; onCompare: () => void }): ReactNode {
+  const { assessment, reason, distanceM, isSeparated } = match;
   const getPageUrl = usePageUrl();
-  const matchesQuery = useApiQuery('listAssessmentMatches', { params: { id: assessmentId } });
-  const [openPairKey, setOpenPairKey] = useState<string>();
-  const openPair = matchesQuery.data?.pairs.find(pair => getPairKey(pair) === openPairKey);
-  if (matchesQuery.isPending || matchesQuery.data?.pairs.length === 0) return null;
-
   return (
-    <Panel title="Matching records">
-      <Stack gap="sm" mah={320} m={-4} p="xxs" style={{ overflowY: 'auto' }}>
-        <QueryState query={matchesQuery}>
-          {({ pairs }) =>
-            pairs.map(pair => {
-              const other = getOtherAssessment(pair, assessmentId);
-              return (
-                <Group key={other.id} gap="xs" wrap="nowrap">
-                  <Box flex={1} miw={0}>
-                    <Group gap="xs">
-                      <TextLink to={getPageUrl(`/assessments/${other.id}`)} fw={600}>
-                        {formatAddress(other)}
-                      </TextLink>
-                      <PairBadge pair={pair} />
-                    </Group>
-                    <Text size="sm" c="dimmed">
-                      {describeMatch(pair)}
-                    </Text>
-                  </Box>
-                  <Button variant="default" onClick={() => setOpenPairKey(getPairKey(pair))}>
-                    Compare
-                  </Button>
-                </Group>
-              );
-            })
-          }
-        </QueryState>
-      </Stack>
-      {openPair && (
-        <PairDialog
-          title="Compare records"
-          pair={openPair}
-          onClose={() => setOpenPairKey(undefined)}
+    <Group gap="xs" wrap="nowrap">
+      <Box flex={1} miw={0}>
+        <Group gap="xs" style={{ rowGap: 0 }}>
+          <TextLink to={getPageUrl(`/properties/${assessment.id}`)} fw={600}>
+            {formatAddress(assessment)}
+          </TextLink>
+          {isGroupMatch(match) && (
+            <Badge color={isSeparated ? 'success' : 'neutral'}>
+              {isSeparated ? DUPLICATE_RESOLUTION_LABELS.separate : DUPLICATE_LEVEL_LABELS.possible}
+            </Badge>
+          )}
+        </Group>
+        <Text size="sm" c="dimmed">
+          {DUPLICATE_REASON_LABELS[reason]}
+          {distanceM !== null && ` · ${formatDistance(distanceM)} apart`}
+        </Text>
+      </Box>
+      <Button variant="default" onClick={onCompare}>
+        Compare
+      </Button>
+    </Group>
+  );
+}
+
+/** The matching visits that belong to other properties, neighbors included. */
+export function MatchList({ group }: { group: PropertyGroup }): ReactNode {
+  const [comparedId, setComparedId] = useState<string | null>(null);
+  const closeDialog = (): void => setComparedId(null);
+  return (
+    <>
+      {group.relatedVisits.length > 0 && (
+        <Panel title="Matching properties">
+          <Stack gap="sm" mah={320} m={-4} p="xxs" style={{ overflowY: 'auto' }}>
+            {group.relatedVisits.map(match => (
+              <MatchRow
+                key={match.assessment.id}
+                match={match}
+                onCompare={() => setComparedId(match.assessment.id)}
+              />
+            ))}
+          </Stack>
+        </Panel>
+      )}
+      {comparedId && (
+        <GroupDialog
+          title="Compare visits"
+          visitId={group.id}
+          isIncluded={match => match.assessment.id === comparedId}
+          onDecided={closeDialog}
+          onClose={closeDialog}
         />
       )}
-    </Panel>
+    </>
   );
 }

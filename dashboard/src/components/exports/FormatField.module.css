@@ -18,13 +18,6 @@
   }
 }
 
-.text {
-  display: flex;
-  flex: 1;
-  flex-wrap: wrap;
-  align-items: baseline;
-}
-
 .indicator:not([data-checked]) {
   border-color: var(--color-input-border);
 }

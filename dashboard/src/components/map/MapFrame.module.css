@@ -9,12 +9,8 @@
     position: absolute;
     inset: 0;
     z-index: 0;
-    background: var(--color-inset);
+    background: none;
     font: inherit;
-  }
-
-  :global([data-mantine-color-scheme='dark']) & .map {
-    background: var(--color-card);
   }
 
   &:has(.map:focus-visible) {
@@ -46,6 +42,19 @@
       }
     }
   }
+}
+
+.scale {
+  position: absolute;
+  bottom: var(--mantine-spacing-sm);
+  left: var(--mantine-spacing-sm);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.scaleBar {
+  height: 6px;
+  border: 1.5px solid var(--color-text);
+  border-top: 0;
 }
 
 .pin {

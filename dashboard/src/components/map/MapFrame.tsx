@@ -1,9 +1,10 @@
 import 'leaflet/dist/leaflet.css';
-import type { Bounds } from '@aftermark/domain';
+import { DARK_PALETTE, getMapColors, type Bounds, type MapColors } from '@aftermark/domain';
 import { createSafeContext } from '@mantine/core';
 import { clamp, useReducedMotion } from '@mantine/hooks';
 import { Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { usePalette } from '../../theme/usePalette';
 import classes from './MapFrame.module.css';
 
 export const MAX_ZOOM = 19;
@@ -20,6 +21,10 @@ interface MapState {
 
 const [MapContext, useMapState] = createSafeContext<MapState>('useMapState requires a MapFrame');
 export { useMapState };
+
+export function useMapColors(): MapColors {
+  return getMapColors(usePalette() === DARK_PALETTE);
+}
 
 function getViewport(map: LeafletMap): Bounds {
   const bounds = map.getBounds().pad(VIEWPORT_BUFFER_RATIO);
@@ -53,6 +58,7 @@ interface MapFrameProps {
 export function MapFrame({ label, initialBounds, minHeight, children }: MapFrameProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
   const [mapState, setMapState] = useState<MapState | null>(null);
+  const { land } = useMapColors();
   const isAnimated = !useReducedMotion(false, { getInitialValueInEffect: false });
 
   const createMap = useEffectEvent((container: HTMLElement) => {
@@ -91,7 +97,7 @@ export function MapFrame({ label, initialBounds, minHeight, children }: MapFrame
   }, []);
 
   return (
-    <div className={classes.frame} style={{ minHeight }}>
+    <div className={classes.frame} style={{ minHeight, background: land }}>
       <div ref={containerRef} className={classes.map} role="application" aria-label={label} />
       {mapState && <MapContext value={mapState}>{children}</MapContext>}
     </div>

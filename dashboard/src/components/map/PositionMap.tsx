@@ -1,4 +1,4 @@
-import { DESIGNATION_ABBREVIATIONS, hasRequiredFields, type Assessment } from '@aftermark/domain';
+import { DESIGNATION_ABBREVIATIONS, getEnclosingBounds, type Assessment } from '@aftermark/domain';
 import { LayerGroup } from 'leaflet';
 import { useMemo, type ReactNode } from 'react';
 import { BaseLayer } from './BaseLayer';
@@ -7,7 +7,8 @@ import { MapFrame } from './MapFrame';
 import { useMapLayer } from './useMapLayer';
 
 interface PositionMapProps {
-  assessments: Assessment[];
+  /** Visits or properties. */
+  records: Pick<Assessment, 'lat' | 'lng' | 'designation'>[];
   /** Pin text by index; defaults to the designation's abbreviation. */
   labels?: readonly string[];
 }
@@ -17,23 +18,19 @@ function PinLayer({ pins }: { pins: PinDescription[] }): ReactNode {
   return null;
 }
 
-export function PositionMap({ assessments, labels }: PositionMapProps): ReactNode {
-  const pins = assessments.filter(hasRequiredFields).map(({ lat, lng, designation }, index) => ({
-    lat,
-    lng,
-    designation,
-    label: labels?.[index] ?? DESIGNATION_ABBREVIATIONS[designation],
-  }));
+export function PositionMap({ records, labels }: PositionMapProps): ReactNode {
+  const pins = records.flatMap(({ lat, lng, designation }, index) => {
+    if (lat === null || lng === null || designation === null) return [];
+    return {
+      lat,
+      lng,
+      designation,
+      label: labels?.[index] ?? DESIGNATION_ABBREVIATIONS[designation],
+    };
+  });
   if (pins.length === 0) return null;
 
-  const latitudes = pins.map(pin => pin.lat);
-  const longitudes = pins.map(pin => pin.lng);
-  const bounds = {
-    south: Math.min(...latitudes),
-    west: Math.min(...longitudes),
-    north: Math.max(...latitudes),
-    east: Math.max(...longitudes),
-  };
+  const bounds = getEnclosingBounds(pins);
   return (
     <MapFrame
       key={JSON.stringify(bounds)}

@@ -1,12 +1,18 @@
 .grid {
   display: grid;
-  grid: auto / auto-flow 45%;
   gap: var(--mantine-spacing-xs);
-  overflow-x: auto;
 
-  &[data-large-cover='true'] {
+  &[data-layout='row'] {
+    grid: auto / auto-flow max(9rem, 45%);
+    overflow-x: auto;
+  }
+
+  &[data-layout='grid'] {
+    grid: auto-flow / repeat(auto-fill, minmax(max(7rem, 22%), 1fr));
+  }
+
+  &[data-layout='cover'] {
     grid: auto-flow / repeat(auto-fill, minmax(max(6rem, 30%), 1fr));
-    overflow: visible;
   }
 }
 
@@ -22,7 +28,7 @@
   cursor: zoom-in;
   break-inside: avoid;
 
-  [data-large-cover='true'] > &:first-child {
+  [data-layout='cover'] > &:first-child {
     grid-column: 1 / -1;
   }
 

@@ -1,25 +1,27 @@
-import type { Assessment } from '@aftermark/domain';
+import { isAttachment } from '@aftermark/domain';
 import { Text, UnstyledButton } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
+import { AttachmentDialog, type AttachmentAction } from './AttachmentDialog';
 import classes from './PhotoGrid.module.css';
 import { PhotoImage } from './PhotoImage';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer, type PhotoSubject } from './PhotoViewer';
 
 interface PhotoGridProps {
-  assessment: Assessment;
-  /** Shows the cover at full width above the other photos, instead of one scrolling row. */
-  hasLargeCover?: boolean;
+  subject: PhotoSubject;
+  /** `row` scrolls, `grid` wraps, and `cover` shows the first photo at full width above a grid. */
+  layout: 'row' | 'grid' | 'cover';
 }
 
 /** Thumbnails that open the viewer. */
-export function PhotoGrid({ assessment, hasLargeCover }: PhotoGridProps): ReactNode {
+export function PhotoGrid({ subject, layout }: PhotoGridProps): ReactNode {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  if (assessment.photos.length === 0)
+  const [action, setAction] = useState<AttachmentAction | null>(null);
+  if (subject.photos.length === 0)
     return <PhotoImage photo={undefined} size="thumbnail" h={120} bdrs="md" />;
 
   return (
-    <div className={classes.grid} data-large-cover={hasLargeCover}>
-      {assessment.photos.map((photo, index) => (
+    <div className={classes.grid} data-layout={layout}>
+      {subject.photos.map((photo, index) => (
         <UnstyledButton
           key={photo.id}
           className={classes.tile}
@@ -28,7 +30,7 @@ export function PhotoGrid({ assessment, hasLargeCover }: PhotoGridProps): ReactN
         >
           <PhotoImage
             photo={photo}
-            size={hasLargeCover && index === 0 ? 'full' : 'thumbnail'}
+            size={layout === 'cover' && index === 0 ? 'full' : 'thumbnail'}
             className={classes.image}
           />
           {photo.caption && (
@@ -36,15 +38,27 @@ export function PhotoGrid({ assessment, hasLargeCover }: PhotoGridProps): ReactN
               {photo.caption}
             </Text>
           )}
+          {isAttachment(photo) && (
+            <Text size="xs" c="dimmed" px="xs" py="xxs">
+              {photo.isAddedAfterApproval
+                ? 'Added after approval'
+                : `Added by ${photo.addedByName}`}
+            </Text>
+          )}
         </UnstyledButton>
       ))}
       {viewerIndex !== null && (
         <PhotoViewer
-          assessment={assessment}
+          subject={subject}
           initialIndex={viewerIndex}
+          onAction={nextAction => {
+            setViewerIndex(null);
+            setAction(nextAction);
+          }}
           onClose={() => setViewerIndex(null)}
         />
       )}
+      {action && <AttachmentDialog {...action} onClose={() => setAction(null)} />}
     </div>
   );
 }

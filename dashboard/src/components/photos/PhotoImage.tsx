@@ -1,4 +1,4 @@
-import type { Photo } from '@aftermark/domain';
+import type { RecordPhoto } from '@aftermark/domain';
 import { Center, Image, Text, type BoxProps } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoCloudUploadOutline, IoImageOutline } from 'react-icons/io5';
@@ -6,7 +6,7 @@ import { useApiClient } from '../../api/ApiContext';
 import { getCssColor } from '../../theme/mantineTheme';
 
 interface PhotoImageProps extends BoxProps {
-  photo: Photo | undefined;
+  photo: Pick<RecordPhoto, 'id' | 'remoteKey'> | undefined;
   /** `icon` is a thumbnail too small for the placeholder's text. */
   size: 'icon' | 'thumbnail' | 'full';
   fit?: 'cover' | 'contain';

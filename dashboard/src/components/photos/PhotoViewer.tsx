@@ -1,12 +1,17 @@
 import {
   DARK_PALETTE,
+  describeAddition,
   formatAddress,
   formatDateTime,
   formatDistance,
   getPhotoDistanceM,
+  isAttachment,
+  NO_TIME_LABEL,
   type Assessment,
+  type PinFields,
+  type RecordPhoto,
 } from '@aftermark/domain';
-import { ActionIcon, Box, Group, Text } from '@mantine/core';
+import { ActionIcon, Box, Button, Group, Text } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
@@ -17,19 +22,30 @@ import {
 } from 'react-icons/io5';
 import { createSchemeVariables } from '../../theme/mantineTheme';
 import { Dialog } from '../Dialog';
+import type { AttachmentAction } from './AttachmentDialog';
 import { PhotoImage } from './PhotoImage';
 import classes from './PhotoViewer.module.css';
 
 const ZOOMED_SIZE = '250%';
 
+/** A visit or a property. */
+export type PhotoSubject = PinFields &
+  Pick<Assessment, 'street' | 'unit'> & { photos: RecordPhoto[] };
+
 interface PhotoViewerProps {
-  assessment: Assessment;
+  subject: PhotoSubject;
   initialIndex: number;
+  onAction: (action: AttachmentAction) => void;
   onClose: () => void;
 }
 
-export function PhotoViewer({ assessment, initialIndex, onClose }: PhotoViewerProps): ReactNode {
-  const { photos } = assessment;
+export function PhotoViewer({
+  subject,
+  initialIndex,
+  onAction,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const { photos } = subject;
   const [requestedIndex, setRequestedIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const viewportRef = useRef<HTMLDivElement>(null);
@@ -56,7 +72,7 @@ export function PhotoViewer({ assessment, initialIndex, onClose }: PhotoViewerPr
   }, [isZoomed]);
 
   if (!photo) return null;
-  const distanceM = getPhotoDistanceM(photo, assessment);
+  const distanceM = getPhotoDistanceM(photo, subject);
   const imageSize = isZoomed ? ZOOMED_SIZE : '100%';
 
   return (
@@ -64,7 +80,7 @@ export function PhotoViewer({ assessment, initialIndex, onClose }: PhotoViewerPr
       fullScreen
       radius={0}
       padding="md"
-      title={`${formatAddress(assessment)} · Photo ${index + 1} of ${photos.length}`}
+      title={`${formatAddress(subject)} · Photo ${index + 1} of ${photos.length}`}
       style={createSchemeVariables(DARK_PALETTE)}
       classNames={{ content: classes.content, body: classes.body, close: classes.close }}
       onClose={onClose}
@@ -89,11 +105,28 @@ export function PhotoViewer({ assessment, initialIndex, onClose }: PhotoViewerPr
         <Box flex="1 1 14rem" aria-live="polite">
           <Text fw={600}>{photo.caption}</Text>
           <Text size="sm" c="dimmed">
-            Taken {formatDateTime(photo.takenAt)}
+            {photo.takenAt ? `Taken ${formatDateTime(photo.takenAt)}` : NO_TIME_LABEL}
             {distanceM !== null && ` · ${formatDistance(distanceM)} from the pin`}
+            {isAttachment(photo) && ` · ${describeAddition(photo)}`}
           </Text>
         </Box>
         <Group gap="xs">
+          {isAttachment(photo) && (
+            <>
+              <Button
+                variant="default"
+                onClick={() => onAction({ kind: 'move', attachment: photo })}
+              >
+                Move
+              </Button>
+              <Button
+                variant="default"
+                onClick={() => onAction({ kind: 'remove', attachment: photo })}
+              >
+                Remove
+              </Button>
+            </>
+          )}
           <ActionIcon
             aria-label={isZoomed ? 'Zoom out' : 'Zoom in'}
             onClick={() => setIsZoomed(!isZoomed)}

@@ -1,18 +1,14 @@
-import {
-  describeLastEvent,
-  formatAddress,
-  type Assessment,
-  type DuplicatePair,
-} from '@aftermark/domain';
+import { describeLastEvent, formatAddress, type Assessment } from '@aftermark/domain';
 import { Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IoCheckmark } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
+import { shouldRetry } from '../../api/createQueryClient';
 import { showError, showSuccess } from '../../api/feedback';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { PairDialog } from '../duplicates/PairDialog';
+import { GroupDialog } from '../duplicates/GroupDialog';
 import { HotkeyButton } from '../HotkeyButton';
 import { ignoreRepeatClicks } from '../ignoreRepeatClicks';
 import { approveUnlessDuplicate } from './approveUnlessDuplicate';
@@ -25,7 +21,7 @@ interface ApproveButtonProps {
   onApproved?: () => void;
 }
 
-/** Asks for a decision on each unresolved likely match, then approves. */
+/** Asks for a decision when the record's group awaits one, then approves. */
 export function ApproveButton({
   assessment,
   isRevised,
@@ -34,25 +30,32 @@ export function ApproveButton({
 }: ApproveButtonProps): ReactNode {
   const client = useApiClient();
   const [isConfirming, confirmationDialog] = useDisclosure();
-  const [blockingPair, setBlockingPair] = useState<DuplicatePair | null>(null);
-  const { mutate, isPending, isSuccess, data } = useMutation({
-    mutationFn: () => approveUnlessDuplicate(client, assessment),
-    onSettled: pair => setBlockingPair(pair ?? null),
-    onSuccess: pair => {
-      if (pair) return;
+  const [isDeciding, decisionDialog] = useDisclosure();
+  const {
+    mutate,
+    isPending,
+    data: isApproved,
+  } = useMutation({
+    mutationFn: (seenAssessment: Assessment) => approveUnlessDuplicate(client, seenAssessment),
+    retry: shouldRetry,
+    onMutate: decisionDialog.close,
+    onSuccess: wasApproved => {
+      if (!wasApproved) return decisionDialog.open();
       showSuccess(`Approved ${formatAddress(assessment)}.`);
       onApproved?.();
     },
     onError: showError,
   });
 
+  const approveAssessment = (): void => mutate(assessment);
+
   return (
     <>
       <HotkeyButton
         hotkey={hotkey}
         leftSection={<IoCheckmark />}
-        loading={isPending || (isSuccess && data === null)}
-        onClick={ignoreRepeatClicks(isRevised ? confirmationDialog.open : mutate)}
+        loading={isPending || isApproved}
+        onClick={ignoreRepeatClicks(isRevised ? confirmationDialog.open : approveAssessment)}
       >
         Approve
       </HotkeyButton>
@@ -60,18 +63,18 @@ export function ApproveButton({
         <ConfirmDialog
           title="This assessment changed while it was open"
           submitLabel="Approve new version"
-          onSubmit={async () => mutate()}
+          onSubmit={async () => approveAssessment()}
           onClose={confirmationDialog.close}
         >
           <Text>{describeLastEvent(assessment)} The page now shows the new version.</Text>
         </ConfirmDialog>
       )}
-      {blockingPair && (
-        <PairDialog
+      {isDeciding && (
+        <GroupDialog
           title="Decide on this match before you approve"
-          pair={blockingPair}
-          onResolved={() => mutate()}
-          onClose={() => setBlockingPair(null)}
+          visitId={assessment.id}
+          onDecided={approveAssessment}
+          onClose={decisionDialog.close}
         />
       )}
     </>

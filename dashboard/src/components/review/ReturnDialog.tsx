@@ -1,8 +1,9 @@
 import {
   COMMON_RETURN_REASONS,
-  describeLastEvent,
+  describeReviewChange,
   formatAddress,
   REVIEW_RESULT_LABELS,
+  REVIEW_RULES,
   reviewSchema,
   toggleReturnReason,
   type Assessment,
@@ -10,8 +11,9 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Chip, Group, Textarea } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../FormDialog';
 import { Notice } from '../Notice';
@@ -23,6 +25,8 @@ export type ReturnAction = keyof typeof ACTION_LABELS;
 interface ReturnDialogProps {
   assessment: Assessment;
   action: ReturnAction;
+  initialComment: string;
+  onCommentChange: (comment: string) => void;
   onReturned?: () => void;
   onClose: () => void;
 }
@@ -30,19 +34,34 @@ interface ReturnDialogProps {
 export function ReturnDialog({
   assessment,
   action,
+  initialComment,
+  onCommentChange,
   onReturned,
   onClose,
 }: ReturnDialogProps): ReactNode {
   const verb = ACTION_LABELS[action];
   const { id, version } = assessment;
   const address = formatAddress(assessment);
+  const [openedVersion] = useState(version);
+  const isPossible = assessment.status === REVIEW_RULES[action].fromStatus;
   const form = useForm({
-    resolver: zodResolver(reviewSchema),
-    defaultValues: { action, comment: '', version },
+    resolver: zodResolver(
+      z.preprocess((values: { comment: string }) => ({ ...values, action, version }), reviewSchema),
+    ),
+    defaultValues: { comment: initialComment },
   });
-  const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
+  const comment = useWatch({ control: form.control, name: 'comment' });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onCommentChange(values.comment),
+      }),
+    [form, onCommentChange],
+  );
   const { mutateAsync } = useApiMutation('reviewAssessment', {
     hasInlineError: true,
+    isIdempotent: true,
     getSuccessMessage: () => `${REVIEW_RESULT_LABELS[action]} ${address}.`,
     onSuccess: onReturned,
   });
@@ -52,12 +71,13 @@ export function ReturnDialog({
       title={`${verb} ${address}`}
       submitLabel={verb}
       form={form}
-      onSubmit={body => mutateAsync({ params: { id }, body: { ...body, version } })}
+      isSubmitDisabled={!isPossible}
+      onSubmit={body => mutateAsync({ params: { id }, body })}
       onClose={onClose}
     >
-      {version !== form.getValues('version') && (
+      {(version !== openedVersion || !isPossible) && !form.formState.isSubmitting && (
         <Notice tone="warning" title="This assessment has just changed.">
-          {describeLastEvent(assessment)}
+          {describeReviewChange(assessment, action)}
         </Notice>
       )}
       <Textarea

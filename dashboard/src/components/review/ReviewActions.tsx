@@ -2,15 +2,20 @@ import { canReviewAssessment, type Assessment } from '@aftermark/domain';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoArrowUndoOutline, IoLockOpenOutline } from 'react-icons/io5';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useSession } from '../../session/SessionContext';
 import { HotkeyButton } from '../HotkeyButton';
 import { ApproveButton } from './ApproveButton';
 import { ExclusionMenu } from './ExclusionMenu';
 import { ReturnDialog, type ReturnAction } from './ReturnDialog';
 
+/** The return dialog is open while `action` is set. */
+const EMPTY_DRAFT = { action: null as ReturnAction | null, comment: '' };
+
 interface ReviewActionsProps {
   assessment: Assessment;
   hotkeys?: { approve: string; return: string };
+  /** Runs after an approval, a return or an exclusion. */
   onReviewed?: () => void;
 }
 
@@ -18,15 +23,26 @@ interface ReviewActionsProps {
 export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActionsProps): ReactNode {
   const { user } = useSession();
   const [openedVersion] = useState(assessment.version);
-  const [dialogAction, setDialogAction] = useState<ReturnAction | null>(null);
+  const [draft, { updateDraft, discardDraft }] = useStoredDraft(
+    `return:${assessment.id}`,
+    () => EMPTY_DRAFT,
+  );
+
+  function closeDialog(): void {
+    updateDraft(EMPTY_DRAFT);
+    discardDraft();
+  }
+
   return (
     <>
-      {assessment.status !== 'draft' && <ExclusionMenu assessment={assessment} />}
+      {assessment.status !== 'draft' && (
+        <ExclusionMenu assessment={assessment} onExcluded={onReviewed} />
+      )}
       {canReviewAssessment(assessment, user, 'reopen') && (
         <Button
           variant="default"
           leftSection={<IoLockOpenOutline />}
-          onClick={() => setDialogAction('reopen')}
+          onClick={() => updateDraft({ action: 'reopen' })}
         >
           Reopen
         </Button>
@@ -36,7 +52,7 @@ export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActions
           hotkey={hotkeys?.return}
           variant="default"
           leftSection={<IoArrowUndoOutline />}
-          onClick={() => setDialogAction('return')}
+          onClick={() => updateDraft({ action: 'return' })}
         >
           Return
         </HotkeyButton>
@@ -50,12 +66,14 @@ export function ReviewActions({ assessment, hotkeys, onReviewed }: ReviewActions
           onApproved={onReviewed}
         />
       )}
-      {dialogAction && (
+      {draft.action && (
         <ReturnDialog
           assessment={assessment}
-          action={dialogAction}
+          action={draft.action}
+          initialComment={draft.comment}
+          onCommentChange={comment => updateDraft({ comment })}
           onReturned={onReviewed}
-          onClose={() => setDialogAction(null)}
+          onClose={closeDialog}
         />
       )}
     </>

@@ -1,20 +1,20 @@
-import type { AftermarkClient } from '@aftermark/api-client';
-import { needsDuplicateDecision, type Assessment, type DuplicatePair } from '@aftermark/domain';
+import { ApiError, type AftermarkClient } from '@aftermark/api-client';
+import type { Assessment } from '@aftermark/domain';
 
-/**
- * Approves the record and returns `null`, or returns the unresolved likely pair that blocks it.
- * The matches are fetched because only the later record of a pair carries the duplicate flag.
- */
+/** Returns `false` when the server refuses because the record's group awaits a decision. */
 export async function approveUnlessDuplicate(
   client: AftermarkClient,
   { id, version }: Assessment,
-): Promise<DuplicatePair | null> {
-  const { pairs } = await client.listAssessmentMatches({ params: { id } });
-  const blockingPair = pairs.find(needsDuplicateDecision);
-  if (blockingPair) return blockingPair;
-  await client.reviewAssessment({
-    params: { id },
-    body: { action: 'approve', comment: null, version },
-  });
-  return null;
+): Promise<boolean> {
+  try {
+    await client.reviewAssessment({
+      params: { id },
+      body: { action: 'approve', comment: null, version, requiresDecision: true },
+    });
+    return true;
+  } catch (error) {
+    const current = error instanceof ApiError ? error.currentAssessment : undefined;
+    if (current?.needsDecision && current.version === version) return false;
+    throw error;
+  }
 }

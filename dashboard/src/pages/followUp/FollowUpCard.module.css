@@ -9,13 +9,16 @@
   border-radius: var(--mantine-radius-md);
   background: var(--color-card);
   overflow-wrap: anywhere;
-  break-inside: avoid;
 
   &[data-urgent] {
     border-left-color: var(--color-error);
   }
 
-  @media print, (min-width: 75em) {
-    grid-template-columns: 3fr 5fr 17rem 10rem;
+  &[data-status='resolved'] {
+    border-left-color: var(--color-success);
+  }
+
+  @media (min-width: 75em) {
+    grid-template-columns: 4fr 5fr 4fr 7fr;
   }
 }

@@ -15,10 +15,10 @@ import { DesignationBadge } from '../../components/assessment/DesignationBadge';
 import { createPin } from '../../components/map/createPin';
 import { MAX_ZOOM, useMapState } from '../../components/map/MapFrame';
 import { useMapLayer } from '../../components/map/useMapLayer';
-import { useAssessmentsUrl, usePageUrl } from '../../hooks/usePageUrl';
+import { usePropertiesUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
 import { usePalette } from '../../theme/usePalette';
-import classes from './DamageMap.module.css';
+import classes from '../../components/map/MapOverlays.module.css';
 
 /** Lettered pins are DOM elements, so they replace the canvas dots only in a close view. */
 const MIN_PIN_ZOOM = 17;
@@ -58,13 +58,13 @@ function CellTooltip({
   );
 }
 
-/** Opens the cell's record, or for several records at one position the list for their address. */
+/** Opens the cell's property, or for several at one position the list for their address. */
 function CellRedirect({ cell: { count, assessmentId } }: { cell: OverviewMapCell }): ReactNode {
   const getPageUrl = usePageUrl();
-  const getAssessmentsUrl = useAssessmentsUrl();
+  const getPropertiesUrl = usePropertiesUrl();
   const street = useApiQuery('getAssessment', { params: { id: assessmentId } }).data?.street;
-  if (count === 1) return <Navigate to={getPageUrl(`/assessments/${assessmentId}`)} />;
-  return street && <Navigate to={getAssessmentsUrl({ counted: true, search: street })} />;
+  if (count === 1) return <Navigate to={getPageUrl(`/properties/${assessmentId}`)} />;
+  return street && <Navigate to={getPropertiesUrl({ counted: true, search: street })} />;
 }
 
 export function DamageLayer(): ReactNode {

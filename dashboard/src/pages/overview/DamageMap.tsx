@@ -9,15 +9,12 @@ import type { ReactNode } from 'react';
 import { IoScanOutline } from 'react-icons/io5';
 import { BaseLayer } from '../../components/map/BaseLayer';
 import { fitBounds, MapFrame, useMapState } from '../../components/map/MapFrame';
-import { useBaseMap } from '../../components/map/useBaseMap';
-import { getCssColor } from '../../theme/mantineTheme';
 import { DamageLayer } from './DamageLayer';
-import classes from './DamageMap.module.css';
+import classes from '../../components/map/MapOverlays.module.css';
 
 const MAP_HEIGHT = 'clamp(420px, 100vh - 480px, 40vw)';
 
 function Legend(): ReactNode {
-  const hasAddressPoints = Boolean(useBaseMap()?.addressPoints.length);
   return (
     <div className={classes.legend}>
       {DESIGNATIONS.map(designation => (
@@ -26,12 +23,6 @@ function Legend(): ReactNode {
           {DESIGNATION_LABELS[designation]}
         </Group>
       ))}
-      {hasAddressPoints && (
-        <Group gap="xxs">
-          <Box w={6} h={6} bg={getCssColor('inputBorder')} />
-          County address
-        </Group>
-      )}
     </div>
   );
 }

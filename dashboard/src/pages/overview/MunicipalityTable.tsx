@@ -1,16 +1,24 @@
 import {
+  COVERAGE_STATUS_LABELS,
+  describeLossCoverage,
   DESIGNATION_COLORS,
   DESIGNATION_LABELS,
   DESIGNATIONS,
   formatInteger,
+  formatLoss,
+  formatVisitedPercent,
+  getCountedLoss,
+  isLossUnknown,
+  type Coverage,
   type IncidentSummary,
+  type MunicipalityCoverage,
 } from '@aftermark/domain';
-import { Box, Group } from '@mantine/core';
+import { Badge, Box, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 import { TextLink } from '../../components/TextLink';
-import { useAssessmentsUrl, type AssessmentListState } from '../../hooks/usePageUrl';
+import { useAddressesUrl, usePropertiesUrl, type PropertyListState } from '../../hooks/usePageUrl';
 import { formatCompactMoney } from './formatCompactMoney';
 
 type Row = IncidentSummary['municipalities'][number];
@@ -33,15 +41,92 @@ function DesignationBar({ row, maxTotal }: { row: Row; maxTotal: number }): Reac
   );
 }
 
-export function MunicipalityTable({ municipalities }: { municipalities: Row[] }): ReactNode {
-  const getAssessmentsUrl = useAssessmentsUrl();
+function LossCell({ row }: { row: Row }): ReactNode {
+  const loss = getCountedLoss(row);
+  return (
+    <>
+      {formatLoss(loss, formatCompactMoney)}
+      {!isLossUnknown(loss) && (
+        <Text size="xs" c="dimmed">
+          {describeLossCoverage(loss)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function VisitedCell({ coverage }: { coverage: MunicipalityCoverage }): ReactNode {
+  const getAddressesUrl = useAddressesUrl();
+  if (!coverage.isVisited) return <Badge color="warning">{COVERAGE_STATUS_LABELS.unvisited}</Badge>;
+  return (
+    coverage.addressCount > 0 && (
+      <TextLink
+        to={getAddressesUrl({ municipalityId: coverage.id!, status: 'visited' })}
+        display="block"
+      >
+        {formatVisitedPercent(coverage)}
+      </TextLink>
+    )
+  );
+}
+
+interface MunicipalityTableProps {
+  municipalities: Row[];
+  coverage: Coverage | undefined;
+}
+
+/** A municipality without a counted property has no `totals`. */
+interface MunicipalityEntry {
+  id: string;
+  name: string;
+  totals?: Row;
+  coverage?: MunicipalityCoverage;
+}
+
+function listEntries({ municipalities, coverage }: MunicipalityTableProps): MunicipalityEntry[] {
+  const entriesById = new Map<string, MunicipalityEntry>(
+    municipalities.map(totals => [
+      totals.municipalityId,
+      { id: totals.municipalityId, name: totals.name, totals },
+    ]),
+  );
+  for (const figures of coverage?.municipalities ?? []) {
+    const { id, name } = figures;
+    if (id) entriesById.set(id, { ...entriesById.get(id), id, name, coverage: figures });
+  }
+  return [...entriesById.values()];
+}
+
+/** Without a visit, the damage is unknown and not 0. */
+function toEntryColumn(column: Column<Row>, index: number): Column<MunicipalityEntry> {
+  return {
+    ...column,
+    renderCell({ name, totals, coverage }) {
+      if (totals) return column.renderCell(totals);
+      if (index === 0) return name;
+      return !column.isHeaderHidden && <Text c="dimmed">{coverage?.isVisited ? 0 : '–'}</Text>;
+    },
+  };
+}
+
+const VISITED_COLUMN: Column<MunicipalityEntry> = {
+  header: 'Visited',
+  align: 'right',
+  renderCell: ({ coverage }) => coverage && <VisitedCell coverage={coverage} />,
+};
+
+export function MunicipalityTable({ municipalities, coverage }: MunicipalityTableProps): ReactNode {
+  const getPropertiesUrl = usePropertiesUrl();
+  const hasVisitedColumn = coverage?.municipalities.some(
+    ({ id, addressCount, isVisited }) => id && (addressCount > 0 || !isVisited),
+  );
   const maxTotal = municipalities[0]?.countedTotal ?? 0;
   const renderLink = (
     { municipalityId }: Row,
     content: ReactNode,
-    state?: AssessmentListState,
+    state?: PropertyListState,
   ): ReactNode => (
-    <TextLink to={getAssessmentsUrl({ counted: true, municipalityId, ...state })} display="block">
+    <TextLink to={getPropertiesUrl({ counted: true, municipalityId, ...state })} display="block">
       {content}
     </TextLink>
   );
@@ -51,7 +136,7 @@ export function MunicipalityTable({ municipalities }: { municipalities: Row[] })
     {
       header: 'Share by designation',
       isHeaderHidden: true,
-      width: '32%',
+      width: '26%',
       visibleFrom: 'md',
       renderCell: row => <DesignationBar row={row} maxTotal={maxTotal} />,
     },
@@ -69,18 +154,17 @@ export function MunicipalityTable({ municipalities }: { municipalities: Row[] })
     {
       header: 'Estimated loss',
       align: 'right',
-      renderCell: row =>
-        renderLink(row, formatCompactMoney(row.estimatedLossTotal), { sort: 'estimatedLoss' }),
+      renderCell: row => renderLink(row, <LossCell row={row} />, { sort: 'estimatedLoss' }),
     },
   ];
 
   return (
-    <Panel title="By municipality" isFlush>
+    <Panel title="All properties by municipality" isFlush>
       <DataTable
         label="Totals by municipality"
-        columns={columns}
-        rows={municipalities}
-        getRowKey={row => row.municipalityId}
+        columns={columns.map(toEntryColumn).concat(hasVisitedColumn ? VISITED_COLUMN : [])}
+        rows={listEntries({ municipalities, coverage })}
+        getRowKey={entry => entry.id}
       />
     </Panel>
   );

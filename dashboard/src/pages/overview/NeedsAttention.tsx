@@ -1,10 +1,17 @@
-import { formatCount, formatInteger, type IncidentSummary } from '@aftermark/domain';
+import {
+  formatCount,
+  formatInteger,
+  isSyncOverdue,
+  OVERDUE_SYNC_HOURS,
+  type IncidentSummary,
+} from '@aftermark/domain';
 import { Stack } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   IoCheckmarkDoneCircleOutline,
   IoCheckmarkDoneOutline,
   IoCopyOutline,
+  IoGitCompareOutline,
   IoImagesOutline,
   IoLocationOutline,
   IoMedkitOutline,
@@ -15,12 +22,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { useMembersQuery } from '../../hooks/useMembersQuery';
-import { useAssessmentsUrl, usePageUrl } from '../../hooks/usePageUrl';
+import { usePropertiesUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
-import { isSyncOverdue, OVERDUE_SYNC_HOURS } from '../team/isSyncOverdue';
-
-/** The number of rows that fit beside the map. */
-const MAX_ITEM_COUNT = 5;
 
 function useOverduePhoneCount(): number {
   const { data, dataUpdatedAt } = useMembersQuery();
@@ -28,26 +31,35 @@ function useOverduePhoneCount(): number {
   return data.users.filter(member => isSyncOverdue(member, dataUpdatedAt)).length;
 }
 
-export function NeedsAttention({ summary }: { summary: IncidentSummary }): ReactNode {
+function describeUnresolved(urgentCount: number): string {
+  return urgentCount > 0 ? `Not resolved, ${formatInteger(urgentCount)} urgent` : 'Not resolved';
+}
+
+interface NeedsAttentionProps {
+  summary: IncidentSummary;
+  disagreementCount?: number;
+}
+
+export function NeedsAttention({ summary, disagreementCount = 0 }: NeedsAttentionProps): ReactNode {
   const getPageUrl = usePageUrl();
-  const getAssessmentsUrl = useAssessmentsUrl();
+  const getPropertiesUrl = usePropertiesUrl();
   const overduePhoneCount = useOverduePhoneCount();
-  const { likelyDuplicateCount, specialNeedsCount, outstandingPhotoCount, addressToVerifyCount } =
-    summary;
+  const { undecidedPropertyCount, outstandingPhotoCount, addressToVerifyCount } = summary;
+  const { special_needs: households, environmental_issue: hazards } = summary.followUp;
 
   const candidates: (ComponentProps<typeof LinkRow> | false)[] = [
-    likelyDuplicateCount > 0 && {
+    undecidedPropertyCount > 0 && {
       icon: IoCopyOutline,
       tone: 'warning',
-      title: formatCount(likelyDuplicateCount, 'likely duplicate'),
-      description: 'Decide which record counts',
+      title: formatCount(undecidedPropertyCount, 'likely duplicate'),
+      description: 'Counted once until you decide',
       to: getPageUrl('/duplicates'),
     },
-    specialNeedsCount > 0 && {
+    households.unresolvedCount > 0 && {
       icon: IoMedkitOutline,
       tone: 'error',
-      title: formatCount(specialNeedsCount, 'special-needs household'),
-      description: `${formatCount(summary.specialNeedsWithoutPowerCount, 'is', 'are')} without power`,
+      title: formatCount(households.unresolvedCount, 'special-needs household'),
+      description: describeUnresolved(households.urgentCount),
       to: getPageUrl('/follow-up'),
     },
     overduePhoneCount > 0 && {
@@ -57,25 +69,32 @@ export function NeedsAttention({ summary }: { summary: IncidentSummary }): React
       description: `Last sync over ${OVERDUE_SYNC_HOURS} hours ago`,
       to: getPageUrl('/team'),
     },
+    disagreementCount > 0 && {
+      icon: IoGitCompareOutline,
+      tone: 'warning',
+      title: formatCount(disagreementCount, 'disagreement'),
+      description: 'Damaged, later marked “No damage”',
+      to: getPageUrl('/coverage/addresses', { flag: 'disagreement' }),
+    },
     outstandingPhotoCount > 0 && {
       icon: IoImagesOutline,
       tone: 'info',
       title: `${formatCount(outstandingPhotoCount, 'photo')} still uploading`,
-      description: `On ${formatCount(summary.outstandingPhotoAssessmentCount, 'assessment')}`,
-      to: getAssessmentsUrl({ counted: true, flag: 'photos_outstanding' }),
+      description: `On ${formatCount(summary.outstandingPhotoAssessmentCount, 'property', 'properties')}`,
+      to: getPropertiesUrl({ counted: true, flag: 'photos_outstanding' }),
     },
     addressToVerifyCount > 0 && {
       icon: IoLocationOutline,
       tone: 'info',
       title: `${formatCount(addressToVerifyCount, 'address', 'addresses')} to verify`,
       description: 'No matching county address',
-      to: getAssessmentsUrl({ counted: true, flag: 'address_to_verify' }),
+      to: getPropertiesUrl({ counted: true, flag: 'address_to_verify' }),
     },
-    summary.environmentalIssueCount > 0 && {
+    hazards.unresolvedCount > 0 && {
       icon: IoWarningOutline,
       tone: 'warning',
-      title: `${formatCount(summary.environmentalIssueCount, 'property', 'properties')} with hazards`,
-      description: 'Spills, asbestos, mold and others',
+      title: `${formatCount(hazards.unresolvedCount, 'property', 'properties')} with hazards`,
+      description: describeUnresolved(hazards.urgentCount),
       to: getPageUrl('/follow-up', { list: 'environmental_issue' }),
     },
     summary.countByStatus.submitted > 0 && {
@@ -86,7 +105,7 @@ export function NeedsAttention({ summary }: { summary: IncidentSummary }): React
       to: getPageUrl('/review'),
     },
   ];
-  const items = candidates.filter(item => item !== false).slice(0, MAX_ITEM_COUNT);
+  const items = candidates.filter(item => item !== false);
 
   return (
     <Panel title="Needs attention">

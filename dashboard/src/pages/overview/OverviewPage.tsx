@@ -1,4 +1,4 @@
-import type { IncidentSummary } from '@aftermark/domain';
+import { buildDamageGroupTable, type IncidentSummary } from '@aftermark/domain';
 import { Button, Grid, Skeleton } from '@mantine/core';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { IoDocumentText, IoMapOutline } from 'react-icons/io5';
@@ -12,8 +12,10 @@ import { useIncident } from '../../incident/IncidentContext';
 import { IncidentMenu } from '../../incident/IncidentMenu';
 import { useSession } from '../../session/SessionContext';
 import { Page } from '../../shell/Page';
+import { ReportTablePanel } from '../reports/ReportTablePanel';
 import { LicenseNotice } from '../setup/LicenseNotice';
 import { SetupChecklist } from '../setup/SetupChecklist';
+import { CoveragePanel } from './CoveragePanel';
 import { DamageMap } from './DamageMap';
 import { MunicipalityTable } from './MunicipalityTable';
 import { NeedsAttention } from './NeedsAttention';
@@ -30,6 +32,8 @@ const ProgressChart = lazy(async () => ({
 
 function OverviewContent({ summary }: { summary: IncidentSummary }): ReactNode {
   const { user } = useSession();
+  const coverageQuery = useApiQuery('getCoverage', { params: { id: useIncident().id } });
+  const coverage = coverageQuery.data;
   const hasRecords = summary.countedTotal > 0;
   return (
     <>
@@ -50,12 +54,22 @@ function OverviewContent({ summary }: { summary: IncidentSummary }): ReactNode {
           )}
         </Grid.Col>
         <Grid.Col {...NARROW_COLUMN}>
-          <NeedsAttention summary={summary} />
+          <NeedsAttention summary={summary} disagreementCount={coverage?.disagreementCount} />
         </Grid.Col>
+        {coverage?.addressCount !== 0 && (
+          <Grid.Col>
+            <QueryState query={coverageQuery} skeletonHeight={128}>
+              {data => <CoveragePanel coverage={data} />}
+            </QueryState>
+          </Grid.Col>
+        )}
         {hasRecords && (
           <>
             <Grid.Col>
-              <MunicipalityTable municipalities={summary.municipalities} />
+              <ReportTablePanel table={buildDamageGroupTable(summary.countsByGroup)} />
+            </Grid.Col>
+            <Grid.Col>
+              <MunicipalityTable municipalities={summary.municipalities} coverage={coverage} />
             </Grid.Col>
             <Grid.Col {...WIDE_COLUMN}>
               <Panel title="Progress over time">

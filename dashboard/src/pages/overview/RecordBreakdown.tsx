@@ -12,7 +12,7 @@ import { Group, Progress, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Panel } from '../../components/Panel';
 import { TextLink } from '../../components/TextLink';
-import { useAssessmentsUrl } from '../../hooks/usePageUrl';
+import { usePropertiesUrl } from '../../hooks/usePageUrl';
 import type { Tone } from '../../theme/mantineTheme';
 
 interface BreakdownRowProps {
@@ -38,8 +38,9 @@ function BreakdownRow({ label, count, total, tone, to }: BreakdownRowProps): Rea
 }
 
 export function RecordBreakdown({ summary }: { summary: IncidentSummary }): ReactNode {
-  const { countedTotal, uncountedTotal, countByStatus, countByStructureType } = summary;
-  const getAssessmentsUrl = useAssessmentsUrl();
+  const { countedTotal, countByStatus, countByStructureType } = summary;
+  const getPropertiesUrl = usePropertiesUrl();
+  const visitCount = SUBMITTED_STATUSES.reduce((total, status) => total + countByStatus[status], 0);
   return (
     <SimpleGrid cols={{ base: 1, md: 2, lg: 1 }}>
       <Panel title="By structure type">
@@ -50,19 +51,19 @@ export function RecordBreakdown({ summary }: { summary: IncidentSummary }): Reac
             count={countByStructureType[structureType]}
             total={countedTotal}
             tone="accent"
-            to={getAssessmentsUrl({ counted: true, structureType })}
+            to={getPropertiesUrl({ counted: true, structureType })}
           />
         ))}
       </Panel>
-      <Panel title="Review status of all records">
+      <Panel title="Review status of the visits">
         {SUBMITTED_STATUSES.map(status => (
           <BreakdownRow
             key={status}
             label={STATUS_LABELS[status]}
             count={countByStatus[status]}
-            total={countedTotal + uncountedTotal}
+            total={visitCount}
             tone={STATUS_TONES[status]}
-            to={getAssessmentsUrl({ status })}
+            to={getPropertiesUrl({ status, reviewable: true })}
           />
         ))}
       </Panel>

@@ -28,7 +28,9 @@ function FileCell({
 }): ReactNode {
   const getFilterLabels = useFilterLabels();
   const details = [
-    formatCount(recordCount, filters?.counted ? 'counted record' : 'record'),
+    filters?.counted
+      ? formatCount(recordCount, 'counted property', 'counted properties')
+      : formatCount(recordCount, 'record'),
     ...getFilterLabels(filters ?? {}),
   ];
   return (
@@ -51,7 +53,7 @@ const COLUMNS: Column<ExportLogEntry>[] = [
     renderCell: ({ personalData, specialNeeds }) =>
       personalData ? (
         <Badge color={specialNeeds ? 'error' : 'warning'} miw="max-content">
-          Contact, insurance{specialNeeds && ', special needs'}
+          Included{specialNeeds && ', with special needs'}
         </Badge>
       ) : (
         <Text c="dimmed">Left out</Text>

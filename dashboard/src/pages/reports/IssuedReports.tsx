@@ -1,10 +1,13 @@
 import {
-  DESIGNATIONS,
+  describeLossCoverage,
   formatCell,
   formatDateTime,
-  getTotalType,
+  formatInteger,
+  formatLoss,
+  formatRoundedMoney,
+  getTotalLoss,
   REPORT_FORMATS,
-  REPORT_TOTAL_LABELS,
+  type CellType,
   type ReportListItem,
   type ReportTotalName,
 } from '@aftermark/domain';
@@ -12,9 +15,11 @@ import { Button, Flex } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoDocumentTextOutline, IoDownloadOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
+import { getErrorMessage, showWarning } from '../../api/feedback';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FORMAT_DETAILS } from '../../components/exports/exportFormats';
+import { useDownload } from '../../components/exports/useDownload';
 import { Panel } from '../../components/Panel';
 import { StackedCell } from './StackedCell';
 
@@ -22,16 +27,19 @@ type ReportColumn = Column<ReportListItem>;
 
 function DownloadButtons({ report: { id, number } }: { report: ReportListItem }): ReactNode {
   const client = useApiClient();
+  const startDownload = useDownload();
   return (
     <Flex gap="xs" direction={{ base: 'column', sm: 'row' }}>
       {REPORT_FORMATS.map(format => (
         <Button
           key={format}
-          component="a"
-          download
-          href={client.getUrl('downloadReport', { params: { id }, query: { format } })}
           variant="default"
           leftSection={<IoDownloadOutline />}
+          onClick={() =>
+            startDownload(
+              client.getUrl('downloadReport', { params: { id }, query: { format } }),
+            ).catch(error => showWarning(getErrorMessage(error)))
+          }
           aria-label={`Download report ${number} as ${FORMAT_DETAILS[format].label}`}
         >
           {FORMAT_DETAILS[format].label}
@@ -41,21 +49,34 @@ function DownloadButtons({ report: { id, number } }: { report: ReportListItem })
   );
 }
 
-function createTotalColumn(
-  name: ReportTotalName,
-  visibleFrom: ReportColumn['visibleFrom'],
-): ReportColumn {
-  const type = getTotalType(name);
+function formatChange(change: number, type: CellType): string {
+  return formatCell(change || null, { type, isChange: true });
+}
+
+function createCountColumn(header: string, name: ReportTotalName): ReportColumn {
   return {
-    header: REPORT_TOTAL_LABELS[name],
+    header,
     align: 'right',
-    visibleFrom,
+    visibleFrom: name === 'counted' ? 'xs' : 'lg',
     renderCell: ({ totals, changes }) => (
-      <StackedCell detail={changes && formatCell(changes[name] || null, { type, isChange: true })}>
-        {formatCell(totals[name], { type })}
+      <StackedCell detail={changes && formatChange(changes[name], 'integer')}>
+        {formatInteger(totals[name])}
       </StackedCell>
     ),
   };
+}
+
+function LossCell({ totals, changes }: ReportListItem): ReactNode {
+  const loss = getTotalLoss(totals);
+  return (
+    <StackedCell
+      detail={
+        describeLossCoverage(loss) ?? (changes && formatChange(changes.estimatedLoss, 'money'))
+      }
+    >
+      {formatLoss(loss, formatRoundedMoney)}
+    </StackedCell>
+  );
 }
 
 const COLUMNS: ReportColumn[] = [
@@ -67,9 +88,16 @@ const COLUMNS: ReportColumn[] = [
       </StackedCell>
     ),
   },
-  createTotalColumn('counted', 'xs'),
-  ...DESIGNATIONS.map(designation => createTotalColumn(designation, 'lg')),
-  createTotalColumn('estimatedLoss', 'md'),
+  createCountColumn('Properties', 'counted'),
+  createCountColumn('Residential', 'residential'),
+  createCountColumn('Businesses', 'business'),
+  createCountColumn('Public sites', 'public_infrastructure'),
+  {
+    header: 'Estimated loss',
+    align: 'right',
+    visibleFrom: 'md',
+    renderCell: report => <LossCell {...report} />,
+  },
   { ...ACTIONS_COLUMN, renderCell: report => <DownloadButtons report={report} /> },
 ];
 

@@ -1,31 +1,66 @@
 import {
-  buildHomesTable,
-  buildMunicipalityTable,
   buildPerCapitaTable,
-  buildPublicDamageTable,
   buildQualityTable,
   buildSbaTable,
-  buildSummaryTable,
   buildTotalsTable,
+  formatCell,
+  hasFigures,
   idSchema,
+  listDamageTables,
+  listKeyFigures,
+  type KeyFigure,
   type ReportPreview,
+  type ReportTable,
 } from '@aftermark/domain';
 import { Badge, Box, Group, SimpleGrid, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { Eyebrow } from '../../components/Eyebrow';
 import { FilterSelect } from '../../components/FilterSelect';
+import { Panel } from '../../components/Panel';
 import { useUrlState } from '../../hooks/useUrlState';
 import { ReportCards } from './ReportCards';
 import { ReportChecks } from './ReportChecks';
 import { ReportTablePanel } from './ReportTablePanel';
+import { UnsyncedPhones } from './UnsyncedPhones';
 
 const urlStateSchema = z.object({ municipalityId: idSchema.optional() });
 
+function renderTable(table: ReportTable): ReactNode {
+  return <ReportTablePanel key={table.title} table={table} />;
+}
+
+function KeyFigurePanel({ figures }: { figures: KeyFigure[] }): ReactNode {
+  return (
+    <Panel title="Key figures">
+      <SimpleGrid cols={{ base: 1, xs: 2, md: 3 }} spacing="xl" verticalSpacing="md">
+        {figures.map(({ label, value, type, detail }) => (
+          <div key={label}>
+            <Eyebrow>{label}</Eyebrow>
+            <Text fz="xl" fw={700}>
+              {formatCell(value, { type })}
+            </Text>
+            <Text size="sm" c="dimmed">
+              {detail}
+            </Text>
+          </div>
+        ))}
+      </SimpleGrid>
+    </Panel>
+  );
+}
+
 export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
-  const { number, incident, jurisdiction, municipalities } = preview;
+  const { number, jurisdiction, municipalities } = preview;
   const [urlState, updateUrlState] = useUrlState(urlStateSchema);
   const municipality = municipalities.find(({ id }) => id === urlState.municipalityId);
   const area = municipality ?? jurisdiction;
+  const narrowTables = [
+    ...(municipality ? [] : [buildPerCapitaTable(preview)]),
+    buildSbaTable(area),
+    buildQualityTable(area),
+    ...(area.changes ? [buildTotalsTable(area)] : []),
+  ].filter(hasFigures);
   return (
     <>
       <Group justify="space-between" gap="sm">
@@ -51,18 +86,13 @@ export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
           />
         </Box>
       </Group>
+      <UnsyncedPhones preview={preview} />
       <ReportCards area={area} municipalityId={municipality?.id} reportNumber={number} />
+      <KeyFigurePanel figures={listKeyFigures(preview, area)} />
       {!municipality && <ReportChecks preview={preview} />}
-      <ReportTablePanel table={buildSummaryTable(area)} />
-      {!municipality && <ReportTablePanel table={buildMunicipalityTable(preview)} />}
-      <ReportTablePanel table={buildHomesTable(area, incident.hazardType, 'primary')} />
-      <ReportTablePanel table={buildHomesTable(area, incident.hazardType, 'non_primary')} />
-      <ReportTablePanel table={buildPublicDamageTable(preview, area)} />
-      <SimpleGrid cols={{ base: 1, lg: municipality || area.changes ? 2 : 3 }}>
-        {!municipality && <ReportTablePanel table={buildPerCapitaTable(preview)} />}
-        <ReportTablePanel table={buildSbaTable(area)} />
-        <ReportTablePanel table={buildQualityTable(area)} />
-        {area.changes && <ReportTablePanel table={buildTotalsTable(area)} />}
+      {listDamageTables(preview, area).map(renderTable)}
+      <SimpleGrid cols={{ base: 1, lg: narrowTables.length === 3 && !area.changes ? 3 : 2 }}>
+        {narrowTables.map(renderTable)}
       </SimpleGrid>
     </>
   );

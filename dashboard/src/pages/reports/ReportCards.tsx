@@ -1,17 +1,18 @@
 import {
-  DESIGNATION_COLORS,
+  describeChange,
+  describeLossCoverage,
   DESIGNATIONS,
-  formatCell,
   formatInteger,
-  getTotalType,
+  formatLoss,
+  getTotalLoss,
   REPORT_TOTAL_LABELS,
   type ReportArea,
-  type ReportTotalName,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StatCard } from '../../components/StatCard';
-import { useAssessmentsUrl, type AssessmentListState } from '../../hooks/usePageUrl';
+import { usePropertiesUrl } from '../../hooks/usePageUrl';
 import { getCssColor } from '../../theme/mantineTheme';
+import { DesignationCard } from '../overview/DesignationCard';
 import { formatCompactMoney } from '../overview/formatCompactMoney';
 import classes from '../overview/TotalCards.module.css';
 
@@ -22,41 +23,53 @@ interface ReportCardsProps {
 }
 
 export function ReportCards({
-  area: { totals, changes },
+  area: {
+    totals,
+    changes,
+    breakdown: { countsByGroup },
+    previousBreakdown,
+  },
   municipalityId,
   reportNumber,
 }: ReportCardsProps): ReactNode {
-  const getAssessmentsUrl = useAssessmentsUrl();
-
-  function describeChange(name: ReportTotalName): string | null {
-    if (!changes) return null;
-    if (changes[name] === 0) return `Same as report ${reportNumber - 1}`;
-    const change = formatCell(changes[name], { type: getTotalType(name), isChange: true });
-    return `${change} since report ${reportNumber - 1}`;
-  }
-
-  const renderCard = (
-    name: ReportTotalName,
-    color: string,
-    state?: AssessmentListState,
-  ): ReactNode => (
-    <StatCard
-      key={name}
-      label={REPORT_TOTAL_LABELS[name]}
-      value={(getTotalType(name) === 'money' ? formatCompactMoney : formatInteger)(totals[name])}
-      color={color}
-      to={getAssessmentsUrl({ counted: true, municipalityId, ...state })}
-      caption={describeChange(name)}
-    />
-  );
-
+  const getPropertiesUrl = usePropertiesUrl();
+  const loss = getTotalLoss(totals);
+  const previousHomes = previousBreakdown?.countsByGroup.homes;
   return (
     <section className={classes.cards} aria-label="Totals">
-      {renderCard('counted', getCssColor('accent'))}
-      {DESIGNATIONS.map(designation =>
-        renderCard(designation, DESIGNATION_COLORS[designation].background, { designation }),
-      )}
-      {renderCard('estimatedLoss', getCssColor('accent'), { sort: 'estimatedLoss' })}
+      <StatCard
+        label={REPORT_TOTAL_LABELS.counted}
+        value={formatInteger(totals.counted)}
+        color={getCssColor('accent')}
+        to={getPropertiesUrl({ counted: true, municipalityId })}
+        caption={changes && describeChange(changes.counted, reportNumber, 'integer')}
+      />
+      {DESIGNATIONS.map(designation => (
+        <DesignationCard
+          key={designation}
+          designation={designation}
+          countsByGroup={countsByGroup}
+          municipalityId={municipalityId}
+          caption={
+            previousHomes &&
+            describeChange(
+              countsByGroup.homes[designation] - previousHomes[designation],
+              reportNumber,
+              'integer',
+            )
+          }
+        />
+      ))}
+      <StatCard
+        label={REPORT_TOTAL_LABELS.estimatedLoss}
+        value={formatLoss(loss, formatCompactMoney)}
+        color={getCssColor('accent')}
+        to={getPropertiesUrl({ counted: true, municipalityId, sort: 'estimatedLoss' })}
+        caption={
+          describeLossCoverage(loss) ??
+          (changes && describeChange(changes.estimatedLoss, reportNumber, 'money'))
+        }
+      />
     </section>
   );
 }

@@ -20,7 +20,7 @@ import {
 import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
-import { useAssessmentsUrl, usePageUrl } from '../../hooks/usePageUrl';
+import { usePropertiesUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { getCssColor } from '../../theme/mantineTheme';
 
 const COLLAPSED_FINDING_COUNT = 3;
@@ -88,7 +88,7 @@ function Check({
 export function ReportChecks({ preview }: { preview: ReportPreview }): ReactNode {
   const { conflictingDuplicates, buildingsBesideUnits } = preview.checks;
   const getPageUrl = usePageUrl();
-  const getAssessmentsUrl = useAssessmentsUrl();
+  const getPropertiesUrl = usePropertiesUrl();
   return (
     <Panel title="Before you issue">
       <SimpleGrid cols={{ base: 1, md: 2 }}>
@@ -97,11 +97,11 @@ export function ReportChecks({ preview }: { preview: ReportPreview }): ReactNode
           icon={IoCopyOutline}
           passedTitle="No undecided duplicates differ in designation"
           failedTitle={`${formatCount(conflictingDuplicates.findingCount, 'property has', 'properties have')} visits that disagree`}
-          hint="Decide which record counts."
+          hint="Choose the primary visit."
           describeFinding={({ designation, otherDesignations }) =>
             `Counted as ${DESIGNATION_LABELS[designation]}, also recorded as ${otherDesignations.map(other => DESIGNATION_LABELS[other]).join(' and ')}`
           }
-          getFindingUrl={({ assessmentId }) => getPageUrl(`/assessments/${assessmentId}`)}
+          getFindingUrl={({ assessmentId }) => getPageUrl(`/properties/${assessmentId}`)}
         />
         <Check
           check={buildingsBesideUnits}
@@ -113,7 +113,7 @@ export function ReportChecks({ preview }: { preview: ReportPreview }): ReactNode
             `Counted as a whole and as ${formatCount(otherRecordCount, 'unit')}`
           }
           getFindingUrl={({ street, municipalityId }) =>
-            getAssessmentsUrl({ search: street, municipalityId, counted: true })
+            getPropertiesUrl({ search: street, municipalityId, counted: true })
           }
         />
       </SimpleGrid>

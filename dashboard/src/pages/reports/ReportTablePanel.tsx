@@ -21,7 +21,7 @@ export function ReportTablePanel({ table }: { table: ReportTable }): ReactNode {
           span
           inherit
           fw={row.isTotal ? 700 : undefined}
-          c={row.isTotal || value ? undefined : 'dimmed'}
+          c={row.isTotal || (value && !row.isNote) ? undefined : 'dimmed'}
           style={index > 0 ? { whiteSpace: 'nowrap' } : undefined}
         >
           {text}

@@ -14,12 +14,19 @@ import { NextReport } from './NextReport';
 
 const TAB_LABELS = { next: 'Next report', issued: 'Issued', log: 'Export log' };
 
+/** A phone's report of unsent work sends no change notification. */
+const POLL_INTERVAL_MS = 60_000;
+
 const urlStateSchema = z.object({ tab: z.enum(['next', 'issued', 'log']).default('next') });
 
 export function ReportsPage(): ReactNode {
   const params = { id: useIncident().id };
   const [{ tab }, updateUrlState] = useUrlState(urlStateSchema);
-  const previewQuery = useApiQuery('previewReport', { params });
+  const previewQuery = useApiQuery(
+    'previewReport',
+    { params },
+    { refetchInterval: POLL_INTERVAL_MS },
+  );
   const reportsQuery = useApiQuery('listReports', { params });
   return (
     <Page
@@ -28,7 +35,8 @@ export function ReportsPage(): ReactNode {
         <>
           <ExportButton filters={{}} />
           <IssueReportButton
-            preview={previewQuery.data}
+            key={params.id}
+            previewQuery={previewQuery}
             onIssued={() => updateUrlState({ tab: 'issued' })}
           />
         </>

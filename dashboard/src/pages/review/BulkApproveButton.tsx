@@ -1,3 +1,4 @@
+import { ApiError, type AftermarkClient } from '@aftermark/api-client';
 import { formatCount, type Assessment } from '@aftermark/domain';
 import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
@@ -5,11 +6,37 @@ import { useState, type ReactNode } from 'react';
 import { useApiClient } from '../../api/ApiContext';
 import { getErrorMessage, showSuccess, showWarning } from '../../api/feedback';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { approveSelection } from './approveSelection';
+import { approveUnlessDuplicate } from '../../components/review/approveUnlessDuplicate';
+
+/** Statuses that concern one record: it was withdrawn, changed or already reviewed. */
+const RECORD_STATUS_CODES = [404, 409, 422];
+
+interface SelectionResult {
+  approved: Assessment[];
+  /** The failure that stopped the remaining approvals. */
+  error?: unknown;
+}
 
 interface BulkApproveButtonProps {
   selection: Assessment[];
   onApproved: (approved: Assessment[]) => void;
+}
+
+/** Approves each record, except those that have changed or await a duplicate decision. */
+async function approveSelection(
+  client: AftermarkClient,
+  assessments: Assessment[],
+): Promise<SelectionResult> {
+  const approved: Assessment[] = [];
+  for (const assessment of assessments) {
+    try {
+      if (await approveUnlessDuplicate(client, assessment)) approved.push(assessment);
+    } catch (error) {
+      if (!(error instanceof ApiError && RECORD_STATUS_CODES.includes(error.statusCode)))
+        return { approved, error };
+    }
+  }
+  return { approved };
 }
 
 export function BulkApproveButton({ selection, onApproved }: BulkApproveButtonProps): ReactNode {

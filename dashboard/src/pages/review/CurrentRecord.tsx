@@ -1,8 +1,8 @@
 import {
   canReviewAssessment,
   describeLastEvent,
+  describeReviewRestriction,
   formatAddress,
-  REVIEWER_ONLY_MESSAGE,
   type Assessment,
 } from '@aftermark/domain';
 import { Group, Title } from '@mantine/core';
@@ -31,13 +31,15 @@ function ReviewabilityNotice({ assessment }: { assessment: Assessment }): ReactN
   if (canReviewAssessment(assessment, user, 'approve')) return null;
   return (
     <Notice tone="info" icon={IoInformationCircleOutline}>
-      {assessment.status === 'submitted' ? REVIEWER_ONLY_MESSAGE : describeLastEvent(assessment)}
+      {assessment.status === 'submitted'
+        ? describeReviewRestriction(user.role)
+        : describeLastEvent(assessment)}
     </Notice>
   );
 }
 
 export function CurrentRecord({ assessmentId, queue }: CurrentRecordProps): ReactNode {
-  const { assessments, previousId, nextId, openRecord, removeReviewed } = queue;
+  const { assessments, previousId, openNextRecord, openRecord, removeReviewed } = queue;
   const listedRecord = assessments.find(({ id }) => id === assessmentId);
   const recordQuery = useApiQuery(
     'getAssessment',
@@ -65,8 +67,8 @@ export function CurrentRecord({ assessmentId, queue }: CurrentRecordProps): Reac
             hotkey={HOTKEYS.next}
             variant="subtle"
             color="mutedText"
-            disabled={listedRecord && !nextId}
-            onClick={() => openRecord(nextId)}
+            disabled={!openNextRecord}
+            onClick={() => openNextRecord?.()}
           >
             Next
           </HotkeyButton>

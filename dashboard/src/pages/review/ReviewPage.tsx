@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { EmptyState } from '../../components/EmptyState';
-import { Pager } from '../../components/Pager';
+import { Pager, usePaging } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { DesignationFilter, MunicipalityFilter } from '../../components/recordFilters';
@@ -12,6 +12,7 @@ import { useReviewQueue } from './useReviewQueue';
 export function ReviewPage(): ReactNode {
   const queue = useReviewQueue();
   const { filters, setFilters } = queue;
+  const isFirstPage = usePaging().cursor === null;
   return (
     <Page
       title="Review"
@@ -34,9 +35,11 @@ export function ReviewPage(): ReactNode {
                   tone="success"
                   title="Nothing to review here"
                   description={
-                    Object.keys(filters).length > 0
-                      ? 'No submitted assessment matches these filters.'
-                      : 'New submissions appear as they arrive.'
+                    !isFirstPage
+                      ? 'Records that you skipped are on the earlier pages.'
+                      : Object.keys(filters).length > 0
+                        ? 'No submitted assessment matches these filters.'
+                        : 'New submissions appear as they arrive.'
                   }
                 />
               </Panel>

@@ -1,7 +1,9 @@
 import {
+  canReviewAssessment,
+  findCoverPhoto,
   formatAddress,
   formatCount,
-  getOpenDuplicateLevel,
+  getDuplicateBadgeLevel,
   listRecordWarnings,
   REVIEW_RULES,
   type CheckedAssessment,
@@ -9,6 +11,7 @@ import {
 import { Badge, Box, Center, Checkbox, Flex, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { DuplicateBadge } from '../../components/assessment/StatusBadges';
 import { MasterDetail, MasterItem } from '../../components/MasterDetail';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { useIncident } from '../../incident/IncidentContext';
@@ -24,13 +27,13 @@ interface ReviewWorkspaceProps {
 
 export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNode {
   const { startDate } = useIncident();
-  const canApprove = useSession().user.role === REVIEW_RULES.approve.role;
+  const { user } = useSession();
+  const canApprove = user.role === REVIEW_RULES.approve.role;
   // The keys include the version, so a record that changes leaves the selection.
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
 
   function countWarnings(assessment: CheckedAssessment): number {
-    const hasCountingWarning = !assessment.isCounted || getOpenDuplicateLevel(assessment) !== null;
-    return listRecordWarnings(assessment, startDate).length + Number(hasCountingWarning);
+    return listRecordWarnings(assessment, startDate).length;
   }
 
   function toggleSelection(revisionKey: string): void {
@@ -39,7 +42,13 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
     );
   }
 
-  const selectable = queue.assessments.filter(assessment => countWarnings(assessment) === 0);
+  const selectable = queue.assessments.filter(
+    assessment =>
+      canReviewAssessment(assessment, user, 'approve') &&
+      countWarnings(assessment) === 0 &&
+      !assessment.supersedesId &&
+      !getDuplicateBadgeLevel(assessment),
+  );
   const selection = selectable.filter(record => selectedKeys.includes(getRevisionKey(record)));
 
   const selectionBar = (
@@ -80,16 +89,25 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
         key={id}
         isCurrent={id === queue.currentId}
         onOpen={() => queue.openRecord(id)}
-        control={canApprove && warningCount === 0 && checkbox}
+        control={canApprove && selectable.includes(assessment) && checkbox}
       >
         <Group gap="sm" wrap="nowrap">
-          <PhotoImage photo={photos[0]} size="icon" w={48} h={48} flex="none" bdrs="sm" />
+          <PhotoImage
+            photo={findCoverPhoto(assessment) ?? photos[0]}
+            size="icon"
+            w={48}
+            h={48}
+            flex="none"
+            bdrs="sm"
+          />
           <Box miw={0}>
             <Text fw={600} mb="xxs">
               {address}
             </Text>
             <Group gap="xxs">
               <DesignationBadge designation={designation} />
+              <DuplicateBadge assessment={assessment} />
+              {assessment.supersedesId && <Badge color="info">Correction</Badge>}
               {warningCount > 0 && (
                 <Badge color="warning">{formatCount(warningCount, 'warning')}</Badge>
               )}

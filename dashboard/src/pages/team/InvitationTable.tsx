@@ -3,10 +3,11 @@ import {
   formatDate,
   getMemberStatus,
   MEMBER_STATUS_LABELS,
+  MEMBER_STATUS_TONES,
   ROLE_LABELS,
   type Member,
 } from '@aftermark/domain';
-import { Badge, Menu, Text } from '@mantine/core';
+import { Badge, Box, Menu, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCloseCircleOutline, IoMailOutline } from 'react-icons/io5';
@@ -21,7 +22,7 @@ function InvitationMenu({ invitee }: { invitee: Member }): ReactNode {
   const { title, message } = describeInvitationRevocation(invitee);
   const [isRevoking, revocationDialog] = useDisclosure();
   const resendMutation = useApiMutation('resendInvitation', {
-    getSuccessMessage: () => `New invitation sent to ${email}.`,
+    getSuccessMessage: () => `A new link is on its way to ${email}.`,
   });
   const revokeMutation = useApiMutation('revokeInvitation', {
     hasInlineError: true,
@@ -68,7 +69,20 @@ export function InvitationTable({
 }): ReactNode {
   if (invitees.length === 0) return null;
   const columns: Column<Member>[] = [
-    { header: 'E-mail', width: '30%', renderCell: ({ email }) => <Text fw={600}>{email}</Text> },
+    {
+      header: 'E-mail',
+      width: '30%',
+      renderCell: ({ email, invitationFailure }) => (
+        <Box style={{ overflowWrap: 'anywhere' }}>
+          <Text fw={600}>{email}</Text>
+          {invitationFailure && (
+            <Text size="sm" c="dimmed">
+              {invitationFailure}
+            </Text>
+          )}
+        </Box>
+      ),
+    },
     {
       header: 'Role',
       width: '16%',
@@ -76,14 +90,13 @@ export function InvitationTable({
       renderCell: ({ role }) => ROLE_LABELS[role],
     },
     {
-      header: 'Link works until',
-      visibleFrom: 'xs',
+      header: 'Status',
       renderCell: invitee => {
         const status = getMemberStatus(invitee, nowMs);
         return status === 'invited' && invitee.invitationExpiresAt ? (
-          formatDate(invitee.invitationExpiresAt)
+          `Link works until ${formatDate(invitee.invitationExpiresAt)}`
         ) : (
-          <Badge color="warning">{MEMBER_STATUS_LABELS[status]}</Badge>
+          <Badge color={MEMBER_STATUS_TONES[status]}>{MEMBER_STATUS_LABELS[status]}</Badge>
         );
       },
     },

@@ -1,13 +1,16 @@
 import {
   AUTHOR_ROLES,
+  createEditSaver,
   describeDeactivation,
   describeSignOut,
   describeUnsentWork,
+  findRoleQuestion,
   type Member,
 } from '@aftermark/domain';
 import { Menu, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import {
+  IoArrowUndoOutline,
   IoLogOutOutline,
   IoPersonAddOutline,
   IoPersonRemoveOutline,
@@ -16,7 +19,10 @@ import {
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
+import { useSession } from '../../session/SessionContext';
+import { ReturnedRecords } from './ReturnedRecords';
 import { RoleField } from './RoleField';
 
 interface MemberDialogProps {
@@ -24,21 +30,22 @@ interface MemberDialogProps {
   onClose: () => void;
 }
 
-function RoleDialog({
-  member: { id, displayName, devices, role: currentRole },
-  onClose,
-}: MemberDialogProps): ReactNode {
+function RoleDialog({ member, onClose }: MemberDialogProps): ReactNode {
+  const { displayName, devices, role: currentRole } = member;
   const [role, setRole] = useState(currentRole);
   const { mutateAsync } = useApiMutation('updateUser', {
     hasInlineError: true,
     getSuccessMessage: () => 'Role changed.',
   });
+  const [saveValues] = useState(() => createEditSaver<Pick<Member, 'role'>>(member, mutateAsync));
+  const { user } = useSession();
   const unsentWork = describeUnsentWork(devices);
   return (
     <ConfirmDialog
       title={`Change the role of ${displayName}`}
       submitLabel="Save"
-      onSubmit={() => mutateAsync({ params: { id }, body: { role } })}
+      findQuestion={() => findRoleQuestion(member, role, user)}
+      onSubmit={() => saveValues({ role }, member)}
       onClose={onClose}
     >
       <RoleField value={role} onChange={setRole} />
@@ -47,6 +54,7 @@ function RoleDialog({
           Their phone still has unsent work ({unsentWork}), which a reviewer can't send.
         </Notice>
       )}
+      {role !== currentRole && !AUTHOR_ROLES.includes(role) && <ReturnedRecords member={member} />}
     </ConfirmDialog>
   );
 }
@@ -85,11 +93,25 @@ function DeactivationDialog({ member, onClose }: MemberDialogProps): ReactNode {
       onClose={onClose}
     >
       <Text>{describeDeactivation(member)}</Text>
+      <ReturnedRecords member={member} />
     </ConfirmDialog>
   );
 }
 
-const DIALOGS = { role: RoleDialog, signOut: SignOutDialog, deactivation: DeactivationDialog };
+function ReturnedRecordsDialog({ member, onClose }: MemberDialogProps): ReactNode {
+  return (
+    <Dialog title={`Returned records of ${member.displayName}`} onClose={onClose}>
+      <ReturnedRecords member={member} />
+    </Dialog>
+  );
+}
+
+const DIALOGS = {
+  returnedRecords: ReturnedRecordsDialog,
+  role: RoleDialog,
+  signOut: SignOutDialog,
+  deactivation: DeactivationDialog,
+};
 
 export function MemberMenu({ member }: { member: Member }): ReactNode {
   const { id, displayName, active } = member;
@@ -101,6 +123,12 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
   return (
     <>
       <ActionMenu label={`Actions for ${displayName}`} variant="subtle">
+        <Menu.Item
+          leftSection={<IoArrowUndoOutline />}
+          onClick={() => setDialogName('returnedRecords')}
+        >
+          Returned records
+        </Menu.Item>
         {active ? (
           <>
             <Menu.Item

@@ -1,5 +1,6 @@
 import {
   describeUnsentWork,
+  isSyncOverdue,
   formatDateTime,
   formatElapsedTime,
   MEMBER_STATUS_LABELS,
@@ -12,7 +13,6 @@ import type { ReactNode } from 'react';
 import { IoCloudDoneOutline, IoCloudUploadOutline } from 'react-icons/io5';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
-import { isSyncOverdue } from './isSyncOverdue';
 import { MemberMenu } from './MemberMenu';
 
 function UnsentWorkBadge({ device }: { device: Device }): ReactNode {

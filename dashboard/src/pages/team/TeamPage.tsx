@@ -18,7 +18,7 @@ export function TeamPage(): ReactNode {
       title="Team"
       actions={
         <Button leftSection={<IoPersonAdd />} onClick={invitationDialog.open}>
-          Invite member
+          Invite members
         </Button>
       }
     >

@@ -1,162 +1,170 @@
 import {
   formatByteCount,
   formatCount,
-  MINUTE_MS,
   type AddressImportOptions,
-  type AddressImportReport,
+  type AddressPreview,
 } from '@aftermark/domain';
 import {
   Button,
   Checkbox,
   Fieldset,
   Group,
-  NativeSelect,
+  Loader,
   Progress,
   Skeleton,
   Stack,
   Text,
 } from '@mantine/core';
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useApiClient } from '../../../api/ApiContext';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
-import { useApiMutation } from '../../../api/useApiMutation';
-import { useApiQuery } from '../../../api/useApiQuery';
+import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
+import { changeOptions, chooseFile, runImport, useAddressImport } from './addressImportStore';
 import { ColumnSelects } from './ColumnSelects';
+import { PointPreviewMap } from './PointPreviewMap';
 import { PointPreviewTable } from './PointPreviewTable';
+import { RemovalDialog } from './RemovalDialog';
+import { SourceSelects } from './SourceSelects';
+import { useAddressPreview } from './useAddressPreview';
 
-const PREVIEW_BYTES = 2 * 1024 * 1024;
-const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
-
-const ENCODING_OPTIONS = [
-  { value: 'utf-8', label: 'UTF-8' },
-  { value: 'windows-1252', label: 'Windows-1252 (Excel CSV)' },
-  { value: 'utf-16le', label: 'UTF-16LE (Excel Unicode text)' },
-];
-
-interface AddressFileFormProps {
-  file: File;
-  storedCount: number;
-  /** `report` is `null` when the admin cancels. */
-  onClose: (report: AddressImportReport | null) => void;
+/** What the admin must choose before the file can be read; `null` for nothing. */
+function describeOpenChoice(preview: AddressPreview, options: AddressImportOptions): string | null {
+  if (preview.layers.length > 1 && !options.layer)
+    return 'Choose the layer or sheet that holds the addresses.';
+  return preview.coordinateSystems.length > 0 && !options.crs ? preview.problem : null;
 }
 
-export function AddressFileForm({ file, storedCount, onClose }: AddressFileFormProps): ReactNode {
-  const [options, setOptions] = useState<AddressImportOptions>({ encoding: 'utf-8' });
-  const [isAppend, setIsAppend] = useState(false);
-  const [uploadedFraction, setUploadedFraction] = useState(0);
-  // The query key cannot tell two files apart, so no preview outlives this form.
-  const previewQuery = useApiQuery(
-    'previewAddressImport',
-    { query: options, body: file.slice(0, PREVIEW_BYTES), timeoutMs: IMPORT_TIMEOUT_MS },
-    { placeholderData: keepPreviousData, staleTime: 'static', gcTime: 0 },
+function ImportProgress({ uploadedFraction }: { uploadedFraction: number }): ReactNode {
+  return (
+    <Stack gap={4}>
+      <Text role="status">
+        {uploadedFraction < 1 ? 'Reading the file…' : 'Saving addresses…'} You can use the rest of
+        the dashboard meanwhile.
+      </Text>
+      <Progress
+        value={Math.round(uploadedFraction * 100)}
+        size="lg"
+        animated
+        aria-label="Import progress"
+      />
+    </Stack>
   );
-  const importMutation = useApiMutation('importAddresses', { hasInlineError: true });
-  const preview = previewQuery.data;
-  const error = previewQuery.error ?? importMutation.error;
-  const canRetryPreview = previewQuery.isError && !hasErrorCode(error, 'validation_failed');
+}
 
-  function changeOptions(changes: AddressImportOptions): void {
-    importMutation.reset();
-    setOptions({ ...options, ...changes });
-  }
+export function AddressFileForm({
+  file,
+  storedCount,
+}: {
+  file: File;
+  storedCount: number;
+}): ReactNode {
+  const [client, queryClient] = [useApiClient(), useQueryClient()];
+  const { options, uploadedFraction, report, error: importError } = useAddressImport();
+  const { data: preview, error: previewError, isFetching, refetch } = useAddressPreview(file);
+  const isImporting = uploadedFraction !== null;
+  const openChoice = preview && describeOpenChoice(preview, options);
 
-  function startImport(): void {
-    setUploadedFraction(0);
-    importMutation.mutate(
-      {
-        query: { ...options, mode: isAppend ? 'append' : 'replace' },
-        body: file,
-        timeoutMs: IMPORT_TIMEOUT_MS,
-        // The server reads rows as they arrive, so the upload's progress is also the import's.
-        onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
-      },
-      { onSuccess: report => onClose(report) },
-    );
+  async function startImport(maxRemovedCount: number): Promise<void> {
+    await runImport(client, maxRemovedCount);
+    await queryClient.invalidateQueries();
   }
 
   return (
-    <Panel title="Import addresses">
-      <Fieldset variant="unstyled" disabled={importMutation.isPending} miw={0}>
+    <Panel
+      title="Import addresses"
+      actions={
+        preview && isFetching && <Loader size="sm" role="progressbar" aria-label="Loading" />
+      }
+    >
+      <Fieldset variant="unstyled" disabled={isImporting} miw={0}>
         <Stack>
-          <Group justify="space-between" align="flex-end">
-            <div>
-              <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
-                {file.name}
-              </Text>
-              <Text c="dimmed">{formatByteCount(file.size)}</Text>
-            </div>
-            <NativeSelect
-              label="Encoding"
-              data={ENCODING_OPTIONS}
-              value={options.encoding}
-              onChange={event => changeOptions({ encoding: event.currentTarget.value })}
-            />
-          </Group>
-          {previewQuery.isPending && (
+          <div>
+            <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
+              {file.name}
+            </Text>
+            <Text c="dimmed">{formatByteCount(file.size)}</Text>
+          </div>
+          <SourceSelects preview={preview} options={options} />
+          {!preview && isFetching && (
             <Skeleton height={240} role="progressbar" aria-label="Loading" />
           )}
-          {preview && (
+          {preview?.problem && !isFetching && (
+            <Notice tone={openChoice ? 'warning' : 'error'}>{openChoice ?? preview.problem}</Notice>
+          )}
+          {preview && preview.headers.length > 0 && (
             <ColumnSelects preview={preview} options={options} onChange={changeOptions} />
           )}
-          {preview?.problem && <Notice tone="error">{preview.problem}</Notice>}
-          {preview && !preview.problem && <PointPreviewTable points={preview.points} />}
-          {error && (
+          {preview && preview.points.length > 0 && (
+            <>
+              <PointPreviewTable points={preview.points} />
+              <PointPreviewMap positions={preview.positions} />
+            </>
+          )}
+          {previewError && (
             <Notice
               tone="error"
-              title={
-                hasErrorCode(importMutation.error, 'validation_failed')
-                  ? 'Nothing was imported.'
-                  : undefined
-              }
               action={
-                canRetryPreview && (
-                  <Button
-                    size="compact-sm"
-                    variant="default"
-                    onClick={() => previewQuery.refetch()}
-                  >
+                !hasErrorCode(previewError, 'validation_failed') && (
+                  <Button size="compact-sm" variant="default" onClick={() => refetch()}>
                     Retry
                   </Button>
                 )
               }
             >
-              {getErrorMessage(error)}
+              {getErrorMessage(previewError)}
+            </Notice>
+          )}
+          {importError !== null && (
+            <Notice
+              tone="error"
+              title={
+                hasErrorCode(importError, 'validation_failed')
+                  ? 'Nothing was imported.'
+                  : 'The import may not have finished. It is safe to repeat.'
+              }
+            >
+              {getErrorMessage(importError)}
             </Notice>
           )}
           {storedCount > 0 && (
             <Checkbox
               label="This file covers only part of the county"
-              description={`Keeps the current ${formatCount(storedCount, 'address', 'addresses')}. Otherwise, those that the file lacks are removed.`}
-              checked={isAppend}
-              onChange={event => setIsAppend(event.currentTarget.checked)}
+              description={`Keeps the current ${formatCount(storedCount, 'address', 'addresses')}. Otherwise, you confirm the removal of those that the file lacks.`}
+              checked={options.mode === 'append'}
+              onChange={event =>
+                changeOptions({ mode: event.currentTarget.checked ? 'append' : 'replace' })
+              }
             />
           )}
-          {importMutation.isPending && (
-            <Stack gap={4}>
-              <Text role="status">
-                {uploadedFraction < 1 ? 'Reading the file…' : 'Saving addresses…'} Keep this page
-                open.
-              </Text>
-              <Progress
-                value={Math.round(uploadedFraction * 100)}
-                size="lg"
-                animated
-                aria-label="Import progress"
-              />
-            </Stack>
-          )}
+          {isImporting && <ImportProgress uploadedFraction={uploadedFraction} />}
           <Group justify="flex-end" gap="xs">
-            <Button variant="default" onClick={() => onClose(null)}>
+            <Button variant="default" onClick={() => chooseFile(null)}>
               Cancel
             </Button>
-            <Button onClick={startImport} loading={importMutation.isPending}>
+            <Button
+              onClick={ignoreRepeatClicks(() => startImport(0))}
+              loading={isImporting}
+              disabled={!isImporting && (isFetching || Boolean(openChoice))}
+            >
               Import addresses
             </Button>
           </Group>
         </Stack>
       </Fieldset>
+      {report && (
+        <RemovalDialog
+          report={report}
+          onRemove={() => startImport(report.removedCount)}
+          onKeep={() => {
+            changeOptions({ mode: 'append' });
+            void startImport(0);
+          }}
+          onClose={() => changeOptions({})}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,35 +1,48 @@
-import { formatCount, formatDateTime, type AddressImportReport } from '@aftermark/domain';
+import {
+  describeImportChanges,
+  describeLostWork,
+  describeUnusedHeaders,
+  formatCount,
+  formatDateTime,
+  listImportWarnings,
+  type AddressImportReport,
+} from '@aftermark/domain';
 import { Button, FileButton, Stack, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import { IoCloudUploadOutline, IoLocationOutline } from 'react-icons/io5';
+import type { ReactNode } from 'react';
+import { IoCheckmarkCircleOutline, IoCloudUploadOutline, IoLocationOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { QueryState } from '../../../components/QueryState';
 import { AddressFileForm } from './AddressFileForm';
-import { ImportReport } from './ImportReport';
+import { chooseFile, useAddressImport } from './addressImportStore';
 import { MunicipalityNamesPanel } from './MunicipalityNamesPanel';
+
+function ImportReport({ report }: { report: AddressImportReport }): ReactNode {
+  const warnings = [...listImportWarnings(report), describeLostWork(report.lostWork)].filter(
+    Boolean,
+  );
+  return (
+    <>
+      <Notice tone="success" icon={IoCheckmarkCircleOutline} title="Import finished.">
+        {describeImportChanges(report)}
+      </Notice>
+      {warnings.length > 0 && <Notice tone="warning">{warnings.join('\n')}</Notice>}
+      <Text c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+        {describeUnusedHeaders(report.unusedHeaders)}
+      </Text>
+    </>
+  );
+}
 
 export function AddressImportPanel(): ReactNode {
   const summaryQuery = useApiQuery('getAddressSummary', {});
-  const [file, setFile] = useState<File | null>(null);
-  const [report, setReport] = useState<AddressImportReport | null>(null);
-
-  if (file) {
-    return (
-      <AddressFileForm
-        file={file}
-        storedCount={summaryQuery.data?.pointCount ?? 0}
-        onClose={newReport => {
-          setReport(newReport);
-          setFile(null);
-        }}
-      />
-    );
-  }
+  const { file, report } = useAddressImport();
+  if (file) return <AddressFileForm file={file} storedCount={summaryQuery.data?.pointCount ?? 0} />;
 
   const fileButton = (
-    <FileButton onChange={setFile}>
+    <FileButton onChange={chooseFile}>
       {props => (
         <Button {...props} leftSection={<IoCloudUploadOutline />}>
           Choose address file
@@ -46,7 +59,7 @@ export function AddressImportPanel(): ReactNode {
               <EmptyState
                 icon={IoLocationOutline}
                 title="No addresses yet"
-                description="Ask your GIS or 911 office for the county's address points as CSV or GeoJSON. With them, phones find the right address without a signal."
+                description="Ask your GIS or 911 office for the county's address points: a zipped shapefile or geodatabase, a GeoPackage, a workbook, CSV or GeoJSON. With them, phones find the right address without a signal."
                 action={fileButton}
               />
             ) : (

@@ -1,11 +1,12 @@
 import {
   ADDRESS_COLUMN_LABELS,
   ADDRESS_COLUMNS,
+  describeUnusedHeaders,
   type AddressColumn,
   type AddressImportOptions,
   type AddressPreview,
 } from '@aftermark/domain';
-import { Button, Group, NativeSelect, SimpleGrid, Stack } from '@mantine/core';
+import { Button, Group, NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Eyebrow } from '../../../components/Eyebrow';
@@ -17,8 +18,7 @@ const MAIN_COLUMNS: readonly AddressColumn[] = [
   'unit',
   'municipality',
   'postalCode',
-  'latitude',
-  'longitude',
+  'siteType',
   'structureValue',
 ];
 
@@ -33,8 +33,11 @@ export function ColumnSelects({ preview, options, onChange }: ColumnSelectsProps
   const [isExpanded, { toggle }] = useDisclosure();
   const getHeader = (column: AddressColumn): string | undefined =>
     options[column] ?? preview.columnNames[column];
+  const mainColumns = getHeader('geometry')
+    ? MAIN_COLUMNS
+    : [...MAIN_COLUMNS, 'latitude', 'longitude'];
   const columns = ADDRESS_COLUMNS.filter(
-    column => isExpanded || MAIN_COLUMNS.includes(column) || getHeader(column) !== undefined,
+    column => isExpanded || mainColumns.includes(column) || getHeader(column) !== undefined,
   );
   return (
     <Stack gap={4}>
@@ -55,6 +58,9 @@ export function ColumnSelects({ preview, options, onChange }: ColumnSelectsProps
           />
         ))}
       </SimpleGrid>
+      <Text c="dimmed" mt={4} style={{ overflowWrap: 'anywhere' }}>
+        {describeUnusedHeaders(preview.unusedHeaders)}
+      </Text>
     </Stack>
   );
 }

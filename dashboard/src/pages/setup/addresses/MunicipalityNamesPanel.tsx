@@ -1,4 +1,9 @@
-import { formatCount, formatInteger, type AddressSummary } from '@aftermark/domain';
+import {
+  formatCount,
+  formatInteger,
+  qualifyMunicipalityNames,
+  type AddressSummary,
+} from '@aftermark/domain';
 import { Badge, NativeSelect, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -17,7 +22,7 @@ function MunicipalitySelect({
   const { mutate } = useApiMutation('mapMunicipalityName', {
     getSuccessMessage: () => `Saved the municipality for ${name}.`,
   });
-  const options = municipalities
+  const options = qualifyMunicipalityNames(municipalities)
     .filter(({ active }) => active)
     .map(municipality => ({ value: municipality.id, label: municipality.name }));
   if (isMapped) options.unshift({ value: '', label: 'Match by name' });

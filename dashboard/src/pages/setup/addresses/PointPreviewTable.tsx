@@ -11,6 +11,7 @@ const COLUMNS: Column<SourcePoint>[] = [
   { header: 'Address', renderCell: point => <Text fw={600}>{formatAddress(point)}</Text> },
   { header: 'Municipality', renderCell: point => point.municipalityName ?? BLANK },
   { header: 'ZIP code', renderCell: point => point.postalCode ?? BLANK },
+  { header: 'Site type', visibleFrom: 'md', renderCell: point => point.siteType ?? BLANK },
   { header: 'Position', visibleFrom: 'sm', renderCell: point => formatPosition(point) },
   {
     header: 'Structure value',

@@ -1,17 +1,21 @@
 import {
+  createEditSaver,
+  createNewEntitySaver,
   createOptions,
+  findStartDateQuestion,
   HAZARD_TYPE_LABELS,
   incidentFormSchema,
   toIncidentFormValues,
   type Incident,
   type IncidentFormValues,
+  type IncidentValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { formatISO } from 'date-fns';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import type { z } from 'zod';
+import { v4 as createUuid } from 'uuid';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../../../components/FormDialog';
 
@@ -27,7 +31,16 @@ interface IncidentDialogProps {
 export function IncidentDialog({ incident, onClose }: IncidentDialogProps): ReactNode {
   const creation = useApiMutation('createIncident', MUTATION_OPTIONS);
   const update = useApiMutation('updateIncident', MUTATION_OPTIONS);
-  const form = useForm<IncidentFormValues, unknown, z.output<typeof incidentFormSchema>>({
+  const [saveValues] = useState(() =>
+    incident
+      ? createEditSaver<IncidentValues>(incident, update.mutateAsync)
+      : createNewEntitySaver<IncidentValues>(
+          createUuid(),
+          creation.mutateAsync,
+          update.mutateAsync,
+        ),
+  );
+  const form = useForm<IncidentFormValues, unknown, IncidentValues>({
     resolver: zodResolver(incidentFormSchema),
     defaultValues: {
       ...toIncidentFormValues(incident, Date.now()),
@@ -41,11 +54,8 @@ export function IncidentDialog({ incident, onClose }: IncidentDialogProps): Reac
       title={incident ? 'Edit incident' : 'New incident'}
       submitLabel="Save"
       form={form}
-      onSubmit={body =>
-        incident
-          ? update.mutateAsync({ params: { id: incident.id }, body })
-          : creation.mutateAsync({ body })
-      }
+      findQuestion={values => findStartDateQuestion(values, incident, Date.now())}
+      onSubmit={values => saveValues(values, incident)}
       onClose={onClose}
     >
       <TextInput data-autofocus label="Name" autoComplete="off" {...getFieldProps(form, 'name')} />

@@ -34,7 +34,8 @@ function ClosureDialog({
   onClose: () => void;
 }): ReactNode {
   const { id, name } = incident;
-  const { title, message } = describeIncidentClosure(incident);
+  const unfinishedCounts = useApiQuery('listUnfinishedIncidents', {}).data?.incidents;
+  const { title, message } = describeIncidentClosure(incident, unfinishedCounts);
   const { mutateAsync } = useApiMutation('updateIncident', {
     hasInlineError: true,
     getSuccessMessage: () => `${name} is closed.`,

@@ -22,6 +22,7 @@ import { PlaceImportDialog } from './PlaceImportDialog';
 
 function MunicipalityActions({ municipality }: { municipality: Municipality }): ReactNode {
   const { id, name, active } = municipality;
+  const municipalities = useApiQuery('listMunicipalities', {}).data?.municipalities ?? [];
   const [isEditing, editDialog] = useDisclosure();
   const { mutate } = useApiMutation('updateMunicipality', {
     getSuccessMessage: updated =>
@@ -40,14 +41,20 @@ function MunicipalityActions({ municipality }: { municipality: Municipality }): 
           {active ? 'Deactivate' : 'Reactivate'}
         </Menu.Item>
       </ActionMenu>
-      {isEditing && <MunicipalityDialog municipality={municipality} onClose={editDialog.close} />}
+      {isEditing && (
+        <MunicipalityDialog
+          municipality={municipality}
+          municipalities={municipalities}
+          onClose={editDialog.close}
+        />
+      )}
     </>
   );
 }
 
 const COLUMNS: Column<Municipality>[] = [
   { header: 'Municipality', renderCell: ({ name }) => <Text fw={600}>{name}</Text> },
-  { header: 'County', visibleFrom: 'xs', renderCell: ({ county }) => county },
+  { header: 'County', renderCell: ({ county }) => county },
   {
     header: 'Center',
     visibleFrom: 'md',
@@ -102,14 +109,9 @@ export function MunicipalitiesPanel(): ReactNode {
               />
             )}
             {isCreating && (
-              <MunicipalityDialog
-                municipality={{ county: municipalities[0]?.county }}
-                onClose={creationDialog.close}
-              />
+              <MunicipalityDialog municipalities={municipalities} onClose={creationDialog.close} />
             )}
-            {isImporting && (
-              <PlaceImportDialog municipalities={municipalities} onClose={importDialog.close} />
-            )}
+            {isImporting && <PlaceImportDialog onClose={importDialog.close} />}
           </>
         )}
       </QueryState>

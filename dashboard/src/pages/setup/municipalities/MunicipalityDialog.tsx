@@ -1,41 +1,56 @@
 import {
+  createEditSaver,
+  createNewEntitySaver,
+  findCenterQuestion,
   municipalityFormSchema,
   toMunicipalityFormValues,
   type Municipality,
+  type MunicipalityValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SimpleGrid, Text, TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../../../components/FormDialog';
 
 const MUTATION_OPTIONS = { hasInlineError: true, getSuccessMessage: () => 'Municipality saved.' };
 
 interface MunicipalityDialogProps {
-  /** Without an `id`, the initial values of a new municipality. */
-  municipality: Partial<Municipality>;
+  /** Omit to add a municipality. */
+  municipality?: Municipality;
+  municipalities: Municipality[];
   onClose: () => void;
 }
 
-export function MunicipalityDialog({ municipality, onClose }: MunicipalityDialogProps): ReactNode {
-  const { id } = municipality;
+export function MunicipalityDialog({
+  municipality,
+  municipalities,
+  onClose,
+}: MunicipalityDialogProps): ReactNode {
   const creation = useApiMutation('createMunicipality', MUTATION_OPTIONS);
   const update = useApiMutation('updateMunicipality', MUTATION_OPTIONS);
+  const [saveValues] = useState(() =>
+    municipality
+      ? createEditSaver<MunicipalityValues>(municipality, update.mutateAsync)
+      : createNewEntitySaver<MunicipalityValues>(
+          createUuid(),
+          creation.mutateAsync,
+          update.mutateAsync,
+        ),
+  );
   const form = useForm({
     resolver: zodResolver(municipalityFormSchema),
-    defaultValues: toMunicipalityFormValues(municipality),
+    defaultValues: toMunicipalityFormValues(municipality ?? { county: municipalities[0]?.county }),
   });
   return (
     <FormDialog
-      title={id ? 'Edit municipality' : 'Add municipality'}
+      title={municipality ? 'Edit municipality' : 'Add municipality'}
       submitLabel="Save"
       form={form}
-      onSubmit={body =>
-        id
-          ? update.mutateAsync({ params: { id }, body })
-          : creation.mutateAsync({ body: { ...body, externalPlaceId: null } })
-      }
+      findQuestion={values => findCenterQuestion(values, municipalities)}
+      onSubmit={values => saveValues(values, municipality)}
       onClose={onClose}
     >
       <TextInput data-autofocus label="Name" autoComplete="off" {...getFieldProps(form, 'name')} />

@@ -1,10 +1,4 @@
-import {
-  formatCount,
-  isPlaceListed,
-  LIMITS,
-  type Municipality,
-  type Place,
-} from '@aftermark/domain';
+import { formatCount, LIMITS, type Place, type PlaceResult } from '@aftermark/domain';
 import { Button, Checkbox, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
@@ -20,7 +14,6 @@ import { QueryState } from '../../../components/QueryState';
 const DEBOUNCE_DELAY_MS = 300;
 
 interface PlaceImportDialogProps {
-  municipalities: Municipality[];
   onClose: () => void;
 }
 
@@ -31,9 +24,8 @@ function getPlaceKey({ externalPlaceId, county }: Place): string {
 
 function PlaceSelection({
   places,
-  municipalities,
   onClose,
-}: PlaceImportDialogProps & { places: Place[] }): ReactNode {
+}: PlaceImportDialogProps & { places: PlaceResult[] }): ReactNode {
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const { mutate, isPending, error } = useApiMutation('importMunicipalities', {
     hasInlineError: true,
@@ -41,7 +33,7 @@ function PlaceSelection({
       `Added ${formatCount(added.municipalities.length, 'municipality', 'municipalities')}.`,
     onSuccess: onClose,
   });
-  const newPlaces = places.filter(place => !isPlaceListed(place, municipalities));
+  const newPlaces = places.filter(place => !place.isListed);
   const selection = newPlaces.filter(place => selectedKeys.includes(getPlaceKey(place)));
 
   return (

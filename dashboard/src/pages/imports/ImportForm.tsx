@@ -1,0 +1,187 @@
+import { ApiError } from '@aftermark/api-client';
+import { formatCount, type ImportEntry, type ImportResult } from '@aftermark/domain';
+import {
+  Button,
+  Fieldset,
+  Group,
+  Loader,
+  NativeSelect,
+  Progress,
+  Skeleton,
+  Stack,
+  Text,
+} from '@mantine/core';
+import type { ReactNode } from 'react';
+import { getErrorMessage, hasErrorCode } from '../../api/feedback';
+import { useApiMutation } from '../../api/useApiMutation';
+import { EncodingSelect } from '../../components/EncodingSelect';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import layout from '../../theme/layout.module.css';
+import { ColumnsPanel } from './ColumnsPanel';
+import classes from './ImportsPage.module.css';
+import { PreviewCounts } from './PreviewCounts';
+import { QuestionsPanel } from './QuestionsPanel';
+import { SampleRowsPanel } from './SampleRowsPanel';
+import { SkippedRowsPanel } from './SkippedRowsPanel';
+import { useImportDraft, type Upload } from './useImportDraft';
+
+interface ImportFormProps {
+  file: File;
+  runningEntry: ImportEntry | undefined;
+  onCancel: () => void;
+  onImported: (result: ImportResult, upload: Upload) => void;
+}
+
+function ImportProgress({ entry }: { entry: ImportEntry | undefined }): ReactNode {
+  const { createdCount = 0, pendingCount = 1 } = entry ?? {};
+  return (
+    <Stack gap="xxs">
+      <Progress
+        value={Math.round((100 * createdCount) / (createdCount + pendingCount))}
+        size="lg"
+        animated
+        aria-label="Import progress"
+      />
+      <Text size="sm" c="dimmed" role="status">
+        Saving records. You can use the rest of the dashboard meanwhile.
+      </Text>
+    </Stack>
+  );
+}
+
+export function ImportForm({
+  file,
+  runningEntry,
+  onCancel,
+  onImported,
+}: ImportFormProps): ReactNode {
+  const { options, setOptions, upload, previewQuery, preview, isUpdating } = useImportDraft(file);
+  const mutation = useApiMutation('importSpreadsheet', {
+    hasInlineError: true,
+    getSuccessMessage: () => `${file.name} is imported.`,
+  });
+  const { sheet, layerNames = [] } = preview ?? {};
+  const { error } = previewQuery;
+  const needsEncoding =
+    options.encoding ?? (error instanceof ApiError && error.fieldErrors?.encoding);
+  const recordCount = sheet ? sheet.newCount + sheet.matchedCount : 0;
+
+  return (
+    <Fieldset variant="unstyled" disabled={mutation.isPending} miw={0} mx={0}>
+      <Stack>
+        <Panel>
+          <Group align={layerNames.length > 1 || needsEncoding ? 'flex-end' : 'center'}>
+            <Stack gap={0} flex="1 1 12rem" miw={0}>
+              <Text fw={700} size="lg">
+                {file.name}
+              </Text>
+              {sheet && (
+                <Text c="dimmed">
+                  {formatCount(sheet.rowCount, 'row')} ·{' '}
+                  {formatCount(sheet.headers.length, 'column')}
+                </Text>
+              )}
+            </Stack>
+            {layerNames.length > 1 && (
+              <NativeSelect
+                label="Sheet"
+                data={[
+                  { value: '', label: 'Choose the sheet to import…', disabled: true },
+                  ...layerNames,
+                ]}
+                value={options.layer ?? ''}
+                onChange={event =>
+                  setOptions({ encoding: options.encoding, layer: event.currentTarget.value })
+                }
+              />
+            )}
+            {needsEncoding && (
+              <EncodingSelect
+                value={options.encoding}
+                onChange={encoding => setOptions({ layer: options.layer, encoding })}
+              />
+            )}
+            {Object.keys(options).length > 0 && (
+              <Button variant="subtle" color="accent" onClick={() => setOptions({})}>
+                Reset choices
+              </Button>
+            )}
+            <Button variant="default" onClick={onCancel}>
+              Cancel
+            </Button>
+          </Group>
+        </Panel>
+        {error && (
+          <Notice
+            tone="error"
+            action={
+              !hasErrorCode(error, 'validation_failed') && (
+                <Button size="compact-sm" variant="default" onClick={() => previewQuery.refetch()}>
+                  Retry
+                </Button>
+              )
+            }
+          >
+            {getErrorMessage(error)}
+            {!(error instanceof ApiError) &&
+              ' If you have saved the file since you chose it, choose it again.'}
+          </Notice>
+        )}
+        {!sheet && isUpdating && <Skeleton height={320} role="progressbar" aria-label="Loading" />}
+        {sheet && (
+          <div className={`${layout.columns} ${classes.columns}`}>
+            <Stack>
+              <QuestionsPanel
+                questions={sheet.questions}
+                answers={options}
+                onChange={answers => setOptions({ ...options, ...answers })}
+              />
+              <ColumnsPanel
+                sheet={sheet}
+                mapping={options.mapping ?? {}}
+                onChange={mapping => setOptions({ ...options, mapping })}
+              />
+              <SampleRowsPanel rows={sheet.sampleRows} />
+              <SkippedRowsPanel groups={sheet.skippedRows} upload={upload} />
+            </Stack>
+            <div className={classes.summary}>
+              <Panel
+                title="Preview"
+                actions={
+                  isUpdating && <Loader size="xs" role="progressbar" aria-label="Updating" />
+                }
+              >
+                <Stack>
+                  <PreviewCounts sheet={sheet} />
+                  {sheet.problem && (
+                    <Notice tone="warning">
+                      {sheet.questions.some(({ message }) => message === sheet.problem)
+                        ? 'Answer each question about this file.'
+                        : sheet.problem}
+                    </Notice>
+                  )}
+                  {mutation.error && (
+                    <Notice tone="error" title="The import may not have finished.">
+                      {getErrorMessage(mutation.error)} No row is imported twice.
+                    </Notice>
+                  )}
+                  {mutation.isPending && <ImportProgress entry={runningEntry} />}
+                  <Button
+                    loading={mutation.isPending}
+                    disabled={
+                      isUpdating || error !== null || sheet.problem !== null || recordCount === 0
+                    }
+                    onClick={() => mutation.mutate(upload, { onSuccess: onImported })}
+                  >
+                    Import {formatCount(recordCount, 'row')}
+                  </Button>
+                </Stack>
+              </Panel>
+            </div>
+          </div>
+        )}
+      </Stack>
+    </Fieldset>
+  );
+}

@@ -1,0 +1,104 @@
+import { formatCount, formatDateTime, formatInteger, type ImportEntry } from '@aftermark/domain';
+import { Badge, Button, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { IoArrowUndoOutline } from 'react-icons/io5';
+import { useApiMutation } from '../../api/useApiMutation';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
+import type { Tone } from '../../theme/mantineTheme';
+import { IMPORT_TIMEOUT_MS } from './useImportDraft';
+
+const STATE_DISPLAYS: Record<ImportEntry['state'], { label: string; tone: Tone; hint?: string }> = {
+  running: { label: 'Importing', tone: 'info' },
+  interrupted: { label: 'Interrupted', tone: 'warning', hint: 'Import the file again to finish.' },
+  finished: { label: 'Imported', tone: 'success' },
+  partly_undone: { label: 'Partly undone', tone: 'warning', hint: 'Some records still count.' },
+  undone: { label: 'Undone', tone: 'mutedText' },
+};
+
+function getFileLabel({ fileName }: ImportEntry): string {
+  return fileName ?? 'Unnamed file';
+}
+
+export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode {
+  const [selectedEntry, setSelectedEntry] = useState<ImportEntry | null>(null);
+  const undo = useApiMutation('undoImport', {
+    hasInlineError: true,
+    isIdempotent: true,
+    getSuccessMessage: () => 'The import is undone.',
+  });
+  const columns: Column<ImportEntry>[] = [
+    {
+      header: 'File',
+      renderCell: entry => (
+        <>
+          <Text fw={600}>{getFileLabel(entry)}</Text>
+          <Text size="sm" c="dimmed">
+            {entry.userName} · {formatDateTime(entry.createdAt)}
+          </Text>
+        </>
+      ),
+    },
+    {
+      header: 'Records',
+      align: 'right',
+      renderCell: ({ createdCount, pendingCount }) =>
+        formatInteger(createdCount) +
+        (pendingCount > 0 ? ` of ${formatInteger(createdCount + pendingCount)}` : ''),
+    },
+    {
+      header: 'Status',
+      renderCell({ state }) {
+        const { label, tone, hint } = STATE_DISPLAYS[state];
+        return (
+          <>
+            <Badge color={tone}>{label}</Badge>
+            {hint && (
+              <Text size="sm" c="dimmed">
+                {hint}
+              </Text>
+            )}
+          </>
+        );
+      },
+    },
+    {
+      ...ACTIONS_COLUMN,
+      renderCell: entry =>
+        entry.state !== 'undone' && (
+          <Button
+            variant="default"
+            size="sm"
+            leftSection={<IoArrowUndoOutline />}
+            aria-label={`Undo ${getFileLabel(entry)}`}
+            onClick={() => setSelectedEntry(entry)}
+          >
+            Undo
+          </Button>
+        ),
+    },
+  ];
+  return (
+    <>
+      <DataTable label="Imports" columns={columns} rows={entries} getRowKey={({ id }) => id} />
+      {selectedEntry && (
+        <ConfirmDialog
+          title="Undo this import?"
+          submitLabel="Undo import"
+          tone="error"
+          onSubmit={() =>
+            undo.mutateAsync({ params: { id: selectedEntry.id }, timeoutMs: IMPORT_TIMEOUT_MS })
+          }
+          onClose={() => setSelectedEntry(null)}
+        >
+          <Text>
+            This takes {formatCount(selectedEntry.createdCount, 'record')} from{' '}
+            <strong>{getFileLabel(selectedEntry)}</strong> out of every total, also those that have
+            been approved or corrected. They stay readable, excluded as “Wrong incident”. Field
+            visits are not affected, and you can import the file again.
+          </Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  DESIGNATIONS,
+  formatCount,
+  formatInteger,
+  type SheetPreview,
+  type SkippedRowGroup,
+} from '@aftermark/domain';
+import { Divider, Group, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Eyebrow } from '../../components/Eyebrow';
+import type { Tone } from '../../theme/mantineTheme';
+
+function CountLine({
+  label,
+  count,
+  tone,
+}: {
+  label: ReactNode;
+  count: number;
+  tone?: Tone;
+}): ReactNode {
+  return (
+    <Group justify="space-between" wrap="nowrap" c={count > 0 ? tone : 'dimmed'}>
+      {label}
+      <Text fw={700} c="inherit">
+        {formatInteger(count)}
+      </Text>
+    </Group>
+  );
+}
+
+export function PreviewCounts({ sheet }: { sheet: SheetPreview }): ReactNode {
+  const countRows = (...reasons: SkippedRowGroup['reason'][]): number =>
+    sheet.skippedRows.reduce(
+      (sum, { reason, count }) => sum + (reasons.includes(reason) ? count : 0),
+      0,
+    );
+  return (
+    <Stack gap="xs">
+      <div>
+        <Eyebrow>New properties</Eyebrow>
+        <Text fz="h1" lh={1.25} fw={700}>
+          {formatInteger(sheet.newCount)}
+        </Text>
+      </div>
+      {DESIGNATIONS.map(designation => (
+        <CountLine
+          key={designation}
+          label={<DesignationBadge designation={designation} />}
+          count={sheet.newCountByDesignation[designation]}
+        />
+      ))}
+      <Divider my="xxs" />
+      <Eyebrow>Other rows</Eyebrow>
+      <CountLine label="Match a property" count={sheet.matchedCount} />
+      <CountLine label="Imported before" count={countRows('already_imported')} />
+      <CountLine label="Skipped" count={countRows('skipped_value', 'repeated')} />
+      <CountLine label="Can’t be read" count={countRows('unreadable')} tone="error" />
+      {sheet.matchedCount > 0 && (
+        <Text size="sm" c="dimmed">
+          A row that matches a property becomes another visit to it, and is not counted twice.
+        </Text>
+      )}
+      {sheet.unplacedCount > 0 && (
+        <Text size="sm" c="dimmed">
+          {formatCount(sheet.unplacedCount, 'row has', 'rows have')} no position or county address.
+          Each is placed at its municipality’s center and marked to verify.
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,71 @@
+import { getEnclosingBounds, getPinPosition, type Position } from '@aftermark/domain';
+import { CircleMarker, LayerGroup } from 'leaflet';
+import { useMemo, type ReactNode } from 'react';
+import { BaseLayer } from '../../components/map/BaseLayer';
+import { createPin, type PinDescription } from '../../components/map/createPin';
+import { MapFrame } from '../../components/map/MapFrame';
+import { useMapLayer } from '../../components/map/useMapLayer';
+import { usePalette } from '../../theme/usePalette';
+import type { CardPlan } from './card/planCard';
+
+interface CardMapProps {
+  plan: CardPlan;
+  onSelect: (focus: { groupIndex: number }) => void;
+}
+
+interface MapContent {
+  pins: (PinDescription & { groupIndex: number })[];
+  /** Where the unmatched photos were taken. */
+  dots: Position[];
+}
+
+/** Takes JSON, so that the markers are rebuilt only when they change, not on each progress update. */
+function CardLayer({
+  contentJson,
+  onSelect,
+}: Pick<CardMapProps, 'onSelect'> & { contentJson: string }): ReactNode {
+  const { accent } = usePalette();
+  const layer = useMemo(() => {
+    const { pins, dots }: MapContent = JSON.parse(contentJson);
+    return new LayerGroup([
+      ...dots.map(dot => new CircleMarker(dot, { radius: 4, color: accent, interactive: false })),
+      ...pins.map(pin =>
+        createPin(pin, true).on('click', () => onSelect({ groupIndex: pin.groupIndex })),
+      ),
+    ]);
+  }, [contentJson, accent, onSelect]);
+  useMapLayer(layer);
+  return null;
+}
+
+export function CardMap({ plan, onSelect }: CardMapProps): ReactNode {
+  const pins = plan.groups.flatMap(({ visit, point }, groupIndex) => {
+    const position = visit ? getPinPosition(visit) : point;
+    if (!position) return [];
+    const { lat, lng } = position;
+    return {
+      lat,
+      lng,
+      groupIndex,
+      designation: visit?.designation ?? null,
+      label: String(groupIndex + 1),
+    };
+  });
+  const dots = plan.unassignedItems.flatMap(item => item.photo.capture.position ?? []);
+  if (pins.length + dots.length === 0) return null;
+  const bounds = getEnclosingBounds(pins.length > 0 ? pins : dots);
+  return (
+    <MapFrame
+      key={JSON.stringify(bounds)}
+      label="Map of the photos"
+      initialBounds={bounds}
+      minHeight={360}
+    >
+      <BaseLayer />
+      <CardLayer
+        contentJson={JSON.stringify({ pins, dots } satisfies MapContent)}
+        onSelect={onSelect}
+      />
+    </MapFrame>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatCount } from '@aftermark/domain';
+import { Button, Skeleton, Stack, Text } from '@mantine/core';
+import { useSet } from '@mantine/hooks';
+import { useState, type ReactNode } from 'react';
+import { Panel } from '../../components/Panel';
+import layout from '../../theme/layout.module.css';
+import { CameraPanel, ClockQuestions } from './CameraPanel';
+import type { CardPhoto } from './card/cardTypes';
+import type { Card } from './card/useCard';
+import { CardMap } from './CardMap';
+import { CardStatusBar } from './CardStatusBar';
+import { CardTiles, type TileControls } from './CardTiles';
+import { CardTimeline } from './CardTimeline';
+import { MoveCardPhotosDialog, type MoveRequest } from './MoveCardPhotosDialog';
+import classes from './PhotosPage.module.css';
+import { SkippedFilesPanel } from './SkippedFilesPanel';
+
+export function CardWorkspace({ card }: { card: Card }): ReactNode {
+  const { groups, unassignedItems, skippedFiles } = card.plan;
+  const isBusy = card.state.activity !== null;
+  const selectedIds = useSet<string>();
+  const [moveRequest, setMoveRequest] = useState<MoveRequest | null>(null);
+  const [focus, setFocus] = useState<{ groupIndex: number } | null>(null);
+  const requestMove = (photos: CardPhoto[], isPlacement = false): void =>
+    setMoveRequest({ photoIds: new Set(photos.map(photo => photo.id)), isPlacement });
+  const controls: TileControls = { selectedIds, isDisabled: isBusy, onMove: requestMove };
+  const selectedPhotos = card.state.photos.filter(
+    photo => selectedIds.has(photo.id) && !photo.attachment?.remoteKey,
+  );
+  const hasPhotos = groups.length + unassignedItems.length > 0;
+
+  return (
+    <Stack>
+      {!isBusy && <ClockQuestions card={card} onPlace={photo => requestMove([photo], true)} />}
+      {!hasPhotos &&
+        (isBusy ? <Skeleton height={320} /> : <SkippedFilesPanel files={skippedFiles} />)}
+      {hasPhotos && (
+        <div className={`${layout.columns} ${classes.columns}`}>
+          <Stack>
+            {unassignedItems.length > 0 && (
+              <Panel
+                title="Not matched"
+                actions={
+                  <Text size="sm" c="dimmed">
+                    Open a photo to choose its address
+                  </Text>
+                }
+              >
+                <CardTiles items={unassignedItems} {...controls} />
+              </Panel>
+            )}
+            {groups.length > 0 && (
+              <CardTimeline groups={groups} focus={focus} onFocus={setFocus} controls={controls} />
+            )}
+          </Stack>
+          <Stack>
+            <CameraPanel card={card} />
+            <CardMap plan={card.plan} onSelect={setFocus} />
+            <SkippedFilesPanel files={skippedFiles} />
+          </Stack>
+        </div>
+      )}
+      <CardStatusBar card={card}>
+        {selectedPhotos.length > 0 && (
+          <Button variant="default" onClick={() => requestMove(selectedPhotos)}>
+            Move {formatCount(selectedPhotos.length, 'photo')}
+          </Button>
+        )}
+      </CardStatusBar>
+      {moveRequest && (
+        <MoveCardPhotosDialog
+          card={card}
+          request={moveRequest}
+          onMoved={() => selectedIds.clear()}
+          onClose={() => setMoveRequest(null)}
+        />
+      )}
+    </Stack>
+  );
+}
