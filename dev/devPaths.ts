@@ -3,3 +3,5 @@ export const DEV_BASE_PATH = '/dev/';
 export const PHONE_PAGE_PATH = `${DEV_BASE_PATH}phone/`;
 export const CONTROL_API_PATH = `${DEV_BASE_PATH}api`;
 export const SIGN_IN_CALLBACK_PATH = `${CONTROL_API_PATH}/sign-in-callback`;
+/** The API again, behind the slow link. */
+export const SLOW_LINK_PATH = `${DEV_BASE_PATH}slow-link`;

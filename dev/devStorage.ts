@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { computeSha256 } from '../test/support/computeSha256';
-import { getDatabaseUrl, queryDatabaseServer } from '../test/support/testDatabase';
+import { computeSha256 } from '../test/support/data/computeSha256';
+import { getDatabaseUrl, queryDatabaseServer } from '../test/support/server/testDatabase';
 import type { DemoSources } from './demo/seedDemo';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../.dev-data');
@@ -16,7 +16,7 @@ export interface DevStorage {
 
 /**
  * Opens the database and directory of this checkout and these `sources`.
- * Both are created anew unless an earlier run finished seeding them.
+ * Both are recreated unless an earlier run finished seeding them.
  */
 export async function openDevStorage(sources: DemoSources): Promise<DevStorage> {
   const key = computeSha256(JSON.stringify([DATA_DIRECTORY, sources]));

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { build, createServer } from 'vite';
-import { applyMigrations } from '../server/src/database/migrations';
+import { migrateDatabase } from '../server/src/properties/rebuildDerivedData';
 import { createPool } from '../server/src/database/pool';
-import { startSmtpInbox } from '../test/support/smtpInbox';
+import { startSmtpInbox } from '../test/support/server/smtpInbox';
 import { createSamplePhotoSource } from './demo/samplePhotos';
 import { seedDemo, type DemoSources } from './demo/seedDemo';
 import { TEST_LOGINS, TEST_PASSWORD } from './demo/testLogins';
@@ -33,6 +33,7 @@ async function main(): Promise<void> {
   const port = Number(process.env.PORT || DEFAULT_PORT);
   const sources: DemoSources = {
     addressFile: process.env.DEV_ADDRESS_FILE || undefined,
+    baseMapFiles: (process.env.DEV_BASE_MAP_FILES || undefined)?.split(path.delimiter),
     photoDirectory: process.env.DEV_PHOTO_DIRECTORY || undefined,
   };
   const gateway = await startGateway(port).catch((cause: Error) => {
@@ -40,7 +41,7 @@ async function main(): Promise<void> {
   });
   const storage = await openDevStorage(sources);
   const pool = createPool({ databaseUrl: storage.databaseUrl, size: 4 });
-  await applyMigrations(pool);
+  await migrateDatabase(pool);
 
   const inbox = await startSmtpInbox();
   const dashboardDirectory = path.join(storage.directory, 'dashboard');

@@ -2,7 +2,7 @@ import { licenseSchema, type Organization } from '@aftermark/domain';
 import { Router } from 'express';
 import type { Pool } from 'pg';
 import { updateLicense } from '../server/src/organizations/organizationQueries';
-import type { SmtpInbox } from '../test/support/smtpInbox';
+import type { SmtpInbox } from '../test/support/server/smtpInbox';
 import type { DevState } from './controlApiTypes';
 import { DEMO_ORGANIZATION_NAME } from './demo/seedDemo';
 import { CONTROL_API_PATH } from './devPaths';

@@ -1,5 +1,5 @@
 import { offsetPosition, type Position, type StructureType } from '@aftermark/domain';
-import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
+import { createRandomGenerator, type RandomGenerator } from '../../test/support/data/random';
 import { DEMO_ORIGIN } from './demoPositions';
 
 export const DEMO_COUNTY_NAME = 'Alder County';
@@ -48,12 +48,24 @@ export interface DemoAddress extends Position {
   postalCode: string;
   municipalityName: string;
   structureType: StructureType;
+  siteType: string;
+  unitCount: number | null;
+  parcelId: string;
   valueDollars: number;
   riverDistanceM: number;
 }
 
+/** Meters along the river, and north of it. */
+export type ValleyPoint = [eastM: number, northOfRiverM: number];
+
+interface DemoStreet {
+  name: string;
+  ends: [ValleyPoint, ValleyPoint];
+  addresses: DemoAddress[];
+}
+
 /** Converts a distance along the river and a distance north of it to a position. */
-function getValleyPosition(eastM: number, northOfRiverM: number): Position {
+export function getValleyPosition(eastM: number, northOfRiverM: number): Position {
   const riverNorthM = 190 * Math.sin(eastM / 620) - 0.28 * eastM;
   return offsetPosition(
     DEMO_ORIGIN,
@@ -69,22 +81,36 @@ function chooseStructureType(random: RandomGenerator, streetName: string): Struc
   return fraction < 0.2 && streetName.endsWith('Rd') ? 'agricultural' : 'residential';
 }
 
-function generateStreet(
-  random: RandomGenerator,
-  town: TownPlan,
-  streetName: string,
-): DemoAddress[] {
+const SITE_TYPES: Record<StructureType, string> = {
+  residential: 'Single Family Dwelling',
+  business: 'Commercial',
+  agricultural: 'Farm',
+  public_infrastructure: 'Town Government Facility',
+};
+
+/** Meadow Ln is a mobile home park. */
+function getSiteType(structureType: StructureType, streetName: string, lotIndex: number): string {
+  const isMobileHome = streetName === 'Meadow Ln' || lotIndex % 11 === 5;
+  return structureType === 'residential' && isMobileHome
+    ? 'Mobile Home'
+    : SITE_TYPES[structureType];
+}
+
+function generateStreet(random: RandomGenerator, town: TownPlan, streetName: string): DemoStreet {
   const followsRiver = town.riverStreets.includes(streetName);
   const [parallelStreets, crossingStreets] = followsRiver
     ? [town.riverStreets, town.crossStreets]
     : [town.crossStreets, town.riverStreets];
   const axisM =
     (parallelStreets.indexOf(streetName) - (parallelStreets.length - 1) / 2) * BLOCK_LENGTH_M;
+  const blockNumber = 10 + [...town.riverStreets, ...town.crossStreets].indexOf(streetName);
   const halfLengthM = (crossingStreets.length * BLOCK_LENGTH_M) / 2;
   const startM = -halfLengthM - random.getInteger(0, 240);
   const lotCount = 2 * Math.round((halfLengthM + random.getInteger(0, 240) - startM) / LOT_WIDTH_M);
 
-  return Array.from({ length: lotCount }, (_item, lotIndex): DemoAddress[] => {
+  const getAxisPoint = (alongM: number): ValleyPoint =>
+    followsRiver ? [town.eastM + alongM, axisM] : [town.eastM + axisM, alongM];
+  const addresses = Array.from({ length: lotCount }, (_item, lotIndex): DemoAddress[] => {
     const alongM = startM + (lotIndex * LOT_WIDTH_M) / 2 + random.getGaussian(2);
     const acrossM =
       axisM + (lotIndex % 2 === 0 ? 1 : -1) * (SETBACK_M + Math.abs(random.getGaussian(6)));
@@ -107,16 +133,25 @@ function generateStreet(
     return (hasApartments ? ['Apt 1', 'Apt 2', 'Apt 3'] : [null]).map(unit => ({
       ...building,
       unit,
+      siteType: hasApartments ? 'Multi-Family' : getSiteType(structureType, streetName, lotIndex),
+      unitCount: structureType === 'residential' ? 1 : null,
+      parcelId: `${town.postalCode.slice(2)}-${blockNumber}-${String(lotIndex + 1).padStart(3, '0')}`,
     }));
   }).flat();
+  const endM = startM + (lotCount * LOT_WIDTH_M) / 2;
+  return { name: streetName, ends: [getAxisPoint(startM), getAxisPoint(endM)], addresses };
 }
 
-/** The address points of the fictional Alder County: three towns along the Mill River. */
-export function generateDemoAddresses(): DemoAddress[] {
+/** The streets of the fictional Alder County: three towns along the Mill River. */
+export function generateDemoStreets(): DemoStreet[] {
   const random = createRandomGenerator(1);
   return TOWN_PLANS.flatMap(town =>
-    [...town.riverStreets, ...town.crossStreets].flatMap(streetName =>
+    [...town.riverStreets, ...town.crossStreets].map(streetName =>
       generateStreet(random, town, streetName),
     ),
   );
+}
+
+export function generateDemoAddresses(): DemoAddress[] {
+  return generateDemoStreets().flatMap(street => street.addresses);
 }

@@ -5,10 +5,11 @@ import {
   type Designation,
   type SpecialNeedsCategory,
 } from '@aftermark/domain';
-import type { RandomGenerator } from '../../test/support/random';
+import type { RandomGenerator } from '../../test/support/data/random';
 import type { DemoAddress } from './demoCounty';
 
 type Fields = Partial<Omit<AssessmentFields, 'designation'>>;
+export type DemoFields = Fields & { designation: Designation };
 
 const FIRST_NAMES = [
   'Ruth',
@@ -96,9 +97,11 @@ function generateDamage(random: RandomGenerator, designation: Designation): Fiel
   };
 }
 
-function generateHousehold(random: RandomGenerator, { unit }: DemoAddress): Fields {
+function generateHousehold(random: RandomGenerator, { unit, siteType }: DemoAddress): Fields {
   const [category, specialNeedsNote] = random.pickItem(SPECIAL_NEEDS);
-  const detachedType = random.getFraction() < 0.07 ? 'manufactured' : 'single_family';
+  // The county's list misses a few mobile homes.
+  const detachedType =
+    random.getFraction() < 0.02 || siteType === 'Mobile Home' ? 'manufactured' : 'single_family';
   return {
     dwellingType: unit ? 'multi_family' : detachedType,
     primaryResidence: random.getFraction() < 0.93,
@@ -128,14 +131,11 @@ function generateContact(random: RandomGenerator): Fields {
 }
 
 /** What an assessor might record at `address`. Damage decreases with the distance from the river. */
-export function generateDemoFields(
-  random: RandomGenerator,
-  address: DemoAddress,
-): Fields & { designation: Designation } {
+export function generateDemoFields(random: RandomGenerator, address: DemoAddress): DemoFields {
   const { street, unit, postalCode, structureType, valueDollars } = address;
   const designation = chooseDesignation(random, address);
   const structureValue = unit ? 90_000_00 : valueDollars * 100;
-  return {
+  const fields: DemoFields = {
     street,
     unit,
     postalCode,
@@ -152,4 +152,7 @@ export function generateDemoFields(
       publicAssistanceCategory: random.pickItem(PUBLIC_ASSISTANCE_CATEGORIES),
     }),
   };
+  if (structureType === 'residential' && fields.contactName)
+    fields.occupantsDisplaced = designation === 'major' || designation === 'destroyed';
+  return fields;
 }

@@ -1,6 +1,7 @@
 import { getDistanceM } from '@aftermark/domain';
-import type { RandomGenerator } from '../../test/support/random';
+import type { RandomGenerator } from '../../test/support/data/random';
 import type { DemoAddress } from './demoCounty';
+import type { DemoFields } from './demoFields';
 import { DEMO_START_POSITION } from './demoPositions';
 
 const FLOOD_REACH_M = 270;
@@ -13,6 +14,8 @@ export interface Visit {
   assessorIndex: number;
   /** 0 at the start of the survey and 1 now. */
   progress: number;
+  /** Fixed content, in place of generated content. Such a visit stays Submitted. */
+  script?: { fields: DemoFields; photoCaptions: string[] };
 }
 
 /** The visits of the survey in order of time, with an occasional second visit to one address. */

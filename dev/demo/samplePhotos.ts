@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { DESIGNATIONS, type Designation } from '@aftermark/domain';
 import sharp from 'sharp';
-import { createRandomGenerator } from '../../test/support/random';
+import { createRandomGenerator } from '../../test/support/data/random';
 import { drawExterior } from './drawings/drawExterior';
 import { drawInterior } from './drawings/drawInterior';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './drawings/shapes';

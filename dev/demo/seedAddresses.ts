@@ -24,6 +24,9 @@ const CSV_HEADERS = {
   lat: 'Latitude',
   lng: 'Longitude',
   valueDollars: 'Structure value',
+  siteType: 'Site type',
+  unitCount: 'Number of units',
+  parcelId: 'Parcel ID',
 };
 
 export async function importDemoAddresses(

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { AftermarkClient } from '@aftermark/api-client';
 import { HOUR_MS, type AssessmentWriteInput } from '@aftermark/domain';
-import { computeSha256 } from '../../test/support/computeSha256';
-import { createRandomGenerator, type RandomGenerator } from '../../test/support/random';
+import { computeSha256 } from '../../test/support/data/computeSha256';
+import { createRandomGenerator, type RandomGenerator } from '../../test/support/data/random';
 import type { DemoAddress } from './demoCounty';
 import { generateDemoFields } from './demoFields';
 import { planVisits, type Visit } from './planVisits';
+import { planRepeatedVisits } from './repeatedVisits';
 import type { SamplePhotoSource } from './samplePhotos';
 
 export const SURVEY_DURATION_MS = 52 * HOUR_MS;
@@ -38,19 +39,20 @@ function addJpegComment(jpeg: Buffer, comment: string): Buffer<ArrayBuffer> {
 async function recordVisit(
   survey: DemoSurvey,
   random: RandomGenerator,
-  { address, assessorIndex, progress }: Visit,
+  { address, assessorIndex, progress, script }: Visit,
 ): Promise<void> {
   const assessor = survey.assessors[assessorIndex % survey.assessors.length]!;
-  const fields = generateDemoFields(random, address);
+  const fields = script?.fields ?? generateDemoFields(random, address);
+  const photoCaptions = script?.photoCaptions ?? PHOTO_CAPTIONS.slice(0, random.getInteger(1, 3));
   const at = new Date(Date.now() - (1 - progress) * SURVEY_DURATION_MS).toISOString();
   const photos = await Promise.all(
-    PHOTO_CAPTIONS.slice(0, random.getInteger(1, 3)).map(async (caption, index) => {
+    photoCaptions.map(async (caption, index) => {
       const id = randomUUID();
       const view = index === 0 ? 'exterior' : 'interior';
       const { jpeg, ...size } = await survey.getSamplePhoto({
         view,
         designation: fields.designation,
-        variantIndex: random.getInteger(0, 999),
+        variantIndex: script ? index : random.getInteger(0, 999),
       });
       const content = addJpegComment(jpeg, id);
       const sha256 = computeSha256(content);
@@ -75,13 +77,14 @@ async function recordVisit(
   const params = { id: randomUUID() };
   const { version } = await assessor.saveAssessment({ params, body });
 
-  const isStillUploading = progress > 0.9 && random.getFraction() < 0.2;
+  const isStillUploading = !script && progress > 0.9 && random.getFraction() < 0.2;
   for (const { entry, content } of isStillUploading ? photos.slice(0, 1) : photos) {
     const formData = new FormData();
     formData.append('file', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
     await assessor.uploadPhoto({ params: { id: entry.id }, body: formData });
   }
 
+  if (script) return;
   if (progress > 0.9 && random.getFraction() < 0.12) {
     await assessor.saveAssessment({
       params,
@@ -108,5 +111,14 @@ async function recordVisit(
 /** Sends a survey of the flooded `addresses` through the API, with photos, withdrawals and reviews. */
 export async function seedAssessments(survey: DemoSurvey, addresses: DemoAddress[]): Promise<void> {
   const random = createRandomGenerator(2);
-  for (const visit of planVisits(random, addresses)) await recordVisit(survey, random, visit);
+  const visits = planVisits(random, addresses);
+  const unvisitedHome = addresses.find(
+    address =>
+      address.street.endsWith('Canal St') &&
+      address.structureType === 'residential' &&
+      address.unit === null &&
+      !visits.some(visit => visit.address === address),
+  )!;
+  for (const visit of [...visits, ...planRepeatedVisits(unvisitedHome)])
+    await recordVisit(survey, random, visit);
 }

@@ -6,12 +6,17 @@ import type { Pool } from 'pg';
 import { importAddressFile } from '../../server/src/addresses/import/importAddresses';
 import { hashPassword } from '../../server/src/auth/passwords';
 import { createSession } from '../../server/src/auth/sessionQueries';
+import { importBaseMapFiles } from '../../server/src/baseMap/importBaseMap';
+import { runInTransaction } from '../../server/src/database/transaction';
 import { insertOrganization } from '../../server/src/organizations/organizationQueries';
-import { insertMember } from '../../test/support/testMembers';
+import { rebuildDerivedData } from '../../server/src/properties/rebuildDerivedData';
+import { insertMember } from '../../test/support/server/testMembers';
 import { DEMO_COUNTY_NAME, generateDemoAddresses } from './demoCounty';
 import type { SamplePhotoSource } from './samplePhotos';
 import { importDemoAddresses, seedMunicipalities, seedPlaces } from './seedAddresses';
 import { seedAssessments, SURVEY_DURATION_MS } from './seedAssessments';
+import { seedBaseMap } from './seedBaseMap';
+import { seedCoverage } from './seedCoverage';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
 export const DEMO_ORGANIZATION_NAME = 'Alder County Emergency Management';
@@ -21,6 +26,7 @@ const UNLISTED_ADDRESS_INTERVAL = 130;
 /** Real files that replace the generated data. */
 export interface DemoSources {
   addressFile?: string;
+  baseMapFiles?: string[];
   photoDirectory?: string;
 }
 
@@ -32,12 +38,12 @@ interface SeedOptions extends DemoSources {
 
 async function seedMembers(
   { pool, serverUrl }: SeedOptions,
-  orgId: string,
+  organizationId: string,
 ): Promise<Record<Role, AftermarkClient[]>> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
   const clientsByRole: Record<Role, AftermarkClient[]> = { assessor: [], reviewer: [], admin: [] };
   for (const login of TEST_LOGINS) {
-    const user = await insertMember(pool, { ...login, orgId, passwordHash });
+    const user = await insertMember(pool, { ...login, orgId: organizationId, passwordHash });
     const token = await createSession(pool, user.id, 'phone');
     clientsByRole[login.role].push(createApiClient({ baseUrl: serverUrl, getToken: () => token }));
   }
@@ -50,7 +56,7 @@ async function seedDevices(assessors: AftermarkClient[]): Promise<void> {
       params: { id: randomUUID() },
       body: {
         model,
-        appVersion: '1.0.0',
+        appVersion: '1.1.0',
         draftCount: index % 2,
         unsentAssessmentCount: 0,
         unsentPhotoCount: 2 * index,
@@ -64,6 +70,7 @@ async function backdateReceipts(pool: Pool): Promise<void> {
   await pool.query(
     'UPDATE assessments SET received_at = submitted_at WHERE submitted_at IS NOT NULL',
   );
+  await runInTransaction(pool, rebuildDerivedData);
   await pool.query(
     "UPDATE devices SET last_sync_at = now() - unsent_photo_count * interval '55 minutes'",
   );
@@ -97,6 +104,9 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
     },
   });
   await seedPlaces(options.pool);
+  const baseMapSources = options.baseMapFiles?.map(filePath => ({ filePath }));
+  if (baseMapSources) await importBaseMapFiles(options.pool, organizationId, baseMapSources);
+  else if (!options.addressFile) await seedBaseMap(options.pool, organizationId);
 
   if (options.addressFile) {
     // Real addresses get no invented damage.
@@ -121,6 +131,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
     },
     addresses,
   );
+  await seedCoverage(incident.id, admin, clients.assessor);
   await seedDevices(clients.assessor);
   await backdateReceipts(options.pool);
 }

@@ -1,4 +1,4 @@
-import { LICENSE_STATUS_LABELS, LICENSE_STATUSES } from '@aftermark/domain';
+import { LICENSE_STATUSES, type LicenseStatus } from '@aftermark/domain';
 import { Anchor, SegmentedControl, Stack, Text, Title } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import axios from 'axios';
@@ -7,6 +7,11 @@ import type { DevState } from '../controlApiTypes';
 import { CONTROL_API_PATH } from '../devPaths';
 
 const POLL_INTERVAL_MS = 2_000;
+const LICENSE_STATUS_LABELS: Record<LicenseStatus, string> = {
+  active: 'Active',
+  expired: 'Expired',
+  suspended: 'Suspended',
+};
 
 export function ServerControls(): ReactElement {
   const {

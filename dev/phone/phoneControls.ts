@@ -5,6 +5,7 @@ export const NETWORK_MODE_LABELS = {
   wifi: 'Wi-Fi',
   cellular: 'Cellular',
   hotspot: 'Hotspot (metered Wi-Fi)',
+  slow: 'Slow (50 kbit/s, 2 s latency)',
   unreliable: 'Drops every third request',
   captive_portal: 'Captive portal',
   offline: 'Offline',

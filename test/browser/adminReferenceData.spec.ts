@@ -6,7 +6,8 @@ import { getTextField, openNewAssessment } from './support/form';
 import { dragPointer } from './support/gestures';
 import { confirmAction, disconnectPhone, getHeading, syncFromSettings } from './support/home';
 import { getButton } from './support/locators';
-import { setControls } from './support/phone';
+import { dropNextResponse } from './support/network';
+import { openTab, setControls } from './support/phone';
 
 test('acceptance check 10: an added municipality reaches the dropdown, and a deactivated one leaves it', async ({
   organization,
@@ -162,4 +163,60 @@ test('an admin opens, edits, closes and reopens an incident', async ({
     population: 59_807,
     perCapitaIndicator: 472,
   });
+});
+
+test('a retry after a lost response opens one incident, and a date in 2072 is questioned', async ({
+  organization: { admin, incident },
+  openPhone,
+}) => {
+  const phone = await openPhone(admin);
+  await openAdminList(phone, 'Incidents');
+  await dropNextResponse(phone, '**/incidents');
+  await addIncident(phone, 'August Storm');
+  await expect(phone.getByRole('alert')).toContainText('May not be saved');
+
+  await getTextField(phone, 'Start date').fill('8/4/2072');
+  await getButton(phone, 'Open incident').click();
+  await expect(phone.getByRole('dialog')).toContainText('Aug 4, 2072 is in the future.');
+  await getButton(phone, 'Cancel').click();
+  await getTextField(phone, 'Start date').fill('8/4/2024');
+  await getButton(phone, 'Open incident').click();
+
+  await expect(getHeading(phone, 'Incidents')).toBeVisible();
+  const { incidents } = await admin.client.listIncidents();
+  expect(incidents.filter(({ id }) => id !== incident.id)).toMatchObject([
+    { startDate: '2024-08-04' },
+  ]);
+});
+
+test("an edit keeps a colleague's change, and municipalities of one name show their county", async ({
+  organization: { admin, municipality },
+  openPhone,
+}) => {
+  const cabot = await admin.client.createMunicipality({
+    body: { name: 'Cabot', county: 'Orange County', lat: 44.4, lng: -72.3 },
+  });
+  const phone = await openPhone(admin);
+  await openAdminList(phone, 'Municipalities');
+  await phone.getByRole('button', { name: 'Cabot' }).click();
+  await getTextField(phone, 'Longitude').fill('72.31');
+  await getButton(phone, 'Save changes').click();
+  await expect(phone.getByRole('dialog')).toContainText('Did you mean the longitude -72.31?');
+  await getButton(phone, 'Cancel').click();
+
+  await admin.client.updateMunicipality({ params: cabot, body: { name: municipality.name } });
+  await getTextField(phone, 'Longitude').fill('-72.31');
+  await getButton(phone, 'Save changes').click();
+  await expect(getHeading(phone, 'Municipalities')).toBeVisible();
+  expect(await admin.client.getMunicipality({ params: cabot })).toMatchObject({
+    name: 'Barre city',
+    lng: -72.31,
+  });
+
+  await getButton(phone, 'Back').click();
+  await openTab(phone, 'Home');
+  await openNewAssessment(phone);
+  await expect(phone.getByRole('combobox', { name: 'Municipality' })).toContainText(
+    'Barre city (Orange County)',
+  );
 });

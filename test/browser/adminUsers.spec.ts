@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { submitForm } from '../support/api/signIn';
+import { REFUSED_DOMAIN } from '../support/server/smtpInbox';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { inviteUser, openAdminList } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { getTextField } from './support/form';
+import { getTextField, getVisibleText } from './support/form';
 import { confirmAction, disconnectPhone, getHeading } from './support/home';
 import { getButton } from './support/locators';
 import { setControls } from './support/phone';
 
-test('an invitation refuses an invalid or repeated address, and can be resent and revoked', async ({
+test('a list gets a result for each entry, and an invitation can be resent and revoked', async ({
   server,
   organization,
   openPhone,
@@ -20,13 +22,16 @@ test('an invitation refuses an invalid or repeated address, and can be resent an
     'Enter an e-mail address like name@example.com.',
   );
 
-  await getTextField(phone, 'E-mail address').fill(organization.assessor.user.email.toUpperCase());
-  await getButton(phone, 'Send invitation').click();
-  await expect(phone.getByRole('alert')).toContainText('already in the list');
+  await getTextField(phone, 'E-mail addresses').fill(
+    `Ana <${email.toUpperCase()}>; ${organization.assessor.user.email}; lee@${REFUSED_DOMAIN}; Sam Ortiz`,
+  );
+  await getButton(phone, 'Send invitations').click();
+  await expect(phone.getByText('1 of 4 sent. 2 need your attention.')).toBeVisible();
+  await expect(getVisibleText(phone, '550 No such mailbox')).toBeVisible();
+  await expect(phone.getByText('Already a member')).toBeVisible();
   await expectNoSeriousViolations(phone);
 
-  await getTextField(phone, 'E-mail address').fill(` ${email.toUpperCase()} `);
-  await getButton(phone, 'Send invitation').click();
+  await getButton(phone, 'Done').click();
   const card = phone.getByRole('button', { name: email });
   await expect(card).toContainText(/Reviewer.*Invited/);
   await expectNoSeriousViolations(phone);
@@ -91,6 +96,8 @@ test('the last admin can be neither deactivated nor given another role', async (
 
   await phone.getByRole('radio', { name: 'Assessor' }).click();
   await getButton(phone, 'Save role').click();
+  await expect(phone.getByRole('dialog')).toContainText('Give up your own administrator role?');
+  await getButton(phone, 'Save anyway').click();
   await expect(phone.getByRole('alert')).toContainText('This is the last administrator.');
 });
 
@@ -104,4 +111,23 @@ test('the user list says that it needs a connection, and loads when that returns
   await expect(getHeading(phone, 'This needs a connection')).toBeVisible();
   await setControls(phone, { network: 'cellular' });
   await expect(phone.getByRole('button', { name: '@example.org' })).toHaveCount(3);
+});
+
+test('the open user list shows an accepted invitation', async ({
+  server,
+  organization: { admin },
+  openPhone,
+}) => {
+  const email = `${randomUUID()}@example.org`;
+  await admin.client.inviteUser({ body: { email, role: 'assessor' } });
+  const phone = await openPhone(admin);
+  await openAdminList(phone, 'Users');
+  const card = phone.getByRole('button', { name: email });
+  await expect(card).toContainText('Invited');
+
+  const { link } = await server.inbox.waitForMessage(email);
+  await submitForm(await fetch(link), { name: 'Ana Peña', password: randomUUID() });
+
+  await expect(card).toContainText('Ana Peña');
+  await expect(card).not.toContainText('Invited');
 });

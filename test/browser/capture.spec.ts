@@ -1,9 +1,10 @@
 import { normalizeFields } from '@aftermark/domain';
 import { expect, type Page } from '@playwright/test';
-import { createCompleteFields } from '../support/completeFields';
+import { createCompleteFields, HOUSEHOLD_DETAILS } from '../support/data/completeFields';
 import {
   chooseAddress,
   chooseAnswer,
+  chooseDesignation,
   chooseStructure,
   expectHome,
   fillSection,
@@ -58,39 +59,54 @@ test('acceptance check 2: after reconnecting, the record and both photos reach t
   await expect(getAssessmentCard(reviewerPhone, '52 Canal St')).toContainText('· 2 photos');
 });
 
-test('a house with address, designation and photo takes at most 8 taps and no typing, offline', async ({
-  openPhoneOnStreet,
-  waitForRecords,
-}) => {
-  const phone = await openPhoneOnStreet();
-  await disconnectPhone(phone);
-  const eventCounts = await phone.evaluateHandle(() => {
-    const counts = { pointerdown: 0, input: 0 };
-    addEventListener('pointerdown', () => counts.pointerdown++, true);
-    addEventListener('input', () => counts.input++, true);
-    return counts;
+for (const { tapCount, street, chooseClassification, dwellingType } of [
+  { tapCount: 8, street: '52 Canal St', chooseClassification: chooseStructure, dwellingType: null },
+  {
+    tapCount: 7,
+    street: '50 Canal St',
+    chooseClassification: chooseDesignation,
+    dwellingType: 'manufactured',
+  },
+]) {
+  test(`a home with the county type ${dwellingType} and a photo takes ${tapCount} taps and no typing, offline`, async ({
+    openPhoneOnStreet,
+    waitForRecords,
+  }) => {
+    const phone = await openPhoneOnStreet({
+      extraRows: [
+        { street: '50 Canal St', eastM: -20, town: 'Barre city', siteType: 'Mobile Home' },
+      ],
+    });
+    await disconnectPhone(phone);
+    const eventCounts = await phone.evaluateHandle(() => {
+      const counts = { pointerdown: 0, input: 0 };
+      addEventListener('pointerdown', () => counts.pointerdown++, true);
+      addEventListener('input', () => counts.input++, true);
+      return counts;
+    });
+
+    await openNewAssessment(phone);
+    await chooseAddress(phone, street);
+    await chooseClassification(phone);
+    await takePhotos(phone, 1);
+    await expect(getButton(phone, 'Submit')).toBeInViewport({ ratio: 1 });
+    await submitAssessmentForm(phone);
+    expect(await eventCounts.jsonValue()).toEqual({ pointerdown: tapCount, input: 0 });
+
+    await setControls(phone, { network: 'wifi' });
+    expect(await waitForRecords(1)).toMatchObject([
+      {
+        street,
+        addressStatus: 'matched',
+        designation: 'major',
+        dwellingType,
+        structureValue: null,
+        estimatedLoss: null,
+        photos: [{}],
+      },
+    ]);
   });
-
-  await openNewAssessment(phone);
-  await chooseAddress(phone, '52 Canal St');
-  await chooseStructure(phone);
-  await takePhotos(phone, 1);
-  await submitAssessmentForm(phone);
-  expect(await eventCounts.jsonValue()).toEqual({ pointerdown: 8, input: 0 });
-
-  await setControls(phone, { network: 'wifi' });
-  expect(await waitForRecords(1)).toMatchObject([
-    {
-      street: '52 Canal St',
-      addressStatus: 'matched',
-      designation: 'major',
-      dwellingType: 'single_family',
-      structureValue: null,
-      estimatedLoss: null,
-      photos: [{}],
-    },
-  ]);
-});
+}
 
 test('every field, as people type it, reaches the server and a second phone', async ({
   organization,
@@ -104,11 +120,11 @@ test('every field, as people type it, reaches the server and a second phone', as
   await startAssessment(phone, { street: ' 112 Orchard Ave ' });
   await fillSection(phone, 'Location', { Unit: 'Apt 2', 'ZIP code': '05999 1234' });
   await fillSection(phone, 'Structure', { 'Dwelling units': '2' });
-  await phone.getByRole('combobox', { name: 'Dwelling type' }).selectOption('Multi-family');
   await chooseAnswer(phone, 'Primary residence', 'Yes');
   await fillSection(phone, 'Damage', {
     'Damage percent': '45%',
     'Water depth': '2 ft 6 in',
+    'Basement water depth': '7 ft',
     'Estimated loss': '94500.50',
     Remarks: 'Kitchen floor buckled.\nFurnace under water.',
   });
@@ -125,8 +141,18 @@ test('every field, as people type it, reaches the server and a second phone', as
     'Owner or occupant name': 'Rosa Peña',
     'E-mail': ' rosa@example.com ',
   });
-  await getTextField(phone, 'Phone').pressSequentially('+1 802.555.0142');
-  await expect(getTextField(phone, 'Phone')).toHaveValue('(802) 555-0142');
+  await getTextField(phone, 'Phone').pressSequentially('+1 802.555.0142 ext. 204');
+  await chooseAnswer(phone, 'Role', 'Owner');
+  await getButton(phone, 'Add a second contact').click();
+  await fillSection(phone, 'Contact', {
+    'Second contact name': 'Lee Okafor',
+    'Second contact phone': '8025550177',
+    'Second contact extension': '7204',
+    'Second contact e-mail': 'lee@example.com',
+  });
+  await chooseAnswer(phone, 'Second contact role', 'Tenant');
+  await chooseAnswer(phone, 'Occupants displaced', 'Yes');
+  await getTextField(phone, 'Staying at').fill('Hilltop Motel');
   await chooseAnswer(phone, 'Owner-occupied', 'Yes');
   await openSection(phone, 'Special needs');
   await phone.getByRole('switch').click();
@@ -139,6 +165,8 @@ test('every field, as people type it, reaches the server and a second phone', as
     createCompleteFields({
       incidentId: organization.incident.id,
       municipalityId: organization.municipality.id,
+      ...HOUSEHOLD_DETAILS,
+      contactPhoneExtension: '204',
       ...DEVICE_POSITION,
     }),
   );
@@ -151,11 +179,12 @@ test('every field, as people type it, reaches the server and a second phone', as
     details.push(await device.getByRole('group', { name }).allInnerTexts());
   }
   expect(details[0]).toHaveLength(6);
+  expect(details[0]![0]).toMatch(/Lee Okafor.*ext\. 7204.*Hilltop Motel/s);
   expect(details[1]).toEqual(details[0]);
 
-  await getButton(phone, 'Call').click();
-  await expect(phone.getByText('tel:+18025550142')).toBeVisible();
-  await getButton(phone, 'Send e-mail').click();
+  await getButton(phone, 'Call Rosa Peña').click();
+  await expect(phone.getByText('tel:+18025550142,204')).toBeVisible();
+  await getButton(phone, 'Send e-mail to Rosa Peña').click();
   await expect(phone.getByText('mailto:rosa@example.com')).toBeVisible();
 });
 
@@ -234,7 +263,7 @@ test('a double-tapped Submit gives one submission, which can be withdrawn', asyn
   await waitForRecords(0);
 });
 
-test('the form shows the incident, and a draft can change it', async ({
+test('the form shows the incident, a draft can change it, and Home confirms where it went', async ({
   organization,
   openPhoneOnStreet,
   waitForRecords,
@@ -248,6 +277,14 @@ test('the form shows the incident, and a draft can change it', async ({
   await phone.getByRole('combobox', { name: 'Incident' }).selectOption('August Wind');
   await getButton(phone, 'Submit').click();
   expect(await waitForRecords(1)).toMatchObject([{ incidentId: windstorm.id }]);
+  await expect(getVisibleText(phone, 'Assessment submitted')).toBeVisible();
+
+  await startAssessment(phone, { street: '11 Mill St' });
+  await phone.getByRole('combobox', { name: 'Incident' }).selectOption('July Flood');
+  await submitAssessmentForm(phone);
+  await expect(getVisibleText(phone, '11 Mill St, under July Flood')).toBeVisible();
+  await getButton(phone, 'Switch to July Flood').click();
+  await expect(getAssessmentCard(phone, '11 Mill St')).toBeVisible();
 });
 
 test('"Another unit here" keeps the address and "Next property" does not; neither keeps the rest', async ({
@@ -268,7 +305,7 @@ test('"Another unit here" keeps the address and "Next property" does not; neithe
   await expect(phone.getByRole('radio', { name: 'Apt 1, assessed' })).toBeVisible();
   await chooseAddress(phone, '60 Canal St, Apt 2');
   await chooseStructure(phone, { designation: 'Minor' });
-  await confirmAction(phone, 'Submit', 'Submit as a separate unit');
+  await getButton(phone, 'Submit as a separate unit').click();
   expect((await waitForRecords(2))[1]).toMatchObject({
     street: '60 Canal St',
     unit: 'Apt 2',
@@ -287,6 +324,8 @@ test('a keystroke re-renders its own section at most', async ({ openPhoneOnStree
   await openNewAssessment(phone);
   await chooseAddress(phone, '52 Canal St');
   await chooseStructure(phone);
+  await openSection(phone, 'Structure');
+  await chooseAnswer(phone, 'Dwelling type', 'Multi-family');
   await openSection(phone, 'Values');
   await expect(phone.getByText('Use county value')).toBeVisible();
   // A control that scrolls under the pointer renders its hover state.

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fetchAssessment, sendReview, submitAssessment } from '../support/assessmentWrites';
+import { fetchAssessment, sendReview, submitAssessment } from '../support/api/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test as base } from './support/fixtures';
 import {

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { expectNoSeriousViolations } from './support/accessibility';
 import {
   chooseAddress,
+  chooseAnswer,
   chooseStructure,
   fillSection,
   getAssessmentCard,
@@ -87,7 +88,7 @@ test('"Help me choose" suggests a designation, and a contradicting water depth o
   await openNewAssessment(phone);
   await chooseAddress(phone, '52 Canal St');
   await phone.getByRole('radio', { name: 'Residential' }).click();
-  await phone.getByRole('combobox', { name: 'Dwelling type' }).selectOption('Manufactured');
+  await chooseAnswer(phone, 'Dwelling type', 'Manufactured');
   await expect(phone.getByRole('radio', { name: /^Major/ })).toContainText('Off its piers');
 
   await getButton(phone, 'Help me choose').click();
@@ -120,7 +121,7 @@ test('the county value takes one tap, and is not offered for an outbuilding', as
 
   await getTextField(phone, 'Structure value').clear();
   await openSection(phone, 'Structure');
-  await phone.getByRole('combobox', { name: 'Dwelling type' }).selectOption('Outbuilding');
+  await chooseAnswer(phone, 'Dwelling type', 'Outbuilding');
   await openSection(phone, 'Values');
   await expect(countyValueButton).toBeHidden();
 });
@@ -139,6 +140,9 @@ for (const { colorScheme, textScale } of [
     await startAssessment(phone, { street: '52 Canal St' });
     await fillSection(phone, 'Damage', { 'Damage percent': '5' });
     await fillSection(phone, 'Values', { 'Structure value': '200k', 'Contents value': '1,5' });
+    await openSection(phone, 'Contact');
+    await getButton(phone, 'Add a second contact').click();
+    await chooseAnswer(phone, 'Second contact role', 'Tenant');
     await openSection(phone, 'Special needs');
     await phone.getByRole('switch').click();
 

@@ -1,4 +1,9 @@
-import { createWrite, sendReview, sendWrites, submitAssessment } from '../support/assessmentWrites';
+import {
+  createWrite,
+  sendReview,
+  sendWrites,
+  submitAssessment,
+} from '../support/api/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getAssessmentCard, getVisibleText } from './support/form';

@@ -1,29 +1,48 @@
-import { expect, type Page } from '@playwright/test';
-import { DURATIONS_MS } from '../../mobile/src/theme/tokens';
-import { fetchAssessment, submitAssessment } from '../support/assessmentWrites';
+import { formatPosition } from '@aftermark/domain';
+import { expect } from '@playwright/test';
+import { fetchAssessment, submitAssessment } from '../support/api/assessmentWrites';
 import {
+  expectHome,
   fillSection,
   getAssessmentCard,
+  getSection,
   getSectionHeader,
   openNewAssessment,
+  openSection,
   startAssessment,
-  tapSubmit,
 } from './support/form';
-import { dragPointer } from './support/gestures';
+import { doubleTap, dragPointer } from './support/gestures';
 import { getHeading } from './support/home';
 import { getButton } from './support/locators';
-import { test } from './support/street';
+import { DEVICE_POSITION, test } from './support/street';
 
-/** Every later tap counts as the second of a double tap, however slow the machine is. */
-async function suspendDoubleTapTimers(phone: Page): Promise<void> {
-  await phone.evaluate(doubleTapMs => {
-    const startTimer = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs: number, ...args: unknown[]) =>
-        delayMs === doubleTapMs ? 0 : startTimer(callback, delayMs, ...args),
-    });
-  }, DURATIONS_MS.doubleTap);
-}
+test('a double tap on New assessment, an address, a guide answer or Save draft is one action', async ({
+  organization,
+  openPhoneOnStreet,
+}) => {
+  for (const number of [1, 2, 3, 4, 5]) {
+    await submitAssessment(organization, { street: `${number} Elm St` });
+  }
+  const phone = await openPhoneOnStreet();
+  const pin = phone.getByLabel(`Pin at ${formatPosition(DEVICE_POSITION)}`);
+  await doubleTap(getButton(phone, 'New assessment'), pin);
+  await doubleTap(
+    phone.getByRole('radio', { name: '52 Canal St' }),
+    phone.getByRole('radio', { name: /^Affected/ }),
+  );
+  await expect(getSection(phone, 'Structure').getByRole('radio', { checked: true })).toHaveCount(0);
+
+  await getButton(phone, 'Help me choose').click();
+  const secondQuestion = phone.getByText('What is the worst other damage?');
+  await doubleTap(phone.getByRole('radio', { name: /^Water at or above/ }), secondQuestion);
+  await expect(secondQuestion).toBeVisible();
+  await getButton(phone, 'Close').click();
+  await openSection(phone, 'Location');
+  await expect(pin).toBeVisible();
+
+  await doubleTap(getButton(phone, 'Save draft'), getAssessmentCard(phone, '52 Canal St'));
+  await expectHome(phone);
+});
 
 test('a double-tapped Submit does not answer the duplicate warning', async ({
   organization,
@@ -32,9 +51,7 @@ test('a double-tapped Submit does not answer the duplicate warning', async ({
   await submitAssessment(organization, { street: '52 Canal St' });
   const phone = await openPhoneOnStreet();
   await startAssessment(phone, { street: '52 Canal St' });
-  await suspendDoubleTapTimers(phone);
-  await tapSubmit(phone);
-  await getButton(phone, 'Submit as a second visit').click({ force: true });
+  await doubleTap(getButton(phone, 'Submit'), getButton(phone, 'Same property'));
   await expect(getHeading(phone, 'Already assessed?')).toBeVisible();
 });
 
@@ -47,12 +64,7 @@ test('a double-tapped Approve does not approve the next record', async ({
   const phone = await openPhone(organization.reviewer);
   const approveButton = getButton(phone, 'Approve');
   await getAssessmentCard(phone, '1 Elm St').click();
-  await approveButton.click({ trial: true });
-  await suspendDoubleTapTimers(phone);
-  await approveButton.click();
-  await expect(getHeading(phone, '2 Elm St')).toBeVisible();
-  await expect(approveButton).toBeEnabled();
-  await approveButton.click({ force: true });
+  await doubleTap(approveButton, getHeading(phone, '2 Elm St'));
 
   await expect(approveButton).toBeEnabled();
   expect(await fetchAssessment(organization.reviewer, nextRecord)).toMatchObject({

@@ -1,7 +1,6 @@
 import { formatPosition, type Position } from '@aftermark/domain';
 import { expect, type Page } from '@playwright/test';
-import { getStreetPosition, importRows } from '../support/addressFiles';
-import type { TestOrganization } from '../support/testServer';
+import { getStreetPosition, importRows } from '../support/api/addressFiles';
 import {
   chooseAddress,
   chooseStructure,
@@ -16,16 +15,10 @@ import { dragPointer } from './support/gestures';
 import { disconnectPhone } from './support/home';
 import { getButton } from './support/locators';
 import { setControls, signIn } from './support/phone';
-import { DEVICE_POSITION, test } from './support/street';
+import { createSecondMunicipality, DEVICE_POSITION, test } from './support/street';
 
 function getPin(phone: Page, position: Position) {
   return phone.getByLabel(`Pin at ${formatPosition(position)}`);
-}
-
-function createSecondMunicipality({ admin }: TestOrganization) {
-  return admin.client.createMunicipality({
-    body: { name: 'Berlin', county: 'Washington County', lat: 44.21, lng: -72.58 },
-  });
 }
 
 test('acceptance check 3: "Use my location" fills street and ZIP code, with the pin at the device', async ({
@@ -42,7 +35,7 @@ test('acceptance check 3: "Use my location" fills street and ZIP code, with the 
   await setControls(phone, { ...getStreetPosition(14), accuracyM: 51, network: 'offline' });
   await getButton(phone, 'Use my location').click();
   await expect(getTextField(phone, 'Street address')).toHaveValue('54 Canal St');
-  await expect(phone.getByText('Weak GPS: the pin may be off by 51 m.')).toBeVisible();
+  await expect(phone.getByText('Weak GPS: the pin may be off by 167 ft.')).toBeVisible();
 });
 
 test('acceptance check 4: without the location permission the address is typed and the pin is at the municipality center', async ({

@@ -1,5 +1,5 @@
 import { getDistanceM, offsetPosition } from '@aftermark/domain';
-import { createWrite, sendWrite, submitAssessment } from '../support/assessmentWrites';
+import { createWrite, sendWrite, submitAssessment } from '../support/api/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, openNewAssessment } from './support/form';
@@ -23,17 +23,17 @@ test('the offline map shows lettered pins, adds the team, pans, and opens a reco
     }),
   );
   const phone = await openPhone(organization.assessor, offsetPosition(CENTER, 40, -40));
-  await setControls(phone, { network: 'offline' });
   await openTab(phone, 'Map');
 
   const ownPin = getButton(phone, '52 Canal St, Major');
   const teamPin = getButton(phone, '3 Ferry Ln, Destroyed');
   const coordinates = getVisibleText(phone, 'No map tiles offline');
   await expect(ownPin).toHaveText('Ma');
-  await expect(coordinates).toContainText('44.2600, -72.5700');
   await expect(teamPin).toBeHidden();
   await phone.getByRole('switch', { name: 'Show the team’s assessments' }).click();
   await expect(teamPin).toHaveText('D');
+  await setControls(phone, { network: 'offline' });
+  await expect(coordinates).toContainText('44.2600, -72.5700');
   await expect(phone.getByRole('img', { name: 'Your position' })).toBeVisible();
   await expectNoSeriousViolations(phone);
 

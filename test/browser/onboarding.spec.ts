@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { runCli } from '../support/runCli';
+import { runCli } from '../support/server/runCli';
 import { addIncident, addMunicipality, inviteUser, openAdminList } from './support/admin';
 import { expect, test as base } from './support/fixtures';
 import { getAssessmentCard, startAssessment, submitAssessmentForm } from './support/form';
@@ -47,6 +47,7 @@ test('a county goes from create-organization through the invitation e-mails to a
   await getButton(adminPhone, 'Back').click();
   await openAdminList(adminPhone, 'Users');
   await inviteUser(adminPhone, 'dana@example.org', 'Assessor');
+  await getButton(adminPhone, 'Done').click();
   await inviteUser(adminPhone, 'priya@example.org', 'Reviewer');
 
   const assessorPhone = await acceptInvitationAndSignIn('dana@example.org', 'Dana Whitfield');

@@ -1,7 +1,12 @@
 import { offsetPosition } from '@aftermark/domain';
-import { createPhotoEntry, fetchAssessment, submitAssessment } from '../support/assessmentWrites';
-import { createTestJpeg, uploadPhoto } from '../support/testPhotos';
-import type { TestOrganization } from '../support/testServer';
+import {
+  createPhotoEntry,
+  fetchAssessment,
+  sendReview,
+  submitAssessment,
+} from '../support/api/assessmentWrites';
+import { createTestJpeg, uploadPhoto } from '../support/api/testPhotos';
+import type { TestOrganization } from '../support/server/testServer';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
@@ -110,7 +115,7 @@ test('photos are captioned, made the cover, moved and removed', async ({
     'roof.jpg': await createTestJpeg(),
     'neighbor.jpg': await createTestJpeg({ position: neighborPosition }),
   });
-  await expect(getVisibleText(phone, 'Taken 300 m from the pin.')).toBeVisible();
+  await expect(getVisibleText(phone, 'Taken 984 ft from the pin.')).toBeVisible();
 
   await getButton(phone, 'Photo 3').click();
   await getButton(phone, 'Move').click();
@@ -126,8 +131,28 @@ test('photos are captioned, made the cover, moved and removed', async ({
   await getButton(phone.getByRole('dialog', { name: 'Remove this photo?' }), 'Remove').click();
 
   await expect(getVisibleText(phone, '1 of 20 photos')).toBeVisible();
-  await expect.poll(() => listReceivedPhotos(organization)).toHaveLength(1);
-  expect((await fetchAssessment(organization.reviewer, neighbor)).photos).toHaveLength(1);
+  await expect
+    .poll(() => fetchAssessment(organization.reviewer, neighbor))
+    .toMatchObject({ attachments: [{ remoteKey: expect.any(String) }] });
+});
+
+test('a photo that is not on this phone can be removed, and offers no Move', async ({
+  openPhone,
+  organization,
+}) => {
+  const jpeg = await createTestJpeg();
+  const photo = createPhotoEntry(jpeg);
+  const record = await submitAssessment(organization, { street: '52 Canal St', photos: [photo] });
+  await uploadPhoto(organization.assessor, photo.id, jpeg);
+  await sendReview(organization.reviewer, record, 'return');
+  const phone = await openPhone(organization.assessor);
+  await getAssessmentCard(phone, '52 Canal St').click();
+  await getButton(phone, 'Edit and resubmit').click();
+  await openSection(phone, 'Photos');
+  await getButton(phone, 'Photo 1, cover').click();
+
+  await expect(getButton(phone, 'Remove')).toBeVisible();
+  await expect(getButton(phone, 'Move')).toBeHidden();
 });
 
 test('with "Wi-Fi only" on a hotspot, the app says why photos wait and offers "Send now"', async ({
@@ -169,7 +194,7 @@ test("the reviewer's viewer zooms, swipes, and shows notices and outstanding pho
   await getAssessmentCard(phone, '52 Canal St').click();
   await expect(getVisibleText(phone, '2 of 3 photos received').first()).toBeVisible();
   await getButton(phone, 'Photo 1, Front, received').click();
-  await expect(getVisibleText(phone, '12 m from the pin')).toBeVisible();
+  await expect(getVisibleText(phone, '39 ft from the pin')).toBeVisible();
 
   const frontImage = phone.getByRole('img', { name: 'Front' });
   const getImageWidth = async () => (await frontImage.boundingBox())!.width;

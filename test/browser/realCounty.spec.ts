@@ -1,5 +1,5 @@
 import { importAddressFile } from '../../server/src/addresses/import/importAddresses';
-import { getTestDataPath, hasTestData } from '../support/testData';
+import { getTestDataPath, hasTestData } from '../support/data/testData';
 import { expect, test } from './support/fixtures';
 import {
   chooseStructure,

@@ -1,5 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
-import { fetchAssessment, sendReview, submitAssessment } from '../support/assessmentWrites';
+import {
+  fetchAssessment,
+  resubmitAsDestroyed,
+  sendReview,
+  submitAssessment,
+} from '../support/api/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
@@ -12,6 +17,7 @@ import {
 } from './support/form';
 import { confirmAction, disconnectPhone, getHeading } from './support/home';
 import { getButton } from './support/locators';
+import { dropNextResponse } from './support/network';
 import { openTab, setControls } from './support/phone';
 
 async function chooseFilter(phone: Page, label: string, option: string): Promise<void> {
@@ -185,7 +191,8 @@ test('an admin excludes an approved record, includes it again and reopens it', a
   await chooseFilter(phone, 'Status', 'Approved');
   await getAssessmentCard(phone, '7 Quarry Rd').click();
 
-  await confirmAction(phone, 'Exclude from totals', 'Practice record');
+  await getButton(phone, 'Exclude from totals').click();
+  await phone.getByRole('button', { name: 'Practice record' }).click();
   await expect(phone.getByText('Excluded from the totals: Practice record.')).toBeVisible();
   expect(await fetchAssessment(admin, record)).toMatchObject({ isCounted: false });
   await getButton(phone, 'Include in totals').click();
@@ -197,4 +204,88 @@ test('an admin excludes an approved record, includes it again and reopens it', a
     status: 'returned',
     isCounted: true,
   });
+});
+
+test('an excluded record names who excluded it, and leaves the queue and the "to fix" list', async ({
+  organization,
+  openPhone,
+}) => {
+  const { assessor, reviewer } = organization;
+  await submitAssessment(organization, { street: '7 Quarry Rd' });
+  const returned = await submitAssessment(organization, { street: '9 Mill Rd' });
+  await sendReview(reviewer, returned, 'return');
+  await reviewer.client.setExclusion({ params: { id: returned.id }, body: { reason: 'practice' } });
+
+  const reviewerPhone = await openPhone(reviewer);
+  await getAssessmentCard(reviewerPhone, '7 Quarry Rd').click();
+  await getButton(reviewerPhone, 'Exclude from totals').click();
+  await reviewerPhone.getByRole('button', { name: 'The whole property leaves the totals' }).click();
+  await expect(reviewerPhone.getByRole('listitem').first()).toContainText(
+    new RegExp(`Excluded: No damage.*${reviewer.user.displayName}`),
+  );
+  await getButton(reviewerPhone, 'Next assessment').click();
+  await expect(reviewerPhone.getByText('Nothing to review')).toBeVisible();
+  await getButton(reviewerPhone, 'Search').click();
+  await reviewerPhone.getByRole('searchbox').fill('quarry');
+  await expect(getAssessmentCard(reviewerPhone, '7 Quarry Rd')).toContainText('Excluded');
+
+  const phone = await openPhone(assessor);
+  await expect(getAssessmentCard(phone, '9 Mill Rd')).toContainText('Excluded');
+  await expect(phone.getByText('to fix')).toHaveCount(0);
+  await phone.getByRole('radio', { name: 'Returned (0)' }).click();
+  await expect(phone.getByText('No assessments match')).toBeVisible();
+});
+
+test('a record that is resubmitted while it is open is approved only after a question', async ({
+  organization,
+  openPhone,
+}) => {
+  const record = await submitAssessment(organization, { street: '7 Quarry Rd' });
+  const phone = await openPhone(organization.reviewer);
+  await getAssessmentCard(phone, '7 Quarry Rd').click();
+  await expect(getButton(phone, 'Approve')).toBeEnabled();
+  await resubmitAsDestroyed(organization, record);
+  await expect(phone.getByRole('list', { name: 'Status history' })).toContainText('Withdrawn');
+
+  await getButton(phone, 'Approve').click();
+  await expect(phone.getByRole('dialog')).toContainText('Its designation is Destroyed.');
+  await dropNextResponse(phone, '**/review');
+  await getButton(phone, 'Approve new version').click();
+
+  await expect(getButton(phone, 'Next assessment')).toBeVisible();
+  await expect(phone.getByText('Your decision')).toBeHidden();
+});
+
+test('a comment stays on screen when a colleague approves the record', async ({
+  server,
+  organization,
+  openPhone,
+}) => {
+  const colleague = await server.createMember(organization.id, 'reviewer', {
+    displayName: 'Priya Raman',
+  });
+  const record = await submitAssessment(organization, { street: '7 Quarry Rd' });
+  const phone = await openPhone(organization.reviewer);
+  await getAssessmentCard(phone, '7 Quarry Rd').click();
+  await getButton(phone, 'Return').click();
+  await getTextField(phone, 'Comment').fill('Check the roof.');
+
+  await sendReview(colleague, record, 'approve');
+
+  await expect(phone.getByRole('dialog')).toContainText(
+    /Approved by Priya Raman.*no longer return/,
+  );
+  await expect(getTextField(phone, 'Comment')).toHaveValue('Check the roof.');
+});
+
+test('Skip opens the next result of the search', async ({ organization, openPhone }) => {
+  for (const street of ['1 Elm St', '2 Oak St', '3 Elm St'])
+    await submitAssessment(organization, { street });
+  const phone = await openPhone(organization.reviewer);
+  await getButton(phone, 'Search').click();
+  await phone.getByRole('searchbox').fill('elm');
+  await expect(phone.getByRole('button', { name: /\d (Elm|Oak) St/ })).toHaveCount(2);
+  await getAssessmentCard(phone, '3 Elm St').click();
+  await getButton(phone, 'Skip').click();
+  await expect(getHeading(phone, '1 Elm St')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import {
   sendReview,
   sendWrite,
   submitAssessment,
-} from '../support/assessmentWrites';
+} from '../support/api/assessmentWrites';
 import { expect, test } from './support/fixtures';
 import {
   fillSection,

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { submitAssessment } from '../support/assessmentWrites';
+import { submitAssessment } from '../support/api/assessmentWrites';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
@@ -18,6 +18,7 @@ test('a cold start without a network opens Home with the stored records', async 
 }) => {
   await submitAssessment(organization, { street: '3 Ferry Ln' });
   const phone = await openPhone(organization.assessor);
+  await getAssessmentCard(phone, '3 Ferry Ln').waitFor();
   await disconnectPhone(phone);
   await phone.reload();
   await expect(getAssessmentCard(phone, '3 Ferry Ln')).toBeVisible();
@@ -68,12 +69,12 @@ test('the tabs follow a role change, and a deactivated member is signed out', as
   const phone = await openPhone(assessor);
   const params = { id: assessor.user.id };
   const tabs = phone.getByRole('tab');
-  await expect(tabs).toHaveText([/Home/, /Map/, /Settings/]);
+  await expect(tabs).toHaveText([/Home/, /Streets/, /Map/, /Settings/]);
 
   await admin.client.updateUser({ params, body: { role: 'reviewer' } });
   await expect(tabs).toHaveText([/Review/, /Map/, /Settings/]);
   await admin.client.updateUser({ params, body: { role: 'admin' } });
-  await expect(tabs).toHaveText([/Home/, /Review/, /Map/, /Admin/, /Settings/]);
+  await expect(tabs).toHaveText([/Home/, /Streets/, /Review/, /Map/, /Admin/, /Settings/]);
 
   await admin.client.updateUser({ params, body: { active: false } });
   await expect(getVisibleText(phone, 'You were signed out')).toBeVisible();
@@ -120,6 +121,7 @@ test('a database that does not open gives a recoverable error and loses nothing'
 }) => {
   await submitAssessment(organization, { street: '3 Ferry Ln' });
   const phone = await openPhone(organization.assessor);
+  await getAssessmentCard(phone, '3 Ferry Ln').waitFor();
   await disconnectPhone(phone);
   const keychainEntry = await phone.evaluate(() => {
     const entry = Object.entries<string>(localStorage).find(([name]) =>

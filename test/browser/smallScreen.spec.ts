@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { sendReview, submitAssessment } from '../support/assessmentWrites';
+import { sendReview, submitAssessment } from '../support/api/assessmentWrites';
 import {
   chooseAddress,
   chooseStructure,

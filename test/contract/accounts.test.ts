@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { submitAssessment } from '../support/assessmentWrites';
+import { submitAssessment } from '../support/api/assessmentWrites';
 import { describeContract, type ContractOrganization } from './contractTargets';
 
 describeContract(createOrganization => {
@@ -10,7 +10,7 @@ describeContract(createOrganization => {
     organization = await createOrganization();
   });
 
-  it('answers 401 without a session, after sign-out and after deactivation', async () => {
+  it('returns 401 without a session, after sign-out and after deactivation', async () => {
     const { anonymousClient, assessor, reviewer, admin } = organization;
     await assessor.client.endSession();
     await admin.client.updateUser({ params: { id: reviewer.user.id }, body: { active: false } });
@@ -21,7 +21,7 @@ describeContract(createOrganization => {
   });
 
   it.each(['expired', 'suspended'] as const)(
-    'answers 403 except for the session while the license is %s',
+    'returns 403 except for the session while the license is %s',
     async licenseStatus => {
       const { client } = organization.assessor;
       await organization.setLicenseStatus(licenseStatus);

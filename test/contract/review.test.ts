@@ -1,3 +1,4 @@
+import { buildExclusion } from '@aftermark/domain';
 import { beforeAll, expect, it } from 'vitest';
 import {
   createRevision,
@@ -5,7 +6,7 @@ import {
   sendReview,
   sendWrite,
   submitAssessment,
-} from '../support/assessmentWrites';
+} from '../support/api/assessmentWrites';
 import { describeContract, type ContractOrganization } from './contractTargets';
 
 describeContract(createOrganization => {
@@ -39,6 +40,39 @@ describeContract(createOrganization => {
       },
       { fromStatus: 'returned', toStatus: 'submitted' },
     ]);
+  });
+
+  it.each(['approve', 'return'] as const)(
+    'accepts a repeated %s without a second event',
+    async action => {
+      const submitted = await submitAssessment(organization);
+      const reviewed = await sendReview(organization.reviewer, submitted, action);
+      expect(await sendReview(organization.reviewer, submitted, action)).toEqual(reviewed);
+    },
+  );
+
+  it('refuses a stale exclusion with the name of who acted first, and accepts a retry', async () => {
+    const { admin, reviewer } = organization;
+    const submitted = await submitAssessment(organization);
+    const params = { id: submitted.id };
+    const request = { params, body: buildExclusion(submitted, 'practice') };
+    const excluded = await admin.client.setExclusion(request);
+    expect(await admin.client.setExclusion(request)).toEqual(excluded);
+    await expect(
+      reviewer.client.setExclusion({ params, body: buildExclusion(submitted, 'no_damage') }),
+    ).rejects.toThrow(`${admin.user.displayName} has already excluded`);
+
+    const included = await reviewer.client.setExclusion({
+      params,
+      body: buildExclusion(excluded, null),
+    });
+    await expect(admin.client.setExclusion(request)).rejects.toThrow(
+      `${reviewer.user.displayName} has already included`,
+    );
+    await sendReview(reviewer, included, 'approve');
+    await expect(
+      admin.client.setExclusion({ params, body: buildExclusion(included, 'practice') }),
+    ).rejects.toThrow('has already approved');
   });
 
   it('requires a comment to return a record', async () => {
@@ -122,25 +156,53 @@ describeContract(createOrganization => {
 
     const excluded = await client.setExclusion({ params, body: { reason: 'practice' } });
 
-    expect(excluded).toEqual({ ...submitted, exclusionReason: 'practice', isCounted: false });
-    expect(await client.setExclusion({ params, body: { reason: null } })).toEqual(submitted);
+    const userName = organization.reviewer.user.displayName;
+    const [exclusion, inclusion] = ['practice', null].map(reason =>
+      expect.objectContaining({ reason, userName }),
+    );
+    expect(excluded).toEqual({
+      ...submitted,
+      exclusionReason: 'practice',
+      exclusionEvents: [exclusion],
+      isCounted: false,
+      propertyId: null,
+      visitCount: 0,
+    });
+    expect(await client.setExclusion({ params, body: { reason: 'practice' } })).toEqual(excluded);
+    expect(await client.setExclusion({ params, body: { reason: null } })).toEqual({
+      ...submitted,
+      exclusionEvents: [exclusion, inclusion],
+    });
   });
 
   it('counts one house once, and twice after a reviewer decides that the records are separate', async () => {
     const { reviewer } = organization;
-    const first = await submitAssessment(organization, { street: '31 Onward Street' });
-    const second = await submitAssessment(organization, { street: '31 onward st.' });
-    expect(second).toMatchObject({
-      duplicateOfId: first.id,
+    const firstAssessment = await submitAssessment(organization, { street: '31 Onward Street' });
+    const secondAssessment = await submitAssessment(organization, { street: '31 onward st.' });
+    expect(secondAssessment).toMatchObject({
+      duplicateOfId: firstAssessment.id,
       duplicateLevel: 'likely',
       isCounted: true,
     });
-    expect(await fetchAssessment(reviewer, first)).toEqual({ ...first, isCounted: false });
-
-    const { assessments } = await reviewer.client.resolveDuplicate({
-      body: { primaryAssessmentId: first.id, otherAssessmentId: second.id, resolution: 'separate' },
+    expect(await fetchAssessment(reviewer, firstAssessment)).toEqual({
+      ...firstAssessment,
+      isCounted: false,
+      propertyId: secondAssessment.id,
+      visitCount: 2,
+      needsDecision: true,
     });
 
-    expect(assessments).toEqual([first, { ...second, duplicateResolution: 'separate' }]);
+    const { assessments } = await reviewer.client.resolveDuplicate({
+      body: {
+        primaryAssessmentId: firstAssessment.id,
+        otherAssessmentId: secondAssessment.id,
+        resolution: 'separate',
+      },
+    });
+
+    expect(assessments).toEqual([
+      firstAssessment,
+      { ...secondAssessment, duplicateResolution: 'separate', visitCount: 1, needsDecision: false },
+    ]);
   });
 });

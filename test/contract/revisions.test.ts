@@ -10,7 +10,7 @@ import {
   sendWrite,
   submitAssessment,
   type TestWrite,
-} from '../support/assessmentWrites';
+} from '../support/api/assessmentWrites';
 import { describeContract, type ContractOrganization } from './contractTargets';
 
 describeContract(createOrganization => {
@@ -112,7 +112,7 @@ describeContract(createOrganization => {
     await expect(deleteRecord({ id: randomUUID() })).rejects.toMatchObject({ statusCode: 404 });
   });
 
-  it('answers a replay after deletion with 200, and recreates the record only for a new mutation', async () => {
+  it('returns 200 for a replay after deletion, and recreates the record only for a new mutation', async () => {
     const write = createWrite(organization, { contactName: 'Rosa Peña' });
     const draft = await saveWrite(createRevision(await saveWrite(write), { status: 'draft' }));
     await deleteRecord(draft);

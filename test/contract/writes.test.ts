@@ -10,8 +10,8 @@ import {
   sendWrite,
   submitAssessment,
   type TestWrite,
-} from '../support/assessmentWrites';
-import { createCompleteFields } from '../support/completeFields';
+} from '../support/api/assessmentWrites';
+import { createCompleteFields, HOUSEHOLD_DETAILS } from '../support/data/completeFields';
 import { describeContract, type ContractOrganization } from './contractTargets';
 
 describeContract(createOrganization => {
@@ -24,9 +24,22 @@ describeContract(createOrganization => {
     organization = await createOrganization();
   });
 
+  it('stores nothing of a batch that requires an unknown field', async () => {
+    const write = createWrite(organization);
+    const query = { requiredFields: 'confirmedSameId,futureField' };
+
+    await expect(
+      organization.assessor.client.saveAssessments({ query, body: { assessments: [write] } }),
+    ).rejects.toMatchObject({ fieldErrors: { requiredFields: expect.any(String) } });
+    await expect(fetchAssessment(organization.assessor, write)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+
   it('stores every field, and reads back what the write returned', async () => {
     const { incident, municipality, assessor, reviewer } = organization;
     const fields = createCompleteFields({
+      ...HOUSEHOLD_DETAILS,
       incidentId: incident.id,
       municipalityId: municipality.id,
       structureValue: 10_000_000_000,
@@ -102,6 +115,28 @@ describeContract(createOrganization => {
     ).toMatchObject(expected);
   });
 
+  it('keeps a newer field that a revision omits, as that of a 1.0.0 phone does', async () => {
+    const contact = { contactName: 'Rosa Peña', contactPhone: '8025550142' };
+    const releasedWrite = createWrite(organization, { status: 'draft', ...contact });
+    const saveRevision = (version: number, overrides?: Partial<TestWrite>) =>
+      saveWrite({ ...releasedWrite, version, mutationId: randomUUID(), ...overrides });
+    const newerFields = { contactRole: 'owner', occupantsDisplaced: false } as const;
+    await saveRevision(0, { ...newerFields, contactPhone: '(802) 555-0142 ext. 204' });
+
+    expect(await saveRevision(1)).toMatchObject({
+      ...contact,
+      ...newerFields,
+      contactPhoneExtension: '204',
+    });
+    expect(
+      await saveRevision(2, {
+        contactName: 'Lee',
+        contactPhone: '8025550177',
+        occupantsDisplaced: null,
+      }),
+    ).toMatchObject({ contactRole: null, contactPhoneExtension: null, occupantsDisplaced: null });
+  });
+
   it('ignores the fields that only the server sets', async () => {
     const forgedFields = {
       orgId: randomUUID(),
@@ -144,7 +179,7 @@ describeContract(createOrganization => {
     },
   );
 
-  it.each(['incidentId', 'municipalityId'])('answers 404 for an unknown %s', async fieldName => {
+  it.each(['incidentId', 'municipalityId'])('returns 404 for an unknown %s', async fieldName => {
     await expect(
       submitAssessment(organization, { [fieldName]: randomUUID() }),
     ).rejects.toMatchObject({
@@ -170,15 +205,15 @@ describeContract(createOrganization => {
 
   it('sees no conflict when the record is edited before the retry of a lost response', async () => {
     const statusEvents = createTransitions('draft', 'submitted', 'draft', 'submitted');
-    const first = createWrite(organization, { statusEvents: statusEvents.slice(0, 1) });
-    await saveWrite(first);
+    const firstWrite = createWrite(organization, { statusEvents: statusEvents.slice(0, 1) });
+    await saveWrite(firstWrite);
 
     const edit = {
       mutationId: randomUUID(),
-      previousMutationIds: [first.mutationId],
+      previousMutationIds: [firstWrite.mutationId],
       statusEvents,
     };
-    const savedRecord = await saveWrite({ ...first, ...edit, designation: 'major' });
+    const savedRecord = await saveWrite({ ...firstWrite, ...edit, designation: 'major' });
 
     expect(savedRecord).toMatchObject({ designation: 'major', version: 2, statusEvents });
   });
@@ -191,7 +226,7 @@ describeContract(createOrganization => {
     expect(await saveWrite(delayedWrite)).toEqual(savedRecord);
   });
 
-  it('answers 200 to eight identical concurrent writes and stores one row', async () => {
+  it('returns 200 to eight identical concurrent writes and stores one row', async () => {
     const write = createWrite(organization, { photos: [createPhotoEntry()] });
 
     const responses = await Promise.all(Array.from({ length: 8 }, () => saveWrite(write)));
@@ -203,25 +238,25 @@ describeContract(createOrganization => {
 
   it('saves the rest of a batch when some records are refused', async () => {
     const existing = await submitAssessment(organization);
-    const [first, last] = [createWrite(organization), createWrite(organization)];
+    const [firstWrite, lastWrite] = [createWrite(organization), createWrite(organization)];
     const invalid = createWrite(organization, { street: '' });
 
     const results = await saveBatch([
-      first,
+      firstWrite,
       invalid,
       null,
       createRevision(existing, { version: 0 }),
-      last,
-      first,
+      lastWrite,
+      firstWrite,
     ]);
 
     expect(results).toMatchObject([
-      { id: first.id, statusCode: 200, assessment: { version: 1 } },
+      { id: firstWrite.id, statusCode: 200, assessment: { version: 1 } },
       { id: invalid.id, statusCode: 422, error: { message: 'Enter the street address.' } },
       { id: '', statusCode: 422 },
       { id: existing.id, statusCode: 409, currentAssessment: existing },
-      { id: last.id, statusCode: 200, assessment: { version: 1 } },
-      { id: first.id, statusCode: 200, assessment: { version: 1 } },
+      { id: lastWrite.id, statusCode: 200, assessment: { version: 1 } },
+      { id: firstWrite.id, statusCode: 200, assessment: { version: 1 } },
     ]);
   });
 

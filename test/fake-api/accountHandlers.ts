@@ -26,6 +26,8 @@ export function addMember(
     displayName: fields.email,
     active: true,
     invitationExpiresAt: null,
+    isInvitationQueued: false,
+    invitationFailure: null,
     devices: [],
     ...fields,
   };
@@ -33,7 +35,7 @@ export function addMember(
   return member;
 }
 
-function saveEntity<Entity extends { id: string }>(
+export function saveEntity<Entity extends { id: string }>(
   state: FakeState,
   entitiesById: Map<string, Entity>,
   entity: Entity,
@@ -45,11 +47,11 @@ function saveEntity<Entity extends { id: string }>(
 
 export function addIncident(
   state: FakeState,
-  fields: FakeRequest<'createIncident'>['body'],
+  { newId = randomUUID(), ...fields }: FakeRequest<'createIncident'>['body'],
 ): Incident {
   const defaults = { open: true, population: null, perCapitaIndicator: null };
   return saveEntity(state, state.incidents, {
-    id: randomUUID(),
+    id: newId,
     orgId: state.organization.id,
     ...defaults,
     ...fields,
@@ -58,7 +60,7 @@ export function addIncident(
 
 export function addMunicipality(
   state: FakeState,
-  fields: FakeRequest<'createMunicipality'>['body'],
+  { newId = randomUUID(), ...fields }: FakeRequest<'createMunicipality'>['body'],
 ): Municipality {
   if (
     [...state.municipalities.values()].some(
@@ -68,7 +70,7 @@ export function addMunicipality(
     throw createFieldError('name', `${fields.name} is already in the list.`);
   }
   return saveEntity(state, state.municipalities, {
-    id: randomUUID(),
+    id: newId,
     orgId: state.organization.id,
     active: true,
     ...fields,
@@ -146,6 +148,9 @@ export function createAccountHandlers(state: FakeState): FakeHandlers {
     /** Every point is on the first page, and none changes afterwards. */
     pullAddresses: ({ query: { since } }) => ({
       points: since ? [] : state.addressPoints.map(toPageEntry),
+      details: (since ? [] : state.addressPoints).map(
+        ({ siteType = null, unitCount = null, parcelId = null }) => [siteType, unitCount, parcelId],
+      ),
       deletedIds: [],
       mappings: since
         ? null

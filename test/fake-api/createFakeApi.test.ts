@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '@aftermark/api-client';
 import { afterEach, expect, it, vi } from 'vitest';
-import { submitAssessment } from '../support/assessmentWrites';
-import { pullAllChanges } from '../support/pullChanges';
+import { submitAssessment } from '../support/api/assessmentWrites';
+import { pullAllChanges } from '../support/api/pullChanges';
 import { createFakeApi } from './createFakeApi';
 
 afterEach(() => void vi.useRealTimers());

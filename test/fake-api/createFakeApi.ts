@@ -1,6 +1,7 @@
 import { createApiClient, type AftermarkClient, type HttpAdapter } from '@aftermark/api-client';
 import {
   ROLE_LABELS,
+  SERVER_VERSION_HEADER,
   type Incident,
   type License,
   type Municipality,
@@ -9,9 +10,14 @@ import {
 } from '@aftermark/domain';
 import { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
+import packageJson from '../../server/package.json' with { type: 'json' };
 import { addIncident, addMember, addMunicipality, createAccountHandlers } from './accountHandlers';
+import { createCoverageHandlers } from './coverageHandlers';
 import { dispatchRequest } from './dispatchRequest';
 import { createFakeState, type FakeState } from './fakeState';
+import { createGroupHandlers } from './groupHandlers';
+import { createPhotoHandlers } from './photoHandlers';
+import { createPullHandlers } from './pullHandlers';
 import { createRecordHandlers } from './recordHandlers';
 
 /** Never resolved: the adapter answers in process. */
@@ -49,7 +55,11 @@ export function createFakeApi({ changesPerPull = 500 } = {}): FakeApi {
   const state = createFakeState();
   const handlers = {
     ...createAccountHandlers(state),
-    ...createRecordHandlers(state, changesPerPull),
+    ...createRecordHandlers(state),
+    ...createPullHandlers(state, changesPerPull),
+    ...createGroupHandlers(state),
+    ...createCoverageHandlers(state, changesPerPull),
+    ...createPhotoHandlers(state),
   };
   const switches = { delayMs: 0, isDown: false };
 
@@ -62,7 +72,8 @@ export function createFakeApi({ changesPerPull = 500 } = {}): FakeApi {
       await new Promise(resolve => setTimeout(resolve, Math.min(delayMs, timeoutMs)));
     if (delayMs >= timeoutMs)
       throw new AxiosError(`No response within ${timeoutMs} ms`, AxiosError.ETIMEDOUT);
-    return { ...response, statusText: '', config };
+    const headers = { ...response.headers, [SERVER_VERSION_HEADER]: packageJson.version };
+    return { ...response, headers, statusText: '', config };
   };
 
   function createToken(userId: string): string {

@@ -1,32 +1,43 @@
 import {
   DAY_MS,
+  mapReferenceNames,
+  type AddressOutcome,
   type AddressPoint,
-  type DuplicateDecision,
-  type Incident,
   type Member,
-  type Municipality,
   type Organization,
-  type Place,
+  type PlaceResult,
+  type ReferenceChanges,
+  type ReferenceName,
   type StoredAssessment,
+  type StoredDecision,
+  type StoredReference,
 } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 
 const LICENSE_DURATION_MS = 365 * DAY_MS;
 
+type ReferenceMaps = {
+  [Name in ReferenceName]: Map<string, ReferenceChanges[Name][number] & StoredReference>;
+};
+
 /** The data of one organization. It is cloneable, so that a test can back it up. */
-export interface FakeState {
+export interface FakeState extends ReferenceMaps {
   epoch: string;
   organization: Organization;
   members: Map<string, Member>;
   userIdsByToken: Map<string, string>;
-  municipalities: Map<string, Municipality>;
-  incidents: Map<string, Incident>;
   /** In order of first arrival. */
   records: Map<string, StoredAssessment>;
-  decisions: DuplicateDecision[];
+  /** The records that have changed their incident. */
+  movedIds: Set<string>;
+  /** Oldest first. */
+  decisions: Map<string, StoredDecision>;
   filesByRemoteKey: Map<string, Uint8Array>;
+  removedAttachmentIds: Set<string>;
   addressPoints: AddressPoint[];
-  places: Place[];
+  /** Each outcome and each retraction, in commit order. */
+  outcomeLog: (AddressOutcome & { incidentId: string })[];
+  places: PlaceResult[];
   /** The id of each changed entity, in commit order. A pull cursor is an index into it. */
   changeLog: string[];
 }
@@ -43,12 +54,14 @@ export function createFakeState(): FakeState {
     },
     members: new Map(),
     userIdsByToken: new Map(),
-    municipalities: new Map(),
-    incidents: new Map(),
+    ...mapReferenceNames(() => new Map()),
     records: new Map(),
-    decisions: [],
+    movedIds: new Set(),
+    decisions: new Map(),
     filesByRemoteKey: new Map(),
+    removedAttachmentIds: new Set(),
     addressPoints: [],
+    outcomeLog: [],
     places: [],
     changeLog: [],
   };

@@ -37,6 +37,7 @@ describe('Android', () => {
       { name: 'android.permission.CAMERA' },
       { name: 'android.permission.ACCESS_COARSE_LOCATION' },
       { name: 'android.permission.ACCESS_FINE_LOCATION' },
+      { name: 'android.permission.ACCESS_MEDIA_LOCATION' },
       { name: 'android.permission.READ_EXTERNAL_STORAGE', node: 'remove' },
       { name: 'android.permission.WRITE_EXTERNAL_STORAGE', node: 'remove' },
     ]);

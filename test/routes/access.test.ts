@@ -11,14 +11,15 @@ import { io } from 'socket.io-client';
 import { expect, test } from 'vitest';
 import { updateLicense } from '../../server/src/organizations/organizationQueries';
 import { updateUser } from '../../server/src/users/userQueries';
-import { submitAssessment } from '../support/assessmentWrites';
-import type { TestMember } from '../support/testServer';
-import { useTestServer } from '../support/useTestServer';
+import { submitAssessment } from '../support/api/assessmentWrites';
+import type { TestMember } from '../support/server/testServer';
+import { useTestServer } from '../support/server/useTestServer';
 import { callRoute, createRouteInput, ROUTE_NAMES, ROUTE_TABLE } from './routeTable';
 
 const ALLOWED = 'allowed';
 /** Routes that take an id of the organization in their body, not in their path. */
 const ROUTES_WITH_BODY_IDS: RouteName[] = [
+  'lookUpSite',
   'saveAssessments',
   'resolveDuplicate',
   'mapMunicipalityName',

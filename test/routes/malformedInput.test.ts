@@ -7,11 +7,13 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createLogger } from '../../server/src/createLogger';
-import { submitAssessment } from '../support/assessmentWrites';
-import { useTestServer } from '../support/useTestServer';
+import { submitAssessment } from '../support/api/assessmentWrites';
+import { useTestServer } from '../support/server/useTestServer';
 import { createRouteInput, ROUTE_NAMES } from './routeTable';
 
 const FUZZ_OPTIONS = { seed: 20_240_710, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 100) };
+/** An accepted base map file starts a child process, which compiles its TypeScript source. */
+const REQUEST_TIMEOUT_MS = 6_000;
 
 // A batch reports a failed item with status 200, so the log is checked as well as the status.
 const loggedErrors: string[] = [];
@@ -153,7 +155,8 @@ function takesInput(name: RouteName): boolean {
 }
 
 test.each(ROUTE_NAMES.filter(takesInput))(
-  '%s answers malformed input without a server error',
+  '%s handles malformed input without a server error',
+  { timeout: FUZZ_OPTIONS.numRuns * REQUEST_TIMEOUT_MS },
   async name => {
     const createValidRequest = () => createRouteInput(name, server.url, organization, admin);
     let validRequest = await createValidRequest();
@@ -161,7 +164,7 @@ test.each(ROUTE_NAMES.filter(takesInput))(
     const property = fc.asyncProperty(mutations, async ({ path, value, contentType }) => {
       const request = replaceValue(validRequest, path, value) as RawRequest;
       const response = await sendRequest(ROUTES[name], { ...request, contentType });
-      // The server would answer a repeat of an accepted write as a replay, without storing it.
+      // The server would treat a repeat of an accepted write as a replay, without storing it.
       if (response.ok && request.body) validRequest = await createValidRequest();
       const text = await response.text();
       expect(loggedErrors.splice(0)).toEqual([]);
@@ -186,7 +189,7 @@ test.each(ROUTE_NAMES)('%s refuses an unknown query parameter', async name => {
 });
 
 test.each(['sign-in', 'organization', 'invitation', 'forgot-password', 'reset-password'])(
-  'the hosted page %s answers malformed input without a server error',
+  'the hosted page %s handles malformed input without a server error',
   async page => {
     const fieldName = fc.constantFrom(
       'email',

@@ -1,14 +1,17 @@
 import type { Role } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
+import { createStreetRows, importRows } from '../support/api/addressFiles';
 import {
   createPhotoEntry,
   createRevision,
   createTransitions,
   sendWrite,
   submitAssessment,
-} from '../support/assessmentWrites';
-import { createTestJpeg } from '../support/testPhotos';
-import type { TestOrganization } from '../support/testServer';
+} from '../support/api/assessmentWrites';
+import { getPointIdsByAddress } from '../support/api/coverage';
+import { importFeatures, ROAD } from '../support/api/baseMapFiles';
+import { attachPhoto, createTestJpeg } from '../support/api/testPhotos';
+import type { TestOrganization } from '../support/server/testServer';
 
 /** The organization whose data a request addresses. Its `assessor` authors the records. */
 export interface RouteFixture extends TestOrganization {
@@ -28,8 +31,17 @@ export function getIncidentParams({ incident }: RouteFixture) {
   return toIdParams(incident);
 }
 
+export function createSpreadsheetInput({ incident, municipality }: RouteFixture) {
+  const text = `Address,Town,Structure type,Damage\n7 Mill St,${municipality.name},Business,Minor\n`;
+  return { ...toIdParams(incident), body: new Blob([text]) };
+}
+
 export async function createAssessmentParams(fixture: RouteFixture) {
   return toIdParams(await submitAssessment(fixture));
+}
+
+export async function createBaseMapFileParams(fixture: RouteFixture) {
+  return toIdParams((await importFeatures(fixture, 'roads.geojson', [ROAD])).file);
 }
 
 export async function createInvitationParams({ admin }: RouteFixture) {
@@ -60,4 +72,31 @@ export async function submitPhotoEntry(fixture: RouteFixture) {
   const photo = createPhotoEntry(bytes);
   await submitAssessment(fixture, { photos: [photo] });
   return { photo, bytes };
+}
+
+export async function createAttachmentParams(fixture: RouteFixture) {
+  return toIdParams(await attachPhoto(fixture.assessor, await submitAssessment(fixture)));
+}
+
+export async function createDecisionInput(fixture: RouteFixture) {
+  const { id, street } = await submitAssessment(fixture);
+  const secondVisit = await submitAssessment(fixture, { street });
+  const { groupVersion } = await fixture.reviewer.client.getProperty({ params: { id } });
+  const properties = [{ primaryId: id, visitIds: [id, secondVisit.id] }];
+  return { params: { id }, body: { groupVersion, properties } };
+}
+
+/** Returns the id of an address point, and imports one if the organization has none. */
+export async function ensurePointId(fixture: RouteFixture): Promise<string> {
+  const [pointId] = (await getPointIdsByAddress(fixture.admin)).values();
+  if (pointId) return pointId;
+  await importRows(fixture, createStreetRows(1));
+  return ensurePointId(fixture);
+}
+
+export async function createAreaInput(fixture: RouteFixture) {
+  const addressPointIds = [await ensurePointId(fixture)];
+  const assigneeIds = [fixture.assessor.user.id];
+  const body = { id: randomUUID(), name: 'North End', addressPointIds, assigneeIds };
+  return { ...getIncidentParams(fixture), body };
 }

@@ -1,16 +1,24 @@
 import type { AftermarkClient, RequestInput } from '@aftermark/api-client';
 import type { Role, RouteName } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
-import { sendReview, submitAssessment } from '../support/assessmentWrites';
-import { requestCode } from '../support/signIn';
-import { uploadPhoto } from '../support/testPhotos';
-import type { TestMember, TestOrganization } from '../support/testServer';
+import { createOutcome, requestVisit } from '../support/api/coverage';
+import { createPhotoEntry, sendReview, submitAssessment } from '../support/api/assessmentWrites';
+import { requestCode } from '../support/api/signIn';
+import { uploadPhoto } from '../support/api/testPhotos';
+import type { TestMember, TestOrganization } from '../support/server/testServer';
+import { createMapUpload, ROAD } from '../support/api/baseMapFiles';
 import {
+  ensurePointId,
+  createAreaInput,
   createAssessmentParams,
+  createBaseMapFileParams,
+  createAttachmentParams,
+  createDecisionInput,
   createEmptyInput,
   createInvitationInput,
   createInvitationParams,
   createResubmission,
+  createSpreadsheetInput,
   createWithdrawnDraft,
   getIncidentParams,
   submitPhotoEntry,
@@ -51,6 +59,12 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   listUsers: { allowed: ADMINS, createInput: createEmptyInput },
   getUser: { allowed: ADMINS, createInput: ({ reviewer }) => toIdParams(reviewer.user) },
   inviteUser: { allowed: ADMINS, createInput: createInvitationInput },
+  inviteUsers: {
+    allowed: ADMINS,
+    createInput: () => ({
+      body: { emails: [createInvitationInput().body.email], role: 'assessor' },
+    }),
+  },
   updateUser: {
     allowed: ADMINS,
     createInput: ({ reviewer }) => ({ ...toIdParams(reviewer.user), body: { active: true } }),
@@ -131,10 +145,23 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
       };
     },
   },
+  getProperty: { allowed: OVERSIGHT, createInput: createAssessmentParams },
+  listDuplicateGroups: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  decideProperty: { allowed: OVERSIGHT, createInput: createDecisionInput },
+  undoPropertyDecision: {
+    allowed: OVERSIGHT,
+    async createInput(fixture) {
+      const { group } = await fixture.reviewer.client.decideProperty(
+        await createDecisionInput(fixture),
+      );
+      return { ...toIdParams(group), body: { groupVersion: group.groupVersion } };
+    },
+  },
   listDuplicatePairs: { allowed: OVERSIGHT, createInput: getIncidentParams },
   listAssessmentMatches: { allowed: OVERSIGHT, createInput: createAssessmentParams },
 
   pullChanges: { allowed: MEMBERS, createInput: createEmptyInput },
+  listUnfinishedIncidents: { allowed: OVERSIGHT, createInput: createEmptyInput },
   reportDevice: {
     allowed: MEMBERS,
     createInput: () => ({
@@ -166,6 +193,39 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
       return toIdParams(photo);
     },
   },
+  addAttachments: {
+    allowed: AUTHORS,
+    createInput: async fixture => ({
+      ...(await createAssessmentParams(fixture)),
+      body: { photos: [createPhotoEntry()] },
+    }),
+  },
+  moveAttachment: {
+    allowed: MEMBERS,
+    createInput: async fixture => ({
+      ...(await createAttachmentParams(fixture)),
+      body: { assessmentId: (await submitAssessment(fixture)).id },
+    }),
+  },
+  removeAttachment: { allowed: MEMBERS, createInput: createAttachmentParams },
+  listOwnAttachments: { allowed: MEMBERS, createInput: getIncidentParams },
+  searchAttachments: {
+    allowed: ADMINS,
+    createInput: ({ incident }) => ({
+      ...toIdParams(incident),
+      body: { sourceKeys: [createPhotoEntry().sha256] },
+    }),
+  },
+
+  importSpreadsheet: { allowed: ADMINS, createInput: createSpreadsheetInput },
+  previewSpreadsheet: { allowed: ADMINS, createInput: createSpreadsheetInput },
+  extractUnreadableRows: { allowed: ADMINS, createInput: createSpreadsheetInput },
+  listImports: { allowed: ADMINS, createInput: getIncidentParams },
+  undoImport: {
+    allowed: ADMINS,
+    createInput: async fixture =>
+      toIdParams(await fixture.admin.client.importSpreadsheet(createSpreadsheetInput(fixture))),
+  },
 
   importAddresses: { allowed: ADMINS, createInput: () => ({ body: ADDRESS_FILE }) },
   previewAddressImport: { allowed: ADMINS, createInput: () => ({ body: ADDRESS_FILE }) },
@@ -180,19 +240,119 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
     },
   },
 
+  saveAddressOutcomes: {
+    allowed: AUTHORS,
+    createInput: async fixture => ({
+      ...getIncidentParams(fixture),
+      body: {
+        outcomes: [createOutcome(await ensurePointId(fixture), { note: 'Seen from the road' })],
+      },
+    }),
+  },
+  pullAddressOutcomes: { allowed: MEMBERS, createInput: getIncidentParams },
+  listAreas: { allowed: MEMBERS, createInput: getIncidentParams },
+  createArea: { allowed: ADMINS, createInput: createAreaInput },
+  updateArea: {
+    allowed: ADMINS,
+    async createInput(fixture) {
+      const { id, version } = await fixture.admin.client.createArea(await createAreaInput(fixture));
+      return { params: { id }, body: { version, name: 'Riverside' } };
+    },
+  },
+  deleteArea: {
+    allowed: ADMINS,
+    async createInput(fixture) {
+      const { id, version } = await fixture.admin.client.createArea(await createAreaInput(fixture));
+      return { params: { id }, query: { version } };
+    },
+  },
+  createVisitRequest: {
+    allowed: OVERSIGHT,
+    createInput: async fixture => ({
+      ...getIncidentParams(fixture),
+      body: {
+        id: randomUUID(),
+        addressPointId: await ensurePointId(fixture),
+        reason: 'resident_call',
+      },
+    }),
+  },
+  cancelVisitRequest: {
+    allowed: OVERSIGHT,
+    createInput: async fixture =>
+      toIdParams(await requestVisit(fixture, await ensurePointId(fixture))),
+  },
+  getCoverage: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  listCoverageAddresses: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({
+      ...toIdParams(incident),
+      query: { search: 'Ln', areaId: 'any' },
+    }),
+  },
+  listCoverageCells: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), query: BOUNDS }),
+  },
+  suggestAddresses: {
+    allowed: OVERSIGHT,
+    createInput: () => ({ query: { search: '1 M', ...POSITION } }),
+  },
+  lookUpSite: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({
+      body: { incidentId: incident.id, street: '1 Main St', ...POSITION },
+    }),
+  },
+  listAssessors: { allowed: OVERSIGHT, createInput: ({ incident }) => toIdParams(incident) },
+  searchCountyStreets: { allowed: ADMINS, createInput: () => ({ query: { search: 'Ln' } }) },
+  selectAddressPoints: {
+    allowed: ADMINS,
+    createInput: ({ incident }) => ({
+      ...toIdParams(incident),
+      body: { kind: 'polygon', corners: [POSITION, { lat: 45, lng: -73 }, { lat: 45, lng: -72 }] },
+    }),
+  },
+  exportCoverageAddresses: {
+    allowed: OVERSIGHT,
+    createInput: ({ incident }) => ({ ...toIdParams(incident), query: { format: 'csv' } }),
+  },
+
   getIncidentSummary: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  listProperties: { allowed: OVERSIGHT, createInput: () => ({ query: { limit: 1 } }) },
   countAssessments: { allowed: OVERSIGHT, createInput: getIncidentParams },
   listMapCells: {
     allowed: OVERSIGHT,
     createInput: ({ incident }) => ({ ...toIdParams(incident), query: BOUNDS }),
   },
-  getBaseMap: { allowed: OVERSIGHT, createInput: () => ({ query: BOUNDS }) },
+  getBaseMap: { allowed: OVERSIGHT, createInput: () => ({ query: { ...BOUNDS, zoom: 10 } }) },
+  listBaseMapFiles: { allowed: MEMBERS, createInput: createEmptyInput },
+  importBaseMapFile: {
+    allowed: ADMINS,
+    createInput: () => createMapUpload('roads.geojson', [ROAD]),
+  },
+  pullBaseMapTiles: { allowed: MEMBERS, createInput: createBaseMapFileParams },
+  deleteBaseMapFile: { allowed: ADMINS, createInput: createBaseMapFileParams },
   listFollowUpEntries: { allowed: OVERSIGHT, createInput: getIncidentParams },
+  getFollowUpEntry: {
+    allowed: OVERSIGHT,
+    createInput: async fixture =>
+      toIdParams(await submitAssessment(fixture, { specialNeedsCategories: ['oxygen'] })),
+  },
+  updateFollowUp: {
+    allowed: OVERSIGHT,
+    createInput: async fixture => {
+      const { id } = await submitAssessment(fixture, { specialNeedsCategories: ['oxygen'] });
+      const { version } = await fixture.admin.client.getFollowUpEntry({ params: { id } });
+      return { params: { id }, body: { version, status: 'contacted', note: 'Left a message' } };
+    },
+  },
 
   exportAssessments: {
     allowed: MEMBERS,
     createInput: ({ incident }) => ({ ...toIdParams(incident), query: { format: 'csv' } }),
   },
+  getExportSize: { allowed: MEMBERS, createInput: getIncidentParams },
   downloadPropertySheet: { allowed: MEMBERS, createInput: createAssessmentParams },
   listExportLog: { allowed: OVERSIGHT, createInput: getIncidentParams },
   previewReport: { allowed: OVERSIGHT, createInput: getIncidentParams },

@@ -1,10 +1,10 @@
+import { LICENSE_ROUTE, PUSH_ROUTE } from '../support/phone/phoneScenarios';
 import {
   createResponse,
   dropConnection,
   type InterceptedRequest,
   type RequestInterceptor,
 } from '../support/phone/testNetwork';
-import { LICENSE_ROUTE, PUSH_ROUTE } from '../support/phoneScenarios';
 import type { NetworkFault } from './schedule';
 
 const DELETE_ROUTE = 'DELETE /assessments/';

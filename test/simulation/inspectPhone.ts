@@ -1,12 +1,12 @@
-import { findAssessments } from '../../mobile/src/repositories/assessmentRepository';
-import { listPhotoEntries } from '../../mobile/src/repositories/photoRepository';
 import type { SqlReader } from '../../mobile/src/database/Database';
+import { findAssessments } from '../../mobile/src/repositories/assessmentRepository';
+import { listPhotos } from '../../mobile/src/repositories/photoRepository';
 import type { LocalAssessment } from '../../mobile/src/types/assessments';
-import type { TestPhone } from '../support/testPhone';
+import type { TestPhone } from '../support/phone/testPhone';
 import type { SimulationState } from './simulationState';
 
 /** Reads for the model, without counting toward the step's process death. */
-async function inspectPhone<Result>(
+export async function inspectPhone<Result>(
   app: TestPhone,
   readRows: (reader: SqlReader) => Promise<Result>,
 ): Promise<Result> {
@@ -25,5 +25,5 @@ export function listLocalRecords(
 }
 
 export async function listPhotoIds(app: TestPhone, id: string): Promise<string[]> {
-  return (await inspectPhone(app, reader => listPhotoEntries(reader, id))).map(photo => photo.id);
+  return (await inspectPhone(app, reader => listPhotos(reader, id))).map(photo => photo.id);
 }

@@ -1,7 +1,10 @@
 import { normalizeFields, type Assessment } from '@aftermark/domain';
 import assert from 'node:assert/strict';
+import { findQueueItem } from '../../mobile/src/repositories/assessmentListRepository';
 import { findTeamAssessment } from '../../mobile/src/repositories/assessmentRepository';
+import { IS_UNSENT, queryPhotos } from '../../mobile/src/repositories/photoRepository';
 import type { LocalAssessment } from '../../mobile/src/types/assessments';
+import { fetchAssessment } from '../../mobile/src/usecases/fetchAssessment';
 import { ProcessDeathError } from '../support/phone/appProcess';
 import { listLocalRecords, listPhotoIds } from './inspectPhone';
 import {
@@ -34,7 +37,10 @@ async function checkConflictsAndRefusals(
     }
     if (local.syncState !== 'conflict') continue;
     const { actorNames } = state.recordsById.get(local.id)!;
-    assert(actorNames.size > 1, `${name} shows ${key} as a conflict, but nobody else changed it`);
+    assert(
+      actorNames.size > 1,
+      `${name} shows ${key} as a conflict, but no other actor changed it`,
+    );
     const wasAccepted = local.status === 'submitted' && state.acceptedRevisionKeys.has(key);
     assert(!wasAccepted, `${name} shows ${key} as a conflict, but the server had accepted it`);
   }
@@ -60,14 +66,14 @@ function checkServerRecord(
     statuses,
     `The status history is not continuous: ${statuses}`,
   );
-  const { submissionCount, deletedPhotoIds } = state.recordsById.get(id)!;
+  const { submissionCount } = state.recordsById.get(id)!;
   assert(
     statuses.filter(toStatus => toStatus === 'submitted').length <= submissionCount &&
       new Set(statusEvents.map(event => event.id)).size === statusEvents.length,
     `A status event is repeated: ${statuses}, after ${submissionCount} submissions`,
   );
   assert(
-    photos.every(photo => photo.remoteKey || deletedPhotoIds.includes(photo.id)),
+    photos.every(photo => photo.remoteKey),
     'The server lacks the file of a listed photo',
   );
 }
@@ -98,28 +104,50 @@ async function checkAuthorCopy(
   }
 }
 
-/** These hold once the network has recovered and every phone has synced. */
-export async function checkFinalInvariants(state: SimulationState): Promise<void> {
-  for (const { name, app } of state.phones) {
+/** Holds after a sync without faults: the phone has sent whatever its link can deliver. */
+export async function checkDelivery(
+  state: SimulationState,
+  { name, app, link }: SimulatedPhone,
+): Promise<void> {
+  if (link.delivers.includes('records')) {
     const records = await listLocalRecords(state, app);
     assert(
       records.every(local => local.syncState !== 'pending'),
       `The queue of ${name} is not empty`,
     );
   }
-  for (const [id, { author }] of state.recordsById) {
+  if (link.delivers.includes('photos')) {
+    const photos = await queryPhotos(app.context.database, `WHERE ${IS_UNSENT} AND is_listed`);
+    // Until it pulls, a phone cannot know that another has deleted the record.
+    const storedIds = [...state.recordsById.values()].flatMap(record => record.storedPhotoIds);
+    assert(!photos.some(({ id }) => storedIds.includes(id)), `${name} has not sent a listed photo`);
+  }
+}
+
+/** These hold once the network has recovered and every phone has synced `incidentId`. */
+export async function checkFinalInvariants(
+  state: SimulationState,
+  incidentId: string,
+): Promise<void> {
+  const selectInIncident = <Row extends { incidentId: string }>(row: Row | null): Row | null =>
+    row?.incidentId === incidentId ? row : null;
+  for (const id of state.recordsById.keys()) {
     const remote = await findServerRecord(state, id);
     if (remote) checkServerRecord(state, remote);
-    const sharedRecord = remote?.status === 'draft' ? null : remote;
-    assert.deepEqual(
-      getContent(await state.reviewerPhone.findAssessment(id)),
-      getContent(sharedRecord),
-    );
+    const sharedRecord = remote?.status === 'draft' ? null : selectInIncident(remote);
+    const reviewerContext = state.reviewerPhone.context;
+    const queueItem = selectInIncident(await findQueueItem(reviewerContext.database, id));
+    assert.equal(queueItem?.version, sharedRecord?.version, 'The review queue is outdated');
+    if (sharedRecord)
+      assert.deepEqual(
+        getContent(await fetchAssessment(reviewerContext, id)),
+        getContent(sharedRecord),
+      );
     for (const phone of state.phones) {
-      if (phone.member === author) {
+      if (phone.member === state.recordsById.get(id)!.author) {
         await checkAuthorCopy(state, phone, id, remote);
       } else {
-        const summary = await findTeamAssessment(phone.app.context.database, id);
+        const summary = selectInIncident(await findTeamAssessment(phone.app.context.database, id));
         assert.equal(
           summary?.status,
           sharedRecord?.status,

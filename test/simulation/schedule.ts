@@ -6,7 +6,7 @@ const NETWORK_FAULTS = [
   'duplicated_request',
   /** Fails on the phone, and reaches the server at a later step. */
   'delayed_request',
-  /** Reaches the server, and is answered at the phone's next `sync` step. */
+  /** Reaches the server, and its response arrives at the phone's next `sync` step. */
   'stalled_response',
   'captive_portal',
 ] as const;
@@ -25,10 +25,20 @@ const WEIGHT_BY_ACTION = {
   keepServerVersion: 2,
   approve: 1,
   return: 4,
+  addAttachment: 7,
+  moveAttachment: 4,
+  removeAttachment: 2,
+  markAddress: 5,
+  undoOutcome: 3,
+  assignArea: 2,
   deliverDelayedRequest: 2,
   disconnect: 2,
   shiftClock: 1,
   expireLicense: 1,
+  changeLink: 4,
+  switchIncident: 2,
+  moveToOtherIncident: 3,
+  upgradeApp: 1,
 };
 export type Action = keyof typeof WEIGHT_BY_ACTION;
 
@@ -39,7 +49,7 @@ export interface Step {
   targetIndex: number;
   /** The faults of the phone's next requests, in order. */
   faults: NetworkFault[];
-  /** The process dies before the storage operation with this index. */
+  /** The process is killed before the storage operation with this index. */
   fatalOperationIndex: number | null;
 }
 

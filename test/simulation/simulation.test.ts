@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { onTestFinished, test } from 'vitest';
-import { updateLicense } from '../../server/src/organizations/organizationQueries';
-import { createFakeApi } from '../fake-api/createFakeApi';
-import { startTestServer, type TestServer } from '../support/testServer';
+import {
+  createFakeOrganization,
+  createServerOrganization,
+  type ContractOrganization,
+} from '../contract/contractTargets';
+import { startTestServer } from '../support/server/testServer';
 import { runSchedule } from './runSchedule';
 import { scheduleArbitrary } from './schedule';
 import type { Backend } from './simulationState';
@@ -14,37 +17,23 @@ const FAKE_SCHEDULE_COUNT = SCHEDULE_COUNT - SERVER_SCHEDULE_COUNT;
 /** Includes the time to shrink a failing schedule. */
 const TEST_OPTIONS = { timeout: 600_000 + SCHEDULE_COUNT * 2_000 };
 
-async function createFakeBackend(): Promise<Backend> {
-  const { url, httpAdapter, organization, createMember, setLicense } = createFakeApi({
-    changesPerPull: 3,
-  });
+async function createBackend(organization: ContractOrganization): Promise<Backend> {
   return {
-    serverUrl: url,
-    httpAdapter,
+    ...organization.connection,
     organization,
-    teammate: createMember('assessor'),
-    setLicenseStatus: async licenseStatus => setLicense({ licenseStatus }),
-  };
-}
-
-async function createServerBackend(server: TestServer): Promise<Backend> {
-  const organization = await server.createOrganization();
-  return {
-    serverUrl: server.url,
-    organization,
-    teammate: await server.createMember(organization.id, 'assessor'),
-    setLicenseStatus: licenseStatus =>
-      updateLicense(server.pool, organization.id, { licenseStatus }),
+    teammate: await organization.createMember('assessor'),
+    addressPointIds: await organization.importStreet(3),
+    setLicenseStatus: organization.setLicenseStatus,
   };
 }
 
 function checkSchedules(
-  createBackend: () => Promise<Backend>,
+  createOrganization: () => Promise<ContractOrganization>,
   numRuns: number,
   seed: number,
 ): Promise<void> {
   const property = fc.asyncProperty(scheduleArbitrary, async schedule =>
-    runSchedule(await createBackend(), schedule),
+    runSchedule(await createBackend(await createOrganization()), schedule),
   );
   return fc.assert(property, { numRuns, seed, unbiased: true, includeErrorInReport: true });
 }
@@ -52,7 +41,7 @@ function checkSchedules(
 test(
   `nothing is lost or repeated in ${FAKE_SCHEDULE_COUNT} schedules on the fake API`,
   TEST_OPTIONS,
-  () => checkSchedules(createFakeBackend, FAKE_SCHEDULE_COUNT, SEED),
+  () => checkSchedules(createFakeOrganization, FAKE_SCHEDULE_COUNT, SEED),
 );
 
 test(
@@ -61,6 +50,6 @@ test(
   async () => {
     const server = await startTestServer();
     onTestFinished(server.close);
-    await checkSchedules(() => createServerBackend(server), SERVER_SCHEDULE_COUNT, SEED + 1);
+    await checkSchedules(() => createServerOrganization(server), SERVER_SCHEDULE_COUNT, SEED + 1);
   },
 );

@@ -6,10 +6,14 @@ import {
   type LicenseStatus,
 } from '@aftermark/domain';
 import assert from 'node:assert/strict';
+import { updatePreferences } from '../../mobile/src/store/preferencesSlice';
 import type { FakeApi, FakeMember } from '../fake-api/createFakeApi';
-import { fetchAssessment } from '../support/assessmentWrites';
-import { createTestPhone, type TestPhone } from '../support/testPhone';
+import { fetchAssessment } from '../support/api/assessmentWrites';
+import { createTestPhone, type TestPhone } from '../support/phone/testPhone';
+import type { AttachmentModel } from './attachmentActions';
 import { createFaultInjector, type FaultInjector } from './faultInjector';
+import { HEALTHY_LINK, type Link } from './links';
+import type { OutcomeModel } from './outcomeActions';
 
 /** A new organization on the fake API or on the real server. */
 export interface Backend {
@@ -17,6 +21,8 @@ export interface Backend {
   httpAdapter?: HttpAdapter;
   organization: FakeApi['organization'];
   teammate: FakeMember;
+  /** The houses of one street. */
+  addressPointIds: string[];
   setLicenseStatus(status: LicenseStatus): Promise<unknown>;
 }
 
@@ -32,6 +38,8 @@ export interface SimulatedPhone {
   app: TestPhone;
   member: FakeMember;
   injector: FaultInjector;
+  link: Link;
+  capturedPhotoIds: Set<string>;
   /** By record id, the last save on this phone, until the server is seen to hold it. */
   unsentRevisions: Map<string, Revision>;
   /** The revisions that the user saw on this phone when they acted, and may therefore replace. */
@@ -46,25 +54,32 @@ export interface RecordModel {
   /** The revision that the server held after the last write or deletion. */
   storedRevisionKey: string | null;
   storedPhotoIds: string[];
-  /** Deleted with the record. Another phone that then submits it may not have their files. */
-  deletedPhotoIds: string[];
 }
 
 /** The devices, and a model of what their users did that does not rely on the sync code. */
 export interface SimulationState {
   backend: Backend;
+  /** Two open incidents. */
+  incidentIds: string[];
   phones: SimulatedPhone[];
   reviewerPhone: TestPhone;
   recordsById: Map<string, RecordModel>;
   /** The revisions that the server has held as Submitted. */
   acceptedRevisionKeys: Set<string | null>;
   revisionCount: number;
+  outcomes: OutcomeModel;
+  attachments: AttachmentModel[];
   /** Assertions that failed inside a request, where the phone would catch them. */
   violations: unknown[];
 }
 
 export function getRevisionKey(fields: AssessmentFields | null | undefined): string | null {
   return fields?.damageDescription ?? null;
+}
+
+/** A change of incident starts a sync. */
+export function chooseIncident({ runtime }: TestPhone, activeIncidentId: string): void {
+  runtime.store.dispatch(updatePreferences({ activeIncidentId }));
 }
 
 export async function findServerRecord(
@@ -89,17 +104,23 @@ async function observeWrite(
   const previousKey = record.storedRevisionKey;
   const key = getRevisionKey(remote);
   record.storedRevisionKey = key;
-  if (!remote) {
-    record.deletedPhotoIds.push(...record.storedPhotoIds.splice(0));
-    return;
-  }
-  record.storedPhotoIds = remote.photos.map(photo => photo.id);
+  const previousPhotoIds = record.storedPhotoIds;
+  record.storedPhotoIds = remote?.photos.map(photo => photo.id) ?? [];
+  if (!remote) return;
+  const isStored = (photoId: string): boolean => record.storedPhotoIds.includes(photoId);
+  // No action removes a photo, except by deleting its record.
+  assert(previousPhotoIds.every(isStored), `${phone.name} removed a stored photo with ${key}`);
   if (remote.status === 'submitted') state.acceptedRevisionKeys.add(key);
 
   const revision = phone.unsentRevisions.get(id);
   if (revision && getRevisionKey(revision.fields) === key) {
     assert.deepEqual(normalizeFields(remote), normalizeFields(revision.fields));
-    assert.deepEqual(record.storedPhotoIds, revision.photoIds);
+    assert.deepEqual(
+      record.storedPhotoIds,
+      revision.photoIds.filter(
+        photoId => phone.capturedPhotoIds.has(photoId) || previousPhotoIds.includes(photoId),
+      ),
+    );
     phone.unsentRevisions.delete(id);
   }
   assert(
@@ -127,6 +148,8 @@ async function createSimulatedPhone(
     name,
     member,
     app: await createPhoneWithoutFsync(state.backend, member),
+    link: HEALTHY_LINK,
+    capturedPhotoIds: new Set(),
     unsentRevisions: new Map(),
     seenRevisionKeys: new Set(),
     injector: createFaultInjector(async ids => {
@@ -135,24 +158,39 @@ async function createSimulatedPhone(
       }
     }),
   };
-  phone.app.network.interceptor = phone.injector.interceptRequest;
+  phone.app.network.interceptor = request =>
+    phone.link.sendRequest(
+      { ...request, forwardRequest: () => phone.injector.interceptRequest(request) },
+      phone.app.clock,
+    );
   return phone;
 }
 
 export async function createSimulationState(backend: Backend): Promise<SimulationState> {
-  const { assessor, reviewer } = backend.organization;
+  const { admin, assessor, reviewer, incident } = backend.organization;
   const state: SimulationState = {
     backend,
+    incidentIds: [incident.id],
     phones: [],
     reviewerPhone: await createPhoneWithoutFsync(backend, reviewer),
     recordsById: new Map(),
     acceptedRevisionKeys: new Set(),
     revisionCount: 0,
+    outcomes: { outcomeIds: new Set(), assigneeIdsByPointId: new Map() },
+    attachments: [],
     violations: [],
   };
   // Phones 0 and 1 belong to one assessor, so that they can conflict.
   for (const [index, member] of [assessor, assessor, backend.teammate].entries()) {
     state.phones.push(await createSimulatedPhone(state, `phone ${index}`, member));
   }
+  for (const app of [state.reviewerPhone, ...state.phones.map(phone => phone.app)]) {
+    chooseIncident(app, incident.id);
+    await app.context.sync.waitUntilIdle();
+  }
+  const otherIncident = await admin.client.createIncident({
+    body: { name: 'Ice Storm', hazardType: 'winter', startDate: '2025-01-05' },
+  });
+  state.incidentIds.push(otherIncident.id);
   return state;
 }

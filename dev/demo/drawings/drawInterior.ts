@@ -1,5 +1,5 @@
 import type { Designation } from '@aftermark/domain';
-import type { RandomGenerator } from '../../../test/support/random';
+import type { RandomGenerator } from '../../../test/support/data/random';
 import {
   drawDebris,
   drawEllipse,

@@ -1,4 +1,4 @@
-import type { RandomGenerator } from '../../../test/support/random';
+import type { RandomGenerator } from '../../../test/support/data/random';
 
 export const SCENE_WIDTH = 800;
 export const SCENE_HEIGHT = 600;

@@ -2,6 +2,7 @@ import { connectLiveUpdates, type HttpAdapter } from '@aftermark/api-client';
 import axios, { AxiosError } from 'axios';
 import type { Unsubscribe } from '../../../mobile/src/services/common';
 import type { ConnectionState, DeviceNetwork } from '../../../mobile/src/services/DeviceNetwork';
+import { SLOW_LINK_PATH } from '../../devPaths';
 import type { PhoneControls, PhoneControlStore } from '../phoneControls';
 
 const DROP_INTERVAL = 3;
@@ -13,10 +14,11 @@ export function isServerReachable({ network }: PhoneControls): boolean {
 }
 
 function getConnectionState({ network }: PhoneControls): ConnectionState {
+  const isCellular = network === 'cellular' || network === 'slow';
   return {
     isConnected: network !== 'offline',
-    isWifi: network !== 'offline' && network !== 'cellular',
-    isMetered: network === 'cellular' || network === 'hotspot',
+    isWifi: network !== 'offline' && !isCellular,
+    isMetered: isCellular || network === 'hotspot',
   };
 }
 
@@ -42,7 +44,8 @@ function createHttpAdapter({ getControls }: PhoneControlStore): HttpAdapter {
       if (unreliableRequestCount % (2 * DROP_INTERVAL) === 0) await sendRequest(config);
       throw networkError;
     }
-    const response = await sendRequest(config);
+    const baseURL = network === 'slow' ? config.baseURL + SLOW_LINK_PATH : config.baseURL;
+    const response = await sendRequest({ ...config, baseURL });
     if (!isServerReachable(getControls())) throw networkError;
     return response;
   };

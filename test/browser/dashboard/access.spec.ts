@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { updateLicense } from '../../../server/src/organizations/organizationQueries';
-import { submitAssessment } from '../../support/assessmentWrites';
+import { submitAssessment } from '../../support/api/assessmentWrites';
 import {
   expectAccessible,
   getPageHeading,
@@ -23,7 +23,7 @@ test('signs in through the hosted page, returns to the link and signs out', asyn
   await page.getByLabel('E-mail').fill(reviewer.user.email);
   await page.getByLabel('Password', { exact: true }).fill(reviewer.password);
   await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('combobox', { name: 'Designation' })).toHaveValue('major');
+  await expect(getButton(page, 'Designation: Major')).toBeVisible();
 
   await selectMenuItem(page, reviewer.user.displayName, 'Sign out');
   await expect(page.getByRole('link', { name: 'Sign in' })).toBeVisible();
@@ -87,4 +87,23 @@ test('names what was not found', async ({ server, organization, openDashboard })
   }
   await page.getByRole('link', { name: 'Go to Overview' }).click();
   await expect(getPageHeading(page)).toHaveText(organization.incident.name);
+});
+
+test('says that the session has ended when a download is refused', async ({
+  server,
+  organization,
+  openDashboard,
+}) => {
+  const { reviewer } = organization;
+  const { id } = await submitAssessment(organization);
+  const page = await openDashboard(reviewer, `properties/${id}`);
+  await page.route('**/license', async route => {
+    await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [reviewer.user.id]);
+    await route.continue();
+  });
+
+  await getButton(page, 'Property sheet').click();
+  await getButton(page, 'Download PDF').click();
+
+  await expect(getPageHeading(page)).toHaveText('Your session has ended');
 });

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-import { createPhotoEntry, submitAssessment } from '../../support/assessmentWrites';
-import { findFreePort } from '../../support/findFreePort';
-import { createTestJpeg } from '../../support/testPhotos';
-import { startTestServer } from '../../support/testServer';
+import { importRows } from '../../support/api/addressFiles';
+import { createPhotoEntry, submitAssessment } from '../../support/api/assessmentWrites';
 import {
   expectAccessible,
   getBodyRows,
@@ -41,7 +38,7 @@ test("shows a phone's submission on an open overview", async ({
   await submitAssessmentForm(phone);
 
   await page.getByRole('link', { name: 'Destroyed 1' }).click();
-  await expect(getBodyRows(page, 'Assessments')).toHaveText([/3 Ferry Ln/]);
+  await expect(getBodyRows(page, 'Properties')).toHaveText([/3 Ferry Ln/]);
 });
 
 test('links each number to its records', async ({ organization, openDashboard }) => {
@@ -60,22 +57,23 @@ test('links each number to its records', async ({ organization, openDashboard })
     '2',
     '0',
     '3',
-    '$1',
+    '$1Covers 1 of 3 properties',
   ]);
   await expect(page.getByText('Counted so far')).toBeVisible();
   await expectAccessible(page);
 
-  for (const [name, expectedCount] of Object.entries({
-    'Properties counted 3': 3,
-    '1 likely duplicate left out': 1,
-    'Major 2': 2,
-    '2 properties have no value': 2,
-    '2 photos still uploading': 1,
-    'Business 1': 1,
-    'Submitted 4': 4,
-  })) {
+  for (const [name, tableName, expectedCount] of [
+    ['Properties counted 3', 'Properties', 3],
+    ['1 repeat visit merged', 'Visits', 1],
+    ['Major 2 homes', 'Properties', 2],
+    ['1 business', 'Properties', 1],
+    [/^Covers 1 of 3 properties/, 'Properties', 2],
+    ['2 photos still uploading', 'Properties', 1],
+    ['Business 1', 'Properties', 1],
+    ['Submitted 4', 'Visits', 4],
+  ] as const) {
     await page.getByRole('link', { name }).click();
-    await expect(getBodyRows(page, 'Assessments')).toHaveCount(expectedCount);
+    await expect(getBodyRows(page, tableName)).toHaveCount(expectedCount);
     await page.goBack();
   }
 });
@@ -109,7 +107,7 @@ test('tells an admin about phones that have not synced', async ({
   );
 });
 
-test('opens a record from its pin', async ({ organization, openDashboard }) => {
+test('opens a property from its pin', async ({ organization, openDashboard }) => {
   await submitAssessment(organization, { street: '3 Ferry Ln', designation: 'destroyed' });
   const page = await openDashboard(organization.reviewer);
   const pin = page
@@ -123,32 +121,31 @@ test('opens a record from its pin', async ({ organization, openDashboard }) => {
   await expect(getPageHeading(page)).toHaveText('3 Ferry Ln');
 });
 
-test('draws the tiles of MAP_TILE_URL', async ({ server, openPage }, { project }) => {
-  await server.buildClient('dashboard');
-  const tileOrigin = `http://127.0.0.1:${await findFreePort()}`;
-  const tiledServer = await startTestServer({
-    settings: { mapTileUrl: `${tileOrigin}/{z}/{x}/{y}.jpg` },
-    dashboardDirectory: path.join(project.outputDir, 'build', 'dashboard'),
-  });
-  try {
-    const organization = await tiledServer.createOrganization();
-    await submitAssessment(organization);
-    const page = await openPage({ baseURL: tiledServer.url });
-    const body = await createTestJpeg();
-    await page.route(`${tileOrigin}/**`, route =>
-      route.fulfill({ body, contentType: 'image/jpeg' }),
-    );
-    await page
-      .context()
-      .addCookies([
-        { name: 'aftermark_session', value: organization.reviewer.token, url: tiledServer.url },
-      ]);
-    await page.goto('/dashboard/');
+test('stays on its incident when a newer one is opened', async ({
+  organization,
+  openDashboard,
+}) => {
+  const page = await openDashboard(organization.reviewer);
+  await page.getByRole('button', { name: organization.incident.name }).click();
 
-    await expect(
-      page.locator(`img.leaflet-tile-loaded[src^="${tileOrigin}"]`).first(),
-    ).toBeVisible();
-  } finally {
-    await tiledServer.close();
-  }
+  await organization.admin.client.createIncident({
+    body: { name: 'Ice Storm', hazardType: 'winter', startDate: '2099-01-01' },
+  });
+
+  await expect(page.getByRole('menuitem', { name: 'Ice Storm' })).toBeVisible();
+  await expect(getPageHeading(page)).toContainText(organization.incident.name);
+});
+
+test('lists every row that needs attention', async ({ organization, openDashboard }) => {
+  await importRows(organization, [{ street: '9 Mill St', eastM: 0 }]);
+  await submitLikelyPair(organization);
+  await submitAssessment(organization, {
+    specialNeedsCategories: ['oxygen'],
+    environmentalIssues: ['mold'],
+    photos: [createPhotoEntry()],
+  });
+  const page = await openDashboard(organization.reviewer);
+  const links = page.getByRole('region', { name: 'Needs attention' }).getByRole('link');
+  await expect(links.last()).toContainText('3 waiting for review');
+  expect(await links.count()).toBeGreaterThan(5);
 });

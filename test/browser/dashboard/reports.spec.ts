@@ -1,6 +1,7 @@
-import { submitAssessment } from '../../support/assessmentWrites';
-import { createCompleteOverrides } from '../../support/completeFields';
-import { issueReport, readCsv, readPdfText, readSheetRecords } from '../../support/exportFiles';
+import { randomUUID } from 'node:crypto';
+import { submitAssessment } from '../../support/api/assessmentWrites';
+import { issueReport, readCsv, readPdfText, readSheetRecords } from '../../support/api/exportFiles';
+import { createCompleteOverrides } from '../../support/data/completeFields';
 import {
   expectAccessible,
   getBodyRows,
@@ -29,6 +30,7 @@ test('previews, checks, issues and downloads a report', async ({ organization, o
     '0',
     '3',
     '$12,000',
+    '1 of 3',
     '0',
   ]);
   await expect(page.getByRole('region', { name: 'Before you issue' }).getByRole('link')).toHaveText(
@@ -46,11 +48,11 @@ test('previews, checks, issues and downloads a report', async ({ organization, o
   await expect(getBodyRows(page, 'Issued reports')).toHaveText([/Report 1.*\$12,000/]);
   await expectAccessible(page);
 
-  const pdf = await downloadFile(page.getByRole('link', { name: 'Download report 1 as PDF' }));
+  const pdf = await downloadFile(page.getByRole('button', { name: 'Download report 1 as PDF' }));
   expect(pdf.name).toBe('July Flood Initial Damage Assessment 1.pdf');
   expect(await readPdfText(pdf.bytes)).toContain(MARKUP_STREET);
   const workbook = await downloadFile(
-    page.getByRole('link', { name: 'Download report 1 as Excel' }),
+    page.getByRole('button', { name: 'Download report 1 as Excel' }),
   );
   expect(await readSheetRecords(workbook.bytes, 'Street sheet')).toHaveLength(3);
 
@@ -58,7 +60,7 @@ test('previews, checks, issues and downloads a report', async ({ organization, o
   await waitForLiveConnection(page);
   await submitAssessment(organization, { designation: 'destroyed' });
   await expect(page.getByRole('region', { name: 'Totals' })).toContainText(
-    'Destroyed1+1 since report 1',
+    'Destroyed1 home+1 since report 1',
   );
 
   await page.getByRole('combobox', { name: 'Municipality' }).selectOption('Barre city');
@@ -73,6 +75,7 @@ test('refuses a report number that a colleague has issued meanwhile', async ({
   const page = await openDashboard(organization.admin, 'reports?tab=issued');
   await expect(page.getByText('No reports issued yet')).toBeVisible();
   await getButton(page, 'Issue report').click();
+  await page.getByLabel('Situation').fill('The river has crested.');
   await issueReport(organization);
 
   await getButton(page, 'Issue report 1').click();
@@ -81,6 +84,43 @@ test('refuses a report number that a colleague has issued meanwhile', async ({
   );
   await getButton(page, 'Cancel').click();
   await expect(getBodyRows(page, 'Issued reports')).toHaveCount(1);
+
+  await getButton(page, 'Issue report').click();
+  await expect(page.getByLabel('Situation')).toHaveValue('The river has crested.');
+});
+
+test('warns of unsent work, and prints the narrative and the callback contact', async ({
+  organization,
+  openDashboard,
+}) => {
+  const { assessor, reviewer } = organization;
+  await submitAssessment(organization, { designation: 'destroyed' });
+  const page = await openDashboard(reviewer, 'reports');
+  await expect(page.getByRole('link', { name: 'Estimated loss Not estimated' })).toBeVisible();
+  const counts = { draftCount: 0, unsentAssessmentCount: 3, unsentPhotoCount: 0 };
+  await assessor.client.reportDevice({
+    params: { id: randomUUID() },
+    body: { model: 'Pixel 8', appVersion: '1.1.0', ...counts },
+  });
+
+  await getButton(page, 'Issue report').click();
+  await expect(page.getByRole('dialog')).toContainText('reported unsent work: 3 assessments');
+  await page.getByLabel('Situation').fill('Route 12 is <b>closed</b>.');
+  await page.getByLabel('Callback phone').fill('555-0142');
+  await getButton(page, 'Issue report 1').click();
+  await expect(page.getByRole('dialog')).toContainText('Enter a 10-digit phone number');
+  await page.getByLabel('Callback phone').fill('802 555 0142');
+  await getButton(page, 'Issue report 1').click();
+
+  await expect(getBodyRows(page, 'Issued reports')).toHaveText([/Report 1.*Not estimated/]);
+  const pdf = await downloadFile(getButton(page, 'Download report 1 as PDF'));
+  expect(await readPdfText(pdf.bytes)).toMatch(/\(802\) 555-0142.*Route 12 is <b>closed<\/b>\./);
+  await page.getByRole('tab', { name: 'Next report' }).click();
+  await getButton(page, 'Show phones').click();
+  await expect(getBodyRows(page, 'Phones to sync')).toContainText([assessor.user.displayName]);
+  await getButton(page, 'Issue report').click();
+  await expect(page.getByLabel('Callback phone')).toHaveValue('(802) 555-0142');
+  await expect(page.getByLabel('Situation')).toBeEmpty();
 });
 
 test("exports the list's filters, states the personal data and logs each download", async ({
@@ -89,11 +129,11 @@ test("exports the list's filters, states the personal data and logs each downloa
 }) => {
   await submitLikelyPair(organization);
   await submitAssessment(organization, createCompleteOverrides({ designation: 'minor' }));
-  const page = await openDashboard(organization.reviewer, 'assessments?designation=minor');
-  const dialog = page.getByRole('dialog', { name: 'Export assessments' });
+  const page = await openDashboard(organization.reviewer, 'properties?designation=minor');
+  const dialog = page.getByRole('dialog', { name: 'Export properties' });
 
   await getButton(page, 'Export').click();
-  await expect(dialog).toContainText('1 counted record · July Flood · Minor');
+  await expect(dialog).toContainText('1 counted property · July Flood · Minor');
   await expect(dialog).toContainText('This file holds personal data');
   await expectAccessible(page);
   await dialog.getByLabel('Include special needs').check();
@@ -103,8 +143,8 @@ test("exports the list's filters, states the personal data and logs each downloa
   ]);
 
   await getButton(page, 'Export').click();
-  await dialog.getByRole('radio', { name: 'CSV' }).click();
-  await dialog.getByLabel('Add the 1 record left out').check();
+  await dialog.getByRole('radio', { name: 'CSV', exact: true }).click();
+  await dialog.getByLabel('List each visit instead').check();
   await dialog.getByLabel('Include contact and insurance details').uncheck();
   await expect(dialog).toContainText('Personal details are left out');
   const rows = readCsv((await downloadFile(getButton(dialog, 'Download'))).bytes);
@@ -115,7 +155,7 @@ test("exports the list's filters, states the personal data and logs each downloa
   await page.getByRole('tab', { name: 'Export log' }).click();
   await expect(getBodyRows(page, 'Export log')).toHaveText([
     /\.csv2 records · Minor.*Left outCompleted/,
-    /\.xlsx1 counted record · Minor.*special needsCompleted/,
+    /\.xlsx1 counted property · Minor.*special needsCompleted/,
   ]);
   await expectAccessible(page);
 });
@@ -126,7 +166,7 @@ test('the export dialog stays open with a message when the server is unreachable
 }) => {
   const page = await openDashboard(organization.reviewer, 'reports');
   await getButton(page, 'Export').click();
-  await expect(page.getByRole('dialog')).toContainText('0 counted records');
+  await expect(page.getByRole('dialog')).toContainText('0 counted properties');
   await page.context().setOffline(true);
   await getButton(page, 'Download').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Check your connection');

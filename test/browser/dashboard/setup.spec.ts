@@ -1,3 +1,4 @@
+import { submitAssessment } from '../../support/api/assessmentWrites';
 import { addDays } from 'date-fns';
 import {
   insertOrganization,
@@ -12,6 +13,7 @@ import {
 } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import { dropNextResponse } from '../support/network';
 
 test('leads a new organization from the checklist to its first incident', async ({
   server,
@@ -47,6 +49,18 @@ test('leads a new organization from the checklist to its first incident', async 
   await selectMenuItem(page, 'Actions for Indian Lake Tornado', 'Close incident');
   await getButton(page, 'Close incident').click();
   await expect(getBodyRows(page, 'Incidents')).toHaveText([/Closed/]);
+});
+
+test('counts the unfinished records before it closes an incident', async ({
+  organization,
+  openDashboard,
+}) => {
+  await submitAssessment(organization);
+  const page = await openDashboard(organization.admin, 'setup?tab=incidents');
+
+  await selectMenuItem(page, `Actions for ${organization.incident.name}`, 'Close incident');
+
+  await expect(page.getByRole('dialog')).toContainText('1 assessment waits for review.');
 });
 
 test('adds, renames and deactivates a municipality, and refuses a repeated name', async ({
@@ -119,4 +133,47 @@ test('shows the license, with a notice in its last 30 days', async ({
 
   await expect(page.getByText('License active until')).toBeVisible();
   await expect(page.getByText(/The license expires in 1[01] days/)).toBeVisible();
+});
+
+test('questions a date in 2072, and opens one incident after a lost response', async ({
+  organization,
+  openDashboard,
+}) => {
+  const page = await openDashboard(organization.admin, 'setup?tab=incidents');
+  await getButton(page, 'New incident').click();
+  await page.getByLabel('Name').fill('Exercise');
+  await page.getByLabel('Hazard').selectOption('Tornado');
+  await page.getByLabel('Start date').fill('2072-03-14');
+  await getButton(page, 'Save').dblclick();
+  await expect(page.getByRole('alert')).toContainText('Mar 14, 2072 is in the future.');
+
+  await dropNextResponse(page, '**/incidents');
+  await getButton(page, 'Save anyway').click();
+  await expect(page.getByText("The server didn't answer")).toBeVisible();
+  await getButton(page, 'Save anyway').click();
+
+  await expect(page.getByText('Incident saved.')).toBeVisible();
+  expect((await organization.admin.client.listIncidents()).incidents).toHaveLength(2);
+});
+
+test('says who changed the same field of a municipality, and replaces it on a second Save', async ({
+  server,
+  organization: { id, admin, municipality },
+  openDashboard,
+}) => {
+  const colleague = await server.createMember(id, 'admin', { displayName: 'Priya Raman' });
+  const page = await openDashboard(admin, 'setup?tab=municipalities');
+  await selectMenuItem(page, 'Actions for Barre city', 'Edit');
+  await page.getByLabel('Name').fill('Granite City');
+  await colleague.client.updateMunicipality({
+    params: municipality,
+    body: { name: 'City of Barre', lat: 44.3 },
+  });
+  await expect(page.getByText('City of Barre')).toBeVisible();
+
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Priya Raman has just changed the name');
+  await getButton(page, 'Save').click();
+
+  await expect(getBodyRows(page, 'Municipalities')).toHaveText([/Granite City.*44\.3000/]);
 });

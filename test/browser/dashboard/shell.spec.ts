@@ -1,4 +1,4 @@
-import { submitAssessment } from '../../support/assessmentWrites';
+import { submitAssessment } from '../../support/api/assessmentWrites';
 import {
   getBodyRows,
   getPageHeading,
@@ -29,9 +29,12 @@ test('fits each page on a small phone and requests nothing from another origin',
 
   for (const name of [
     'Overview',
-    'Assessments',
+    'Properties',
+    'Coverage',
+    'Desk',
     'Review',
     'Duplicates',
+    'Photos',
     'Follow-up',
     'Reports',
     'Team',
@@ -58,9 +61,9 @@ test('keeps the selected incident from page to page', async ({ organization, ope
 
   await selectMenuItem(page, organization.incident.name, 'Ice Storm');
   await expect(getPageHeading(page)).toHaveText('Ice Storm');
-  await getSidebarLink(page, 'Assessments').click();
+  await getSidebarLink(page, 'Properties').click();
 
-  await expect(getBodyRows(page, 'Assessments')).toHaveText([/7 Frost Rd/]);
+  await expect(getBodyRows(page, 'Properties')).toHaveText([/7 Frost Rd/]);
 });
 
 test('shows a failed request as an error with Retry, not as an empty list', async ({
@@ -72,16 +75,16 @@ test('shows a failed request as an error with Retry, not as an empty list', asyn
   // Without a socket, only Retry can reload the list.
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
   await page.route(
-    url => url.pathname === '/assessments',
+    url => url.pathname === '/properties',
     route => route.abort(),
   );
-  await page.goto('/dashboard/assessments');
+  await page.goto('/dashboard/properties');
   await expect(page.getByRole('alert')).toContainText("The server didn't answer");
 
   await page.unrouteAll();
   await getButton(page, 'Retry').click();
 
-  await expect(getBodyRows(page, 'Assessments')).toHaveCount(1);
+  await expect(getBodyRows(page, 'Properties')).toHaveCount(1);
 });
 
 test('keeps the data while offline and catches up afterwards', async ({
@@ -89,14 +92,14 @@ test('keeps the data while offline and catches up afterwards', async ({
   openDashboard,
 }) => {
   await submitAssessment(organization);
-  const page = await openDashboard(organization.reviewer, 'assessments');
-  await expect(getBodyRows(page, 'Assessments')).toHaveCount(1);
+  const page = await openDashboard(organization.reviewer, 'properties');
+  await expect(getBodyRows(page, 'Properties')).toHaveCount(1);
 
   await page.context().setOffline(true);
   await expect(page.getByText('Live updates are paused.')).toBeVisible();
   await submitAssessment(organization);
-  await expect(getBodyRows(page, 'Assessments')).toHaveCount(1);
+  await expect(getBodyRows(page, 'Properties')).toHaveCount(1);
 
   await page.context().setOffline(false);
-  await expect(getBodyRows(page, 'Assessments')).toHaveCount(2);
+  await expect(getBodyRows(page, 'Properties')).toHaveCount(2);
 });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { REFUSED_DOMAIN } from '../../support/server/smtpInbox';
 import { expectAccessible, getBodyRows, selectMenuItem } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 
-test('invites by keyboard, keeps a refused address and revokes the invitation', async ({
+test('invites a pasted list by keyboard, shows each result and revokes an invitation', async ({
   server,
   organization,
   openDashboard,
@@ -12,26 +13,35 @@ test('invites by keyboard, keeps a refused address and revokes the invitation', 
   const page = await openDashboard(organization.admin, 'team');
   await expect(getBodyRows(page, 'Members')).toHaveCount(3);
 
-  // The first Tab stop is "Skip to content", and the first one after it is "Invite member".
+  // The first Tab stop is "Skip to content", and the first one after it is "Invite members".
   for (const key of ['Tab', 'Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
-  await expect(page.getByLabel('E-mail')).toBeFocused();
-  await page.keyboard.type(organization.assessor.user.email.toUpperCase());
-  await page.keyboard.press('Enter');
-  await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/already/);
-  await expect(page.getByLabel('E-mail')).toHaveValue(
-    organization.assessor.user.email.toUpperCase(),
+  const field = page.getByLabel('E-mail addresses');
+  await expect(field).toBeFocused();
+  await field.fill(
+    `"Peña, Ana" <${email}>; ${organization.assessor.user.email.toUpperCase()}; lee@${REFUSED_DOMAIN}; sam@example`,
   );
+  await expect(field).toHaveAccessibleDescription(/3 addresses found. 1 entry has no valid/);
+  await expectAccessible(page);
+  for (const key of ['Tab', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('list', { name: 'Results' }).getByRole('listitem')).toHaveText([
+    /sam@example.*Not an address/,
+    /550 No such mailbox.*Not delivered/,
+    /Already a member/,
+    `${email}Sent`,
+  ]);
   await expectAccessible(page);
 
-  await page.getByLabel('E-mail').fill(email);
-  for (const key of ['Tab', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
-  await expect(getBodyRows(page, 'Invitations')).toContainText([`${email}Reviewer`]);
-  await expect(getButton(page, 'Invite member')).toBeFocused();
+  await getButton(page, 'Correct 1 entry').click();
+  await expect(field).toHaveValue('sam@example');
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('row', { name: email })).toContainText('Reviewer');
+  await expect(page.getByRole('row', { name: REFUSED_DOMAIN })).toContainText('Not delivered');
+  await expect(getButton(page, 'Invite members')).toBeFocused();
   expect((await server.inbox.waitForMessage(email)).link).toContain('/auth/invitation');
 
   await selectMenuItem(page, `Actions for ${email}`, 'Revoke invitation');
   await getButton(page, 'Revoke').click();
-  await expect(getBodyRows(page, 'Invitations')).toHaveCount(0);
+  await expect(page.getByRole('row', { name: email })).toBeHidden();
 });
 
 test('warns of unsent work before deactivating a member, and reactivates them', async ({
@@ -77,7 +87,9 @@ test("changes a role, but not the last admin's", async ({
     await getButton(page, 'Save').click();
   }
 
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/administrator/i);
+  await expect(page.getByRole('dialog')).toContainText('Give up your own administrator role?');
+  await getButton(page, 'Save anyway').click();
+  await expect(page.getByRole('dialog')).toContainText('This is the last administrator.');
   await page.keyboard.press('Escape');
   await expect(getButton(page, `Actions for ${admin.user.displayName}`)).toBeFocused();
   await expect(page.getByRole('row', { name: assessor.user.email })).toContainText('Reviewer');

@@ -35,7 +35,7 @@ export async function addIncident(phone: Page, name: string): Promise<void> {
 /** Starts from the Users list. */
 export async function inviteUser(phone: Page, email: string, roleLabel: string): Promise<void> {
   await getButton(phone, 'Invite by e-mail').click();
-  await getTextField(phone, 'E-mail address').fill(email);
+  await getTextField(phone, 'E-mail addresses').fill(email);
   await phone.getByRole('radio', { name: roleLabel }).click();
-  await getButton(phone, 'Send invitation').click();
+  await getButton(phone, 'Send invitations').click();
 }

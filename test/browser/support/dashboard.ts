@@ -1,8 +1,14 @@
-import type { Assessment } from '@aftermark/domain';
+import type { Assessment, IncidentSummary } from '@aftermark/domain';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { submitAssessment, type TestWrite } from '../../support/assessmentWrites';
-import type { TestOrganization } from '../../support/testServer';
+import {
+  createPhotoEntry,
+  submitAssessment,
+  type TestWrite,
+} from '../../support/api/assessmentWrites';
+import type { TestMember, TestOrganization } from '../../support/server/testServer';
 import { expectNoSeriousViolations } from './accessibility';
+
+const HOUSE: Partial<TestWrite> = { street: '52 Canal St', lat: 44.26, lng: -72.57 };
 
 /** Runs axe in the light and the dark color scheme. */
 export async function expectAccessible(page: Page): Promise<void> {
@@ -28,6 +34,14 @@ export function getSidebarLink(page: Page, name: string): Locator {
   return page.getByRole('navigation', { name: 'Main' }).getByRole('link', { name });
 }
 
+export function getVisitCard(scope: Page | Locator, visitNumber: number): Locator {
+  return scope.getByRole('article', { name: `Visit ${visitNumber}` });
+}
+
+export function fetchSummary({ reviewer, incident }: TestOrganization): Promise<IncidentSummary> {
+  return reviewer.client.getIncidentSummary({ params: { id: incident.id } });
+}
+
 export async function selectMenuItem(
   page: Page,
   menuName: string,
@@ -35,6 +49,14 @@ export async function selectMenuItem(
 ): Promise<void> {
   await page.getByRole('button', { name: menuName }).click();
   await page.getByRole('menuitem', { name: itemName }).click();
+}
+
+export async function signInAgain(page: Page, { user, password }: TestMember): Promise<void> {
+  await expect(getPageHeading(page)).toHaveText('Your session has ended');
+  await page.getByRole('link', { name: 'Sign in' }).click();
+  await page.getByLabel('E-mail').fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 export async function waitForLiveConnection(page: Page): Promise<void> {
@@ -45,9 +67,40 @@ export async function waitForLiveConnection(page: Page): Promise<void> {
 export async function submitLikelyPair(
   organization: TestOrganization,
 ): Promise<[Assessment, Assessment]> {
-  const house: Partial<TestWrite> = { street: '52 Canal St', lat: 44.26, lng: -72.57 };
   return [
-    await submitAssessment(organization, { ...house, designation: 'minor' }),
-    await submitAssessment(organization, { ...house, designation: 'major' }),
+    await submitAssessment(organization, { ...HOUSE, designation: 'minor' }),
+    await submitAssessment(organization, { ...HOUSE, designation: 'major' }),
+  ];
+}
+
+/** Submits three visits to 52 Canal St, each with facts that the others lack: Minor, Major, Major. */
+export async function submitThreeVisits(
+  organization: TestOrganization,
+): Promise<[Assessment, Assessment, Assessment]> {
+  return [
+    await submitAssessment(organization, {
+      ...HOUSE,
+      designation: 'minor',
+      contactName: 'Ray Lund',
+      contactPhone: '8025550177',
+      specialNeedsCategories: ['oxygen'],
+    }),
+    await submitAssessment(organization, {
+      ...HOUSE,
+      designation: 'major',
+      damagePercent: 60,
+      structureValue: 21_000_000,
+      contentsValue: 4_000_000,
+      utilities: ['water'],
+      contactName: 'Maria Holt',
+      contactPhone: '8025550142',
+      photos: [{ ...createPhotoEntry(), caption: 'Water line' }],
+    }),
+    await submitAssessment(organization, {
+      ...HOUSE,
+      designation: 'major',
+      utilities: ['electric'],
+      photos: [{ ...createPhotoEntry(), caption: 'Front' }],
+    }),
   ];
 }

@@ -2,8 +2,8 @@ import path from 'node:path';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { PHONE_PAGE_PATH } from '../../../dev/devPaths';
 import type { PhoneControls } from '../../../dev/phone/phoneControls';
-import { startBrowserStack, type BrowserStack } from '../../support/browserStack';
-import type { TestMember, TestOrganization } from '../../support/testServer';
+import { startBrowserStack, type BrowserStack } from '../../support/browser/browserStack';
+import type { TestMember, TestOrganization } from '../../support/server/testServer';
 import { setControls, signIn } from './phone';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };

@@ -43,13 +43,18 @@ export async function openNewAssessment(phone: Page): Promise<void> {
   await expect(getSection(phone, 'Location')).toBeVisible();
 }
 
+export async function chooseDesignation(phone: Page, designation = 'Major'): Promise<void> {
+  await openSection(phone, 'Structure');
+  await phone.getByRole('radio', { name: new RegExp(`^${designation}`) }).click();
+}
+
 export async function chooseStructure(
   phone: Page,
-  { structureType = 'Residential', designation = 'Major' }: Partial<HouseInput> = {},
+  { structureType = 'Residential', designation }: Partial<HouseInput> = {},
 ): Promise<void> {
   await openSection(phone, 'Structure');
   await phone.getByRole('radio', { name: structureType }).click();
-  await phone.getByRole('radio', { name: new RegExp(`^${designation}`) }).click();
+  await chooseDesignation(phone, designation);
 }
 
 /** Opens a new form from Home and fills its required fields. The pin is at the phone's position. */

@@ -1,13 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { getTestDataPath } from '../../support/testData';
+import { getTestDataPath } from '../../support/data/testData';
 import { openSection } from './form';
 import { getButton } from './locators';
 
-/** Taps "Choose photos" and gives the picker the files, which are keyed by name. */
-export async function chooseFiles(phone: Page, files: Record<string, Buffer>): Promise<void> {
+/** Taps the button and gives the picker the files, which are keyed by name. */
+export async function chooseFiles(
+  phone: Page,
+  files: Record<string, Buffer>,
+  buttonName = 'Choose photos',
+): Promise<void> {
   const fileChooser = phone.waitForEvent('filechooser');
-  await getButton(phone, 'Choose photos').click();
+  await getButton(phone, buttonName).click();
   await (
     await fileChooser
   ).setFiles(

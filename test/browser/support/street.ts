@@ -1,8 +1,8 @@
-import type { Assessment } from '@aftermark/domain';
+import type { Assessment, Municipality } from '@aftermark/domain';
 import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { PhoneControls } from '../../../dev/phone/phoneControls';
-import { getStreetPosition, importRows } from '../../support/addressFiles';
-import type { TestMember } from '../../support/testServer';
+import { getStreetPosition, importRows, type AddressRow } from '../../support/api/addressFiles';
+import type { TestMember, TestOrganization } from '../../support/server/testServer';
 import { test as base } from './fixtures';
 
 const STREET_ROWS = [
@@ -16,10 +16,19 @@ const STREET_ROWS = [
 /** In front of 52 Canal St. */
 export const DEVICE_POSITION = getStreetPosition(3);
 
+export function createSecondMunicipality({ admin }: TestOrganization): Promise<Municipality> {
+  return admin.client.createMunicipality({
+    body: { name: 'Berlin', county: 'Washington County', lat: 44.21, lng: -72.58 },
+  });
+}
+
 interface StreetFixtures {
+  /** The county's list. */
+  addressRows: AddressRow[];
   /** Opens a phone at `DEVICE_POSITION` that has downloaded the street's addresses. */
   openPhoneOnStreet(options?: {
     member?: TestMember;
+    extraRows?: AddressRow[];
     controls?: Partial<PhoneControls>;
     context?: BrowserContextOptions;
   }): Promise<Page>;
@@ -28,9 +37,12 @@ interface StreetFixtures {
 }
 
 export const test = base.extend<StreetFixtures>({
-  openPhoneOnStreet: async ({ organization, openPhone }, use) => {
-    await importRows(organization, STREET_ROWS);
-    await use(async ({ member = organization.assessor, controls, context } = {}) => {
+  addressRows: [STREET_ROWS, { option: true }],
+
+  openPhoneOnStreet: async ({ organization, openPhone, addressRows }, use) => {
+    await importRows(organization, addressRows);
+    await use(async ({ member = organization.assessor, extraRows, controls, context } = {}) => {
+      if (extraRows) await importRows(organization, [...addressRows, ...extraRows]);
       const phone = await openPhone(member, { ...DEVICE_POSITION, ...controls }, context);
       await expect(phone.getByText('Addresses ready offline')).toBeVisible();
       return phone;

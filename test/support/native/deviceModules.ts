@@ -60,6 +60,11 @@ export const deviceModules = {
     buildNumber: '1',
     isLocationEnabled: jest.fn(async () => true),
   },
+  RNDocumentPicker: {
+    pick: jest.fn<(options: object) => Promise<object[]>>(),
+    keepLocalCopy:
+      jest.fn<(options: { files: { uri: string; fileName: string }[] }) => Promise<object[]>>(),
+  },
   RNGetRandomValues: {
     getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64'),
   },

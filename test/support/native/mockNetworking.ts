@@ -12,11 +12,11 @@ export interface NativeRequest {
   data: { string?: string; formData?: { fieldName: string; uri: string }[] };
 }
 
-/** Answers React Native's XMLHttpRequest from `api`, and returns the growing list of requests. */
+/** Serves React Native's XMLHttpRequest from `api`, and returns the growing list of requests. */
 export function mockNetworking(api: FakeApi): NativeRequest[] {
   const requests: NativeRequest[] = [];
 
-  async function answerRequest(requestId: number, request: NativeRequest): Promise<void> {
+  async function handleRequest(requestId: number, request: NativeRequest): Promise<void> {
     requests.push(request);
     const { pathname, searchParams } = new URL(request.url);
     const parts = request.data.formData?.map(
@@ -37,7 +37,7 @@ export function mockNetworking(api: FakeApi): NativeRequest[] {
   function sendIosRequest(request: NativeRequest, onRequestId: (id: number) => void): void {
     const requestId = requests.length + 1;
     onRequestId(requestId);
-    void answerRequest(requestId, request);
+    void handleRequest(requestId, request);
   }
 
   function sendAndroidRequest(
@@ -47,7 +47,7 @@ export function mockNetworking(api: FakeApi): NativeRequest[] {
     headers: [string, string][],
     data: NativeRequest['data'],
   ): void {
-    void answerRequest(requestId, { method, url, headers: Object.fromEntries(headers), data });
+    void handleRequest(requestId, { method, url, headers: Object.fromEntries(headers), data });
   }
 
   jest

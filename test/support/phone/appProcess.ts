@@ -29,7 +29,7 @@ export function startAppProcess(
   ): Promise<Result> {
     if (isAlive && operation !== null) interceptStorage(operation);
     if (!isAlive)
-      throw new ProcessDeathError(`The process died before ${operation ?? 'a request'}`);
+      throw new ProcessDeathError(`The process was killed before ${operation ?? 'a request'}`);
     return run();
   }
 

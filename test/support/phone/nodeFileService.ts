@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { FileService } from '../../../mobile/src/services/FileService';
-import { computeSha256 } from '../computeSha256';
+import { computeSha256 } from '../data/computeSha256';
 
 const FREE_SPACE_BYTES = 8e9;
 

@@ -1,4 +1,5 @@
 import { connectLiveUpdates, type HttpAdapter } from '@aftermark/api-client';
+import { STATUS_CODE_BY_ERROR_CODE, type ErrorCode } from '@aftermark/domain';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { ConnectionState, DeviceNetwork } from '../../../mobile/src/services/DeviceNetwork';
 
@@ -31,6 +32,11 @@ export function createResponse(
 ): AxiosResponse {
   const data = typeof body === 'string' ? body : JSON.stringify(body);
   return { status, statusText: '', headers: {}, config, data };
+}
+
+export function createErrorResponse(request: InterceptedRequest, code: ErrorCode): AxiosResponse {
+  const error = { code, message: `The test injected ${code}.` };
+  return createResponse(request, STATUS_CODE_BY_ERROR_CODE[code], { error });
 }
 
 export function createTestNetwork(
