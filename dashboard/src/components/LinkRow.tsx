@@ -1,9 +1,10 @@
-import { Box, Text } from '@mantine/core';
+import { Box } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoChevronForward } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { getCssColor, type Tone } from '../theme/mantineTheme';
+import { CaptionedText } from './Caption';
 import classes from './LinkRow.module.css';
 
 interface LinkRowProps {
@@ -19,10 +20,7 @@ export function LinkRow({ icon: Icon, tone, title, description, to }: LinkRowPro
     <Link to={to} className={classes.row}>
       <Icon size={24} color={getCssColor(tone)} />
       <Box flex={1}>
-        <Text fw={600}>{title}</Text>
-        <Text size="sm" c="dimmed">
-          {description}
-        </Text>
+        <CaptionedText caption={description}>{title}</CaptionedText>
       </Box>
       <IoChevronForward size={18} color={getCssColor('mutedText')} />
     </Link>

@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from './Caption';
 import { Eyebrow } from './Eyebrow';
 import classes from './StatCard.module.css';
 import { TextLink } from './TextLink';
@@ -24,9 +25,7 @@ export function StatCard({ label, value, unit, color, to, caption }: StatCardPro
           {unit && <Text span fz="md" fw={600}>{` ${unit}`}</Text>}
         </Text>
       </TextLink>
-      <Text size="sm" c="dimmed">
-        {caption}
-      </Text>
+      <Caption>{caption}</Caption>
     </div>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IoCheckmark, IoChevronDown } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useApiQuery } from '../api/useApiQuery';
+import { Caption } from '../components/Caption';
 import { useIncident } from './IncidentContext';
 import classes from './IncidentMenu.module.css';
 
@@ -28,10 +29,10 @@ export function IncidentMenu(): ReactNode {
             rightSection={id === selectedIncident.id && <IoCheckmark />}
           >
             <Text fw={600}>{name}</Text>
-            <Text size="sm" c="dimmed">
+            <Caption>
               {HAZARD_TYPE_LABELS[hazardType]} · {formatDate(startDate)}
               {!open && ' · Closed'}
-            </Text>
+            </Caption>
           </Menu.Item>
         ))}
       </Menu.Dropdown>

@@ -8,6 +8,7 @@ import {
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
+import { Caption } from '../Caption';
 import { DataTable, type Column } from '../DataTable';
 import { Panel } from '../Panel';
 
@@ -55,9 +56,9 @@ export function CorrectionChanges({
       {changes.length > 0 && (
         <DataTable label="Changes" columns={COLUMNS} rows={changes} getRowKey={row => row.name} />
       )}
-      <Text size="sm" c="dimmed" px="md" py="sm">
+      <Caption px="md" py="sm">
         {children}
-      </Text>
+      </Caption>
     </Panel>
   );
 }

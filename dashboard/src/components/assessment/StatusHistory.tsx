@@ -9,6 +9,7 @@ import { Box, Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoAdd, IoArrowUndo, IoCheckmark, IoPaperPlane, IoPencil, IoRemove } from 'react-icons/io5';
+import { Caption } from '../Caption';
 import { Panel } from '../Panel';
 
 const ENTRY_ICONS: Record<HistoryEntry['kind'], IconType> = {
@@ -36,9 +37,9 @@ export function StatusHistory({ assessment }: { assessment: Assessment }): React
                 </ThemeIcon>
                 <Box miw={0}>
                   <Text fw={600}>{entry.label}</Text>
-                  <Text size="sm" c="dimmed">
+                  <Caption>
                     {entry.userName} · {formatDateTime(entry.at)}
-                  </Text>
+                  </Caption>
                   {entry.comment && <Text mt="xxs">{entry.comment}</Text>}
                 </Box>
               </Group>

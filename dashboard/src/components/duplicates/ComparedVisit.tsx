@@ -10,11 +10,12 @@ import {
   type NumberedVisit,
   type RecordPhoto,
 } from '@aftermark/domain';
-import { Group, NativeSelect, Radio, Stack, Text } from '@mantine/core';
+import { Group, NativeSelect, Radio, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePageUrl } from '../../hooks/usePageUrl';
 import { VisitStatusBadges } from '../assessment/StatusBadges';
 import { VisitCard } from '../assessment/VisitCard';
+import { Caption } from '../Caption';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { TextLink } from '../TextLink';
 
@@ -56,9 +57,7 @@ export function ComparedVisit({
       <TextLink to={getPageUrl(`/properties/visits/${visit.id}`)} fw={500}>
         {formatAddress(visit)}
       </TextLink>
-      <Text size="sm" c="dimmed">
-        {formatVisitTime(visit)}
-      </Text>
+      <Caption>{formatVisitTime(visit)}</Caption>
       <Stack gap="xs">
         <Group gap="xxs" mih={44}>
           <VisitStatusBadges assessment={visit} />

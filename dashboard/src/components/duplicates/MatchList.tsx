@@ -8,9 +8,10 @@ import {
   type PropertyGroup,
   type RelatedVisit,
 } from '@aftermark/domain';
-import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
+import { Badge, Box, Button, Group, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePageUrl } from '../../hooks/usePageUrl';
+import { Caption } from '../Caption';
 import { Panel } from '../Panel';
 import { TextLink } from '../TextLink';
 import { GroupDialog } from './GroupDialog';
@@ -31,10 +32,10 @@ function MatchRow({ match, onCompare }: { match: RelatedVisit; onCompare: () => 
             </Badge>
           )}
         </Group>
-        <Text size="sm" c="dimmed">
+        <Caption>
           {DUPLICATE_REASON_LABELS[reason]}
           {distanceM !== null && ` · ${formatDistance(distanceM)} apart`}
-        </Text>
+        </Caption>
       </Box>
       <Button variant="default" onClick={onCompare}>
         Compare

@@ -1,6 +1,7 @@
 import { Radio, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { getCssColor } from '../../theme/mantineTheme';
+import { Caption } from '../Caption';
 import { FORMAT_DETAILS, type FormatName } from './exportFormats';
 import classes from './FormatField.module.css';
 
@@ -23,9 +24,9 @@ export function FormatField({ value, onChange }: FormatFieldProps): ReactNode {
           </Radio.Card>
         ))}
       </SimpleGrid>
-      <Text size="sm" c="dimmed" mt="xs" aria-live="polite">
+      <Caption mt="xs" aria-live="polite">
         {FORMAT_DETAILS[value].description}
-      </Text>
+      </Caption>
     </Radio.Group>
   );
 }

@@ -1,6 +1,6 @@
 import { countPhotos, formatPhotoDelivery } from '@aftermark/domain';
-import { Text } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
+import { Caption } from '../Caption';
 import { Panel } from '../Panel';
 import { PhotoGrid } from './PhotoGrid';
 
@@ -9,13 +9,7 @@ export function PhotoPanel(gridProps: ComponentProps<typeof PhotoGrid>): ReactNo
   return (
     <Panel
       title="Photos"
-      actions={
-        photoCounts.photoCount > 0 && (
-          <Text size="sm" c="dimmed">
-            {formatPhotoDelivery(photoCounts)}
-          </Text>
-        )
-      }
+      actions={photoCounts.photoCount > 0 && <Caption>{formatPhotoDelivery(photoCounts)}</Caption>}
     >
       <PhotoGrid {...gridProps} />
     </Panel>

@@ -21,6 +21,7 @@ import {
   IoExpandOutline,
 } from 'react-icons/io5';
 import { createSchemeVariables } from '../../theme/mantineTheme';
+import { Caption } from '../Caption';
 import { Dialog } from '../Dialog';
 import type { AttachmentAction } from './AttachmentDialog';
 import { PhotoImage } from './PhotoImage';
@@ -104,11 +105,11 @@ export function PhotoViewer({
       <Group justify="space-between" gap="xs">
         <Box flex="1 1 14rem" aria-live="polite">
           <Text fw={600}>{photo.caption}</Text>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {photo.takenAt ? `Taken ${formatDateTime(photo.takenAt)}` : NO_TIME_LABEL}
             {distanceM !== null && ` · ${formatDistance(distanceM)} from the pin`}
             {isAttachment(photo) && ` · ${describeAddition(photo)}`}
-          </Text>
+          </Caption>
         </Box>
         <Group gap="xs">
           {isAttachment(photo) && (

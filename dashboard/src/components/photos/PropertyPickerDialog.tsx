@@ -13,6 +13,7 @@ import { IoSearch } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
 import { DesignationBadge } from '../assessment/DesignationBadge';
+import { Caption } from '../Caption';
 import { Dialog } from '../Dialog';
 import rowClasses from '../LinkRow.module.css';
 import { QueryState } from '../QueryState';
@@ -55,7 +56,7 @@ export function PropertyPickerDialog({
     <UnstyledButton key={visit.id} className={rowClasses.row} onClick={() => onSelect(visit)}>
       <Box flex={1}>
         <Text fw={600}>{formatAddress(visit)}</Text>
-        <Text size="sm" c="dimmed">
+        <Caption>
           {[
             municipalityNames[visit.municipalityId],
             visit.assessorName,
@@ -63,7 +64,7 @@ export function PropertyPickerDialog({
           ]
             .filter(Boolean)
             .join(' · ')}
-        </Text>
+        </Caption>
       </Box>
       {shownSuggestions.includes(visit) && <Badge color="accent">Likely</Badge>}
       <DesignationBadge designation={visit.designation} />

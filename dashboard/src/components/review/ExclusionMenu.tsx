@@ -7,11 +7,12 @@ import {
   type Exclusion,
   type ExclusionReason,
 } from '@aftermark/domain';
-import { Menu, Text } from '@mantine/core';
+import { Menu } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoAddCircleOutline, IoRemoveCircleOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../ActionMenu';
+import { Caption } from '../Caption';
 
 interface ExclusionMenuProps {
   assessment: Assessment;
@@ -42,9 +43,7 @@ function ExclusionItems(props: {
           onClick={() => setReason(reason)}
         >
           {EXCLUSION_REASON_LABELS[reason]}
-          <Text size="sm" c="dimmed" maw="15rem">
-            {describeExclusionEffect(assessment, reason)}
-          </Text>
+          <Caption maw="15rem">{describeExclusionEffect(assessment, reason)}</Caption>
         </Menu.Item>
       ))}
     </>

@@ -8,6 +8,7 @@ import {
 } from '@aftermark/domain';
 import { Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { TextLink } from '../../components/TextLink';
 import { usePageUrl } from '../../hooks/usePageUrl';
@@ -22,11 +23,7 @@ function AddressDetails({ address }: { address: ListedAddress }): ReactNode {
   const { status, outcome, outcomeNote, recordedAt, recordedByName, hasDisagreement } = address;
   return (
     <Stack gap={2} miw="12rem" style={{ overflowWrap: 'anywhere' }}>
-      {address.lastVisitedAt && (
-        <Text size="sm" c="dimmed">
-          Assessed {formatDateTime(address.lastVisitedAt)}
-        </Text>
-      )}
+      {address.lastVisitedAt && <Caption>Assessed {formatDateTime(address.lastVisitedAt)}</Caption>}
       {outcome && (
         <Text size="sm" c={hasDisagreement ? 'warning' : 'dimmed'}>
           {joinFacts(
@@ -40,9 +37,9 @@ function AddressDetails({ address }: { address: ListedAddress }): ReactNode {
       )}
       {address.openRequests.map(({ id, reason, note, requestedAt, requestedByName }) => (
         <div key={id}>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {joinFacts(VISIT_REQUEST_LABELS[reason], requestedByName, formatDateTime(requestedAt))}
-          </Text>
+          </Caption>
           {note && (
             <Text size="sm" className="screen-only">
               {note}
@@ -71,9 +68,9 @@ export function AddressTable({ addresses }: { addresses: ListedAddress[] }): Rea
               formatAddress(address)
             )}
           </Text>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {joinFacts(address.municipalityName ?? NO_MUNICIPALITY_NAME, address.areaName)}
-          </Text>
+          </Caption>
         </>
       ),
     },

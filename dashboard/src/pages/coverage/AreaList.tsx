@@ -22,6 +22,7 @@ import {
 } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { ActionMenu } from '../../components/ActionMenu';
+import { Caption } from '../../components/Caption';
 import { CoverageBar } from '../../components/CoverageBar';
 import { EmptyState } from '../../components/EmptyState';
 import { TextLink } from '../../components/TextLink';
@@ -57,9 +58,7 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
           >
             {name}
           </TextLink>
-          <Text size="sm" c="dimmed">
-            {assigneeNames.join(', ') || 'Nobody assigned'}
-          </Text>
+          <Caption>{assigneeNames.join(', ') || 'Nobody assigned'}</Caption>
         </Box>
         {isAdmin && assigneeNames.length === 0 && (
           <Button
@@ -112,7 +111,7 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
         </ActionMenu>
       </Group>
       <CoverageBar counts={area} />
-      <Text size="sm" c="dimmed" mt={6}>
+      <Caption mt={6}>
         {addressCount === 0 ? (
           'No addresses left in this area'
         ) : (
@@ -120,7 +119,7 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
             {formatInteger(unvisitedCount)} of {formatAddressCount(addressCount)} left
           </TextLink>
         )}
-      </Text>
+      </Caption>
       {dialog === 'assign' && <AssignDialog area={area} onClose={() => setDialog(null)} />}
       {dialog === 'delete' && <DeleteAreaDialog area={area} onClose={() => setDialog(null)} />}
     </article>

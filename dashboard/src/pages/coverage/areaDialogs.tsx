@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { showSuccess } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
+import { Caption } from '../../components/Caption';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FormDialog } from '../../components/FormDialog';
 import { AreaChangeNotice, AssigneeField } from './areaFields';
@@ -32,9 +33,9 @@ export function AssignDialog({ area, onClose }: AreaDialogProps): ReactNode {
     >
       {!form.formState.isSubmitting && <AreaChangeNotice area={area} seenVersion={seenVersion} />}
       <AssigneeField value={field.value} onChange={field.onChange} />
-      <Text size="sm" c="dimmed">
+      <Caption>
         Their phones list the area's streets after the next sync. Anyone can still assess anywhere.
-      </Text>
+      </Caption>
     </FormDialog>
   );
 }

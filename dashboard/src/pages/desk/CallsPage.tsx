@@ -1,10 +1,11 @@
 import { cursorSchema, formatCount } from '@aftermark/domain';
-import { Stack, Text } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoCallOutline } from 'react-icons/io5';
 import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Caption } from '../../components/Caption';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
@@ -35,11 +36,7 @@ function OpenRequests(): ReactNode {
         isFlush
         title="Open requests"
         actions={
-          totalCount > 0 && (
-            <Text size="sm" c="dimmed">
-              {formatCount(totalCount, 'address', 'addresses')}
-            </Text>
-          )
+          totalCount > 0 && <Caption>{formatCount(totalCount, 'address', 'addresses')}</Caption>
         }
       >
         <QueryState query={listQuery}>

@@ -9,6 +9,7 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ComponentProps, ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Caption } from '../../components/Caption';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
@@ -112,9 +113,9 @@ function PaperEntry({ municipalities }: { municipalities: Municipality[] }): Rea
               autoFocus={draft.visitDate === ''}
             />
             <TextInput {...getTextProps('observerName')} label="Seen by" />
-            <Text size="sm" c="dimmed" className={classes.wideField} mt={{ md: 40 }}>
+            <Caption className={classes.wideField} mt={{ md: 40 }}>
               Both stay for the next rows of the sheet.
-            </Text>
+            </Caption>
           </div>
         </Panel>
         <EntryFields

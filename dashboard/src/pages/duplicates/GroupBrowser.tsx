@@ -12,6 +12,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Caption } from '../../components/Caption';
 import { GroupComparison } from '../../components/duplicates/GroupComparison';
 import { EmptyState } from '../../components/EmptyState';
 import { MasterDetail, MasterItem } from '../../components/MasterDetail';
@@ -38,9 +39,7 @@ function GroupSummary({ group }: { group: PropertyGroup }): ReactNode {
   return (
     <>
       <Text fw={600}>{formatAddress(group)}</Text>
-      <Text size="sm" c="dimmed">
-        {describeGroup(draft)}
-      </Text>
+      <Caption>{describeGroup(draft)}</Caption>
       {group.needsDecision && group.hasDisagreement && (
         <Badge color="warning" mt="xxs">
           Visits disagree

@@ -1,7 +1,8 @@
 import { formatAddress, type FollowUpEntry, type FollowUpList } from '@aftermark/domain';
-import { Box, Button, Group, Text } from '@mantine/core';
+import { Box, Button, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { TextLink } from '../../components/TextLink';
 import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { usePageUrl } from '../../hooks/usePageUrl';
@@ -27,9 +28,7 @@ export function FollowUpCard({ list, entry, onUpdate }: FollowUpCardProps): Reac
           {address}
         </TextLink>
         <Group gap="xxs">
-          <Text size="sm" c="dimmed" mr="xxs">
-            {municipalityName}
-          </Text>
+          <Caption mr="xxs">{municipalityName}</Caption>
           <DesignationBadge designation={designation} />
         </Group>
       </div>

@@ -12,6 +12,7 @@ import { Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
+import { Caption } from '../../components/Caption';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
 import { EntryConcern, EntryContacts, EntryStatus } from './entryParts';
 import { STATUS_FILTER_LABELS } from './FollowUpFilters';
@@ -77,10 +78,10 @@ export function PrintedList({ filters, page }: PrintedListProps): ReactNode {
             <td>{index + 1}</td>
             <td>
               <Text fw={600}>{formatAddress(entry)}</Text>
-              <Text size="sm" c="dimmed">
+              <Caption>
                 {municipalityNames[entry.municipalityId ?? '']}
                 {entry.designation && ` · ${DESIGNATION_LABELS[entry.designation]}`}
-              </Text>
+              </Caption>
             </td>
             <td>
               <EntryConcern list={list} entry={entry} />

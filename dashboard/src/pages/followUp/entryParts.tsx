@@ -12,6 +12,7 @@ import { Badge, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoFlashOff } from 'react-icons/io5';
 import { ContactList } from '../../components/assessment/ContactList';
+import { Caption } from '../../components/Caption';
 
 interface EntryProps {
   entry: FollowUpEntry;
@@ -38,11 +39,7 @@ export function EntryConcern({ list, entry }: EntryProps & { list: FollowUpList 
           </Badge>
         )}
       </Group>
-      {note && (
-        <Text size="sm" c="dimmed" style={NOTE_STYLE}>
-          {note}
-        </Text>
-      )}
+      {note && <Caption style={NOTE_STYLE}>{note}</Caption>}
     </div>
   );
 }

@@ -7,9 +7,10 @@ import {
   type ImportTarget,
   type SheetPreview,
 } from '@aftermark/domain';
-import { Select, Stack, Text } from '@mantine/core';
+import { Select, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoAdd } from 'react-icons/io5';
+import { Caption } from '../../components/Caption';
 import { Panel } from '../../components/Panel';
 import { TargetRow } from './TargetRow';
 
@@ -63,9 +64,7 @@ export function ColumnsPanel({
           onChange={target => target && onChange({ ...mapping, [target]: { column: '' } })}
         />
         {unusedHeaders.length > 0 && (
-          <Text size="sm" c="dimmed">
-            Columns not imported: {unusedHeaders.join(' · ')}
-          </Text>
+          <Caption>Columns not imported: {unusedHeaders.join(' · ')}</Caption>
         )}
       </Stack>
     </Panel>

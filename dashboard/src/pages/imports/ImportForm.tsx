@@ -14,6 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
+import { Caption } from '../../components/Caption';
 import { EncodingSelect } from '../../components/EncodingSelect';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
@@ -43,9 +44,9 @@ function ImportProgress({ entry }: { entry: ImportEntry | undefined }): ReactNod
         animated
         aria-label="Import progress"
       />
-      <Text size="sm" c="dimmed" role="status">
+      <Caption role="status">
         Saving records. You can use the rest of the dashboard meanwhile.
-      </Text>
+      </Caption>
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { Badge, Button, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
+import { Caption } from '../../components/Caption';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import type { Tone } from '../../theme/mantineTheme';
@@ -33,9 +34,9 @@ export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode 
       renderCell: entry => (
         <>
           <Text fw={600}>{getFileLabel(entry)}</Text>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {entry.userName} · {formatDateTime(entry.createdAt)}
-          </Text>
+          </Caption>
         </>
       ),
     },
@@ -53,11 +54,7 @@ export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode 
         return (
           <>
             <Badge color={tone}>{label}</Badge>
-            {hint && (
-              <Text size="sm" c="dimmed">
-                {hint}
-              </Text>
-            )}
+            {hint && <Caption>{hint}</Caption>}
           </>
         );
       },

@@ -8,6 +8,7 @@ import {
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { Eyebrow } from '../../components/Eyebrow';
 import type { Tone } from '../../theme/mantineTheme';
 
@@ -58,15 +59,15 @@ export function PreviewCounts({ sheet }: { sheet: SheetPreview }): ReactNode {
       <CountLine label="Skipped" count={countRows('skipped_value', 'repeated')} />
       <CountLine label="Can’t be read" count={countRows('unreadable')} tone="error" />
       {sheet.matchedCount > 0 && (
-        <Text size="sm" c="dimmed">
+        <Caption>
           A row that matches a property becomes another visit to it, and is not counted twice.
-        </Text>
+        </Caption>
       )}
       {sheet.unplacedCount > 0 && (
-        <Text size="sm" c="dimmed">
+        <Caption>
           {formatCount(sheet.unplacedCount, 'row has', 'rows have')} no position or county address.
           Each is placed at its municipality’s center and marked to verify.
-        </Text>
+        </Caption>
       )}
     </Stack>
   );

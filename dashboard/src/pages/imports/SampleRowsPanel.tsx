@@ -9,6 +9,7 @@ import {
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
@@ -30,9 +31,9 @@ export function SampleRowsPanel({ rows }: { rows: ImportSampleRow[] }): ReactNod
       renderCell: row => (
         <>
           <Text fw={600}>{formatAddress(row)}</Text>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {municipalityNames[row.municipalityId]} · {PLACEMENT_LABELS[row.locationSource]}
-          </Text>
+          </Caption>
         </>
       ),
     },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
 import { getErrorMessage, showWarning } from '../../api/feedback';
+import { Caption } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 import type { Upload } from './useImportDraft';
@@ -25,9 +26,7 @@ const COLUMNS: Column<SkippedRowGroup>[] = [
     renderCell: group => (
       <>
         <Text>{group.message}</Text>
-        <Text size="sm" c="dimmed">
-          {formatRowNumbers(group)}
-        </Text>
+        <Caption>{formatRowNumbers(group)}</Caption>
       </>
     ),
   },
@@ -94,9 +93,9 @@ export function SkippedRowsPanel({
         getRowKey={({ message }) => message}
       />
       {unlistedCount > 0 && (
-        <Text size="sm" c="dimmed" px="md" py="sm">
+        <Caption px="md" py="sm">
           The download also has {formatCount(unlistedCount, 'other cause')}.
-        </Text>
+        </Caption>
       )}
     </Panel>
   );

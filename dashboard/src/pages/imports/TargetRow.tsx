@@ -12,6 +12,7 @@ import {
 import { Button, NativeSelect, Text, TextInput, type ComboboxItem } from '@mantine/core';
 import { useId, useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Caption } from '../../components/Caption';
 import classes from './ImportsPage.module.css';
 
 /** A header is trimmed, so none equals this. */
@@ -69,9 +70,7 @@ function ValueList({
         return (
           <div key={text} className={classes.value}>
             <Text c={text ? undefined : 'dimmed'}>{text || '(blank)'}</Text>
-            <Text size="sm" c="dimmed">
-              {formatCount(count, 'row')}
-            </Text>
+            <Caption>{formatCount(count, 'row')}</Caption>
             <NativeSelect
               size="sm"
               aria-label={`${IMPORT_TARGET_DEFINITIONS[target].label} for ${text || 'blank cells'}`}
@@ -151,11 +150,11 @@ export function TargetRow(props: TargetRowProps): ReactNode {
         {source === CONSTANT_SOURCE ? (
           <ConstantInput {...props} />
         ) : (
-          <Text size="sm" c="dimmed" truncate>
+          <Caption truncate>
             {isInferred
               ? 'Looked up in the county’s addresses'
               : values.length === 0 && examples.join(' · ')}
-          </Text>
+          </Caption>
         )}
       </div>
       {values.length > 0 && <ValueList {...props} values={values} />}

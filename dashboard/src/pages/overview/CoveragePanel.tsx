@@ -7,6 +7,7 @@ import {
 } from '@aftermark/domain';
 import { Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { CoverageBar } from '../../components/CoverageBar';
 import { Panel } from '../../components/Panel';
 import { TextLink } from '../../components/TextLink';
@@ -58,9 +59,7 @@ export function CoveragePanel({ coverage }: { coverage: Coverage }): ReactNode {
               </Text>
             </Group>
             <CoverageBar counts={part} />
-            <Text size="sm" c="dimmed">
-              {describeVisitedCount(part)}
-            </Text>
+            <Caption>{describeVisitedCount(part)}</Caption>
           </Stack>
         ))}
       </SimpleGrid>

@@ -2,6 +2,7 @@ import { describeClockOffset, formatCount } from '@aftermark/domain';
 import { Box, Button, Group, NativeSelect, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCameraOutline, IoTimeOutline } from 'react-icons/io5';
+import { Caption } from '../../components/Caption';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { getCssColor } from '../../theme/mantineTheme';
@@ -77,11 +78,11 @@ export function CameraPanel({ card: { session, state } }: { card: Card }): React
                       ? 'Clock could not be checked'
                       : describeClockOffset(offsetMs)}
                   </Text>
-                  <Text size="sm" c="dimmed">
+                  <Caption>
                     {[cameraId, formatCount(photoCount, 'photo'), walkers && `with ${walkers}`]
                       .filter(Boolean)
                       .join(' · ')}
-                  </Text>
+                  </Caption>
                 </Box>
               </Group>
             )

@@ -2,6 +2,7 @@ import { formatCount, formatInteger } from '@aftermark/domain';
 import { Box, Button, Group, Progress, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/feedback';
+import { Caption } from '../../components/Caption';
 import { Notice } from '../../components/Notice';
 import type { CardActivity } from './card/cardTypes';
 import type { CardPlan } from './card/planCard';
@@ -76,9 +77,7 @@ export function CardStatusBar({ card, children }: { card: Card; children: ReactN
               }
             />
           ) : (
-            <Text size="sm" c="dimmed">
-              {details}
-            </Text>
+            <Caption>{details}</Caption>
           )}
         </Box>
         {!activity && children}

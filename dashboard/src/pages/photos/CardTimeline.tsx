@@ -8,6 +8,7 @@ import {
 import { Badge, Box, Button, Group, Pagination, Text } from '@mantine/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { getPinStyle } from '../../components/map/createPin';
 import { Panel } from '../../components/Panel';
 import type { CardGroup } from './card/planCard';
@@ -46,13 +47,13 @@ function TimelineStop({
                 {visit ? STATUS_LABELS[visit.status] : 'No record yet'}
               </Badge>
             </Group>
-            <Text size="sm" c="dimmed">
+            <Caption>
               {takenAtMs === null
                 ? NO_TIME_LABEL
                 : formatDateTime(new Date(takenAtMs).toISOString())}
               {' · '}
               {visit?.assessorName ?? 'Drop the card again once it has been assessed'}
-            </Text>
+            </Caption>
           </Box>
           {movablePhotos.length > 1 && !controls.isDisabled && (
             <Button

@@ -1,7 +1,8 @@
 import { formatCount } from '@aftermark/domain';
-import { Button, Skeleton, Stack, Text } from '@mantine/core';
+import { Button, Skeleton, Stack } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { Panel } from '../../components/Panel';
 import layout from '../../theme/layout.module.css';
 import { CameraPanel, ClockQuestions } from './CameraPanel';
@@ -40,11 +41,7 @@ export function CardWorkspace({ card }: { card: Card }): ReactNode {
             {unassignedItems.length > 0 && (
               <Panel
                 title="Not matched"
-                actions={
-                  <Text size="sm" c="dimmed">
-                    Open a photo to choose its address
-                  </Text>
-                }
+                actions={<Caption>Open a photo to choose its address</Caption>}
               >
                 <CardTiles items={unassignedItems} {...controls} />
               </Panel>

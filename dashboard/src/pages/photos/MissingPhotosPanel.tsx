@@ -1,10 +1,11 @@
 import { formatAddress, formatDateTime } from '@aftermark/domain';
-import { Box, Group, Text } from '@mantine/core';
+import { Box, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';
 import { useSearchParams } from 'react-router';
 import { useApiQuery } from '../../api/useApiQuery';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { EmptyState } from '../../components/EmptyState';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
@@ -50,7 +51,7 @@ export function MissingPhotosPanel(): ReactNode {
                       <TextLink to={getPageUrl(`/properties/${property.id}`)} isStretched fw={600}>
                         {formatAddress(property)}
                       </TextLink>
-                      <Text size="sm" c="dimmed">
+                      <Caption>
                         {[
                           municipalityNames[property.municipalityId ?? ''],
                           property.assessorName,
@@ -60,7 +61,7 @@ export function MissingPhotosPanel(): ReactNode {
                         ]
                           .filter(Boolean)
                           .join(' · ')}
-                      </Text>
+                      </Caption>
                     </Box>
                     <DesignationBadge designation={property.designation} />
                   </Group>

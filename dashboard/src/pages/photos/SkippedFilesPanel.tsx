@@ -1,6 +1,7 @@
 import { formatCount, groupItems } from '@aftermark/domain';
 import { Box, Spoiler, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { Panel } from '../../components/Panel';
 import type { SkippedFile } from './card/cardTypes';
 import classes from './PhotosPage.module.css';
@@ -11,20 +12,14 @@ export function SkippedFilesPanel({ files }: { files: SkippedFile[] }): ReactNod
     <Panel
       title="Skipped files"
       isFlush
-      actions={
-        <Text size="sm" c="dimmed">
-          {formatCount(files.length, 'file')}
-        </Text>
-      }
+      actions={<Caption>{formatCount(files.length, 'file')}</Caption>}
     >
       <Box component="ul" m={0} p={0}>
         {[...groupItems(files, file => file.reason)].map(([reason, group]) => (
           <li key={reason} className={classes.row}>
             <Text fw={600}>{reason}</Text>
             <Spoiler maxHeight={60} showLabel="Show all" hideLabel="Show fewer">
-              <Text size="sm" c="dimmed">
-                {group.map(file => file.fileName).join(', ')}
-              </Text>
+              <Caption>{group.map(file => file.fileName).join(', ')}</Caption>
             </Spoiler>
           </li>
         ))}

@@ -15,6 +15,7 @@ import { Box, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
 import { StatusBadges } from '../../components/assessment/StatusBadges';
+import { Caption } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { TextLink } from '../../components/TextLink';
@@ -79,11 +80,11 @@ export function PropertyTable({
               {formatAddress(assessment)}
             </TextLink>
             {showsContacts && <Text size="sm">{formatContactNames(assessment)}</Text>}
-            <Text size="sm" c="dimmed">
+            <Caption>
               {municipalityNames[assessment.municipalityId ?? '']} ·{' '}
               {!listsVisits && assessment.visitCount > 1 && `${assessment.visitCount} visits · `}
               {formatPhotoDelivery(countPhotos(listRecordPhotos(assessment)))}
-            </Text>
+            </Caption>
           </Box>
         </Group>
       ),
@@ -125,9 +126,7 @@ export function PropertyTable({
           <Text size="sm" style={{ whiteSpace: 'nowrap' }}>
             {formatDateTime(receivedAt)}
           </Text>
-          <Text size="sm" c="dimmed">
-            {assessorName}
-          </Text>
+          <Caption>{assessorName}</Caption>
         </>
       ),
     },

@@ -9,11 +9,12 @@ import {
   type GroupDraft,
   type PropertyGroup,
 } from '@aftermark/domain';
-import { Badge, Button, Group, Stack, Text } from '@mantine/core';
+import { Badge, Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link, useNavigate, useParams } from 'react-router';
 import { VisitStatusBadges } from '../../components/assessment/StatusBadges';
 import { VisitCard } from '../../components/assessment/VisitCard';
+import { Caption } from '../../components/Caption';
 import { CompareVisitsButton } from '../../components/duplicates/GroupDialog';
 import { UndoDecisionButton } from '../../components/duplicates/UndoDecisionButton';
 import { useDecisionMutation } from '../../components/duplicates/useDecisionMutation';
@@ -63,9 +64,7 @@ export function VisitList({
     const isPrimary = visit.id === group.id;
     return (
       <VisitCard key={visit.id} visit={visit} isPrimary={hasSeveralVisits && isPrimary}>
-        <Text size="sm" c="dimmed">
-          {describeVisit(visit, group.visits[0]!)}
-        </Text>
+        <Caption>{describeVisit(visit, group.visits[0]!)}</Caption>
         <Group gap="xs" mt="xxs">
           {hasSeveralVisits && isPrimary && <Badge variant="filled">Primary</Badge>}
           <VisitStatusBadges assessment={visit} />
@@ -102,9 +101,7 @@ export function VisitList({
         {cards.reverse()}
         {group.decision && (
           <Group justify="space-between" gap="xs" wrap="nowrap" py="xxs">
-            <Text size="sm" c="dimmed">
-              {describeGroupDecider(group)}
-            </Text>
+            <Caption>{describeGroupDecider(group)}</Caption>
             <UndoDecisionButton {...TEXT_BUTTON_PROPS} flex="none" group={group} disabled={isStale}>
               Undo
             </UndoDecisionButton>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
+import { CaptionedText } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { useFilterLabels } from '../../components/exports/useFilterLabels';
@@ -13,7 +14,6 @@ import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { useUrlState } from '../../hooks/useUrlState';
 import { useIncident } from '../../incident/IncidentContext';
-import { StackedCell } from './StackedCell';
 
 /** A download causes no live update, which would make every phone pull. */
 const REFETCH_INTERVAL_MS = 5_000;
@@ -35,7 +35,7 @@ function FileCell({
   ];
   return (
     <Box miw="13rem">
-      <StackedCell detail={details.join(' · ')}>{fileName}</StackedCell>
+      <CaptionedText caption={details.join(' · ')}>{fileName}</CaptionedText>
     </Box>
   );
 }
@@ -45,7 +45,7 @@ const COLUMNS: Column<ExportLogEntry>[] = [
   {
     header: 'Downloaded by',
     renderCell: ({ userName, startedAt }) => (
-      <StackedCell detail={formatDateTime(startedAt)}>{userName}</StackedCell>
+      <CaptionedText caption={formatDateTime(startedAt)}>{userName}</CaptionedText>
     ),
   },
   {

@@ -16,12 +16,12 @@ import type { ReactNode } from 'react';
 import { IoDocumentTextOutline, IoDownloadOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
 import { getErrorMessage, showWarning } from '../../api/feedback';
+import { CaptionedText } from '../../components/Caption';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FORMAT_DETAILS } from '../../components/exports/exportFormats';
 import { useDownload } from '../../components/exports/useDownload';
 import { Panel } from '../../components/Panel';
-import { StackedCell } from './StackedCell';
 
 type ReportColumn = Column<ReportListItem>;
 
@@ -59,9 +59,9 @@ function createCountColumn(header: string, name: ReportTotalName): ReportColumn 
     align: 'right',
     visibleFrom: name === 'counted' ? 'xs' : 'lg',
     renderCell: ({ totals, changes }) => (
-      <StackedCell detail={changes && formatChange(changes[name], 'integer')}>
+      <CaptionedText caption={changes && formatChange(changes[name], 'integer')}>
         {formatInteger(totals[name])}
-      </StackedCell>
+      </CaptionedText>
     ),
   };
 }
@@ -69,13 +69,13 @@ function createCountColumn(header: string, name: ReportTotalName): ReportColumn 
 function LossCell({ totals, changes }: ReportListItem): ReactNode {
   const loss = getTotalLoss(totals);
   return (
-    <StackedCell
-      detail={
+    <CaptionedText
+      caption={
         describeLossCoverage(loss) ?? (changes && formatChange(changes.estimatedLoss, 'money'))
       }
     >
       {formatLoss(loss, formatRoundedMoney)}
-    </StackedCell>
+    </CaptionedText>
   );
 }
 
@@ -83,9 +83,9 @@ const COLUMNS: ReportColumn[] = [
   {
     header: 'Report',
     renderCell: ({ number, issuedAt, preparerName }) => (
-      <StackedCell detail={`${formatDateTime(issuedAt)} · ${preparerName}`}>
+      <CaptionedText caption={`${formatDateTime(issuedAt)} · ${preparerName}`}>
         Report {number}
-      </StackedCell>
+      </CaptionedText>
     ),
   },
   createCountColumn('Properties', 'counted'),

@@ -15,6 +15,7 @@ import {
 import { Badge, Box, Group, SimpleGrid, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { Caption } from '../../components/Caption';
 import { Eyebrow } from '../../components/Eyebrow';
 import { FilterSelect } from '../../components/FilterSelect';
 import { Panel } from '../../components/Panel';
@@ -40,9 +41,7 @@ function KeyFigurePanel({ figures }: { figures: KeyFigure[] }): ReactNode {
             <Text fz="xl" fw={700}>
               {formatCell(value, { type })}
             </Text>
-            <Text size="sm" c="dimmed">
-              {detail}
-            </Text>
+            <Caption>{detail}</Caption>
           </div>
         ))}
       </SimpleGrid>
@@ -71,10 +70,10 @@ export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
             </Title>
             <Badge color="mutedText">Report {number}, not issued</Badge>
           </Group>
-          <Text size="sm" c="dimmed" mt="xxs">
+          <Caption mt="xxs">
             These figures are live, and rounded to the dollar. Issuing freezes them and adds the
             street sheet.
-          </Text>
+          </Caption>
         </Box>
         <Box flex="1 1 15rem">
           <FilterSelect

@@ -7,7 +7,7 @@ import {
   type ReportFinding,
   type ReportPreview,
 } from '@aftermark/domain';
-import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
@@ -17,6 +17,7 @@ import {
   IoCheckmarkCircle,
   IoCopyOutline,
 } from 'react-icons/io5';
+import { Caption } from '../../components/Caption';
 import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
@@ -57,11 +58,7 @@ function Check({
           <Title order={3} fz="md" fw={600}>
             {hasPassed ? passedTitle : failedTitle}
           </Title>
-          {!hasPassed && (
-            <Text size="sm" c="dimmed">
-              {hint}
-            </Text>
-          )}
+          {!hasPassed && <Caption>{hint}</Caption>}
         </div>
       </Group>
       {findings.slice(0, isExpanded ? undefined : COLLAPSED_FINDING_COUNT).map(finding => (

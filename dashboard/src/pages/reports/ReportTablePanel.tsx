@@ -1,6 +1,7 @@
 import { formatCell, getRowColumns, type ReportTable, type TableRow } from '@aftermark/domain';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 
@@ -38,9 +39,9 @@ export function ReportTablePanel({ table }: { table: ReportTable }): ReactNode {
         getRowKey={row => String(rows.indexOf(row))}
       />
       {note && (
-        <Text size="sm" c="dimmed" px="md" py="sm" style={{ borderTop: 'var(--border)' }}>
+        <Caption px="md" py="sm" style={{ borderTop: 'var(--border)' }}>
           {note}
-        </Text>
+        </Caption>
       )}
     </Panel>
   );

@@ -10,15 +10,15 @@ import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoPhonePortraitOutline } from 'react-icons/io5';
+import { CaptionedText } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { StackedCell } from './StackedCell';
 
 const COLUMNS: Column<UnsyncedPhone>[] = [
   {
     header: 'Phone',
-    renderCell: ({ userName, model }) => <StackedCell detail={model}>{userName}</StackedCell>,
+    renderCell: ({ userName, model }) => <CaptionedText caption={model}>{userName}</CaptionedText>,
   },
   { header: 'Last sync', renderCell: phone => formatDateTime(phone.lastSyncAt) },
   {

@@ -1,4 +1,4 @@
-import { SimpleGrid, Text } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import {
   IoBusinessOutline,
@@ -8,6 +8,7 @@ import {
   IoThunderstormOutline,
 } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Caption } from '../../components/Caption';
 import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { usePageUrl } from '../../hooks/usePageUrl';
@@ -58,9 +59,9 @@ export function SetupChecklist(): ReactNode {
     <Panel
       title="Get ready to assess"
       actions={
-        <Text size="sm" c="dimmed">
+        <Caption>
           {completeCount} of {steps.length} done
-        </Text>
+        </Caption>
       }
     >
       <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xs">

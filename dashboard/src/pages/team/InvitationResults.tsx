@@ -6,6 +6,7 @@ import {
 } from '@aftermark/domain';
 import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from '../../components/Caption';
 import { Dialog } from '../../components/Dialog';
 import { Panel } from '../../components/Panel';
 import { useMembersQuery } from '../../hooks/useMembersQuery';
@@ -44,11 +45,7 @@ export function InvitationResults({
               <Group key={entry} component="li" gap="xs" align="flex-start">
                 <Box flex="1 1 12rem">
                   <Text fw={600}>{entry}</Text>
-                  {detail && (
-                    <Text size="sm" c="dimmed">
-                      {detail}
-                    </Text>
-                  )}
+                  {detail && <Caption>{detail}</Caption>}
                 </Box>
                 <Badge color={tone}>{label}</Badge>
               </Group>

@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { IoCloseCircleOutline, IoMailOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
+import { Caption } from '../../components/Caption';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
@@ -75,11 +76,7 @@ export function InvitationTable({
       renderCell: ({ email, invitationFailure }) => (
         <Box style={{ overflowWrap: 'anywhere' }}>
           <Text fw={600}>{email}</Text>
-          {invitationFailure && (
-            <Text size="sm" c="dimmed">
-              {invitationFailure}
-            </Text>
-          )}
+          {invitationFailure && <Caption>{invitationFailure}</Caption>}
         </Box>
       ),
     },

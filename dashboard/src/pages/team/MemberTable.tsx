@@ -11,6 +11,7 @@ import {
 import { Avatar, Badge, Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCloudDoneOutline, IoCloudUploadOutline } from 'react-icons/io5';
+import { Caption, CaptionedText } from '../../components/Caption';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 import { MemberMenu } from './MemberMenu';
@@ -38,9 +39,9 @@ function PhoneList({ member, nowMs }: { member: Member; nowMs: number }): ReactN
             <Text title={formatDateTime(device.lastSyncAt)}>
               Synced {formatElapsedTime(device.lastSyncAt, nowMs)}
             </Text>
-            <Text size="sm" c="dimmed">
+            <Caption>
               {device.model} · {device.appVersion}
-            </Text>
+            </Caption>
           </Box>
           <UnsentWorkBadge device={device} />
           {index === 0 && isSyncOverdue(member, nowMs) && (
@@ -74,10 +75,7 @@ export function MemberTable({ members, nowMs }: { members: Member[]; nowMs: numb
             aria-hidden
           />
           <Box style={{ overflowWrap: 'anywhere' }}>
-            <Text fw={600}>{member.displayName}</Text>
-            <Text size="sm" c="dimmed">
-              {member.email}
-            </Text>
+            <CaptionedText caption={member.email}>{member.displayName}</CaptionedText>
             <Stack hiddenFrom="md" gap="xxs" mt="xxs">
               <MemberRole member={member} />
               <PhoneList member={member} nowMs={nowMs} />

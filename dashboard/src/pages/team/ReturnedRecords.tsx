@@ -16,6 +16,7 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { CorrectionButton } from '../../components/assessment/CorrectionButton';
 import { DesignationBadge } from '../../components/assessment/DesignationBadge';
+import { Caption } from '../../components/Caption';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -41,9 +42,7 @@ function VisitRequestButton({ record }: { record: Assessment }): ReactNode {
     <QueryState query={siteQuery} skeletonHeight={44}>
       {({ linkedPointId: addressPointId }) =>
         addressPointId === null ? (
-          <Text size="sm" c="dimmed" flex={1}>
-            A visit request needs an address in the county’s list.
-          </Text>
+          <Caption flex={1}>A visit request needs an address in the county’s list.</Caption>
         ) : (
           <Button
             variant="default"
@@ -67,9 +66,9 @@ function ReturnedRecord({ record }: { record: Assessment }): ReactNode {
       title={formatAddress(record)}
       actions={<DesignationBadge designation={record.designation} />}
     >
-      <Text size="sm" c="dimmed" mt={-10}>
+      <Caption mt={-10}>
         {useMunicipalityName(record.municipalityId)} · {useRecordIncident(record)?.name}
-      </Text>
+      </Caption>
       <Text lineClamp={3}>{getLastReturnComment(record)}</Text>
       <Group gap="xs" mt="sm">
         <CorrectionButton assessment={record} />

@@ -2,7 +2,7 @@ import { formatAddress, type AssessmentFields } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { PhotoReference } from '../../types/photos';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { AppText, Card, Column, Row } from '../ui';
+import { AppText, Caption, Card, Column, Row } from '../ui';
 import { DesignationBadge, useDesignationColor } from './DesignationBadge';
 
 interface AssessmentCardProps {
@@ -34,9 +34,7 @@ export function AssessmentCard({
           <Column>
             <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>
             {contactNames ? <AppText>{contactNames}</AppText> : null}
-            <AppText variant="caption" color="mutedText">
-              {details.filter(Boolean).join(' · ')}
-            </AppText>
+            <Caption>{details.filter(Boolean).join(' · ')}</Caption>
           </Column>
           <Row gap="xs" isWrapping>
             {designation && <DesignationBadge designation={designation} />}

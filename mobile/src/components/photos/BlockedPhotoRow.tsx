@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useGetAssessmentQuery } from '../../store/assessmentEndpoints';
 import type { LocalPhoto } from '../../types/photos';
-import { AppText, BottomSheet, Button, Column, Row, Touchable } from '../ui';
+import { BottomSheet, Button, Caption, Column, Row, Touchable } from '../ui';
 import { MovePhotoSheet } from './MovePhotoSheet';
 import { PhotoImage } from './PhotoImage';
 import { formatCaptureTime } from './photoText';
@@ -34,10 +34,10 @@ function BlockedPhotoSheet({ photo, onClose }: BlockedPhotoSheetProps): ReactNod
         <PhotoFrame style={{ height: 'auto', aspectRatio }}>
           <PhotoImage photo={photo} contentFit="contain" accessibilityLabel="The unsent photo" />
         </PhotoFrame>
-        <AppText variant="caption" color="mutedText">
+        <Caption>
           {formatCaptureTime(photo.takenAt)}
           {photo.remoteKey === null && photo.relativePath !== null && ' · Only on this phone'}
-        </AppText>
+        </Caption>
       </Column>
       <Button
         label="Move to another address"

@@ -6,9 +6,9 @@ import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
 import { useSetCoverPhotoMutation, useSetPhotoCaptionMutation } from '../../store/photoEndpoints';
 import { SPACING } from '../../theme';
 import {
-  AppText,
   BottomSheet,
   Button,
+  Caption,
   Chip,
   ChipRow,
   Column,
@@ -79,9 +79,7 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
             />
           </Row>
         </PhotoFrame>
-        <AppText variant="caption" color="mutedText">
-          {describeCapture(photo).join(' · ')}
-        </AppText>
+        <Caption>{describeCapture(photo).join(' · ')}</Caption>
       </Column>
       {photo.notices.map(({ kind, message }) => (
         <Notice key={kind} tone="warning" icon="warning" message={message} />

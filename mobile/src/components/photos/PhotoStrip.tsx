@@ -6,7 +6,7 @@ import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSession } from '../../store/hooks';
 import { SIZES, SPACING } from '../../theme';
-import { AppText, Card, ErrorState, Icon, Row, SectionTitle, SkeletonCards } from '../ui';
+import { Caption, Card, ErrorState, Icon, Row, SectionTitle, SkeletonCards } from '../ui';
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { FailedUploadNotice } from './FailedUploadNotice';
 import { UploadOutageNotice, WifiOnlyNotice } from './PhotoMessages';
@@ -26,9 +26,7 @@ export function PhotoStrip({ assessmentId }: { assessmentId: string }): ReactNod
   const summary = (
     <Row>
       <Icon name={photos.length === 0 ? 'images-outline' : 'cloud-upload-outline'} size="sm" />
-      <AppText variant="caption" color="mutedText">
-        {formatPhotoDelivery(counts)}
-      </AppText>
+      <Caption>{formatPhotoDelivery(counts)}</Caption>
     </Row>
   );
   const syncState = assessment && 'syncState' in assessment ? assessment.syncState : null;

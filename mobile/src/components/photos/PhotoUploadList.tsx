@@ -4,9 +4,9 @@ import { useGetPhotoBacklogQuery, useRetryPhotoUploadsMutation } from '../../sto
 import { isOutage } from '../../sync/photoUploader';
 import type { LocalPhoto, PhotoBacklogGroup } from '../../types/photos';
 import {
-  AppText,
   Badge,
   Button,
+  Caption,
   Card,
   Column,
   ErrorState,
@@ -43,9 +43,9 @@ function BackoffRow({ photos }: { photos: LocalPhoto[] }): ReactNode {
   return (
     <Row>
       <Column isFlexible>
-        <AppText variant="caption" color="mutedText">
+        <Caption>
           {UPLOAD_FAILURE_MESSAGES[photo.failureReason]} Next try at {retryTime}.
-        </AppText>
+        </Caption>
       </Column>
       <Button
         label="Retry now"

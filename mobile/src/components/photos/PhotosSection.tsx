@@ -5,7 +5,7 @@ import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PrepareDraft } from '../../hooks/useOpenCamera';
 import { SPACING } from '../../theme';
-import { AppText, Column, ErrorState, Notice } from '../ui';
+import { Caption, Column, ErrorState, Notice } from '../ui';
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { PhotoEditor } from './PhotoEditor';
 import { PhotoTile } from './PhotoTile';
@@ -55,11 +55,11 @@ export function PhotosSection({ assessmentId, prepareDraft }: PhotosSectionProps
             />
           ),
       )}
-      <AppText variant="caption" color="mutedText">
+      <Caption>
         {photos.length === 0
           ? `Start with the front of the structure. Add up to ${LIMITS.photosPerAssessment} photos.`
           : `${photos.length} of ${LIMITS.photosPerAssessment} photos. Tap one to caption, move or remove it.`}
-      </AppText>
+      </Caption>
       {editedPhoto && assessment && (
         <PhotoEditor
           photo={editedPhoto}

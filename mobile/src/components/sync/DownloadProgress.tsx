@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSyncStatus } from '../../store/hooks';
 import { useGetTeamPercentQuery } from '../../store/incidentEndpoints';
 import { createStylesHook, SPACING } from '../../theme';
-import { AppText, Column } from '../ui';
+import { AppText, Caption, Column } from '../ui';
 
 const BAR_HEIGHT = 4;
 
@@ -63,9 +63,7 @@ export function DownloadProgress({
           ))}
         </View>
       )}
-      <AppText variant="caption" color="mutedText">
-        {isStorageLow ? 'Downloads paused. Free up storage.' : consequence}
-      </AppText>
+      <Caption>{isStorageLow ? 'Downloads paused. Free up storage.' : consequence}</Caption>
     </Column>
   );
 }

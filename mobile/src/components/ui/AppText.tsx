@@ -37,6 +37,18 @@ export function AppText({
   );
 }
 
+export function Caption(props: Omit<AppTextProps, 'variant' | 'color'>): ReactNode {
+  return <AppText variant="caption" color="mutedText" {...props} />;
+}
+
+export function SectionTitle({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <AppText role="heading" variant="overline" color="mutedText">
+      {children}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
   text: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { BORDER_WIDTHS, createStylesHook, RADII, SPACING } from '../../theme';
-import { SectionTitle } from './SectionTitle';
+import { SectionTitle } from './AppText';
 import { Touchable } from './Touchable';
 
 interface CardProps extends Pick<

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
@@ -39,11 +39,7 @@ export function Field({
       </AppText>
       {children}
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="mutedText">
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </Column>
   );
 }

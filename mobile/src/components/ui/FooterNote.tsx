@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
+import { Caption } from './AppText';
 import { Icon } from './Icon';
 import { Toolbar } from './Toolbar';
 
@@ -9,9 +9,7 @@ export function FooterNote({ children }: { children: string }): ReactNode {
   return (
     <Toolbar style={styles.note}>
       <Icon name="lock-closed-outline" size="xs" />
-      <AppText variant="caption" color="mutedText">
-        {children}
-      </AppText>
+      <Caption>{children}</Caption>
     </Toolbar>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, type Tone } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './Layout';
@@ -37,11 +37,7 @@ export function ListRow({
       <Column gap="xs" isFlexible>
         <Column>
           <AppText variant="largeStrong">{title}</AppText>
-          {description ? (
-            <AppText variant="caption" color="mutedText">
-              {description}
-            </AppText>
-          ) : null}
+          {description ? <Caption>{description}</Caption> : null}
         </Column>
         {children ? <Row isWrapping>{children}</Row> : null}
       </Column>

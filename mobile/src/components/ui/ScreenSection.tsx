@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
+import { SectionTitle } from './AppText';
 import { Column } from './Layout';
-import { SectionTitle } from './SectionTitle';
 
 /** A group of a screen's content, set apart from the content above it. */
 export function ScreenSection({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
 
@@ -24,11 +24,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
     >
       <Column style={styles.labels}>
         <AppText variant="bodyStrong">{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="mutedText">
-            {description}
-          </AppText>
-        ) : null}
+        {description ? <Caption>{description}</Caption> : null}
       </Column>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <View style={styles.thumb} />

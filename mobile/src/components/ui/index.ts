@@ -23,7 +23,6 @@ export * from './OfflineBanner';
 export * from './Overlay';
 export * from './Screen';
 export * from './ScreenSection';
-export * from './SectionTitle';
 export * from './SegmentedControl';
 export * from './Select';
 export * from './SelectChip';

@@ -8,7 +8,7 @@ import { useTransition, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { MiniMap } from '../../components/map/MiniMap';
-import { AppText, Button, Column, SectionTitle } from '../../components/ui';
+import { Button, Caption, Column, SectionTitle } from '../../components/ui';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { AdminTextField } from './AdminForm';
 
@@ -40,9 +40,7 @@ export function MunicipalityCenterFields(): ReactNode {
     <>
       <Column gap="sm">
         <SectionTitle>Center of town</SectionTitle>
-        <AppText variant="caption" color="mutedText">
-          A new form’s pin starts here when GPS is off.
-        </AppText>
+        <Caption>A new form’s pin starts here when GPS is off.</Caption>
         {center && <MiniMap position={center} onPinMove={changeCenter} />}
         <Button
           label="Use my location"

@@ -2,9 +2,9 @@ import { formatCount, type Place } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
-  AppText,
   Badge,
   Button,
+  Caption,
   CardList,
   CheckboxRow,
   Column,
@@ -112,9 +112,9 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
               </Column>
               <Button label="Find" variant="secondary" isCompact onPress={submitSearch} />
             </Row>
-            <AppText variant="caption" color="mutedText">
+            <Caption>
               A county with its state, like Washington County, VT, lists all its municipalities.
-            </AppText>
+            </Caption>
             {places.length > 0 && (
               <Row>
                 <Column isFlexible>

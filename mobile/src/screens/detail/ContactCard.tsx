@@ -16,6 +16,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
+  Caption,
   Card,
   Column,
   Divider,
@@ -44,11 +45,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
   return (
     <Row isWrapping>
       <Column gap="xs" style={styles.details}>
-        {contactRole !== null && (
-          <AppText variant="caption" color="mutedText">
-            {CONTACT_ROLE_LABELS[contactRole]}
-          </AppText>
-        )}
+        {contactRole !== null && <Caption>{CONTACT_ROLE_LABELS[contactRole]}</Caption>}
         {contactName !== null && (
           <AppText variant="largeStrong" selectable>
             {contactName}

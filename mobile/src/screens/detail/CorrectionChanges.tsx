@@ -7,7 +7,7 @@ import {
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { AppText, Button, Card, Column, Notice, SkeletonCards } from '../../components/ui';
+import { AppText, Button, Caption, Card, Column, Notice, SkeletonCards } from '../../components/ui';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import { useWholeAssessment } from '../../hooks/useWholeAssessment';
 import type { RootScreenProps } from '../../types/navigation';
@@ -49,9 +49,9 @@ export function CorrectionChanges({ correction, originalId }: CorrectionChangesP
       )}
       {changes.map(({ name, label, leftValue, rightValue }) => (
         <Column key={name}>
-          <AppText variant="caption" color="mutedText">
+          <Caption>
             {label} · was {leftValue ?? NOT_RECORDED_LABEL.toLowerCase()}
-          </AppText>
+          </Caption>
           <AppText variant="largeStrong">{rightValue ?? NOT_RECORDED_LABEL}</AppText>
         </Column>
       ))}
@@ -62,9 +62,7 @@ export function CorrectionChanges({ correction, originalId }: CorrectionChangesP
         isCompact
         onPress={() => navigation.push('AssessmentDetail', { assessmentId: originalId })}
       />
-      <AppText variant="caption" color="mutedText">
-        The original is kept, and its photos stay with the property.
-      </AppText>
+      <Caption>The original is kept, and its photos stay with the property.</Caption>
     </Card>
   );
 }

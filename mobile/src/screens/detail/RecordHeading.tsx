@@ -7,7 +7,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { DesignationBadge, RecordFlags, StatusBadge } from '../../components/assessments';
-import { AppText, Column, Row } from '../../components/ui';
+import { AppText, Caption, Column, Row } from '../../components/ui';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import type { LocalAssessment } from '../../types/assessments';
 
@@ -33,9 +33,7 @@ export function RecordHeading({ record, children }: RecordHeadingProps): ReactNo
         <AppText role="heading" variant="title" selectable>
           {formatAddress(record)}
         </AppText>
-        <AppText variant="caption" color="mutedText">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
+        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
       </Column>
       <Row isWrapping>
         {record.designation && <DesignationBadge designation={record.designation} />}

@@ -7,17 +7,9 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { MiniMap } from '../../components/map/MiniMap';
-import { AppText, Card, ValueRow } from '../../components/ui';
+import { Caption, Card, ValueRow } from '../../components/ui';
 import { useIncident, useMunicipalityName } from '../../hooks/useReferenceData';
 import type { LocalAssessment } from '../../types/assessments';
-
-function Footnote({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <AppText variant="caption" color="mutedText">
-      {children}
-    </AppText>
-  );
-}
 
 /** Blank fields share one line, so that the recorded ones stand out. */
 function FieldList({ fields }: Pick<SectionDescription, 'fields'>): ReactNode {
@@ -29,9 +21,9 @@ function FieldList({ fields }: Pick<SectionDescription, 'fields'>): ReactNode {
           value !== null && <ValueRow key={name} label={label} value={value} />,
       )}
       {blankLabels.length > 0 && (
-        <Footnote>
+        <Caption>
           {NOT_RECORDED_LABEL}: {blankLabels.join(', ')}
-        </Footnote>
+        </Caption>
       )}
     </>
   );
@@ -58,7 +50,7 @@ export function SectionCards({ assessment, sectionIds }: SectionCardsProps): Rea
         {id === 'damage' && incident && <ValueRow label="Incident" value={incident.name} />}
         <FieldList fields={fields} />
         {id === 'values' && assessment.lossSource === 'computed' && (
-          <Footnote>Calculated loss: {describeLossArithmetic(assessment)}</Footnote>
+          <Caption>Calculated loss: {describeLossArithmetic(assessment)}</Caption>
         )}
       </Card>
     ));

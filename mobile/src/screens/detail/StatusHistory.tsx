@@ -8,7 +8,15 @@ import {
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, IconCircle, Row, type IconName } from '../../components/ui';
+import {
+  AppText,
+  Caption,
+  Card,
+  Column,
+  IconCircle,
+  Row,
+  type IconName,
+} from '../../components/ui';
 import { useNowMs } from '../../hooks/useNowMs';
 import type { LocalAssessment } from '../../types/assessments';
 
@@ -37,13 +45,13 @@ export function StatusHistory({ assessment }: { assessment: LocalAssessment }): 
             <Column isFlexible>
               <Row isWrapping style={styles.titleRow}>
                 <AppText variant="bodyStrong">{event.label}</AppText>
-                <AppText variant="caption" color="mutedText">
+                <Caption>
                   {isSameDay(event.at, nowMs) ? formatTime(event.at) : formatDateTime(event.at)}
-                </AppText>
+                </Caption>
               </Row>
-              <AppText variant="caption" color="mutedText">
+              <Caption>
                 {event.comment === null ? event.userName : `${event.userName}: ${event.comment}`}
-              </AppText>
+              </Caption>
             </Column>
           </Row>
         ))}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MiniMap } from '../../components/map/MiniMap';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
-import { AppText, Card, Column, Row, SectionTitle } from '../../components/ui';
+import { AppText, Caption, Card, Column, Row, SectionTitle } from '../../components/ui';
 import { SIZES } from '../../theme';
 import { RecordHeading } from './RecordHeading';
 
@@ -30,12 +30,8 @@ export function TeamSummary({ summary, children }: TeamSummaryProps): ReactNode 
           <Column gap="xs" style={styles.details}>
             <SectionTitle>Assessed by</SectionTitle>
             <AppText variant="largeStrong">{summary.assessorName}</AppText>
-            <AppText variant="caption" color="mutedText">
-              {formatDateTime(summary.submittedAt)}
-            </AppText>
-            <AppText variant="caption" color="mutedText">
-              {formatCount(summary.photoCount, 'photo')}
-            </AppText>
+            <Caption>{formatDateTime(summary.submittedAt)}</Caption>
+            <Caption>{formatCount(summary.photoCount, 'photo')}</Caption>
           </Column>
         </Row>
       </Card>

@@ -11,7 +11,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Badge, Button, Card, Column, Divider, Row } from '../../components/ui';
+import { AppText, Badge, Button, Caption, Card, Column, Divider, Row } from '../../components/ui';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import { useIsOnline } from '../../store/hooks';
 import { useAppTheme } from '../../theme';
@@ -38,9 +38,7 @@ export function UpdateText({ update }: { update: FollowUpUpdate }): ReactNode {
   return (
     <Column>
       {update.note !== null && <AppText>{update.note}</AppText>}
-      <AppText variant="caption" color="mutedText">
-        {describeFollowUpUpdate(update)}
-      </AppText>
+      <Caption>{describeFollowUpUpdate(update)}</Caption>
     </Column>
   );
 }
@@ -64,9 +62,7 @@ export function FollowUpEntryCard({
       <Row isWrapping>
         <Column style={styles.address}>
           <AppText variant="largeStrong">{address}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {municipalityName}
-          </AppText>
+          <Caption>{municipalityName}</Caption>
         </Column>
         <Badge label={FOLLOW_UP_STATUS_LABELS[status]} tone={FOLLOW_UP_STATUS_TONES[status]} />
       </Row>

@@ -9,7 +9,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppBar,
-  AppText,
+  Caption,
   CardList,
   Chip,
   ChipRow,
@@ -78,9 +78,9 @@ export function FollowUpScreen({ route }: RootScreenProps<'FollowUp'>): ReactNod
           }
         />
       ) : (
-        <AppText variant="caption" color="mutedText">
+        <Caption>
           {TEXTS[list].scope} {asOfText && `${asOfText}.`}
-        </AppText>
+        </Caption>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadProgress } from '../../components/sync/DownloadProgress';
-import { AppText, Icon, Row } from '../../components/ui';
+import { Caption, Icon, Row } from '../../components/ui';
 import { useGetAddressAvailabilityQuery } from '../../store/addressEndpoints';
 import { getDownloadPercent } from '../../sync/pullChanges';
 import { SPACING } from '../../theme';
@@ -28,9 +28,7 @@ export function OfflineReadiness({ incidentId }: { incidentId: string }): ReactN
             size="sm"
             color={hasList ? 'success' : 'mutedText'}
           />
-          <AppText variant="caption" color="mutedText">
-            {hasList ? 'Addresses ready offline' : 'No county address list'}
-          </AppText>
+          <Caption>{hasList ? 'Addresses ready offline' : 'No county address list'}</Caption>
         </Row>
       </DownloadProgress>
     </View>

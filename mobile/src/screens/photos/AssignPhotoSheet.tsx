@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { DestinationList } from '../../components/photos/DestinationList';
 import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
-import { AppText, BottomSheet, Button } from '../../components/ui';
+import { BottomSheet, Button, Caption } from '../../components/ui';
 import type { BatchPhoto, PhotoDestination } from '../../types/photos';
 import { describeSource, SourceImage } from './BatchCards';
 
@@ -26,9 +26,7 @@ export function AssignPhotoSheet({
       <PhotoFrame>
         <SourceImage source={source} />
       </PhotoFrame>
-      <AppText variant="caption" color="mutedText">
-        {describeSource(source)}
-      </AppText>
+      <Caption>{describeSource(source)}</Caption>
       {destination && (
         <Button
           label="Leave this photo out"

@@ -1,7 +1,7 @@
 import { correctCaptureTime, describeClockOffset } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { PhotoFrame } from '../../components/photos/PhotoThumbnail';
-import { AppText, Column, Icon, Notice, Row } from '../../components/ui';
+import { AppText, Caption, Column, Icon, Notice, Row } from '../../components/ui';
 import type { BatchCamera, BatchPhoto } from '../../types/photos';
 import { SourceImage } from './BatchCards';
 
@@ -28,11 +28,7 @@ export function CameraClock({
           <Icon name="time-outline" color={isCorrected ? 'accent' : 'mutedText'} />
           <Column isFlexible>
             <AppText>{`${name}: ${describeClockOffset(offsetMs)}`}</AppText>
-            {isCorrected && (
-              <AppText variant="caption" color="mutedText">
-                The times below are corrected.
-              </AppText>
-            )}
+            {isCorrected && <Caption>The times below are corrected.</Caption>}
           </Column>
         </Row>
       )}

@@ -5,6 +5,7 @@ import { describeCapture } from '../../components/photos/photoText';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppText,
+  Caption,
   Column,
   EmptyState,
   ErrorState,
@@ -110,9 +111,7 @@ export function PhotoViewerScreen({
                 {photo.caption}
               </AppText>
             )}
-            <AppText variant="caption" color="mutedText" isCentered>
-              {describeCapture(photo).join('\n')}
-            </AppText>
+            <Caption isCentered>{describeCapture(photo).join('\n')}</Caption>
             {isAttachment(photo) && (
               <AppText variant="caption" color="white" isCentered>
                 {describeAddition(photo)}

@@ -14,6 +14,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppBar,
   AppText,
+  Caption,
   Column,
   EmptyState,
   Notice,
@@ -75,11 +76,11 @@ function PropertyList({ draft, onChange }: DraftProps): ReactNode {
           <AppText role="heading" variant="heading">
             {formatAddress(primary)}
           </AppText>
-          <AppText variant="caption" color="mutedText">
+          <Caption>
             {visits.length > 1
               ? 'The primary visit sets the designation. The others fill its blanks and add their contacts, needs and photos.'
               : 'Counts as a property of its own.'}
-          </AppText>
+          </Caption>
         </Column>
         {visits.map(visit => (
           <VisitCard key={visit.id} visit={visit} draft={draft} onChange={onChange} />

@@ -19,6 +19,7 @@ import {
   Badge,
   BottomSheet,
   Button,
+  Caption,
   Card,
   Column,
   RadioRow,
@@ -111,9 +112,7 @@ export function VisitCard(props: VisitCardProps): ReactNode {
         <AppText variant="largeStrong">
           Visit {visit.visitNumber} · {getObserverName(visit)}
         </AppText>
-        <AppText variant="caption" color="mutedText">
-          {describeVisit(visit, primary)}
-        </AppText>
+        <Caption>{describeVisit(visit, primary)}</Caption>
       </Column>
       <Row gap="xs" isWrapping>
         {visit.designation && <DesignationBadge designation={visit.designation} />}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Badge,
+  Caption,
   Card,
   Column,
   Divider,
@@ -46,9 +47,7 @@ export function VisitDifferences({ visits }: { visits: NumberedVisit[] }): React
               <Divider />
             </Fragment>
           ))}
-        <AppText variant="caption" color="mutedText">
-          The same in each visit: {equalLabels.join(', ') || 'nothing'}
-        </AppText>
+        <Caption>The same in each visit: {equalLabels.join(', ') || 'nothing'}</Caption>
       </Card>
     </ScreenSection>
   );

@@ -4,6 +4,7 @@ import { LicenseRow } from '../../components/license/LicenseRow';
 import {
   AppText,
   Button,
+  Caption,
   Card,
   Column,
   Logo,
@@ -49,11 +50,11 @@ export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode
           <LicenseRow organization={lastOrganization} />
           <Button label="Sign in" icon="log-in" isLoading={isLoading} onPress={() => signIn()} />
         </Card>
-        <AppText variant="caption" color="mutedText" isCentered>
+        <Caption isCentered>
           {isLoading
             ? 'Getting this phone ready to work offline…'
             : 'Sign in once while online, then work offline.'}
-        </AppText>
+        </Caption>
       </Column>
     </Screen>
   );

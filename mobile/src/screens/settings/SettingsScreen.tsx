@@ -4,9 +4,9 @@ import { OrganizationCard } from '../../components/license/OrganizationCard';
 import { PhotoStorageRow } from '../../components/photos/PhotoStorageRow';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
 import {
-  AppText,
   Badge,
   Button,
+  Caption,
   Card,
   ConfirmDialog,
   Divider,
@@ -136,9 +136,9 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       </ScreenSection>
       <ScreenSection>
         <SignOutButton />
-        <AppText variant="caption" color="mutedText" isCentered>
+        <Caption isCentered>
           Aftermark {deviceInfo.appVersion} (build {deviceInfo.buildNumber})
-        </AppText>
+        </Caption>
       </ScreenSection>
     </Screen>
   );

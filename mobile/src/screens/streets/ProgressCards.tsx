@@ -14,7 +14,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, Card, Column, Icon, Row } from '../../components/ui';
+import { AppText, Badge, Caption, Card, Column, Icon, Row } from '../../components/ui';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { AreaProgress, StreetProgress } from '../../types/streets';
@@ -84,9 +84,7 @@ export function AreaCard({ areas, streets, userId }: AreaProgress & { userId: st
         </Row>
       </Column>
       <CoverageBar counts={counts} />
-      <AppText variant="caption" color="mutedText">
-        {statusCounts.map(insertNoBreakSpaces).join(' · ')}
-      </AppText>
+      <Caption>{statusCounts.map(insertNoBreakSpaces).join(' · ')}</Caption>
     </Card>
   );
 }
@@ -117,9 +115,7 @@ export function StreetCard(props: StreetCardProps): ReactNode {
       <Row isWrapping>
         <Column style={isLargeText ? styles.fullWidth : styles.streetText}>
           <AppText variant="heading">{street.name}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {describeStreet(props)}
-          </AppText>
+          <Caption>{describeStreet(props)}</Caption>
         </Column>
         {street.unvisitedCount > 0 ? (
           <AppText variant="bodyStrong">{formatInteger(street.unvisitedCount)} left</AppText>

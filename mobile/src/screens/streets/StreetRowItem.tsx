@@ -1,6 +1,6 @@
 import { formatAddress, formatCount, formatDistance } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { AppText, Column, Icon, IconButton, Row, Touchable } from '../../components/ui';
+import { AppText, Caption, Column, Icon, IconButton, Row, Touchable } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { canMarkUndamaged } from '../../rules/streetRules';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
@@ -132,9 +132,7 @@ export function StreetRowItem({
             </AppText>
           )}
           {!(isPlainUnvisited && (requestLabel || distanceM !== null)) && (
-            <AppText variant="caption" color="mutedText">
-              {detail}
-            </AppText>
+            <Caption>{detail}</Caption>
           )}
           {isLargeText && address && !hasButtons && <AddressStatusBadge address={address} />}
         </Column>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PhotoErrors } from '../../components/photos/PhotoMessages';
 import { formatCaptureTime } from '../../components/photos/photoText';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
-import { AppText, BottomSheet, Button, CheckboxRow, Column, Notice } from '../../components/ui';
+import { BottomSheet, Button, Caption, CheckboxRow, Column, Notice } from '../../components/ui';
 
 interface KeepPhotosSheetProps {
   title: string;
@@ -63,9 +63,7 @@ export function KeepPhotosSheet({
           message={`An assessment can have up to ${LIMITS.photosPerAssessment} photos, so ${formatCount(excessCount, 'photo')} from this phone will wait in Sync status.`}
         />
       ) : (
-        <AppText variant="caption" color="mutedText">
-          The assessment will have {formatCount(photoCount, 'photo')}.
-        </AppText>
+        <Caption>The assessment will have {formatCount(photoCount, 'photo')}.</Caption>
       )}
       <PhotoErrors error={error} />
       <Button

@@ -1,8 +1,9 @@
 import { findDesignationWarning, findLossWarning } from '@aftermark/domain';
-import { Button, Fieldset, Group, Stack, Text } from '@mantine/core';
+import { Button, Fieldset, Group, Stack } from '@mantine/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { IoCheckmark, IoLocationOutline, IoRefresh, IoWarningOutline } from 'react-icons/io5';
 import { getErrorMessage } from '../../../api/feedback';
+import { Caption } from '../../../components/Caption';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import layout from '../../../theme/layout.module.css';
@@ -110,11 +111,11 @@ export function EntryForm({
                 {isUnconfirmed ? 'Send again' : submitLabel}
               </Button>
               {secondaryAction}
-              <Text size="sm" c="dimmed" ml="auto" visibleFrom="md">
+              <Caption ml="auto" visibleFrom="md">
                 <kbd className={classes.key}>Enter</kbd> next field ·{' '}
                 <kbd className={classes.key}>Ctrl</kbd> <kbd className={classes.key}>Enter</kbd>{' '}
                 {submitLabel.toLowerCase()}
-              </Text>
+              </Caption>
             </Group>
           </Stack>
         </Stack>

@@ -12,6 +12,7 @@ import { Link } from 'react-router';
 import { DesignationBadge } from '../../../components/assessment/DesignationBadge';
 import { VisitStatusBadges } from '../../../components/assessment/StatusBadges';
 import classes from '../../../components/assessment/VisitCard.module.css';
+import { Caption } from '../../../components/Caption';
 import { usePageUrl } from '../../../hooks/usePageUrl';
 import { selectPropertyMatches } from './entryWarning';
 
@@ -28,11 +29,11 @@ export function MatchCards({ matches }: { matches: FormMatch<Assessment>[] }): R
             <Text fw={700}>{formatAddress(record)}</Text>
             <DesignationBadge designation={record.designation} />
           </Group>
-          <Text size="sm" c="dimmed">
+          <Caption>
             {[getObserverName(record), formatVisitTime(record), record.contactName]
               .filter(Boolean)
               .join(' · ')}
-          </Text>
+          </Caption>
           <Group gap="xs" mt="xxs">
             <Badge color="mutedText">{DUPLICATE_REASON_LABELS[reason]}</Badge>
             <VisitStatusBadges assessment={record} />
@@ -50,9 +51,7 @@ export function MatchCards({ matches }: { matches: FormMatch<Assessment>[] }): R
         </article>
       ))}
       {propertyMatches.length > VISIBLE_MATCH_COUNT && (
-        <Text size="sm" c="dimmed">
-          And {propertyMatches.length - VISIBLE_MATCH_COUNT} more.
-        </Text>
+        <Caption>And {propertyMatches.length - VISIBLE_MATCH_COUNT} more.</Caption>
       )}
     </Stack>
   );

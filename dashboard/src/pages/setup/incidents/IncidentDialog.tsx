@@ -11,12 +11,13 @@ import {
   type IncidentValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 import { formatISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { Caption } from '../../../components/Caption';
 import { FormDialog, getFieldProps } from '../../../components/FormDialog';
 
 const HAZARD_OPTIONS = [{ value: '', label: 'Choose' }, ...createOptions(HAZARD_TYPE_LABELS)];
@@ -76,10 +77,10 @@ export function IncidentDialog({ incident, onClose }: IncidentDialogProps): Reac
           {...getFieldProps(form, 'perCapitaIndicator')}
         />
       </SimpleGrid>
-      <Text size="sm" c="dimmed">
+      <Caption>
         The report compares public damage per resident with the indicator, which FEMA changes each
         October.
-      </Text>
+      </Caption>
     </FormDialog>
   );
 }

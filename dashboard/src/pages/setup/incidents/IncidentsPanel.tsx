@@ -19,6 +19,7 @@ import {
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { ActionMenu } from '../../../components/ActionMenu';
+import { Caption } from '../../../components/Caption';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -92,9 +93,9 @@ const COLUMNS: Column<Incident>[] = [
     renderCell: ({ name, hazardType, startDate }) => (
       <>
         <Text fw={600}>{name}</Text>
-        <Text size="sm" c="dimmed">
+        <Caption>
           {HAZARD_TYPE_LABELS[hazardType]} · Began {formatDate(startDate)}
-        </Text>
+        </Caption>
       </>
     ),
   },

@@ -8,11 +8,12 @@ import {
   type MunicipalityValues,
 } from '@aftermark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { SimpleGrid, Text, TextInput } from '@mantine/core';
+import { SimpleGrid, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { Caption } from '../../../components/Caption';
 import { FormDialog, getFieldProps } from '../../../components/FormDialog';
 
 const MUTATION_OPTIONS = { hasInlineError: true, getSuccessMessage: () => 'Municipality saved.' };
@@ -59,10 +60,10 @@ export function MunicipalityDialog({
         <TextInput label="Latitude" {...getFieldProps(form, 'lat')} />
         <TextInput label="Longitude" {...getFieldProps(form, 'lng')} />
       </SimpleGrid>
-      <Text size="sm" c="dimmed">
+      <Caption>
         Enter the center in decimal degrees, like 44.26 and -72.58. The pin starts there when a
         phone has no GPS position.
-      </Text>
+      </Caption>
     </FormDialog>
   );
 }

@@ -2,10 +2,10 @@ import { getPropertyId, type Designation } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import {
-  AppText,
   BottomSheet,
   Button,
   ButtonRow,
+  Caption,
   Column,
   Divider,
   type ButtonProps,
@@ -34,9 +34,7 @@ function AnswerButton({ result, ...buttonProps }: ButtonProps & { result: string
   return (
     <Column gap="xs">
       <Button {...buttonProps} />
-      <AppText variant="caption" color="mutedText" isCentered>
-        {result}
-      </AppText>
+      <Caption isCentered>{result}</Caption>
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import {
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DesignationBadge } from '../../../components/assessments';
-import { AppText, Chip, Field, RadioRow, Row } from '../../../components/ui';
+import { Caption, Chip, Field, RadioRow, Row } from '../../../components/ui';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useNowMs } from '../../../hooks/useNowMs';
 import type { MarkedNearbyAddress } from '../../../types/addresses';
@@ -59,9 +59,7 @@ export function NearbyAddressList({
                 assessment?.designation ? (
                   <DesignationBadge designation={assessment.designation} isLabelHidden={isNarrow} />
                 ) : (
-                  <AppText variant="caption" color="mutedText" style={styles.distance}>
-                    {formatDistance(distanceM)}
-                  </AppText>
+                  <Caption style={styles.distance}>{formatDistance(distanceM)}</Caption>
                 )
               }
             />

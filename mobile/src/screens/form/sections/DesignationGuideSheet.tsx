@@ -8,7 +8,16 @@ import {
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { DesignationBadge } from '../../../components/assessments';
-import { AppText, BottomSheet, Button, Card, Column, RadioRow, Row } from '../../../components/ui';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  Caption,
+  Card,
+  Column,
+  RadioRow,
+  Row,
+} from '../../../components/ui';
 
 interface DesignationGuideSheetProps {
   category: GuideCategory;
@@ -55,11 +64,7 @@ export function DesignationGuideSheet({
           <AppText variant="heading" aria-live="polite">
             {step.question.prompt}
           </AppText>
-          {step.question.hint && (
-            <AppText variant="caption" color="mutedText">
-              {step.question.hint}
-            </AppText>
-          )}
+          {step.question.hint && <Caption>{step.question.hint}</Caption>}
           {step.question.answers.map(answer => (
             <RadioRow
               key={answer.label}

@@ -14,8 +14,8 @@ import {
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import {
-  AppText,
   Button,
+  Caption,
   Field,
   Icon,
   RadioRow,
@@ -79,9 +79,7 @@ function ProposalNote(): ReactNode {
   return (
     <Row gap="xs">
       <Icon name="information-circle-outline" size="sm" color="accent" />
-      <AppText variant="caption" color="mutedText">
-        {deriveStructure(state).note}
-      </AppText>
+      <Caption>{deriveStructure(state).note}</Caption>
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { findCountyValueOffer, formatMoney, isCountyValueUsed } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { AppText, Button, Column } from '../../../components/ui';
+import { Button, Caption, Column } from '../../../components/ui';
 import { FormMoneyField } from '../fields/FormTextField';
 import { useAssessmentForm, useEditorContext } from '../FormContext';
 import { FormSection } from '../FormSection';
@@ -31,9 +31,7 @@ function StructureValueField(): ReactNode {
             isCompact
             onPress={() => applyAction({ type: 'acceptSource', name: 'structureValue' })}
           />
-          <AppText variant="caption" color="mutedText">
-            The county’s value covers the whole parcel.
-          </AppText>
+          <Caption>The county’s value covers the whole parcel.</Caption>
         </Column>
       )}
     </>

@@ -1,6 +1,6 @@
 import { formatAddressCount, formatCount, formatInteger } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { AppText, BottomSheet, Button, Notice } from '../../../components/ui';
+import { BottomSheet, Button, Caption, Notice } from '../../../components/ui';
 import { isUntouched } from '../../../rules/streetRules';
 import type { ListedAddress } from '../../../types/streets';
 import type { AddressActions, OutcomeChoice } from '../useAddressActions';
@@ -38,10 +38,10 @@ export function MarkRestSheet({ addresses, scopeText, actions }: MarkRestSheetPr
       onClose={() => actions.setSheet(null)}
     >
       {keptCount > 0 && (
-        <AppText variant="caption" color="mutedText">
+        <Caption>
           {formatCount(keptCount, 'other has', 'others have')} a draft or a visit request, and will
           stay open.
-        </AppText>
+        </Caption>
       )}
       {errorMessage && <Notice tone="error" title="Not saved" message={errorMessage} />}
       <Button

@@ -1,6 +1,6 @@
 import type { Designation, Municipality, StructureClassification } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { AppText, Chip, ChipRow, Column, FieldError, Row, Select } from '../../../components/ui';
+import { Caption, Chip, ChipRow, Column, FieldError, Row, Select } from '../../../components/ui';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useListMunicipalitiesQuery } from '../../../store/referenceEndpoints';
 import { DesignationRows } from '../../form/fields/DesignationRows';
@@ -61,11 +61,7 @@ export function StructureChips({
         {!isExpanded && !isOther && <Chip label="Other" onPress={() => setIsExpanded(true)} />}
       </KindRow>
       {(isExpanded || isOther) && <KindRow label="Other kinds">{renderChips(OTHER_KINDS)}</KindRow>}
-      {note && (
-        <AppText variant="caption" color="mutedText">
-          {note}
-        </AppText>
-      )}
+      {note && <Caption>{note}</Caption>}
       {error && <FieldError message={error} />}
     </Column>
   );
