@@ -23,3 +23,8 @@ export function splitRuns<Item>(
   });
   return runs;
 }
+
+/** `items` without `item` when it has it, and otherwise with it. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}

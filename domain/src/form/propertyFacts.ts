@@ -3,7 +3,7 @@
 import type { DisplayableFields } from '../assessments/fieldDefinition';
 import { ASSESSMENT_FIELDS, listFieldNames } from '../assessments/fieldTable';
 import { computeLossTerms } from '../assessments/loss';
-import { formatCount, formatMoney } from '../presentation/format';
+import { formatCount, formatMoney, joinDetails } from '../presentation/format';
 import { describeOccupancy } from '../presentation/labels';
 import type { Property } from '../properties/propertySchemas';
 import { formatFieldValue } from './fieldDisplay';
@@ -135,7 +135,7 @@ export function listPropertyFacts(property: Property): PropertyFact[] {
   );
   return listRows({ ...property, municipalityName: null }).flatMap(
     ({ label, names, parts, note = null, isRequired }) => {
-      const value = parts.filter(Boolean).join(' · ') || null;
+      const value = joinDetails(parts) || null;
       if (value === null && note === null && !isRequired) return [];
       const sourceIds = names.flatMap(name => property.sources[name] ?? []);
       const source =
@@ -151,8 +151,6 @@ export function listCaptionedPhotos({ photos, visits }: Property): Property['pho
   const numberedVisits = numberVisits(visits);
   return photos.map(photo => ({
     ...photo,
-    caption: [photo.caption, formatVisitNumbers(numberedVisits, [photo.visitId])]
-      .filter(Boolean)
-      .join(' · '),
+    caption: joinDetails([photo.caption, formatVisitNumbers(numberedVisits, [photo.visitId])]),
   }));
 }

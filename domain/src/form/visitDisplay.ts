@@ -4,7 +4,13 @@ import { getPinPosition } from '../geography/pinPosition';
 import { getDistanceM } from '../geography/position';
 import { countPhotos, formatPhotoDelivery } from '../photos/photoDelivery';
 import { listRecordPhotos } from '../photos/recordPhotos';
-import { formatAddress, formatDate, formatDateTime, formatDistance } from '../presentation/format';
+import {
+  formatAddress,
+  formatDate,
+  formatDateTime,
+  formatDistance,
+  joinDetails,
+} from '../presentation/format';
 import { DESIGNATION_LABELS, EXCLUSION_REASON_LABELS } from '../presentation/labels';
 import { listCurrentVisits } from './corrections';
 
@@ -28,13 +34,11 @@ export function getObserverName({ source, assessorName }: VisitOrigin): string {
 /** "Assessed by Ann Lee", or "From a paper sheet · Seen by Sam Ortiz · Entered by Kim Adler". */
 export function describeOrigin({ source, supersedesId, assessorName }: VisitOrigin): string {
   const creationVerb = source ? 'Entered' : 'Assessed';
-  return [
+  return joinDetails([
     source && describeRecordSource(source),
     source?.observerName && `Seen by ${source.observerName}`,
     `${supersedesId ? 'Corrected' : creationVerb} by ${assessorName}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Sorts `visits` oldest first and numbers them. A correction follows its original. */
@@ -73,16 +77,14 @@ export function getVisitDistanceM(left: Assessment, right: Assessment): number |
 export function describeVisit(visit: Assessment, primary: Assessment): string {
   const address = formatAddress(visit);
   const distanceM = getVisitDistanceM(visit, primary) ?? 0;
-  return [
+  return joinDetails([
     formatVisitTime(visit),
     visit.source && RECORD_SOURCE_LABELS[visit.source.kind],
     visit.supersedesId && 'Correction',
     address !== formatAddress(primary) && `“${address}”`,
     distanceM >= 1 && `${formatDistance(distanceM)} from the primary`,
     formatPhotoDelivery(countPhotos(listRecordPhotos(visit))),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** The visit's designation, or "No damage" when it was excluded for that reason. */

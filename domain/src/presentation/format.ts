@@ -19,6 +19,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "Barre · Residential". Empty parts are omitted. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** "$31,200", or "$31,200.50" when `cents` is not a whole number of dollars. */
 export function formatMoney(cents: number): string {
   return `$${(cents % 100 === 0 ? INTEGER_FORMAT : DECIMAL_FORMAT).format(cents / 100)}`;

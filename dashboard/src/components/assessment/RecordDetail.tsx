@@ -3,6 +3,7 @@ import {
   formatCount,
   formatMoney,
   isUnapprovedCorrection,
+  joinDetails,
   listCorrectedVisits,
   listRecordPhotos,
   STRUCTURE_TYPE_LABELS,
@@ -44,7 +45,7 @@ function RecordSummary({ assessment }: { assessment: Assessment }): ReactNode {
     <Group gap="xs">
       <DesignationBadge designation={assessment.designation} />
       <StatusBadges assessment={assessment} />
-      <Text c="dimmed">{details.filter(Boolean).join(' · ')}</Text>
+      <Text c="dimmed">{joinDetails(details)}</Text>
     </Group>
   );
 }

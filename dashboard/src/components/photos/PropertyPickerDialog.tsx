@@ -1,6 +1,7 @@
 import {
   formatAddress,
   formatDateTime,
+  joinDetails,
   LIMITS,
   toTeamAssessment,
   type TeamAssessment,
@@ -57,13 +58,11 @@ export function PropertyPickerDialog({
       <Box flex={1}>
         <Text fw={600}>{formatAddress(visit)}</Text>
         <Caption>
-          {[
+          {joinDetails([
             municipalityNames[visit.municipalityId],
             visit.assessorName,
             formatDateTime(visit.visitedAt ?? visit.submittedAt),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
         </Caption>
       </Box>
       {shownSuggestions.includes(visit) && <Badge color="accent">Likely</Badge>}

@@ -2,6 +2,7 @@ import {
   COVERAGE_STATUS_LABELS,
   formatAddress,
   formatDateTime,
+  joinDetails,
   NO_MUNICIPALITY_NAME,
   VISIT_REQUEST_LABELS,
   type ListedAddress,
@@ -15,10 +16,6 @@ import { usePageUrl } from '../../hooks/usePageUrl';
 import { AddressActions } from './AddressActions';
 import { AddressBadges } from './AddressBadges';
 
-function joinFacts(...facts: (string | false | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 function AddressDetails({ address }: { address: ListedAddress }): ReactNode {
   const { status, outcome, outcomeNote, recordedAt, recordedByName, hasDisagreement } = address;
   return (
@@ -26,19 +23,23 @@ function AddressDetails({ address }: { address: ListedAddress }): ReactNode {
       {address.lastVisitedAt && <Caption>Assessed {formatDateTime(address.lastVisitedAt)}</Caption>}
       {outcome && (
         <Text size="sm" c={hasDisagreement ? 'warning' : 'dimmed'}>
-          {joinFacts(
+          {joinDetails([
             outcome !== status &&
               `${hasDisagreement ? 'Later marked' : 'Marked'} “${COVERAGE_STATUS_LABELS[outcome]}”`,
             outcomeNote,
             recordedByName,
             formatDateTime(recordedAt!),
-          )}
+          ])}
         </Text>
       )}
       {address.openRequests.map(({ id, reason, note, requestedAt, requestedByName }) => (
         <div key={id}>
           <Caption>
-            {joinFacts(VISIT_REQUEST_LABELS[reason], requestedByName, formatDateTime(requestedAt))}
+            {joinDetails([
+              VISIT_REQUEST_LABELS[reason],
+              requestedByName,
+              formatDateTime(requestedAt),
+            ])}
           </Caption>
           {note && (
             <Text size="sm" className="screen-only">
@@ -69,7 +70,7 @@ export function AddressTable({ addresses }: { addresses: ListedAddress[] }): Rea
             )}
           </Text>
           <Caption>
-            {joinFacts(address.municipalityName ?? NO_MUNICIPALITY_NAME, address.areaName)}
+            {joinDetails([address.municipalityName ?? NO_MUNICIPALITY_NAME, address.areaName])}
           </Caption>
         </>
       ),

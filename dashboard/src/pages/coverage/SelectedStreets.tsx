@@ -1,6 +1,8 @@
 import {
   formatAddressCount,
   formatInteger,
+  groupItems,
+  joinDetails,
   LIMITS,
   type AreaCoverage,
   type SelectedPoint,
@@ -44,7 +46,7 @@ function StreetPicker({ onPick }: { onPick: AddressSelection['addPoints'] }): Re
           <div>
             <Text>{name}</Text>
             <Text size="sm" opacity={0.75}>
-              {[municipalityName, formatAddressCount(addressCount)].filter(Boolean).join(' · ')}
+              {joinDetails([municipalityName, formatAddressCount(addressCount)])}
             </Text>
           </div>
         );
@@ -61,9 +63,7 @@ function StreetPicker({ onPick }: { onPick: AddressSelection['addPoints'] }): Re
 }
 
 function groupByStreet(points: SelectedPoint[]): [string, SelectedPoint[]][] {
-  const pointsByName = new Map(points.map(point => [point.streetName, [] as SelectedPoint[]]));
-  for (const point of points) pointsByName.get(point.streetName)!.push(point);
-  return [...pointsByName].sort(([left], [right]) =>
+  return [...groupItems(points, point => point.streetName)].sort(([left], [right]) =>
     left.localeCompare(right, 'en', { numeric: true }),
   );
 }

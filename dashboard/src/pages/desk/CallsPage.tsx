@@ -1,4 +1,4 @@
-import { cursorSchema, formatCount } from '@aftermark/domain';
+import { cursorSchema, formatAddressCount } from '@aftermark/domain';
 import { Stack } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -35,9 +35,7 @@ function OpenRequests(): ReactNode {
       <Panel
         isFlush
         title="Open requests"
-        actions={
-          totalCount > 0 && <Caption>{formatCount(totalCount, 'address', 'addresses')}</Caption>
-        }
+        actions={totalCount > 0 && <Caption>{formatAddressCount(totalCount)}</Caption>}
       >
         <QueryState query={listQuery}>
           {({ addresses }) =>

@@ -5,6 +5,7 @@ import {
   formatDate,
   getFieldErrors,
   getVisitTimeOfDate,
+  joinDetails,
   LIMITS,
   outcomeWriteSchema,
   recordSourceSchema,
@@ -97,7 +98,7 @@ export function findPaperErrors(
 /** An outcome has no observer, so its note names them where there is room. */
 function createOutcomeNote({ outcomeNote, observerName }: PaperDraft): string {
   const parts = [outcomeNote.trim(), observerName.trim() && `Seen by ${observerName.trim()}`];
-  const note = parts.filter(Boolean).join(' · ');
+  const note = joinDetails(parts);
   return note.length > LIMITS.outcomeNoteLength ? outcomeNote : note;
 }
 

@@ -5,6 +5,7 @@ import {
   formatDateTime,
   formatEntryCount,
   formatInteger,
+  joinDetails,
   type FollowUpEntryPage,
   type FollowUpQuery,
 } from '@aftermark/domain';
@@ -56,7 +57,7 @@ export function PrintedList({ filters, page }: PrintedListProps): ReactNode {
       <thead>
         <tr>
           <td colSpan={COLUMN_HEADINGS.length}>
-            <Text fw={700}>{filterLabels.filter(Boolean).join(' · ')}</Text>
+            <Text fw={700}>{joinDetails(filterLabels)}</Text>
             <Text>
               {!isComplete && (
                 <strong>Incomplete: only {formatInteger(page.entries.length)} of </strong>

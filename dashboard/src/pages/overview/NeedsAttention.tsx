@@ -1,4 +1,5 @@
 import {
+  formatAddressCount,
   formatCount,
   formatInteger,
   isSyncOverdue,
@@ -86,7 +87,7 @@ export function NeedsAttention({ summary, disagreementCount = 0 }: NeedsAttentio
     addressToVerifyCount > 0 && {
       icon: IoLocationOutline,
       tone: 'info',
-      title: `${formatCount(addressToVerifyCount, 'address', 'addresses')} to verify`,
+      title: `${formatAddressCount(addressToVerifyCount)} to verify`,
       description: 'No matching county address',
       to: getPropertiesUrl({ counted: true, flag: 'address_to_verify' }),
     },

@@ -1,4 +1,4 @@
-import { describeClockOffset, formatCount } from '@aftermark/domain';
+import { describeClockOffset, formatCount, joinDetails } from '@aftermark/domain';
 import { Box, Button, Group, NativeSelect, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCameraOutline, IoTimeOutline } from 'react-icons/io5';
@@ -79,9 +79,11 @@ export function CameraPanel({ card: { session, state } }: { card: Card }): React
                       : describeClockOffset(offsetMs)}
                   </Text>
                   <Caption>
-                    {[cameraId, formatCount(photoCount, 'photo'), walkers && `with ${walkers}`]
-                      .filter(Boolean)
-                      .join(' · ')}
+                    {joinDetails([
+                      cameraId,
+                      formatCount(photoCount, 'photo'),
+                      walkers && `with ${walkers}`,
+                    ])}
                   </Caption>
                 </Box>
               </Group>

@@ -1,4 +1,4 @@
-import { formatCount, formatInteger } from '@aftermark/domain';
+import { formatCount, formatInteger, joinDetails } from '@aftermark/domain';
 import { Box, Button, Group, Progress, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/feedback';
@@ -32,7 +32,7 @@ function describePlan({ groups, counts, skippedFiles }: CardPlan): [string, stri
     groupCount === 0
       ? 'No photos to attach'
       : `${formatCount(counts[status], 'photo')} ${verb} to ${formatCount(groupCount, 'property', 'properties')}`,
-    details.filter(Boolean).join(' · '),
+    joinDetails(details),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { formatAddress, formatDateTime } from '@aftermark/domain';
+import { formatAddress, formatDateTime, joinDetails } from '@aftermark/domain';
 import { Box, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';
@@ -52,15 +52,13 @@ export function MissingPhotosPanel(): ReactNode {
                         {formatAddress(property)}
                       </TextLink>
                       <Caption>
-                        {[
+                        {joinDetails([
                           municipalityNames[property.municipalityId ?? ''],
                           property.assessorName,
                           formatDateTime(property.visitedAt ?? property.receivedAt),
                           property.photos.length + property.attachments.length > 0 &&
                             'Photos still uploading',
-                        ]
-                          .filter(Boolean)
-                          .join(' · ')}
+                        ])}
                       </Caption>
                     </Box>
                     <DesignationBadge designation={property.designation} />

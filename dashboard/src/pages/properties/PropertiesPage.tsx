@@ -8,6 +8,7 @@ import {
   formatMoney,
   getCountedLoss,
   isLossUnknown,
+  joinDetails,
   selectsVisits,
   type AssessmentCounts,
   type AssessmentFilters,
@@ -41,9 +42,10 @@ const urlStateSchema = assessmentFiltersSchema.extend({
 function describeLoss(counts: AssessmentCounts): string {
   const loss = getCountedLoss(counts);
   if (isLossUnknown(loss)) return 'Loss not estimated';
-  return [`${formatMoney(loss.estimatedLoss)} estimated loss`, describeLossCoverage(loss)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([
+    `${formatMoney(loss.estimatedLoss)} estimated loss`,
+    describeLossCoverage(loss),
+  ]);
 }
 
 function ResultCount({ filters }: { filters: AssessmentFilters }): ReactNode {

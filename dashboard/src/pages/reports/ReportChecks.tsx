@@ -3,6 +3,7 @@ import {
   formatAddress,
   formatCount,
   formatInteger,
+  joinDetails,
   type ReportCheck,
   type ReportFinding,
   type ReportPreview,
@@ -66,9 +67,7 @@ function Check({
           key={finding.assessmentId}
           icon={icon}
           tone="warning"
-          title={[formatAddress(finding), municipalityNames[finding.municipalityId]]
-            .filter(Boolean)
-            .join(' · ')}
+          title={joinDetails([formatAddress(finding), municipalityNames[finding.municipalityId]])}
           description={describeFinding(finding)}
           to={getFindingUrl(finding)}
         />

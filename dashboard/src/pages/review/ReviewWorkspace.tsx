@@ -6,6 +6,7 @@ import {
   getDuplicateBadgeLevel,
   listRecordWarnings,
   REVIEW_RULES,
+  toggleItem,
   type CheckedAssessment,
 } from '@aftermark/domain';
 import { Badge, Box, Center, Checkbox, Flex, Group, Text } from '@mantine/core';
@@ -34,12 +35,6 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
 
   function countWarnings(assessment: CheckedAssessment): number {
     return listRecordWarnings(assessment, startDate).length;
-  }
-
-  function toggleSelection(revisionKey: string): void {
-    setSelectedKeys(keys =>
-      keys.includes(revisionKey) ? keys.filter(key => key !== revisionKey) : [...keys, revisionKey],
-    );
   }
 
   const selectable = queue.assessments.filter(
@@ -80,7 +75,7 @@ export function ReviewWorkspace({ queue, pager }: ReviewWorkspaceProps): ReactNo
         <Checkbox
           aria-label={`Select ${address}`}
           checked={selection.includes(assessment)}
-          onChange={() => toggleSelection(getRevisionKey(assessment))}
+          onChange={() => setSelectedKeys(keys => toggleItem(keys, getRevisionKey(assessment)))}
         />
       </Center>
     );

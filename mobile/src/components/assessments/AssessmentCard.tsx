@@ -1,4 +1,4 @@
-import { formatAddress, type AssessmentFields } from '@aftermark/domain';
+import { formatAddress, joinDetails, type AssessmentFields } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { PhotoReference } from '../../types/photos';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
@@ -34,7 +34,7 @@ export function AssessmentCard({
           <Column>
             <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>
             {contactNames ? <AppText>{contactNames}</AppText> : null}
-            <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+            <Caption>{joinDetails(details)}</Caption>
           </Column>
           <Row gap="xs" isWrapping>
             {designation && <DesignationBadge designation={designation} />}

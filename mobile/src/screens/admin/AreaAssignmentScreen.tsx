@@ -1,4 +1,4 @@
-import { AUTHOR_ROLES, type Member, type SurveyArea } from '@aftermark/domain';
+import { AUTHOR_ROLES, toggleItem, type Member, type SurveyArea } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -63,13 +63,7 @@ function AssignmentForm({ area, areas, members }: AssignmentFormProps): ReactNod
             label={displayName}
             description={describeOtherAreas(id)}
             isChecked={field.value.includes(id)}
-            onPress={() =>
-              field.onChange(
-                field.value.includes(id)
-                  ? field.value.filter(other => other !== id)
-                  : [...field.value, id],
-              )
-            }
+            onPress={() => field.onChange(toggleItem(field.value, id))}
           />
         ))}
       </Field>

@@ -1,4 +1,4 @@
-import { formatCount, type Place } from '@aftermark/domain';
+import { formatCount, toggleItem, type Place } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
@@ -50,14 +50,6 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
     if (search === submittedSearch) void query.refetch();
     setSubmittedSearch(search);
     setChosenPlaces(null);
-  }
-
-  function togglePlace(place: Place): void {
-    setChosenPlaces(
-      selectedPlaces.includes(place)
-        ? selectedPlaces.filter(other => other !== place)
-        : [...selectedPlaces, place],
-    );
   }
 
   async function importSelection(): Promise<void> {
@@ -143,7 +135,7 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
               isChecked={isListed || selectedPlaces.includes(place)}
               isDisabled={isListed}
               trailing={isListed && <Badge label="Already listed" />}
-              onPress={() => togglePlace(place)}
+              onPress={() => setChosenPlaces(toggleItem(selectedPlaces, place))}
             />
           );
         }}

@@ -7,6 +7,7 @@ import {
   formatPhoneNumber,
   getMailtoUrl,
   getTelephoneUrl,
+  joinDetails,
   listContacts,
   NOT_RECORDED_LABEL,
   type AssessmentFields,
@@ -86,7 +87,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
 
 export function ContactCard({ contact: fields }: { contact: AssessmentFields }): ReactNode {
   const contacts = listContacts(fields);
-  const title = ['Contact', describeOccupancy(fields.ownerOccupied)].filter(Boolean).join(' · ');
+  const title = joinDetails(['Contact', describeOccupancy(fields.ownerOccupied)]);
   return (
     <Card title={title} role="group" aria-label="Contact">
       {contacts.map((contact, index) => (

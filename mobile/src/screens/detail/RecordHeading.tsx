@@ -2,6 +2,7 @@ import {
   describeOrigin,
   formatAddress,
   formatMoney,
+  joinDetails,
   STRUCTURE_TYPE_LABELS,
   type TeamAssessment,
 } from '@aftermark/domain';
@@ -33,7 +34,7 @@ export function RecordHeading({ record, children }: RecordHeadingProps): ReactNo
         <AppText role="heading" variant="title" selectable>
           {formatAddress(record)}
         </AppText>
-        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+        <Caption>{joinDetails(details)}</Caption>
       </Column>
       <Row isWrapping>
         {record.designation && <DesignationBadge designation={record.designation} />}

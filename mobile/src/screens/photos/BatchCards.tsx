@@ -3,6 +3,7 @@ import {
   formatCount,
   formatTime,
   getPhotoNotices,
+  joinDetails,
   LIMITS,
   NO_TIME_LABEL,
 } from '@aftermark/domain';
@@ -48,7 +49,7 @@ export function describeSource(source: PhotoSource): string {
     formatCaptureTime(getCaptureTime(source)),
     !source.position && 'No position',
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }
 
 /** Fills a `PhotoFrame` with a picked file. */

@@ -1,4 +1,4 @@
-import { formatAddress, formatDistance } from '@aftermark/domain';
+import { formatAddress, formatDistance, joinDetails } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { ButtonRow, Card, ListRow, type ButtonProps } from '../../components/ui';
 import { canMarkUndamaged } from '../../rules/streetRules';
@@ -44,7 +44,7 @@ export function AddressCard({
     <Card role="group" aria-label={formatAddress(address.point)}>
       <ListRow
         title={formatAddress(address.point)}
-        description={details.filter(Boolean).join(' · ')}
+        description={joinDetails(details)}
         trailing={trailing}
       >
         {(address.status !== 'unvisited' || draftId) && <AddressStatusBadge address={address} />}

@@ -10,6 +10,7 @@ import {
   getCoverageColor,
   getVisitedCount,
   insertNoBreakSpaces,
+  joinDetails,
   type CoverageCounts,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
@@ -103,7 +104,7 @@ function describeStreet({ street, viewer, isNearest, showsTown }: StreetCardProp
     lastTeammateVisit &&
       `${lastTeammateVisit.userName.split(' ')[0]} was here ${formatElapsedTime(lastTeammateVisit.visitedAt, viewer.nowMs)}`,
   ];
-  return parts.filter(Boolean).join(' · ') || (townName ?? '');
+  return joinDetails(parts) || (townName ?? '');
 }
 
 export function StreetCard(props: StreetCardProps): ReactNode {

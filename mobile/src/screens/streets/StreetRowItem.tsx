@@ -1,4 +1,4 @@
-import { formatAddress, formatCount, formatDistance } from '@aftermark/domain';
+import { formatAddress, formatCount, formatDistance, joinDetails } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { AppText, Caption, Column, Icon, IconButton, Row, Touchable } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -43,7 +43,7 @@ function getRowText(row: StreetRow, viewer: Viewer): { title: string | null; det
     propertyCount > 1 && formatCount(propertyCount, 'record'),
   ];
   return {
-    title: titleParts.filter(Boolean).join(' · ') || null,
+    title: joinDetails(titleParts) || null,
     detail: address.draftId ? 'Not submitted yet' : describeLastVisit(address, viewer),
   };
 }

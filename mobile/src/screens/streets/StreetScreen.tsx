@@ -1,6 +1,8 @@
 import {
   formatInteger,
+  joinDetails,
   MAX_RELIABLE_ACCURACY_M,
+  toggleItem,
   type Incident,
   type Option,
   type StreetSide,
@@ -118,10 +120,6 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
     setSelectedIds(nextIds);
   }
 
-  function toggleExpansion(id: string): void {
-    setExpandedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
-  }
-
   const headerButtons = (
     <>
       <IconButton
@@ -147,7 +145,7 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
       header={
         <AppBar
           title={street.name}
-          subtitle={[street.townName, progress].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([street.townName, progress])}
           trailing={headerButtons}
         />
       }
@@ -180,7 +178,7 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
             }
             isExpanded={expandedIds.includes(row.building.id)}
             selectedIds={selectedIds}
-            onToggleExpansion={() => toggleExpansion(row.building.id)}
+            onToggleExpansion={() => setExpandedIds(ids => toggleItem(ids, row.building.id))}
             onSelect={selectAddresses}
           />
         )}

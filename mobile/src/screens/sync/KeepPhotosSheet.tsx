@@ -1,4 +1,4 @@
-import { formatCount, getCaptureTime, LIMITS, type Photo } from '@aftermark/domain';
+import { formatCount, getCaptureTime, LIMITS, toggleItem, type Photo } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { PhotoErrors } from '../../components/photos/PhotoMessages';
 import { formatCaptureTime } from '../../components/photos/photoText';
@@ -30,10 +30,6 @@ export function KeepPhotosSheet({
   const photoCount = localPhotoCount + serverPhotos.length - omittedIds.length;
   const excessCount = Math.max(0, photoCount - LIMITS.photosPerAssessment);
 
-  function togglePhoto(id: string): void {
-    setOmittedIds(ids => (ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id]));
-  }
-
   return (
     <BottomSheet
       isOpen
@@ -53,7 +49,7 @@ export function KeepPhotosSheet({
             }
             isChecked={!omittedIds.includes(photo.id)}
             trailing={<PhotoThumbnail photo={{ ...photo, relativePath: null }} />}
-            onPress={() => togglePhoto(photo.id)}
+            onPress={() => setOmittedIds(ids => toggleItem(ids, photo.id))}
           />
         ))}
       </Column>

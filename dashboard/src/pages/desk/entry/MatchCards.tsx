@@ -3,6 +3,7 @@ import {
   formatAddress,
   formatVisitTime,
   getObserverName,
+  joinDetails,
   type Assessment,
   type FormMatch,
 } from '@aftermark/domain';
@@ -30,9 +31,7 @@ export function MatchCards({ matches }: { matches: FormMatch<Assessment>[] }): R
             <DesignationBadge designation={record.designation} />
           </Group>
           <Caption>
-            {[getObserverName(record), formatVisitTime(record), record.contactName]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinDetails([getObserverName(record), formatVisitTime(record), record.contactName])}
           </Caption>
           <Group gap="xs" mt="xxs">
             <Badge color="mutedText">{DUPLICATE_REASON_LABELS[reason]}</Badge>

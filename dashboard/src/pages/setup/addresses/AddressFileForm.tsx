@@ -1,6 +1,6 @@
 import {
+  formatAddressCount,
   formatByteCount,
-  formatCount,
   type AddressImportOptions,
   type AddressPreview,
 } from '@aftermark/domain';
@@ -132,7 +132,7 @@ export function AddressFileForm({
           {storedCount > 0 && (
             <Checkbox
               label="This file covers only part of the county"
-              description={`Keeps the current ${formatCount(storedCount, 'address', 'addresses')}. Otherwise, you confirm the removal of those that the file lacks.`}
+              description={`Keeps the current ${formatAddressCount(storedCount)}. Otherwise, you confirm the removal of those that the file lacks.`}
               checked={options.mode === 'append'}
               onChange={event =>
                 changeOptions({ mode: event.currentTarget.checked ? 'append' : 'replace' })

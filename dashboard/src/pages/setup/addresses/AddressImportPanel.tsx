@@ -2,7 +2,7 @@ import {
   describeImportChanges,
   describeLostWork,
   describeUnusedHeaders,
-  formatCount,
+  formatAddressCount,
   formatDateTime,
   listImportWarnings,
   type AddressImportReport,
@@ -66,7 +66,7 @@ export function AddressImportPanel(): ReactNode {
               <Stack>
                 <div>
                   <Text fz="h2" fw={700}>
-                    {formatCount(pointCount, 'address', 'addresses')}
+                    {formatAddressCount(pointCount)}
                   </Text>
                   <Text c="dimmed">
                     Imported {formatDateTime(importedAt)}. Phones download the changes at their next

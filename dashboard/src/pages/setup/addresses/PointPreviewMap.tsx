@@ -2,11 +2,12 @@ import {
   formatCount,
   formatDistance,
   getDistanceM,
+  getEnclosingBounds,
   type Municipality,
   type Position,
 } from '@aftermark/domain';
 import { Stack, Text } from '@mantine/core';
-import { CircleMarker, LatLngBounds, LayerGroup } from 'leaflet';
+import { CircleMarker, LayerGroup } from 'leaflet';
 import { useMemo, type ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Eyebrow } from '../../../components/Eyebrow';
@@ -64,7 +65,7 @@ export function PointPreviewMap({ positions }: { positions: Position[] }): React
       distanceM: Math.min(...positions.map(position => getDistanceM(municipality, position))),
     }))
     .sort((left, right) => left.distanceM - right.distanceM);
-  const box = new LatLngBounds(nearest ? [...positions, nearest.municipality] : positions);
+  const bounds = getEnclosingBounds(nearest ? [...positions, nearest.municipality] : positions);
   const location =
     nearest &&
     `${formatDistance(nearest.distanceM)} from the center of ${nearest.municipality.name}`;
@@ -75,14 +76,9 @@ export function PointPreviewMap({ positions }: { positions: Position[] }): React
         {positions.length > 1 ? `First ${formatCount(positions.length, 'point')}` : 'Position'}
       </Eyebrow>
       <MapFrame
-        key={box.toBBoxString()}
+        key={JSON.stringify(bounds)}
         label="Map of the first addresses"
-        initialBounds={{
-          south: box.getSouth(),
-          west: box.getWest(),
-          north: box.getNorth(),
-          east: box.getEast(),
-        }}
+        initialBounds={bounds}
         minHeight={280}
       >
         <BaseLayer />

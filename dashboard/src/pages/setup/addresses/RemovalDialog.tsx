@@ -1,6 +1,6 @@
 import {
   describeLostWork,
-  formatCount,
+  formatAddressCount,
   formatInteger,
   listImportWarnings,
   type AddressImportReport,
@@ -26,7 +26,7 @@ export function RemovalDialog({
   onClose,
 }: RemovalDialogProps): ReactNode {
   const { addedCount, updatedCount, unchangedCount, removedCount } = report;
-  const removal = `Remove ${formatCount(removedCount, 'address', 'addresses')}`;
+  const removal = `Remove ${formatAddressCount(removedCount)}`;
   const storedCount = removedCount + updatedCount + unchangedCount;
   const warnings = [describeLostWork(report.lostWork), ...listImportWarnings(report)].filter(
     Boolean,
@@ -35,9 +35,9 @@ export function RemovalDialog({
     <Dialog title={`${removal}?`} onClose={onClose} closeOnClickOutside={false}>
       <Stack>
         <Text>
-          The file lacks {formatInteger(removedCount)} of your{' '}
-          {formatCount(storedCount, 'address', 'addresses')}. It adds {formatInteger(addedCount)}{' '}
-          and updates {formatInteger(updatedCount)}. Nothing has changed yet.
+          The file lacks {formatInteger(removedCount)} of your {formatAddressCount(storedCount)}. It
+          adds {formatInteger(addedCount)} and updates {formatInteger(updatedCount)}. Nothing has
+          changed yet.
         </Text>
         <Text c="dimmed">
           Removed addresses leave every phone; their assessments stay. Keep them if the file covers

@@ -3,6 +3,7 @@ import {
   DUPLICATE_REASON_LABELS,
   formatCount,
   getPropertyId,
+  groupItems,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { AssessmentCard } from '../../../components/assessments';
@@ -18,12 +19,8 @@ interface MatchCardsProps {
 
 /** The first match of each property, with the number of its visits in `matches`. */
 function listProperties(matches: DuplicateMatch[]): (DuplicateMatch & { visitCount: number })[] {
-  return matches.flatMap(match => {
-    const visits = matches.filter(
-      ({ record }) => getPropertyId(record) === getPropertyId(match.record),
-    );
-    return visits[0] === match ? { ...match, visitCount: visits.length } : [];
-  });
+  const groups = groupItems(matches, ({ record }) => getPropertyId(record));
+  return [...groups.values()].map(visits => ({ ...visits[0]!, visitCount: visits.length }));
 }
 
 export function MatchCards({ matches, initialCount, onPress }: MatchCardsProps): ReactNode {

@@ -1,6 +1,7 @@
 import {
   createOptions,
   INSURANCE_ANSWER_LABELS,
+  toggleItem,
   type AssessmentFormValues,
   type InsuranceAnswer,
   type Option,
@@ -107,12 +108,8 @@ export function CheckboxGroupField<Name extends FieldNameOf<string[]>>({
     <FormField name={name}>
       {({ value, ...fieldProps }, { onChoose }) => {
         const selection: string[] = value;
-        const toggleOption = (option: string): void => {
-          const nextSelection = selection.includes(option)
-            ? selection.filter(other => other !== option)
-            : [...selection, option];
-          onChoose(nextSelection as AssessmentFormValues[Name]);
-        };
+        const toggleOption = (option: string): void =>
+          onChoose(toggleItem(selection, option) as AssessmentFormValues[Name]);
         return (
           <Field {...fieldProps} role="group" isRequired={isRequired}>
             <ChoiceGrid>

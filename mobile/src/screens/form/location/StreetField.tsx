@@ -1,4 +1,4 @@
-import { formatAddress, type AddressPoint } from '@aftermark/domain';
+import { formatAddress, joinDetails, type AddressPoint } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Column, RadioRow } from '../../../components/ui';
@@ -21,7 +21,7 @@ function Suggestion({ point, onChoose }: StreetFieldProps & { point: AddressPoin
   return (
     <RadioRow
       label={formatAddress(point)}
-      description={[municipalityName, point.postalCode].filter(Boolean).join(' · ')}
+      description={joinDetails([municipalityName, point.postalCode])}
       icon="location-outline"
       isChecked={false}
       onPress={() => onChoose(point)}
