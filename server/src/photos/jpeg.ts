@@ -1,5 +1,9 @@
+// Every decode of a photo goes through this module, which bounds its memory. A baseline JPEG is
+// decoded in strips, but a progressive one needs all its coefficients at once (384 MiB in color at
+// `LIMITS.photoEdgePx`), so a process decodes one such file at a time.
 import { formatInteger, LIMITS, PHOTO_PART_NAME } from '@aftermark/domain';
 import { imageSize } from 'image-size';
+import pLimit from 'p-limit';
 import type { Sharp, SharpOptions } from 'sharp';
 import { createFieldError } from '../http/httpError';
 
@@ -21,12 +25,20 @@ interface Dimensions {
   height: number;
 }
 
+const limitProgressiveDecodes = pLimit(1);
+
 /** sharp is imported on demand, because it adds about 17 MiB and a typical upload does not need it. */
 async function openImage(pathOrBytes: string | Buffer, options: SharpOptions): Promise<Sharp> {
   const { default: sharp } = await import('sharp');
   // Each file is read once, so the operation cache would only hold memory and file descriptors.
   sharp.cache(false);
   return sharp(pathOrBytes, options);
+}
+
+async function renderImage(image: Sharp): Promise<Buffer> {
+  // `isProgressive` is also true for a baseline file with several scans, which has the same cost.
+  const { isProgressive } = await image.metadata();
+  return isProgressive ? limitProgressiveDecodes(() => image.toBuffer()) : image.toBuffer();
 }
 
 function throwInvalidJpeg(): never {
@@ -56,7 +68,8 @@ export async function assertValidJpeg(filePath: string, { head, tail }: FileSamp
   }
   // Some cameras append data after the end marker; only decoding tells that from truncation.
   if (!tail.equals(END_OF_IMAGE_MARKER)) {
-    await (await openJpeg()).resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(throwInvalidJpeg);
+    const image = await openJpeg();
+    await renderImage(image.resize(1, 1, { fit: 'fill' }).raw()).catch(throwInvalidJpeg);
   }
 }
 
@@ -71,8 +84,9 @@ export async function resizeJpeg(
     failOn: 'none',
     limitInputPixels: LIMITS.photoEdgePx ** 2,
   });
-  return image
-    .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: Math.round(quality * 100) })
-    .toBuffer();
+  return renderImage(
+    image
+      .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: Math.round(quality * 100) }),
+  );
 }
