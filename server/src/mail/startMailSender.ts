@@ -1,4 +1,5 @@
 import { sanitizeText } from '@aftermark/domain';
+import type { Options as SmtpOptions } from 'nodemailer/lib/smtp-transport';
 import type { ServerContext } from '../serverContext';
 import { LOOPBACK_HOSTNAME, type Settings } from '../settings';
 import { startPeriodicTask, type PeriodicTask } from '../startPeriodicTask';
@@ -25,12 +26,26 @@ interface SmtpError extends Error {
 }
 
 /** The text for admins, who must not see a token that the relay's reply quotes. */
-function describeFailure({ responseCode, response }: SmtpError): string {
+function describeFailure({ code, message, responseCode, response }: SmtpError): string {
+  // nodemailer replaces the code of a certificate error with ESOCKET.
+  if (code === 'ETLS' || (code === 'ESOCKET' && /certificate/i.test(message)))
+    return 'The connection to the mail server is not secure. Tell whoever runs your Aftermark server.';
   if (!responseCode || !response) return 'The mail server does not answer. Aftermark keeps trying.';
   const reply = sanitizeText(response.replace(/token=\S+/g, '')).slice(0, MAX_REPLY_LENGTH);
   return responseCode >= 500
     ? `The mail server refused it: ${reply}`
     : `Aftermark keeps trying. The mail server answered: ${reply}`;
+}
+
+/** A password never crosses a network unencrypted, even when the relay offers no STARTTLS. */
+function getTlsOptions(smtpUrl: string): SmtpOptions {
+  const { hostname, password, searchParams } = new URL(smtpUrl);
+  const unverified = { tls: { rejectUnauthorized: false } };
+  // A relay on this host usually has a self-signed certificate, and its traffic crosses no network.
+  if (LOOPBACK_HOSTNAME.test(hostname)) return unverified;
+  if (!password) return {};
+  // `requireTLS` overrides `ignoreTLS`, with which the operator accepts a self-signed certificate.
+  return { requireTLS: true, ...(searchParams.get('ignoreTLS') === 'true' && unverified) };
 }
 
 async function sendMessage(
@@ -39,11 +54,9 @@ async function sendMessage(
 ): Promise<void> {
   // Imported on demand, which saves memory in an instance that sends no mail.
   const { createTransport } = await import('nodemailer');
-  const isLocalRelay = LOOPBACK_HOSTNAME.test(new URL(settings.smtpUrl).hostname);
   const transport = createTransport({
     url: settings.smtpUrl,
-    // A relay on this host usually has a self-signed certificate, and its traffic crosses no network.
-    ...(isLocalRelay && { tls: { rejectUnauthorized: false } }),
+    ...getTlsOptions(settings.smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -1,7 +1,7 @@
 import { simpleParser } from 'mailparser';
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 const MESSAGE_TIMEOUT_MS = 30_000;
 
@@ -29,13 +29,13 @@ export interface SmtpInbox {
 /** Starts an SMTP server on loopback that keeps the messages it receives in memory. */
 export async function startSmtpInbox(
   requestedPort = 0,
-  { offersSelfSignedTls = false } = {},
+  overrides: SMTPServerOptions = {},
 ): Promise<SmtpInbox> {
   const messages: InboxMessage[] = [];
   const returnedMessages = new Set<InboxMessage>();
   const events = new EventEmitter();
   const server = new SMTPServer({
-    disabledCommands: offersSelfSignedTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
+    disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, callback) {
@@ -52,6 +52,7 @@ export async function startSmtpInbox(
         callback();
       }, callback);
     },
+    ...overrides,
   });
   // A client that resets its connection must not end the process.
   server.on('error', () => {});
