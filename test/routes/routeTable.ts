@@ -46,6 +46,7 @@ const ADDRESS_FILE = new Blob(['address,city,latitude,longitude\n31 Onward St,Ba
 /** One row for each route of the catalog. The access test and the malformed input test read it. */
 export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } = {
   getHealth: { allowed: 'anonymous', createInput: createEmptyInput },
+  getMediaHealth: { allowed: 'anonymous', createInput: createEmptyInput },
   exchangeCode: {
     allowed: 'anonymous',
     createInput: async ({ serverUrl, reviewer: { user, password } }) => ({

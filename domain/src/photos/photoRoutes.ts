@@ -4,6 +4,13 @@ import { idParamsSchema } from '../primitives';
 import type { RouteCatalog } from '../routeDefinition';
 
 export const photoRoutes = {
+  getMediaHealth: {
+    method: 'get',
+    path: '/health/media',
+    summary: 'Check that the media directory can store a photo',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  },
   uploadPhoto: {
     method: 'post',
     path: '/photos/:id',

@@ -1,4 +1,4 @@
-import { HOUR_MS, PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
+import { HOUR_MS, LIMITS, PHOTO_JPEG_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import {
   access,
@@ -10,6 +10,7 @@ import {
   rename,
   rm,
   stat,
+  statfs,
   writeFile,
 } from 'node:fs/promises';
 import path from 'node:path';
@@ -23,11 +24,16 @@ const ABANDONED_FILE_AGE_MS = HOUR_MS;
 export interface MediaStore {
   /** Rejects when the media directory is not writable. */
   createDirectories(): Promise<void>;
+  /** Rejects with the file system's error when a photo of `LIMITS.photoBytes` cannot be stored. */
+  assertWritable(): Promise<void>;
   /** Deletes the temporary files that a killed process left. */
   deleteAbandonedFiles(): Promise<void>;
   getPhotoPath(remoteKey: string): string;
-  /** Generates the thumbnail on the first call. Returns `null` for a photo that cannot be decoded. */
-  readThumbnail(remoteKey: string): Promise<Buffer | null>;
+  /**
+   * Generates the thumbnail on the first call, and returns it even if caching it fails. Returns
+   * `null` for a photo that cannot be decoded.
+   */
+  readThumbnail(remoteKey: string, onCacheError: ErrorListener): Promise<Buffer | null>;
   /**
    * Resolves when the photo is durable. `writeTemporaryFile` must flush the file; when it
    * rejects, nothing remains on disk.
@@ -37,6 +43,7 @@ export interface MediaStore {
   deletePhoto(remoteKey: string): Promise<void>;
 }
 
+type ErrorListener = (error: unknown) => void;
 type TemporaryFileWriter = (temporaryPath: string) => Promise<void>;
 
 /**
@@ -91,7 +98,10 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
     }
   }
 
-  async function generateThumbnail(remoteKey: string): Promise<Buffer | null> {
+  async function generateThumbnail(
+    remoteKey: string,
+    onCacheError: ErrorListener,
+  ): Promise<Buffer | null> {
     const photo = await readFile(getPhotoPath(remoteKey));
     const thumbnail = await resizeJpeg(photo, THUMBNAIL_LONG_EDGE_PX, PHOTO_JPEG_QUALITY).catch(
       () => null,
@@ -99,7 +109,7 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
     if (!thumbnail) return null;
     await writeAtomically(getThumbnailPath(remoteKey), temporaryPath =>
       writeFile(temporaryPath, thumbnail, { flush: true }),
-    );
+    ).catch(onCacheError);
     return thumbnail;
   }
 
@@ -112,6 +122,18 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
       await mkdir(temporaryDirectory, { recursive: true });
     },
 
+    async assertWritable() {
+      // Only a write shows a quota, a read-only volume or a missing permission.
+      const probePath = path.join(temporaryDirectory, randomUUID());
+      await writeFile(probePath, 'probe').finally(() => rm(probePath, { force: true }));
+      const { blocks, bavail, bsize } = await statfs(temporaryDirectory);
+      // A file system without a fixed size reports 0 blocks.
+      if (blocks > 0 && bavail * bsize < LIMITS.photoBytes) {
+        const message = `MEDIA_DIRECTORY has ${bavail * bsize} bytes free`;
+        throw Object.assign(new Error(message), { code: 'ENOSPC' });
+      }
+    },
+
     async deleteAbandonedFiles() {
       for (const fileName of await readdir(temporaryDirectory)) {
         const filePath = path.join(temporaryDirectory, fileName);
@@ -122,8 +144,8 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
       }
     },
 
-    readThumbnail: remoteKey =>
-      readFile(getThumbnailPath(remoteKey)).catch(() => generateThumbnail(remoteKey)),
+    readThumbnail: (remoteKey, onCacheError) =>
+      readFile(getThumbnailPath(remoteKey)).catch(() => generateThumbnail(remoteKey, onCacheError)),
 
     async storePhoto(remoteKey, writeTemporaryFile) {
       const photoPath = getPhotoPath(remoteKey);

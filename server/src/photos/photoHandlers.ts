@@ -2,7 +2,7 @@ import { PHOTO_PART_NAME } from '@aftermark/domain';
 import { readFile } from 'node:fs/promises';
 import { createGroupCommitQueue } from '../database/groupCommit';
 import { runInTransaction } from '../database/transaction';
-import { createFieldError, HttpError, requireFound } from '../http/httpError';
+import { createFieldError, HttpError, requireFound, toHttpError } from '../http/httpError';
 import type { RouteHandlers } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
 import { discardPhotoFiles } from './discardedFiles';
@@ -16,8 +16,8 @@ const MAX_RECEIPTS_PER_COMMIT = 100;
 
 export function createPhotoHandlers(
   context: ServerContext,
-): Pick<RouteHandlers, 'uploadPhoto' | 'downloadPhoto'> {
-  const { pool, settings } = context;
+): Pick<RouteHandlers, 'getMediaHealth' | 'uploadPhoto' | 'downloadPhoto'> {
+  const { pool, settings, logger } = context;
   const mediaStore = createMediaStore(settings.mediaDirectory);
   const commitReceipt = createGroupCommitQueue<PhotoReceipt, string | undefined>({
     maximumGroupSize: MAX_RECEIPTS_PER_COMMIT,
@@ -29,8 +29,21 @@ export function createPhotoHandlers(
       return results;
     },
   });
+  const logWriteFailure = (error: unknown): void =>
+    logger.error({ err: error }, 'Media write failed');
 
   return {
+    async getMediaHealth() {
+      await mediaStore.assertWritable().catch((error: unknown) => {
+        logWriteFailure(error);
+        const httpError = toHttpError(error);
+        throw httpError.code === 'storage_full'
+          ? httpError
+          : new HttpError('unavailable', 'The media directory is not writable.');
+      });
+      return { status: 'ok' };
+    },
+
     async uploadPhoto({ session: { user }, params, request }) {
       const photo = requireFound(await findListedPhoto(pool, user.orgId, params.id));
       assertCanUpload(photo, user);
@@ -66,7 +79,7 @@ export function createPhotoHandlers(
         throw new HttpError('not_found', 'This photo has not been received yet.');
 
       const bytes = await (isThumbnail
-        ? mediaStore.readThumbnail(photo.remoteKey)
+        ? mediaStore.readThumbnail(photo.remoteKey, logWriteFailure)
         : readFile(mediaStore.getPhotoPath(photo.remoteKey)));
       if (!bytes) throw new HttpError('not_found', 'This photo is damaged and has no thumbnail.');
       // `no-cache` makes a browser revalidate, so a cached photo still needs a valid session.
