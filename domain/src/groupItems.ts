@@ -11,6 +11,13 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+/** Each chunk but the last has `chunkSize` items. */
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 /** Splits `items` into runs of consecutive items, between each pair for which `isBreak` holds. */
 export function splitRuns<Item>(
   items: readonly Item[],

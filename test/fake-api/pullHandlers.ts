@@ -83,7 +83,7 @@ export function createPullHandlers(state: FakeState, pageSize: number): FakeHand
   return {
     async pullChanges({ user, query }) {
       const head = { epoch: state.epoch, lastSequence: state.changeLog.length };
-      return JSON.parse((await readSyncPage(source, user, query, head)).json);
+      return JSON.parse((await readSyncPage(source, user, query, head)).body.bytes.toString());
     },
   };
 }

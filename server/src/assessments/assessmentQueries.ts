@@ -1,5 +1,6 @@
 import {
   assessmentSchema,
+  checkedAssessmentSchema,
   decideRead,
   type Actor,
   type Assessment,
@@ -10,13 +11,8 @@ import {
 import { selectProperties, serializeColumns, toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import { toAnyOperand } from '../database/preparedPlans';
-import {
-  selectAttachments,
-  selectOwnPhotos,
-  VISIT_SCOPE,
-  type PhotoScope,
-} from '../photos/photoSql';
 import { requireRecord } from './decisions';
+import { parseRecord, selectRecordJson, type RecordJsonRow } from './recordJson';
 
 export interface AssessmentRecord extends StoredAssessment {
   arrivalOrder: number;
@@ -24,53 +20,38 @@ export interface AssessmentRecord extends StoredAssessment {
   linkedPointId: number | null;
 }
 
-/** The properties of `Assessment` that are columns of `assessments`. */
-export const STORED_PROPERTY_NAMES = assessmentSchema
-  .omit({ assessorName: true, photos: true, attachments: true })
-  .keyof().options;
-
-export const ASSESSOR_NAME =
-  '(SELECT display_name FROM users WHERE users.id = assessments.assessor_id)';
-
-/** A select list on `assessments` whose rows are `Assessment` objects after `omitNullSource`. */
-export function buildAssessmentColumns(scope: PhotoScope): string {
-  return `${selectProperties('assessments', STORED_PROPERTY_NAMES)},
-    ${ASSESSOR_NAME} AS "assessorName", ${selectOwnPhotos(scope)} AS photos,
-    ${selectAttachments(scope)} AS attachments`;
-}
-
-export const ASSESSMENT_COLUMNS = buildAssessmentColumns(VISIT_SCOPE);
-
-/** Changes `row` in place, so that its JSON has no `source` unless it has a value. */
-export function omitNullSource(row: Assessment): Assessment {
-  row.source ??= undefined;
-  return row;
-}
+export const ASSESSMENT_COLUMNS = selectRecordJson(assessmentSchema);
+const CHECKED_ASSESSMENT_COLUMNS = selectRecordJson(checkedAssessmentSchema);
 
 const STATE_COLUMNS = selectProperties('assessments', [
   ...['isDeleted', 'mutationIds', 'versionMutationId'],
   ...['arrivalOrder', 'clusterId', 'linkedPointId'],
 ]);
 
-/**
- * Finds records of any organization, tombstones too; the domain's decisions check access.
- * `statementName` prepares the query, for a connection that has just run `discardOutdatedPlans`.
- */
+interface ReadOptions {
+  /** Adds the properties of `CheckedAssessment`. */
+  isChecked?: boolean;
+  /** Prepares the query, for a connection that has just run `discardOutdatedPlans`. */
+  statementName?: string;
+}
+
+/** Finds records of any organization, tombstones too; the domain's decisions check access. */
 export async function findAssessments(
   database: Queryable,
   ids: string[],
-  statementName?: string,
+  { isChecked, statementName }: ReadOptions = {},
 ): Promise<Map<string, AssessmentRecord>> {
-  const { rows } = await database.query<
-    Assessment & { state: Omit<AssessmentRecord, 'assessment'> }
-  >({
+  const { rows } = await database.query<RecordJsonRow & Omit<AssessmentRecord, 'assessment'>>({
     name: statementName,
-    text: `SELECT ${ASSESSMENT_COLUMNS}, (SELECT to_json(state) FROM (SELECT ${STATE_COLUMNS}) AS state) AS state
+    text: `SELECT ${isChecked ? CHECKED_ASSESSMENT_COLUMNS : ASSESSMENT_COLUMNS}, ${STATE_COLUMNS}
            FROM assessments WHERE id = ${toAnyOperand('$1::uuid[]')}`,
     values: [ids],
   });
   return new Map(
-    rows.map(({ state, ...row }) => [row.id, { ...state, assessment: omitNullSource(row) }]),
+    rows.map(({ requiredJson, optionalJson, ...state }) => {
+      const assessment = parseRecord({ requiredJson, optionalJson });
+      return [assessment.id, { ...state, assessment }];
+    }),
   );
 }
 
@@ -79,8 +60,9 @@ export async function readAssessment(
   database: Queryable,
   id: string,
   reader: Actor,
+  options?: ReadOptions,
 ): Promise<Assessment> {
-  const recordsById = await findAssessments(database, [id]);
+  const recordsById = await findAssessments(database, [id], options);
   return requireRecord(decideRead(recordsById.get(id), reader)).assessment;
 }
 

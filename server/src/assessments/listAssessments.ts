@@ -1,14 +1,16 @@
 import {
+  checkedAssessmentSchema,
   DESIGNATIONS,
   timestampSchema,
   type Actor,
-  type Assessment,
   type AssessmentSortKey,
   type ListQuery,
 } from '@aftermark/domain';
 import { z } from 'zod';
 import type { Queryable } from '../database/pool';
 import { decodeCursor, splitPage } from '../http/pageCursor';
+import { SerializedJson } from '../http/sendJson';
+import { requireIncident } from '../incidents/incidentQueries';
 import { PROPERTY_SCOPE } from '../photos/photoSql';
 import {
   addParameter,
@@ -16,9 +18,9 @@ import {
   RELATIONS,
   type RelationName,
 } from './assessmentFilterSql';
-import { buildAssessmentColumns, omitNullSource } from './assessmentQueries';
+import { selectRecordJson, toRecordJson, type RecordJsonRow } from './recordJson';
 
-const LIST_COLUMNS = buildAssessmentColumns(PROPERTY_SCOPE);
+const LIST_COLUMNS = selectRecordJson(checkedAssessmentSchema, PROPERTY_SCOPE);
 
 /** Keeps the cursor of the longest address within `LIMITS.cursorLength`. */
 const ADDRESS_PREFIX_LENGTH = 150;
@@ -37,12 +39,14 @@ const SORTS: Record<AssessmentSortKey, { expression: string; valueSchema: z.ZodT
   estimatedLoss: { expression: 'coalesce(estimated_loss, -1)', valueSchema: z.int() },
 };
 
+/** One page of a list, with its records under `listName`, and the cursor of the next. */
 export async function listAssessments(
   database: Queryable,
   relationName: RelationName,
   reader: Actor,
   { sort, order, limit, cursor, ...filters }: ListQuery,
-): Promise<{ assessments: Assessment[]; cursor: string | null }> {
+  listName: 'assessments' | 'properties',
+): Promise<SerializedJson> {
   const { expression, valueSchema } = SORTS[sort];
   const values: unknown[] = [limit + 1];
   const conditions = [buildFilterCondition(relationName, reader, filters, values)];
@@ -64,14 +68,18 @@ export async function listAssessments(
     ? selectPage()
     : `incidents, LATERAL ${selectPage('incident_id = incidents.id')}
        WHERE incidents.org_id = ${addParameter(values, reader.orgId)}`;
-  const { rows } = await database.query<Assessment & { sortValue: unknown; arrivalOrder: number }>(
+  const { rows } = await database.query<
+    RecordJsonRow & { sortValue: unknown; arrivalOrder: number }
+  >(
     `SELECT ${LIST_COLUMNS}, sort_value AS "sortValue", arrival_order AS "arrivalOrder"
      FROM ${source} ${ordering}`,
     values,
   );
   const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.arrivalOrder]);
-  const assessments = page.pageRows.map(({ sortValue, arrivalOrder, ...row }) =>
-    omitNullSource(row),
+  if (rows.length === 0 && filters.incidentId)
+    await requireIncident(database, reader.orgId, filters.incidentId);
+  return new SerializedJson(
+    { [listName]: page.pageRows.map(toRecordJson) },
+    { cursor: page.cursor },
   );
-  return { assessments, cursor: page.cursor };
 }

@@ -1,11 +1,19 @@
 import type { Response } from 'express';
 
-/** A response body that is already JSON. */
+/** A response body whose lists hold items that are already JSON. */
 export class SerializedJson {
-  readonly text: string;
+  readonly bytes: Buffer;
 
-  constructor(text: string) {
-    this.text = text;
+  /** `otherProperties` must not be empty. */
+  constructor(itemsByListName: Record<string, string[]>, otherProperties: object) {
+    const parts = Object.entries(itemsByListName).flatMap(([name, items]) => [
+      `"${name}":[`,
+      items.join(),
+      '],',
+    ]);
+    this.bytes = Buffer.concat(
+      ['{', ...parts, JSON.stringify(otherProperties).slice(1)].map(part => Buffer.from(part)),
+    );
   }
 }
 
@@ -13,7 +21,7 @@ export class SerializedJson {
 export function sendJson(response: Response, statusCode: number, body: unknown): void {
   response.statusCode = statusCode;
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  const text = body instanceof SerializedJson ? body.text : JSON.stringify(body);
-  response.setHeader('Content-Length', Buffer.byteLength(text));
-  response.end(text);
+  const content = body instanceof SerializedJson ? body.bytes : JSON.stringify(body);
+  response.setHeader('Content-Length', Buffer.byteLength(content));
+  response.end(content);
 }

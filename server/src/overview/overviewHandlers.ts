@@ -1,6 +1,5 @@
 import type { Incident, IncidentSummary, overviewRoutes } from '@aftermark/domain';
 import { selectRelation } from '../assessments/assessmentFilterSql';
-import { checkRecords } from '../assessments/checkRecords';
 import { listAssessments } from '../assessments/listAssessments';
 import { createGroupCommitQueue } from '../database/groupCommit';
 import type { HandlersFor } from '../http/routeHandlers';
@@ -28,16 +27,8 @@ export function createOverviewHandlers({
       return enqueueSummaryRequest(params.id, incident);
     },
 
-    async listProperties({ session, query }) {
-      if (query.incidentId) await requireIncident(pool, session.user.orgId, query.incidentId);
-      const { assessments, cursor } = await listAssessments(
-        pool,
-        selectRelation(session.user, query),
-        session.user,
-        query,
-      );
-      return { properties: await checkRecords(pool, assessments), cursor };
-    },
+    listProperties: ({ session: { user }, query }) =>
+      listAssessments(pool, selectRelation(user, query), user, query, 'properties'),
 
     async countAssessments({ session, params, query }) {
       const incident = await requireIncident(pool, session.user.orgId, params.id);

@@ -6,7 +6,6 @@ import {
   type GroupState,
 } from '@aftermark/domain';
 import { findAssessments, readAssessment } from '../assessments/assessmentQueries';
-import { checkRecords } from '../assessments/checkRecords';
 import type { Queryable } from '../database/pool';
 import { listDecisions } from '../duplicates/decisionQueries';
 import { selectDecidedPairs } from '../duplicates/pairQueries';
@@ -79,13 +78,10 @@ export async function readGroupStates(
       INFORMATIONAL_REASONS,
     ],
   );
-  const records = [...(await findAssessments(transaction, relatedIds)).values()];
-  const assessments = await checkRecords(
-    transaction,
-    records
-      .sort((left, right) => left.arrivalOrder - right.arrivalOrder)
-      .map(record => record.assessment),
-  );
+  const recordsById = await findAssessments(transaction, relatedIds, { isChecked: true });
+  const assessments = [...recordsById.values()]
+    .sort((left, right) => left.arrivalOrder - right.arrivalOrder)
+    .map(record => record.assessment);
   return propertyIds.map(propertyId =>
     buildGroupState(
       assessments.find(({ id }) => id === propertyId)!,

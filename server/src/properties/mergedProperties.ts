@@ -11,6 +11,7 @@ import {
   type Assessment,
 } from '@aftermark/domain';
 import { ASSESSMENT_COLUMNS } from '../assessments/assessmentQueries';
+import { parseRecord, type RecordJsonRow } from '../assessments/recordJson';
 import { serializeColumns } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 
@@ -78,13 +79,16 @@ export async function saveMergedProperties(
   propertyIds: string[],
 ): Promise<void> {
   if (propertyIds.length === 0) return;
-  const { rows: visits } = await transaction.query<LinkedVisit>(
+  const { rows } = await transaction.query<RecordJsonRow & Pick<LinkedVisit, 'linkedPointId'>>(
     `WITH deletion AS (DELETE FROM merged_properties WHERE id = ANY ($1))
      SELECT ${ASSESSMENT_COLUMNS}, linked_point_id AS "linkedPointId"
      FROM assessments WHERE is_merged AND property_id = ANY ($1)`,
     [propertyIds],
   );
-  if (visits.length === 0) return;
+  if (rows.length === 0) return;
+  const visits = rows.map(row =>
+    Object.assign(parseRecord(row), { linkedPointId: row.linkedPointId }),
+  );
   const visitsByPropertyId = new Map(visits.map(visit => [visit.propertyId, [] as LinkedVisit[]]));
   for (const visit of visits) visitsByPropertyId.get(visit.propertyId)!.push(visit);
   // `json_populate_record` overwrites the merged columns in a copy of the primary's row.

@@ -15,13 +15,11 @@ import {
   type WriteResult,
 } from '@aftermark/domain';
 import { readAssessment } from '../assessments/assessmentQueries';
-import { checkRecords } from '../assessments/checkRecords';
 import { createChangeContext, requireRecord } from '../assessments/decisions';
 import { listAssessments } from '../assessments/listAssessments';
 import { saveDecision } from '../duplicates/decisionQueries';
 import { toHttpError } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
-import { requireIncident } from '../incidents/incidentQueries';
 import { readGroupState } from '../properties/groupQueries';
 import type { ServerContext } from '../serverContext';
 import { changeAssessments } from '../writes/changeAssessments';
@@ -79,18 +77,11 @@ export function createAssessmentHandlers(
       return { results };
     },
 
-    async listAssessments({ session: { user }, query }) {
-      const page = await listAssessments(pool, 'visits', user, query);
-      if (page.assessments.length === 0 && query.incidentId) {
-        await requireIncident(pool, user.orgId, query.incidentId);
-      }
-      return { ...page, assessments: await checkRecords(pool, page.assessments) };
-    },
+    listAssessments: ({ session: { user }, query }) =>
+      listAssessments(pool, 'visits', user, query, 'assessments'),
 
-    async getAssessment({ session, params }) {
-      const assessment = await readAssessment(pool, params.id, session.user);
-      return (await checkRecords(pool, [assessment]))[0]!;
-    },
+    getAssessment: ({ session, params }) =>
+      readAssessment(pool, params.id, session.user, { isChecked: true }),
 
     async deleteAssessment({ session, params }) {
       const { id } = await changeAssessment(params.id, session.user, decideDeletion);

@@ -34,7 +34,8 @@ import type { ServerContext } from '../serverContext';
 const pagePositionSchema = z.tuple([idSchema]);
 
 async function findAssessment(transaction: Queryable, id: string): Promise<Assessment | undefined> {
-  return (await findAssessments(transaction, [id], 'find-assessments')).get(id)?.assessment;
+  return (await findAssessments(transaction, [id], { statementName: 'find-assessments' })).get(id)
+    ?.assessment;
 }
 
 async function requireChangeable(

@@ -12,6 +12,7 @@ import {
   type SyncPage,
 } from '@aftermark/domain';
 import type { SyncHead } from '../database/changeCounter';
+import { SerializedJson } from '../http/sendJson';
 import { createCursor, getPullKey, resolveCursor, type ChangePosition } from './pullCursor';
 
 /** With a `scope`, a page takes about 7 s at 50 kbit/s, and 20 s when every note is long. */
@@ -42,7 +43,7 @@ export interface ChangeRange {
 
 export interface SerializedPage extends Pick<SyncPage, 'cursor' | 'hasMore'> {
   /** The whole `SyncPage`. */
-  json: string;
+  body: SerializedJson;
 }
 
 /** The changes of one organization. */
@@ -82,14 +83,14 @@ function takeByWeight(
   );
 }
 
-/** Returns the changes that fit in one page, and that page's record lists as JSON properties. */
+/** Returns the changes that fit in one page, and the JSON of the items of that page's lists. */
 async function serializeChanges(
   source: PullSource,
   reader: Actor,
   query: PullQuery,
   { lastSequence }: SyncHead,
   candidates: Change[],
-): Promise<{ changes: Change[]; properties: string[] }> {
+): Promise<{ changes: Change[]; lists: Record<string, string[]> }> {
   let changes = candidates.slice(0, source.pageSize);
   const isLimited = (change: Change): boolean =>
     query.scope !== undefined && getListName(change, reader, query) === 'assessments';
@@ -105,11 +106,14 @@ async function serializeChanges(
   changes = takeByWeight(changes, SCOPED_WHOLE_RECORD_CHARACTERS, change =>
     isLimited(change) ? (jsonMaps[0]!.get(change.id)?.length ?? 0) : 0,
   );
-  const properties = listNames.map(
-    (name, index) => `"${name}":[${listIds(name).flatMap(id => jsonMaps[index]!.get(id) ?? [])}]`,
+  const lists = Object.fromEntries(
+    listNames.map((name, index) => [
+      name,
+      listIds(name).flatMap(id => jsonMaps[index]!.get(id) ?? []),
+    ]),
   );
-  properties.push(`"deletedAssessmentIds":${JSON.stringify(listIds(null))}`);
-  return { changes, properties };
+  lists.deletedAssessmentIds = listIds(null).map(id => JSON.stringify(id));
+  return { changes, lists };
 }
 
 export async function readSyncPage(
@@ -135,7 +139,7 @@ export async function readSyncPage(
   async function readPage(): Promise<SerializedPage> {
     const isIdle = position.arrivalOrder === null && position.sequence === lastSequence;
     const candidates = isIdle ? [] : await source.listChanges(range, source.pageSize + 1);
-    const { changes, properties } = await serializeChanges(source, reader, query, head, candidates);
+    const { changes, lists } = await serializeChanges(source, reader, query, head, candidates);
     const referenceRows =
       state.referenceSequence === lastSequence
         ? {}
@@ -157,7 +161,7 @@ export async function readSyncPage(
       restartReason,
       progress,
     };
-    return { cursor, hasMore, json: `{${properties.join()},${JSON.stringify(page).slice(1)}` };
+    return { cursor, hasMore, body: new SerializedJson(lists, page) };
   }
 
   const isOwnOnly = filter !== null && filter.incidentId === null;

@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { getSyncHead } from '../database/changeCounter';
 import type { RouteHandlers } from '../http/routeHandlers';
-import { SerializedJson } from '../http/sendJson';
 import type { ServerContext } from '../serverContext';
 import { readSyncPage, type SerializedPage } from './readSyncPage';
 import { createPullSource, listUnfinishedCounts } from './syncQueries';
@@ -30,7 +29,7 @@ export function createSyncHandlers({
         const nextPage = readSyncPage(source, user, { ...query, since: page.cursor }, head);
         prefetch = { key: getKey(page.cursor), page: nextPage.catch(() => null) };
       }
-      return new SerializedJson(page.json);
+      return page.body;
     },
 
     async listUnfinishedIncidents({ session: { user } }) {

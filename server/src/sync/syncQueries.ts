@@ -1,21 +1,34 @@
 import {
   REFERENCE_ENTITIES,
   REFERENCE_NAMES,
+  reviewSummarySchema,
+  splitIntoChunks,
+  teamAssessmentSchema,
   UNFINISHED_STATUSES,
   type ReferenceName,
   type StoredReference,
   type UnfinishedCounts,
 } from '@aftermark/domain';
 import { addParameter, IS_REVIEWABLE } from '../assessments/assessmentFilterSql';
+import { ASSESSMENT_COLUMNS } from '../assessments/assessmentQueries';
+import { selectRecordJson, toRecordJson, type RecordJsonRow } from '../assessments/recordJson';
 import { PULLED_AREA_COLUMNS } from '../coverage/areaQueries';
 import { PULLED_REQUEST_COLUMNS } from '../coverage/visitRequestQueries';
 import type { Queryable } from '../database/pool';
+import { toAnyOperand } from '../database/preparedPlans';
 import { INCIDENT_COLUMNS } from '../incidents/incidentQueries';
 import { MUNICIPALITY_COLUMNS } from '../municipalities/municipalityQueries';
-import type { Change, ChangeRange, PullSource } from './readSyncPage';
-import { serializeRecords } from './recordJson';
+import type { Change, ChangeRange, PullSource, RecordListName } from './readSyncPage';
 
 export const RECORDS_PER_PULL = 500;
+/** A full page of whole records is serialized on two connections at once. */
+const WHOLE_RECORDS_PER_QUERY = 250;
+
+const RECORD_COLUMNS: Record<RecordListName, string> = {
+  assessments: ASSESSMENT_COLUMNS,
+  teamAssessments: selectRecordJson(teamAssessmentSchema),
+  reviewSummaries: selectRecordJson(reviewSummarySchema),
+};
 
 const REFERENCE_COLUMNS: Record<ReferenceName, string> = {
   municipalities: MUNICIPALITY_COLUMNS,
@@ -64,6 +77,24 @@ function selectChanges(
   return filter.incidentId
     ? `${source} AND (incident_id = ${bindValue(filter.incidentId)} OR has_moved OR ${isOwn})`
     : `${source} AND ${isOwn}`;
+}
+
+async function serializeRecords(
+  database: Queryable,
+  listName: RecordListName,
+  ids: string[],
+  lastSequence: number,
+): Promise<Map<string, string>> {
+  // `+ 0` keeps the planner from scanning the pull index for this condition.
+  const text = `SELECT id, ${RECORD_COLUMNS[listName]} FROM assessments
+    WHERE id = ${toAnyOperand('$1::uuid[]')} AND change_sequence + 0 <= $2`;
+  const chunkSize = listName === 'assessments' ? WHOLE_RECORDS_PER_QUERY : RECORDS_PER_PULL;
+  const results = await Promise.all(
+    splitIntoChunks(ids, chunkSize).map(chunk =>
+      database.query<RecordJsonRow & { id: string }>(text, [chunk, lastSequence]),
+    ),
+  );
+  return new Map(results.flatMap(({ rows }) => rows.map(row => [row.id, toRecordJson(row)])));
 }
 
 export function createPullSource(

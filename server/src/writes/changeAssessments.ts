@@ -129,7 +129,9 @@ export async function changeAssessments(
   const changedById = new Map<string, StoredAssessment>();
   const decisions = await runInTransaction(pool, async transaction => {
     const firstSequence = await reserveChangeSequences(transaction, organizationId, ids.length);
-    const previousById = await findAssessments(transaction, ids, 'find-assessments');
+    const previousById = await findAssessments(transaction, ids, {
+      statementName: 'find-assessments',
+    });
     const results = await decideChanges(previousById, transaction);
     for (const result of results) {
       if (result.outcome === 'changed') changedById.set(result.record.assessment.id, result.record);

@@ -4,7 +4,7 @@ import {
   type DuplicateOutcome,
   type StoredAssessment,
 } from '@aftermark/domain';
-import { STORED_PROPERTY_NAMES } from '../assessments/assessmentQueries';
+import { STORED_PROPERTY_NAMES } from '../assessments/recordJson';
 import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import { LOOKUP_KEY_NAMES, type LookupKeys } from '../duplicates/lookupKeys';
