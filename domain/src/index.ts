@@ -22,6 +22,7 @@ export * from './presentation';
 export * from './primitives';
 export * from './properties';
 export * from './reports';
+export * from './restores';
 export * from './routeDefinition';
 export * from './search';
 export * from './sessions';

@@ -12,6 +12,8 @@ export const LIMITS = {
   noteLength: 10_000,
   // Fits on the report's first page.
   reportNarrativeLength: 700,
+  // An issued number cannot be taken back, so a mistyped answer must not skip thousands.
+  lostReportCount: 100,
   outcomeNoteLength: 200,
   visitRequestNoteLength: 1_000,
   followUpNoteLength: 1_000,

@@ -30,6 +30,7 @@ import { createDuplicateHandlers } from './recordHandlers/duplicateHandlers';
 import { createGroupHandlers } from './recordHandlers/groupHandlers';
 import { registerRoutes } from './registerRoutes';
 import { createReportHandlers } from './reports/reportHandlers';
+import { createRestoreHandlers } from './restores/restoreHandlers';
 import type { ServerContext } from './serverContext';
 import { createSyncHandlers } from './sync/syncHandlers';
 import { createUserHandlers } from './users/userHandlers';
@@ -79,6 +80,7 @@ export function createApp(
     ...createOverviewHandlers(context),
     ...createExportHandlers(context, sendDownload),
     ...createReportHandlers(context, sendDownload),
+    ...createRestoreHandlers(context),
   });
   app.use('/auth', createHostedPages(context, redirectUris));
   if (dashboardDirectory) app.use(serveDashboard(dashboardDirectory));

@@ -13,6 +13,7 @@ import { startLiveUpdates } from './live/liveUpdates';
 import { startMailSender } from './mail/startMailSender';
 import { deleteDiscardedFiles } from './photos/discardedFiles';
 import { createMediaStore, type MediaStore } from './photos/mediaStore';
+import { startRestoreMonitor } from './restores/startRestoreMonitor';
 import type { ServerContext } from './serverContext';
 import type { Settings } from './settings';
 import { startPeriodicTask } from './startPeriodicTask';
@@ -99,6 +100,10 @@ export async function startServer({
     cleanupSteps.push(liveUpdates.close);
 
     const { notifyChanges } = liveUpdates;
+    // Precedes the cleanup, because a restore postpones the deletion of files.
+    const restoreMonitor = await startRestoreMonitor({ pool, logger, notifyChanges }, mediaStore);
+    cleanupSteps.push(restoreMonitor.stop);
+
     const mailSender = startMailSender({ pool, settings, logger, notifyChanges });
     const expiredDataCleanup = startPeriodicTask({
       intervalMs: CLEANUP_INTERVAL_MS,
@@ -115,7 +120,10 @@ export async function startServer({
       pool,
       settings,
       logger,
-      notifyChanges,
+      notifyChanges(organizationId) {
+        notifyChanges(organizationId);
+        restoreMonitor.requestRelink(organizationId);
+      },
       sendQueuedMail: mailSender.requestRun,
     };
     const httpServer = createHttpServer(createApp(context, appOptions));

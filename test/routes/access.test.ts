@@ -115,7 +115,7 @@ test.each(ROUTE_NAMES)('access to %s', async name => {
   const takesIds =
     (Boolean(route.params) && name !== 'reportDevice') || ROUTES_WITH_BODY_IDS.includes(name);
   const prepareRequest: RequestFactory = async member => {
-    const input = await createRouteInput(name, server.url, organization, member);
+    const input = await createRouteInput(name, server, organization, member);
     return sender => sendRouteRequest(name, input, sender);
   };
   const outcomes = await getOutcomes(

@@ -158,7 +158,7 @@ test.each(ROUTE_NAMES.filter(takesInput))(
   '%s handles malformed input without a server error',
   { timeout: FUZZ_OPTIONS.numRuns * REQUEST_TIMEOUT_MS },
   async name => {
-    const createValidRequest = () => createRouteInput(name, server.url, organization, admin);
+    const createValidRequest = () => createRouteInput(name, server, organization, admin);
     let validRequest = await createValidRequest();
     const mutations = generateMutations(ROUTES[name], validRequest);
     const property = fc.asyncProperty(mutations, async ({ path, value, contentType }) => {
@@ -178,7 +178,7 @@ test.each(ROUTE_NAMES.filter(takesInput))(
 
 test.each(ROUTE_NAMES)('%s refuses an unknown query parameter', async name => {
   const request = replaceValue(
-    await createRouteInput(name, server.url, organization, admin),
+    await createRouteInput(name, server, organization, admin),
     ['query', 'color'],
     'red',
   );

@@ -1,5 +1,6 @@
 import type { Role } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
+import type { Pool } from 'pg';
 import { createStreetRows, importRows } from '../support/api/addressFiles';
 import {
   createPhotoEntry,
@@ -16,6 +17,7 @@ import type { TestOrganization } from '../support/server/testServer';
 /** The organization whose data a request addresses. Its `assessor` authors the records. */
 export interface RouteFixture extends TestOrganization {
   serverUrl: string;
+  pool: Pool;
   callerRole: Role;
 }
 
@@ -42,6 +44,16 @@ export async function createAssessmentParams(fixture: RouteFixture) {
 
 export async function createBaseMapFileParams(fixture: RouteFixture) {
   return toIdParams((await importFeatures(fixture, 'roads.geojson', [ROAD])).file);
+}
+
+/** The restore precedes the incident, so that its reports need no `lastSentNumber`. */
+export async function createRestoreParams({ pool, id }: RouteFixture) {
+  const { rows } = await pool.query(
+    `INSERT INTO restores (org_id, complete_until, detected_at, incident_ids)
+     VALUES ($1, '2020-01-01', '2020-01-02', '{}') RETURNING id`,
+    [id],
+  );
+  return toIdParams(rows[0]);
 }
 
 export async function createInvitationParams({ admin }: RouteFixture) {

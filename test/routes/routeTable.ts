@@ -5,7 +5,7 @@ import { createOutcome, requestVisit } from '../support/api/coverage';
 import { createPhotoEntry, sendReview, submitAssessment } from '../support/api/assessmentWrites';
 import { requestCode } from '../support/api/signIn';
 import { uploadPhoto } from '../support/api/testPhotos';
-import type { TestMember, TestOrganization } from '../support/server/testServer';
+import type { TestMember, TestOrganization, TestServer } from '../support/server/testServer';
 import { createMapUpload, ROAD } from '../support/api/baseMapFiles';
 import {
   ensurePointId,
@@ -17,6 +17,7 @@ import {
   createEmptyInput,
   createInvitationInput,
   createInvitationParams,
+  createRestoreParams,
   createResubmission,
   createSpreadsheetInput,
   createWithdrawnDraft,
@@ -369,6 +370,9 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
       return { ...toIdParams(report), query: { format: 'xlsx' } };
     },
   },
+
+  listRestoreNotices: { allowed: OVERSIGHT, createInput: createEmptyInput },
+  dismissRestoreNotice: { allowed: ADMINS, createInput: createRestoreParams },
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];
@@ -384,11 +388,11 @@ export function callRoute(
 /** A valid request of `caller` to the route `name`. A caller who can author owns the records. */
 export async function createRouteInput(
   name: RouteName,
-  serverUrl: string,
+  { url: serverUrl, pool }: TestServer,
   organization: TestOrganization,
   caller: TestMember,
 ): Promise<object> {
   const callerRole = caller.user.role;
   const assessor = AUTHORS.includes(callerRole) ? caller : organization.assessor;
-  return ROUTE_TABLE[name].createInput({ ...organization, assessor, serverUrl, callerRole });
+  return ROUTE_TABLE[name].createInput({ ...organization, assessor, serverUrl, pool, callerRole });
 }

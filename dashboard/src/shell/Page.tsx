@@ -10,6 +10,7 @@ import { IncidentMenu } from '../incident/IncidentMenu';
 import { useSession } from '../session/SessionContext';
 import { ConnectionBadge } from './ConnectionBadge';
 import classes from './Page.module.css';
+import { RestoreNotice } from './RestoreNotice';
 
 interface PageProps {
   title: string;
@@ -53,6 +54,7 @@ export function Page({
           {actions}
         </Group>
       </Group>
+      <RestoreNotice />
       {connectionState === 'offline' && (
         <Notice tone="mutedText" icon={IoCloudOfflineOutline} title="Live updates are paused.">
           This page catches up when the connection returns.

@@ -15,6 +15,7 @@ import { propertyRoutes } from '../properties/propertyRoutes';
 import { addressExportRoutes, coverageRoutes } from '../reports/coverageRoutes';
 import { exportRoutes } from '../reports/exportRoutes';
 import { reportRoutes } from '../reports/reportRoutes';
+import { restoreRoutes } from '../restores/restoreRoutes';
 import { sessionRoutes } from '../sessions/sessionRoutes';
 import { syncRoutes } from '../sync/syncRoutes';
 import { userRoutes } from '../users/userRoutes';
@@ -45,6 +46,7 @@ export const ROUTES = {
   ...followUpRoutes,
   ...exportRoutes,
   ...reportRoutes,
+  ...restoreRoutes,
 } as const;
 
 export type Routes = typeof ROUTES;

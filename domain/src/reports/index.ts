@@ -12,6 +12,7 @@ export * from './indicatorTables';
 export * from './keyFigures';
 export * from './propertyColumns';
 export * from './reportAreas';
+export * from './reportNumbers';
 export * from './reportRoutes';
 export * from './reportSchemas';
 export * from './reportTables';

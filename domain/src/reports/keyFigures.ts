@@ -135,7 +135,7 @@ export function listKeyFigures(report: ReportContent, area: ReportArea): KeyFigu
 }
 
 /** "+3 since report 1". */
-export function describeChange(change: number, reportNumber: number, type: CellType): string {
-  if (change === 0) return `Same as report ${reportNumber - 1}`;
-  return `${formatCell(change, { type, isChange: true })} since report ${reportNumber - 1}`;
+export function describeChange(change: number, previousNumber: number, type: CellType): string {
+  if (change === 0) return `Same as report ${previousNumber}`;
+  return `${formatCell(change, { type, isChange: true })} since report ${previousNumber}`;
 }

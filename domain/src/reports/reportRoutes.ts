@@ -32,6 +32,8 @@ export const reportRoutes = {
     body: reportInputSchema.extend({
       /** When given, it must be the next number, so that a repeated request issues nothing. */
       number: z.int32().min(1).optional(),
+      /** The highest number issued before a restore, or 0. This report gets the next one. */
+      lastSentNumber: z.int32().min(0).optional(),
       timeZone: timeZoneSchema,
     }),
     response: reportSchema,

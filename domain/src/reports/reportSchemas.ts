@@ -118,6 +118,8 @@ export function formatCallbackPhone(callbackPhone: string): string {
 /** An Initial Damage Assessment without its street sheet, whose size grows with the incident. */
 export const reportContentSchema = z.object({
   number: z.int(),
+  /** The report that `changes` refers to. After a restore, it can be below `number - 1`. */
+  previousNumber: z.int().nullable(),
   incident: incidentSchema.omit({ orgId: true, open: true }),
   jurisdiction: reportAreaSchema,
   /** By name: those that have a submitted record, or that are in the previous report. */
@@ -175,6 +177,8 @@ export type ReportCheck = z.output<typeof checkSchema>;
 
 export const reportPreviewSchema = reportContentSchema.extend({
   checks: z.object({ conflictingDuplicates: checkSchema, buildingsBesideUnits: checkSchema }),
+  /** True from a restore until the next report, whose request needs `lastSentNumber`. */
+  needsLastSentNumber: z.boolean(),
   /** The phones that `unsentWork` sums. */
   unsyncedPhones: z.array(unsyncedPhoneSchema),
   /** Those of the previous report. */

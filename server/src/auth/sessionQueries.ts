@@ -6,7 +6,7 @@ import { USER_COLUMNS } from './accountQueries';
 import { generateToken, hashToken } from './tokens';
 
 /** A session ends after this long without a request. Phones stay offline for weeks. */
-const IDLE_TIMEOUTS = { phone: '90 days', dashboard: '24 hours' };
+export const IDLE_TIMEOUTS = { phone: '90 days', dashboard: '24 hours' };
 
 export type SessionKind = keyof typeof IDLE_TIMEOUTS;
 

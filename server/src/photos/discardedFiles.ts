@@ -6,7 +6,7 @@ import type { MediaStore } from './mediaStore';
 
 /**
  * A remote key contains the day of its upload, so after this interval no upload can reuse it, and
- * deletion needs no lock. The delay also lets a running backup or export finish.
+ * an upload needs no lock. The delay also lets a running backup or export finish.
  */
 const RETENTION_INTERVAL = '2 days';
 const FILES_PER_TRANSACTION = 200;
@@ -24,6 +24,24 @@ export async function discardPhotoFiles(
      ON CONFLICT (remote_key) DO UPDATE SET discarded_at = now()`,
     [receivedPhotos.map(photo => photo.remoteKey), receivedPhotos.map(photo => photo.sha256)],
   );
+}
+
+/**
+ * Cancels the deletion of existing files that `transaction` lists again. It waits for a deletion in
+ * progress, and rejects when that has removed one of them.
+ */
+export async function retainPhotoFiles(
+  transaction: Queryable,
+  mediaStore: MediaStore,
+  remoteKeys: string[],
+): Promise<void> {
+  await transaction.query('DELETE FROM discarded_photo_files WHERE remote_key = ANY ($1)', [
+    remoteKeys,
+  ]);
+  for (const remoteKey of remoteKeys) {
+    if (!(await mediaStore.hasPhoto(remoteKey)))
+      throw new Error(`The file of remoteKey ${remoteKey} has been deleted.`);
+  }
 }
 
 /** Returns the number of entries processed. A failure rolls them back for the next run. */

@@ -29,6 +29,9 @@ export interface MediaStore {
   /** Deletes the temporary files that a killed process left. */
   deleteAbandonedFiles(): Promise<void>;
   getPhotoPath(remoteKey: string): string;
+  hasPhoto(remoteKey: string): Promise<boolean>;
+  /** The UTC dates, as YYYY-MM-DD, for which the organization has a directory. */
+  listUploadDays(organizationId: string): Promise<string[]>;
   /**
    * Generates the thumbnail on the first call, and returns it even if caching it fails. Returns
    * `null` for a photo that cannot be decoded.
@@ -50,8 +53,17 @@ type TemporaryFileWriter = (temporaryPath: string) => Promise<void>;
  * The file name is the content's hash, so a stored file never changes. One directory per day lets
  * concurrent uploads share a directory flush.
  */
-export function buildRemoteKey(organizationId: string, sha256: string): string {
-  return `${organizationId}/${new Date().toISOString().slice(0, 10)}/${sha256}.jpg`;
+export function buildRemoteKey(
+  organizationId: string,
+  sha256: string,
+  uploadDay = new Date().toISOString().slice(0, 10),
+): string {
+  return `${organizationId}/${uploadDay}/${sha256}.jpg`;
+}
+
+function ignoreMissingPath(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -115,6 +127,12 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
 
   return {
     getPhotoPath,
+
+    hasPhoto: async remoteKey =>
+      (await stat(getPhotoPath(remoteKey)).catch(ignoreMissingPath)) !== null,
+
+    listUploadDays: async organizationId =>
+      (await readdir(path.join(mediaDirectory, organizationId)).catch(ignoreMissingPath)) ?? [],
 
     async createDirectories() {
       await mkdir(mediaDirectory, { recursive: true, mode: 0o700 });

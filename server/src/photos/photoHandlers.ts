@@ -83,7 +83,9 @@ export function createPhotoHandlers(
         : readFile(mediaStore.getPhotoPath(photo.remoteKey)));
       if (!bytes) throw new HttpError('not_found', 'This photo is damaged and has no thumbnail.');
       // `no-cache` makes a browser revalidate, so a cached photo still needs a valid session.
-      response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${photo.sha256}"` });
+      response.set('Cache-Control', 'private, no-cache');
+      // After a restore the hash gives access to the file, so a thumbnail has Express's own ETag.
+      if (!isThumbnail) response.set('ETag', `"${photo.sha256}"`);
       response.type('image/jpeg').send(bytes);
     },
   };

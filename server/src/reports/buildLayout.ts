@@ -11,6 +11,7 @@ import {
   buildSummaryTable,
   buildTotalsTable,
   describeChange,
+  describeLostReports,
   describeMissingWork,
   DESIGNATION_COLORS,
   DESIGNATION_LABELS,
@@ -22,6 +23,7 @@ import {
   LIGHT_PALETTE,
   listDamageTables,
   listKeyFigures,
+  LOST_REPORTS_TITLE,
   UNSENT_WORK_TITLE,
   type Report,
   type ReportArea,
@@ -66,7 +68,7 @@ function buildHomeTiles(
       label: designation ? DESIGNATION_LABELS[designation] : 'Total',
       value: formatInteger(count),
       caption: previousCounts
-        ? describeChange(count - previousCounts[index]!, report.number, 'integer')
+        ? describeChange(count - previousCounts[index]!, report.previousNumber!, 'integer')
         : unit,
       color: designation ? DESIGNATION_COLORS[designation].background : LIGHT_PALETTE.accent,
       weight: 1,
@@ -85,6 +87,7 @@ function buildFirstPage(report: Report, map: ReportMap | null): LayoutBlock[] {
   const contact = getCallbackContact(report);
   const [day, year, time] = formatZonedTime(report.issuedAt, report.timeZone).split(', ');
   const missingWork = describeMissingWork(report.unsentWork);
+  const lostReports = describeLostReports(report);
   const figures: LayoutBlock = { kind: 'figures', figures: listKeyFigures(report, jurisdiction) };
   const blocks: LayoutBlock[] = [
     ...buildHeaderBlocks(report, {
@@ -99,6 +102,7 @@ function buildFirstPage(report: Report, map: ReportMap | null): LayoutBlock[] {
     },
   ];
   if (missingWork) blocks.push({ kind: 'notice', title: UNSENT_WORK_TITLE, text: missingWork });
+  if (lostReports) blocks.push({ kind: 'notice', title: LOST_REPORTS_TITLE, text: lostReports });
   if (narrative) blocks.push({ kind: 'paragraphs', title: NARRATIVE_TITLE, text: narrative });
   return blocks;
 }
@@ -166,6 +170,7 @@ function buildSheets(report: Report): ReportLayout['tablesBySheet'] {
     Report: [
       buildHeaderTable(report, contact ? [{ cells: [CALLBACK_LABEL, contact.join(', ')] }] : []),
       ...buildProseTables(UNSENT_WORK_TITLE, 'Phones', describeMissingWork(report.unsentWork)),
+      ...buildProseTables(LOST_REPORTS_TITLE, 'Reports', describeLostReports(report)),
       ...[
         buildDamageGroupTable(report.jurisdiction.breakdown.countsByGroup),
         buildMunicipalityTable(report),

@@ -1,5 +1,6 @@
 import {
   buildReportAreas,
+  createLastSentNumberSchema,
   listUnsyncedPhones,
   sumUnsentWork,
   type Coverage,
@@ -17,9 +18,10 @@ import type { Pool } from 'pg';
 import { getCoverage } from '../coverage/coverageQueries';
 import type { Queryable } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
-import { HttpError } from '../http/httpError';
+import { createFieldError, HttpError } from '../http/httpError';
 import type { RouteRequest } from '../http/routeHandlers';
 import { listRecordGroups } from '../overview/recordGroupQueries';
+import { findIncidentRestore, recordHeartbeat } from '../restores/restoreQueries';
 import { listMembers } from '../users/userQueries';
 import { buildLayout } from './buildLayout';
 import { loadReportMap } from './loadReportMap';
@@ -36,15 +38,44 @@ export interface ReportRequest {
   incident: Incident;
 }
 
+type IssueRequestBody = RouteRequest<'issueReport'>['body'];
+
 interface ReportSources {
+  number: number;
   groups: RecordGroup[];
   coverage: Coverage;
   phones: UnsyncedPhone[];
   previousReport: StoredReport | null;
 }
 
-function getNextNumber(previousReport: StoredReport | null): number {
-  return (previousReport?.number ?? 0) + 1;
+/** Returns the number of the new report. `storedNumber` is that of the last one stored, or 0. */
+function requireNextNumber(
+  { number, lastSentNumber }: Pick<IssueRequestBody, 'number' | 'lastSentNumber'>,
+  storedNumber: number,
+  needsLastSentNumber: boolean,
+): number {
+  if (needsLastSentNumber && lastSentNumber === undefined) {
+    throw new HttpError(
+      'validation_failed',
+      'The database was restored or moved, and may lack reports that were sent. Enter the last report number sent, under Reports on the dashboard.',
+      { fieldErrors: { lastSentNumber: 'Enter the last report number sent, or 0 for none.' } },
+    );
+  }
+  const lastNumber = lastSentNumber ?? storedNumber;
+  const nextNumber = Math.max(lastNumber, storedNumber) + 1;
+  // Once a report follows the restore, a lower answer is a repeated or outdated request.
+  const isOutdated = !needsLastSentNumber && lastNumber < storedNumber;
+  const { error } = createLastSentNumberSchema(storedNumber).safeParse(lastNumber);
+  if (error && !isOutdated) throw createFieldError('lastSentNumber', error.issues[0]!.message);
+
+  const expectedNumber = number ?? lastNumber + 1;
+  if (expectedNumber !== nextNumber) {
+    throw new HttpError(
+      'version_conflict',
+      `The next report is number ${nextNumber}, not ${expectedNumber}. Check the issued reports before you issue another.`,
+    );
+  }
+  return nextNumber;
 }
 
 async function listPhones(database: Queryable, incident: Incident): Promise<UnsyncedPhone[]> {
@@ -53,10 +84,11 @@ async function listPhones(database: Queryable, incident: Incident): Promise<Unsy
 
 function buildContent(
   { session, incident: { orgId, open, ...incident } }: ReportRequest,
-  { groups, coverage, phones, previousReport }: ReportSources,
+  { number, groups, coverage, phones, previousReport }: ReportSources,
 ): ReportContent {
   return {
-    number: getNextNumber(previousReport),
+    number,
+    previousNumber: previousReport?.number ?? null,
     incident,
     ...buildReportAreas(session.organization.jurisdictionName, groups, previousReport),
     coverage,
@@ -67,6 +99,8 @@ function buildContent(
 export async function previewReport(pool: Pool, request: ReportRequest): Promise<ReportPreview> {
   const { incident } = request;
   const previousReport = await findLatestReport(pool, incident.id);
+  const number = (previousReport?.number ?? 0) + 1;
+  const { needsLastSentNumber } = await findIncidentRestore(pool, incident);
   const phones = await listPhones(pool, incident);
   const [groups, checks, coverage] = await Promise.all([
     listRecordGroups(pool, incident),
@@ -74,7 +108,8 @@ export async function previewReport(pool: Pool, request: ReportRequest): Promise
     getCoverage(pool, incident),
   ]);
   return {
-    ...buildContent(request, { groups, coverage, phones, previousReport }),
+    ...buildContent(request, { number, groups, coverage, phones, previousReport }),
+    needsLastSentNumber,
     checks,
     unsyncedPhones: phones,
     callbackName: previousReport?.callbackName ?? null,
@@ -82,22 +117,23 @@ export async function previewReport(pool: Pool, request: ReportRequest): Promise
   };
 }
 
-export function issueReport(
+export async function issueReport(
   pool: Pool,
   request: ReportRequest,
-  { number, ...input }: RouteRequest<'issueReport'>['body'],
+  { number: expectedNumber, lastSentNumber, ...input }: IssueRequestBody,
 ): Promise<Report> {
   const { session, incident } = request;
+  // A failover since the last heartbeat may have lost a report too.
+  await recordHeartbeat(pool);
   return runInTransaction(pool, async transaction => {
     await lockReportNumbers(transaction, incident.id);
     const previousReport = await findLatestReport(transaction, incident.id);
-    const nextNumber = getNextNumber(previousReport);
-    if (number !== undefined && number !== nextNumber) {
-      throw new HttpError(
-        'version_conflict',
-        `The next report is number ${nextNumber}, not ${number}. Check the issued reports before you issue another.`,
-      );
-    }
+    const { restoreId, needsLastSentNumber } = await findIncidentRestore(transaction, incident);
+    const number = requireNextNumber(
+      { number: expectedNumber, lastSentNumber },
+      previousReport?.number ?? 0,
+      needsLastSentNumber,
+    );
 
     const id = randomUUID();
     const issuedAt = new Date().toISOString();
@@ -107,14 +143,14 @@ export function issueReport(
     const coverage = await getCoverage(transaction, incident);
     const map = await loadReportMap(transaction, incident);
     const report: Report = {
-      ...buildContent(request, { groups, coverage, phones, previousReport }),
+      ...buildContent(request, { number, groups, coverage, phones, previousReport }),
       ...input,
       id,
       issuedAt,
       preparerName: session.user.displayName,
       organizationName: session.organization.name,
     };
-    await insertReport(transaction, session.user, report, buildLayout(report, map));
+    await insertReport(transaction, session.user, report, buildLayout(report, map), restoreId);
     return report;
   });
 }

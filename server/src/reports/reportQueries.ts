@@ -66,11 +66,21 @@ export async function insertReport(
   issuer: User,
   report: Report,
   layout: ReportLayout,
+  restoreId: string | undefined,
 ): Promise<void> {
   await transaction.query(
-    `INSERT INTO reports (id, org_id, incident_id, number, issued_by, content, layout)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [report.id, issuer.orgId, report.incident.id, report.number, issuer.id, report, layout],
+    `INSERT INTO reports (id, org_id, incident_id, number, issued_by, content, layout, restore_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+    [
+      report.id,
+      issuer.orgId,
+      report.incident.id,
+      report.number,
+      issuer.id,
+      report,
+      layout,
+      restoreId,
+    ],
   );
 }
 

@@ -89,6 +89,37 @@ test('refuses a report number that a colleague has issued meanwhile', async ({
   await expect(page.getByLabel('Situation')).toHaveValue('The river has crested.');
 });
 
+test('after a restore, shows a notice until it is dismissed, and asks for the last number sent', async ({
+  server,
+  organization: { id, admin, reviewer },
+  openDashboard,
+}) => {
+  await server.pool.query(
+    `INSERT INTO restores (org_id, complete_until, incident_ids) VALUES ($1, '2024-07-11T14:05Z', '{}')`,
+    [id],
+  );
+  const page = await openDashboard(reviewer, 'reports', { timezoneId: 'America/New_York' });
+  const notice = page.getByRole('note').filter({ hasText: 'restored or moved' });
+  await expect(notice).toContainText(/between Jul 11, 2024, 10:05\sAM and/);
+  await expect(notice.getByRole('button')).toHaveText(['What to redo']);
+  await getButton(page, 'What to redo').click();
+  await expect(page.getByRole('dialog')).toContainText('Repeat deactivations');
+  await getButton(page, 'Done').click();
+  await waitForLiveConnection(page);
+
+  const adminPage = await openDashboard(admin, 'team');
+  await getButton(adminPage, 'Dismiss').click();
+  await getButton(adminPage, 'Dismiss for everyone').click();
+  await expect(notice).toBeHidden();
+
+  await getButton(page, 'Issue report').click();
+  await page.getByLabel('Last report number sent').press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('Enter a number from 0 to 100.');
+  await page.getByLabel('Last report number sent').fill('2');
+  await getButton(page, 'Issue report 3').click();
+  await expect(getBodyRows(page, 'Issued reports')).toHaveText([/Report 3/]);
+});
+
 test('warns of unsent work, and prints the narrative and the callback contact', async ({
   organization,
   openDashboard,

@@ -1,4 +1,6 @@
 import {
+  countInputSchema,
+  createLastSentNumberSchema,
   describeMissingWork,
   formatCallbackPhone,
   formatCount,
@@ -12,9 +14,9 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SimpleGrid, Text, Textarea, TextInput } from '@mantine/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { IoInformationCircleOutline, IoPhonePortraitOutline } from 'react-icons/io5';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FormDialog, getFieldProps } from '../../components/FormDialog';
 import { Notice } from '../../components/Notice';
@@ -23,7 +25,7 @@ import { useSession } from '../../session/SessionContext';
 /** Issuing copies the street sheet, which takes seconds in a very large incident. */
 const ISSUE_TIMEOUT_MS = 120_000;
 
-export type ReportDraft = z.input<typeof reportInputSchema>;
+export type ReportDraft = z.input<typeof reportInputSchema> & { lastSentNumber: string };
 
 function IssueWarnings({ preview }: { preview: ReportPreview }): ReactNode {
   const { incident, jurisdiction, checks, unsentWork } = preview;
@@ -74,19 +76,32 @@ export function IssueReportDialog({
   onIssued,
   onClose,
 }: IssueReportDialogProps): ReactNode {
-  const { incident, callbackName, callbackPhone } = preview;
+  const { incident, callbackName, callbackPhone, previousNumber } = preview;
   const { totals, breakdown } = preview.jurisdiction;
   // The number stays fixed, so that the server refuses the request if another user issues it first.
-  const [number] = useState(preview.number);
+  const [previewedNumber] = useState(preview.number);
+  // For the same reason, the question stays once it has been asked.
+  const [hasQuestion, setHasQuestion] = useState(false);
+  if (preview.needsLastSentNumber && !hasQuestion) setHasQuestion(true);
+  const answerSchema: z.ZodType<number | undefined, string> = hasQuestion
+    ? countInputSchema.pipe(createLastSentNumberSchema(previousNumber))
+    : z.string().transform(() => undefined);
+  const formSchema = reportInputSchema.extend({ lastSentNumber: answerSchema });
   const { user } = useSession();
   const form = useForm({
-    resolver: zodResolver(reportInputSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: draft ?? {
+      lastSentNumber: '',
       narrative: '',
       callbackName: callbackName ?? '',
       callbackPhone: callbackPhone ? formatCallbackPhone(callbackPhone) : '',
     },
   });
+  const answer = answerSchema.safeParse(
+    useWatch({ control: form.control, name: 'lastSentNumber' }),
+  );
+  const number = answer.data === undefined ? previewedNumber : answer.data + 1;
+  const actionLabel = answer.success ? `Issue report ${number}` : 'Issue report';
   useEffect(
     () =>
       form.subscribe({
@@ -102,7 +117,7 @@ export function IssueReportDialog({
     getSuccessMessage: report => `Report ${report.number} is issued.`,
     onSuccess: onIssued,
   });
-  const issueReport = (input: ReportDraft): Promise<unknown> =>
+  const issueReport = (input: z.output<typeof formSchema>): Promise<unknown> =>
     mutateAsync({
       params: { id: incident.id },
       body: { ...input, number, timeZone: getLocalTimeZone() },
@@ -111,8 +126,8 @@ export function IssueReportDialog({
 
   return (
     <FormDialog
-      title={`Issue report ${number}?`}
-      submitLabel={`Issue report ${number}`}
+      title={`${actionLabel}?`}
+      submitLabel={actionLabel}
       form={form}
       onSubmit={issueReport}
       onClose={onClose}
@@ -125,8 +140,22 @@ export function IssueReportDialog({
         {user.displayName}. An issued report never changes; later work goes into the next one.
       </Text>
       <IssueWarnings preview={preview} />
+      {hasQuestion && (
+        <TextInput
+          data-autofocus
+          label="Last report number sent"
+          description={`The database was restored or moved, and ${
+            previousNumber
+              ? `its last report is number ${previousNumber}. Check your sent mail for later ones.`
+              : 'it has no report of this incident. Check your sent mail, and enter 0 for none.'
+          }`}
+          inputMode="numeric"
+          autoComplete="off"
+          {...getFieldProps(form, 'lastSentNumber')}
+        />
+      )}
       <Textarea
-        data-autofocus
+        data-autofocus={!hasQuestion || undefined}
         label="Situation (optional)"
         description={`What happened and what you need, in up to ${LIMITS.reportNarrativeLength} characters. Name no residents.`}
         rows={4}

@@ -50,7 +50,7 @@ function KeyFigurePanel({ figures }: { figures: KeyFigure[] }): ReactNode {
 }
 
 export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
-  const { number, jurisdiction, municipalities } = preview;
+  const { number, previousNumber, needsLastSentNumber, jurisdiction, municipalities } = preview;
   const [urlState, updateUrlState] = useUrlState(urlStateSchema);
   const municipality = municipalities.find(({ id }) => id === urlState.municipalityId);
   const area = municipality ?? jurisdiction;
@@ -68,7 +68,9 @@ export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
             <Title order={2} fz="xl">
               Initial Damage Assessment
             </Title>
-            <Badge color="mutedText">Report {number}, not issued</Badge>
+            <Badge color="mutedText">
+              {needsLastSentNumber ? 'Not issued' : `Report ${number}, not issued`}
+            </Badge>
           </Group>
           <Caption mt="xxs">
             These figures are live, and rounded to the dollar. Issuing freezes them and adds the
@@ -86,7 +88,11 @@ export function NextReport({ preview }: { preview: ReportPreview }): ReactNode {
         </Box>
       </Group>
       <UnsyncedPhones preview={preview} />
-      <ReportCards area={area} municipalityId={municipality?.id} reportNumber={number} />
+      <ReportCards
+        area={area}
+        municipalityId={municipality?.id}
+        previousNumber={previousNumber ?? 0}
+      />
       <KeyFigurePanel figures={listKeyFigures(preview, area)} />
       {!municipality && <ReportChecks preview={preview} />}
       {listDamageTables(preview, area).map(renderTable)}

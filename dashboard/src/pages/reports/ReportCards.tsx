@@ -19,7 +19,7 @@ import classes from '../overview/TotalCards.module.css';
 interface ReportCardsProps {
   area: ReportArea;
   municipalityId: string | undefined;
-  reportNumber: number;
+  previousNumber: number;
 }
 
 export function ReportCards({
@@ -30,7 +30,7 @@ export function ReportCards({
     previousBreakdown,
   },
   municipalityId,
-  reportNumber,
+  previousNumber,
 }: ReportCardsProps): ReactNode {
   const getPropertiesUrl = usePropertiesUrl();
   const loss = getTotalLoss(totals);
@@ -42,7 +42,7 @@ export function ReportCards({
         value={formatInteger(totals.counted)}
         color={getCssColor('accent')}
         to={getPropertiesUrl({ counted: true, municipalityId })}
-        caption={changes && describeChange(changes.counted, reportNumber, 'integer')}
+        caption={changes && describeChange(changes.counted, previousNumber, 'integer')}
       />
       {DESIGNATIONS.map(designation => (
         <DesignationCard
@@ -54,7 +54,7 @@ export function ReportCards({
             previousHomes &&
             describeChange(
               countsByGroup.homes[designation] - previousHomes[designation],
-              reportNumber,
+              previousNumber,
               'integer',
             )
           }
@@ -67,7 +67,7 @@ export function ReportCards({
         to={getPropertiesUrl({ counted: true, municipalityId, sort: 'estimatedLoss' })}
         caption={
           describeLossCoverage(loss) ??
-          (changes && describeChange(changes.estimatedLoss, reportNumber, 'money'))
+          (changes && describeChange(changes.estimatedLoss, previousNumber, 'money'))
         }
       />
     </section>

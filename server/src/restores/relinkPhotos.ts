@@ -1,0 +1,92 @@
+// A restore loses the receipts of files that the media directory still has. A photo gets such a file
+// by its hash, which the API reveals only to users who may download the file. It never gets another
+// organization's file, or one that only other members' photos have.
+import { HOUR_MS, type Restore } from '@aftermark/domain';
+import type { Pool } from 'pg';
+import type { Queryable } from '../database/pool';
+import { runInTransaction } from '../database/transaction';
+import { retainPhotoFiles } from '../photos/discardedFiles';
+import { buildRemoteKey, type MediaStore } from '../photos/mediaStore';
+import { saveReceipts, type PhotoReceipt } from '../photos/photoQueries';
+
+/** Bounds the time for which one transaction locks its organization's change counter. */
+const RECEIPTS_PER_TRANSACTION = 200;
+
+export interface RelinkScope {
+  organizationId: string;
+  restores: Restore[];
+  /** Only records with a later change sequence are examined. */
+  afterSequence: number;
+}
+
+interface UnreceivedPhoto extends Omit<PhotoReceipt, 'remoteKey'> {
+  /** The key of a received photo with the same author and hash. */
+  ownRemoteKey: string | null;
+}
+
+async function listUnreceivedPhotos(
+  database: Queryable,
+  { organizationId, afterSequence }: RelinkScope,
+): Promise<UnreceivedPhoto[]> {
+  const { rows } = await database.query<UnreceivedPhoto>(
+    `WITH authored_photos AS NOT MATERIALIZED (
+       SELECT photos.id, sha256, remote_key, change_sequence,
+         coalesce(added_by_id, assessor_id) AS author_id
+       FROM photos JOIN assessments ON assessments.id = assessment_id WHERE org_id = $1
+     )
+     SELECT id AS "photoId", sha256, own_key AS "ownRemoteKey"
+     FROM authored_photos AS photo, LATERAL (
+       SELECT count(*) AS copy_count,
+         min(remote_key) FILTER (WHERE author_id = photo.author_id) AS own_key
+       FROM authored_photos WHERE sha256 = photo.sha256 AND remote_key IS NOT NULL
+     ) AS copies
+     WHERE change_sequence > $2 AND remote_key IS NULL AND (copy_count = 0 OR own_key IS NOT NULL)`,
+    [organizationId, afterSequence],
+  );
+  return rows;
+}
+
+/** The days of the uploads whose receipts may be lost. An upload takes less than an hour. */
+async function listLostDays(
+  mediaStore: MediaStore,
+  { organizationId, restores }: RelinkScope,
+): Promise<string[]> {
+  return (await mediaStore.listUploadDays(organizationId)).filter(day =>
+    restores.some(
+      ({ completeUntil, detectedAt }) =>
+        Date.parse(`${day}T24:00Z`) >= Date.parse(completeUntil) - HOUR_MS &&
+        Date.parse(day) <= Date.parse(detectedAt),
+    ),
+  );
+}
+
+/** Marks as received each photo in `scope` whose file is stored, and returns their number. */
+export async function relinkPhotos(
+  pool: Pool,
+  mediaStore: MediaStore,
+  scope: RelinkScope,
+): Promise<number> {
+  const { organizationId } = scope;
+  const photos = await listUnreceivedPhotos(pool, scope);
+  if (photos.length === 0) return 0;
+
+  const days = await listLostDays(mediaStore, scope);
+  const receipts: PhotoReceipt[] = [];
+  for (const { photoId, sha256, ownRemoteKey } of photos) {
+    const candidateKeys = days.map(day => buildRemoteKey(organizationId, sha256, day));
+    if (ownRemoteKey) candidateKeys.unshift(ownRemoteKey);
+    const index = (await Promise.all(candidateKeys.map(mediaStore.hasPhoto))).indexOf(true);
+    if (index >= 0) receipts.push({ photoId, sha256, remoteKey: candidateKeys[index]! });
+  }
+
+  const linkedCount = receipts.length;
+  while (receipts.length > 0) {
+    const batch = receipts.splice(0, RECEIPTS_PER_TRANSACTION);
+    await runInTransaction(pool, async transaction => {
+      const results = await saveReceipts(transaction, organizationId, batch);
+      const listedKeys = results.filter(remoteKey => remoteKey !== undefined);
+      await retainPhotoFiles(transaction, mediaStore, listedKeys);
+    });
+  }
+  return linkedCount;
+}
