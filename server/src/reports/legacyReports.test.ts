@@ -46,7 +46,10 @@ test.for(documents)(
 );
 
 test('the next report compares only the figures that release 1.0.0 counted by the same rule', async () => {
-  const { number, jurisdiction } = await client.issueReport({ params, body: { lastSentNumber: 2 } });
+  const { number, jurisdiction } = await client.issueReport({
+    params,
+    body: { lastSentNumber: 2 },
+  });
 
   expect([number, jurisdiction.changes?.counted]).toEqual([3, -3]);
   for (const { cells } of buildSbaTable(jurisdiction).rows)

@@ -1,7 +1,7 @@
 // A restore loses the receipts of files that the media directory still has. A photo gets such a file
 // by its hash, which the API reveals only to users who may download the file. It never gets another
 // organization's file, or one that only other members' photos have.
-import { HOUR_MS, type Restore } from '@aftermark/domain';
+import { HOUR_MS, splitIntoChunks, type Restore } from '@aftermark/domain';
 import type { Pool } from 'pg';
 import type { Queryable } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
@@ -79,14 +79,12 @@ export async function relinkPhotos(
     if (index >= 0) receipts.push({ photoId, sha256, remoteKey: candidateKeys[index]! });
   }
 
-  const linkedCount = receipts.length;
-  while (receipts.length > 0) {
-    const batch = receipts.splice(0, RECEIPTS_PER_TRANSACTION);
+  for (const batch of splitIntoChunks(receipts, RECEIPTS_PER_TRANSACTION)) {
     await runInTransaction(pool, async transaction => {
       const results = await saveReceipts(transaction, organizationId, batch);
       const listedKeys = results.filter(remoteKey => remoteKey !== undefined);
       await retainPhotoFiles(transaction, mediaStore, listedKeys);
     });
   }
-  return linkedCount;
+  return receipts.length;
 }
