@@ -1,7 +1,8 @@
 import { Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
-import type { ReactNode } from 'react';
+import type { ComponentProps, Key, ReactNode } from 'react';
 import { IoArrowDown, IoArrowUp, IoSwapVertical } from 'react-icons/io5';
 import classes from './DataTable.module.css';
+import { EmptyState } from './EmptyState';
 
 export interface Column<Row> {
   header: string;
@@ -26,7 +27,10 @@ interface DataTableProps<Row> {
   label: string;
   columns: Column<Row>[];
   rows: Row[];
-  getRowKey: (row: Row) => string;
+  /** Defaults to the row's `id`, else to its index. */
+  getRowKey?: (row: Row, index: number) => Key;
+  /** Replaces a table without rows. */
+  emptyState?: ComponentProps<typeof EmptyState>;
 }
 
 const SORT_INDICATORS = {
@@ -59,12 +63,14 @@ function HeaderCell<Row>({
   );
 }
 
-export function DataTable<Row>({
+export function DataTable<Row extends object>({
   label,
   columns,
   rows,
-  getRowKey,
+  getRowKey = (row, index) => ('id' in row ? String(row.id) : index),
+  emptyState,
 }: DataTableProps<Row>): ReactNode {
+  if (emptyState && rows.length === 0) return <EmptyState {...emptyState} />;
   return (
     <div className={classes.scrollContainer} role="group" aria-label={label} tabIndex={0}>
       <Table aria-label={label} highlightOnHover>
@@ -76,8 +82,8 @@ export function DataTable<Row>({
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
-          {rows.map(row => (
-            <Table.Tr key={getRowKey(row)} pos="relative">
+          {rows.map((row, index) => (
+            <Table.Tr key={getRowKey(row, index)} pos="relative">
               {columns.map(({ header, align, visibleFrom, renderCell }) => (
                 <Table.Td key={header} ta={align} visibleFrom={visibleFrom}>
                   {renderCell(row)}

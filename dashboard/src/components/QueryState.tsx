@@ -13,6 +13,14 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+export function RetryButton({ onRetry }: { onRetry: () => unknown }): ReactNode {
+  return (
+    <Button size="compact-sm" variant="default" onClick={() => onRetry()}>
+      Retry
+    </Button>
+  );
+}
+
 function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   return (
     <div role="alert">
@@ -50,14 +58,7 @@ export function QueryState<Data>({
   return (
     <>
       {query.isError && !isOffline && (
-        <Notice
-          tone="warning"
-          action={
-            <Button size="compact-sm" variant="default" onClick={() => query.refetch()}>
-              Retry
-            </Button>
-          }
-        >
+        <Notice tone="warning" action={<RetryButton onRetry={query.refetch} />}>
           The latest changes didn't load, so this may be out of date.
         </Notice>
       )}

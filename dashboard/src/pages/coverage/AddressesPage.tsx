@@ -18,6 +18,7 @@ import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
+import { useAreaNames } from '../../components/recordFilters';
 import { SearchInput } from '../../components/SearchInput';
 import { TextLink } from '../../components/TextLink';
 import { useMunicipalityNames } from '../../hooks/useMunicipalityNames';
@@ -51,7 +52,7 @@ export function AddressesPage(): ReactNode {
   const [urlState, updateUrlState] = useUrlState(urlStateSchema);
   const { cursor, ...filters } = urlState;
   const municipalityNames = useMunicipalityNames();
-  const areas = useApiQuery('listAreas', { params: { id } }).data?.areas ?? [];
+  const areaNames = useAreaNames();
   const listQuery = useApiQuery(
     'listCoverageAddresses',
     { params: { id }, query: urlState },
@@ -91,11 +92,7 @@ export function AddressesPage(): ReactNode {
         <FilterSelect
           label="Area"
           anyLabel="Inside and outside areas"
-          labelsByValue={{
-            any: 'In any area',
-            ...Object.fromEntries(areas.map(area => [area.id, area.name])),
-            none: 'In no area',
-          }}
+          labelsByValue={{ any: 'In any area', ...areaNames, none: 'In no area' }}
           value={filters.areaId}
           onChange={areaId => updateUrlState({ areaId })}
         />

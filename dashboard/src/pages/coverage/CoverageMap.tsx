@@ -10,7 +10,7 @@ import {
   type CoverageCell,
   type Palette,
 } from '@aftermark/domain';
-import { Box, Button, Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { useDidUpdate } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
 import { CircleMarker, LayerGroup, type CircleMarkerOptions } from 'leaflet';
@@ -20,6 +20,7 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { BaseLayer } from '../../components/map/BaseLayer';
 import { fitBounds, MapFrame, MAX_ZOOM, useMapState } from '../../components/map/MapFrame';
 import { useMapLayer } from '../../components/map/useMapLayer';
+import { RetryButton } from '../../components/QueryState';
 import { useAddressesUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
 import { usePalette } from '../../theme/usePalette';
@@ -134,9 +135,7 @@ function StatusLayer({ bounds, areaId, isInteractive }: CoverageMapProps): React
     return (
       <Group className={classes.callout} gap="xs" role="alert">
         The addresses on the map didn't update.
-        <Button size="compact-sm" variant="default" onClick={() => cellsQuery.refetch()}>
-          Retry
-        </Button>
+        <RetryButton onRetry={cellsQuery.refetch} />
       </Group>
     );
   }

@@ -18,6 +18,7 @@ import { Caption } from '../../components/Caption';
 import { EncodingSelect } from '../../components/EncodingSelect';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
+import { RetryButton } from '../../components/QueryState';
 import layout from '../../theme/layout.module.css';
 import { ColumnsPanel } from './ColumnsPanel';
 import classes from './ImportsPage.module.css';
@@ -118,9 +119,7 @@ export function ImportForm({
             tone="error"
             action={
               !hasErrorCode(error, 'validation_failed') && (
-                <Button size="compact-sm" variant="default" onClick={() => previewQuery.refetch()}>
-                  Retry
-                </Button>
+                <RetryButton onRetry={previewQuery.refetch} />
               )
             }
           >

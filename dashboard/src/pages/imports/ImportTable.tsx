@@ -77,7 +77,7 @@ export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode 
   ];
   return (
     <>
-      <DataTable label="Imports" columns={columns} rows={entries} getRowKey={({ id }) => id} />
+      <DataTable label="Imports" columns={columns} rows={entries} />
       {selectedEntry && (
         <ConfirmDialog
           title="Undo this import?"

@@ -1,9 +1,10 @@
 import { formatCount, formatInteger, LIMITS, type ImportResult } from '@aftermark/domain';
-import { Button, FileButton } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { IoCheckmarkCircleOutline, IoCloudUploadOutline, IoGridOutline } from 'react-icons/io5';
+import { IoCheckmarkCircleOutline, IoGridOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useApiQuery } from '../../api/useApiQuery';
+import { ChooseFileButton } from '../../components/ChooseFileButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
@@ -51,13 +52,9 @@ function ImportWorkspace(): ReactNode {
   // After a lost response, the entry also counts the records of the first request.
   const importedEntry = entries.find(({ id }) => id === outcome?.result.id);
   const fileButton = (
-    <FileButton onChange={setFile} inputProps={{ 'aria-label': 'Spreadsheet file' }}>
-      {props => (
-        <Button {...props} leftSection={<IoCloudUploadOutline />}>
-          Choose spreadsheet
-        </Button>
-      )}
-    </FileButton>
+    <ChooseFileButton onChange={setFile} inputProps={{ 'aria-label': 'Spreadsheet file' }}>
+      Choose spreadsheet
+    </ChooseFileButton>
   );
   return (
     <>

@@ -54,12 +54,7 @@ export function SampleRowsPanel({ rows }: { rows: ImportSampleRow[] }): ReactNod
   ];
   return (
     <Panel title="First records" isFlush>
-      <DataTable
-        label="First records"
-        columns={columns}
-        rows={rows}
-        getRowKey={row => String(row.rowNumber)}
-      />
+      <DataTable label="First records" columns={columns} rows={rows} />
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import {
   BLANK_OPTION,
+  createOptions,
   formatCount,
   hasValueMapping,
   IMPORT_TARGET_DEFINITIONS,
@@ -34,7 +35,7 @@ interface TargetRowProps {
 function useOptionItems(target: ImportTarget): ComboboxItem[] {
   const { data } = useApiQuery('listMunicipalities', target === 'municipality' ? {} : null);
   const { options } = IMPORT_TARGET_DEFINITIONS[target];
-  if (options) return Object.entries(options).map(([value, label]) => ({ value, label }));
+  if (options) return createOptions(options);
   const municipalities = data?.municipalities ?? [];
   return municipalities.map(({ id, name, county, active }) => {
     const hasNamesake = municipalities.some(other => other.name === name && other.id !== id);

@@ -5,7 +5,7 @@ import {
   formatCount,
   type OverviewMapCell,
 } from '@aftermark/domain';
-import { Button, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { CircleMarker, LayerGroup, type Layer } from 'leaflet';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { DesignationBadge } from '../../components/assessment/DesignationBadge';
 import { createPin } from '../../components/map/createPin';
 import { MAX_ZOOM, useMapState } from '../../components/map/MapFrame';
 import { useMapLayer } from '../../components/map/useMapLayer';
+import { RetryButton } from '../../components/QueryState';
 import { usePropertiesUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
 import { usePalette } from '../../theme/usePalette';
@@ -103,9 +104,7 @@ export function DamageLayer(): ReactNode {
     return (
       <Group className={classes.callout} gap="xs" role="alert">
         The map didn't update.
-        <Button size="compact-sm" variant="default" onClick={() => refetch()}>
-          Retry
-        </Button>
+        <RetryButton onRetry={refetch} />
       </Group>
     );
   }

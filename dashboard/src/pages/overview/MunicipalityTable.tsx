@@ -164,7 +164,6 @@ export function MunicipalityTable({ municipalities, coverage }: MunicipalityTabl
         label="Totals by municipality"
         columns={columns.map(toEntryColumn).concat(hasVisitedColumn ? VISITED_COLUMN : [])}
         rows={listEntries({ municipalities, coverage })}
-        getRowKey={entry => entry.id}
       />
     </Panel>
   );

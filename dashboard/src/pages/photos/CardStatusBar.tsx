@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/feedback';
 import { Caption } from '../../components/Caption';
 import { Notice } from '../../components/Notice';
+import { RetryButton } from '../../components/QueryState';
 import type { CardActivity } from './card/cardTypes';
 import type { CardPlan } from './card/planCard';
 import type { Card } from './card/useCard';
@@ -45,15 +46,7 @@ export function CardStatusBar({ card, children }: { card: Card; children: ReactN
   return (
     <Stack className={classes.statusBar} gap="xs">
       {failure && (
-        <Notice
-          tone="error"
-          title="Interrupted."
-          action={
-            <Button size="compact-sm" variant="default" onClick={failure.retry}>
-              Retry
-            </Button>
-          }
-        >
+        <Notice tone="error" title="Interrupted." action={<RetryButton onRetry={failure.retry} />}>
           {getErrorMessage(failure.error)}
         </Notice>
       )}

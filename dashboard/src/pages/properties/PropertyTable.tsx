@@ -132,12 +132,5 @@ export function PropertyTable({
     },
   ];
 
-  return (
-    <DataTable
-      label={listsVisits ? 'Visits' : 'Properties'}
-      columns={columns}
-      rows={rows}
-      getRowKey={assessment => assessment.id}
-    />
-  );
+  return <DataTable label={listsVisits ? 'Visits' : 'Properties'} columns={columns} rows={rows} />;
 }

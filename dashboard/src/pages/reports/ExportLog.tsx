@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
 import { CaptionedText } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
 import { useFilterLabels } from '../../components/exports/useFilterLabels';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
@@ -80,20 +79,17 @@ export function ExportLog(): ReactNode {
       {({ entries, cursor }) => (
         <>
           <Panel isFlush>
-            {entries.length === 0 ? (
-              <EmptyState
-                icon={IoDownloadOutline}
-                title="Nothing downloaded yet"
-                description="Each export, report and property sheet appears here, with who downloaded it."
-              />
-            ) : (
-              <DataTable
-                label="Export log"
-                columns={COLUMNS}
-                rows={entries}
-                getRowKey={entry => String(entry.id)}
-              />
-            )}
+            <DataTable
+              label="Export log"
+              columns={COLUMNS}
+              rows={entries}
+              emptyState={{
+                icon: IoDownloadOutline,
+                title: 'Nothing downloaded yet',
+                description:
+                  'Each export, report and property sheet appears here, with who downloaded it.',
+              }}
+            />
           </Panel>
           <Pager nextCursor={cursor} isLoading={logQuery.isPlaceholderData} />
         </>

@@ -18,7 +18,6 @@ import { useApiClient } from '../../api/ApiContext';
 import { getErrorMessage, showWarning } from '../../api/feedback';
 import { CaptionedText } from '../../components/Caption';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
 import { FORMAT_DETAILS } from '../../components/exports/exportFormats';
 import { useDownload } from '../../components/exports/useDownload';
 import { Panel } from '../../components/Panel';
@@ -104,20 +103,17 @@ const COLUMNS: ReportColumn[] = [
 export function IssuedReports({ reports }: { reports: ReportListItem[] }): ReactNode {
   return (
     <Panel isFlush>
-      {reports.length === 0 ? (
-        <EmptyState
-          icon={IoDocumentTextOutline}
-          title="No reports issued yet"
-          description="Check the next report, then choose Issue report. Its PDF and Excel files appear here."
-        />
-      ) : (
-        <DataTable
-          label="Issued reports"
-          columns={COLUMNS}
-          rows={reports}
-          getRowKey={report => report.id}
-        />
-      )}
+      <DataTable
+        label="Issued reports"
+        columns={COLUMNS}
+        rows={reports}
+        emptyState={{
+          icon: IoDocumentTextOutline,
+          title: 'No reports issued yet',
+          description:
+            'Check the next report, then choose Issue report. Its PDF and Excel files appear here.',
+        }}
+      />
     </Panel>
   );
 }

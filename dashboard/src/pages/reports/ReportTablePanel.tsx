@@ -32,12 +32,7 @@ export function ReportTablePanel({ table }: { table: ReportTable }): ReactNode {
   }));
   return (
     <Panel title={title} isFlush>
-      <DataTable
-        label={title}
-        columns={columns}
-        rows={rows}
-        getRowKey={row => String(rows.indexOf(row))}
-      />
+      <DataTable label={title} columns={columns} rows={rows} />
       {note && (
         <Caption px="md" py="sm" style={{ borderTop: 'var(--border)' }}>
           {note}

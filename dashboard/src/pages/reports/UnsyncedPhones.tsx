@@ -47,12 +47,7 @@ export function UnsyncedPhones({ preview }: { preview: ReportPreview }): ReactNo
       </Notice>
       {isExpanded && (
         <Panel isFlush>
-          <DataTable
-            label="Phones to sync"
-            columns={COLUMNS}
-            rows={preview.unsyncedPhones}
-            getRowKey={phone => phone.id}
-          />
+          <DataTable label="Phones to sync" columns={COLUMNS} rows={preview.unsyncedPhones} />
         </Panel>
       )}
     </>

@@ -101,12 +101,7 @@ export function InvitationTable({
   ];
   return (
     <Panel title="Open invitations" isFlush>
-      <DataTable
-        label="Invitations"
-        columns={columns}
-        rows={invitees}
-        getRowKey={invitee => invitee.id}
-      />
+      <DataTable label="Invitations" columns={columns} rows={invitees} />
     </Panel>
   );
 }

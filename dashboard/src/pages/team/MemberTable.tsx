@@ -99,7 +99,7 @@ export function MemberTable({ members, nowMs }: { members: Member[]; nowMs: numb
   ];
   return (
     <Panel title="Members" isFlush>
-      <DataTable label="Members" columns={columns} rows={members} getRowKey={member => member.id} />
+      <DataTable label="Members" columns={columns} rows={members} />
     </Panel>
   );
 }

@@ -22,6 +22,7 @@ import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
 import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
+import { RetryButton } from '../../../components/QueryState';
 import { changeOptions, chooseFile, runImport, useAddressImport } from './addressImportStore';
 import { ColumnSelects } from './ColumnSelects';
 import { PointPreviewMap } from './PointPreviewMap';
@@ -108,9 +109,7 @@ export function AddressFileForm({
               tone="error"
               action={
                 !hasErrorCode(previewError, 'validation_failed') && (
-                  <Button size="compact-sm" variant="default" onClick={() => refetch()}>
-                    Retry
-                  </Button>
+                  <RetryButton onRetry={refetch} />
                 )
               }
             >

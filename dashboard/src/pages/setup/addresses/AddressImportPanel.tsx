@@ -7,10 +7,11 @@ import {
   listImportWarnings,
   type AddressImportReport,
 } from '@aftermark/domain';
-import { Button, FileButton, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoCheckmarkCircleOutline, IoCloudUploadOutline, IoLocationOutline } from 'react-icons/io5';
+import { IoCheckmarkCircleOutline, IoLocationOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { ChooseFileButton } from '../../../components/ChooseFileButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
@@ -41,15 +42,7 @@ export function AddressImportPanel(): ReactNode {
   const { file, report } = useAddressImport();
   if (file) return <AddressFileForm file={file} storedCount={summaryQuery.data?.pointCount ?? 0} />;
 
-  const fileButton = (
-    <FileButton onChange={chooseFile}>
-      {props => (
-        <Button {...props} leftSection={<IoCloudUploadOutline />}>
-          Choose address file
-        </Button>
-      )}
-    </FileButton>
-  );
+  const fileButton = <ChooseFileButton onChange={chooseFile}>Choose address file</ChooseFileButton>;
   return (
     <QueryState query={summaryQuery}>
       {({ pointCount, importedAt, municipalityNames }) => (

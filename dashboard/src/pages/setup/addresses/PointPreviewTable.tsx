@@ -27,12 +27,7 @@ export function PointPreviewTable({ points }: { points: SourcePoint[] }): ReactN
     <Stack gap={4}>
       <Eyebrow>First addresses</Eyebrow>
       <Panel isFlush>
-        <DataTable
-          label="First addresses"
-          columns={COLUMNS}
-          rows={points}
-          getRowKey={point => String(points.indexOf(point))}
-        />
+        <DataTable label="First addresses" columns={COLUMNS} rows={points} />
       </Panel>
     </Stack>
   );

@@ -1,9 +1,10 @@
 import { describeBaseMapFile, formatDateTime, type BaseMapFile } from '@aftermark/domain';
-import { Button, FileButton, Stack, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useRef, useState, type ReactNode } from 'react';
-import { IoCloudUploadOutline, IoMapOutline } from 'react-icons/io5';
+import { IoMapOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { ChooseFileButton } from '../../../components/ChooseFileButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -32,7 +33,6 @@ function FileTable({
       <DataTable
         label="Base map files"
         rows={files}
-        getRowKey={file => file.id}
         columns={[
           {
             header: 'File',
@@ -87,7 +87,7 @@ export function BaseMapPanel(): ReactNode {
   const resetInput = useRef<() => void>(null);
 
   const fileButton = (
-    <FileButton
+    <ChooseFileButton
       multiple
       resetRef={resetInput}
       onChange={files => {
@@ -96,12 +96,8 @@ export function BaseMapPanel(): ReactNode {
         resetInput.current?.();
       }}
     >
-      {props => (
-        <Button {...props} leftSection={<IoCloudUploadOutline />}>
-          Choose map files
-        </Button>
-      )}
-    </FileButton>
+      Choose map files
+    </ChooseFileButton>
   );
   return (
     <QueryState query={filesQuery}>

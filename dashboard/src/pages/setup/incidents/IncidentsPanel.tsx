@@ -22,7 +22,6 @@ import { ActionMenu } from '../../../components/ActionMenu';
 import { Caption } from '../../../components/Caption';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../../components/DataTable';
-import { EmptyState } from '../../../components/EmptyState';
 import { Panel } from '../../../components/Panel';
 import { QueryState } from '../../../components/QueryState';
 import { IncidentDialog } from './IncidentDialog';
@@ -135,22 +134,18 @@ export function IncidentsPanel(): ReactNode {
       }
     >
       <QueryState query={incidentsQuery}>
-        {({ incidents }) =>
-          incidents.length === 0 ? (
-            <EmptyState
-              icon={IoThunderstormOutline}
-              title="No incidents yet"
-              description="Choose New incident so that assessors can start."
-            />
-          ) : (
-            <DataTable
-              label="Incidents"
-              columns={COLUMNS}
-              rows={incidents}
-              getRowKey={incident => incident.id}
-            />
-          )
-        }
+        {({ incidents }) => (
+          <DataTable
+            label="Incidents"
+            columns={COLUMNS}
+            rows={incidents}
+            emptyState={{
+              icon: IoThunderstormOutline,
+              title: 'No incidents yet',
+              description: 'Choose New incident so that assessors can start.',
+            }}
+          />
+        )}
       </QueryState>
       {isCreating && <IncidentDialog onClose={creationDialog.close} />}
     </Panel>

@@ -14,7 +14,6 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../../components/DataTable';
-import { EmptyState } from '../../../components/EmptyState';
 import { Panel } from '../../../components/Panel';
 import { QueryState } from '../../../components/QueryState';
 import { MunicipalityDialog } from './MunicipalityDialog';
@@ -94,20 +93,17 @@ export function MunicipalitiesPanel(): ReactNode {
       <QueryState query={municipalitiesQuery}>
         {({ municipalities }) => (
           <>
-            {municipalities.length === 0 ? (
-              <EmptyState
-                icon={IoBusinessOutline}
-                title="No municipalities yet"
-                description="Import your county's list from the Census, or add them one at a time."
-              />
-            ) : (
-              <DataTable
-                label="Municipalities"
-                columns={COLUMNS}
-                rows={municipalities}
-                getRowKey={municipality => municipality.id}
-              />
-            )}
+            <DataTable
+              label="Municipalities"
+              columns={COLUMNS}
+              rows={municipalities}
+              emptyState={{
+                icon: IoBusinessOutline,
+                title: 'No municipalities yet',
+                description:
+                  "Import your county's list from the Census, or add them one at a time.",
+              }}
+            />
             {isCreating && (
               <MunicipalityDialog municipalities={municipalities} onClose={creationDialog.close} />
             )}
