@@ -14,8 +14,7 @@ import {
 import { IncidentScope } from './incident/IncidentScope';
 import { PAGES, type PageDefinition } from './pages/pageRegistry';
 import { useSession } from './session/SessionContext';
-import { MessagePage } from './shell/MessagePage';
-import { NotFoundPage } from './shell/NotFoundPage';
+import { MessagePage, NotFoundPage } from './shell/MessagePage';
 import { Shell } from './shell/Shell';
 
 function PageGuard({ page }: { page: PageDefinition }): ReactNode {

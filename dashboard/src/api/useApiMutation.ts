@@ -1,8 +1,7 @@
 import type { RequestInput, ResponseBody } from '@aftermark/api-client';
 import type { RouteName } from '@aftermark/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useApiClient } from './ApiContext';
-import { callRoute } from './callRoute';
+import { callRoute, useApiClient } from './ApiContext';
 import { shouldRetry } from './createQueryClient';
 import { showError, showSuccess } from './feedback';
 

@@ -6,8 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApiClient } from './ApiContext';
-import { callRoute } from './callRoute';
+import { callRoute, useApiClient } from './ApiContext';
 
 /** Reads a route and refetches it on each live update. A `null` input disables the query. */
 export function useApiQuery<Name extends RouteName>(

@@ -1,8 +1,14 @@
 import { ApiError } from '@aftermark/api-client';
 import type { ConfirmationText } from '@aftermark/domain';
 import { Button, Group, Stack } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import type { FieldValues, Path, UseFormRegisterReturn, UseFormReturn } from 'react-hook-form';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  useForm,
+  type FieldValues,
+  type Path,
+  type UseFormRegisterReturn,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { getErrorMessage } from '../api/feedback';
 import type { Tone } from '../theme/mantineTheme';
 import { Dialog } from './Dialog';
@@ -102,4 +108,9 @@ export function FormDialog<Input extends FieldValues, Output>({
       </form>
     </Dialog>
   );
+}
+
+/** A FormDialog without fields. */
+export function ConfirmDialog(props: Omit<ComponentProps<typeof FormDialog>, 'form'>): ReactNode {
+  return <FormDialog form={useForm()} {...props} />;
 }

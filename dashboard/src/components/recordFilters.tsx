@@ -2,6 +2,7 @@ import {
   DESIGNATION_LABELS,
   DESIGNATIONS,
   listFilterDesignations,
+  listFilterLabels,
   type AssessmentFilters,
 } from '@aftermark/domain';
 import { Combobox, Input, Menu } from '@mantine/core';
@@ -123,4 +124,15 @@ export function AreaFilter({ filters, onChange }: FilterProps<'areaId'>): ReactN
       onChange={areaId => onChange({ areaId })}
     />
   );
+}
+
+/** Returns a function that names each filter except `counted`. */
+export function useFilterLabels(): (filters: AssessmentFilters) => string[] {
+  const municipalityNames = useMunicipalityNames();
+  const areaNames = useAreaNames();
+  return filters =>
+    listFilterLabels(filters, {
+      municipality: municipalityNames[filters.municipalityId ?? ''],
+      area: areaNames[filters.areaId ?? ''],
+    });
 }

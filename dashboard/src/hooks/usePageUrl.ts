@@ -1,6 +1,6 @@
 import type { AddressFilters, AssessmentFilters, AssessmentSortKey } from '@aftermark/domain';
 import { createPath } from 'react-router';
-import { useSelectedIncident } from '../incident/useSelectedIncident';
+import { useSelectedIncident } from '../incident/IncidentContext';
 
 type SearchValues = Record<string, string | number | boolean | undefined>;
 export type PageUrlBuilder = (pathname: string, searchValues?: SearchValues) => string;

@@ -5,10 +5,9 @@ import { EmptyState } from '../components/EmptyState';
 import { Panel } from '../components/Panel';
 import { QueryState } from '../components/QueryState';
 import { useSession } from '../session/SessionContext';
-import { NotFoundPage } from '../shell/NotFoundPage';
+import { NotFoundPage } from '../shell/MessagePage';
 import { Page } from '../shell/Page';
-import { IncidentContext } from './IncidentContext';
-import { useSelectedIncident } from './useSelectedIncident';
+import { IncidentContext, useSelectedIncident } from './IncidentContext';
 
 const SetupChecklist = lazy(async () => ({
   default: (await import('../pages/setup/SetupChecklist')).SetupChecklist,

@@ -5,8 +5,7 @@ import { IoLogIn, IoRefresh } from 'react-icons/io5';
 import { getErrorMessage, hasErrorCode } from '../api/feedback';
 import { useApiQuery } from '../api/useApiQuery';
 import logoUrl from '../assets/logo.svg';
-import { SessionContext } from './SessionContext';
-import { useSignOut } from './useSignOut';
+import { SessionContext, useSignOut } from './SessionContext';
 
 interface GateScreenProps {
   title: string;

@@ -8,8 +8,7 @@ import {
   IoMoonOutline,
   IoSunnyOutline,
 } from 'react-icons/io5';
-import { useSession } from '../session/SessionContext';
-import { useSignOut } from '../session/useSignOut';
+import { useSession, useSignOut } from '../session/SessionContext';
 
 const COLOR_SCHEME_OPTIONS = [
   { value: 'auto', label: 'Match system', Icon: IoContrastOutline },

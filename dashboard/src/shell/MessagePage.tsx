@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
+import { IoCompassOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { EmptyState } from '../components/EmptyState';
 import { Panel } from '../components/Panel';
@@ -23,5 +24,16 @@ export function MessagePage({ pageTitle, ...emptyStateProps }: MessagePageProps)
         />
       </Panel>
     </Page>
+  );
+}
+
+export function NotFoundPage({ subject = 'Page' }: { subject?: string }): ReactNode {
+  return (
+    <MessagePage
+      pageTitle={`${subject} not found`}
+      icon={IoCompassOutline}
+      title="There's nothing at this link"
+      description="It may be mistyped or out of date, or it may belong to another organization."
+    />
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { ConnectionContext, useLiveUpdates } from '../api/useLiveUpdates';
 import logoUrl from '../assets/logo.svg';
-import { DefaultIncidentContext, useDefaultIncidentId } from '../incident/useSelectedIncident';
+import { DefaultIncidentContext, useDefaultIncidentId } from '../incident/IncidentContext';
 import { ConnectionBadge } from './ConnectionBadge';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';

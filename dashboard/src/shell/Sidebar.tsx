@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePageUrl } from '../hooks/usePageUrl';
-import { useSelectedIncident } from '../incident/useSelectedIncident';
+import { useSelectedIncident } from '../incident/IncidentContext';
 import { PAGES } from '../pages/pageRegistry';
 import { useSession } from '../session/SessionContext';
 import { AccountMenu } from './AccountMenu';

@@ -21,7 +21,7 @@ import { CompareVisitsButton } from '../duplicates/GroupDialog';
 import { MatchList } from '../duplicates/MatchList';
 import { PositionMap } from '../map/PositionMap';
 import { Notice } from '../Notice';
-import { PhotoPanel } from '../photos/PhotoPanel';
+import { PhotoPanel } from '../photos/PhotoGrid';
 import { QueryState } from '../QueryState';
 import { TextLink } from '../TextLink';
 import { CorrectionChanges } from './CorrectionChanges';

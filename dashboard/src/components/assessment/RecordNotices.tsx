@@ -8,7 +8,7 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { IoArrowUndoOutline, IoRemoveCircleOutline, IoWarningOutline } from 'react-icons/io5';
-import { useRecordIncident } from '../../hooks/useRecordIncident';
+import { useRecordIncident } from '../../incident/IncidentContext';
 import { Notice } from '../Notice';
 
 interface RecordNoticesProps {

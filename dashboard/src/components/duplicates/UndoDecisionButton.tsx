@@ -9,7 +9,7 @@ import { IoArrowUndoOutline } from 'react-icons/io5';
 import { hasErrorCode } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useSession } from '../../session/SessionContext';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../FormDialog';
 import { ignoreRepeatClicks } from '../ignoreRepeatClicks';
 
 interface UndoDecisionButtonProps extends ButtonProps {

@@ -4,7 +4,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import { useApiClient } from '../../api/ApiContext';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../FormDialog';
 import { DEFAULT_DISCLOSURE, DisclosureFields } from './DisclosureFields';
 import { useDownload } from './useDownload';
 

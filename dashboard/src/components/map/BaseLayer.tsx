@@ -4,10 +4,9 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { LayerGroup, TileLayer } from 'leaflet';
 import { useMemo, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
-import { MAX_ZOOM, useMapColors, useMapState } from './MapFrame';
+import { MAX_ZOOM, useMapColors, useMapLayer, useMapState } from './MapFrame';
 import classes from './MapFrame.module.css';
 import { SceneLayer } from './SceneLayer';
-import { useMapLayer } from './useMapLayer';
 
 function ScaleBar(): ReactNode {
   const { map } = useMapState();

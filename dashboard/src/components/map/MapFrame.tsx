@@ -2,7 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import { DARK_PALETTE, getMapColors, type Bounds, type MapColors } from '@aftermark/domain';
 import { createSafeContext } from '@mantine/core';
 import { clamp, useReducedMotion } from '@mantine/hooks';
-import { Map as LeafletMap } from 'leaflet';
+import { Map as LeafletMap, type Layer } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { usePalette } from '../../theme/usePalette';
 import classes from './MapFrame.module.css';
@@ -21,6 +21,15 @@ interface MapState {
 
 const [MapContext, useMapState] = createSafeContext<MapState>('useMapState requires a MapFrame');
 export { useMapState };
+
+/** Keeps `layer`, which must be memoized, on the enclosing map. */
+export function useMapLayer(layer: Layer): void {
+  const { map } = useMapState();
+  useEffect(() => {
+    map.addLayer(layer);
+    return () => void map.removeLayer(layer);
+  }, [map, layer]);
+}
 
 export function useMapColors(): MapColors {
   return getMapColors(usePalette() === DARK_PALETTE);

@@ -3,8 +3,7 @@ import { LayerGroup } from 'leaflet';
 import { useMemo, type ReactNode } from 'react';
 import { BaseLayer } from './BaseLayer';
 import { createPin, type PinDescription } from './createPin';
-import { MapFrame } from './MapFrame';
-import { useMapLayer } from './useMapLayer';
+import { MapFrame, useMapLayer } from './MapFrame';
 
 interface PositionMapProps {
   /** Visits or properties. */

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { showSuccess } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useSelectedIncident } from '../../incident/useSelectedIncident';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { useSelectedIncident } from '../../incident/IncidentContext';
+import { ConfirmDialog } from '../FormDialog';
 import { PhotoImage } from './PhotoImage';
 import { PropertyPickerDialog } from './PropertyPickerDialog';
 

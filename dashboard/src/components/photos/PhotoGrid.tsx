@@ -1,6 +1,8 @@
-import { isAttachment } from '@aftermark/domain';
+import { countPhotos, formatPhotoDelivery, isAttachment } from '@aftermark/domain';
 import { Text, UnstyledButton } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Caption } from '../Caption';
+import { Panel } from '../Panel';
 import { AttachmentDialog, type AttachmentAction } from './AttachmentDialog';
 import classes from './PhotoGrid.module.css';
 import { PhotoImage } from './PhotoImage';
@@ -60,5 +62,17 @@ export function PhotoGrid({ subject, layout }: PhotoGridProps): ReactNode {
       )}
       {action && <AttachmentDialog {...action} onClose={() => setAction(null)} />}
     </div>
+  );
+}
+
+export function PhotoPanel(gridProps: ComponentProps<typeof PhotoGrid>): ReactNode {
+  const photoCounts = countPhotos(gridProps.subject.photos);
+  return (
+    <Panel
+      title="Photos"
+      actions={photoCounts.photoCount > 0 && <Caption>{formatPhotoDelivery(photoCounts)}</Caption>}
+    >
+      <PhotoGrid {...gridProps} />
+    </Panel>
   );
 }

@@ -12,7 +12,7 @@ import { v4 as createUuid } from 'uuid';
 import { showSuccess, showWarning } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/FormDialog';
 import { ignoreRepeatClicks } from '../../components/ignoreRepeatClicks';
 import { usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';

@@ -18,8 +18,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Navigate } from 'react-router';
 import { useApiQuery } from '../../api/useApiQuery';
 import { BaseLayer } from '../../components/map/BaseLayer';
-import { fitBounds, MapFrame, MAX_ZOOM, useMapState } from '../../components/map/MapFrame';
-import { useMapLayer } from '../../components/map/useMapLayer';
+import {
+  fitBounds,
+  MapFrame,
+  MAX_ZOOM,
+  useMapLayer,
+  useMapState,
+} from '../../components/map/MapFrame';
 import { RetryButton } from '../../components/QueryState';
 import { useAddressesUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';

@@ -5,8 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { showSuccess } from '../../api/feedback';
 import { useApiMutation } from '../../api/useApiMutation';
 import { Caption } from '../../components/Caption';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FormDialog } from '../../components/FormDialog';
+import { ConfirmDialog, FormDialog } from '../../components/FormDialog';
 import { AreaChangeNotice, AssigneeField } from './areaFields';
 import { useAreaUpdate } from './useAreaUpdate';
 

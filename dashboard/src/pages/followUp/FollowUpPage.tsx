@@ -29,8 +29,7 @@ import { Page } from '../../shell/Page';
 import { FollowUpCard } from './FollowUpCard';
 import { FollowUpDialog } from './FollowUpDialog';
 import { FollowUpFilters } from './FollowUpFilters';
-import { PrintedList } from './PrintedList';
-import { usePrintedList } from './usePrintedList';
+import { PrintedList, usePrintedList } from './PrintedList';
 
 const urlStateSchema = followUpQuerySchema
   .omit({ limit: true })

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { Caption } from '../../components/Caption';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
+import { ConfirmDialog } from '../../components/FormDialog';
 import type { Tone } from '../../theme/mantineTheme';
 import { IMPORT_TIMEOUT_MS } from './useImportDraft';
 

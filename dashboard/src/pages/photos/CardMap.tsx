@@ -3,8 +3,7 @@ import { CircleMarker, LayerGroup } from 'leaflet';
 import { useMemo, type ReactNode } from 'react';
 import { BaseLayer } from '../../components/map/BaseLayer';
 import { createPin, type PinDescription } from '../../components/map/createPin';
-import { MapFrame } from '../../components/map/MapFrame';
-import { useMapLayer } from '../../components/map/useMapLayer';
+import { MapFrame, useMapLayer } from '../../components/map/MapFrame';
 import { usePalette } from '../../theme/usePalette';
 import type { CardPlan } from './card/planCard';
 

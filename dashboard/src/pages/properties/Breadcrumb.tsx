@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { TextLink } from '../../components/TextLink';
 import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
 import { usePageUrl } from '../../hooks/usePageUrl';
-import { useRecordIncident } from '../../hooks/useRecordIncident';
+import { useRecordIncident } from '../../incident/IncidentContext';
 
 /** "July Flood · All properties · Barre", with a link to the list of the record's own incident. */
 export function Breadcrumb({

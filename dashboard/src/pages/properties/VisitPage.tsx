@@ -8,7 +8,7 @@ import { RecordDetail } from '../../components/assessment/RecordDetail';
 import { PropertySheetButton } from '../../components/exports/PropertySheetButton';
 import { QueryState } from '../../components/QueryState';
 import { ReviewActions } from '../../components/review/ReviewActions';
-import { NotFoundPage } from '../../shell/NotFoundPage';
+import { NotFoundPage } from '../../shell/MessagePage';
 import { Page } from '../../shell/Page';
 import { Breadcrumb } from './Breadcrumb';
 

@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
 import { CaptionedText } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
-import { useFilterLabels } from '../../components/exports/useFilterLabels';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
+import { useFilterLabels } from '../../components/recordFilters';
 import { useUrlState } from '../../hooks/useUrlState';
 import { useIncident } from '../../incident/IncidentContext';
 

@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useApiClient } from '../../api/ApiContext';
 import { getErrorMessage, showSuccess, showWarning } from '../../api/feedback';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/FormDialog';
 import { approveUnlessDuplicate } from '../../components/review/approveUnlessDuplicate';
 
 /** Statuses that concern one record: it was withdrawn, changed or already reviewed. */

@@ -14,8 +14,8 @@ import { IoCloseCircleOutline, IoMailOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
 import { Caption } from '../../components/Caption';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
+import { ConfirmDialog } from '../../components/FormDialog';
 import { Panel } from '../../components/Panel';
 
 function InvitationMenu({ invitee }: { invitee: Member }): ReactNode {

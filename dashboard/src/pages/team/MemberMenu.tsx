@@ -18,8 +18,8 @@ import {
 } from 'react-icons/io5';
 import { useApiMutation } from '../../api/useApiMutation';
 import { ActionMenu } from '../../components/ActionMenu';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/FormDialog';
 import { Notice } from '../../components/Notice';
 import { useSession } from '../../session/SessionContext';
 import { ReturnedRecords } from './ReturnedRecords';

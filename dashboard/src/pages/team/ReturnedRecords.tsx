@@ -22,7 +22,7 @@ import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { useListedAddress } from '../../hooks/useListedAddress';
 import { useMunicipalityName } from '../../hooks/useMunicipalityNames';
-import { useRecordIncident } from '../../hooks/useRecordIncident';
+import { useRecordIncident } from '../../incident/IncidentContext';
 
 /** The reviewer's comment becomes the request's note. */
 function VisitRequestButton({ record }: { record: Assessment }): ReactNode {

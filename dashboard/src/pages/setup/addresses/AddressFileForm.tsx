@@ -15,7 +15,12 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import { useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useApiClient } from '../../../api/ApiContext';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
@@ -23,13 +28,39 @@ import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { RetryButton } from '../../../components/QueryState';
-import { changeOptions, chooseFile, runImport, useAddressImport } from './addressImportStore';
+import {
+  changeOptions,
+  chooseFile,
+  IMPORT_TIMEOUT_MS,
+  runImport,
+  useAddressImport,
+} from './addressImportStore';
 import { ColumnSelects } from './ColumnSelects';
 import { PointPreviewMap } from './PointPreviewMap';
 import { PointPreviewTable } from './PointPreviewTable';
 import { RemovalDialog } from './RemovalDialog';
 import { SourceSelects } from './SourceSelects';
-import { useAddressPreview } from './useAddressPreview';
+
+const PREVIEW_BYTES = 2 * 1024 * 1024;
+/** A ZIP archive, which a workbook is too, and a GeoPackage are readable only as a whole. */
+const WHOLE_FILE_SIGNATURE = /^(PK|SQLite)/;
+
+function useAddressPreview(file: File): UseQueryResult<AddressPreview> {
+  const client = useApiClient();
+  const { fileNumber, options } = useAddressImport();
+  const query = { ...options, mode: undefined };
+  return useQuery({
+    queryKey: ['previewAddressImport', fileNumber, query],
+    async queryFn({ signal }) {
+      const needsWholeFile =
+        WHOLE_FILE_SIGNATURE.test(await file.slice(0, 8).text()) || /\.gpkg\.gz$/i.test(file.name);
+      const body = needsWholeFile ? file : file.slice(0, PREVIEW_BYTES);
+      return client.previewAddressImport({ query, body, signal, timeoutMs: IMPORT_TIMEOUT_MS });
+    },
+    placeholderData: keepPreviousData,
+    staleTime: 'static',
+  });
+}
 
 /** What the admin must choose before the file can be read; `null` for nothing. */
 function describeOpenChoice(preview: AddressPreview, options: AddressImportOptions): string | null {

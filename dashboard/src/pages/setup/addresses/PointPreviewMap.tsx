@@ -12,8 +12,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Eyebrow } from '../../../components/Eyebrow';
 import { BaseLayer } from '../../../components/map/BaseLayer';
-import { MapFrame } from '../../../components/map/MapFrame';
-import { useMapLayer } from '../../../components/map/useMapLayer';
+import { MapFrame, useMapLayer } from '../../../components/map/MapFrame';
 import { Notice } from '../../../components/Notice';
 import { usePalette } from '../../../theme/usePalette';
 

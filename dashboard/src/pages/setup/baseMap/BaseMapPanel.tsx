@@ -1,20 +1,56 @@
 import { describeBaseMapFile, formatDateTime, type BaseMapFile } from '@aftermark/domain';
-import { Button, Stack, Text } from '@mantine/core';
+import { Anchor, Button, Code, List, Stack, Text } from '@mantine/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { IoMapOutline } from 'react-icons/io5';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { ChooseFileButton } from '../../../components/ChooseFileButton';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ACTIONS_COLUMN, DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { ConfirmDialog } from '../../../components/FormDialog';
 import { BaseLayer } from '../../../components/map/BaseLayer';
 import { MapFrame } from '../../../components/map/MapFrame';
 import { Panel } from '../../../components/Panel';
 import { QueryState } from '../../../components/QueryState';
 import { ImportStatus } from './ImportStatus';
-import { TigerInstructions } from './TigerInstructions';
 import { useBaseMapImport } from './useBaseMapImport';
+
+const TIGER_URL = 'https://www.census.gov/cgi-bin/geo/shapefiles/index.php';
+
+const TIGER_LAYERS = [
+  { menuPath: 'Roads › All Roads', suffix: 'roads' },
+  { menuPath: 'Water › Area Hydrography', suffix: 'areawater' },
+  { menuPath: 'Water › Linear Hydrography', suffix: 'linearwater' },
+];
+
+function TigerInstructions(): ReactNode {
+  return (
+    <Panel title="Which files to import">
+      <Stack gap="sm" maw="46rem">
+        <Text>
+          The Census Bureau publishes roads and water for every county, free. On its{' '}
+          <Anchor href={TIGER_URL} target="_blank" rel="noreferrer" underline="always">
+            TIGER/Line download page
+          </Anchor>
+          , choose the latest year, each of these layers, and your county. Import the ZIP files as
+          they are.
+        </Text>
+        <List type="ordered" spacing="xs">
+          {TIGER_LAYERS.map(({ menuPath, suffix }) => (
+            <List.Item key={suffix}>
+              <strong>{menuPath}</strong> <Code>tl_YEAR_COUNTY_{suffix}.zip</Code>
+            </List.Item>
+          ))}
+        </List>
+        <Text c="dimmed">
+          Your GIS or 911 office's road centerlines and water are usually newer, and work too: a
+          zipped shapefile or file geodatabase, a GeoPackage or GeoJSON. New roads replace the
+          earlier roads of the same area.
+        </Text>
+      </Stack>
+    </Panel>
+  );
+}
 
 function FileTable({
   files,
