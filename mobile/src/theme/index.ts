@@ -1,3 +1,4 @@
 export * from './AppThemeContext';
+export * from './shapes';
 export * from './themes';
 export * from './tokens';

@@ -5,7 +5,7 @@ import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useUnfinishedWork, type WorkKind } from '../../hooks/useUnfinishedWork';
 import { useUpdatePreferences } from '../../store/hooks';
 import { SPACING } from '../../theme';
-import { Card, ListRow } from '../ui';
+import { LinkCard } from '../ui';
 
 function UnfinishedWorkCard({
   kind,
@@ -19,15 +19,14 @@ function UnfinishedWorkCard({
   const incident = incidents.find(({ id }) => describeWork(id));
   if (!incident) return null;
   return (
-    <Card style={styles.card} onPress={() => updatePreferences({ activeIncidentId: incident.id })}>
-      <ListRow
-        icon="lock-closed-outline"
-        tone="warning"
-        title={describeWork(incident.id)!}
-        description={`In ${incident.name}, which is closed`}
-        hasChevron
-      />
-    </Card>
+    <LinkCard
+      style={styles.card}
+      onPress={() => updatePreferences({ activeIncidentId: incident.id })}
+      icon="lock-closed-outline"
+      tone="warning"
+      title={describeWork(incident.id)!}
+      description={`In ${incident.name}, which is closed`}
+    />
   );
 }
 

@@ -7,7 +7,14 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
+import {
+  BORDER_WIDTHS,
+  createCircleStyle,
+  createStylesHook,
+  SIZES,
+  SPACING,
+  useAppTheme,
+} from '../../theme';
 import type { MapCluster } from '../../types/map';
 import { AppText, Icon } from '../ui';
 
@@ -114,31 +121,20 @@ export function OwnPositionDot(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => {
-  const circle = {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  } as const;
-  return {
-    pin: {
-      ...circle,
-      width: SIZES.mapPin,
-      height: SIZES.mapPin,
-      borderWidth: BORDER_WIDTHS.thick,
-      borderColor: colors.white,
-      backgroundColor: colors.banner,
-    },
-    cluster: { ...circle, width: SIZES.mapCluster, height: SIZES.mapCluster },
-    houseNumber: { padding: SPACING.xs },
-    ring: {
-      ...circle,
-      width: SIZES.positionDot,
-      height: SIZES.positionDot,
-      borderWidth: BORDER_WIDTHS.thick,
-      borderColor: colors.accent,
-    },
-    halo: { backgroundColor: colors.translucentAccent },
-    dot: { width: SIZES.positionDot, height: SIZES.positionDot, backgroundColor: colors.accent },
-  };
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  pin: {
+    ...createCircleStyle(SIZES.mapPin),
+    borderWidth: BORDER_WIDTHS.thick,
+    borderColor: colors.white,
+    backgroundColor: colors.banner,
+  },
+  cluster: createCircleStyle(SIZES.mapCluster),
+  houseNumber: { padding: SPACING.xs },
+  ring: {
+    ...createCircleStyle(SIZES.positionDot),
+    borderWidth: BORDER_WIDTHS.thick,
+    borderColor: colors.accent,
+  },
+  halo: { backgroundColor: colors.translucentAccent },
+  dot: { width: SIZES.positionDot, height: SIZES.positionDot, backgroundColor: colors.accent },
+}));

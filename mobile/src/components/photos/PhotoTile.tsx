@@ -7,14 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
-import {
-  BORDER_WIDTHS,
-  createStylesHook,
-  RADII,
-  SIZES,
-  SPACING,
-  type ColorName,
-} from '../../theme';
+import { createFrameStyle, createStylesHook, SIZES, SPACING, type ColorName } from '../../theme';
 import { AppText, Badge, Icon, Row, Touchable, type IconName } from '../ui';
 import { PhotoImage } from './PhotoImage';
 
@@ -88,13 +81,7 @@ export function PhotoTile({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  tile: {
-    overflow: 'hidden',
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.card,
-  },
+  tile: { overflow: 'hidden', ...createFrameStyle(colors.border, colors.card) },
   image: { height: SIZES.photoTileImageHeight, padding: SPACING.sm, backgroundColor: colors.inset },
   addition: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   footer: { justifyContent: 'space-between', padding: SPACING.sm },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { BORDER_WIDTHS, createStylesHook, RADII, SPACING } from '../../theme';
+import { BORDER_WIDTHS, createFrameStyle, createStylesHook, SPACING } from '../../theme';
 import { SectionTitle } from './AppText';
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<
+export interface CardProps extends Pick<
   ViewProps,
   'children' | 'style' | 'role' | 'aria-label' | 'onLayout' | 'testID'
 > {
@@ -40,13 +40,6 @@ export function Card({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.card,
-  },
+  card: { gap: SPACING.sm, padding: SPACING.md, ...createFrameStyle(colors.border, colors.card) },
   striped: { borderLeftWidth: BORDER_WIDTHS.stripe },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -71,10 +71,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.page,
+    ...createFrameStyle(colors.border, colors.page),
   },
   denseRow: { gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   checked: { borderColor: colors.accent, backgroundColor: tones.accent.background },

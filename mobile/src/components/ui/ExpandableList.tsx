@@ -26,3 +26,22 @@ export function ExpandableList({ initialCount, noun, children }: ExpandableListP
     </>
   );
 }
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  pageSize: number;
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** The first `pageSize` items, and a button that adds as many again. */
+export function PagedList<Item>({ items, pageSize, renderItem }: PagedListProps<Item>): ReactNode {
+  const [count, setCount] = useState(pageSize);
+  return (
+    <>
+      {items.slice(0, count).map(renderItem)}
+      {items.length > count && (
+        <Button label="Show more" variant="text" onPress={() => setCount(count + pageSize)} />
+      )}
+    </>
+  );
+}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { BORDER_WIDTHS, createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -60,10 +60,7 @@ export const useInputFrameStyles = createStylesHook(({ colors }) => ({
   frame: {
     minHeight: SIZES.input,
     paddingHorizontal: SPACING.md,
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.inputBorder,
-    borderRadius: RADII.card,
-    backgroundColor: colors.page,
+    ...createFrameStyle(colors.inputBorder, colors.page),
   },
   focused: {
     borderColor: colors.accent,

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, type ColorName } from '../../theme';
+import {
+  BORDER_WIDTHS,
+  createCircleStyle,
+  createStylesHook,
+  SIZES,
+  type ColorName,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -42,13 +48,7 @@ export function IconButton({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  button: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
+  button: createCircleStyle(SIZES.touchTarget),
   outlined: {
     borderWidth: BORDER_WIDTHS.thin,
     borderColor: colors.border,

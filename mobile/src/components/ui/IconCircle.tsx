@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADII, SIZES, useAppTheme, type Tone } from '../../theme';
+import { View } from 'react-native';
+import { createCircleStyle, SIZES, useAppTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconCircleProps {
@@ -13,12 +13,8 @@ export function IconCircle({ icon, tone = 'accent', isLarge }: IconCircleProps):
   const { background, solid } = useAppTheme().tones[tone];
   const size = isLarge ? SIZES.illustration : SIZES.avatar;
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor: background }]}>
+    <View style={[createCircleStyle(size), { backgroundColor: background }]}>
       <Icon name={icon} size={isLarge ? 'xl' : 'md'} style={{ color: solid }} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-});

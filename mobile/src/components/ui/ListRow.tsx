@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, type Tone } from '../../theme';
 import { AppText, Caption } from './AppText';
+import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './Layout';
@@ -44,6 +45,20 @@ export function ListRow({
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size="sm" />}
     </Row>
+  );
+}
+
+/** A card with one `ListRow` that opens another screen. */
+export function LinkCard({
+  onPress,
+  stripeColor,
+  style,
+  ...rowProps
+}: ListRowProps & Pick<CardProps, 'onPress' | 'stripeColor' | 'style'>): ReactNode {
+  return (
+    <Card onPress={onPress} stripeColor={stripeColor} style={style}>
+      <ListRow {...rowProps} hasChevron />
+    </Card>
   );
 }
 

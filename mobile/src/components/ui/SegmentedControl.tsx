@@ -1,7 +1,14 @@
 import type { Option } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import {
+  BORDER_WIDTHS,
+  createFrameStyle,
+  createStylesHook,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { useEqualWidthStyle } from './Layout';
@@ -49,10 +56,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.inset,
+    ...createFrameStyle(colors.border, colors.inset),
   },
   segment: {
     justifyContent: 'center',

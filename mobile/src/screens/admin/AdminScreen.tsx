@@ -1,7 +1,7 @@
 import { formatInteger } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
-import { Card, ListRow, PageTitle, ScreenSection } from '../../components/ui';
+import { Card, LinkCard, ListRow, PageTitle, ScreenSection } from '../../components/ui';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../store/hooks';
 import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
@@ -18,37 +18,34 @@ export function AdminScreen({ navigation }: TabScreenProps<'Admin'>): ReactNode 
       <PageTitle overline={organization.jurisdictionName} title="Administration" />
       <OrganizationCard />
       <ScreenSection title="Manage">
-        <Card onPress={() => navigation.navigate('Municipalities')}>
-          <ListRow
-            icon="business"
-            title="Municipalities"
-            description={
-              activeCount ? `${formatInteger(activeCount)} active` : 'Add the towns that you assess'
-            }
-            hasChevron
-          />
-        </Card>
-        <Card onPress={() => navigation.navigate('Incidents')}>
-          <ListRow
-            icon="thunderstorm"
-            title="Incidents"
-            description={
-              openCount ? `${formatInteger(openCount)} open` : 'Open one to start assessing'
-            }
-            hasChevron
-          />
-        </Card>
-        <Card onPress={() => navigation.navigate('Areas')}>
-          <ListRow icon="flag" title="Areas" description="Who covers which streets" hasChevron />
-        </Card>
-        <Card onPress={() => navigation.navigate('Users')}>
-          <ListRow
-            icon="people"
-            title="Users"
-            description="Invitations, roles and unsent work"
-            hasChevron
-          />
-        </Card>
+        <LinkCard
+          onPress={() => navigation.navigate('Municipalities')}
+          icon="business"
+          title="Municipalities"
+          description={
+            activeCount ? `${formatInteger(activeCount)} active` : 'Add the towns that you assess'
+          }
+        />
+        <LinkCard
+          onPress={() => navigation.navigate('Incidents')}
+          icon="thunderstorm"
+          title="Incidents"
+          description={
+            openCount ? `${formatInteger(openCount)} open` : 'Open one to start assessing'
+          }
+        />
+        <LinkCard
+          onPress={() => navigation.navigate('Areas')}
+          icon="flag"
+          title="Areas"
+          description="Who covers which streets"
+        />
+        <LinkCard
+          onPress={() => navigation.navigate('Users')}
+          icon="people"
+          title="Users"
+          description="Invitations, roles and unsent work"
+        />
       </ScreenSection>
       <ScreenSection title="On a computer">
         <Card>

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Badge, Card, CardList, EmptyState, ListRow, SectionTitle } from '../../components/ui';
+import { Badge, CardList, EmptyState, LinkCard, SectionTitle } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useListAreasQuery } from '../../store/streetEndpoints';
@@ -21,7 +21,7 @@ export function AreasScreen({ navigation }: RootScreenProps<'Areas'>): ReactNode
         data={query.data}
         keyExtractor={area => area.id}
         renderItem={({ item: area }) => (
-          <Card
+          <LinkCard
             stripeColor={area.assigneeIds.length > 0 ? colors.accent : colors.warning}
             onPress={() =>
               navigation.navigate('AreaAssignment', {
@@ -29,11 +29,11 @@ export function AreasScreen({ navigation }: RootScreenProps<'Areas'>): ReactNode
                 areaId: area.id,
               })
             }
+            title={area.name}
+            description={area.assigneeNames.join(', ')}
           >
-            <ListRow title={area.name} description={area.assigneeNames.join(', ')} hasChevron>
-              {area.assigneeIds.length === 0 && <Badge label="Not assigned" tone="warning" />}
-            </ListRow>
-          </Card>
+            {area.assigneeIds.length === 0 && <Badge label="Not assigned" tone="warning" />}
+          </LinkCard>
         )}
         ListEmptyComponent={
           <QueryFallback query={query}>

@@ -1,15 +1,7 @@
 import { buildNameSearchText, filterBySearch } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
-import {
-  Badge,
-  ButtonRow,
-  Card,
-  CardList,
-  EmptyState,
-  ListRow,
-  SearchField,
-} from '../../components/ui';
+import { Badge, ButtonRow, CardList, EmptyState, LinkCard, SearchField } from '../../components/ui';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useListStoredMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import { useAppTheme } from '../../theme';
@@ -56,14 +48,14 @@ export function MunicipalitiesScreen({ navigation }: RootScreenProps<'Municipali
         }
         keyExtractor={municipality => municipality.id}
         renderItem={({ item: { id, name, county, active } }) => (
-          <Card
+          <LinkCard
             stripeColor={active ? colors.accent : colors.inputBorder}
             onPress={() => navigation.navigate('MunicipalityForm', { municipalityId: id })}
+            title={name}
+            description={county}
           >
-            <ListRow title={name} description={county} hasChevron>
-              {!active && <Badge label="Deactivated" />}
-            </ListRow>
-          </Card>
+            {!active && <Badge label="Deactivated" />}
+          </LinkCard>
         )}
         ListEmptyComponent={
           <QueryFallback query={query}>

@@ -6,7 +6,7 @@ import {
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Card, ListRow, Notice } from '../../components/ui';
+import { LinkCard, Notice } from '../../components/ui';
 import { useListReturnedRecordsQuery } from '../../store/adminEndpoints';
 import { getErrorMessage } from '../../store/appError';
 
@@ -33,16 +33,13 @@ export function ReturnedRecords({ member }: { member: Member }): ReactNode {
         message="A reviewer or a deactivated member can’t resubmit. Open a record to correct it, or request a visit on the dashboard’s Team page."
       />
       {data.assessments.map(record => (
-        <Card
+        <LinkCard
           key={record.id}
           onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: record.id })}
-        >
-          <ListRow
-            title={formatAddress(record)}
-            description={getLastReturnComment(record) ?? undefined}
-            hasChevron
-          />
-        </Card>
+
+          title={formatAddress(record)}
+          description={getLastReturnComment(record) ?? undefined}
+        />
       ))}
     </>
   );

@@ -1,7 +1,7 @@
 import { formatCount, formatEntryCount } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Card, ListRow } from '../../components/ui';
+import { LinkCard } from '../../components/ui';
 import { useAppTheme } from '../../theme';
 import { useUrgentList } from './useUrgentList';
 
@@ -21,17 +21,14 @@ export function UrgentFollowUpCard({ incidentId }: { incidentId: string }): Reac
   const showsHouseholds = households?.unresolved || (households?.all && !hazards?.unresolved);
   const list = showsHouseholds ? 'special_needs' : 'environmental_issue';
   return (
-    <Card
+    <LinkCard
       stripeColor={tones[tone].solid}
       onPress={() => navigation.navigate('FollowUp', { incidentId, list })}
-    >
-      <ListRow
-        icon="medkit"
-        tone={tone}
-        title="Urgent follow-up"
-        description={counts.length > 0 ? `${counts.join(' and ')} not resolved` : 'All resolved'}
-        hasChevron
-      />
-    </Card>
+
+      icon="medkit"
+      tone={tone}
+      title="Urgent follow-up"
+      description={counts.length > 0 ? `${counts.join(' and ')} not resolved` : 'All resolved'}
+    />
   );
 }

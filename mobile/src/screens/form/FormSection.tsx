@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { AppText, Button, Card, Column, Icon, Touchable } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
-import { createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
+import { createCircleStyle, createStylesHook, SIZES, SPACING, useAppTheme } from '../../theme';
 import { useAssessmentForm } from './FormContext';
 import { getAdjacentSectionId } from './useSectionNavigation';
 
@@ -128,13 +128,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  marker: {
-    width: SIZES.stepMarker,
-    height: SIZES.stepMarker,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
+  marker: createCircleStyle(SIZES.stepMarker),
   body: { padding: SPACING.md, paddingTop: 0 },
   denseBody: { paddingHorizontal: SPACING.sm },
 }));

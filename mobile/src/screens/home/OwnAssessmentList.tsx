@@ -16,12 +16,11 @@ import {
 } from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
-  Card,
   CardList,
   Chip,
   ChipRow,
   EmptyState,
-  ListRow,
+  LinkCard,
   PageTitle,
   Screen,
 } from '../../components/ui';
@@ -116,14 +115,13 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
       />
       {children}
       {returnedCount > 0 && (
-        <Card onPress={showReturnedAssessments} style={styles.returnedCard}>
-          <ListRow
-            icon="arrow-undo"
-            tone="warning"
-            title={`${formatCount(returnedCount, 'assessment')} to fix`}
-            hasChevron
-          />
-        </Card>
+        <LinkCard
+          onPress={showReturnedAssessments}
+          style={styles.returnedCard}
+          icon="arrow-undo"
+          tone="warning"
+          title={`${formatCount(returnedCount, 'assessment')} to fix`}
+        />
       )}
       {hasAssessments && <DesignationTiles counts={counts.countByDesignation} />}
     </>

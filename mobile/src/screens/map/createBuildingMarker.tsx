@@ -6,8 +6,8 @@ import { Icon, type IconName } from '../../components/ui';
 import type { MapMarker } from '../../services/TileMapView';
 import {
   BORDER_WIDTHS,
+  createCircleStyle,
   createStylesHook,
-  RADII,
   SIZES,
   useAppTheme,
   type ColorName,
@@ -63,13 +63,7 @@ export function createBuildingMarker(
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  dot: {
-    width: SIZES.positionDot,
-    height: SIZES.positionDot,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
+  dot: createCircleStyle(SIZES.positionDot),
   ring: {
     borderWidth: BORDER_WIDTHS.thick,
     borderColor: colors.accent,

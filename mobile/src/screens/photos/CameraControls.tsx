@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, IconButton, Toolbar, Touchable } from '../../components/ui';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import {
+  BORDER_WIDTHS,
+  createCircleStyle,
+  createStylesHook,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../../theme';
 
 interface CameraControlsProps {
   canCapture: boolean;
@@ -85,12 +92,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   shutter: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.white },
   doneButton: { minWidth: SIZES.shutter },
-  flashlight: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
+  flashlight: createCircleStyle(SIZES.touchTarget),
   activeFlashlight: { backgroundColor: colors.white },
 }));

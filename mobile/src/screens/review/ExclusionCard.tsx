@@ -6,7 +6,7 @@ import {
   type ExclusionReason,
 } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
-import { AppText, BottomSheet, Button, Card, FieldError, ListRow } from '../../components/ui';
+import { AppText, BottomSheet, Button, Card, FieldError, LinkCard } from '../../components/ui';
 import { getErrorMessage } from '../../store/appError';
 import { useIsOnline } from '../../store/hooks';
 import { useSetExclusionMutation } from '../../store/reviewEndpoints';
@@ -62,13 +62,12 @@ export function ExclusionCard({ assessment }: { assessment: LocalAssessment }): 
         onClose={() => setSeenAssessment(null)}
       >
         {EXCLUSION_REASONS.map(reason => (
-          <Card key={reason} onPress={() => saveReason(reason)}>
-            <ListRow
-              title={EXCLUSION_REASON_LABELS[reason]}
-              description={describeExclusionEffect(assessment, reason)}
-              hasChevron
-            />
-          </Card>
+          <LinkCard
+            key={reason}
+            onPress={() => saveReason(reason)}
+            title={EXCLUSION_REASON_LABELS[reason]}
+            description={describeExclusionEffect(assessment, reason)}
+          />
         ))}
       </BottomSheet>
     </Card>

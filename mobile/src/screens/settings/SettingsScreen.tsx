@@ -10,6 +10,7 @@ import {
   Card,
   ConfirmDialog,
   Divider,
+  LinkCard,
   ListRow,
   PageTitle,
   Screen,
@@ -125,14 +126,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       </ScreenSection>
       <ScreenSection title="This phone">
         <StorageCard />
-        <Card onPress={() => navigation.navigate('Diagnostics')}>
-          <ListRow
-            icon="pulse"
-            title="Diagnostics"
-            description="Details to share with support"
-            hasChevron
-          />
-        </Card>
+        <LinkCard
+          onPress={() => navigation.navigate('Diagnostics')}
+          icon="pulse"
+          title="Diagnostics"
+          description="Details to share with support"
+        />
       </ScreenSection>
       <ScreenSection>
         <SignOutButton />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText, Caption, Column, Icon, IconButton, Row, Touchable } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { canMarkUndamaged } from '../../rules/streetRules';
-import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { BORDER_WIDTHS, createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
 import type { ListedAddress } from '../../types/streets';
 import { AddressStatusBadge } from './AddressStatus';
 import {
@@ -193,10 +193,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     justifyContent: 'center',
     minHeight: SIZES.input,
     paddingHorizontal: SPACING.md,
-    borderWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.inputBorder,
-    borderRadius: RADII.card,
-    backgroundColor: colors.page,
+    ...createFrameStyle(colors.inputBorder, colors.page),
   },
   wrappedButton: { flexGrow: 1, marginLeft: SPACING.lg, marginBottom: SPACING.sm },
 }));

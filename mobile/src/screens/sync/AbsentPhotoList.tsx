@@ -1,7 +1,7 @@
 import { formatAddress, formatCount } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { AppText, Card, ListRow, SectionTitle } from '../../components/ui';
+import { AppText, LinkCard, SectionTitle } from '../../components/ui';
 import type { AbsentPhotoGroup } from '../../types/photos';
 
 export function AbsentPhotoList({ groups }: { groups: readonly AbsentPhotoGroup[] }): ReactNode {
@@ -15,18 +15,15 @@ export function AbsentPhotoList({ groups }: { groups: readonly AbsentPhotoGroup[
         another phone, open Aftermark there to send them.
       </AppText>
       {groups.map(group => (
-        <Card
+        <LinkCard
           key={group.id}
           onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: group.id })}
-        >
-          <ListRow
-            icon="images-outline"
-            tone="neutral"
-            title={formatAddress(group)}
-            description={`${formatCount(group.absentCount, 'photo')} not received`}
-            hasChevron
-          />
-        </Card>
+
+          icon="images-outline"
+          tone="neutral"
+          title={formatAddress(group)}
+          description={`${formatCount(group.absentCount, 'photo')} not received`}
+        />
       ))}
     </>
   );

@@ -2,14 +2,7 @@ import { formatAddress } from '@aftermark/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../../components/assessments';
-import {
-  AppText,
-  BottomSheet,
-  Button,
-  Card,
-  ExpandableList,
-  ListRow,
-} from '../../../components/ui';
+import { AppText, BottomSheet, Button, ExpandableList, LinkCard } from '../../../components/ui';
 import { useSession } from '../../../store/hooks';
 import type { ListedAddress } from '../../../types/streets';
 import { formatVisit } from '../addressText';
@@ -48,15 +41,14 @@ export function VisitsSheet({ address, actions }: VisitsSheetProps): ReactNode {
       )}
       <ExpandableList initialCount={3} noun="visit">
         {records.map(({ id, unit, designation, isOwn, assessorName, assessedAt }) => (
-          <Card key={id} onPress={() => openRecord(id)}>
-            <ListRow
-              title={formatAddress({ street: point.street, unit })}
-              description={formatVisit(isOwn ? 'You' : assessorName, assessedAt, viewer)}
-              hasChevron
-            >
-              {designation && <DesignationBadge designation={designation} />}
-            </ListRow>
-          </Card>
+          <LinkCard
+            key={id}
+            onPress={() => openRecord(id)}
+            title={formatAddress({ street: point.street, unit })}
+            description={formatVisit(isOwn ? 'You' : assessorName, assessedAt, viewer)}
+          >
+            {designation && <DesignationBadge designation={designation} />}
+          </LinkCard>
         ))}
       </ExpandableList>
       {canCapture && (
