@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { getErrorMessage } from '../../store/appError';
+import type { ReactNode } from 'react';
 import { useDeleteDraftMutation } from '../../store/assessmentEndpoints';
-import { Button, ConfirmDialog, useToast } from '../ui';
+import { ActionButton } from '../ActionButton';
 
 export const DRAFT_DELETION_PROMPT = {
   title: 'Delete this draft?',
@@ -25,39 +24,24 @@ export function DeleteDraftButton({
   onFailure,
 }: DeleteDraftButtonProps): ReactNode {
   const navigation = useNavigation();
-  const showToast = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteDraft, { isLoading, error }] = useDeleteDraftMutation();
+  const [deleteDraft] = useDeleteDraftMutation();
 
-  async function confirmDeletion(): Promise<void> {
+  async function runDeletion(): Promise<{ error?: unknown }> {
     onStart?.();
     const result = await deleteDraft(assessmentId);
-    if (result.error) {
-      onFailure?.();
-      return;
-    }
-    setIsConfirming(false);
-    showToast('Draft deleted');
-    navigation.dispatch(StackActions.popToTop());
+    if (result.error) onFailure?.();
+    return result;
   }
 
   return (
-    <>
-      <Button
-        label="Delete draft"
-        icon="trash-outline"
-        variant="dangerSecondary"
-        isCompact
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        {...DRAFT_DELETION_PROMPT}
-        isOpen={isConfirming}
-        isLoading={isLoading}
-        error={error && getErrorMessage(error)}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ActionButton
+      label="Delete draft"
+      icon="trash-outline"
+      isCompact
+      confirmation={DRAFT_DELETION_PROMPT}
+      runAction={runDeletion}
+      successMessage="Draft deleted"
+      onSuccess={() => navigation.dispatch(StackActions.popToTop())}
+    />
   );
 }

@@ -14,6 +14,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { ActionButton } from '../../components/ActionButton';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Notice, Select } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
@@ -21,7 +22,6 @@ import { useSaveIncidentMutation } from '../../store/adminEndpoints';
 import { useListIncidentsQuery } from '../../store/referenceEndpoints';
 import { useListUnfinishedIncidentsQuery } from '../../store/incidentEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
-import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
 import { AdminScreenFrame } from './AdminScreenFrame';
 

@@ -6,13 +6,13 @@ import {
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
 import {
   useResendInvitationMutation,
   useRevokeInvitationMutation,
   useRevokeSessionsMutation,
   useUpdateUserMutation,
 } from '../../store/adminEndpoints';
-import { ActionButton } from './ActionButton';
 
 export function InvitationActions({ member }: { member: Member }): ReactNode {
   const { id, email } = member;

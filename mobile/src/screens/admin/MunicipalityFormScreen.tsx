@@ -10,13 +10,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { ActionButton } from '../../components/ActionButton';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Notice } from '../../components/ui';
 import { useServices } from '../../hooks/useRuntime';
 import { useSaveMunicipalityMutation } from '../../store/adminEndpoints';
 import { useListStoredMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { RootScreenProps } from '../../types/navigation';
-import { ActionButton } from './ActionButton';
 import { AdminForm, AdminTextField } from './AdminForm';
 import { AdminScreenFrame } from './AdminScreenFrame';
 import { MunicipalityCenterFields } from './MunicipalityCenterFields';

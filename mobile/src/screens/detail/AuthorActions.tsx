@@ -1,35 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
 import { DeleteDraftButton } from '../../components/assessments';
-import { Button, ConfirmDialog, FooterNote } from '../../components/ui';
+import { Button, FooterNote } from '../../components/ui';
 import { getAssessmentPermissions } from '../../rules/assessmentPermissions';
-import { getErrorMessage } from '../../store/appError';
 import { useWithdrawAssessmentMutation } from '../../store/assessmentEndpoints';
 import { useSession } from '../../store/hooks';
 import type { LocalAssessment } from '../../types/assessments';
 
 function WithdrawButton({ assessmentId }: { assessmentId: string }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [withdrawAssessment, { isLoading, error }] = useWithdrawAssessmentMutation();
+  const [withdrawAssessment] = useWithdrawAssessmentMutation();
   return (
-    <>
-      <Button
-        label="Withdraw to edit"
-        icon="arrow-undo-outline"
-        variant="secondary"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Withdraw this assessment?"
-        message="It becomes a draft, and leaves the review queue and the totals until you submit it again."
-        confirmLabel="Withdraw"
-        isLoading={isLoading}
-        error={error && getErrorMessage(error)}
-        onConfirm={() => withdrawAssessment(assessmentId)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ActionButton
+      label="Withdraw to edit"
+      icon="arrow-undo-outline"
+      variant="secondary"
+      confirmation={{
+        title: 'Withdraw this assessment?',
+        message:
+          'It becomes a draft, and leaves the review queue and the totals until you submit it again.',
+        confirmLabel: 'Withdraw',
+        isDestructive: false,
+      }}
+      runAction={() => withdrawAssessment(assessmentId)}
+    />
   );
 }
 

@@ -1,37 +1,22 @@
 import { Fragment, type ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
 import { QueryFallback } from '../../components/QueryFallback';
-import {
-  Button,
-  Card,
-  Divider,
-  Notice,
-  Screen,
-  AppBar,
-  useToast,
-  ValueRow,
-} from '../../components/ui';
-import { getErrorMessage } from '../../store/appError';
+import { Card, Divider, Notice, Screen, AppBar, ValueRow } from '../../components/ui';
 import { useListDiagnosticsQuery, useShareDiagnosticsMutation } from '../../store/syncEndpoints';
 
 export function DeviceDiagnosticsScreen(): ReactNode {
-  const showToast = useToast();
   const query = useListDiagnosticsQuery();
-  const [shareDiagnostics, { isLoading }] = useShareDiagnosticsMutation();
-
-  async function openShareSheet(): Promise<void> {
-    const { error } = await shareDiagnostics();
-    if (error) showToast(getErrorMessage(error), 'error');
-  }
+  const [shareDiagnostics] = useShareDiagnosticsMutation();
 
   return (
     <Screen
       header={<AppBar title="Diagnostics" />}
       footer={
-        <Button
+        <ActionButton
           label="Share diagnostics"
           icon="share-outline"
-          isLoading={isLoading}
-          onPress={openShareSheet}
+          variant="primary"
+          runAction={() => shareDiagnostics()}
         />
       }
     >

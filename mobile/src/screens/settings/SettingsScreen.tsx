@@ -1,5 +1,6 @@
 import { formatByteCount, ROLE_LABELS, type Option } from '@aftermark/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
 import { OrganizationCard } from '../../components/license/OrganizationCard';
 import { PhotoStorageRow } from '../../components/photos/PhotoStorageRow';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
@@ -8,7 +9,6 @@ import {
   Button,
   Caption,
   Card,
-  ConfirmDialog,
   Divider,
   LinkCard,
   ListRow,
@@ -19,7 +19,6 @@ import {
 } from '../../components/ui';
 import { useManualSync } from '../../hooks/useManualSync';
 import { useServices } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../store/appError';
 import { usePreferences, useSession, useUpdatePreferences } from '../../store/hooks';
 import { useSignOutMutation } from '../../store/sessionEndpoints';
 import { useGetDatabaseSizeQuery, useGetUnsentCountsQuery } from '../../store/syncEndpoints';
@@ -39,32 +38,23 @@ const THEME_OPTIONS: Option<Preferences['theme']>[] = [
 ];
 
 function SignOutButton(): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
   const { data: counts } = useGetUnsentCountsQuery();
-  const [signOut, { isLoading, error }] = useSignOutMutation();
+  const [signOut] = useSignOutMutation();
   const warning = counts ? getSignOutWarning(counts) : null;
   return (
-    <>
-      <Button
-        label="Sign out"
-        icon="log-out-outline"
-        variant="dangerSecondary"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        icon={warning ? 'warning' : undefined}
-        title={warning ? 'Sign out with unsynced work?' : 'Sign out?'}
-        message={warning ?? 'You will need a connection to sign in again.'}
-        confirmLabel={warning ? 'Sign out anyway' : 'Sign out'}
-        cancelLabel="Stay signed in"
-        isDestructive={warning !== null}
-        isLoading={isLoading}
-        error={error && getErrorMessage(error)}
-        onConfirm={() => signOut()}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ActionButton
+      label="Sign out"
+      icon="log-out-outline"
+      confirmation={{
+        icon: warning ? 'warning' : undefined,
+        title: warning ? 'Sign out with unsynced work?' : 'Sign out?',
+        message: warning ?? 'You will need a connection to sign in again.',
+        confirmLabel: warning ? 'Sign out anyway' : 'Sign out',
+        cancelLabel: 'Stay signed in',
+        isDestructive: warning !== null,
+      }}
+      runAction={() => signOut()}
+    />
   );
 }
 
