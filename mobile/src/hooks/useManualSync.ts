@@ -16,3 +16,9 @@ export function useManualSync(): { isSyncing: boolean; startSync: () => void } {
 
   return { isSyncing: isLoading, startSync };
 }
+
+/** The pull-to-refresh props of a `CardList`. */
+export function usePullToSync(): { refreshing: boolean; onRefresh: () => void } {
+  const { isSyncing, startSync } = useManualSync();
+  return { refreshing: isSyncing, onRefresh: startSync };
+}

@@ -1,3 +1,4 @@
+import { listTowns, readMapContent } from '../repositories/baseMapRepository';
 import { findMapExtent, findMapFocus } from '../repositories/mapRepository';
 import type { MapCluster, MapScope, MapViewport } from '../types/map';
 import { loadMapClusters } from '../usecases/loadMapClusters';
@@ -5,6 +6,14 @@ import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 
 const mapApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    getMapContent: build.query({
+      queryFn: createReadQueryFn(readMapContent),
+      providesTags: ['BaseMap', 'Addresses'],
+    }),
+    listTowns: build.query({
+      queryFn: createReadQueryFn(listTowns),
+      providesTags: ['Addresses', 'Municipalities'],
+    }),
     getMapExtent: build.query({
       queryFn: createReadQueryFn(findMapExtent),
       providesTags: ['Assessments'],
@@ -19,4 +28,10 @@ const mapApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetMapExtentQuery, useGetMapFocusQuery, useListMapClustersQuery } = mapApi;
+export const {
+  useGetMapContentQuery,
+  useListTownsQuery,
+  useGetMapExtentQuery,
+  useGetMapFocusQuery,
+  useListMapClustersQuery,
+} = mapApi;

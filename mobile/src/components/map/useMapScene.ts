@@ -13,7 +13,7 @@ import {
   type MapProjection,
 } from '../../geometry/mapProjection';
 import type { MapMarker } from '../../services/TileMapView';
-import { useGetMapContentQuery, useListTownsQuery } from '../../store/baseMapEndpoints';
+import { useGetMapContentQuery, useListTownsQuery } from '../../store/mapEndpoints';
 import { SIZES } from '../../theme';
 import { OVERSCAN_POINTS, type PhoneScene } from './mapLayerProps';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { useSession } from '../../store/hooks';
 import { SIZES, SPACING } from '../../theme';
 import { Caption, Card, ErrorState, Icon, Row, SectionTitle, SkeletonCards } from '../ui';

@@ -4,8 +4,7 @@ import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
-import { Toolbar } from './Toolbar';
+import { Column, Row, Toolbar } from './Layout';
 import { Touchable } from './Touchable';
 
 interface AppBarProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import {
   BORDER_WIDTHS,
   createStylesHook,

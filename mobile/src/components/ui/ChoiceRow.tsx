@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Caption } from './AppText';
 import { Icon } from './Icon';
-import { Toolbar } from './Toolbar';
+import { Toolbar } from './Layout';
 
 /** Says why a screen's footer has no action. */
 export function FooterNote({ children }: { children: string }): ReactNode {

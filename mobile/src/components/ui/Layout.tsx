@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
-import { BORDER_WIDTHS, createStylesHook, SPACING } from '../../theme';
+import { BORDER_WIDTHS, createStylesHook, MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
+import { MaxFontScaleContext } from './AppText';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -34,6 +35,15 @@ export function Row({ gap = 'sm', isWrapping, style, ...columnProps }: RowProps)
 export function useEqualWidthStyle(minWidth: number): ViewStyle {
   const { fontScale } = useWindowDimensions();
   return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+}
+
+/** A header or a row of controls over the content. Its text scales less than body text. */
+export function Toolbar(rowProps: ComponentProps<typeof Row>): ReactNode {
+  return (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row role="toolbar" {...rowProps} />
+    </MaxFontScaleContext>
+  );
 }
 
 export function Divider(): ReactNode {

@@ -1,7 +1,7 @@
 import { NOT_RECORDED_LABEL } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { SIZES, type Tone } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Card, type CardProps } from './Card';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { createStylesHook, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Toolbar } from './Toolbar';
+import { Toolbar } from './Layout';
 
 export function OfflineBanner({ message }: { message: string }): ReactNode {
   const styles = useStyles();

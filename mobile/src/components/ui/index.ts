@@ -31,5 +31,4 @@ export * from './StatTile';
 export * from './SwitchRow';
 export * from './TextField';
 export * from './Toast';
-export * from './Toolbar';
 export * from './Touchable';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Badge, CardList, EmptyState, LinkCard, SectionTitle } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useListAreasQuery } from '../../store/streetEndpoints';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';

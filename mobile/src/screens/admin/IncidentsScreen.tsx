@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { IncidentRow } from '../../components/incidents/IncidentRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Card, CardList, EmptyState } from '../../components/ui';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useListIncidentsQuery } from '../../store/referenceEndpoints';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';

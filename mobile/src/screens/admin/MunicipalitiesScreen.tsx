@@ -2,7 +2,7 @@ import { buildNameSearchText, filterBySearch } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Badge, ButtonRow, CardList, EmptyState, LinkCard, SearchField } from '../../components/ui';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useListStoredMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import { useAppTheme } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';

@@ -1,9 +1,9 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, IconButton, Notice, Row, AppBar } from '../../components/ui';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenCamera } from '../../hooks/useOpenCamera';
 import { useIncident } from '../../hooks/useReferenceData';
+import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { getErrorMessage } from '../../store/appError';
 import { SPACING } from '../../theme';
 import { useEditorContext } from './FormContext';

@@ -14,9 +14,8 @@ import { useSubmitAssessmentMutation } from '../../store/assessmentEndpoints';
 import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import type { DuplicateMatch } from '../../types/addresses';
 import { EMPTY_WARNING, type DuplicateWarning } from '../../usecases/findDuplicateWarning';
-import { getDuplicateCheckInput } from './duplicates/duplicateCheckInput';
 import type { DuplicateSheetProps } from './duplicates/DuplicateSheet';
-import { useDuplicateWarning } from './duplicates/useDuplicateWarning';
+import { getDuplicateCheckInput, useDuplicateWarning } from './duplicates/useDuplicateWarning';
 import { selectData, useEditorContext } from './FormContext';
 import type { AddressQuestionSheetProps } from './location/AddressQuestions';
 

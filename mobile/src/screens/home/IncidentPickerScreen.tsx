@@ -4,7 +4,7 @@ import { NoIncidentState } from '../../components/incidents/NoIncidentState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Card, CardList, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useUnfinishedWork } from '../../hooks/useUnfinishedWork';
 import { useSession, useUpdatePreferences } from '../../store/hooks';
 import { useAppTheme } from '../../theme';

@@ -24,8 +24,8 @@ import {
   PageTitle,
   Screen,
 } from '../../components/ui';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useNowMs } from '../../hooks/useNowMs';
-import { usePullToSync } from '../../hooks/usePullToSync';
 import {
   useGetOwnAssessmentCountsQuery,
   useListOwnAssessmentsInfiniteQuery,

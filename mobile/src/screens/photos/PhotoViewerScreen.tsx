@@ -1,7 +1,10 @@
-import { describeAddition, formatAddress, isAttachment } from '@aftermark/domain';
+import { describeAddition, formatAddress, isAttachment, OVERSIGHT_ROLES } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MovePhotoSheet } from '../../components/photos/MovePhotoSheet';
+import { PhotoActionRow, type PhotoAction } from '../../components/photos/PhotoActionRow';
 import { describeCapture } from '../../components/photos/photoText';
+import { RemovePhotosDialog } from '../../components/photos/RemovePhotosDialog';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppText,
@@ -17,11 +20,43 @@ import { IDENTITY_TRANSFORM } from '../../geometry/transforms';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useWholeAssessment } from '../../hooks/useWholeAssessment';
+import { useSession } from '../../store/hooks';
 import { SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
-import { AttachmentActions } from './AttachmentActions';
+import type { LocalPhoto } from '../../types/photos';
 import { DarkScreen } from './DarkScreen';
 import { PhotoPager, ZOOMED_SCALE } from './PhotoPager';
+
+interface AttachmentActionsProps {
+  photo: LocalPhoto;
+  incidentId: string;
+  /** The photo has left its record. */
+  onDone: () => void;
+}
+
+/** Move and Remove, for an attachment's author, a reviewer or an admin. */
+function AttachmentActions({ photo, incidentId, onDone }: AttachmentActionsProps): ReactNode {
+  const { user } = useSession();
+  const [action, setAction] = useState<PhotoAction | null>(null);
+  if (photo.addedById !== user.id && !OVERSIGHT_ROLES.includes(user.role)) return null;
+  const cancelAction = (): void => setAction(null);
+  return (
+    <>
+      <PhotoActionRow canMove onPress={setAction} />
+      {action === 'move' && (
+        <MovePhotoSheet
+          photo={photo}
+          incidentId={incidentId}
+          onMoved={onDone}
+          onCancel={cancelAction}
+        />
+      )}
+      {action === 'remove' && (
+        <RemovePhotosDialog photos={[photo]} onRemoved={onDone} onCancel={cancelAction} />
+      )}
+    </>
+  );
+}
 
 export function PhotoViewerScreen({
   navigation,

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { BottomSheet, Button, Chip, Field, Notice, Row, TextField } from '../../components/ui';
 import { useIsOnline } from '../../store/hooks';
 import type { LocalAssessment } from '../../types/assessments';
-import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+import { REVIEW_OFFLINE_MESSAGE } from './ReviewNotices';
 
 const TEXTS = {
   return: { title: 'Return with a comment', sendLabel: 'Return to assessor' },

@@ -23,7 +23,7 @@ import {
 } from '../../components/ui';
 import type { RootScreenProps } from '../../types/navigation';
 import { DecisionActions } from './DecisionActions';
-import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+import { REVIEW_OFFLINE_MESSAGE } from './ReviewNotices';
 import { useGroupDecision } from './useGroupDecision';
 import { VisitCard } from './VisitCard';
 import { VisitDifferences } from './VisitDifferences';

@@ -4,8 +4,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Button, Screen, AppBar } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useWholeAssessment, type WholeAssessmentQuery } from '../../hooks/useWholeAssessment';
-import { useLazyFindNextReviewQuery } from '../../store/reviewEndpoints';
-import { useGetQueueItemQuery } from '../../store/reviewEndpoints';
+import { useGetQueueItemQuery, useLazyFindNextReviewQuery } from '../../store/reviewEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import type { RootScreenProps } from '../../types/navigation';
 import { AddCorrectionButton } from '../detail/AddCorrectionButton';
@@ -20,8 +19,7 @@ import { TeamSummary } from '../detail/TeamSummary';
 import { ExclusionCard } from './ExclusionCard';
 import { MatchList } from './MatchList';
 import { ReviewActions } from './ReviewActions';
-import { PreviousReviewNotice, RecordWarnings } from './ReviewNotices';
-import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+import { PreviousReviewNotice, RecordWarnings, REVIEW_OFFLINE_MESSAGE } from './ReviewNotices';
 
 /** The evidence for the designation comes first. */
 const SECTION_IDS = [

@@ -11,6 +11,8 @@ import { useListPhotosQuery } from '../../store/photoEndpoints';
 import type { LocalAssessment } from '../../types/assessments';
 import { usePropertyGroup } from './usePropertyGroup';
 
+export const REVIEW_OFFLINE_MESSAGE = 'Offline. Review decisions need a connection.';
+
 interface ReviewNoticeProps {
   assessment: LocalAssessment;
 }

@@ -17,7 +17,7 @@ import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import { CardList, Chip, EmptyState, PageTitle, Screen } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useGetTeamPercentQuery } from '../../store/incidentEndpoints';
 import {
   useGetReviewQueueCountsQuery,
@@ -26,7 +26,7 @@ import {
 import type { QueueItem } from '../../types/assessments';
 import { UrgentFollowUpCard } from '../followUp/UrgentFollowUpCard';
 import { QueueFilterChips, type QueueFilters } from './QueueFilterChips';
-import { REVIEW_OFFLINE_MESSAGE } from './reviewText';
+import { REVIEW_OFFLINE_MESSAGE } from './ReviewNotices';
 import { StructureTypeCounts } from './StructureTypeCounts';
 
 /** A search reads every summary of the queue, so it does not run at each keystroke. */

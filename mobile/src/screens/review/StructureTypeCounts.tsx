@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Row } from '../../components/ui';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 
 export function StructureTypeCounts({
   counts,

@@ -16,8 +16,8 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, Caption, Card, Column, Icon, Row } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { AreaProgress, StreetProgress } from '../../types/streets';
 import type { Viewer } from './addressText';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, FooterNote, Toolbar, type ButtonProps } from '../../components/ui';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { isUntouched } from '../../rules/streetRules';
 import { useLicenseState } from '../../store/hooks';
 import { SPACING } from '../../theme';

@@ -6,8 +6,8 @@ import { AssessmentSearchBar, SearchButton } from '../../components/assessments'
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { CardList, Chip, ChipRow, EmptyState, PageTitle, Screen } from '../../components/ui';
+import { usePullToSync } from '../../hooks/useManualSync';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { usePullToSync } from '../../hooks/usePullToSync';
 import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import {
   useListAreaStreetsQuery,

@@ -1,7 +1,7 @@
 import { formatAddress, formatCount, formatDistance, joinDetails } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { AppText, Caption, Column, Icon, IconButton, Row, Touchable } from '../../components/ui';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { canMarkUndamaged } from '../../rules/streetRules';
 import { BORDER_WIDTHS, createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
 import type { ListedAddress } from '../../types/streets';

@@ -23,9 +23,9 @@ import {
   Screen,
   Toolbar,
 } from '../../components/ui';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useIncident } from '../../hooks/useReferenceData';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { useGetStreetQuery } from '../../store/streetEndpoints';
 import { SPACING } from '../../theme';
 import type { RootScreenProps, RootStackParamList } from '../../types/navigation';

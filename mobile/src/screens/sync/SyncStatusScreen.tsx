@@ -16,8 +16,7 @@ import {
   AppBar,
   SectionTitle,
 } from '../../components/ui';
-import { useManualSync } from '../../hooks/useManualSync';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { useManualSync, usePullToSync } from '../../hooks/useManualSync';
 import { useSyncStatus } from '../../store/hooks';
 import { useGetPhotoBacklogQuery } from '../../store/photoEndpoints';
 import {

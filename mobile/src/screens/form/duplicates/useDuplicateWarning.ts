@@ -1,8 +1,23 @@
+import { getLocationFields, type AssessmentFields } from '@aftermark/domain';
 import { useFindDuplicateWarningQuery } from '../../../store/addressEndpoints';
+import type { DuplicateCheckInput } from '../../../types/addresses';
 import { EMPTY_WARNING, type DuplicateWarning } from '../../../usecases/findDuplicateWarning';
 import { selectData, useEditorContext } from '../FormContext';
 import { useDebouncedAddress } from '../useLiveFields';
-import { getDuplicateCheckInput } from './duplicateCheckInput';
+
+/** Leaves out the fields that the matcher ignores, so that editing them starts no query. */
+export function getDuplicateCheckInput(id: string, fields: AssessmentFields): DuplicateCheckInput {
+  const { incidentId, structureType, dwellingType, confirmedSameId, confirmedSeparateIds } = fields;
+  return {
+    id,
+    incidentId,
+    structureType,
+    dwellingType,
+    confirmedSameId,
+    confirmedSeparateIds,
+    ...getLocationFields(fields),
+  };
+}
 
 /** The warning for the form's current address, position and structure. */
 export function useDuplicateWarning(): DuplicateWarning {

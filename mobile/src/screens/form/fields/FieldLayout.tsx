@@ -1,8 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../../components/ui';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { useIsLargeText, useIsNarrowScreen } from '../../../hooks/useTextScale';
 import { SPACING } from '../../../theme';
 
 /** Two fields side by side, or stacked when the text is large. */

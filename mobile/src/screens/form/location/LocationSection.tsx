@@ -1,17 +1,17 @@
 import { getCountyPoint, type AddressPoint, type DerivableName } from '@aftermark/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MiniMap } from '../../../components/map/MiniMap';
-import { Button, Column, FieldError } from '../../../components/ui';
+import { Button, Column, FieldError, Notice, Select } from '../../../components/ui';
+import { useListMunicipalitiesQuery } from '../../../store/referenceEndpoints';
 import { AlreadyAssessedNotice } from '../duplicates/AlreadyAssessedNotice';
 import { FieldRow } from '../fields/FieldLayout';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
-import { useAssessmentForm } from '../FormContext';
+import { useAssessmentForm, useEditorContext } from '../FormContext';
 import { FormSection } from '../FormSection';
 import { useLiveState } from '../useLiveFields';
 import { AddressQuestionNotice, useHasOpenQuestion } from './AddressQuestions';
 import { AddressLookupNotice, PositionNotice } from './LocationNotices';
-import { MunicipalityField } from './MunicipalityField';
 import { NearbyAddressList } from './NearbyAddressList';
 import { StreetField } from './StreetField';
 import { useLocationEditor } from './useLocationEditor';
@@ -24,6 +24,40 @@ function PostalCodeField(): ReactNode {
   const hint =
     listedCode?.startsWith(typedCode) === false ? `The county lists ${listedCode}` : undefined;
   return <FormTextField name="postalCode" isInRow inputMode="numeric" hint={hint} />;
+}
+
+function MunicipalityField(): ReactNode {
+  const { fields, applyAction } = useEditorContext();
+  const { data = [], isSuccess } = useListMunicipalitiesQuery();
+  // A draft keeps a municipality that was deactivated after it was chosen.
+  const municipalities = data.filter(({ id, active }) => active || id === fields.municipalityId);
+
+  function chooseById(chosenId: string): void {
+    const municipality = municipalities.find(({ id }) => id === chosenId);
+    if (municipality) applyAction({ type: 'chooseMunicipality', municipality });
+  }
+
+  return (
+    <>
+      <FormField name="municipalityId">
+        {props => (
+          <Select
+            {...props}
+            isRequired
+            options={municipalities.map(({ id, name }) => ({ value: id, label: name }))}
+            onChange={chooseById}
+          />
+        )}
+      </FormField>
+      {isSuccess && municipalities.length === 0 && (
+        <Notice
+          tone="warning"
+          icon="warning"
+          message="Ask your administrator to add the municipalities. Until then you can save drafts."
+        />
+      )}
+    </>
+  );
 }
 
 export function LocationSection(): ReactNode {

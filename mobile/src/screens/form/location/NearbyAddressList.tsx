@@ -10,8 +10,8 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DesignationBadge } from '../../../components/assessments';
 import { Caption, Chip, Field, RadioRow, Row } from '../../../components/ui';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useIsNarrowScreen } from '../../../hooks/useTextScale';
 import type { MarkedNearbyAddress } from '../../../types/addresses';
 import { useLiveFields } from '../useLiveFields';
 

@@ -1,7 +1,7 @@
 import type { Designation, Municipality, StructureClassification } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { Caption, Chip, ChipRow, Column, FieldError, Row, Select } from '../../../components/ui';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../hooks/useTextScale';
 import { useListMunicipalitiesQuery } from '../../../store/referenceEndpoints';
 import { DesignationRows } from '../../form/fields/DesignationRows';
 

@@ -1,6 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { SIZES } from '../theme';
 
+const LARGE_FONT_SCALE = 1.5;
+
+/** True when the system's text size needs the room that icons and columns otherwise take. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
 /** True on a small phone, and on a wider one whose large text leaves as little room. */
 export function useIsNarrowScreen(): boolean {
   const { width, fontScale } = useWindowDimensions();

@@ -1,1 +1,0 @@
-export const REVIEW_OFFLINE_MESSAGE = 'Offline. Review decisions need a connection.';
