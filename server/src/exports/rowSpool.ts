@@ -2,6 +2,7 @@
  * Streams a query's rows into a temporary file. A download therefore reads one snapshot, and holds
  * a database connection only while the query runs, however slowly its client reads.
  */
+import { splitIntoChunks } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -82,14 +83,14 @@ export async function createSpool<Row>(
 ): Promise<Spool> {
   const fieldNames = Object.keys(query.expressions);
   const decodeRows = createDecoder<Row>(fieldNames);
-  async function encodeBatch(batch: [json: string][]): Promise<string> {
-    if (!encodeRows) return `[${batch.join()}]`;
-    let text = '';
-    for (let index = 0; index < batch.length; index += ROWS_PER_SLICE) {
-      text += encodeRows(decodeRows(`[${batch.slice(index, index + ROWS_PER_SLICE).join()}]`));
+  async function encodeBatch(batch: [json: string][]): Promise<Buffer> {
+    if (!encodeRows) return Buffer.from(`[${batch.join()}]`);
+    const buffers: Buffer[] = [];
+    for (const slice of splitIntoChunks(batch, ROWS_PER_SLICE)) {
+      buffers.push(Buffer.from(encodeRows(decodeRows(`[${slice.join()}]`))));
       await yieldToRequests();
     }
-    return text;
+    return Buffer.concat(buffers);
   }
 
   const filePath = path.join(tmpdir(), `aftermark-export-${randomUUID()}`);
@@ -100,7 +101,7 @@ export async function createSpool<Row>(
     // Without a name, the file disappears with its descriptor, also when the process is killed.
     await unlink(filePath);
     for await (const batch of streamBatches(pool, query)) {
-      const chunk = Buffer.from(await encodeBatch(batch));
+      const chunk = await encodeBatch(batch);
       await file.writeFile(chunk);
       chunkOffsets.push(chunkOffsets.at(-1)! + chunk.length);
       rowCount += batch.length;
