@@ -5,7 +5,7 @@ import {
   type StoredAssessment,
 } from '@aftermark/domain';
 import { STORED_PROPERTY_NAMES } from '../assessments/recordJson';
-import { toColumnName } from '../database/columnNames';
+import { serializeColumns, toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import { LOOKUP_KEY_NAMES, type LookupKeys } from '../duplicates/lookupKeys';
 
@@ -31,22 +31,18 @@ const INTERNAL_NAMES: (keyof InternalColumns)[] = [
   'searchText',
   ...LOOKUP_KEY_NAMES,
 ];
-const COLUMN_NAMES = [...STORED_PROPERTY_NAMES, ...INTERNAL_NAMES].map(toColumnName);
+const PROPERTY_NAMES = [...STORED_PROPERTY_NAMES, ...INTERNAL_NAMES];
+const COLUMN_NAMES = PROPERTY_NAMES.map(toColumnName);
 
-/** A JSON array of objects keyed by column name, without the null values. */
 function serializeRows(rows: AssessmentRow[]): string {
-  const objects = rows.map(({ assessment, internal }) => {
-    const values = [
-      ...STORED_PROPERTY_NAMES.map(name => assessment[name]),
-      ...INTERNAL_NAMES.map(name => internal[name]),
-    ];
-    const object: Record<string, unknown> = {};
-    values.forEach((value, index) => {
-      if (value !== null) object[COLUMN_NAMES[index]!] = value;
-    });
-    return object;
-  });
-  return JSON.stringify(objects);
+  return serializeColumns<AssessmentRow, string>(
+    rows,
+    PROPERTY_NAMES,
+    ({ assessment, internal }, name) =>
+      name in internal
+        ? internal[name as keyof InternalColumns]
+        : assessment[name as keyof Assessment],
+  );
 }
 
 const INSERT_QUERY =
