@@ -19,4 +19,7 @@ fi
 
 CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [require.resolve('expo/package.json')] })")"
 export CLI_PATH PROJECT_ROOT="$PWD" ENTRY_FILE="$PWD/index.js" BUNDLE_COMMAND=export:embed
+# Not in CONFIGURATION_BUILD_DIR, where React Native deletes an intermediate map of the same name.
+export SOURCEMAP_FILE="$PROJECT_DIR/build/sourcemaps/$MARKETING_VERSION+$CURRENT_PROJECT_VERSION/main.jsbundle.map"
+mkdir -p "$(dirname "$SOURCEMAP_FILE")"
 "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"

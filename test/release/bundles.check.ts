@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { build, type Rolldown } from 'vite';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { DEMO_COUNTY_NAME } from '../../dev/demo/demoCounty';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/demo/testLogins';
 import { CONTROL_API_PATH, PHONE_PAGE_PATH } from '../../dev/devPaths';
@@ -34,6 +34,7 @@ const HERMES_COMPILER_PATH = path.join(
 /** The package has no binary for Linux on Arm. */
 const HAS_HERMES_COMPILER = process.platform === 'darwin' || process.arch === 'x64';
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+const IOS_SOURCE_MAP_DIRECTORY = path.join(MOBILE_DIRECTORY, 'ios/build/sourcemaps/0.0.0+0');
 
 function expectNoDevContent(code: string, modulePaths: string[], entryPath: string): void {
   expect(modulePaths).toContain(entryPath);
@@ -49,18 +50,15 @@ function readDirectoryText(directory: string): string {
 }
 
 const outputDirectory = createOutputDirectory();
+afterAll(() => rmSync(IOS_SOURCE_MAP_DIRECTORY, { recursive: true, force: true }));
 
-/** The command that Gradle and Xcode run for a release. */
-function buildPhoneBundle(
-  platform: string,
-  bundlePath: string,
-  serverUrl: string,
-): Promise<string> {
+/** The command that Gradle runs for a release. */
+function exportAndroidBundle(bundlePath: string, serverUrl: string): Promise<string> {
   return runTool(
     'expo',
     [
       'export:embed',
-      `--platform=${platform}`,
+      '--platform=android',
       '--dev=false',
       '--minify=false',
       `--entry-file=${MOBILE_DIRECTORY}/index.js`,
@@ -71,27 +69,11 @@ function buildPhoneBundle(
   );
 }
 
-describe.each(['ios', 'android'])('the release bundle for %s', platform => {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
-
-  beforeAll(async () => {
-    await buildPhoneBundle(platform, bundlePath, SERVER_URL);
-  });
-
-  test('holds no test login, demo data or stand-in', () => {
-    const { sources } = JSON.parse(readText(`${bundlePath}.map`)) as { sources: string[] };
-    const modulePaths = sources.map(source => source.replace(/^\//, ''));
-    expectNoDevContent(readText(bundlePath), modulePaths, 'mobile/index.js');
-  });
-
-  test("holds the server's address and Expo's polyfills for Hermes", () => {
-    const code = readText(bundlePath);
-    const expectedTexts = [SERVER_URL, "('TextDecoder',", "('URL',", "('URLSearchParams',"];
-    expect(expectedTexts.filter(text => !code.includes(text))).toEqual([]);
-  });
-
-  test.runIf(HAS_HERMES_COMPILER)('compiles to Hermes bytecode', async () => {
-    const bytecodePath = `${bundlePath}.hbc`;
+async function buildForAndroid() {
+  const bundlePath = path.join(outputDirectory, 'index.android.bundle');
+  const bytecodePath = `${bundlePath}.hbc`;
+  await exportAndroidBundle(bundlePath, SERVER_URL);
+  if (HAS_HERMES_COMPILER)
     await runTool(HERMES_COMPILER_PATH, [
       '-O',
       '-w',
@@ -100,7 +82,55 @@ describe.each(['ios', 'android'])('the release bundle for %s', platform => {
       bytecodePath,
       bundlePath,
     ]);
-    expect(readFileSync(bytecodePath).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+  return { bundlePath, bytecodePath, sourceMapPath: `${bundlePath}.map` };
+}
+
+/** Runs the project's script phase with the variables that Xcode and CocoaPods would set. */
+async function buildForIos() {
+  mkdirSync(path.join(outputDirectory, 'Aftermark.app'));
+  await runTool('bash', ['ios/bundle-javascript.sh'], {
+    CONFIGURATION: 'Release',
+    CONFIGURATION_BUILD_DIR: outputDirectory,
+    CURRENT_PROJECT_VERSION: '0',
+    EXPO_PUBLIC_SERVER_URL: SERVER_URL,
+    HERMES_CLI_PATH: HERMES_COMPILER_PATH,
+    MARKETING_VERSION: '0.0.0',
+    PROJECT_DIR: path.join(MOBILE_DIRECTORY, 'ios'),
+    REACT_NATIVE_PATH: path.join(ROOT_DIRECTORY, 'node_modules/react-native'),
+    UNLOCALIZED_RESOURCES_FOLDER_PATH: 'Aftermark.app',
+    USE_HERMES: String(HAS_HERMES_COMPILER),
+  });
+  return {
+    bundlePath: path.join(outputDirectory, 'main.jsbundle'),
+    bytecodePath: path.join(outputDirectory, 'Aftermark.app/main.jsbundle'),
+    sourceMapPath: path.join(IOS_SOURCE_MAP_DIRECTORY, 'main.jsbundle.map'),
+  };
+}
+
+describe.each([
+  ['iOS', buildForIos],
+  ['Android', buildForAndroid],
+])('the release bundle for %s', (_platform, buildBundle) => {
+  let paths: Awaited<ReturnType<typeof buildBundle>>;
+
+  beforeAll(async () => {
+    paths = await buildBundle();
+  });
+
+  test('has a source map, and holds no test login, demo data or stand-in', () => {
+    const { sources } = JSON.parse(readText(paths.sourceMapPath)) as { sources: string[] };
+    const modulePaths = sources.map(source => source.replace(/^\//, ''));
+    expectNoDevContent(readText(paths.bundlePath), modulePaths, 'mobile/index.js');
+  });
+
+  test("holds the server's address and Expo's polyfills for Hermes", () => {
+    const code = readText(paths.bundlePath);
+    const expectedTexts = [SERVER_URL, "('TextDecoder',", "('URL',", "('URLSearchParams',"];
+    expect(expectedTexts.filter(text => !code.includes(text))).toEqual([]);
+  });
+
+  test.runIf(HAS_HERMES_COMPILER)('compiles to Hermes bytecode', () => {
+    expect(readFileSync(paths.bytecodePath).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
   });
 });
 
@@ -111,7 +141,7 @@ test.each([
   'https://aftermark.invalid/dashboard/',
 ])('a release build fails with the server address "%s"', async serverUrl => {
   await expect(
-    buildPhoneBundle('android', path.join(outputDirectory, 'invalid.js'), serverUrl),
+    exportAndroidBundle(path.join(outputDirectory, 'invalid.js'), serverUrl),
   ).rejects.toThrow(/protocol https: and no path[^]*EXPO_PUBLIC_SERVER_URL/);
 });
 

@@ -49,6 +49,26 @@ test.each(['ios', 'android'])(
   },
 );
 
+test('no pod uses AssetsLibrary, which the iOS 26 SDK obsoletes', async () => {
+  const { dependencies, reactNativePath } = await runAutolinking('react-native-config', 'ios');
+  const { modules } = await runAutolinking('resolve', 'ios');
+  const podDirectories = [
+    reactNativePath,
+    ...Object.values<{ root: string }>(dependencies).map(({ root }) => root),
+    ...modules.flatMap(({ pods }) => pods.map(({ podspecDir }) => podspecDir)),
+  ];
+  const sourcePaths = [...new Set(podDirectories)].flatMap(directory =>
+    readdirSync(directory, { recursive: true, withFileTypes: true })
+      .filter(entry => entry.isFile() && /\.(h|m|mm|swift|podspec)$/.test(entry.name))
+      .map(entry => path.join(entry.parentPath, entry.name)),
+  );
+  expect(sourcePaths.map(filePath => path.basename(filePath))).toEqual(
+    expect.arrayContaining(['ImageResizer.mm', 'ExpoImage.podspec']),
+  );
+  const usagePattern = /\b(AssetsLibrary\b|ALAsset)/;
+  expect(sourcePaths.filter(filePath => usagePattern.test(readText(filePath)))).toEqual([]);
+});
+
 test.each([
   ['ios', 'RCTAppDependencyProvider.mm'],
   ['android', 'NativeReactNativeFsSpec.java'],

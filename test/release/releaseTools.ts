@@ -27,6 +27,7 @@ export async function runTool(
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(command, commandArguments, {
     cwd: MOBILE_DIRECTORY,
+    maxBuffer: Infinity,
     env: {
       ...process.env,
       NODE_ENV: undefined,
