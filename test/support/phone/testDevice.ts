@@ -6,6 +6,7 @@ import type { LifecycleService } from '../../../mobile/src/services/LifecycleSer
 import { createNodeFileService } from './nodeFileService';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 import { createSharpResizer } from './sharpResizer';
+import { createSqlCipherDriver } from './sqlCipherDriver';
 
 export interface TestLifecycle extends LifecycleService {
   backgroundTask: { intervalMinutes: number; runTask: () => Promise<void> } | null;
@@ -42,11 +43,12 @@ export function createDefaultServices(
   directory: string,
 ): Omit<DeviceServices, 'clock' | 'network' | 'lifecycle' | 'errorReporter'> {
   const files = createNodeFileService(directory);
+  const addonPath = process.env.SQLCIPHER_ADDON_PATH;
   const denyPermission = async (): Promise<'denied'> => 'denied';
   const permissions = { getPermission: denyPermission, requestPermission: denyPermission };
   const ignoreCall = async (): Promise<void> => undefined;
   return {
-    sql: createNodeSqlDriver(directory),
+    sql: addonPath ? createSqlCipherDriver(directory, addonPath) : createNodeSqlDriver(directory),
     keychain: createMemoryStore(),
     preferences: createMemoryStore(),
     files,
