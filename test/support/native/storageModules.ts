@@ -58,7 +58,7 @@ export const storageModules = {
       DocumentDirectoryPath: path.join(APP_DIRECTORY, 'documents'),
       CachesDirectoryPath: CACHE_DIRECTORY,
     }),
-    getFSInfo: async () => ({ freeSpace: 8e9 }),
+    getFSInfo: jest.fn(async () => ({ freeSpace: 8e9 })),
     exists: async (filePath: string) => fs.existsSync(filePath),
     stat: (filePath: string) => fs.promises.stat(filePath),
     mkdir: (directoryPath: string) => fs.promises.mkdir(directoryPath, { recursive: true }),

@@ -1,6 +1,7 @@
 // Android's photo picker zeroes a photo's position. The documents picker keeps it, if the app holds
 // ACCESS_MEDIA_LOCATION and asks with `mode: 'open'`: the default mode leads to the photo picker.
 import { LIMITS } from '@aftermark/domain';
+import { getFSInfo } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -12,6 +13,8 @@ import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PhotoPicker, PickedPhoto } from '../PhotoPicker';
+
+const MIN_FREE_SPACE_BYTES = 1024 * 1024;
 
 async function requestMediaLocation(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
@@ -32,6 +35,9 @@ async function pickDocuments(): Promise<PickedPhoto[]> {
     .slice(0, LIMITS.photosPerSelection)
     .map(({ uri }, index) => ({ uri, fileName: `photo-${index}` }));
   if (!firstFile) return [];
+  // `keepLocalCopy` crashes the app when it cannot create its directory.
+  if ((await getFSInfo()).freeSpace < MIN_FREE_SPACE_BYTES)
+    throw new Error('ENOSPC: no space left for the copies of the picked documents');
   const copies = await keepLocalCopy({
     files: [firstFile, ...otherFiles],
     destination: 'cachesDirectory',

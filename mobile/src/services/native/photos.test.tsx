@@ -4,8 +4,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { deviceModules, getPermissionStatus } from '../../../../test/support/native/deviceModules';
-import { writeTemporaryFile } from '../../../../test/support/native/storageModules';
+import { storageModules, writeTemporaryFile } from '../../../../test/support/native/storageModules';
 import { cameraDevice, visionCamera } from '../../../../test/support/native/viewLibraries';
+import { isDiskFullError } from '../storageErrors';
 import { createDeviceCamera } from './deviceCamera';
 import { toFileUri } from './fileUris';
 import { createImageResizer } from './imageResizer';
@@ -131,6 +132,12 @@ describe('photo picker, on iOS and on Android without ACCESS_MEDIA_LOCATION', ()
     const photos = await pickDocuments(LIMITS.photosPerSelection + 1);
     expect(keepLocalCopy.mock.lastCall![0].files).toHaveLength(LIMITS.photosPerSelection);
     expect(photos.at(-1)).toEqual({ uri: null, fileName: 'IMG_1.jpg', takenAt: null });
+  });
+
+  test('reports a full disk without calling keepLocalCopy, which would crash', async () => {
+    storageModules.ReactNativeFs.getFSInfo.mockResolvedValueOnce({ freeSpace: 0 });
+    expect(await pickDocuments(1).catch(isDiskFullError)).toBe(true);
+    expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
   test('returns no photos on cancel, and rejects on another error', async () => {
