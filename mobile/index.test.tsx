@@ -1,11 +1,12 @@
 import { afterAll, afterEach, describe, expect, jest, test } from '@jest/globals';
 import '@shopify/flash-list/jestSetup';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState, type AppStateStatus } from 'react-native';
 import { createFakeApi } from '../test/fake-api/createFakeApi';
 import {
   DEVICE_POSITION,
   deviceModules,
+  emitCachedFix,
   emitLocationFix,
 } from '../test/support/native/deviceModules';
 import { mockNetworking } from '../test/support/native/mockNetworking';
@@ -23,6 +24,11 @@ configure({ asyncUtilTimeout: 60_000 });
 const api = createFakeApi();
 const requests = mockNetworking(api);
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
 
 process.env.EXPO_PUBLIC_SERVER_URL = `${api.url}/`;
 jest.requireActual('./index');
@@ -53,6 +59,10 @@ function emitLayoutEvents(): void {
   for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
     fireEvent(view, 'layout', event);
   }
+}
+
+function emitAppState(appState: AppStateStatus): void {
+  act(() => [...appStateListeners].forEach(listener => listener(appState)));
 }
 
 async function signIn(userId: string): Promise<void> {
@@ -86,10 +96,10 @@ describe('the entry point', () => {
     expect(sqliteProxy.open).toHaveBeenCalledTimes(1);
   });
 
-  test('an assessor signs in and submits a house, and its photo reaches the server', async () => {
-    deviceModules.RNCGeolocation.startObserving.mockImplementation(() =>
-      setImmediate(() => emitLocationFix()),
-    );
+  test('an assessor signs in and submits a house, and its photos reach the server', async () => {
+    const { startObserving } = deviceModules.RNCGeolocation;
+    const emitFixes = () => [emitCachedFix, emitLocationFix].forEach(emitFix => emitFix());
+    startObserving.mockImplementation(() => void Promise.resolve().then(emitFixes));
     await signIn(api.organization.assessor.user.id);
     await pressControl('button', 'New assessment');
     await pressControl('button', 'Use my location');
@@ -110,17 +120,29 @@ describe('the entry point', () => {
 
     await pressControl('button', 'Open camera');
     fireEvent(await screen.findByTestId('camera'), 'started');
+    await act(async () => undefined);
     await pressControl('button', 'Shutter');
     await screen.findByText('1 of 20 photos');
+
+    // The phone is locked and carried to another house, where it has no fix yet.
+    startObserving.mockImplementationOnce(() => undefined);
+    emitAppState('background');
+    expect(screen.getByTestId('camera').props.isActive).toBe(false);
+    emitAppState('active');
+    expect(screen.getByTestId('camera').props.isActive).toBe(true);
+    await pressControl('button', 'Shutter');
+    await screen.findByText('2 of 20 photos');
+    emitFixes();
     await pressControl('button', 'Done');
     await pressControl('button', 'Submit');
 
     await screen.findByRole('button', { name: /^31 Onward St/ });
-    await waitFor(() => expect(api.state.filesByRemoteKey.size).toBe(1));
+    await waitFor(() => expect(api.state.filesByRemoteKey.size).toBe(2));
     const { assessments } = await api.organization.reviewer.client.pullChanges();
     expect(assessments).toMatchObject([
       { ...DEVICE_POSITION, street: '31 Onward St', designation: 'major', status: 'submitted' },
     ]);
+    expect(assessments[0].photos).toMatchObject([DEVICE_POSITION, { lat: null, lng: null }]);
     // React Native writes the header with the multipart boundary.
     expect(requests.find(({ data }) => data.formData)!.headers).not.toHaveProperty('content-type');
   });

@@ -15,7 +15,11 @@ const SELECTS: {
   options: [string | number, string][];
 }[] = [
   { name: 'network', label: 'Network', options: Object.entries(NETWORK_MODE_LABELS) },
-  { name: 'locationPermission', label: 'Location permission', options: PERMISSION_OPTIONS },
+  {
+    name: 'locationPermission',
+    label: 'Location permission',
+    options: [...PERMISSION_OPTIONS, ['approximate', 'Approximate only']],
+  },
   { name: 'cameraPermission', label: 'Camera permission', options: PERMISSION_OPTIONS },
   {
     name: 'clockOffsetMs',

@@ -1,4 +1,5 @@
 import type { PermissionStatus, Unsubscribe } from '../../mobile/src/services/common';
+import type { LocationPermission } from '../../mobile/src/services/Geolocator';
 import { DEMO_START_POSITION } from '../demo/demoPositions';
 
 export const NETWORK_MODE_LABELS = {
@@ -17,7 +18,7 @@ export interface PhoneControls {
   lat: number;
   lng: number;
   accuracyM: number;
-  locationPermission: PermissionStatus;
+  locationPermission: LocationPermission;
   cameraPermission: PermissionStatus;
   clockOffsetMs: number;
   isStorageFull: boolean;

@@ -1,4 +1,4 @@
-import { formatPosition, type Position } from '@aftermark/domain';
+import { formatPosition, HOUR_MS, type Position } from '@aftermark/domain';
 import { expect, type Page } from '@playwright/test';
 import { getStreetPosition, importRows } from '../support/api/addressFiles';
 import {
@@ -14,7 +14,7 @@ import {
 import { dragPointer } from './support/gestures';
 import { disconnectPhone } from './support/home';
 import { getButton } from './support/locators';
-import { setControls, signIn } from './support/phone';
+import { openTab, setControls, signIn } from './support/phone';
 import { createSecondMunicipality, DEVICE_POSITION, test } from './support/street';
 
 function getPin(phone: Page, position: Position) {
@@ -61,6 +61,30 @@ test('acceptance check 4: without the location permission the address is typed a
   expect(await waitForRecords(1)).toMatchObject([
     { municipalityId: berlin.id, locationSource: 'municipality_center', addressStatus: 'entered' },
   ]);
+});
+
+test('an approximate location asks for Precise Location, which then works with a wrong clock', async ({
+  openPhoneOnStreet,
+}) => {
+  const phone = await openPhoneOnStreet({
+    controls: { locationPermission: 'approximate', clockOffsetMs: HOUR_MS },
+  });
+  await openTab(phone, 'Streets');
+  await expect(getVisibleText(phone, 'Turn on Precise Location')).toBeVisible();
+  await openTab(phone, 'Map');
+  await getButton(phone, 'Turn on Precise Location').click();
+  await expect(phone.getByText('The phone opens Settings.')).toBeVisible();
+
+  await openTab(phone, 'Home');
+  await openNewAssessment(phone);
+  await getButton(phone, 'Use my location').click();
+  await expect(getVisibleText(phone, 'Turn on Precise Location')).toBeVisible();
+  await expect(getTextField(phone, 'Street address')).toBeEmpty();
+
+  await setControls(phone, { locationPermission: 'granted' });
+  await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getPin(phone, DEVICE_POSITION)).toBeVisible();
+  await expect(getButton(phone, 'Open Settings')).toBeHidden();
 });
 
 test('moving the pin keeps typed text, and typing suggests addresses', async ({

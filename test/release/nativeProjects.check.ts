@@ -113,6 +113,7 @@ describe('iOS', () => {
       CFBundleURLTypes: [{ CFBundleURLSchemes: [URL_SCHEME] }],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
       NSCameraUsageDescription: usageString,
+      NSLocationTemporaryUsageDescriptionDictionary: { PropertyAddress: usageString },
       NSLocationWhenInUseUsageDescription: usageString,
       NSPhotoLibraryUsageDescription: usageString,
       UIAppFonts: ['Ionicons.ttf'],
@@ -158,7 +159,7 @@ describe('iOS', () => {
   test.each([
     ['Podfile', 'use_expo_modules!'],
     ['Podfile', "pod 'react-native-maps/Google'"],
-    ['Podfile', "setup_permissions(['LocationWhenInUse'])"],
+    ['Podfile', "setup_permissions(['LocationAccuracy', 'LocationWhenInUse'])"],
     ['bundle-javascript.sh', 'BUNDLE_COMMAND=export:embed'],
     ['Aftermark/AppDelegate.swift', 'class AppDelegate: ExpoAppDelegate'],
     ['Aftermark/AppDelegate.swift', 'withModuleName: "main"'],

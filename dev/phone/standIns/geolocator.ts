@@ -9,7 +9,9 @@ export function createGeolocator(controlStore: PhoneControlStore, clock: Clock):
     getCurrentLocation: async () => {
       const { lat, lng, accuracyM, locationPermission } = controlStore.getControls();
       if (locationPermission !== 'granted') return { status: 'denied' };
-      return { status: 'success', fix: { lat, lng, accuracyM, timestampMs: clock.getTimeMs() } };
+      // Like a receiver, it is independent of the wall clock that the panel sets.
+      const receivedAtMs = clock.getMonotonicTimeMs();
+      return { status: 'success', fix: { lat, lng, accuracyM, receivedAtMs } };
     },
   };
 }

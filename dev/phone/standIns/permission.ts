@@ -1,16 +1,15 @@
-import type { PermissionStatus } from '../../../mobile/src/services/common';
-import type { PhoneControlStore } from '../phoneControls';
+import type { PhoneControls, PhoneControlStore } from '../phoneControls';
 
-interface PermissionMethods {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+interface PermissionMethods<Status> {
+  getPermission(): Promise<Status>;
+  requestPermission(): Promise<Status>;
 }
 
 /** A request grants an undetermined permission, as if the user had accepted the prompt. */
-export function createPermissionMethods(
+export function createPermissionMethods<Name extends 'locationPermission' | 'cameraPermission'>(
   { getControls, updateControls }: PhoneControlStore,
-  controlName: 'locationPermission' | 'cameraPermission',
-): PermissionMethods {
+  controlName: Name,
+): PermissionMethods<PhoneControls[Name]> {
   return {
     getPermission: async () => getControls()[controlName],
     requestPermission: async () => {

@@ -1,7 +1,7 @@
 export interface Clock {
   /** Wall-clock time. The user can change it. */
   getTimeMs(): number;
-  /** Time that never decreases while the process runs. Its origin is arbitrary. */
+  /** Never decreases while the process runs, and stops while the phone sleeps. Arbitrary origin. */
   getMonotonicTimeMs(): number;
   /** Calls `callback` once after `delayMs` and returns the function that cancels the timer. */
   startTimer(callback: () => void, delayMs: number): () => void;

@@ -3,16 +3,21 @@ import type { PermissionStatus } from './common';
 
 export interface LocationFix extends Position {
   accuracyM: number;
-  timestampMs: number;
+  /** On the monotonic clock. The receiver's own timestamp can differ from the wall clock. */
+  receivedAtMs: number;
 }
 
+/** With `approximate`, the system displaces each position by up to several kilometers. */
+export type LocationPermission = PermissionStatus | 'approximate';
+
 export type LocationReading =
-  { status: 'success'; fix: LocationFix } | { status: 'denied' | 'unavailable' | 'timeout' };
+  | { status: 'success'; fix: LocationFix }
+  | { status: 'denied' | 'approximate' | 'unavailable' | 'timeout' };
 
 export interface Geolocator {
   /** Never shows a prompt. */
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
   /** Concurrent calls share one request to the operating system. */
   getCurrentLocation(): Promise<LocationReading>;
 }

@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { writeTemporaryFile } from './storageModules';
 
 const BACKGROUND_FETCH_AVAILABLE = 2;
@@ -17,11 +17,25 @@ async function getPermissionStatuses(permissions: string[]): Promise<Record<stri
 
 export const DEVICE_POSITION = { lat: 44.20084, lng: -72.49227 };
 
-export function emitLocationFix({ accuracyM = 5, ageMs = 0 } = {}): void {
+/** Satellite time, which does not follow a change of the phone's wall clock. */
+const SATELLITE_TIME_ORIGIN_MS = Date.now();
+
+export function emitLocationFix({ accuracyM = 5 } = {}): void {
   DeviceEventEmitter.emit('geolocationDidChange', {
     coords: { latitude: DEVICE_POSITION.lat, longitude: DEVICE_POSITION.lng, accuracy: accuracyM },
-    timestamp: Date.now() - ageMs,
+    timestamp: SATELLITE_TIME_ORIGIN_MS + performance.now(),
   });
+}
+
+/** Core Location starts a watch with its cached fix, and may repeat it. Android filters by age. */
+export function emitCachedFix(): void {
+  if (Platform.OS !== 'ios') return;
+  const fix = {
+    coords: { latitude: 0, longitude: 0, accuracy: 3 },
+    timestamp: SATELLITE_TIME_ORIGIN_MS - 60_000,
+  };
+  DeviceEventEmitter.emit('geolocationDidChange', fix);
+  DeviceEventEmitter.emit('geolocationDidChange', fix);
 }
 
 export const deviceModules = {
@@ -56,6 +70,7 @@ export const deviceModules = {
     model: 'Test phone',
     systemName: 'Jest',
     systemVersion: '29',
+    bundleId: 'org.aftermark.app',
     appVersion: '1.0.0',
     buildNumber: '1',
     isLocationEnabled: jest.fn(async () => true),
@@ -76,19 +91,13 @@ export const deviceModules = {
   RNPermissions: {
     check: getPermissionStatus,
     request: getPermissionStatus,
+    checkLocationAccuracy: jest.fn(async () => 'full'),
     checkMultiple: getPermissionStatuses,
     requestMultiple: getPermissionStatuses,
   },
   RNSentry: {
     ...eventEmitter,
-    initNativeSdk: jest.fn(async (_options: object) => true),
-    fetchNativeRelease: async () => ({ id: 'org.aftermark.app', version: '1.0.0', build: '1' }),
-    captureEnvelope: jest.fn(async (_base64: string) => true),
-    addBreadcrumb: jest.fn(),
-    setUser: jest.fn(),
-    setTag: jest.fn(),
-    setContext: jest.fn(),
-    setExtra: jest.fn(),
+    initNativeSdk: jest.fn(async () => true),
   },
   RNShare: {
     getConstants: () => ({}),

@@ -1,4 +1,5 @@
 import { jest } from '@jest/globals';
+import { randomUUID } from 'node:crypto';
 import { createElement, useImperativeHandle, type ComponentType, type Ref } from 'react';
 import { AppRegistry, View } from 'react-native';
 import { writeTemporaryFile } from './storageModules';
@@ -33,7 +34,7 @@ export const visionCamera = {
   Camera: createViewMock('camera', { controller: { device: cameraDevice } }),
   CommonResolutions: {},
   usePhotoOutput: () => ({
-    capturePhotoToFile: async () => ({ filePath: writeTemporaryFile('captured photo') }),
+    capturePhotoToFile: async () => ({ filePath: writeTemporaryFile(randomUUID()) }),
   }),
   VisionCamera: {
     cameraPermissionStatus: 'authorized',

@@ -8,6 +8,7 @@ import { useTransition, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { MiniMap } from '../../components/map/MiniMap';
+import { PreciseLocationNotice } from '../../components/PreciseLocation';
 import { Button, Caption, Column, SectionTitle } from '../../components/ui';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { AdminTextField } from './AdminForm';
@@ -21,7 +22,7 @@ const centerSchema = municipalityFormSchema.pick({ lat: true, lng: true });
 export function MunicipalityCenterFields(): ReactNode {
   const { setValue } = useFormContext<MunicipalityFormValues>();
   const center = centerSchema.safeParse(useWatch()).data;
-  const { requestFix } = useOwnPosition();
+  const { isApproximate, requestFix } = useOwnPosition();
   const [isLocating, startLocating] = useTransition();
 
   function changeCenter(position: Position): void {
@@ -50,6 +51,9 @@ export function MunicipalityCenterFields(): ReactNode {
           isLoading={isLocating}
           onPress={() => startLocating(locateDevice)}
         />
+        {isApproximate && (
+          <PreciseLocationNotice alternative="You can also type the coordinates." />
+        )}
       </Column>
       <AdminTextField
         name="lat"

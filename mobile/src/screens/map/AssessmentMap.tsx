@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { OwnPositionDot } from '../../components/map/MapPins';
 import { useMapController } from '../../components/map/useMapController';
+import { PreciseLocationButton } from '../../components/PreciseLocation';
 import { Card, Column, Divider, IconButton, Notice, SwitchRow, Toolbar } from '../../components/ui';
 import {
   fitRegion,
@@ -66,7 +67,7 @@ export function AssessmentMap({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { role } = useSession().user;
-  const { fix, requestFix } = useOwnPosition();
+  const { fix, isApproximate, requestFix } = useOwnPosition();
   const [listedRecords, setListedRecords] = useState<MapRecord[] | null>(null);
   const start = isEmpty ? fix : focus;
   const controller = useMapController(
@@ -165,6 +166,7 @@ export function AssessmentMap({
             message="No assessments on the map yet. Each appears here once it has a position."
           />
         )}
+        {isApproximate && <PreciseLocationButton />}
         <UndoBar actions={actions} />
         {addresses.card ?? (
           <Toolbar>

@@ -1,5 +1,4 @@
 import { formatAddress, isAttachment } from '@aftermark/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -8,9 +7,12 @@ import {
   PhotoErrors,
 } from '../../components/photos/PhotoMessages';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { PreciseLocationButton } from '../../components/PreciseLocation';
 import { Badge, Button, Column, EmptyState, Row, Touchable } from '../../components/ui';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useServices } from '../../hooks/useRuntime';
 import { getPhotoCapacity } from '../../rules/photoRules';
 import { BORDER_WIDTHS, DARK_THEME, RADII, SPACING } from '../../theme';
@@ -23,11 +25,13 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
   const { assessmentId, newDraftFields, isSingleShot, isOutsideForm = false } = route.params;
   const { camera, sharing, errorReporter } = useServices();
   const { assessment, photos } = useAssessmentPhotos(assessmentId);
+  const { reliableFix, isApproximate } = useOwnPosition();
   const { cameraRef, isCapturing, isSaving, failure, takePhoto, choosePhotos } = usePhotoCapture(
     route.params,
+    reliableFix,
   );
   const permission = useCameraPermission({ canPrompt: true });
-  const isFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -96,7 +100,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
           {permission && (
             <camera.CameraView
               ref={cameraRef}
-              isActive={isFocused}
+              isActive={isScreenActive}
               isTorchOn={isTorchOn}
               onReady={setCapabilities}
               onError={handleCameraError}
@@ -104,6 +108,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
           )}
         </View>
         <Column gap="sm">
+          {isApproximate && <PreciseLocationButton />}
           <PhotoErrors {...failure} />
         </Column>
         <Row style={styles.status}>

@@ -1,16 +1,13 @@
-import { MAX_RELIABLE_ACCURACY_M } from '@aftermark/domain';
+import type { Position } from '@aftermark/domain';
 import { useRef, useState, type RefObject } from 'react';
-import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useServices } from '../../hooks/useRuntime';
 import type { CameraHandle } from '../../services/DeviceCamera';
-import type { LocationFix } from '../../services/Geolocator';
 import {
   useAddCapturedPhotoMutation,
   useAddPickedPhotosMutation,
 } from '../../store/photoEndpoints';
 import { ActionError } from '../../types/errors';
 import type { PhotoRejection, PhotoTarget } from '../../types/photos';
-import { MAX_FIX_AGE_MS } from '../../usecases/readCurrentLocation';
 
 interface PhotoCaptureControls {
   cameraRef: RefObject<CameraHandle | null>;
@@ -23,13 +20,12 @@ interface PhotoCaptureControls {
   choosePhotos: () => void;
 }
 
-function isFixReliable({ accuracyM, timestampMs }: LocationFix, nowMs: number): boolean {
-  return accuracyM <= MAX_RELIABLE_ACCURACY_M && nowMs - timestampMs <= MAX_FIX_AGE_MS;
-}
-
-export function usePhotoCapture(target: PhotoTarget): PhotoCaptureControls {
+/** A photo that is taken gets `position`. */
+export function usePhotoCapture(
+  target: PhotoTarget,
+  position: Position | null,
+): PhotoCaptureControls {
   const { clock } = useServices();
-  const { fix } = useOwnPosition();
   const [addCapturedPhoto] = useAddCapturedPhotoMutation();
   const [addPickedPhotos] = useAddPickedPhotosMutation();
   const cameraRef = useRef<CameraHandle>(null);
@@ -51,7 +47,6 @@ export function usePhotoCapture(target: PhotoTarget): PhotoCaptureControls {
 
   async function captureAndSave(): Promise<PhotoRejection[]> {
     const takenAtMs = clock.getTimeMs();
-    const position = fix && isFixReliable(fix, takenAtMs) ? fix : null;
     setIsCapturing(true);
     const uri = await cameraRef.current?.capturePhoto().catch(() => null);
     setIsCapturing(false);

@@ -4,6 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { AssessmentSearchBar, SearchButton } from '../../components/assessments';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
+import { PreciseLocationNotice } from '../../components/PreciseLocation';
 import { QueryFallback } from '../../components/QueryFallback';
 import { CardList, Chip, ChipRow, EmptyState, PageTitle, Screen } from '../../components/ui';
 import { usePullToSync } from '../../hooks/useManualSync';
@@ -53,7 +54,7 @@ export function StreetLists({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
   const refreshProps = usePullToSync();
   const actions = useAddressActions(incident);
-  const { fix, requestFix } = useOwnPosition();
+  const { fix, isApproximate, requestFix } = useOwnPosition();
   const { data: municipalities } = useListMunicipalitiesQuery();
   const [chosenList, setChosenList] = useState<ListName>();
   const [search, setSearch] = useState<string>();
@@ -102,6 +103,20 @@ export function StreetLists({ incident }: { incident: Incident }): ReactNode {
     );
   }
 
+  function renderEmptyState(): ReactNode {
+    if (listName !== 'nearby' || position) return <EmptyState {...EMPTY_STATES[listName]} />;
+    const alternative = 'You can also search for a street.';
+    if (isApproximate) return <PreciseLocationNotice alternative={alternative} />;
+    return (
+      <EmptyState
+        icon="navigate-outline"
+        title="Where are you?"
+        message={`With your location, the nearest streets are listed here. ${alternative}`}
+        action={{ label: 'Use my location', icon: 'locate', onPress: requestFix }}
+      />
+    );
+  }
+
   const overview = (
     <>
       <PageTitle
@@ -142,20 +157,7 @@ export function StreetLists({ incident }: { incident: Incident }): ReactNode {
         keyExtractor={item => ('point' in item ? item.point.addressPointId : item.streetId)}
         getItemType={item => ('point' in item ? 'address' : 'street')}
         renderItem={renderItem}
-        ListEmptyComponent={
-          <QueryFallback query={query}>
-            {listName === 'nearby' && !position ? (
-              <EmptyState
-                icon="navigate-outline"
-                title="Where are you?"
-                message="With your location, the nearest streets are listed here. You can also search for a street."
-                action={{ label: 'Use my location', icon: 'locate', onPress: requestFix }}
-              />
-            ) : (
-              <EmptyState {...EMPTY_STATES[listName]} />
-            )}
-          </QueryFallback>
-        }
+        ListEmptyComponent={<QueryFallback query={query}>{renderEmptyState()}</QueryFallback>}
       />
       <AddressSheets actions={actions} />
     </Screen>

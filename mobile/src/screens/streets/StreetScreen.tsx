@@ -1,7 +1,6 @@
 import {
   formatInteger,
   joinDetails,
-  MAX_RELIABLE_ACCURACY_M,
   toggleItem,
   type Incident,
   type Option,
@@ -10,6 +9,7 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PreciseLocationButton } from '../../components/PreciseLocation';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppBar,
@@ -61,7 +61,7 @@ function FilterChips({
 }): ReactNode {
   return (
     <>
-      <Toolbar style={styles.chips}>
+      <Toolbar style={styles.toolbar}>
         <Column isFlexible>
           <ChipRow label="Addresses to list">
             {SIDE_OPTIONS.map(({ value: side, label }) => (
@@ -89,7 +89,7 @@ function FilterChips({
 
 function AddressList({ incident, street, ...params }: AddressListProps): ReactNode {
   const actions = useAddressActions(incident);
-  const { fix } = useOwnPosition();
+  const { reliableFix, isApproximate } = useOwnPosition();
   const [isAreaOnly, setIsAreaOnly] = useState(params.isAreaOnly);
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
@@ -105,8 +105,7 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
     () => listStreetRows(buildings, expandedIds, filter),
     [buildings, expandedIds, filter],
   );
-  const position = fix && fix.accuracyM <= MAX_RELIABLE_ACCURACY_M ? fix : null;
-  const nearest = findNearestBuilding(buildings, position);
+  const nearest = findNearestBuilding(buildings, reliableFix);
   const initialId = (nearest ?? findNearestBuilding(buildings, params.position))?.id;
   const leadingRowCount = useIsLargeText() ? 0 : ROWS_ABOVE_NEAREST;
   const initialIndex = rows.findIndex(row => row.building.id === initialId) - leadingRowCount;
@@ -162,6 +161,13 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
       }
     >
       <FilterChips filter={filter} onChange={setFilter} />
+      {isApproximate && (
+        <Toolbar style={styles.toolbar}>
+          <Column isFlexible>
+            <PreciseLocationButton />
+          </Column>
+        </Toolbar>
+      )}
       <FlashList
         // Another side or direction starts at the nearest address again.
         key={JSON.stringify(filter)}
@@ -226,6 +232,6 @@ export function StreetScreen({ route: { params } }: RootScreenProps<'Street'>): 
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  toolbar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   selectButton: { paddingHorizontal: SPACING.xs },
 });

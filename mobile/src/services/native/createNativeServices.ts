@@ -3,6 +3,7 @@ import { randomBytes } from '@noble/hashes/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DeviceInfo from 'react-native-device-info';
 import { v4 as createUuid } from 'uuid';
+import type { Clock } from '../Clock';
 import type { DeviceServices } from '../DeviceServices';
 import { createDeviceCamera } from './deviceCamera';
 import { createErrorReporter } from './errorReporter';
@@ -25,6 +26,15 @@ interface NativeServiceOptions {
   hasGoogleMapsKey: boolean;
 }
 
+const SYSTEM_CLOCK: Clock = {
+  getTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
 export function createNativeServices({
   sentryDsn,
   hasGoogleMapsKey,
@@ -35,7 +45,7 @@ export function createNativeServices({
     keychain: createKeychainStore(),
     preferences: AsyncStorage,
     files: createFileService(),
-    location: createGeolocator(),
+    location: createGeolocator(SYSTEM_CLOCK),
     camera: createDeviceCamera(),
     photoPicker: createPhotoPicker(),
     imageResizer: createImageResizer(),
@@ -52,14 +62,7 @@ export function createNativeServices({
       appVersion: DeviceInfo.getVersion(),
       buildNumber: DeviceInfo.getBuildNumber(),
     },
-    clock: {
-      getTimeMs: () => Date.now(),
-      getMonotonicTimeMs: () => performance.now(),
-      startTimer(callback, delayMs) {
-        const timer = setTimeout(callback, delayMs);
-        return () => clearTimeout(timer);
-      },
-    },
+    clock: SYSTEM_CLOCK,
     ids: { createUuid: () => createUuid(), createRandomBytes: randomBytes },
   };
 }

@@ -3,16 +3,19 @@ import { DeviceEventEmitter } from 'react-native';
 import {
   DEVICE_POSITION,
   deviceModules,
+  emitCachedFix,
   emitLocationFix,
   getPermissionStatus,
 } from '../../../../test/support/native/deviceModules';
+import { createTestClock } from '../../../../test/support/phone/testClock';
 import { createGeolocator, FIX_TIMEOUT_MS, REFINEMENT_TIMEOUT_MS } from './geolocator';
 
 jest.useFakeTimers();
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 const { startObserving, stopObserving } = deviceModules.RNCGeolocation;
-const location = createGeolocator();
+const clock = createTestClock();
+const location = createGeolocator(clock);
 
 function emitError(code: number): void {
   DeviceEventEmitter.emit('geolocationError', { ...ERROR_CODES, code });
@@ -21,6 +24,7 @@ function emitError(code: number): void {
 async function readLocation(emitEvents: () => void, elapsedMs = 0) {
   const request = location.getCurrentLocation();
   await jest.advanceTimersByTimeAsync(0);
+  emitCachedFix();
   emitEvents();
   await jest.advanceTimersByTimeAsync(elapsedMs);
   expect(stopObserving).toHaveBeenCalledTimes(1);
@@ -28,22 +32,30 @@ async function readLocation(emitEvents: () => void, elapsedMs = 0) {
 }
 
 describe('getCurrentLocation', () => {
-  test('skips a stale fix, an invalid fix and a transient error, and waits for accuracy', async () => {
+  test('skips a cached fix, an invalid fix and a transient error, and waits for accuracy', async () => {
     const result = await readLocation(() => {
-      emitLocationFix({ accuracyM: 3, ageMs: 60_000 });
       emitLocationFix({ accuracyM: -1 });
       emitError(ERROR_CODES.POSITION_UNAVAILABLE);
       emitLocationFix({ accuracyM: 1_400 });
+      clock.advanceTime(2_000);
       emitLocationFix({ accuracyM: 8 });
     });
     expect(result).toEqual({
       status: 'success',
-      fix: { ...DEVICE_POSITION, accuracyM: 8, timestampMs: Date.now() },
+      fix: { ...DEVICE_POSITION, accuracyM: 8, receivedAtMs: clock.getMonotonicTimeMs() },
     });
     expect(startObserving).toHaveBeenCalledWith(
       expect.objectContaining({ enableHighAccuracy: true, distanceFilter: 0 }),
     );
   });
+
+  test.each([11_000, 86_400_000, -86_400_000])(
+    'returns the current fix when the wall clock is off by %i ms',
+    async offsetMs => {
+      jest.setSystemTime(jest.getRealSystemTime() + offsetMs);
+      expect(await readLocation(emitLocationFix)).toMatchObject({ fix: DEVICE_POSITION });
+    },
+  );
 
   test('returns an inaccurate fix when no accurate one follows', async () => {
     const result = await readLocation(
@@ -89,7 +101,9 @@ test.each([
   },
 );
 
-test('an approximate location counts as granted', async () => {
+test('a coarse grant on Android and reduced accuracy on iOS are approximate', async () => {
   getPermissionStatus.mockImplementation(name => (name.includes('FINE') ? 'denied' : 'granted'));
-  expect(await location.getPermission()).toBe('granted');
+  deviceModules.RNPermissions.checkLocationAccuracy.mockResolvedValue('reduced');
+  expect(await location.getPermission()).toBe('approximate');
+  expect(await location.requestPermission()).toBe('approximate');
 });

@@ -1,14 +1,24 @@
+// A fix's timestamp is never compared with the wall clock: Android can send satellite time.
 import { MAX_RELIABLE_ACCURACY_M } from '@aftermark/domain';
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
-import { checkMultiple, PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
-import type { LocationReading, Geolocator } from '../Geolocator';
+import {
+  checkLocationAccuracy,
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS,
+  type PermissionStatus,
+} from 'react-native-permissions';
+import type { Clock } from '../Clock';
+import type { Geolocator, LocationPermission, LocationReading } from '../Geolocator';
 
 /** Without a network, a GPS receiver needs about this long for its first fix. */
 export const FIX_TIMEOUT_MS = 30_000;
 /** How long to wait for an accurate fix after an inaccurate one. */
 export const REFINEMENT_TIMEOUT_MS = 4_000;
+/** Android enforces this on its own monotonic clock. A watch on iOS ignores it. */
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 
 const WATCH_OPTIONS = {
@@ -27,10 +37,11 @@ const LOCATION_PERMISSIONS =
  * `getCurrentPosition` is unsuitable: on iOS it returns the system's cached fix of any age, and on
  * Android's fused provider it ignores `timeout` and cannot be canceled.
  */
-function waitForFix(): Promise<LocationReading> {
+function waitForFix(clock: Clock): Promise<LocationReading> {
   return new Promise(resolve => {
     let result: LocationReading = { status: 'timeout' };
     let timer = setTimeout(finishWatch, FIX_TIMEOUT_MS);
+    let firstTimestamp: number | undefined;
 
     function finishWatch(): void {
       clearTimeout(timer);
@@ -38,15 +49,19 @@ function waitForFix(): Promise<LocationReading> {
       resolve(result);
     }
 
-    function handlePosition({ coords, timestamp: timestampMs }: GeolocationResponse): void {
+    function handlePosition({ coords, timestamp }: GeolocationResponse): void {
+      // iOS starts a watch with its cached fix of any age, and may repeat it.
+      firstTimestamp ??= timestamp;
+      if (Platform.OS === 'ios' && timestamp === firstTimestamp) return;
       const { latitude: lat, longitude: lng, accuracy: accuracyM } = coords;
       // iOS marks invalid coordinates with a negative accuracy.
-      if (accuracyM < 0 || Date.now() - timestampMs > MAX_CACHED_FIX_AGE_MS) return;
+      if (accuracyM < 0) return;
       if (result.status !== 'success') {
         clearTimeout(timer);
         timer = setTimeout(finishWatch, REFINEMENT_TIMEOUT_MS);
       }
-      result = { status: 'success', fix: { lat, lng, accuracyM, timestampMs } };
+      const receivedAtMs = clock.getMonotonicTimeMs();
+      result = { status: 'success', fix: { lat, lng, accuracyM, receivedAtMs } };
       if (accuracyM <= MAX_RELIABLE_ACCURACY_M) finishWatch();
     }
 
@@ -63,11 +78,23 @@ function waitForFix(): Promise<LocationReading> {
   });
 }
 
-async function readLocation(): Promise<LocationReading> {
-  return (await isLocationEnabled()) ? waitForFix() : { status: 'unavailable' };
+async function readLocation(clock: Clock): Promise<LocationReading> {
+  return (await isLocationEnabled()) ? waitForFix(clock) : { status: 'unavailable' };
 }
 
-export function createGeolocator(): Geolocator {
+/** Returns `null` unless one of `statuses` is granted. */
+async function getGrantedPermission(
+  statuses: Record<string, PermissionStatus>,
+): Promise<LocationPermission | null> {
+  if (!Object.values(statuses).includes(RESULTS.GRANTED)) return null;
+  const isPrecise =
+    Platform.OS === 'ios'
+      ? (await checkLocationAccuracy()) === 'full'
+      : statuses[PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION] === RESULTS.GRANTED;
+  return isPrecise ? 'granted' : 'approximate';
+}
+
+export function createGeolocator(clock: Clock): Geolocator {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: false,
@@ -78,17 +105,16 @@ export function createGeolocator(): Geolocator {
 
   return {
     async getPermission() {
-      const statuses = Object.values(await checkMultiple(LOCATION_PERMISSIONS));
-      if (statuses.includes(RESULTS.GRANTED)) return 'granted';
+      const statuses = await checkMultiple(LOCATION_PERMISSIONS);
       // The library's DENIED means that a request may still show a prompt.
-      return statuses.includes(RESULTS.DENIED) ? 'undetermined' : 'denied';
+      const canPrompt = Object.values(statuses).includes(RESULTS.DENIED);
+      return (await getGrantedPermission(statuses)) ?? (canPrompt ? 'undetermined' : 'denied');
     },
     async requestPermission() {
-      const statuses = Object.values(await requestMultiple(LOCATION_PERMISSIONS));
-      return statuses.includes(RESULTS.GRANTED) ? 'granted' : 'denied';
+      return (await getGrantedPermission(await requestMultiple(LOCATION_PERMISSIONS))) ?? 'denied';
     },
     getCurrentLocation() {
-      pendingRequest ??= readLocation().finally(() => {
+      pendingRequest ??= readLocation(clock).finally(() => {
         pendingRequest = null;
       });
       return pendingRequest;

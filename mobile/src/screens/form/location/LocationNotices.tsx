@@ -1,5 +1,6 @@
 import { formatDistance, GEOCODE_RADIUS_M, isPositionInaccurate } from '@aftermark/domain';
 import type { ReactNode } from 'react';
+import { PreciseLocationNotice } from '../../../components/PreciseLocation';
 import { Notice } from '../../../components/ui';
 import { useServices } from '../../../hooks/useRuntime';
 import { useGetAddressAvailabilityQuery } from '../../../store/addressEndpoints';
@@ -17,6 +18,9 @@ export function PositionNotice({ deviceStatus }: Pick<LocationEditor, 'deviceSta
         action={{ label: 'Open Settings', onPress: sharing.openAppSettings }}
       />
     );
+  }
+  if (deviceStatus === 'approximate') {
+    return <PreciseLocationNotice alternative="You can also type the address and drag the pin." />;
   }
   if (deviceStatus === 'timeout' || deviceStatus === 'unavailable') {
     return (

@@ -11,7 +11,14 @@ export interface DeviceLocation {
   requestFix(): Promise<LocationFix | null>;
 }
 
-/** When the permission exists, reads the position on mount and passes it to `onInitialFix`. */
+function isPermissionFailure(status: DeviceLocationStatus): boolean {
+  return status === 'denied' || status === 'approximate';
+}
+
+/**
+ * When the permission exists, reads the position on mount and passes it to `onInitialFix`.
+ * Without it, tries again on each return from the system settings.
+ */
 export function useDeviceLocation(onInitialFix: (fix: LocationFix) => void): DeviceLocation {
   const services = useServices();
   const [status, setStatus] = useState<DeviceLocationStatus>('idle');
@@ -20,7 +27,7 @@ export function useDeviceLocation(onInitialFix: (fix: LocationFix) => void): Dev
   const handleInitialResult = useEffectEvent((result: LocationReading) => {
     if (!isMounted.current) return;
     if (result.status === 'success') onInitialFix(result.fix);
-    if (result.status === 'denied') setStatus('denied');
+    if (isPermissionFailure(result.status) || isPermissionFailure(status)) setStatus(result.status);
   });
 
   useEffect(() => {
@@ -30,6 +37,14 @@ export function useDeviceLocation(onInitialFix: (fix: LocationFix) => void): Dev
       isMounted.current = false;
     };
   }, [services]);
+
+  useEffect(() => {
+    if (!isPermissionFailure(status)) return;
+    return services.lifecycle.subscribeToForeground(isForeground => {
+      if (isForeground)
+        void readCurrentLocation(services, { canPrompt: false }).then(handleInitialResult);
+    });
+  }, [services, status]);
 
   return {
     status,
