@@ -6,7 +6,8 @@ import { deviceModules } from '../../../../test/support/native/deviceModules';
 import type { ErrorReporter } from '../ErrorReporter';
 import { createErrorReporter } from './errorReporter';
 
-const { addBreadcrumb, captureEnvelope, initNativeSdk } = deviceModules.RNSentry;
+const { initNativeSdk } = deviceModules.RNSentry;
+const fetch = jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response());
 
 const PRIVATE_VALUES = {
   token: 'secret-session-token',
@@ -58,20 +59,25 @@ test('without a DSN, Sentry does not start', () => {
 
 describe('with a DSN', () => {
   let reporter: ErrorReporter;
-  let nativeOptions: object;
+  let nativeStartCount: number;
+  const handleFatalError = jest.fn();
 
-  /** Returns the envelope that the JavaScript SDK passes to the native transport. */
-  async function reportError(error: unknown) {
-    reporter.reportError(error, 'sync.push');
+  async function readEnvelope() {
     await Sentry.flush();
-    const text = Buffer.from(captureEnvelope.mock.lastCall![0], 'base64').toString();
+    const text = String(fetch.mock.lastCall![1]!.body);
     return { text, event: JSON.parse(text.split('\n')[2]!) };
   }
 
+  function reportError(error: unknown) {
+    reporter.reportError(error, 'sync.push');
+    return readEnvelope();
+  }
+
   beforeAll(async () => {
+    ErrorUtils.setGlobalHandler(handleFatalError);
     reporter = createErrorReporter('https://key@sentry.invalid/1');
     await Sentry.flush();
-    nativeOptions = initNativeSdk.mock.lastCall![0];
+    nativeStartCount = initNativeSdk.mock.calls.length;
   });
 
   test.each(Object.entries(ERRORS_BY_DESCRIPTION))(
@@ -86,7 +92,6 @@ describe('with a DSN', () => {
       for (const value of Object.values(PRIVATE_VALUES)) expect(text).not.toContain(String(value));
       expect(event.user).toEqual({ id: 'user-1' });
       expect(event.tags).toEqual({ organizationId: 'organization-1', operation: 'sync.push' });
-      expect(addBreadcrumb).not.toHaveBeenCalled();
     },
   );
 
@@ -96,6 +101,7 @@ describe('with a DSN', () => {
       'TypeError: Failed\n    at pushAssessments (address at index.android.bundle:1:4711)';
     const { event } = await reportError(error);
     expect(event).toMatchObject({
+      platform: 'javascript',
       release: 'org.aftermark.app@1.0.0+1',
       sdk: { settings: { infer_ip: 'never' } },
       exception: {
@@ -115,15 +121,29 @@ describe('with a DSN', () => {
     expect([event.user, event.tags]).toEqual([{}, { operation: 'sync.push' }]);
   });
 
-  test('the native SDK reports crashes without breadcrumbs, screenshots or memory contents', () => {
-    expect(nativeOptions).toMatchObject({
-      enableNativeCrashHandling: true,
-      sendDefaultPii: false,
-      maxBreadcrumbs: 0,
-      enableCaptureFailedRequests: false,
-      enableMemoryIntrospection: false,
-      attachScreenshot: false,
-      attachViewHierarchy: false,
-    });
+  test('an event has no field beyond the allowlist', async () => {
+    const { event } = await reportError(new Error('Failed'));
+    expect(Object.keys(event).sort().join(' ')).toBe(
+      'dist environment event_id exception level platform release sdk tags timestamp user',
+    );
+  });
+
+  test('a JavaScript crash is reported without its message', async () => {
+    await ErrorUtils.getGlobalHandler()(new TypeError(PRIVATE_JSON), true);
+    const { text, event } = await readEnvelope();
+    expect(event).toMatchObject({ level: 'fatal', exception: { values: [{ type: 'TypeError' }] } });
+    expect(text).not.toContain(PRIVATE_VALUES.street);
+    expect(handleFatalError).toHaveBeenCalled();
+  });
+
+  test('an event is dropped when Sentry is unreachable', async () => {
+    fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
+    await reportError(new RangeError('Failed'));
+    expect((await reportError(new Error('Failed'))).text).not.toContain('RangeError');
+    expect(fetch).toHaveBeenCalledTimes(2);
+  });
+
+  test('the native SDK, whose events bypass the allowlist, does not start', () => {
+    expect(nativeStartCount).toBe(0);
   });
 });

@@ -1,33 +1,27 @@
+// Every event passes `redactEvent`. Sentry's native SDKs stay off, because their events bypass
+// `beforeSend` and hold a device id, the locale and the exception's message.
 import * as Sentry from '@sentry/react-native';
+import { getBuildNumber, getBundleId, getVersion } from 'react-native-device-info';
 import type { ErrorReporter } from '../ErrorReporter';
 import { redactEvent } from './redactEvent';
 
-/** Without `dsn`, neither the JavaScript SDK nor the native SDK starts. */
+/** Without `dsn`, Sentry does not start. An event that cannot be sent is dropped. */
 export function createErrorReporter(dsn: string | null): ErrorReporter {
   if (dsn === null) return { setIdentity: () => undefined, reportError: () => undefined };
 
   Sentry.init({
     dsn,
+    release: `${getBundleId()}@${getVersion()}+${getBuildNumber()}`,
+    dist: getBuildNumber(),
+    enableNative: false,
     beforeSend: redactEvent,
     defaultIntegrations: false,
     integrations: [
       Sentry.reactNativeErrorHandlersIntegration(),
-      Sentry.nativeReleaseIntegration(),
       Sentry.createReactNativeRewriteFrames(),
     ],
-    // A native crash does not pass through `beforeSend`. These options limit its content.
     sendDefaultPii: false,
-    maxBreadcrumbs: 0,
-    enableAutoBreadcrumbTracking: false,
-    enableNetworkBreadcrumbs: false,
-    enableMemoryIntrospection: false,
-    attachScreenshot: false,
-    attachViewHierarchy: false,
-    enableAutoSessionTracking: false,
-    enableAutoPerformanceTracing: false,
     sendClientReports: false,
-    // A crash is sent from the cache at the next launch. Older unsent events are dropped.
-    maxCacheItems: 1,
   });
 
   return {

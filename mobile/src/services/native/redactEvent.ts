@@ -25,12 +25,13 @@ function redactException({ type, value = '', mechanism, stacktrace }: Exception)
 
 /** Copies an allowlist of fields. It omits the error's message, which can quote any value. */
 export function redactEvent(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, platform, level, release, dist, environment, sdk } = event;
+  const { type, event_id, timestamp, level, release, dist, environment, sdk } = event;
   return {
     type,
     event_id,
     timestamp,
-    platform,
+    // Sentry applies a source map only to an event of this platform.
+    platform: 'javascript',
     level,
     release,
     dist,
