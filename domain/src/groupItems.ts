@@ -26,7 +26,7 @@ export function splitRuns<Item>(
   const runs: Item[][] = [];
   items.forEach((item, index) => {
     if (index === 0 || isBreak(items[index - 1]!, item)) runs.push([item]);
-    else runs[runs.length - 1]!.push(item);
+    else runs.at(-1)!.push(item);
   });
   return runs;
 }
@@ -34,4 +34,20 @@ export function splitRuns<Item>(
 /** `items` without `item` when it has it, and otherwise with it. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}
+
+/** An object that has `createValue(key)` under each of `keys`. */
+export function createKeyedRecord<Key extends string, const Value>(
+  keys: readonly Key[],
+  createValue: (key: Key, index: number) => Value,
+): Record<Key, Value> {
+  const entries = keys.map((key, index) => [key, createValue(key, index)]);
+  return Object.fromEntries(entries) as Record<Key, Value>;
+}
+
+export function pickProperties<Source, Name extends keyof Source & string>(
+  source: Source,
+  names: readonly Name[],
+): Pick<Source, Name> {
+  return createKeyedRecord(names, name => source[name]) as Pick<Source, Name>;
 }

@@ -48,14 +48,6 @@ export function createOptionalTextSchema(maxLength: number): OptionalInputSchema
   return defaultToNull(createTextSchema(maxLength)).transform(text => text || null);
 }
 
-/** An object that has `value` under each of `names`, for a schema's `extend` or `pick`. */
-export function createUniformShape<Name extends string, const Value>(
-  names: readonly Name[],
-  value: Value,
-): Record<Name, Value> {
-  return Object.fromEntries(names.map(name => [name, value])) as Record<Name, Value>;
-}
-
 /** The body of a PATCH: `changes`, and in `seenValues` what the user saw in the changed fields. */
 export function createEditSchema<Shape extends z.ZodRawShape>(
   changes: z.ZodObject<Shape>,
@@ -68,6 +60,7 @@ export const idListSchema = applyDefault(z.array(idSchema).max(LIMITS.idsPerList
 export const idParamsSchema = z.object({ id: idSchema });
 /** The id that a client gives a new entity. Unlike `id`, it is absent from a copy of a stored one. */
 export const NEW_ID_SHAPE = { newId: idSchema.optional() };
+export const optionalNameSchema = createTextSchema(LIMITS.nameLength).optional();
 export const cursorSchema = z.string().min(1).max(LIMITS.cursorLength);
 export const emptyResponseSchema = z.object({});
 
@@ -82,6 +75,14 @@ const LONGITUDE_MESSAGE = 'Enter a longitude from -180 to 180.';
 
 export const latitudeSchema = z.number(LATITUDE_MESSAGE).min(-90).max(90);
 export const longitudeSchema = z.number(LONGITUDE_MESSAGE).min(-180).max(180);
+
+export const countSchema = z.int().min(0);
+export const boundsSchema = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
 
 export const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
 export const EMAIL_PATTERN =

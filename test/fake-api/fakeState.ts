@@ -1,6 +1,7 @@
 import {
+  createKeyedRecord,
   DAY_MS,
-  mapReferenceNames,
+  REFERENCE_NAMES,
   type AddressOutcome,
   type AddressPoint,
   type Member,
@@ -54,7 +55,7 @@ export function createFakeState(): FakeState {
     },
     members: new Map(),
     userIdsByToken: new Map(),
-    ...mapReferenceNames(() => new Map()),
+    ...createKeyedRecord(REFERENCE_NAMES, () => new Map()),
     records: new Map(),
     movedIds: new Set(),
     decisions: new Map(),

@@ -1,6 +1,7 @@
 import {
+  createKeyedRecord,
   isImportedRecord,
-  mapReferenceNames,
+  REFERENCE_NAMES,
   toReviewSummary,
   toTeamAssessment,
   UNFINISHED_STATUSES,
@@ -74,7 +75,7 @@ export function createPullHandlers(state: FakeState, pageSize: number): FakeHand
       return new Map(unchangedIds.map(id => [id, serializeRecord(id)]));
     },
     listReferenceChanges: async afterSequence =>
-      mapReferenceNames(name =>
+      createKeyedRecord(REFERENCE_NAMES, name =>
         Array.from<StoredReference>(state[name].values()).filter(({ id }) =>
           state.changeLog.includes(id, afterSequence),
         ),

@@ -1,4 +1,4 @@
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@aftermark/domain';
+import { createKeyedRecord, DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@aftermark/domain';
 import {
   colorsTuple,
   createTheme,
@@ -94,7 +94,7 @@ export const MANTINE_THEME = createTheme({
   primaryColor: 'accent',
   black: LIGHT_PALETTE.text,
   colors: {
-    ...Object.fromEntries(TONES.map(tone => [tone, colorsTuple(getCssColor(tone))])),
+    ...createKeyedRecord(TONES, tone => colorsTuple(getCssColor(tone))),
     neutral: colorsTuple(getCssColor('mutedText')),
     gray: colorsTuple(GRAY_SHADES.map(key => LIGHT_PALETTE[key])),
     dark: colorsTuple(DARK_SHADES.map(key => DARK_PALETTE[key])),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { createQueryNumberSchema, createTextSchema } from '../primitives';
+import { createKeyedRecord } from '../groupItems';
+import { createQueryNumberSchema, optionalNameSchema } from '../primitives';
 
 /** What a column of an address file can hold. Each name is also an option of the import. */
 export const ADDRESS_COLUMN_LABELS = {
@@ -53,23 +53,18 @@ export const SKIP_REASON_LABELS = {
 } as const;
 export type SkipReason = keyof typeof SKIP_REASON_LABELS;
 
-const columnNameSchema = createTextSchema(LIMITS.nameLength).optional();
-
 /** The header of each column in use. In options, an empty text turns a recognized column off. */
 const columnNamesSchema = z.strictObject(
-  Object.fromEntries(ADDRESS_COLUMNS.map(column => [column, columnNameSchema])) as Record<
-    AddressColumn,
-    typeof columnNameSchema
-  >,
+  createKeyedRecord(ADDRESS_COLUMNS, () => optionalNameSchema),
 );
 
 export const addressImportOptionsSchema = columnNamesSchema.extend({
   /** A WHATWG encoding label; the default is `utf-8`. */
-  encoding: createTextSchema(LIMITS.nameLength).optional(),
+  encoding: optionalNameSchema,
   /** The layer or worksheet, for a file that has several. */
-  layer: createTextSchema(LIMITS.nameLength).optional(),
+  layer: optionalNameSchema,
   /** Such as `EPSG:2227`, for a file that names no coordinate system. */
-  crs: createTextSchema(LIMITS.nameLength).optional(),
+  crs: optionalNameSchema,
   /** `replace`, the default, removes stored points that the file lacks; `append` keeps them. */
   mode: z.enum(['replace', 'append']).optional(),
   /** An import that would remove more points changes nothing, and reports `needsConfirmation`. */

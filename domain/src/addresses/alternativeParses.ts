@@ -34,7 +34,7 @@ function canFollowStreet(words: string[], street: StreetName, other: StreetName)
   if (!isComplete) {
     return !words.some(findSuffix) && street.typedWords.length >= other.nameWords.length;
   }
-  const lastWord = words[words.length - 1]!;
+  const lastWord = words.at(-1)!;
   return !isPrimarySuffix(lastWord) || lastWord in STATE_NAMES_BY_CODE;
 }
 

@@ -22,7 +22,7 @@ export function hasOtherRouteSystem(left: StreetName, right: StreetName): boolea
 function getEnumerator({ nameWords, routeSystem }: StreetName): string {
   const numbers = nameWords.filter(word => /\d/.test(word));
   if (numbers.length > 0) return numbers.join(' ').replace(/[A-Z]{2,}/g, '');
-  const lastWord = nameWords[nameWords.length - 1] ?? '';
+  const lastWord = nameWords.at(-1) ?? '';
   return lastWord.length <= (routeSystem ? 2 : 1) ? lastWord : '';
 }
 
@@ -74,7 +74,7 @@ function isMissingSuffix(street: StreetName, other: StreetName): boolean {
   // "112th St Ct" is the next street after "112th St".
   if (/^\d+$/.test(street.nameWords.join(''))) return false;
   const { fullName } = street.suffix!;
-  const lastNameWord = other.nameWords[other.nameWords.length - 1]!;
+  const lastNameWord = other.nameWords.at(-1)!;
   return (
     (lastNameWord.endsWith(fullName) || isWithinTypos(fullName, lastNameWord, 1)) &&
     hasSimilarName(

@@ -46,7 +46,7 @@ function getNameKeys(name: string): NameKeys {
       )
       .replace(/ OF$/, ''),
   );
-  const type = words.length > 1 ? TYPE_BY_WORD.get(words[words.length - 1]!) : undefined;
+  const type = words.length > 1 ? TYPE_BY_WORD.get(words.at(-1)!) : undefined;
   const baseKey = (type ? words.slice(0, -1) : words).map(abbreviateWord).join('');
   return { fullKey: baseKey + (type ?? ''), baseKey };
 }

@@ -43,7 +43,7 @@ function countWordsBeforeCity(words: string[]): number {
 
 /** True when five digits after `words` number a unit, a route or a grid street. */
 function expectsNumber(words: string[]): boolean {
-  const lastWord = words[words.length - 1]!;
+  const lastWord = words.at(-1)!;
   return (
     (UNIT_DESIGNATORS.has(lastWord) && lastWord !== 'FL') ||
     words.every(findDirectional) ||

@@ -26,7 +26,7 @@ function removeTown(words: string[]): string[] {
   const wordCount = countWordsThroughIdentifier(words);
   const hasTown =
     !words.slice(0, wordCount).every(findDirectional) &&
-    !isPrimarySuffix(words[words.length - 1]) &&
+    !isPrimarySuffix(words.at(-1)) &&
     words.slice(wordCount).some(word => isNameWord(word) && !isUnitWord(word));
   return hasTown ? words.slice(0, wordCount) : words;
 }
@@ -72,8 +72,8 @@ export function findUnitWords(phrase: string[]): string[] {
 /** True when `words` end in a suffix or a route number, with or without a directional, or are a grid street. */
 function isCompleteStreet(words: string[], isSuffix: (word?: string) => unknown): boolean {
   if (GRID_STREET.test(words.join(' '))) return true;
-  const coreWords = findDirectional(words[words.length - 1]) ? words.slice(0, -1) : words;
-  const [leadingWords, lastWord] = [coreWords.slice(0, -1), coreWords[coreWords.length - 1]];
+  const coreWords = findDirectional(words.at(-1)) ? words.slice(0, -1) : words;
+  const [leadingWords, lastWord] = [coreWords.slice(0, -1), coreWords.at(-1)];
   // "E Avenue" continues with its letter or number, unlike "E Street".
   if (leadingWords.every(word => word.length === 1 && findDirectional(word))) {
     return leadingWords.length > 0 && findSuffix(lastWord)?.abbreviation === 'ST';
@@ -86,8 +86,7 @@ function isCompleteStreet(words: string[], isSuffix: (word?: string) => unknown)
 
 /** True for "ROUTE 2" and "ROUTE # 2"; false for "WASHINGTON # 2" and "WASHINGTON APT 2". */
 function continuesRoute(streetWords: string[], word: string): boolean {
-  const isNumberSign =
-    (word === '#' || word === 'NO') && !isNameWord(streetWords[streetWords.length - 1]!);
+  const isNumberSign = (word === '#' || word === 'NO') && !isNameWord(streetWords.at(-1)!);
   return (isIdentifier(word) || isNumberSign) && endsWithRouteType(streetWords);
 }
 
@@ -116,7 +115,7 @@ function isUnitStart(words: string[], index: number): boolean {
 
 /** Splits the words after the house number into the street and a unit typed after it. */
 export function splitUnit(words: string[]): { streetWords: string[]; unitWords: string[] } {
-  const startIndex = isPrimarySuffix(words[words.length - 1])
+  const startIndex = isPrimarySuffix(words.at(-1))
     ? -1
     : words.findIndex((_word, index) => isUnitStart(words, index));
   return startIndex < 0

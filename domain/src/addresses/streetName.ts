@@ -71,7 +71,7 @@ export function parseStreetName(typedWords: string[]): StreetName {
   const postDirectional =
     isDirectionalPair || isLetteredRoute ? undefined : takeDirectional(words.length - 1);
   const preDirectional = takeDirectional(0);
-  const suffix = words.length > 1 ? findSuffix(words[words.length - 1]) : undefined;
+  const suffix = words.length > 1 ? findSuffix(words.at(-1)) : undefined;
   if (suffix) words.pop();
 
   return {

@@ -13,6 +13,7 @@ import {
   STRUCTURE_TYPES,
   UTILITIES,
 } from '../enumValues';
+import { createKeyedRecord } from '../groupItems';
 import { LIMITS } from '../limits';
 import { formatInteger, formatMoney } from '../presentation/format';
 import {
@@ -123,11 +124,8 @@ export type AssessmentFieldName = keyof AssessmentFields;
 export const ASSESSMENT_FIELD_NAMES = assessmentFieldsSchema.keyof().options;
 
 /** The value of each field while it has no answer. */
-export const EMPTY_FIELDS = Object.fromEntries(
-  ASSESSMENT_FIELD_NAMES.map(name => [
-    name,
-    name === 'incidentId' ? '' : assessmentFieldsSchema.shape[name].parse(undefined),
-  ]),
+export const EMPTY_FIELDS = createKeyedRecord(ASSESSMENT_FIELD_NAMES, name =>
+  name === 'incidentId' ? '' : assessmentFieldsSchema.shape[name].parse(undefined),
 ) as Readonly<AssessmentFields>;
 
 const POSITION_MESSAGE = 'Use your location or move the pin.';

@@ -9,12 +9,12 @@ import {
   STRUCTURE_TYPES,
 } from '../enumValues';
 import { errorDetailSchema } from '../errors';
+import { createKeyedRecord } from '../groupItems';
 import { LIMITS } from '../limits';
 import { attachmentSchema } from '../photos/attachmentSchemas';
 import { photoEntrySchema, photoSchema } from '../photos/photoSchemas';
 import {
   applyDefault,
-  createUniformShape,
   defaultToNull,
   idListSchema,
   idSchema,
@@ -111,7 +111,7 @@ export type AssessmentWriteInput = z.input<typeof assessmentWriteSchema>;
 /** A record as the server stores it. */
 export const assessmentSchema = assessmentFieldsSchema.extend({
   // Only a write limits a note: the schemas that derive from this one hold several visits' notes.
-  ...createUniformShape(listFieldsOfKind('note'), defaultToNull(z.string())),
+  ...createKeyedRecord(listFieldsOfKind('note'), () => defaultToNull(z.string())),
   id: idSchema,
   orgId: idSchema,
   assessorId: idSchema,

@@ -1,3 +1,4 @@
+import { createKeyedRecord } from '../groupItems';
 import { assessmentFieldsSchema, type AssessmentFields } from './assessmentFields';
 
 export const contactSchema = assessmentFieldsSchema.pick({
@@ -18,17 +19,17 @@ export type ContactFields = Pick<AssessmentFields, ContactFieldName>;
 export type ContactSlot = Record<ContactDetailName, ContactFieldName>;
 
 function createSlot(prefix: 'contact' | 'secondContact'): ContactSlot {
-  const entries = CONTACT_DETAIL_NAMES.map(name => [name, name.replace('contact', prefix)]);
-  return Object.fromEntries(entries) as ContactSlot;
+  return createKeyedRecord(
+    CONTACT_DETAIL_NAMES,
+    name => name.replace('contact', prefix) as ContactFieldName,
+  );
 }
 
 /** The fields that hold each of a record's contacts. */
 export const CONTACT_SLOTS = [createSlot('contact'), createSlot('secondContact')];
 
 export function readContact(fields: ContactFields, slot: ContactSlot): Contact {
-  return Object.fromEntries(
-    CONTACT_DETAIL_NAMES.map(name => [name, fields[slot[name]]]),
-  ) as Contact;
+  return createKeyedRecord(CONTACT_DETAIL_NAMES, name => fields[slot[name]]) as Contact;
 }
 
 /** A role or an extension alone identifies nobody. */

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import type { AssessmentStatus } from '../enumValues';
 import { LIMITS } from '../limits';
-import { createOptionalTextSchema, createTextSchema } from '../primitives';
+import { createOptionalTextSchema, optionalNameSchema } from '../primitives';
 
 /** The origin of a record that was not made on site. Its `visitedAt` stands for a date only. */
 export const recordSourceSchema = z.object({
@@ -10,7 +10,7 @@ export const recordSourceSchema = z.object({
   /** Who saw the property, where the sheet says. They need no account. */
   observerName: createOptionalTextSchema(LIMITS.nameLength),
   /** The next two are set by a spreadsheet import. */
-  fileName: createTextSchema(LIMITS.nameLength).optional(),
+  fileName: optionalNameSchema,
   rowNumber: z.int32().min(1).optional(),
 });
 export type RecordSource = z.output<typeof recordSourceSchema>;

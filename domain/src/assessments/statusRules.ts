@@ -94,7 +94,7 @@ export function isReviewApplied(
   { action, version, comment }: { action: ReviewAction; version: number; comment?: string | null },
   userId: string,
 ): boolean {
-  const event = record.statusEvents[record.statusEvents.length - 1];
+  const event = record.statusEvents.at(-1);
   return (
     record.version === version + 1 &&
     event?.userId === userId &&

@@ -3,6 +3,7 @@ import { ADMIN_ROLES, OVERSIGHT_ROLES, ROLES } from '../enumValues';
 import { viewportQuerySchema } from '../geography';
 import { LIMITS } from '../limits';
 import {
+  boundsSchema,
   createQueryNumberSchema,
   createRequiredTextSchema,
   idParamsSchema,
@@ -24,7 +25,7 @@ const baseMapFileSchema = z.object({
   waterCount: z.int(),
   /** Features that are neither roads nor water, or that have no usable geometry. */
   skippedCount: z.int(),
-  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
+  bounds: boundsSchema,
   importedAt: timestampSchema,
 });
 export type BaseMapFile = z.output<typeof baseMapFileSchema>;

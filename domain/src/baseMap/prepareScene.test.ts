@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAP_ORIGIN, toVertices } from '../../../test/support/api/baseMapFiles';
+import { splitStreetLine } from '../addresses';
 import { getBoundsAround, offsetPosition } from '../geography';
 import { parseHouseLine } from './addressLabels';
 import { cutTiles } from './cutTiles';
@@ -207,6 +208,14 @@ it.each([
 ])('reads the house number of "%s"', (line, number, streetName) => {
   expect(parseHouseLine(line)).toEqual({ number, streetName });
 });
+
+it.each(['12 Main St', '7 N Seminary St', '1200 Old Route 2', '5 E St', '9 Mc Kay Rd Apt 2'])(
+  'the shortcut for the plain line "%s" agrees with the parser',
+  line => {
+    const { number, name } = splitStreetLine(line);
+    expect(parseHouseLine(line)).toEqual({ number, streetName: name });
+  },
+);
 
 it.each([
   [0.5, '100 ft', 61],

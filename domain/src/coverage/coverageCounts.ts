@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatCount, formatInteger } from '../presentation/format';
 import { DESIGNATION_COLORS, type Palette } from '../presentation/palette';
+import { countSchema } from '../primitives';
 import type { CoverageStatus } from './addressState';
 
 export const COVERAGE_STATUS_LABELS: Record<CoverageStatus, string> = {
@@ -9,8 +10,6 @@ export const COVERAGE_STATUS_LABELS: Record<CoverageStatus, string> = {
   inaccessible: 'Inaccessible',
   unvisited: 'Not visited',
 };
-
-const countSchema = z.int().min(0);
 
 /** Address points with a house number. The last four sum to the first. */
 export const coverageCountsSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DESIGNATIONS } from '../enumValues';
 import { LIMITS } from '../limits';
-import { createTextSchema, idSchema, timestampSchema } from '../primitives';
+import { boundsSchema, createTextSchema, idSchema, timestampSchema } from '../primitives';
 import { COVERAGE_STATUSES } from './addressState';
 import { coverageCountsSchema } from './coverageCounts';
 import { OUTCOME_KINDS } from './outcomeSchemas';
@@ -16,9 +16,7 @@ const figuresSchema = coverageCountsSchema.extend({
   /** Damaged addresses with a later "no damage". */
   disagreementCount: z.int(),
   /** `null` without addresses. */
-  bounds: z
-    .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
-    .nullable(),
+  bounds: boundsSchema.nullable(),
 });
 export type CoverageFigures = z.output<typeof figuresSchema>;
 

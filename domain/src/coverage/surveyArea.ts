@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { formatInteger } from '../presentation/format';
 import { createRequiredTextSchema, idSchema } from '../primitives';
 import { pointIdInputSchema } from './outcomeSchemas';
 import { encodePointRuns } from './pointRuns';
 
 export const EMPTY_AREA_MESSAGE = 'This area has no addresses. Draw around some, or pick a street.';
-export const LARGE_AREA_MESSAGE = `An area can have up to ${LIMITS.pointsPerArea.toLocaleString('en-US')} addresses. Make it smaller.`;
+export const LARGE_AREA_MESSAGE = `An area can have up to ${formatInteger(LIMITS.pointsPerArea)} addresses. Make it smaller.`;
 
 /** A set of address points and its assignees. A point is in at most one area of an incident. */
 export const surveyAreaSchema = z.object({

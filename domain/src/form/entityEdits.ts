@@ -1,6 +1,7 @@
 // Saving an incident, a municipality or a member. An edit carries only the changed fields and the
 // values that the user saw in them, so edits of different fields both stand, and a second edit of
 // one field is refused. A new entity keeps its id across attempts, so a retry creates nothing.
+import { pickProperties } from '../groupItems';
 import type { Incident } from '../incidents/incidentSchemas';
 import type { Municipality } from '../municipalities/municipalitySchemas';
 import { formatDate, formatInteger, formatMoney } from '../presentation/format';
@@ -58,9 +59,10 @@ function buildEdit<Values extends EntityValues>(
   values: Values,
   seenValues: Values,
 ): EntityEdit<Values> {
-  const pickFields = (source: Values): Partial<Values> =>
-    Object.fromEntries(names.map(name => [name, source[name]])) as Partial<Values>;
-  return { ...pickFields(values), seenValues: pickFields(seenValues) };
+  return {
+    ...pickProperties(values, names),
+    seenValues: pickProperties(seenValues, names),
+  } as EntityEdit<Values>;
 }
 
 type UpdateSender<Values> = (input: {
@@ -78,7 +80,7 @@ export function createEditSaver<Values extends EntityValues>(
 ): EntitySaver<Values> {
   let seenValues: Values = opened;
   let isConflictShown = false;
-  // A field of an unanswered attempt may be stored, so it is sent even after the user reverts it.
+  // An attempt without a response may have stored a field, so it is sent even once reverted.
   const editedNames = new Set<FieldName>();
   return async (values, current = opened) => {
     if (isConflictShown) seenValues = current;

@@ -16,6 +16,7 @@ import {
   type FieldNameWith,
 } from '../assessments/fieldTable';
 import { listInapplicableFields, normalizeFields } from '../assessments/normalizeFields';
+import { pickProperties } from '../groupItems';
 import { formatMoney, formatPhoneNumber } from '../presentation/format';
 import {
   countInputSchema,
@@ -91,8 +92,7 @@ const EMPTY_VALUES = toFormValues({ fields: EMPTY_FIELDS, invalidInputs: {} });
 
 /** A hidden field keeps its value in the open form, and is never validated or stored. */
 function clearHiddenValues(values: AssessmentFormValues): AssessmentFormValues {
-  const hiddenNames = listInapplicableFields(values);
-  return { ...values, ...Object.fromEntries(hiddenNames.map(name => [name, EMPTY_VALUES[name]])) };
+  return { ...values, ...pickProperties(EMPTY_VALUES, listInapplicableFields(values)) };
 }
 
 function checkExtensions(fields: AssessmentFields, context: z.RefinementCtx): void {

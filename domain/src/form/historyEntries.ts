@@ -38,7 +38,7 @@ export function listHistoryEntries({
 export function describeExcluder({
   exclusionEvents,
 }: Pick<Assessment, 'exclusionEvents'>): string | null {
-  const event = exclusionEvents[exclusionEvents.length - 1];
+  const event = exclusionEvents.at(-1);
   return event?.reason ? `Excluded by ${event.userName} on ${formatDateTime(event.at)}.` : null;
 }
 

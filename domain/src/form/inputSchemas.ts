@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { EXTENSION_SEPARATOR, phoneNumberSchema } from '../assessments/contactSchemas';
-import { formatPhoneNumber } from '../presentation/format';
+import { formatPhoneNumber, INCHES_PER_FOOT } from '../presentation/format';
 import { sanitizeText } from '../primitives';
 
-const INCHES_PER_FOOT = 12;
 const CENTS_BY_SUFFIX: Record<string, number> = { '': 100, k: 100_000, m: 100_000_000 };
 
 const DECIMAL_PATTERN = /^(?:(?:\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.\d{0,2})?|\.\d{1,2})$/;

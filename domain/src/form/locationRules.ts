@@ -1,15 +1,16 @@
 import type { AssessmentFields } from '../assessments/assessmentFields';
 import type { LocationSource } from '../enumValues';
 import type { Position } from '../geography/position';
+import { pickProperties } from '../groupItems';
 
 export const MAX_RELIABLE_ACCURACY_M = 50;
 
-export type Pin = Pick<AssessmentFields, 'lat' | 'lng' | 'locationAccuracyM' | 'locationSource'>;
-export type LocationFields = Pin &
-  Pick<
-    AssessmentFields,
-    'municipalityId' | 'street' | 'unit' | 'postalCode' | 'addressPointId' | 'addressStatus'
-  >;
+const PIN_NAMES = ['lat', 'lng', 'locationAccuracyM', 'locationSource'] as const;
+const ADDRESS_NAMES = ['municipalityId', 'street', 'unit', 'postalCode'] as const;
+const LOCATION_NAMES = [...ADDRESS_NAMES, ...PIN_NAMES, 'addressPointId', 'addressStatus'] as const;
+
+export type Pin = Pick<AssessmentFields, (typeof PIN_NAMES)[number]>;
+export type LocationFields = Pick<AssessmentFields, (typeof LOCATION_NAMES)[number]>;
 
 export function isPositionInaccurate({ locationSource, locationAccuracyM }: Pin): boolean {
   return locationSource === 'gps' && (locationAccuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M;
@@ -25,16 +26,5 @@ export function createPin(
 
 /** Omits the other properties of `record`. */
 export function getLocationFields(record: LocationFields): LocationFields {
-  return {
-    municipalityId: record.municipalityId,
-    street: record.street,
-    unit: record.unit,
-    postalCode: record.postalCode,
-    lat: record.lat,
-    lng: record.lng,
-    locationAccuracyM: record.locationAccuracyM,
-    locationSource: record.locationSource,
-    addressPointId: record.addressPointId,
-    addressStatus: record.addressStatus,
-  };
+  return pickProperties(record, LOCATION_NAMES);
 }

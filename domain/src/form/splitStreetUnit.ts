@@ -20,7 +20,7 @@ export function splitStreetUnit(line: string): { street: string; unit: string | 
       const building = normalizeAddress(street);
       if (building.streetKey !== streetKey || building.unitKey !== '') continue;
       // The parser ignores a designator without its identifier, which still belongs to the unit.
-      if (UNIT_DESIGNATORS.has(foldText(streetWords[streetWords.length - 1] ?? ''))) continue;
+      if (UNIT_DESIGNATORS.has(foldText(streetWords.at(-1) ?? ''))) continue;
       return { street, unit: normalizeAddress(null, unit).unitKey === unitKey ? unit : unitKey };
     }
   }

@@ -26,7 +26,7 @@ export function describeReviewRestriction(role: Role): string {
 
 /** "Approved by Dana Reyes on Jul 12, 2026, 11:20 AM." */
 export function describeLastEvent({ statusEvents }: Pick<Assessment, 'statusEvents'>): string {
-  const event = statusEvents[statusEvents.length - 1];
+  const event = statusEvents.at(-1);
   if (!event) return '';
   return `${getStatusEventLabel(event)} by ${event.userName} on ${formatDateTime(event.at)}.`;
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { ADMIN_ROLES, DESIGNATIONS, LOCATION_SOURCES, STRUCTURE_TYPES } from '../enumValues';
-import { LIMITS } from '../limits';
-import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
+import { idParamsSchema, idSchema, optionalNameSchema, timestampSchema } from '../primitives';
 import { timeZoneSchema } from '../reports/timeZone';
 import type { RouteCatalog } from '../routeDefinition';
 import { IMPORT_TARGETS } from './importTargets';
@@ -44,8 +43,6 @@ const importAnswersSchema = z
   })
   .partial();
 export type ImportAnswers = z.output<typeof importAnswersSchema>;
-
-const optionalNameSchema = createTextSchema(LIMITS.nameLength).optional();
 
 const importOptionsSchema = importAnswersSchema.extend({
   fileName: optionalNameSchema,

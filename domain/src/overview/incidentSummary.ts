@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { DESIGNATIONS, STRUCTURE_TYPES } from '../enumValues';
-import { idSchema, timestampSchema } from '../primitives';
+import { boundsSchema, countSchema, idSchema, timestampSchema } from '../primitives';
 import { followUpCountsSchema } from './followUp';
 import { damageGroupCountsSchema } from './damageGroups';
 import type { LossSum } from './lossSum';
 
 /** The statuses of a record that has been submitted and not withdrawn. */
 export const SUBMITTED_STATUSES = ['submitted', 'returned', 'approved'] as const;
-
-const countSchema = z.int().min(0);
 
 /** Totals of counted properties. */
 const totalsSchema = z.object({
@@ -50,9 +48,7 @@ export const incidentSummarySchema = totalsSchema.extend({
   /** Counted properties by the hour of their last submission, oldest first. */
   hourlyCounts: z.array(z.object({ hour: timestampSchema, count: countSchema })),
   /** Bounding box of the counted properties; `null` when there are none. */
-  bounds: z
-    .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
-    .nullable(),
+  bounds: boundsSchema.nullable(),
 });
 export type IncidentSummary = z.output<typeof incidentSummarySchema>;
 

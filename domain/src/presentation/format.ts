@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Position } from '../geography';
 
 export const METERS_PER_FOOT = 0.3048;
+export const INCHES_PER_FOOT = 12;
 export const FEET_PER_MILE = 5_280;
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {

@@ -12,6 +12,7 @@ import {
   listInapplicableFields,
 } from '../assessments/normalizeFields';
 import { getPinPosition } from '../geography/pinPosition';
+import { pickProperties } from '../groupItems';
 import { listRecordPhotos } from '../photos/recordPhotos';
 import { findFullest, getTextKey, mergeContacts } from './mergeContacts';
 import {
@@ -40,9 +41,7 @@ export interface MergedFields<Visit extends MergeableVisit = MergeableVisit> {
   sources: Property['sources'];
 }
 
-const EMPTY_PROPERTY_FIELDS = Object.fromEntries(
-  PROPERTY_FIELD_NAMES.map(name => [name, EMPTY_FIELDS[name]]),
-) as PropertyFields;
+const EMPTY_PROPERTY_FIELDS = pickProperties(EMPTY_FIELDS, PROPERTY_FIELD_NAMES);
 
 function setField(
   merged: MergedFields,

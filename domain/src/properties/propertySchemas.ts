@@ -3,8 +3,9 @@ import type { AssessmentFields } from '../assessments/assessmentFields';
 import { assessmentSchema } from '../assessments/assessmentSchemas';
 import { contactSchema } from '../assessments/contacts';
 import { listFieldNames, type FieldNameWith } from '../assessments/fieldTable';
+import { createKeyedRecord } from '../groupItems';
 import { recordPhotoSchema } from '../photos/attachmentSchemas';
-import { createUniformShape, idSchema } from '../primitives';
+import { idSchema } from '../primitives';
 
 export type PropertyFields = Omit<AssessmentFields, FieldNameWith<{ merge: 'none' }>>;
 export type PropertyFieldName = keyof PropertyFields;
@@ -20,7 +21,7 @@ export type PropertyContact = z.output<typeof propertyContactSchema>;
 /** The visits to one structure or unit, merged. `id`, `status` and the like are the primary visit's. */
 export const propertySchema = assessmentSchema
   .pick({
-    ...createUniformShape(PROPERTY_FIELD_NAMES, true),
+    ...createKeyedRecord(PROPERTY_FIELD_NAMES, () => true),
     id: true,
     status: true,
     version: true,

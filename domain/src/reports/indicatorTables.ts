@@ -1,4 +1,5 @@
 import { DESIGNATIONS, STRUCTURE_TYPES } from '../enumValues';
+import { createKeyedRecord } from '../groupItems';
 import { describeLossCoverage } from '../overview/lossSum';
 import { DESIGNATION_LABELS, STRUCTURE_TYPE_LABELS } from '../presentation/labels';
 import { getDisplacedCell, getLossCell, getPerCapitaCells, getStructureLoss } from './areaFigures';
@@ -12,12 +13,7 @@ import {
   type ReportTotalName,
   type StoredReportArea,
 } from './reportSchemas';
-import {
-  createKeyedRecord,
-  getTotalLoss,
-  SBA_LOSS_PERCENT,
-  SBA_THRESHOLD_COUNT,
-} from './sumRecordGroups';
+import { getTotalLoss, SBA_LOSS_PERCENT, SBA_THRESHOLD_COUNT } from './sumRecordGroups';
 import type { CellType, CellValue, ReportTable, TableColumn } from './table';
 
 export const REPORT_TOTAL_LABELS: Record<ReportTotalName, string> = {

@@ -1,3 +1,4 @@
+import { createKeyedRecord } from '../groupItems';
 import {
   REPORT_TOTAL_NAMES,
   type ReportArea,
@@ -6,7 +7,6 @@ import {
   type StoredReport,
 } from './reportSchemas';
 import {
-  createKeyedRecord,
   sumByMunicipality,
   sumRecordGroups,
   type Figures,

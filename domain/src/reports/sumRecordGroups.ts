@@ -10,6 +10,7 @@ import {
   type InsuranceAnswer,
 } from '../enumValues';
 import type { Bounds } from '../geography/position';
+import { createKeyedRecord } from '../groupItems';
 import {
   DAMAGE_GROUPS,
   getDamageGroup,
@@ -89,13 +90,6 @@ type HomeKey = Pick<ReportArea['homes'][number], 'isPrimary' | 'homeType' | 'occ
 
 export function getPerilInsuranceField(hazardType: HazardType): 'floodInsured' | 'insured' {
   return hazardType === 'flood' ? 'floodInsured' : 'insured';
-}
-
-export function createKeyedRecord<Key extends string, Value>(
-  keys: readonly Key[],
-  createValue: (key: Key) => Value,
-): Record<Key, Value> {
-  return Object.fromEntries(keys.map(key => [key, createValue(key)])) as Record<Key, Value>;
 }
 
 function createCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {

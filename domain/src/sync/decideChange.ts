@@ -66,7 +66,7 @@ export function buildExclusion(
   { version, exclusionEvents }: Pick<Assessment, 'version' | 'exclusionEvents'>,
   reason: ExclusionReason | null,
 ): Exclusion {
-  return { reason, version, lastEventId: exclusionEvents[exclusionEvents.length - 1]?.id ?? null };
+  return { reason, version, lastEventId: exclusionEvents.at(-1)?.id ?? null };
 }
 
 /** An exclusion leaves the version alone, so that it never conflicts with an assessor's edit. */

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { surveyAreaSchema } from '../coverage/surveyArea';
 import { visitRequestSchema } from '../coverage/visitRequest';
 import { OVERSIGHT_ROLES } from '../enumValues';
+import { createKeyedRecord } from '../groupItems';
 import { incidentSchema } from '../incidents/incidentSchemas';
 import { municipalitySchema } from '../municipalities/municipalitySchemas';
 import type { Actor } from './storedAssessment';
@@ -44,20 +45,13 @@ export interface StoredReference {
   privateReaderIds?: string[];
 }
 
-export function mapReferenceNames<Value>(
-  getValue: (name: ReferenceName) => Value,
-): Record<ReferenceName, Value> {
-  const entries = REFERENCE_NAMES.map(name => [name, getValue(name)]);
-  return Object.fromEntries(entries);
-}
-
 export function redactReference(
   { isDeleted, privateReaderIds, ...row }: StoredReference,
   { privateProperties = [] }: ReferenceEntity,
   reader: Actor,
 ): object {
   if (OVERSIGHT_ROLES.includes(reader.role) || privateReaderIds?.includes(reader.id)) return row;
-  return { ...row, ...Object.fromEntries(privateProperties.map(name => [name, null])) };
+  return { ...row, ...createKeyedRecord(privateProperties, () => null) };
 }
 
 /** Sorts changed rows into the lists of a pull, as `reader` may see them. */
@@ -67,7 +61,7 @@ export function partitionReferenceChanges(
 ): ReferenceChanges {
   const deletedRows = Object.values(rowsByName).flatMap(rows => rows.filter(row => row.isDeleted));
   return {
-    ...mapReferenceNames(name =>
+    ...createKeyedRecord(REFERENCE_NAMES, name =>
       (rowsByName[name] ?? [])
         .filter(row => !row.isDeleted)
         .map(row => redactReference(row, REFERENCE_ENTITIES[name], reader)),

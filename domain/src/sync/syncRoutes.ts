@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { assessmentSchema, teamAssessmentSchema } from '../assessments/assessmentSchemas';
 import { reviewSummarySchema } from '../assessments/teamAssessment';
 import { OVERSIGHT_ROLES, ROLES, type AssessmentStatus } from '../enumValues';
+import { createKeyedRecord } from '../groupItems';
 import { cursorSchema, idParamsSchema, idSchema, timestampSchema } from '../primitives';
 import type { RouteCatalog } from '../routeDefinition';
 import { deviceReportSchema } from '../users/userSchemas';
 import {
-  mapReferenceNames,
   REFERENCE_ENTITIES,
+  REFERENCE_NAMES,
   type ReferenceName,
   type ReferenceSchema,
 } from './referenceEntities';
@@ -45,7 +46,7 @@ const unfinishedCountsSchema = z.object({
 export type UnfinishedCounts = z.output<typeof unfinishedCountsSchema>;
 
 /** A list is absent when the server is older than its entity. */
-const referenceListSchemas = mapReferenceNames(name =>
+const referenceListSchemas = createKeyedRecord(REFERENCE_NAMES, name =>
   z.array(REFERENCE_ENTITIES[name].schema).default([]),
 ) as { [Name in ReferenceName]: z.ZodDefault<z.ZodArray<ReferenceSchema<Name>>> };
 

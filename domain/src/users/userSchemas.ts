@@ -5,7 +5,7 @@ import { accountEmailSchema, createTextSchema, idSchema, timestampSchema } from 
 
 const roleSchema = z.enum(ROLES, 'Choose a role.');
 
-const countSchema = z.int32().min(0);
+const storedCountSchema = z.int32().min(0);
 
 export const userSchema = z.object({
   id: idSchema,
@@ -22,10 +22,10 @@ export type User = z.output<typeof userSchema>;
 export const deviceReportSchema = z.object({
   model: createTextSchema(LIMITS.nameLength),
   appVersion: createTextSchema(LIMITS.nameLength),
-  draftCount: countSchema,
-  unsentAssessmentCount: countSchema,
-  unsentPhotoCount: countSchema,
-  unsentOutcomeCount: countSchema.default(0),
+  draftCount: storedCountSchema,
+  unsentAssessmentCount: storedCountSchema,
+  unsentPhotoCount: storedCountSchema,
+  unsentOutcomeCount: storedCountSchema.default(0),
 });
 
 export type DeviceReport = z.output<typeof deviceReportSchema>;

@@ -1,4 +1,4 @@
-import { isWaterKind } from '@aftermark/domain';
+import { createKeyedRecord, isWaterKind } from '@aftermark/domain';
 import type { SourceFeature, Vertex } from '@aftermark/domain/cutTiles';
 import type { DataGeometry, DataLayer, DataRow } from '../dataFiles/dataLayer';
 import { createClassifier } from './classifyLayer';
@@ -65,7 +65,7 @@ export async function* readMapFeatures(
   let firstNames: string[] | undefined;
   for await (const rows of readBatches(layer)) {
     const attributeSets = rows.map(({ headers, cells }): Attributes =>
-      Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
+      createKeyedRecord(headers, (_header, index) => cells[index]),
     );
     const names = attributeSets.map(createNameReader(attributeSets));
     firstNames ??= names;

@@ -4,6 +4,7 @@ import {
   DETAIL_LEVEL,
   encodeTileKey,
   LIMITS,
+  splitIntoChunks,
   type BaseMapFile,
   type BaseMapImportReport,
   type BaseMapTile,
@@ -49,8 +50,7 @@ async function insertFile(
       file.bounds,
     ],
   );
-  for (let offset = 0; offset < file.tiles.length; offset += TILES_PER_STATEMENT) {
-    const tiles = file.tiles.slice(offset, offset + TILES_PER_STATEMENT);
+  for (const tiles of splitIntoChunks(file.tiles, TILES_PER_STATEMENT)) {
     await transaction.query(
       'INSERT INTO base_map_tiles SELECT $1, * FROM unnest($2::bigint[], $3::text[])',
       [rows[0]!.id, tiles.map(tile => tile[0]), tiles.map(tile => tile[1])],

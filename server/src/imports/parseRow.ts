@@ -6,6 +6,7 @@ import {
   DAY_MS,
   IMPORT_FIELD_TARGETS,
   IMPORT_TARGET_DEFINITIONS,
+  INCHES_PER_FOOT,
   LIMITS,
   parseVisitDate,
   parseVisitInstant,
@@ -41,8 +42,6 @@ export interface ParsedRow {
   visitTime: string | null;
   observerName: string | null;
 }
-
-const INCHES_PER_FOOT = 12;
 
 /** Returns why `row` is left out on purpose, or `null`. */
 export function findSkippedValue(row: SheetRow, mapping: ResolvedMapping): SkippedRow | null {

@@ -4,6 +4,7 @@ import {
   idSchema,
   IMPORT_TARGET_DEFINITIONS,
   REQUIRED_CHOICE_TARGETS,
+  splitIntoChunks,
   STREET_TARGETS,
   type ImportOptions,
   type ImportQuestion,
@@ -110,8 +111,8 @@ export async function planImport(
   const parseRow = createRowParser(incident.id, mapping, notation);
   const placement = { database: pool, organizationId, municipalities, mapping };
   const placedRows: PlacedRow[] = [];
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STEP) {
-    const parsedRows = removeSkippedRows(rows.slice(offset, offset + ROWS_PER_STEP).map(parseRow));
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {
+    const parsedRows = removeSkippedRows(chunk.map(parseRow));
     placedRows.push(...removeSkippedRows(await placeRows(placement, parsedRows)));
   }
 

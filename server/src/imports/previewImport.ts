@@ -1,12 +1,11 @@
 import {
+  createKeyedRecord,
   createMatchProfile,
-  createUniformShape,
   DESIGNATIONS,
   groupDuplicates,
   groupItems,
   hasValueMapping,
   LIMITS,
-  type Designation,
   type MappedTarget,
   type SheetPreview,
 } from '@aftermark/domain';
@@ -108,7 +107,7 @@ async function listNewProperties(
 export async function previewImport(pool: Pool, plan: ImportPlan): Promise<SheetPreview> {
   const { sheet, newRows } = plan;
   const newProperties = await listNewProperties(pool, plan);
-  const newCountByDesignation: Record<Designation, number> = createUniformShape(DESIGNATIONS, 0);
+  const newCountByDesignation = createKeyedRecord(DESIGNATIONS, (): number => 0);
   for (const { fields } of newProperties) newCountByDesignation[fields.designation]++;
   return {
     rowCount: sheet.rows.length,

@@ -1,5 +1,6 @@
 import {
   assessmentSchema,
+  createKeyedRecord,
   errorResponseSchema,
   incidentSchema,
   memberSchema,
@@ -43,7 +44,7 @@ function describeContent(
   mediaTypes: readonly string[] = [],
 ): object {
   if (schema) return { 'application/json': { schema: toJsonSchema(schema) } };
-  return Object.fromEntries(mediaTypes.map(mediaType => [mediaType, {}]));
+  return createKeyedRecord(mediaTypes, () => ({}));
 }
 
 function describeParameters(

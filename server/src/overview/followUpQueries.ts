@@ -13,6 +13,7 @@ import {
   listNeedKeys,
   listPropertyContacts,
   POWER_DEPENDENT_CATEGORIES,
+  sumNumbers,
   type FollowUpCounts,
   type FollowUpEntry,
   type FollowUpEntryPage,
@@ -135,7 +136,7 @@ export async function listFollowUpEntries(
   );
   const { ids, counts } = rows[0]!;
   const countByStatus = createKeyedRecord(FOLLOW_UP_STATUS_FILTERS, filter =>
-    listStatuses(filter).reduce((sum, name) => sum + (counts?.[name] ?? 0), 0),
+    sumNumbers(listStatuses(filter).map(name => counts?.[name] ?? 0)),
   );
   return {
     entries: await findFollowUpEntries(snapshot, { list, states }, ids),

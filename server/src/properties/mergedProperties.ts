@@ -5,6 +5,7 @@ import {
   buildSearchText,
   CONTACT_SLOTS,
   getStoredChoice,
+  groupItems,
   hasDisagreement,
   mergeVisits,
   PROPERTY_FIELD_NAMES,
@@ -89,8 +90,7 @@ export async function saveMergedProperties(
   const visits = rows.map(row =>
     Object.assign(parseRecord(row), { linkedPointId: row.linkedPointId }),
   );
-  const visitsByPropertyId = new Map(visits.map(visit => [visit.propertyId, [] as LinkedVisit[]]));
-  for (const visit of visits) visitsByPropertyId.get(visit.propertyId)!.push(visit);
+  const visitsByPropertyId = groupItems(visits, visit => visit.propertyId);
   // `json_populate_record` overwrites the merged columns in a copy of the primary's row.
   await transaction.query(
     `INSERT INTO merged_properties

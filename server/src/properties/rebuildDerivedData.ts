@@ -1,6 +1,13 @@
 // Lookup keys, groups and merged properties are derived by domain code. A migration therefore changes
 // only the schema, and this module recomputes the rest with the code of the release that is running.
-import { createMatchProfile, groupDuplicates } from '@aftermark/domain';
+import {
+  buildNameSearchText,
+  buildSearchText,
+  createMatchProfile,
+  groupDuplicates,
+  splitIntoChunks,
+  type SearchableFields,
+} from '@aftermark/domain';
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
 import { loadPointLinker, rebuildPointKeys } from '../addresses/countyLinkQueries';
@@ -22,9 +29,36 @@ import { listDecisions } from '../duplicates/decisionQueries';
 import { getLookupKeys, LOOKUP_KEY_NAMES, type LookupKeys } from '../duplicates/lookupKeys';
 import { selectProperties } from '../database/columnNames';
 import { createPropertiesView, saveMergedProperties } from './mergedProperties';
-import { rebuildMunicipalitySearchTexts, rebuildRecordSearchTexts } from './rebuildSearchTexts';
 
 const ROWS_PER_STATEMENT = 2_000;
+
+const SEARCHED_COLUMNS = selectProperties('assessments', [
+  ...['id', 'searchText', 'street', 'unit', 'postalCode'],
+  ...['contactName', 'contactPhone', 'secondContactName', 'secondContactPhone'],
+]);
+
+async function rebuildRecordSearchTexts(transaction: Queryable, incidentId: string): Promise<void> {
+  const { rows } = await transaction.query<SearchableFields & { id: string; searchText: string }>(
+    `SELECT ${SEARCHED_COLUMNS} FROM assessments WHERE incident_id = $1`,
+    [incidentId],
+  );
+  const changes = rows
+    .map(row => ({ id: row.id, searchText: buildSearchText(row) }))
+    .filter((change, index) => change.searchText !== rows[index]!.searchText);
+  for (const chunk of splitIntoChunks(changes, ROWS_PER_STATEMENT))
+    await updateAssessmentColumns(transaction, chunk, ['searchText']);
+}
+
+async function rebuildMunicipalitySearchTexts(transaction: Queryable): Promise<void> {
+  const { rows } = await transaction.query<{ id: string; name: string }>(
+    'SELECT id, name FROM municipalities',
+  );
+  await transaction.query(
+    `UPDATE municipalities SET search_text = texts.search_text
+     FROM unnest($1::uuid[], $2::text[]) AS texts (id, search_text) WHERE municipalities.id = texts.id`,
+    [rows.map(row => row.id), rows.map(row => buildNameSearchText(row.name))],
+  );
+}
 
 /** Recomputes an incident that has no merged rows. A regrouped record gets `changeSequence`. */
 export async function rebuildIncident(
@@ -63,16 +97,12 @@ export async function rebuildIncident(
     .filter(([id, { isMerged, propertyId }]) => isMerged && propertyId === id)
     .map(([id]) => id);
 
-  while (keyChanges.length > 0)
-    await updateAssessmentColumns(
-      transaction,
-      keyChanges.splice(0, ROWS_PER_STATEMENT),
-      LOOKUP_KEY_NAMES,
-    );
-  while (outcomeChanges.length > 0)
-    await updateOutcomes(transaction, outcomeChanges.splice(0, ROWS_PER_STATEMENT), changeSequence);
-  while (mergedIds.length > 0)
-    await saveMergedProperties(transaction, mergedIds.splice(0, ROWS_PER_STATEMENT));
+  for (const chunk of splitIntoChunks(keyChanges, ROWS_PER_STATEMENT))
+    await updateAssessmentColumns(transaction, chunk, LOOKUP_KEY_NAMES);
+  for (const chunk of splitIntoChunks(outcomeChanges, ROWS_PER_STATEMENT))
+    await updateOutcomes(transaction, chunk, changeSequence);
+  for (const chunk of splitIntoChunks(mergedIds, ROWS_PER_STATEMENT))
+    await saveMergedProperties(transaction, chunk);
 }
 
 /** Recomputes every organization's derived data. Phones pull the records whose outcome changes. */

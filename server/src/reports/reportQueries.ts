@@ -1,11 +1,12 @@
-import type {
-  Incident,
-  InsuranceAnswer,
-  RecordGroup,
-  Report,
-  ReportListItem,
-  StoredReport,
-  User,
+import {
+  createKeyedRecord,
+  type Incident,
+  type InsuranceAnswer,
+  type RecordGroup,
+  type Report,
+  type ReportListItem,
+  type StoredReport,
+  type User,
 } from '@aftermark/domain';
 import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
@@ -125,7 +126,7 @@ export async function listReports(
 /** Selects the street sheet in the order of the report's municipalities. */
 export function buildReportRowQuery(report: StoredReport): SpoolQuery {
   return {
-    expressions: Object.fromEntries(ROW_FIELD_NAMES.map(name => [name, toColumnName(name)])),
+    expressions: createKeyedRecord(ROW_FIELD_NAMES, toColumnName),
     source: `FROM report_rows WHERE report_id = $1
       ORDER BY array_position($2::uuid[], municipality_id), row_index`,
     values: [report.id, report.municipalities.map(({ id }) => id)],

@@ -5,6 +5,7 @@ import {
   STRUCTURE_TYPE_LABELS,
   STRUCTURE_TYPES,
   SUBMITTED_STATUSES,
+  sumNumbers,
   type IncidentSummary,
   type StatusTone,
 } from '@aftermark/domain';
@@ -40,7 +41,7 @@ function BreakdownRow({ label, count, total, tone, to }: BreakdownRowProps): Rea
 export function RecordBreakdown({ summary }: { summary: IncidentSummary }): ReactNode {
   const { countedTotal, countByStatus, countByStructureType } = summary;
   const getPropertiesUrl = usePropertiesUrl();
-  const visitCount = SUBMITTED_STATUSES.reduce((total, status) => total + countByStatus[status], 0);
+  const visitCount = sumNumbers(SUBMITTED_STATUSES.map(status => countByStatus[status]));
   return (
     <SimpleGrid cols={{ base: 1, md: 2, lg: 1 }}>
       <Panel title="By structure type">

@@ -51,7 +51,7 @@ async function copySummaries(transaction: Transaction): Promise<void> {
       return { ...summary, isOwn: record.isOwn };
     });
     await writeSummaryRows(transaction, summaries, 0);
-    lastRowId = rows[rows.length - 1]?.rowId;
+    lastRowId = rows.at(-1)?.rowId;
   }
 }
 

@@ -20,6 +20,6 @@ export async function updateRows<Row>(
       `UPDATE ${table} SET ${assignments.join()} FROM json_each(?) WHERE ${table}.rowid = value ->> 0`,
       [JSON.stringify(rows.map(row => [row.rowId, ...getValues(row)]))],
     );
-    lastRowId = rows[rows.length - 1]?.rowId;
+    lastRowId = rows.at(-1)?.rowId;
   }
 }

@@ -13,7 +13,7 @@ function formatGeometry({ type, coordinates }: DataGeometry): string | null {
       typeof position?.[axis] === 'object' ? NaN : Number(position?.[axis]),
     );
     values.sort((left, right) => left - right);
-    return (values[0]! + values[values.length - 1]!) / 2;
+    return (values[0]! + values.at(-1)!) / 2;
   });
   return `POINT (${x} ${y})`;
 }

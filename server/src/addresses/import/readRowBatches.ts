@@ -44,7 +44,7 @@ export async function* readRowBatches(
   const resolveColumns = createColumnResolver(options);
   const detectZipSuffixes = createZipSuffixDetector();
   async function createBatch(rows: DataRow[]): Promise<RowBatch> {
-    const { headers } = rows[rows.length - 1]!;
+    const { headers } = rows.at(-1)!;
     const columnIndexes = resolveColumns(headers, rows);
     if (options.crs) await convertPositions(file.gdal, rows, columnIndexes, options.crs);
     const lineIndex = columnIndexes.fullAddress ?? columnIndexes.streetName ?? -1;

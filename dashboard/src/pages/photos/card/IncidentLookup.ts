@@ -1,6 +1,7 @@
 import type { AftermarkClient } from '@aftermark/api-client';
 import {
   LIMITS,
+  splitIntoChunks,
   toTeamAssessment,
   type AddressPoint,
   type Attachment,
@@ -68,10 +69,10 @@ export class IncidentLookup {
   /** The incident's attachments that were made from `sourceKeys`, by source key. */
   async findAttachments(sourceKeys: string[]): Promise<Map<string, Attachment>> {
     const attachmentsByKey = new Map<string, Attachment>();
-    for (let offset = 0; offset < sourceKeys.length; offset += LIMITS.idsPerList) {
+    for (const chunk of splitIntoChunks(sourceKeys, LIMITS.idsPerList)) {
       const { attachments } = await this.#client.searchAttachments({
         params: { id: this.#incidentId },
-        body: { sourceKeys: sourceKeys.slice(offset, offset + LIMITS.idsPerList) },
+        body: { sourceKeys: chunk },
       });
       for (const attachment of attachments) {
         if (!attachmentsByKey.get(attachment.sourceKey)?.remoteKey)

@@ -1,4 +1,5 @@
 import {
+  createKeyedRecord,
   formatCount,
   type AddressImportOptions,
   type AddressPreview,
@@ -66,7 +67,7 @@ export function SourceSelects({ preview, options }: SourceSelectsProps): ReactNo
 
   /** Columns and a coordinate system are chosen for one layer. */
   function changeLayer(layer: string): void {
-    const clearedOptions = Object.fromEntries(Object.keys(options).map(name => [name, undefined]));
+    const clearedOptions = createKeyedRecord(Object.keys(options), () => undefined);
     changeOptions({ ...clearedOptions, encoding: options.encoding, mode: options.mode, layer });
   }
 

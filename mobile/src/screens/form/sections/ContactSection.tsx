@@ -1,6 +1,7 @@
 import {
   CONTACT_ROLE_LABELS,
   CONTACT_SLOTS,
+  createKeyedRecord,
   createOptions,
   formatPhoneInput,
   isBlankInput,
@@ -76,7 +77,7 @@ function SecondContact(): ReactNode {
   const [isOpen, setIsOpen] = useState(hasValues);
 
   function removeContact(): void {
-    changeValues(Object.fromEntries(SECOND_CONTACT_NAMES.map(name => [name, null])));
+    changeValues(createKeyedRecord(SECOND_CONTACT_NAMES, () => null));
     setIsOpen(false);
   }
 
