@@ -19,8 +19,10 @@ import { serveDashboard } from './http/serveDashboard';
 import { setResponseHeaders } from './http/setResponseHeaders';
 import { createImportHandlers } from './imports/importHandlers';
 import { createIncidentHandlers } from './incidents/incidentHandlers';
-import { createMunicipalityHandlers } from './municipalities/municipalityHandlers';
-import { createPlaceHandlers } from './municipalities/placeHandlers';
+import {
+  createMunicipalityHandlers,
+  createPlaceHandlers,
+} from './municipalities/municipalityHandlers';
 import { createFollowUpHandlers } from './overview/followUpHandlers';
 import { createOverviewHandlers } from './overview/overviewHandlers';
 import { createPhotoHandlers } from './photos/photoHandlers';

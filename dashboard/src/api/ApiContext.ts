@@ -1,6 +1,9 @@
 import type { AftermarkClient, RequestInput, ResponseBody } from '@aftermark/api-client';
-import type { RouteName } from '@aftermark/domain';
+import { MINUTE_MS, type RouteName } from '@aftermark/domain';
 import { createSafeContext } from '@mantine/core';
+
+/** Of a request that uploads a file and imports it. */
+export const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export const [ApiContext, useApiClient] = createSafeContext<AftermarkClient>(
   'useApiClient requires an ApiContext provider',

@@ -8,7 +8,7 @@ import {
 } from '@aftermark/domain';
 import { Box, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { usePalette } from '../theme/usePalette';
+import { usePalette } from '../theme/mantineTheme';
 
 export function CoverageBar({ counts }: { counts: CoverageCounts }): ReactNode {
   const palette = usePalette();

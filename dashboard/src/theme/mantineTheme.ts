@@ -3,6 +3,7 @@ import {
   colorsTuple,
   createTheme,
   rem,
+  useComputedColorScheme,
   type ConvertCSSVariablesInput,
   type VariantColorResolverResult,
   type VariantColorsResolverInput,
@@ -137,3 +138,10 @@ export const MANTINE_THEME = createTheme({
     Table: { defaultProps: { horizontalSpacing: 'md', verticalSpacing: 'xs', tabularNums: true } },
   },
 });
+
+/** Resolved colors for a canvas, which cannot read CSS variables. */
+export function usePalette(): Palette {
+  return useComputedColorScheme('light', { getInitialValueInEffect: false }) === 'dark'
+    ? DARK_PALETTE
+    : LIGHT_PALETTE;
+}

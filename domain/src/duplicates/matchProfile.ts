@@ -5,8 +5,7 @@ import {
   type NormalizedAddress,
 } from '../addresses/normalizeAddress';
 import type { AssessmentFields } from '../assessments/assessmentFields';
-import { getPinPosition } from '../geography/pinPosition';
-import { getDistanceM, type Position } from '../geography/position';
+import { getDistanceM, getPinPosition, type Position } from '../geography/position';
 
 /** The fields that say where a record is. */
 export type SiteFields = Pick<

@@ -1,8 +1,7 @@
 // Where the input and the county's list disagree, or the municipality is only a default, the form
 // asks instead of choosing. A form with an open question is not submitted.
 import { SAME_ADDRESS_RADIUS_M } from '../duplicates/matchRecords';
-import { getPinPosition } from '../geography/pinPosition';
-import { getDistanceM, type Position } from '../geography/position';
+import { getDistanceM, getPinPosition, type Position } from '../geography/position';
 import type { Municipality } from '../municipalities/municipalitySchemas';
 import { formatDistance, insertNoBreakSpaces } from '../presentation/format';
 import type { FormAction } from './formReducer';

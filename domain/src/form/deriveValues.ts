@@ -1,8 +1,7 @@
 // A field that the assessor has not entered is a function of the sources, and is computed again after
 // every action. So it cannot outlive its source, and no source can reach an entered field.
 import { GEOCODE_RADIUS_M, normalizeAddress } from '../addresses';
-import { getPinPosition } from '../geography/pinPosition';
-import { getDistanceM } from '../geography/position';
+import { getDistanceM, getPinPosition } from '../geography/position';
 import { deriveStructure } from './deriveStructure';
 import {
   getCountyPoint,

@@ -8,8 +8,13 @@ import {
 } from '../assessments/fieldDefinition';
 import { ASSESSMENT_FIELDS, type FieldNameWith } from '../assessments/fieldTable';
 import { isFieldApplicable } from '../assessments/normalizeFields';
-import { getMailtoUrl, getTelephoneUrl } from '../presentation/contactUrls';
-import { formatInteger, formatMoney, formatPhoneNumber } from '../presentation/format';
+import {
+  formatInteger,
+  formatMoney,
+  formatPhoneNumber,
+  getMailtoUrl,
+  getTelephoneUrl,
+} from '../presentation/format';
 import { FORM_SECTIONS, type VisibleFieldName } from './formSections';
 
 /** Shown in place of a field value that is `null`. */

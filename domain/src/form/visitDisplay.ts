@@ -1,7 +1,6 @@
 import type { Assessment } from '../assessments/assessmentSchemas';
 import { describeRecordSource, RECORD_SOURCE_LABELS } from '../assessments/recordSource';
-import { getPinPosition } from '../geography/pinPosition';
-import { getDistanceM } from '../geography/position';
+import { getDistanceM, getPinPosition } from '../geography/position';
 import { countPhotos, formatPhotoDelivery } from '../photos/photoDelivery';
 import { listRecordPhotos } from '../photos/recordPhotos';
 import {

@@ -1,4 +1,3 @@
-export * from './pinPosition';
 export * from './position';
 export * from './states';
 export * from './tiles';

@@ -1,3 +1,4 @@
+import type { LocationSource } from '../enumValues';
 export interface Position {
   lat: number;
   lng: number;
@@ -48,4 +49,16 @@ export function getEnclosingBounds(positions: readonly Position[]): Bounds {
     north: Math.max(...latitudes),
     east: Math.max(...longitudes),
   };
+}
+
+export interface PinFields {
+  lat: number | null;
+  lng: number | null;
+  locationSource: LocationSource | null;
+}
+
+/** Returns `null` without coordinates, and for an unmoved `municipality_center` pin. */
+export function getPinPosition({ lat, lng, locationSource }: PinFields): Position | null {
+  const hasPosition = lat !== null && lng !== null && locationSource !== 'municipality_center';
+  return hasPosition ? { lat, lng } : null;
 }

@@ -1,3 +1,2 @@
 export * from './municipalityRoutes';
 export * from './municipalitySchemas';
-export * from './qualifyNames';

@@ -1,8 +1,7 @@
 import type { AddressPoint } from '../addresses/addressRoutes';
 import { normalizeAddress } from '../addresses/normalizeAddress';
 import type { Assessment } from '../assessments/assessmentSchemas';
-import { getPinPosition, type PinFields } from '../geography/pinPosition';
-import { getDistanceM, type Position } from '../geography/position';
+import { getDistanceM, getPinPosition, type PinFields, type Position } from '../geography/position';
 import { groupItems } from '../groupItems';
 
 /** Farther apart, the same street line is another town's address. */

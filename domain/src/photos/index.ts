@@ -1,7 +1,6 @@
 export * from './attachmentRoutes';
 export * from './attachmentSchemas';
 export * from './photoDelivery';
-export * from './photoFormats';
 export * from './photoNotices';
 export * from './photoSchemas';
 export * from './recordPhotos';

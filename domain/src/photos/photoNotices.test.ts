@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { PinFields } from '../geography/pinPosition';
-import { offsetPosition } from '../geography/position';
+import { offsetPosition, type PinFields } from '../geography/position';
 import { getPhotoNotices } from './photoNotices';
 
 const PIN = { lat: 44.2, lng: -72.5, locationSource: 'gps' } as const satisfies PinFields;

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { getPinPosition, type PinFields } from '../geography/pinPosition';
-import { getDistanceM, type Position } from '../geography/position';
+import { getDistanceM, getPinPosition, type PinFields, type Position } from '../geography/position';
 import { formatDate, formatDistance } from '../presentation/format';
 import type { PhotoEntry } from './photoSchemas';
 import { getCaptureTime } from './recordPhotos';

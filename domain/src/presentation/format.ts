@@ -38,6 +38,16 @@ export function formatPhoneNumber(digits: string, extension?: string | null): st
   return digits.length <= 6 ? prefix : `${prefix}-${digits.slice(6)}`;
 }
 
+/** `digits` is a stored 10-digit US number. A dialer pauses at the comma before `extension`. */
+export function getTelephoneUrl(digits: string, extension?: string | null): string {
+  return extension ? `tel:+1${digits},${extension}` : `tel:+1${digits}`;
+}
+
+/** Encodes `address`, so that a "?" or "&" in it cannot add headers to the message. */
+export function getMailtoUrl(address: string): string {
+  return `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
+}
+
 /** "112 Orchard Ave, Apt 2". A bare unit identifier such as "2B" gets the prefix "Unit". */
 export function formatAddress({
   street,

@@ -1,4 +1,4 @@
-import type { Designation } from '../enumValues';
+import type { AssessmentStatus, Designation, DuplicateLevel } from '../enumValues';
 
 /** Colors shared by the phone, the dashboard, the hosted pages and the reports. */
 export interface Palette {
@@ -60,4 +60,19 @@ export const DESIGNATION_COLORS: Record<Designation, { background: string; text:
   minor: { background: '#FACC15', text: '#1D283A' },
   major: { background: '#C2410C', text: '#FFFFFF' },
   destroyed: { background: '#9F1239', text: '#FFFFFF' },
+};
+
+/** A color role that the themes of the phone and the dashboard both define. */
+export type StatusTone = 'neutral' | 'info' | 'warning' | 'success';
+
+export const STATUS_TONES: Record<AssessmentStatus, StatusTone> = {
+  draft: 'neutral',
+  submitted: 'info',
+  returned: 'warning',
+  approved: 'success',
+};
+
+export const DUPLICATE_LEVEL_TONES: Record<DuplicateLevel, StatusTone> = {
+  likely: 'warning',
+  possible: 'neutral',
 };

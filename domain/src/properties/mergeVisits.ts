@@ -11,7 +11,7 @@ import {
   isFieldApplicable,
   listInapplicableFields,
 } from '../assessments/normalizeFields';
-import { getPinPosition } from '../geography/pinPosition';
+import { getPinPosition } from '../geography/position';
 import { pickProperties } from '../groupItems';
 import { listRecordPhotos } from '../photos/recordPhotos';
 import { findFullest, getTextKey, mergeContacts } from './mergeContacts';

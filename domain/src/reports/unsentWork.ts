@@ -5,8 +5,7 @@ import { sumNumbers } from '../arithmetic';
 import { DAY_MS } from '../durations';
 import type { Incident } from '../incidents/incidentSchemas';
 import { formatCount } from '../presentation/format';
-import { isSyncOverdue, OVERDUE_SYNC_HOURS } from '../users/isSyncOverdue';
-import { describeUnsentWork } from '../users/memberStatus';
+import { describeUnsentWork, isSyncOverdue, OVERDUE_SYNC_HOURS } from '../users/memberStatus';
 import { deviceReportSchema, deviceSchema, type Member } from '../users/userSchemas';
 
 export const unsyncedPhoneSchema = deviceSchema.extend({

@@ -1,6 +1,5 @@
 export * from './emailList';
 export * from './invitationResults';
-export * from './isSyncOverdue';
 export * from './memberStatus';
 export * from './userRoutes';
 export * from './userSchemas';

@@ -1,5 +1,6 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { sumNumbers } from '../arithmetic';
-import type { Role } from '../enumValues';
+import { AUTHOR_ROLES, type Role } from '../enumValues';
 import { formatCount } from '../presentation/format';
 import type { DeviceReport, Member } from './userSchemas';
 
@@ -70,4 +71,12 @@ export function describeDeactivation({ displayName, devices }: Member): string {
   return unsentWork
     ? `${effect} Their phone still has unsent work (${unsentWork}), which uploads only after you reactivate them.`
     : effect;
+}
+
+export const OVERDUE_SYNC_HOURS = 4;
+
+/** Considers the most recently synced phone only, because the others may have been replaced. */
+export function isSyncOverdue({ active, role, devices: [device] }: Member, nowMs: number): boolean {
+  if (!active || !device || !AUTHOR_ROLES.includes(role)) return false;
+  return differenceInHours(nowMs, device.lastSyncAt) >= OVERDUE_SYNC_HOURS;
 }

@@ -7,7 +7,7 @@ import {
   type SurveyArea,
   type User,
 } from '@aftermark/domain';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import { requireIncident } from '../incidents/incidentQueries';

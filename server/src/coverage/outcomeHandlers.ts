@@ -1,7 +1,11 @@
 import { decideOutcomes, encodeOutcomes, type outcomeRoutes } from '@aftermark/domain';
 import { z } from 'zod';
-import { getSyncHead, isRestoredSince, reserveChangeSequences } from '../database/changeCounter';
-import { commitChange } from '../database/commitChange';
+import {
+  commitChange,
+  getSyncHead,
+  isRestoredSince,
+  reserveChangeSequences,
+} from '../database/changeCounter';
 import { decodeCursor, encodeCursor } from '../http/pageCursor';
 import type { HandlersFor } from '../http/routeHandlers';
 import { requireIncident } from '../incidents/incidentQueries';

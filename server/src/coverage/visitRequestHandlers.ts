@@ -1,5 +1,5 @@
 import { REMOVED_POINT_MESSAGE, type visitRequestRoutes } from '@aftermark/domain';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import { requireIncident } from '../incidents/incidentQueries';

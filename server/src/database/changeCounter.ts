@@ -1,5 +1,8 @@
+import type { PoolClient } from 'pg';
+import type { ServerContext } from '../serverContext';
 import type { Queryable } from './pool';
 import { discardOutdatedPlans, TABLE_SIZES } from './preparedPlans';
+import { runInTransaction } from './transaction';
 
 /**
  * PostgreSQL ends the transaction of an instance that holds the lock and neither sends a statement
@@ -27,6 +30,22 @@ export async function reserveChangeSequences(
   if (!rows[0]) throw new Error(`Organization ${organizationId} does not exist.`);
   await discardOutdatedPlans(transaction, rows[0].tableSizes);
   return rows[0].lastSequence - count + 1;
+}
+
+/**
+ * Runs `operation` in a transaction that holds the organization's change counter, then notifies
+ * the organization's clients. The rows that it writes share `changeSequence`.
+ */
+export async function commitChange<Result>(
+  context: ServerContext,
+  organizationId: string,
+  operation: (transaction: PoolClient, changeSequence: number) => Promise<Result>,
+): Promise<Result> {
+  const result = await runInTransaction(context.pool, async transaction =>
+    operation(transaction, await reserveChangeSequences(transaction, organizationId)),
+  );
+  context.notifyChanges(organizationId);
+  return result;
 }
 
 export interface SyncHead {

@@ -10,10 +10,9 @@ import { findAccountById, listMemberships, type Membership } from '../auth/accou
 import { findOneTimeToken } from '../auth/oneTimeTokenQueries';
 import { newPasswordSchema } from '../auth/passwords';
 import { resendAssignedAreas } from '../coverage/areaQueries';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import { acceptInvitation, findInvitationByToken } from '../users/invitations';
-import { readTextField } from './formFields';
-import type { PageContext } from './pageContext';
+import { readTextField, type PageContext } from './pageContext';
 import { renderPage } from './renderPage';
 import { verifyRepeatedPassword } from './repeatedSubmission';
 

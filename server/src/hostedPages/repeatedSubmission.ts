@@ -3,8 +3,7 @@
 import type { Request } from 'express';
 import { findAccountById, type Account } from '../auth/accountQueries';
 import { verifyPassword } from '../auth/passwords';
-import { readTextField } from './formFields';
-import type { PageContext } from './pageContext';
+import { readTextField, type PageContext } from './pageContext';
 
 /** Returns the account if the form has its password. A mismatch counts as a failed sign-in. */
 export async function verifyRepeatedPassword(

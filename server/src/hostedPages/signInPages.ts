@@ -7,8 +7,7 @@ import { verifyPassword } from '../auth/passwords';
 import { describeRateLimit } from '../auth/rateLimits';
 import { setSessionCookie } from '../auth/sessionCookie';
 import { createSession } from '../auth/sessionQueries';
-import { readTextField } from './formFields';
-import type { PageContext } from './pageContext';
+import { readTextField, type PageContext } from './pageContext';
 import { renderPage } from './renderPage';
 import { parseSignInTarget, type SignInTarget } from './signInTarget';
 

@@ -2,7 +2,7 @@ import { LIMITS } from '@aftermark/domain';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
 import { DASHBOARD_PATH } from '../http/serveDashboard';
-import { readTextField } from './formFields';
+import { readTextField } from './pageContext';
 
 const phoneTargetSchema = z.object({
   redirect_uri: z.string(),

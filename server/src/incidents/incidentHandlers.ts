@@ -1,6 +1,6 @@
 import type { incidentRoutes } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import type { HandlersFor } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
 import { applyEdit } from '../users/applyEdit';

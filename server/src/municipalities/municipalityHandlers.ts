@@ -1,9 +1,10 @@
-import type { Municipality, municipalityRoutes } from '@aftermark/domain';
+import type { Municipality, municipalityRoutes, placeRoutes } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import type { Queryable } from '../database/pool';
 import { createFieldError, requireFound } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
+import { hasPlaces, searchPlaces } from '../places/placeQueries';
 import type { ServerContext } from '../serverContext';
 import { applyEdit } from '../users/applyEdit';
 import { getNameKey, selectUnlistedPlaces, type NewMunicipality } from './listedPlaces';
@@ -116,6 +117,20 @@ export function createMunicipalityHandlers(
         },
       );
       return updated;
+    },
+  };
+}
+
+export function createPlaceHandlers({ pool }: ServerContext): HandlersFor<typeof placeRoutes> {
+  return {
+    async searchPlaces({ session, query }) {
+      const places = await searchPlaces(pool, query.q);
+      const stored = await listMunicipalities(pool, session.user.orgId);
+      const unlistedPlaces = new Set(await selectUnlistedPlaces(pool, places, stored));
+      return {
+        places: places.map(place => ({ ...place, isListed: !unlistedPlaces.has(place) })),
+        isImported: places.length > 0 || (await hasPlaces(pool)),
+      };
     },
   };
 }

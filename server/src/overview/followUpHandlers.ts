@@ -5,7 +5,7 @@ import type {
   followUpRoutes,
   User,
 } from '@aftermark/domain';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import type { Queryable } from '../database/pool';
 import { readInSnapshot } from '../database/transaction';
 import { HttpError, requireFound } from '../http/httpError';

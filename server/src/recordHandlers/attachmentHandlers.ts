@@ -15,7 +15,7 @@ import {
 import { z } from 'zod';
 import { findAssessments } from '../assessments/assessmentQueries';
 import { assertAccepted, createChangeContext } from '../assessments/decisions';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import type { Queryable } from '../database/pool';
 import { decodeCursor, splitPage } from '../http/pageCursor';
 import type { HandlersFor } from '../http/routeHandlers';

@@ -6,16 +6,22 @@ import {
   type userRoutes,
 } from '@aftermark/domain';
 import { deleteUserSessions } from '../auth/sessionQueries';
-import { commitChange } from '../database/commitChange';
+import { commitChange } from '../database/changeCounter';
 import type { Queryable } from '../database/pool';
 import { createFieldError, HttpError, requireFound } from '../http/httpError';
 import type { HandlersFor, RouteHandlers } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
 import { applyEdit } from './applyEdit';
-import { upsertDevice } from './deviceQueries';
 import { deleteInvitedUser } from './invitationQueries';
 import { issueInvitation } from './invitations';
-import { findMember, hasActiveAdmin, insertUser, listMembers, updateUser } from './userQueries';
+import {
+  findMember,
+  hasActiveAdmin,
+  insertUser,
+  listMembers,
+  updateUser,
+  upsertDevice,
+} from './userQueries';
 
 const ALREADY_INVITED_MESSAGE =
   'This e-mail address is already in the list. Resend its invitation or reactivate the member there.';

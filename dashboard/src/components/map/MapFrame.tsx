@@ -4,7 +4,7 @@ import { createSafeContext } from '@mantine/core';
 import { clamp, useReducedMotion } from '@mantine/hooks';
 import { Map as LeafletMap, type Layer } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import classes from './MapFrame.module.css';
 
 export const MAX_ZOOM = 19;

@@ -15,7 +15,7 @@ import {
 import type { ReactNode } from 'react';
 import { StatCard } from '../../components/StatCard';
 import { useAddressesUrl } from '../../hooks/usePageUrl';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import classes from './CoveragePage.module.css';
 
 const CAPTIONS: Record<CoverageStatus, string> = {

@@ -28,7 +28,7 @@ import {
 import { RetryButton } from '../../components/QueryState';
 import { useAddressesUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import { AddressBadges } from './AddressBadges';
 import classes from '../../components/map/MapOverlays.module.css';
 

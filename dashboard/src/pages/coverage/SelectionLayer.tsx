@@ -3,7 +3,7 @@ import { useDidUpdate, useHotkeys } from '@mantine/hooks';
 import { CircleMarker, LatLngBounds, LayerGroup, Polygon, type LeafletMouseEvent } from 'leaflet';
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useMapLayer, useMapState } from '../../components/map/MapFrame';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import { getMarkRadiusPx } from './CoverageMap';
 import classes from '../../components/map/MapOverlays.module.css';
 import type { AddressSelection } from './useAddressSelection';

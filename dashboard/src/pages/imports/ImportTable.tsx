@@ -2,12 +2,12 @@ import { formatCount, formatDateTime, formatInteger, type ImportEntry } from '@a
 import { Badge, Button, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
+import { IMPORT_TIMEOUT_MS } from '../../api/ApiContext';
 import { useApiMutation } from '../../api/useApiMutation';
 import { Caption } from '../../components/Caption';
 import { ACTIONS_COLUMN, DataTable, type Column } from '../../components/DataTable';
 import { ConfirmDialog } from '../../components/FormDialog';
 import type { Tone } from '../../theme/mantineTheme';
-import { IMPORT_TIMEOUT_MS } from './useImportDraft';
 
 const STATE_DISPLAYS: Record<ImportEntry['state'], { label: string; tone: Tone; hint?: string }> = {
   running: { label: 'Importing', tone: 'info' },

@@ -1,9 +1,9 @@
 import type { RequestInput, ResponseBody } from '@aftermark/api-client';
-import { getLocalTimeZone, LIMITS, MINUTE_MS, type ImportOptions } from '@aftermark/domain';
+import { getLocalTimeZone, LIMITS, type ImportOptions } from '@aftermark/domain';
 import { useDebouncedValue, useSessionStorage } from '@mantine/hooks';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { useApiClient } from '../../api/ApiContext';
+import { IMPORT_TIMEOUT_MS, useApiClient } from '../../api/ApiContext';
 import { useIncident } from '../../incident/IncidentContext';
 
 export type Upload = RequestInput<'importSpreadsheet'>;
@@ -24,7 +24,6 @@ interface ImportDraft {
 
 const NO_OPTIONS = {};
 const PREVIEW_DELAY_MS = 300;
-export const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /**
  * The admin's options for `file`, and the server's preview of them. The options return when a

@@ -17,7 +17,7 @@ import { MAX_ZOOM, useMapLayer, useMapState } from '../../components/map/MapFram
 import { RetryButton } from '../../components/QueryState';
 import { usePropertiesUrl, usePageUrl } from '../../hooks/usePageUrl';
 import { useIncident } from '../../incident/IncidentContext';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import classes from '../../components/map/MapOverlays.module.css';
 
 /** Lettered pins are DOM elements, so they replace the canvas dots only in a close view. */

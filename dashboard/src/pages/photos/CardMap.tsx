@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { BaseLayer } from '../../components/map/BaseLayer';
 import { createPin, type PinDescription } from '../../components/map/createPin';
 import { MapFrame, useMapLayer } from '../../components/map/MapFrame';
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '../../theme/mantineTheme';
 import type { CardPlan } from './card/planCard';
 
 interface CardMapProps {

@@ -1,12 +1,12 @@
-import { formatCount } from '@aftermark/domain';
-import { Button, Skeleton, Stack } from '@mantine/core';
+import { formatCount, groupItems } from '@aftermark/domain';
+import { Box, Button, Skeleton, Spoiler, Stack, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { Caption } from '../../components/Caption';
 import { Panel } from '../../components/Panel';
 import layout from '../../theme/layout.module.css';
 import { CameraPanel, ClockQuestions } from './CameraPanel';
-import type { CardPhoto } from './card/cardTypes';
+import type { CardPhoto, SkippedFile } from './card/cardTypes';
 import type { Card } from './card/useCard';
 import { CardMap } from './CardMap';
 import { CardStatusBar } from './CardStatusBar';
@@ -14,7 +14,28 @@ import { CardTiles, type TileControls } from './CardTiles';
 import { CardTimeline } from './CardTimeline';
 import { MoveCardPhotosDialog, type MoveRequest } from './MoveCardPhotosDialog';
 import classes from './PhotosPage.module.css';
-import { SkippedFilesPanel } from './SkippedFilesPanel';
+
+function SkippedFilesPanel({ files }: { files: SkippedFile[] }): ReactNode {
+  if (files.length === 0) return null;
+  return (
+    <Panel
+      title="Skipped files"
+      isFlush
+      actions={<Caption>{formatCount(files.length, 'file')}</Caption>}
+    >
+      <Box component="ul" m={0} p={0}>
+        {[...groupItems(files, file => file.reason)].map(([reason, group]) => (
+          <li key={reason} className={classes.row}>
+            <Text fw={600}>{reason}</Text>
+            <Spoiler maxHeight={60} showLabel="Show all" hideLabel="Show fewer">
+              <Caption>{group.map(file => file.fileName).join(', ')}</Caption>
+            </Spoiler>
+          </li>
+        ))}
+      </Box>
+    </Panel>
+  );
+}
 
 export function CardWorkspace({ card }: { card: Card }): ReactNode {
   const { groups, unassignedItems, skippedFiles } = card.plan;

@@ -1,18 +1,21 @@
 import {
+  ADDRESS_COLUMN_LABELS,
+  ADDRESS_COLUMNS,
   formatCount,
   LIMITS,
   SKIP_REASON_LABELS,
+  type AddressColumn,
   type AddressImportOptions,
   type AddressImportReport,
   type SkippedRows,
   type SkipReason,
 } from '@aftermark/domain';
 import { DataFileError } from '../../dataFiles/DataFileError';
-import { assertColumnsSufficient } from './assertColumnsSufficient';
 import { toCellText } from './cellText';
 import { parsePoint, type ParsedPoint } from './parsePoint';
 import { LINE_GEOMETRY_TEXT } from './parsePosition';
 import { LINE_LAYER_MESSAGE, type RowBatch } from './readRowBatches';
+import type { ColumnIndexes } from './resolveColumns';
 
 export const LISTED_ROW_COUNT = 5;
 
@@ -33,6 +36,39 @@ export interface BatchParser {
   parseBatch(batch: RowBatch): ParsedPoint[];
   /** Returns the counts, or throws when the rows so far show that the file or its columns are wrong. */
   finishParsing(): Pick<AddressImportReport, 'skippedRows' | 'ignoredValueCount' | 'unusedHeaders'>;
+}
+
+const LISTED_HEADERS_LENGTH = 400;
+
+/** Throws when a named column is absent, or the columns cannot give an address and a position. */
+function assertColumnsSufficient(
+  headers: readonly string[],
+  indexes: ColumnIndexes,
+  options: AddressImportOptions,
+): void {
+  const hasColumn = (column: AddressColumn): boolean => indexes[column] !== undefined;
+  const headerList = `The file's columns are: ${headers.filter(Boolean).join(', ').slice(0, LISTED_HEADERS_LENGTH)}.`;
+
+  const absentColumn = ADDRESS_COLUMNS.find(column => options[column] && !hasColumn(column));
+  if (absentColumn) {
+    throw new DataFileError(
+      `The column "${options[absentColumn]}" (${ADDRESS_COLUMN_LABELS[absentColumn]}) is not in the file. ${headerList}`,
+      [absentColumn],
+    );
+  }
+  if (!hasColumn('fullAddress') && !hasColumn('fullStreetName') && !hasColumn('streetName')) {
+    throw new DataFileError(
+      `No address column was recognized. Name the full address column, or the house number and street name columns. ${headerList}`,
+      ['fullAddress', 'houseNumber', 'streetName'],
+    );
+  }
+  const absentAxes = (['latitude', 'longitude'] as const).filter(column => !hasColumn(column));
+  if (absentAxes.length > 0 && !hasColumn('geometry')) {
+    throw new DataFileError(
+      `No ${absentAxes.join(' or ')} column was recognized. ${headerList}`,
+      absentAxes,
+    );
+  }
 }
 
 export function listUnusedHeaders(

@@ -22,19 +22,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useApiClient } from '../../../api/ApiContext';
+import { IMPORT_TIMEOUT_MS, useApiClient } from '../../../api/ApiContext';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
 import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { RetryButton } from '../../../components/QueryState';
-import {
-  changeOptions,
-  chooseFile,
-  IMPORT_TIMEOUT_MS,
-  runImport,
-  useAddressImport,
-} from './addressImportStore';
+import { changeOptions, chooseFile, runImport, useAddressImport } from './addressImportStore';
 import { ColumnSelects } from './ColumnSelects';
 import { PointPreviewMap } from './PointPreviewMap';
 import { PointPreviewTable } from './PointPreviewTable';

@@ -14,7 +14,7 @@ import { Eyebrow } from '../../../components/Eyebrow';
 import { BaseLayer } from '../../../components/map/BaseLayer';
 import { MapFrame, useMapLayer } from '../../../components/map/MapFrame';
 import { Notice } from '../../../components/Notice';
-import { usePalette } from '../../../theme/usePalette';
+import { usePalette } from '../../../theme/mantineTheme';
 
 const MAX_EXPECTED_DISTANCE_M = 50_000;
 

@@ -1,11 +1,10 @@
 // The chosen file, the running import and its result live outside React, so that they survive a
 // change of tab or page. Signing out reloads the page, which clears them.
 import type { AftermarkClient } from '@aftermark/api-client';
-import { MINUTE_MS, type AddressImportOptions, type AddressImportReport } from '@aftermark/domain';
+import type { AddressImportOptions, AddressImportReport } from '@aftermark/domain';
 import { useSyncExternalStore } from 'react';
+import { IMPORT_TIMEOUT_MS } from '../../../api/ApiContext';
 import { showSuccess, showWarning } from '../../../api/feedback';
-
-export const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 interface AddressImportState {
   file: File | null;

@@ -1,14 +1,13 @@
-import { MINUTE_MS, type BaseMapImportReport } from '@aftermark/domain';
+import type { BaseMapImportReport } from '@aftermark/domain';
 import {
   useMutation,
   useMutationState,
   useQueryClient,
   type MutationState,
 } from '@tanstack/react-query';
-import { useApiClient } from '../../../api/ApiContext';
+import { IMPORT_TIMEOUT_MS, useApiClient } from '../../../api/ApiContext';
 
 const MUTATION_KEY = ['importBaseMapFile'];
-const IMPORT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 interface Upload {
   file: File;

@@ -1,5 +1,0 @@
-/** The field `name` of a parsed form or query; empty when it is absent or repeated. */
-export function readTextField(fields: Record<string, unknown> | undefined, name: string): string {
-  const value = fields?.[name];
-  return typeof value === 'string' ? value : '';
-}
