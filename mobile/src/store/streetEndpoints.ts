@@ -1,12 +1,14 @@
 import { deleteRefusedOutcomes, listRefusedOutcomes } from '../repositories/outcomeRepository';
 import { listAreas } from '../repositories/streetRepository';
-import { listBuildingAddresses, listMapBuildings } from '../usecases/listMapAddresses';
+import { listBuildingAddresses } from '../usecases/listBuildingAddresses';
+import { listMapBuildings } from '../usecases/listMapBuildings';
 import { listRequestedAddresses } from '../usecases/listRequestedAddresses';
-import { listAreaStreets, listNearbyStreets, searchStreets } from '../usecases/listStreets';
+import { listAreaStreets, listNearbyStreets } from '../usecases/listStreets';
 import { openStreet } from '../usecases/openStreet';
 import { reassignArea } from '../usecases/reassignArea';
 import { recordOutcomes } from '../usecases/recordOutcomes';
 import { retractOutcomes } from '../usecases/retractOutcomes';
+import { searchStreets } from '../usecases/searchStreets';
 import { submitSelection } from '../usecases/submitSelection';
 import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
 

@@ -16,12 +16,13 @@ import {
 } from '../../../test/support/api/coverage';
 import { STREET_ROWS, test } from '../../../test/support/phone/streetFixtures';
 import { createFields } from '../../../test/support/phone/testPhone';
-import { listMapBuildings } from './listMapAddresses';
+import { listMapBuildings } from './listMapBuildings';
 import { listRequestedAddresses } from './listRequestedAddresses';
-import { listAreaStreets, listNearbyStreets, searchStreets } from './listStreets';
+import { listAreaStreets, listNearbyStreets } from './listStreets';
 import { openStreet } from './openStreet';
 import { reassignArea } from './reassignArea';
 import { retractOutcomes } from './retractOutcomes';
+import { searchStreets } from './searchStreets';
 import { submitSelection } from './submitSelection';
 import { withdrawAssessment } from './withdrawAssessment';
 
