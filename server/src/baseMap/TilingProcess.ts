@@ -1,5 +1,5 @@
 // Cutting tiles needs the whole file in memory and seconds of computation, so it runs in a child
-// process and the server keeps answering.
+// process and the server keeps responding.
 import { formatInteger, LIMITS, type BaseMapTile } from '@aftermark/domain';
 import type { SourceFeature } from '@aftermark/domain/cutTiles';
 import type { ChildProcess } from 'node:child_process';

@@ -14,14 +14,14 @@ import { createPacer } from '../dataFiles/createPacer';
 import { DataFileError } from '../dataFiles/DataFileError';
 import type { DataLayer } from '../dataFiles/dataLayer';
 import { readDataFile } from '../dataFiles/readDataFile';
-import { readMapFeatures, type SkipReason } from './readMapFeatures';
+import { readMapFeatures, type FeatureSkipReason } from './readMapFeatures';
 import { saveBaseMapFiles, type TiledFile } from './saveBaseMapFiles';
 import { TilingProcess } from './TilingProcess';
 
 /** A file that begins with this many points or bare rows is an address list. */
 const MAX_LEADING_POINT_COUNT = 5_000;
 
-const REFUSALS: Record<SkipReason, string> = {
+const REFUSALS: Record<FeatureSkipReason, string> = {
   point:
     'The file holds points, not road lines or water. Address points are imported as addresses.',
   no_geometry: 'The file holds no road lines or water.',
@@ -67,7 +67,7 @@ async function tileLayers(name: string, layers: DataLayer[]): Promise<TiledFile>
     bounds: { south: 90, west: 180, north: -90, east: -180 },
     tiles: [],
   };
-  let skipReason: SkipReason | undefined;
+  let skipReason: FeatureSkipReason | undefined;
   let vertexCount = 0;
   let tiling: TilingProcess | undefined;
   try {

@@ -10,7 +10,7 @@ const ROWS_PER_BATCH = 200;
 const MAX_FEATURE_SPAN_DEGREES = 15;
 
 /** Why a row is not on the map. */
-export type SkipReason = 'point' | 'no_geometry' | 'projected' | 'other_theme';
+export type FeatureSkipReason = 'point' | 'no_geometry' | 'projected' | 'other_theme';
 
 function toArray(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
@@ -39,7 +39,7 @@ function listShapes({ type, coordinates }: DataGeometry): Vertex[][][] {
     .filter(shape => shape.length > 0);
 }
 
-function findGeometryFault(shapes: Vertex[][][]): SkipReason | null {
+function findGeometryFault(shapes: Vertex[][][]): FeatureSkipReason | null {
   const firstVertex = shapes[0]?.[0]?.[0];
   if (!firstVertex) return 'no_geometry';
   for (const [lng, lat] of shapes.flat(2)) {
@@ -61,7 +61,7 @@ async function* readBatches(layer: DataLayer): AsyncGenerator<DataRow[]> {
 export async function* readMapFeatures(
   layer: DataLayer,
   fileName: string,
-): AsyncGenerator<SourceFeature[] | SkipReason> {
+): AsyncGenerator<SourceFeature[] | FeatureSkipReason> {
   let firstNames: string[] | undefined;
   for await (const rows of readBatches(layer)) {
     const attributeSets = rows.map(({ headers, cells }): Attributes =>

@@ -2,7 +2,7 @@ import type { AddressOutcome } from '@aftermark/domain';
 import { serializeColumns } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 
-type StoredOutcome = AddressOutcome & { changeSequence: number };
+type SequencedOutcome = AddressOutcome & { changeSequence: number };
 
 const SELECT_OUTCOMES = `SELECT id, address_point_id::text AS "addressPointId", outcome, note,
     recorded_at AS "recordedAt", seen_request_ids AS "seenRequestIds", is_retracted AS "isRetracted",
@@ -27,9 +27,9 @@ export async function listOutcomes(
   database: Queryable,
   incidentId: string,
   outcomeIds: string[],
-): Promise<StoredOutcome[]> {
+): Promise<SequencedOutcome[]> {
   const sql = `${SELECT_OUTCOMES} AND id = ANY ($2)`;
-  return (await database.query<StoredOutcome>(sql, [incidentId, outcomeIds])).rows;
+  return (await database.query<SequencedOutcome>(sql, [incidentId, outcomeIds])).rows;
 }
 
 export async function listChangedOutcomes(
@@ -37,9 +37,9 @@ export async function listChangedOutcomes(
   incidentId: string,
   afterSequence: number,
   limit: number,
-): Promise<StoredOutcome[]> {
+): Promise<SequencedOutcome[]> {
   const sql = `${SELECT_OUTCOMES} AND change_sequence > $2 ORDER BY change_sequence LIMIT $3`;
-  return (await database.query<StoredOutcome>(sql, [incidentId, afterSequence, limit])).rows;
+  return (await database.query<SequencedOutcome>(sql, [incidentId, afterSequence, limit])).rows;
 }
 
 /** Gives `outcomes` consecutive change sequences from `firstSequence`. */

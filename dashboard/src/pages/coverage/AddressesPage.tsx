@@ -31,7 +31,7 @@ import { AddressTable } from './AddressTable';
 
 const urlStateSchema = addressFiltersSchema.extend({ cursor: cursorSchema.optional() });
 
-const FLAG_LABELS: Record<AddressFlag, string> = {
+const ADDRESS_FLAG_LABELS: Record<AddressFlag, string> = {
   visit_request: 'Needs a visit',
   disagreement: 'Later marked “No damage”',
   unlisted: 'Properties at no county address',
@@ -106,7 +106,7 @@ export function AddressesPage(): ReactNode {
         <FilterSelect
           label="Flag"
           anyLabel="Any flag"
-          labelsByValue={FLAG_LABELS}
+          labelsByValue={ADDRESS_FLAG_LABELS}
           value={filters.flag}
           onChange={flag => updateUrlState({ flag })}
         />

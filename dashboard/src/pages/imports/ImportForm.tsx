@@ -26,13 +26,13 @@ import { PreviewCounts } from './PreviewCounts';
 import { QuestionsPanel } from './QuestionsPanel';
 import { SampleRowsPanel } from './SampleRowsPanel';
 import { SkippedRowsPanel } from './SkippedRowsPanel';
-import { useImportDraft, type Upload } from './useImportDraft';
+import { useImportDraft, type SheetUpload } from './useImportDraft';
 
 interface ImportFormProps {
   file: File;
   runningEntry: ImportEntry | undefined;
   onCancel: () => void;
-  onImported: (result: ImportResult, upload: Upload) => void;
+  onImported: (result: ImportResult, upload: SheetUpload) => void;
 }
 
 function ImportProgress({ entry }: { entry: ImportEntry | undefined }): ReactNode {

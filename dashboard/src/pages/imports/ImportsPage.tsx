@@ -15,7 +15,7 @@ import { DeskPage } from '../desk/DeskPage';
 import { ImportForm } from './ImportForm';
 import { ImportTable } from './ImportTable';
 import { SkippedRowsPanel } from './SkippedRowsPanel';
-import type { Upload } from './useImportDraft';
+import type { SheetUpload } from './useImportDraft';
 
 /** An import that the server has stopped sends no live update. */
 const RUNNING_REFETCH_INTERVAL_MS = 2_000;
@@ -24,7 +24,9 @@ function ImportWorkspace(): ReactNode {
   const incident = useIncident();
   const getPropertiesUrl = usePropertiesUrl();
   const [file, setFile] = useState<File | null>(null);
-  const [outcome, setOutcome] = useState<{ result: ImportResult; upload: Upload } | null>(null);
+  const [outcome, setOutcome] = useState<{ result: ImportResult; upload: SheetUpload } | null>(
+    null,
+  );
   const importsQuery = useApiQuery(
     'listImports',
     { params: { id: incident.id } },

@@ -8,7 +8,7 @@ import { getErrorMessage, showWarning } from '../../api/feedback';
 import { Caption } from '../../components/Caption';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
-import type { Upload } from './useImportDraft';
+import type { SheetUpload } from './useImportDraft';
 
 const LISTED_CAUSE_COUNT = 20;
 const LISTED_ROW_COUNT = 8;
@@ -54,7 +54,7 @@ export function SkippedRowsPanel({
   upload,
 }: {
   groups: SkippedRowGroup[];
-  upload: Upload;
+  upload: SheetUpload;
 }): ReactNode {
   const client = useApiClient();
   const download = useMutation({

@@ -6,7 +6,7 @@ import { useId, useState } from 'react';
 import { IMPORT_TIMEOUT_MS, useApiClient } from '../../api/ApiContext';
 import { useIncident } from '../../incident/IncidentContext';
 
-export type Upload = RequestInput<'importSpreadsheet'>;
+export type SheetUpload = RequestInput<'importSpreadsheet'>;
 export type DraftOptions = Omit<ImportOptions, 'fileName' | 'timeZone'>;
 type Preview = ResponseBody<'previewSpreadsheet'>;
 
@@ -14,7 +14,7 @@ interface ImportDraft {
   options: DraftOptions;
   setOptions: (options: DraftOptions) => void;
   /** The request that the latest preview was made for. */
-  upload: Upload;
+  upload: SheetUpload;
   previewQuery: UseQueryResult<Preview>;
   /** The last one that has loaded, so that the form stays through a failed request. */
   preview: Preview | undefined;
@@ -37,7 +37,7 @@ export function useImportDraft(file: File): ImportDraft {
     getInitialValueInEffect: false,
   });
   const [previewedOptions] = useDebouncedValue(options, PREVIEW_DELAY_MS);
-  const upload: Upload = {
+  const upload: SheetUpload = {
     params: { id: incident.id },
     query: {
       ...previewedOptions,

@@ -12,7 +12,7 @@ interface CardMapProps {
   onSelect: (focus: { groupIndex: number }) => void;
 }
 
-interface MapContent {
+interface CardMapContent {
   pins: (PinDescription & { groupIndex: number })[];
   /** Where the unmatched photos were taken. */
   dots: Position[];
@@ -25,7 +25,7 @@ function CardLayer({
 }: Pick<CardMapProps, 'onSelect'> & { contentJson: string }): ReactNode {
   const { accent } = usePalette();
   const layer = useMemo(() => {
-    const { pins, dots }: MapContent = JSON.parse(contentJson);
+    const { pins, dots }: CardMapContent = JSON.parse(contentJson);
     return new LayerGroup([
       ...dots.map(dot => new CircleMarker(dot, { radius: 4, color: accent, interactive: false })),
       ...pins.map(pin =>
@@ -62,7 +62,7 @@ export function CardMap({ plan, onSelect }: CardMapProps): ReactNode {
     >
       <BaseLayer />
       <CardLayer
-        contentJson={JSON.stringify({ pins, dots } satisfies MapContent)}
+        contentJson={JSON.stringify({ pins, dots } satisfies CardMapContent)}
         onSelect={onSelect}
       />
     </MapFrame>

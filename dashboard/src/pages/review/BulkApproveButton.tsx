@@ -11,7 +11,7 @@ import { approveUnlessDuplicate } from '../../components/review/approveUnlessDup
 /** Statuses that concern one record: it was withdrawn, changed or already reviewed. */
 const RECORD_STATUS_CODES = [404, 409, 422];
 
-interface SelectionResult {
+interface BulkApprovalResult {
   approved: Assessment[];
   /** The failure that stopped the remaining approvals. */
   error?: unknown;
@@ -26,7 +26,7 @@ interface BulkApproveButtonProps {
 async function approveSelection(
   client: AftermarkClient,
   assessments: Assessment[],
-): Promise<SelectionResult> {
+): Promise<BulkApprovalResult> {
   const approved: Assessment[] = [];
   for (const assessment of assessments) {
     try {

@@ -7,7 +7,7 @@ import { AppText, Caption, Column } from '../ui';
 
 const BAR_HEIGHT = 4;
 
-export interface Download {
+export interface ProgressBarProps {
   label: string;
   percent: number;
 }
@@ -15,14 +15,14 @@ export interface Download {
 interface DownloadProgressProps {
   incidentId: string;
   /** Shown beside the team's records. */
-  otherDownload?: Download;
+  otherDownload?: ProgressBarProps;
   /** What is missing until the downloads have finished. */
   consequence: string;
   /** Shown once they have. */
   children?: ReactNode;
 }
 
-function ProgressBar({ label, percent }: Download): ReactNode {
+function ProgressBar({ label, percent }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View

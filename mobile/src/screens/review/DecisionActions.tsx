@@ -9,9 +9,9 @@ import type { ReactNode } from 'react';
 import { AppText, Button, Column, Notice, Toolbar, type ButtonProps } from '../../components/ui';
 import { getErrorMessage, isVersionConflict } from '../../store/appError';
 import { useIsOnline } from '../../store/hooks';
-import type { GroupDecision } from './useGroupDecision';
+import type { DecisionEditor } from './useGroupDecision';
 
-type DecisionProps = GroupDecision & { draft: GroupDraft };
+type DecisionProps = DecisionEditor & { draft: GroupDraft };
 
 /** Why the last request failed, else who changed the group, else what saving will do. */
 function DecisionStatus({ draft, newerGroup, error }: DecisionProps): ReactNode {

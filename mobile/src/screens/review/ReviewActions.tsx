@@ -55,7 +55,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
   const isApplied = sentReview !== undefined && isReviewApplied(assessment, sentReview, user.id);
   const isRevised = version !== seenVersion && !isApplied;
   const errorMessage = error && !isApplied ? describeFailure(error) : undefined;
-  const isUnanswered = isAppError(error) && error.code === 'offline';
+  const hasNoResponse = isAppError(error) && error.code === 'offline';
   if (isApplied && prompt === 'comment') setPrompt(null);
   const canDecide =
     isAwaitingReview(assessment) && canReviewAssessment(assessment, user, 'approve');
@@ -129,7 +129,7 @@ export function ReviewActions({ assessment, onNext }: ReviewActionsProps): React
       {errorMessage && prompt === null && (
         <Notice
           tone="error"
-          title={isUnanswered ? 'Your decision may not be saved' : 'Your decision was not saved'}
+          title={hasNoResponse ? 'Your decision may not be saved' : 'Your decision was not saved'}
           message={errorMessage}
         />
       )}

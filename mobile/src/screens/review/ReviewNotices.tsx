@@ -34,7 +34,7 @@ export function RecordWarnings({ assessment }: ReviewNoticeProps): ReactNode {
   const incident = useIncident(assessment.incidentId);
   const { group, error } = usePropertyGroup(assessment.id);
   if (!photos) return null;
-  // Only the server knows the photos of other visits. When its answer fails, the warning shows.
+  // Only the server knows the photos of other visits. When the request fails, the warning shows.
   const isAwaitingGroup = !group && !error && isMergedRecord(assessment);
   const hasOtherVisitPhoto =
     isAwaitingGroup || group?.visits.find(({ id }) => id === assessment.id)?.hasOtherVisitPhoto;

@@ -20,7 +20,7 @@ import {
 import type { RootStackParamList } from '../../types/navigation';
 import { usePropertyGroup } from './usePropertyGroup';
 
-export interface GroupDecision {
+export interface DecisionEditor {
   query: QueryState;
   /** `null` until the group has loaded. */
   draft: GroupDraft | null;
@@ -38,7 +38,7 @@ export interface GroupDecision {
 export function useGroupDecision({
   assessmentId,
   otherAssessmentId,
-}: RootStackParamList['CompareVisits']): GroupDecision {
+}: RootStackParamList['CompareVisits']): DecisionEditor {
   const navigation = useNavigation();
   const showToast = useToast();
   const { group, ...query } = usePropertyGroup(assessmentId);

@@ -21,7 +21,7 @@ export interface EntryDraft {
   /** Set when the entry is an address outcome. `form` then supplies only the address. */
   outcome: OutcomeKind | null;
   /**
-   * The request that the server may have committed. It is repeated unchanged until it is answered,
+   * The request that the server may have committed. It is repeated unchanged until a response,
    * and the form is locked meanwhile, so a retry neither adds a record nor drops an edit.
    */
   pendingRequest: EntryRequest | null;

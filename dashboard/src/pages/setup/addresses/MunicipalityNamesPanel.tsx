@@ -11,12 +11,12 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { DataTable, type Column } from '../../../components/DataTable';
 import { Panel } from '../../../components/Panel';
 
-type NameEntry = AddressSummary['municipalityNames'][number];
+type MunicipalityNameEntry = AddressSummary['municipalityNames'][number];
 
 function MunicipalitySelect({
   entry: { name, municipalityId, isMapped },
 }: {
-  entry: NameEntry;
+  entry: MunicipalityNameEntry;
 }): ReactNode {
   const municipalities = useApiQuery('listMunicipalities', {}).data?.municipalities ?? [];
   const { mutate } = useApiMutation('mapMunicipalityName', {
@@ -40,12 +40,12 @@ function MunicipalitySelect({
   );
 }
 
-function MatchBadge({ entry }: { entry: NameEntry }): ReactNode {
+function MatchBadge({ entry }: { entry: MunicipalityNameEntry }): ReactNode {
   if (entry.municipalityId === null) return <Badge color="warning">No match</Badge>;
   return <Badge color="success">{entry.isMapped ? 'Chosen' : 'Matched'}</Badge>;
 }
 
-const COLUMNS: Column<NameEntry>[] = [
+const COLUMNS: Column<MunicipalityNameEntry>[] = [
   { header: 'Name in the file', renderCell: ({ name }) => <Text fw={600}>{name}</Text> },
   {
     header: 'Addresses',
@@ -60,7 +60,11 @@ const COLUMNS: Column<NameEntry>[] = [
   },
 ];
 
-export function MunicipalityNamesPanel({ entries }: { entries: NameEntry[] }): ReactNode {
+export function MunicipalityNamesPanel({
+  entries,
+}: {
+  entries: MunicipalityNameEntry[];
+}): ReactNode {
   const unmatchedCount = entries.filter(entry => entry.municipalityId === null).length;
   return (
     <Panel

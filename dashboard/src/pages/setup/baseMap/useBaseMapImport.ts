@@ -9,13 +9,13 @@ import { IMPORT_TIMEOUT_MS, useApiClient } from '../../../api/ApiContext';
 
 const MUTATION_KEY = ['importBaseMapFile'];
 
-interface Upload {
+interface MapFileUpload {
   file: File;
   /** For a file that names no coordinate system. */
   crs?: string;
 }
 
-export type FileImport = MutationState<BaseMapImportReport, Error, Upload>;
+export type FileImport = MutationState<BaseMapImportReport, Error, MapFileUpload>;
 
 interface BaseMapImport {
   /** One for each of the files last chosen. */
@@ -32,7 +32,7 @@ export function useBaseMapImport(): BaseMapImport {
     mutationKey: MUTATION_KEY,
     scope: { id: MUTATION_KEY[0]! },
     gcTime: Infinity,
-    mutationFn: ({ file, crs }: Upload) =>
+    mutationFn: ({ file, crs }: MapFileUpload) =>
       client.importBaseMapFile({
         query: { fileName: file.name, crs },
         body: file,
