@@ -125,7 +125,9 @@ test('sign-in succeeds on a link that drops every third request, and a 401 loses
   organization: { admin, assessor },
   openPhone,
 }) => {
-  const phone = await openPhone(assessor, { network: 'unreliable' });
+  const phone = await openPhone(null, { network: 'unreliable' });
+  await signIn(phone, assessor.user.email, assessor.password);
+  await expect(phone.getByRole('tab', { name: 'Settings' })).toBeVisible();
   await setControls(phone, { network: 'wifi' });
   await startAssessment(phone, { street: '1 Canal St' });
   await openSection(phone, 'Location');

@@ -18,7 +18,6 @@ test('a cold start without a network opens Home with the stored records', async 
 }) => {
   await submitAssessment(organization, { street: '3 Ferry Ln' });
   const phone = await openPhone(organization.assessor);
-  await getAssessmentCard(phone, '3 Ferry Ln').waitFor();
   await disconnectPhone(phone);
   await phone.reload();
   await expect(getAssessmentCard(phone, '3 Ferry Ln')).toBeVisible();
@@ -121,7 +120,6 @@ test('a database that does not open gives a recoverable error and loses nothing'
 }) => {
   await submitAssessment(organization, { street: '3 Ferry Ln' });
   const phone = await openPhone(organization.assessor);
-  await getAssessmentCard(phone, '3 Ferry Ln').waitFor();
   await disconnectPhone(phone);
   const keychainEntry = await phone.evaluate(() => {
     const entry = Object.entries<string>(localStorage).find(([name]) =>

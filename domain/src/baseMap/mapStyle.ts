@@ -1,4 +1,4 @@
-// The base map is desaturated on purpose: the only saturated colors on a map are those of the damage.
+// The base map has muted colors, so that the only saturated ones on a map are those of the damage.
 import { clampValue } from '../arithmetic';
 import type { FeatureKind } from './tileGrid';
 

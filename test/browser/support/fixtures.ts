@@ -14,7 +14,7 @@ interface TestFixtures {
   organization: TestOrganization;
   /** Opens a page in its own browser context. An uncaught error in it fails the test. */
   openPage(options?: BrowserContextOptions): Promise<Page>;
-  /** Opens a freshly installed phone, signed in as `member` unless that is null. */
+  /** Opens a freshly installed phone, signed in as `member` and synced, unless that is null. */
   openPhone(
     member: TestMember | null,
     controls?: Partial<PhoneControls>,
@@ -64,8 +64,11 @@ export const test = base.extend<TestFixtures, { server: BrowserStack }>({
       await phone.goto(PHONE_PAGE_PATH);
       await setControls(phone, controls);
       if (member) {
+        // The device report follows the pull of the member's records and of the incident's first page.
+        const deviceReport = phone.waitForRequest(/\/devices\//);
         await signIn(phone, member.user.email, member.password);
         await expect(phone.getByRole('tab', { name: 'Settings' })).toBeVisible();
+        await deviceReport;
       }
       return phone;
     }),
