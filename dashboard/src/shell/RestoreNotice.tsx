@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
-import { ConfirmDialog } from '../components/ConfirmDialog';
+import { ConfirmDialog } from '../components/FormDialog';
 import { Dialog } from '../components/Dialog';
 import { Notice } from '../components/Notice';
 import { useSession } from '../session/SessionContext';
