@@ -1,4 +1,4 @@
-import { formatInteger, LIMITS } from '@aftermark/domain';
+import { DAY_MS, formatInteger, LIMITS } from '@aftermark/domain';
 import { createReadStream } from 'node:fs';
 import { parseCrs, transformCoordinates } from './coordinateSystems';
 import { DataFileError } from './DataFileError';
@@ -10,6 +10,10 @@ import { readText } from './readText';
 import { HEADER_SEARCH_ROW_COUNT, readSheetRows } from './tableHeader';
 import type { Dataset } from './unpackArchive';
 
+/** From day 0 of Excel's 1900 date system to that of its 1904 system. */
+const DATE_SYSTEM_OFFSET_MS = 1_462 * DAY_MS;
+const GDAL_DATE = /^(\d{4})\/(\d\d)\/(\d\d)(?=( [\d:.]+)?$)/;
+
 function getGeometryType({ geometryFields }: GdalLayer): DataLayer['geometryType'] {
   const typeName = geometryFields[0]?.type ?? '';
   if (/Polygon|Surface/.test(typeName)) return 'polygon';
@@ -17,10 +21,21 @@ function getGeometryType({ geometryFields }: GdalLayer): DataLayer['geometryType
   return /Point/.test(typeName) ? 'point' : null;
 }
 
+/** GDAL reads the dates of every workbook in the 1900 system. */
+async function* correct1904Dates(rows: AsyncIterable<DataRow>): AsyncGenerator<DataRow> {
+  const shiftDate = (_text: string, year: string, month: string, day: string): string =>
+    new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)) + DATE_SYSTEM_OFFSET_MS)
+      .toISOString()
+      .slice(0, 10)
+      .replaceAll('-', '/');
+  for await (const row of rows)
+    yield { ...row, cells: row.cells.map(cell => String(cell).replace(GDAL_DATE, shiftDate)) };
+}
+
 /** Lists the layers of a file that GDAL reads. */
 export async function listDatasetLayers(
   gdal: GdalProcess,
-  { format, filePath, name }: Dataset,
+  { format, filePath, name, uses1904Dates }: Dataset,
   options: DataFileOptions,
 ): Promise<DataLayer[]> {
   // GDAL decodes a shapefile as its .cpg file or .dbf header says. An empty ENCODING leaves that to us.
@@ -71,7 +86,8 @@ export async function listDatasetLayers(
     ]);
     const readFeatures = (): AsyncIterable<DataRow> =>
       readGeoJsonRows(readText(createReadStream(outputPath), { ...options, encoding }), gdal);
-    yield* format === 'workbook' ? readSheetRows(readFeatures, options) : readFeatures();
+    const rows = format === 'workbook' ? readSheetRows(readFeatures, options) : readFeatures();
+    yield* uses1904Dates ? correct1904Dates(rows) : rows;
   }
 
   return layers

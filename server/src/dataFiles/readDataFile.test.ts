@@ -90,6 +90,12 @@ describe.concurrent('formats', () => {
     expect(existsSync(directory)).toBe(false);
   });
 
+  it.each([false, true])('reads the dates of a workbook with date1904=%s', async date1904 => {
+    const cells = [new Date('2024-02-29'), 45_487];
+    const workbook = await createWorkbook({ Visits: [['Date', 'Loss'], cells] }, { date1904 });
+    expect(await readRows(workbook)).toMatchObject([{ cells: ['2024/02/29', '45487'] }]);
+  });
+
   it("reads a worksheet as text below its header, with Excel's row numbers", async () => {
     const workbook = await createWorkbook({
       Sites: [

@@ -15,12 +15,16 @@ export interface Dataset {
   filePath: string;
   /** The path in the archive without its extension, for a format that has no layer names. */
   name?: string;
+  /** A workbook that counts days from 1904, as those of older Excel versions for Mac do. */
+  uses1904Dates?: boolean;
 }
 
 const GIS_ENTRY = /\.(shp|shx|dbf|prj|cpg|gpkg|gdbtable|gdbtablx)$/i;
 /** Beside a GIS file, these are its documentation. */
 const TEXT_ENTRIES = [/\.(csv|tsv|(geo|nd)?jsonl?)$/i, /\.txt$/i];
 const MACOS_METADATA = /(^|\/)(__MACOSX\/|\._)/;
+/** The workbook's properties precede its sheets and names. */
+const WORKBOOK_HEAD_LENGTH = 16 * 1024;
 
 async function listEntries(archive: ZipFile): Promise<Entry[]> {
   if (archive.entryCount > LIMITS.archiveEntries)
@@ -120,15 +124,26 @@ function verifyChecksum(entry: Entry): (chunks: AsyncIterable<Buffer>) => AsyncG
   };
 }
 
+async function detect1904Dates(archive: ZipFile, workbookEntry: Entry): Promise<boolean> {
+  let head = '';
+  for await (const chunk of await archive.openReadStreamPromise(workbookEntry)) {
+    head += chunk;
+    if (head.length >= WORKBOOK_HEAD_LENGTH) break;
+  }
+  return /\sdate1904=["'](1|true)["']/.test(head);
+}
+
 /** Unpacks the ZIP file `fileName` of `directory` there. A workbook, which is a ZIP file too, stays whole. */
 export async function unpackArchive(directory: string, fileName: string): Promise<Dataset[]> {
   const archivePath = path.join(directory, fileName);
   let archive: ZipFile | undefined;
+  let uses1904Dates: boolean;
   try {
     archive = await yauzl.openPromise(archivePath, { autoClose: false });
     const entries = await listEntries(archive);
-    if (!entries.some(entry => entry.fileName === 'xl/workbook.xml'))
-      return await extractDatasets(archive, entries, directory);
+    const workbookEntry = entries.find(entry => entry.fileName === 'xl/workbook.xml');
+    if (!workbookEntry) return await extractDatasets(archive, entries, directory);
+    uses1904Dates = await detect1904Dates(archive, workbookEntry);
   } catch (error) {
     if (error instanceof DataFileError || (error as NodeJS.ErrnoException).syscall) throw error;
     const [cause] = (error as Error).message.split('. ');
@@ -137,5 +152,5 @@ export async function unpackArchive(directory: string, fileName: string): Promis
     archive?.close();
   }
   await rename(archivePath, `${archivePath}.xlsx`);
-  return [{ format: 'workbook', filePath: `${fileName}.xlsx` }];
+  return [{ format: 'workbook', filePath: `${fileName}.xlsx`, uses1904Dates }];
 }

@@ -40,6 +40,11 @@ test.each([
     {},
     { street: '7 Ash' },
   ],
+  [
+    { Loss: '1e+05', 'Home value': '2.15E+05' },
+    {},
+    { estimatedLoss: 10_000_000, structureValue: 21_500_000 },
+  ],
   [{ Loss: 1234.56789 }, {}, { estimatedLoss: 123_457 }],
   [
     { Loss: 'N/A', Insured: '', Displaced: '?' },

@@ -94,14 +94,14 @@ function parseTable<Schema extends z.ZodObject>(
 
   function readCells(cells: string[], { lines }: { lines: number }): undefined {
     if (!columnIndexes) {
-      // Population columns end in their year. Any year ranks a place's counties well enough.
-      const header = cells.map(cell =>
-        cell
-          .trim()
-          .toUpperCase()
-          .replace(/\d{4}$/, ''),
+      const headers = cells.map(cell => cell.trim().toUpperCase());
+      // Population columns end in their year, and the latest is used.
+      const descendingHeaders = [...headers].sort().reverse();
+      const indexes = columnNames.map(name =>
+        headers.indexOf(
+          descendingHeaders.find(header => header.replace(/\d{4}$/, '') === name) ?? name,
+        ),
       );
-      const indexes = columnNames.map(name => header.lastIndexOf(name));
       if (!indexes.includes(-1)) columnIndexes = indexes;
       return;
     }

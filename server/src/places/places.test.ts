@@ -109,6 +109,15 @@ describe('import', () => {
     );
   });
 
+  test('the population is that of the latest year, in any column order', async () => {
+    const estimates = FILES['estimates.csv']
+      .replaceAll('\n', ',1\n')
+      .replace(',1\n', ',POPESTIMATE2020\n');
+    await importFiles({ ...FILES, 'estimates.csv': estimates });
+    const { rows } = await server.pool.query('SELECT max(population) AS population FROM places');
+    expect(rows).toEqual([{ population: 700 }]);
+  });
+
   test('two townships of one name in a county become two municipalities', async () => {
     const secondTownship = 'CO\t0890100500\tQuarry township\tA\t39.5\t-105.3';
     await importFiles({ ...FILES, 'subdivisions.txt': FILES['subdivisions.txt'] + secondTownship });

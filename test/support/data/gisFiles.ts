@@ -64,8 +64,12 @@ export function createZip(files: FilesByName): Promise<Buffer> {
   return buffer(archive);
 }
 
-export async function createWorkbook(rowsBySheet: Record<string, unknown[][]>): Promise<Buffer> {
+export async function createWorkbook(
+  rowsBySheet: Record<string, unknown[][]>,
+  { date1904 = false } = {},
+): Promise<Buffer> {
   const workbook = new ExcelJS.Workbook();
+  workbook.properties.date1904 = date1904;
   for (const [name, rows] of Object.entries(rowsBySheet)) workbook.addWorksheet(name).addRows(rows);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }

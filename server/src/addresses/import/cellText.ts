@@ -41,8 +41,8 @@ const DECIMAL_COMMA_NUMBER = /^(\d+|\d{1,3}([. ]\d{3})+),\d{1,2}$|^\d{1,3}(\.\d{
 
 /** Rewrites an amount as a person in the US would type it. Ambiguous text stays as it is. */
 export function toTypedAmount(text: string): string {
-  // A program writes a double with many decimals, which cannot be a thousands separator.
-  if (/^\d+\.\d{4,}$/.test(text)) return Number(text).toFixed(2);
+  // A program writes a double with an exponent, or with more decimals than a thousands group.
+  if (/^\d+\.\d{4,}$|^\d(\.\d+)?e\+?\d\d?$/i.test(text)) return Number(text).toFixed(2);
   return DECIMAL_COMMA_NUMBER.test(text) ? text.replace(/[. ]/g, '').replace(',', '.') : text;
 }
 
