@@ -23,7 +23,23 @@ import { DEVICE_POSITION, test } from './support/street';
 const HOUSE_5_M_AWAY = { street: '52 Canal Street', ...getStreetPosition(-2) };
 const NEIGHBOR = { street: '54 Canal St', ...getStreetPosition(12) };
 
-test('acceptance check 7: a record 5 m away warns when the address is known and again at submit, with a link', async ({
+test('acceptance check 7: an assessment 5 m from another gets a warning with a link to it', async ({
+  organization,
+  openPhoneOnStreet,
+}) => {
+  // The addresses differ, so that only the distance matches.
+  await submitAssessment(organization, { ...HOUSE_5_M_AWAY, street: '9 Mill St' });
+  const phone = await openPhoneOnStreet();
+  await startAssessment(phone, { street: '52 Canal St' });
+  await tapSubmit(phone);
+
+  const sheet = phone.getByRole('dialog');
+  await expect(sheet).toContainText(/16\sft/);
+  await getButton(sheet, 'Open existing record').click();
+  await expect(getHeading(phone, '9 Mill St')).toBeVisible();
+});
+
+test("a teammate's record warns when its address is chosen and again at submit, with a link to its summary", async ({
   server,
   organization,
   openPhoneOnStreet,

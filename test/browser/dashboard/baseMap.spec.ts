@@ -62,7 +62,7 @@ test('an admin imports roads and water, corrects a refused file, and removes one
   await expect(map).toHaveAttribute('aria-description', 'Canal St');
 });
 
-test('the tiles of MAP_TILE_URL cover the base map, which shows when they fail or hang', async ({
+test('the tiles of MAP_TILE_URL cover the base map, which shows when their server fails, hangs or is unreachable', async ({
   server,
   openPage,
 }, { project }) => {
@@ -103,7 +103,12 @@ test('the tiles of MAP_TILE_URL cover the base map, which shows when they fail o
     await expect.poll(() => hasColor(map, TILE_COLOR)).toBe(true);
     await expect.poll(() => hasColor(map, water)).toBe(false);
 
-    for (sendTile of [response => response.writeHead(503).end(), () => {}]) {
+    for (const breakTileServer of [
+      () => (sendTile = response => response.writeHead(503).end()),
+      () => (sendTile = () => {}),
+      () => tileServer.close().closeAllConnections(),
+    ]) {
+      breakTileServer();
       await page.reload({ waitUntil: 'domcontentloaded' });
       await expect.poll(() => hasColor(map, water)).toBe(true);
       expect(await hasColor(map, TILE_COLOR)).toBe(false);
