@@ -111,8 +111,9 @@ export async function submitWithPhotos(
   phone: TestPhone,
   organization: TestOrganization,
   photoCount: number,
+  overrides?: Partial<AssessmentFields>,
 ): Promise<SyncedRecord> {
-  const fields = createFields(organization);
+  const fields = createFields(organization, overrides);
   const id = await phone.saveDraft(fields);
   for (let index = 0; index < photoCount; index++) await attachPhoto(phone, id);
   await phone.submitAssessment(fields, id);
