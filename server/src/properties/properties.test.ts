@@ -1,5 +1,6 @@
 import { offsetPosition, type Assessment, type DuplicateListView } from '@aftermark/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { Client } from 'pg';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createPhotoEntry,
   createRevision,
@@ -145,7 +146,7 @@ describe('the properties relation', () => {
     ]);
   });
 
-  it('regroups a whole chain of unnumbered records when its first is withdrawn', async () => {
+  it('regroups a whole chain of unnumbered records without a query for each link', async () => {
     const writes = Array.from({ length: 41 }, (_, index) =>
       createWrite(organization, {
         street: 'Route 2',
@@ -155,9 +156,16 @@ describe('the properties relation', () => {
     );
     const [firstRecord, ...records] = await sendWrites(organization.assessor, writes);
     expect(await listPropertyRows()).toHaveLength(21);
+    const querySpy = vi.spyOn(Client.prototype, 'query');
+    onTestFinished(() => querySpy.mockRestore());
 
     await sendWrite(organization.assessor, createRevision(firstRecord!, { status: 'draft' }));
 
+    const queryCount = querySpy.mock.calls.filter(([query]) =>
+      /\bassessments\b/.test(query.text ?? query),
+    ).length;
+    expect(queryCount).toBeGreaterThan(0);
+    expect(queryCount).toBeLessThan(records.length / 2);
     const visitIds = (await listPropertyRows()).flatMap(row => [row.visit_ids[1], row.id]);
     expect(visitIds).toEqual(records.map(record => record.id));
   });
