@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../hooks/useRuntime';
-import { Button, Notice } from './ui';
+import { Button, Column, Notice, Toolbar } from './ui';
 
 const TITLE = 'Turn on Precise Location';
 
@@ -12,7 +12,7 @@ export function PreciseLocationNotice({ alternative }: { alternative: string }):
       tone="warning"
       icon="locate"
       title={TITLE}
-      message={`Aftermark has only your approximate location, which can be a mile off. ${alternative}`}
+      message={`Your approximate location can be a mile off. ${alternative}`}
       action={{ label: 'Open Settings', onPress: () => void sharing.openAppSettings() }}
     />
   );
@@ -22,12 +22,16 @@ export function PreciseLocationNotice({ alternative }: { alternative: string }):
 export function PreciseLocationButton(): ReactNode {
   const { sharing } = useServices();
   return (
-    <Button
-      label={TITLE}
-      icon="settings-outline"
-      variant="secondary"
-      isCompact
-      onPress={() => void sharing.openAppSettings()}
-    />
+    <Toolbar>
+      <Column isFlexible>
+        <Button
+          label={TITLE}
+          icon="settings-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => void sharing.openAppSettings()}
+        />
+      </Column>
+    </Toolbar>
   );
 }

@@ -160,7 +160,7 @@ export function AssessmentMap({
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}
-        {isEmpty && addresses.markers.length === 0 && (
+        {isEmpty && !isApproximate && addresses.markers.length === 0 && (
           <Notice
             icon="location-outline"
             message="No assessments on the map yet. Each appears here once it has a position."

@@ -162,11 +162,9 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
     >
       <FilterChips filter={filter} onChange={setFilter} />
       {isApproximate && (
-        <Toolbar style={styles.toolbar}>
-          <Column isFlexible>
-            <PreciseLocationButton />
-          </Column>
-        </Toolbar>
+        <Column style={styles.toolbar}>
+          <PreciseLocationButton />
+        </Column>
       )}
       <FlashList
         // Another side or direction starts at the nearest address again.
