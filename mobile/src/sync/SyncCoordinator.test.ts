@@ -210,6 +210,21 @@ test('background sync after process death opens the database and loads the sessi
   });
 });
 
+test('with timers stopped, as in the background on Android, the next task retries a failed one', async ({
+  phone,
+  organization,
+}) => {
+  phone.network.interceptor = dropConnection;
+  const id = await phone.submitAssessment(createFields(organization));
+  await phone.runtime.runBackgroundSync();
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'pending' });
+
+  phone.network.interceptor = null;
+  await phone.runtime.runBackgroundSync();
+
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced' });
+});
+
 test('a record submitted during a photo backlog is sent next', async ({ phone, organization }) => {
   const fields = createFields(organization);
   const id = await phone.saveDraft(fields);
