@@ -13,25 +13,22 @@ export const STRUCTURE_TYPE_HELP: Record<StructureType, string> = {
   agricultural: 'Barns, silos',
 };
 
+const HOME_HELP = {
+  affected: 'Cosmetic. Water in the basement only.',
+  minor: 'Repairable. Water below the outlets.',
+  major: 'Structural. Water at or above the outlets.',
+  destroyed: 'Total loss. Water at the ceiling.',
+};
+
 export const DESIGNATION_HELP: Record<GuideCategory, Record<Designation, string>> = {
-  home: {
-    affected: 'Cosmetic. Water in the basement only.',
-    minor: 'Repairable. Water below the outlets.',
-    major: 'Structural. Water at or above the outlets.',
-    destroyed: 'Total loss. Water at the ceiling.',
-  },
+  home: HOME_HELP,
   manufactured: {
     affected: 'Skirting or paint. Water below the floor.',
     minor: 'Windows, doors, ducts. Water in the floor system.',
     major: 'Off its piers. Any water in the living space.',
     destroyed: 'Frame bent. Water at the ceiling.',
   },
-  business: {
-    affected: 'Signs or siding. Water in the basement only.',
-    minor: 'Repairable. Water below the outlets.',
-    major: 'Structural. Water at or above the outlets.',
-    destroyed: 'Total loss. Water at the ceiling.',
-  },
+  business: { ...HOME_HELP, affected: 'Signs or siding. Water in the basement only.' },
   outbuilding: {
     affected: 'Cosmetic. Still in full use.',
     minor: 'Roofing, doors or siding need repair.',

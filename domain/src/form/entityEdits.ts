@@ -95,19 +95,24 @@ export function createEditSaver<Values extends EntityValues>(
   };
 }
 
-/** For the lifetime of one form. What the user changes after a lost response is saved as an edit. */
-export function createNewEntitySaver<Values extends EntityValues>(
-  id: string,
+/**
+ * For the lifetime of one form, which edits `opened` or else creates an entity with `newId`. What
+ * the user changes after a lost response to the creation is saved as an edit.
+ */
+export function createEntitySaver<Values extends EntityValues>(
+  opened: (NoInfer<Values> & { id: string }) | undefined,
+  newId: string,
   sendCreation: (input: { body: Values & { newId: string } }) => Promise<Values>,
   sendUpdate: UpdateSender<Values>,
 ): EntitySaver<Values> {
+  if (opened) return createEditSaver(opened, sendUpdate);
   const attempts: Values[] = [];
   return async values => {
     const retypedNames = attempts.flatMap(attempt => listEditedFields(values, attempt));
     attempts.push(values);
-    const stored = await sendCreation({ body: { ...values, newId: id } });
+    const stored = await sendCreation({ body: { ...values, newId } });
     const names = listEditedFields(values, stored).filter(name => retypedNames.includes(name));
     if (names.length > 0)
-      await sendUpdate({ params: { id }, body: buildEdit(names, values, stored) });
+      await sendUpdate({ params: { id: newId }, body: buildEdit(names, values, stored) });
   };
 }

@@ -1,4 +1,4 @@
-import { createNewEntitySaver } from '@aftermark/domain';
+import { createEntitySaver } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../../test/support/server/useTestServer';
@@ -45,7 +45,7 @@ test('a retry creates nothing, keeps a later edit and saves a retyped field', as
   const { admin, incident } = await server.createOrganization();
   const { client } = admin;
   const id = randomUUID();
-  const saveValues = createNewEntitySaver(id, client.createIncident, client.updateIncident);
+  const saveValues = createEntitySaver(undefined, id, client.createIncident, client.updateIncident);
   await saveValues(ICE_STORM);
   await client.updateIncident({ params: { id }, body: { hazardType: 'wind' } });
 

@@ -1,7 +1,4 @@
 import {
-  ASSESSMENT_SORT_KEYS,
-  assessmentFiltersSchema,
-  cursorSchema,
   describeLossCoverage,
   formatCount,
   formatInteger,
@@ -9,6 +6,7 @@ import {
   getCountedLoss,
   isLossUnknown,
   joinDetails,
+  listQuerySchema,
   selectsVisits,
   type AssessmentCounts,
   type AssessmentFilters,
@@ -18,7 +16,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoListOutline, IoSearchOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { z } from 'zod';
 import { useApiQuery } from '../../api/useApiQuery';
 import { EmptyState } from '../../components/EmptyState';
 import { ExportButton } from '../../components/exports/ExportButton';
@@ -33,11 +30,7 @@ import { Page } from '../../shell/Page';
 import { PropertyFilterBar } from './PropertyFilterBar';
 import { PropertyTable } from './PropertyTable';
 
-const urlStateSchema = assessmentFiltersSchema.extend({
-  sort: z.enum(ASSESSMENT_SORT_KEYS).default('receivedAt'),
-  order: z.enum(['asc', 'desc']).default('desc'),
-  cursor: cursorSchema.optional(),
-});
+const urlStateSchema = listQuerySchema.omit({ incidentId: true, limit: true });
 
 function describeLoss(counts: AssessmentCounts): string {
   const loss = getCountedLoss(counts);

@@ -1,6 +1,5 @@
 import {
-  createEditSaver,
-  createNewEntitySaver,
+  createEntitySaver,
   createOptions,
   describeIncidentClosure,
   findStartDateQuestion,
@@ -44,9 +43,7 @@ function IncidentForm({ incident }: { incident: Incident | undefined }): ReactNo
   const sendRequest = (input: Parameters<typeof saveIncident>[0]): Promise<Incident> =>
     saveIncident(input).unwrap();
   const [saveValues] = useState(() =>
-    incident
-      ? createEditSaver<IncidentValues>(incident, sendRequest)
-      : createNewEntitySaver<IncidentValues>(ids.createUuid(), sendRequest, sendRequest),
+    createEntitySaver<IncidentValues>(incident, ids.createUuid(), sendRequest, sendRequest),
   );
   const form = useForm<IncidentFormValues, unknown, IncidentValues>({
     resolver: zodResolver(incidentFormSchema),

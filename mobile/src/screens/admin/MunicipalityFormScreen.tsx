@@ -1,6 +1,5 @@
 import {
-  createEditSaver,
-  createNewEntitySaver,
+  createEntitySaver,
   findCenterQuestion,
   municipalityFormSchema,
   toMunicipalityFormValues,
@@ -49,9 +48,7 @@ function MunicipalityForm({ municipality, municipalities }: MunicipalityFormProp
   const sendRequest = (input: Parameters<typeof saveMunicipality>[0]): Promise<Municipality> =>
     saveMunicipality(input).unwrap();
   const [saveValues] = useState(() =>
-    municipality
-      ? createEditSaver<MunicipalityValues>(municipality, sendRequest)
-      : createNewEntitySaver<MunicipalityValues>(ids.createUuid(), sendRequest, sendRequest),
+    createEntitySaver<MunicipalityValues>(municipality, ids.createUuid(), sendRequest, sendRequest),
   );
   const form = useForm({
     resolver: zodResolver(municipalityFormSchema),

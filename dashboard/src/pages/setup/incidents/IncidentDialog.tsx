@@ -1,6 +1,5 @@
 import {
-  createEditSaver,
-  createNewEntitySaver,
+  createEntitySaver,
   createOptions,
   findStartDateQuestion,
   HAZARD_TYPE_LABELS,
@@ -30,16 +29,10 @@ interface IncidentDialogProps {
 }
 
 export function IncidentDialog({ incident, onClose }: IncidentDialogProps): ReactNode {
-  const creation = useApiMutation('createIncident', MUTATION_OPTIONS);
-  const update = useApiMutation('updateIncident', MUTATION_OPTIONS);
+  const { mutateAsync: sendCreation } = useApiMutation('createIncident', MUTATION_OPTIONS);
+  const { mutateAsync: sendUpdate } = useApiMutation('updateIncident', MUTATION_OPTIONS);
   const [saveValues] = useState(() =>
-    incident
-      ? createEditSaver<IncidentValues>(incident, update.mutateAsync)
-      : createNewEntitySaver<IncidentValues>(
-          createUuid(),
-          creation.mutateAsync,
-          update.mutateAsync,
-        ),
+    createEntitySaver<IncidentValues>(incident, createUuid(), sendCreation, sendUpdate),
   );
   const form = useForm<IncidentFormValues, unknown, IncidentValues>({
     resolver: zodResolver(incidentFormSchema),

@@ -1,6 +1,5 @@
 import {
-  createEditSaver,
-  createNewEntitySaver,
+  createEntitySaver,
   findCenterQuestion,
   municipalityFormSchema,
   toMunicipalityFormValues,
@@ -30,16 +29,10 @@ export function MunicipalityDialog({
   municipalities,
   onClose,
 }: MunicipalityDialogProps): ReactNode {
-  const creation = useApiMutation('createMunicipality', MUTATION_OPTIONS);
-  const update = useApiMutation('updateMunicipality', MUTATION_OPTIONS);
+  const { mutateAsync: sendCreation } = useApiMutation('createMunicipality', MUTATION_OPTIONS);
+  const { mutateAsync: sendUpdate } = useApiMutation('updateMunicipality', MUTATION_OPTIONS);
   const [saveValues] = useState(() =>
-    municipality
-      ? createEditSaver<MunicipalityValues>(municipality, update.mutateAsync)
-      : createNewEntitySaver<MunicipalityValues>(
-          createUuid(),
-          creation.mutateAsync,
-          update.mutateAsync,
-        ),
+    createEntitySaver<MunicipalityValues>(municipality, createUuid(), sendCreation, sendUpdate),
   );
   const form = useForm({
     resolver: zodResolver(municipalityFormSchema),
