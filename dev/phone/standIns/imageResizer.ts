@@ -1,5 +1,5 @@
 import { fitLongEdge } from '@aftermark/domain';
-import type { ImageResizer } from '../../../mobile/src/services/ImageResizer';
+import type { ImageResizer } from '../../../mobile/src/services/DeviceServices';
 import { encodeJpeg } from './encodeJpeg';
 import type { BrowserFileService } from './fileService';
 

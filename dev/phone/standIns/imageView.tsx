@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
-import type { ImageSource, ImageViewProps } from '../../../mobile/src/services/ImageView';
+import type { ImageSource, ImageViewProps } from '../../../mobile/src/services/DeviceServices';
 import type { PhoneControlStore } from '../phoneControls';
 import { FILE_URI_PREFIX, type BrowserFileService } from './fileService';
 import { isServerReachable } from './deviceNetwork';

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../../mobile/src/services/KeyValueStore';
+import type { KeyValueStore } from '../../../mobile/src/services/DeviceServices';
 
 export function createKeyValueStore(keyPrefix: string): KeyValueStore {
   return {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@aftermark/domain';
-import type { LifecycleService } from '../../../mobile/src/services/LifecycleService';
+import type { LifecycleService } from '../../../mobile/src/services/DeviceServices';
 
 export function createLifecycleService(): LifecycleService {
   let backgroundTimer: ReturnType<typeof setInterval> | undefined;

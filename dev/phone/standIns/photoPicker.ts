@@ -1,4 +1,4 @@
-import type { PhotoPicker } from '../../../mobile/src/services/PhotoPicker';
+import type { PhotoPicker } from '../../../mobile/src/services/DeviceServices';
 import type { BrowserFileService } from './fileService';
 
 function chooseFiles(): Promise<File[]> {

@@ -1,4 +1,4 @@
-import type { SharingService } from '../../../mobile/src/services/SharingService';
+import type { SharingService } from '../../../mobile/src/services/DeviceServices';
 import type { BrowserFileService } from './fileService';
 
 const NOTICE_DURATION_MS = 4_000;

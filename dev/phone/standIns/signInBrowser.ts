@@ -1,4 +1,4 @@
-import type { SignInBrowser } from '../../../mobile/src/services/SignInBrowser';
+import type { SignInBrowser } from '../../../mobile/src/services/DeviceServices';
 import { SIGN_IN_CALLBACK_PATH } from '../../devPaths';
 
 /** Shows the hosted sign-in page in a sheet over the app, as the system browser does. */

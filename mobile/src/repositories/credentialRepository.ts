@@ -1,5 +1,5 @@
 import type { Session } from '@aftermark/domain';
-import type { KeyValueStore } from '../services/KeyValueStore';
+import type { KeyValueStore } from '../services/DeviceServices';
 
 const CREDENTIALS_KEY = 'credentials';
 const ENDED_TOKENS_KEY = 'endedTokens';

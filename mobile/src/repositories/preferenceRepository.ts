@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../services/KeyValueStore';
+import type { KeyValueStore } from '../services/DeviceServices';
 import type { DevicePreferences, Preferences, UserPreferences } from '../types/preferences';
 
 const DEVICE_KEY = 'preferences.device';

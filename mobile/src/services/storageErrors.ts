@@ -1,5 +1,5 @@
 import { SessionClosedError } from '../types/errors';
-import type { ErrorReporter } from './ErrorReporter';
+import type { ErrorReporter } from './DeviceServices';
 
 const DISK_FULL_PATTERN =
   /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space|enough space/i;

@@ -1,7 +1,7 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { CHANGE_TAGS } from '../database/changeTags';
 import type { SqlReader } from '../database/Database';
-import type { ErrorReporter } from '../services/ErrorReporter';
+import type { ErrorReporter } from '../services/DeviceServices';
 import { SessionClosedError, type AppError, type AppErrorCode } from '../types/errors';
 import type { SessionManager } from '../usecases/SessionManager';
 import type { UserContext } from '../usecases/UserContext';

@@ -2,7 +2,7 @@ import { listPhotosWithAttachments } from '../repositories/attachmentRepository'
 import { getPhotoStorageUsage } from '../repositories/photoFileRepository';
 import { listPhotos } from '../repositories/photoRepository';
 import { listPhotoBacklog } from '../repositories/photoUploadRepository';
-import type { ImageSource } from '../services/ImageView';
+import type { ImageSource } from '../services/DeviceServices';
 import type { PhotoTarget } from '../types/photos';
 import { addCapturedPhoto } from '../usecases/addCapturedPhoto';
 import { deleteTemporaryFiles } from '../usecases/addPhotos';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import type { ImageResizer } from '../../../mobile/src/services/DeviceServices';
 import type { FileService } from '../../../mobile/src/services/FileService';
-import type { ImageResizer } from '../../../mobile/src/services/ImageResizer';
 
 export function createSharpResizer(files: FileService): ImageResizer {
   return {

@@ -1,8 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { PHONE_REDIRECT_URI } from '@aftermark/domain';
-import type { DeviceServices } from '../../../mobile/src/services/DeviceServices';
-import type { KeyValueStore } from '../../../mobile/src/services/KeyValueStore';
-import type { LifecycleService } from '../../../mobile/src/services/LifecycleService';
+import type {
+  DeviceServices,
+  KeyValueStore,
+  LifecycleService,
+} from '../../../mobile/src/services/DeviceServices';
 import { createNodeFileService } from './nodeFileService';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 import { createSharpResizer } from './sharpResizer';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
-import type { ImageViewProps } from '../../services/ImageView';
+import type { ImageViewProps } from '../../services/DeviceServices';
 import { useIsOnline } from '../../store/hooks';
 import { useGetRemotePhotoSourceQuery } from '../../store/photoEndpoints';
 import type { PhotoReference } from '../../types/photos';

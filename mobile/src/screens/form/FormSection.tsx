@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { AppText, Button, Card, Column, Icon, Touchable } from '../../components/ui';
+import { AppText, Button, Caption, Card, Column, Icon, Row, Touchable } from '../../components/ui';
 import { useMunicipalityName } from '../../hooks/useReferenceData';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { createCircleStyle, createStylesHook, SIZES, SPACING, useAppTheme } from '../../theme';
@@ -50,6 +50,15 @@ function SectionMarker({ id, status }: { id: FormSectionId; status: SectionStatu
         </AppText>
       )}
     </View>
+  );
+}
+
+export function PrivacyNote(): ReactNode {
+  return (
+    <Row>
+      <Icon name="lock-closed-outline" size="xs" />
+      <Caption>Only you, reviewers and administrators see this.</Caption>
+    </Row>
   );
 }
 

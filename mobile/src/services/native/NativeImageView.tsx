@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Image } from 'expo-image';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ImageViewProps } from '../ImageView';
+import type { ImageViewProps } from '../DeviceServices';
 
 /**
  * The default cache is on disk and keyed by URL, so on a shared phone it would serve one user's

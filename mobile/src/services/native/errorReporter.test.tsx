@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from '@jest/globals';
 import * as Sentry from '@sentry/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { deviceModules } from '../../../../test/support/native/deviceModules';
-import type { ErrorReporter } from '../ErrorReporter';
+import type { ErrorReporter } from '../DeviceServices';
 import { createErrorReporter } from './errorReporter';
 
 const { initNativeSdk } = deviceModules.RNSentry;

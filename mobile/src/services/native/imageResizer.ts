@@ -1,5 +1,5 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
-import type { ImageResizer } from '../ImageResizer';
+import type { ImageResizer } from '../DeviceServices';
 
 /** The library applies the EXIF orientation itself, and this rotation in addition. */
 const ROTATION_DEGREES = 0;

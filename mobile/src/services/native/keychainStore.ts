@@ -5,7 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { KeyValueStore } from '../KeyValueStore';
+import type { KeyValueStore } from '../DeviceServices';
 
 const ACCOUNT_NAME = 'aftermark';
 

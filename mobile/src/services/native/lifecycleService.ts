@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import type { LifecycleService } from '../LifecycleService';
+import type { LifecycleService } from '../DeviceServices';
 
 /** The system throttles an app that does not report the end of a task. */
 async function runTask(taskId: string, task: () => Promise<void>): Promise<void> {

@@ -12,7 +12,7 @@ import {
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import type { PhotoPicker, PickedPhoto } from '../PhotoPicker';
+import type { PhotoPicker, PickedPhoto } from '../DeviceServices';
 
 const MIN_FREE_SPACE_BYTES = 1024 * 1024;
 

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
-import type { SharingService } from '../SharingService';
+import type { SharingService } from '../DeviceServices';
 
 export function createSharingService(): SharingService {
   return {

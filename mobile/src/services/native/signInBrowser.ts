@@ -1,6 +1,6 @@
 import { PHONE_REDIRECT_URI } from '@aftermark/domain';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
-import type { SignInBrowser } from '../SignInBrowser';
+import type { SignInBrowser } from '../DeviceServices';
 
 export function createSignInBrowser(): SignInBrowser {
   return {

@@ -1,8 +1,12 @@
 import {
+  formatAddress,
   formatAddressCount,
   formatByteCount,
+  formatMoney,
+  formatPosition,
   type AddressImportOptions,
   type AddressPreview,
+  type SourcePoint,
 } from '@aftermark/domain';
 import {
   Button,
@@ -24,6 +28,8 @@ import {
 import type { ReactNode } from 'react';
 import { IMPORT_TIMEOUT_MS, useApiClient } from '../../../api/ApiContext';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
+import { DataTable, type Column } from '../../../components/DataTable';
+import { Eyebrow } from '../../../components/Eyebrow';
 import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
@@ -31,13 +37,40 @@ import { RetryButton } from '../../../components/QueryState';
 import { changeOptions, chooseFile, runImport, useAddressImport } from './addressImportStore';
 import { ColumnSelects } from './ColumnSelects';
 import { PointPreviewMap } from './PointPreviewMap';
-import { PointPreviewTable } from './PointPreviewTable';
 import { RemovalDialog } from './RemovalDialog';
 import { SourceSelects } from './SourceSelects';
 
 const PREVIEW_BYTES = 2 * 1024 * 1024;
 /** A ZIP archive, which a workbook is too, and a GeoPackage are readable only as a whole. */
 const WHOLE_FILE_SIGNATURE = /^(PK|SQLite)/;
+
+const BLANK = '—';
+
+const COLUMNS: Column<SourcePoint>[] = [
+  { header: 'Address', renderCell: point => <Text fw={600}>{formatAddress(point)}</Text> },
+  { header: 'Municipality', renderCell: point => point.municipalityName ?? BLANK },
+  { header: 'ZIP code', renderCell: point => point.postalCode ?? BLANK },
+  { header: 'Site type', visibleFrom: 'md', renderCell: point => point.siteType ?? BLANK },
+  { header: 'Position', visibleFrom: 'sm', renderCell: point => formatPosition(point) },
+  {
+    header: 'Structure value',
+    align: 'right',
+    visibleFrom: 'sm',
+    renderCell: ({ structureValue }) =>
+      structureValue === null ? BLANK : formatMoney(structureValue),
+  },
+];
+
+function PointPreviewTable({ points }: { points: SourcePoint[] }): ReactNode {
+  return (
+    <Stack gap={4}>
+      <Eyebrow>First addresses</Eyebrow>
+      <Panel isFlush>
+        <DataTable label="First addresses" columns={COLUMNS} rows={points} />
+      </Panel>
+    </Stack>
+  );
+}
 
 function useAddressPreview(file: File): UseQueryResult<AddressPreview> {
   const client = useApiClient();

@@ -15,8 +15,7 @@ import { BooleanField, ChipField } from '../fields/ChoiceFields';
 import { FieldRow } from '../fields/FieldLayout';
 import { FormTextField } from '../fields/FormTextField';
 import { useEditorContext } from '../FormContext';
-import { FormSection } from '../FormSection';
-import { PrivacyNote } from './PrivacyNote';
+import { FormSection, PrivacyNote } from '../FormSection';
 
 const ROLE_OPTIONS = createOptions(CONTACT_ROLE_LABELS);
 const SECOND_CONTACT_NAMES = Object.values(CONTACT_SLOTS[1] as ContactSlot);

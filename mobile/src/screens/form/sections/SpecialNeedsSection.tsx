@@ -5,8 +5,7 @@ import { CheckboxGroupField } from '../fields/ChoiceFields';
 import { FormField } from '../fields/FormField';
 import { FormTextField } from '../fields/FormTextField';
 import { useAssessmentForm } from '../FormContext';
-import { FormSection } from '../FormSection';
-import { PrivacyNote } from './PrivacyNote';
+import { FormSection, PrivacyNote } from '../FormSection';
 
 const CATEGORY_OPTIONS = createOptions(SPECIAL_NEEDS_CATEGORY_LABELS);
 
