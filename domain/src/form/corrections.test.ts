@@ -24,17 +24,23 @@ it.each([
 
 it('starts from a pending correction, which is not a visit of its own', () => {
   const original = createVisit(1, { status: 'approved' });
-  const first = createVisit(2, { supersedesId: original.id, supersededById: createVisit(3).id });
-  const second = createVisit(3, { supersedesId: first.id, status: 'submitted' });
+  const firstCorrection = createVisit(2, {
+    supersedesId: original.id,
+    supersededById: createVisit(3).id,
+  });
+  const secondCorrection = createVisit(3, {
+    supersedesId: firstCorrection.id,
+    status: 'submitted',
+  });
   const otherVisit = createVisit(4);
-  const visits = [otherVisit, original, first, second];
+  const visits = [otherVisit, original, firstCorrection, secondCorrection];
 
   expect(visits.map(visit => findLatestRevision(visit, visits))).toEqual([
     otherVisit,
-    second,
-    second,
-    second,
+    secondCorrection,
+    secondCorrection,
+    secondCorrection,
   ]);
-  expect(listCorrectedVisits(second, visits)).toEqual([first, original]);
+  expect(listCorrectedVisits(secondCorrection, visits)).toEqual([firstCorrection, original]);
   expect(listCurrentVisits(visits)).toEqual([otherVisit, original]);
 });

@@ -25,15 +25,15 @@ function parseRangeEnd(label: string): RangeEnd | null {
 }
 
 /** `null` for the label of one unit, such as "2-B". */
-function findRange(item: string): [first: RangeEnd, last: RangeEnd] | null {
+function findRange(item: string): [firstUnit: RangeEnd, lastUnit: RangeEnd] | null {
   for (const { 0: separator, index } of item.matchAll(RANGE_SEPARATOR)) {
-    const first = parseRangeEnd(item.slice(0, index));
-    const last = parseRangeEnd(item.slice(index + separator.length));
+    const firstUnit = parseRangeEnd(item.slice(0, index));
+    const lastUnit = parseRangeEnd(item.slice(index + separator.length));
     const isRange =
-      first !== null &&
-      first.isNumeric === last?.isNumeric &&
-      first.prefix.toUpperCase().endsWith(last.prefix.toUpperCase());
-    if (isRange) return [first, last];
+      firstUnit !== null &&
+      firstUnit.isNumeric === lastUnit?.isNumeric &&
+      firstUnit.prefix.toUpperCase().endsWith(lastUnit.prefix.toUpperCase());
+    if (isRange) return [firstUnit, lastUnit];
   }
   return null;
 }

@@ -13,9 +13,10 @@ const NUMERIC_DATE = /^(\d\d?)[/.-] ?(\d\d?)[/.-] ?(\d\d|\d{4})\b/;
 
 /** The orders in which `text` is a date; none for a text that does not depend on the order. */
 export function listDateOrders(text: string): DateOrder[] {
-  const [, first = 0, second = 0] = NUMERIC_DATE.exec(text.replace(WEEKDAY, ''))?.map(Number) ?? [];
-  if (first === second) return [];
-  return DATE_ORDERS.filter(order => (order === 'month_first' ? first : second) <= 12);
+  const [, firstPart = 0, secondPart = 0] =
+    NUMERIC_DATE.exec(text.replace(WEEKDAY, ''))?.map(Number) ?? [];
+  if (firstPart === secondPart) return [];
+  return DATE_ORDERS.filter(order => (order === 'month_first' ? firstPart : secondPart) <= 12);
 }
 
 /** Returns the year, month and day. */
@@ -30,10 +31,10 @@ function splitDate(text: string, order: DateOrder): (string | undefined)[] {
     parts[nameIndex] = String(
       MONTH_NAMES.findIndex(name => name.startsWith(parts[nameIndex]!)) + 1,
     );
-  const [first, second, third] = parts;
-  if (first!.length === 4) return parts;
+  const [firstPart, secondPart, thirdPart] = parts;
+  if (firstPart!.length === 4) return parts;
   const isMonthFirst = nameIndex < 0 ? order === 'month_first' : nameIndex === 0;
-  return isMonthFirst ? [third, first, second] : [third, second, first];
+  return isMonthFirst ? [thirdPart, firstPart, secondPart] : [thirdPart, secondPart, firstPart];
 }
 
 /** The ISO 8601 date of `text`, without its time of day; `null` when it is not a whole date. */

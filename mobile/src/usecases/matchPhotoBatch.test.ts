@@ -86,15 +86,15 @@ test('without a county list, a draft keeps its id when the batch grows, and anot
   organization: { incident, municipality },
 }) => {
   phone.runtime.store.dispatch(updatePreferences({ lastMunicipalityId: randomUUID() }));
-  const first = await matchCaptures(phone, incident.id, [[20, 1]]);
+  const firstResult = await matchCaptures(phone, incident.id, [[20, 1]]);
   const { destinations, sources } = await matchCaptures(
     phone,
     incident.id,
     [[24, 2]],
-    first.sources,
+    firstResult.sources,
   );
   const draft = {
-    id: first.destinations[0]!.id,
+    id: firstResult.destinations[0]!.id,
     newDraftFields: { municipalityId: municipality.id },
   };
   expect(destinations).toMatchObject([draft, draft]);

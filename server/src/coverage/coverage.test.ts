@@ -97,7 +97,7 @@ test('the latest recordedAt wins, whatever the order of arrival', async () => {
 test('a later "no damage" leaves an address damaged and is listed as a disagreement', async () => {
   const county = await createCounty();
   await county.markAddress('2 Canal St', { recordedAt: getPastTime(2) });
-  const [first, , practice] = await Promise.all(
+  const [firstVisit, , practice] = await Promise.all(
     [1, 2, 3].map(number =>
       county.assessAddress(`${number} Canal St`, { visitedAt: getPastTime(1) }),
     ),
@@ -107,7 +107,7 @@ test('a later "no damage" leaves an address damaged and is listed as a disagreem
   expect(await county.listStatuses()).toEqual(['damaged', 'damaged', 'unvisited', 'unvisited']);
   expect(await county.listStreets({ flag: 'disagreement' })).toEqual(['1 Canal St']);
 
-  await sendExclusion(county.reviewer, first!, 'no_damage');
+  await sendExclusion(county.reviewer, firstVisit!, 'no_damage');
   expect(await fetchCoverage(county)).toMatchObject({
     damagedCount: 1,
     noDamageCount: 1,
