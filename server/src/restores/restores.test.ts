@@ -2,6 +2,8 @@ import { countPhotos, listRecordPhotos } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { runner } from 'node-pg-migrate';
 import { expect, onTestFinished, test } from 'vitest';
+import { listAbsentPhotos } from '../../../mobile/src/repositories/photoUploadRepository';
+import { freePhotoSpace } from '../../../mobile/src/usecases/freePhotoSpace';
 import {
   createPhotoEntry,
   createRevision,
@@ -18,6 +20,8 @@ import {
   submitWithPhotos,
   uploadPhoto,
 } from '../../../test/support/api/testPhotos';
+import * as phoneScenarios from '../../../test/support/phone/phoneScenarios';
+import { createTestPhone } from '../../../test/support/phone/testPhone';
 import { dumpDatabase, startRestorableServer } from '../../../test/support/server/restorableServer';
 import { createTestDatabase } from '../../../test/support/server/testDatabase';
 import { startTestServer, type TestMember } from '../../../test/support/server/testServer';
@@ -216,6 +220,22 @@ test('photos and attachments whose receipts were lost get their files without an
     Buffer.from(await reviewer.client.downloadPhoto({ params: { id } })),
   );
   expect(await Promise.all(downloads)).toEqual([bytes, ...files, attachment.bytes]);
+});
+
+test('a phone that has released its files syncs, and its five photos are received', async () => {
+  const { organization, server, createBackup } = await startRestorableServer();
+  const phone = await createTestPhone({ serverUrl: server.url, member: organization.assessor });
+  onTestFinished(phone.close);
+  const restoreBackup = await createBackup();
+  const record = await phoneScenarios.submitWithPhotos(phone, organization, 5);
+  await freePhotoSpace(phone.context);
+
+  await restoreBackup();
+  await phone.runSync();
+
+  await waitForPhotos(organization.reviewer, record, 5);
+  await phone.runSync();
+  expect(await listAbsentPhotos(phone.context.database)).toEqual([]);
 });
 
 test("a hash gives no access to another organization's or another member's photo", async () => {
