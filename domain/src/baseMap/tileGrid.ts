@@ -2,6 +2,7 @@
 // depends on what it shows and not on the size of the county.
 import { clampValue } from '../arithmetic';
 import { METERS_PER_DEGREE, type Bounds, type Position } from '../geography';
+import { getLongitudeScale } from '../geography/position';
 
 /** In drawing order. Tiles store the index, so append only. */
 export const FEATURE_KINDS = [
@@ -50,7 +51,7 @@ export function toWorldPoint({ lat, lng }: Position): { x: number; y: number } {
 }
 
 export function getMetersPerPixel(zoom: number, lat: number): number {
-  return (360 * METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180)) / (WORLD_SIZE_PX * 2 ** zoom);
+  return (360 * METERS_PER_DEGREE * getLongitudeScale(lat)) / (WORLD_SIZE_PX * 2 ** zoom);
 }
 
 export function getZoom(metersPerPixel: number, lat: number): number {

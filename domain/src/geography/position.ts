@@ -19,17 +19,22 @@ export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 export function getDistanceM(from: Position, to: Position): number {
   const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
   const longitudeTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const scale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const scale = getLongitudeScale(from.lat) * getLongitudeScale(to.lat);
   return (
     2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + scale * longitudeTerm)))
   );
+}
+
+/** The length of a degree of longitude at `lat`, relative to that of a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Planar approximation, valid for offsets of a few kilometers. */
 export function offsetPosition(origin: Position, eastM: number, northM: number): Position {
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
-    lng: origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+    lng: origin.lng + eastM / (METERS_PER_DEGREE * getLongitudeScale(origin.lat)),
   };
 }
 

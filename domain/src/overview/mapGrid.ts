@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DESIGNATIONS } from '../enumValues';
-import type { Bounds } from '../geography/position';
+import { getLongitudeScale, type Bounds } from '../geography/position';
 import { idSchema } from '../primitives';
 
 /** The counted properties in one grid cell, at their mean position. */
@@ -27,7 +27,7 @@ export function getViewportCellSize(
   cellsPerSide: number,
 ): { latDegrees: number; lngDegrees: number } {
   const latitude = Math.min(MAX_MERCATOR_LATITUDE, Math.abs(Math.round((south + north) / 2)));
-  const aspectRatio = Math.cos((latitude * Math.PI) / 180);
+  const aspectRatio = getLongitudeScale(latitude);
   const spanDegrees = Math.max(east - west, (north - south) / aspectRatio);
   const lngDegrees = Math.max(
     MIN_CELL_DEGREES,

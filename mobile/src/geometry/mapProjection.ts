@@ -1,5 +1,6 @@
 import {
   clampValue,
+  getLongitudeScale,
   METERS_PER_DEGREE,
   offsetPosition,
   type Bounds,
@@ -21,7 +22,7 @@ export interface MapProjection extends MapCamera, Size {}
 
 /** The inverse of `offsetPosition`. */
 function getOffsetM(origin: Position, position: Position): { eastM: number; northM: number } {
-  const metersPerDegreeEast = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  const metersPerDegreeEast = METERS_PER_DEGREE * getLongitudeScale(origin.lat);
   return {
     eastM: (position.lng - origin.lng) * metersPerDegreeEast,
     northM: (position.lat - origin.lat) * METERS_PER_DEGREE,

@@ -1,4 +1,9 @@
-import type { Assessment, MatchableRecord, Position } from '@aftermark/domain';
+import {
+  getLongitudeScale,
+  type Assessment,
+  type MatchableRecord,
+  type Position,
+} from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { INTERNED_KEY } from '../database/teamSummaryRows';
 import type { PhotoDestination } from '../types/photos';
@@ -52,7 +57,7 @@ export async function searchDestinationIds(
   limit: number,
 ): Promise<string[]> {
   const conditions = await listSearchConditions(reader, search, 'municipality_id');
-  const lngScale = Math.cos(((position?.lat ?? 0) * Math.PI) / 180);
+  const lngScale = getLongitudeScale(position?.lat ?? 0);
   const rows = await reader.queryRows<{ id: string }>(
     `SELECT id, lat - ? AS north, (lng - ?) * ? AS east FROM ${VISITS} AS a
      WHERE ${['true', ...conditions.map(([sql]) => sql)].join(' AND ')}

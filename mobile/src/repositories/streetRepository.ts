@@ -1,5 +1,6 @@
 import {
   getBoundsAround,
+  getLongitudeScale,
   listPositionKeyRanges,
   METERS_PER_DEGREE,
   normalizeAddress,
@@ -25,7 +26,7 @@ export const IN_KEY_RANGES =
 /** SQL for the squared distance of a point from `position`, in square meters. */
 export function selectSquaredDistance(position: Position | null): string {
   if (!position) return 'NULL';
-  const metersPerLngDegree = METERS_PER_DEGREE * Math.cos((position.lat * Math.PI) / 180);
+  const metersPerLngDegree = METERS_PER_DEGREE * getLongitudeScale(position.lat);
   const northM = `((lat - (${position.lat})) * ${METERS_PER_DEGREE})`;
   const eastM = `((lng - (${position.lng})) * ${metersPerLngDegree})`;
   return `${northM} * ${northM} + ${eastM} * ${eastM}`;

@@ -1,5 +1,6 @@
 import {
   DESIGNATIONS,
+  getLongitudeScale,
   listPositionKeyRanges,
   METERS_PER_DEGREE,
   sumNumbers,
@@ -59,7 +60,7 @@ export async function loadMapClusters(
 
   // The index has one zoom level, whose single tile is as wide as the world at the view's scale.
   const worldWidthM =
-    360 * METERS_PER_DEGREE * Math.cos(((bounds.south + bounds.north) * Math.PI) / 360);
+    360 * METERS_PER_DEGREE * getLongitudeScale((bounds.south + bounds.north) / 2);
   return new Supercluster<MapCluster, MapCluster>({
     maxZoom: 0,
     extent: worldWidthM / metersPerPoint,
