@@ -388,7 +388,7 @@ const FIELD_TABLE = {
   },
 
   confirmedSeparateIds: { ...INTERNAL, label: 'Separate from', merge: 'none' },
-  confirmedSameId: { ...INTERNAL, label: 'Same property as', merge: 'none' },
+  confirmedSameId: { ...INTERNAL, label: 'Same property as', merge: 'none', since: '1.1.0' },
 } as const satisfies FieldTable;
 
 export const ASSESSMENT_FIELDS: Record<AssessmentFieldName, FieldDefinition> = FIELD_TABLE;

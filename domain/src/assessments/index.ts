@@ -8,6 +8,7 @@ export * from './fieldDefinition';
 export * from './fieldTable';
 export * from './loss';
 export * from './normalizeFields';
+export * from './omittedFields';
 export * from './recordDefaults';
 export * from './recordSource';
 export * from './statusRules';

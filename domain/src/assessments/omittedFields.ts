@@ -8,6 +8,7 @@ type OmittableName = FieldNameWith<{ since: string }>;
 type FieldShape = typeof assessmentFieldsSchema.shape;
 
 const OMITTABLE_NAMES = listFieldNames<OmittableName>(({ since }) => since !== undefined);
+const SECOND_CONTACT_NAMES = OMITTABLE_NAMES.filter(name => name.startsWith('secondContact'));
 
 /** Leaves an omitted field undefined. Without `nonoptional`, zod would apply the inner default. */
 export const OMITTABLE_FIELDS_SHAPE = Object.fromEntries(
@@ -26,4 +27,18 @@ export function keepOmittedFields(
       write.contactPhone === current.contactPhone ? current.contactPhoneExtension : null,
     ...write,
   };
+}
+
+/**
+ * `write` without its empty newer fields, for a sender that never received their stored values.
+ * A second contact is sent whole, so that its name is not joined to the stored contact's number.
+ */
+export function omitEmptyNewerFields<Write extends Partial<AssessmentFields>>(write: Write): Write {
+  const hasSecondContact = SECOND_CONTACT_NAMES.some(name => write[name] !== null);
+  const result = { ...write };
+  for (const name of OMITTABLE_NAMES) {
+    if (write[name] === null && !(hasSecondContact && SECOND_CONTACT_NAMES.includes(name)))
+      delete result[name];
+  }
+  return result;
 }

@@ -159,8 +159,8 @@ function applyWrite(
   );
   const submission = events.filter(event => event.toStatus === 'submitted').at(-1);
   const visit = resolveVisit(write, { current, original, transitions, now });
-  const answers = current && !write.hasCurrentAnswers ? clearStaleAnswers(current, write) : {};
   const fields = normalizeFields(current ? keepOmittedFields(write, current) : write);
+  const answers = current && !write.hasCurrentAnswers ? clearStaleAnswers(current, fields) : {};
   const createdAt =
     current?.createdAt ?? (write.createdAt ? normalizeTimestamp(write.createdAt) : now);
   // V8 builds this object ten times more slowly when it starts with a spread.
@@ -228,6 +228,10 @@ export function decideWrite(
     return { outcome: 'unchanged', record: stored };
 
   let transitions = selectUnstoredEvents(write, current);
+  // After a restore, a phone can resend the very submission that was later withdrawn and deleted.
+  const isStoredSubmission =
+    write.status === 'submitted' && write.statusEvents.length > 0 && transitions.length === 0;
+  if (stored?.isDeleted && isStoredSubmission) return { outcome: 'unchanged', record: stored };
   const isRecovery = isBaseVersionLost(write, transitions, stored);
   const fromStatus = current?.status ?? 'draft';
   // The server cannot verify a review that it has lost, so the record is reviewed again.

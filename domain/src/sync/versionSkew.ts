@@ -11,16 +11,14 @@ export const SERVER_VERSION_HEADER = 'aftermark-server';
 
 const EMPTY_VALUES = { ...EMPTY_FIELDS, supersedesId: null };
 // Without `visitedAt`, which an upgraded server derives from the first submission.
-const NEWER_NAMES = [
-  ...listFieldNames(({ since }) => Boolean(since)),
-  'confirmedSameId',
-  'supersedesId',
-] as const;
+const NEWER_NAMES = [...listFieldNames(({ since }) => Boolean(since)), 'supersedesId'] as const;
 
 /** The fields newer than release 1.0.0 that have a value in one of `writes`, comma-separated. */
 export function getRequiredFields(writes: readonly AssessmentWrite[]): string | undefined {
   const usedNames: string[] = NEWER_NAMES.filter(name =>
-    writes.some(write => JSON.stringify(write[name]) !== JSON.stringify(EMPTY_VALUES[name])),
+    writes.some(
+      write => name in write && JSON.stringify(write[name]) !== JSON.stringify(EMPTY_VALUES[name]),
+    ),
   );
   // Release 1.0.0 requires a time for each photo.
   if (writes.some(write => write.photos.some(photo => photo.takenAt === null)))

@@ -35,10 +35,11 @@ export function checkCorrection(
       const message = 'Only an administrator can correct someone else’s assessment.';
       return refuseField('supersedesId', message, 'forbidden');
     }
-    if (access.outcome === 'refused' || access.record.assessment.status === 'draft') {
-      const message = 'The assessment to correct does not exist, or has been withdrawn.';
-      return refuseField('supersedesId', message, 'not_found');
-    }
+    // A phone retries on `not_found`, because after a restore the original can still arrive.
+    if (original?.assessment.orgId !== actor.orgId)
+      return refuseField('supersedesId', 'The assessment to correct does not exist.', 'not_found');
+    if (access.outcome === 'refused' || access.record.assessment.status === 'draft')
+      return refuseField('supersedesId', 'The assessment to correct has been withdrawn.');
     incidentId = access.record.assessment.incidentId;
   }
   return write.incidentId === incidentId

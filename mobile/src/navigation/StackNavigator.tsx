@@ -29,6 +29,7 @@ import { LicenseRequiredScreen } from '../screens/session/LicenseRequiredScreen'
 import { DeviceDiagnosticsScreen } from '../screens/settings/DeviceDiagnosticsScreen';
 import { StreetScreen } from '../screens/streets/StreetScreen';
 import { ConflictScreen } from '../screens/sync/ConflictScreen';
+import { MoveWorkScreen } from '../screens/sync/MoveWorkScreen';
 import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { useSession } from '../store/hooks';
 import { useAppTheme, type AppTheme } from '../theme';
@@ -78,6 +79,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Street" component={StreetScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
+        <Stack.Screen name="MoveWork" component={MoveWorkScreen} />
         <Stack.Screen name="Diagnostics" component={DeviceDiagnosticsScreen} />
         {role !== 'assessor' && (
           <>

@@ -9,6 +9,7 @@ import type { SqlReader } from '../database/Database';
 import { INTERNED_KEY } from '../database/teamSummaryRows';
 import type { ListCounts, ReviewQueueFilter } from '../types/assessments';
 import type { UnsentCounts } from '../types/sync';
+import { ORPHANED_ASSESSMENT_IDS } from './lostReferenceRepository';
 import { countUnsentOutcomes } from './outcomeRepository';
 import {
   ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS,
@@ -79,6 +80,7 @@ export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts>
   const [counts] = await reader.queryRows<UnsentCounts>(
     `WITH attention_ids AS (
       SELECT id FROM assessments WHERE unsent_reason IN ('conflict', 'refusal')
+      UNION ${ORPHANED_ASSESSMENT_IDS}
       UNION ${ASSESSMENT_IDS_WITH_BLOCKED_PHOTOS}
     )
     SELECT
@@ -96,6 +98,7 @@ export async function countUnsentItems(reader: SqlReader): Promise<UnsentCounts>
       count(*) FILTER (WHERE unsent_reason = 'conflict') AS conflictCount,
       count(*) FILTER (WHERE unsent_reason = 'refusal') AS refusalCount,
       count(*) FILTER (WHERE unsent_reason = 'draft') AS draftCount,
+      count(*) FILTER (WHERE unsent_reason = 'draft' AND id IN attention_ids) AS attentionDraftCount,
       (SELECT count(*) FROM (${ASSESSMENT_IDS_WITH_UNSENT_PHOTOS})) AS unsentPhotoCount
     FROM assessments WHERE unsent_reason IS NOT NULL`,
   );

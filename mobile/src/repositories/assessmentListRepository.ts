@@ -11,7 +11,7 @@ import type {
   ReviewQueueQuery,
 } from '../types/assessments';
 import type { UnsentItem, UnsentReason } from '../types/sync';
-import { parseAssessment } from './assessmentRepository';
+import { parseAssessment, queryAssessments } from './assessmentRepository';
 import { selectPhotoSummary, toPhotoSummary } from './photoRepository';
 import { listSearchConditions, type Condition } from './searchConditions';
 import { selectMunicipalityName } from './referenceRepository';
@@ -161,4 +161,14 @@ export async function listUnsentItems(reader: SqlReader): Promise<UnsentItem[]> 
     ORDER BY a.sync_state = 'pending', a.rowid`,
   );
   return rows.map(row => ({ ...toListItem(row), reason: row.unsent_reason }));
+}
+
+/** The own records for which `isRecoveredCorrection` holds, while they await their review. */
+export function listRecoveredCorrections(reader: SqlReader): Promise<LocalAssessment[]> {
+  return queryAssessments(
+    reader,
+    `SELECT record FROM assessments WHERE is_own AND status = 'submitted'
+      AND record ->> '$.statusEvents[0].id' = id AND NOT is_excluded ORDER BY updated_at`,
+    [],
+  );
 }

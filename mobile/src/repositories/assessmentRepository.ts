@@ -15,7 +15,9 @@ import type { LocalAssessment } from '../types/assessments';
 export function parseAssessment<Result extends LocalAssessment | TeamAssessment>(
   json: string,
 ): Result {
-  const record = applyRecordDefaults(JSON.parse(json) as Result);
+  const stored = JSON.parse(json);
+  if (stored.isOwn && stored.confirmedSameId === undefined) stored.lacksNewerFields = true;
+  const record = applyRecordDefaults(stored as Result);
   if ('serverAssessment' in record && record.serverAssessment)
     applyRecordDefaults(record.serverAssessment);
   return record;
@@ -93,6 +95,19 @@ export async function findAssessment(
   return assessment && !assessment.isDeleted ? assessment : null;
 }
 
+/** The records among `ids` that await deletion. */
+export function findQueuedDeletions(
+  reader: SqlReader,
+  ids: readonly string[],
+): Promise<LocalAssessment[]> {
+  return queryAssessments(
+    reader,
+    `SELECT record FROM assessments WHERE unsent_reason = 'deletion' AND id IN ${JSON_VALUES}
+    ORDER BY rowid`,
+    [JSON.stringify(ids)],
+  );
+}
+
 /** The user's latest correction of `original` that is neither excluded nor superseded. */
 export async function findOwnCorrection(
   reader: SqlReader,
@@ -120,24 +135,44 @@ export async function findTeamAssessment(
   return summary ?? null;
 }
 
-/** The push queue, in order of creation. `rowid` does not depend on the phone's clock. */
+/** The push queue in order of creation, corrections last. `rowid` does not depend on the clock. */
 export async function listPendingIds(reader: SqlReader): Promise<string[]> {
   const rows = await reader.queryRows<{ id: string }>(
     `SELECT id FROM assessments INDEXED BY assessments_unsent
-    WHERE unsent_reason IS NOT NULL AND sync_state = 'pending' ORDER BY rowid`,
+    WHERE unsent_reason IS NOT NULL AND sync_state = 'pending'
+    ORDER BY record ->> 'supersedesId' IS NOT NULL, rowid`,
   );
   return rows.map(row => row.id);
 }
 
+/** Keeps the ids of an own record's status events, for `findDeletedEventIds`. */
 export async function deleteAssessments(
   transaction: Transaction,
   ids: readonly string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await transaction.execute(`DELETE FROM assessments WHERE id IN ${JSON_VALUES}`, [
-    JSON.stringify(ids),
-  ]);
+  const parameters = [JSON.stringify(ids)];
+  await transaction.execute(
+    `INSERT OR IGNORE INTO deleted_status_events
+    SELECT a.id, event.value ->> 'id' FROM assessments a, json_each(a.record, '$.statusEvents') event
+    WHERE a.id IN ${JSON_VALUES} AND +a.is_own`,
+    parameters,
+  );
+  await transaction.execute(`DELETE FROM assessments WHERE id IN ${JSON_VALUES}`, parameters);
   transaction.markChanged('Assessments', 'Photos');
+}
+
+/** The ids of the status events that the own records among `ids` had when they were deleted. */
+export async function findDeletedEventIds(
+  reader: SqlReader,
+  ids: readonly string[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const rows = await reader.queryRows<{ id: string }>(
+    `SELECT event_id AS id FROM deleted_status_events WHERE assessment_id IN ${JSON_VALUES}`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(row => row.id);
 }
 
 export async function hasOwnAssessments(reader: SqlReader): Promise<boolean> {

@@ -156,7 +156,10 @@ export async function noteRecordChanges(
   transaction.markChanged('Photos');
 }
 
-/** After a restore, queues each removal, and each attachment whose file this phone has. */
+/**
+ * After a restore, queues each attachment and each removal. One without a file is listed again, so
+ * that its loss shows; only the phone that has the file also repeats its move.
+ */
 export async function restartAttachmentSync(transaction: Transaction): Promise<void> {
   const rows = await transaction.queryRows<{ id: string | null }>(
     'SELECT DISTINCT incident_id AS id FROM photos WHERE assessment_id IS NULL',
@@ -164,9 +167,10 @@ export async function restartAttachmentSync(transaction: Transaction): Promise<v
   if (rows.length === 0) return;
   await markIncidentsOutdated(transaction, rows);
   await transaction.execute(
-    `UPDATE photos SET pending_change = coalesce(pending_change, iif(is_removed, 'remove', 'move')),
-       refusal = NULL, is_listed = 0, remote_key = NULL
-     WHERE assessment_id IS NULL AND (is_removed OR relative_path IS NOT NULL)`,
+    `UPDATE photos SET refusal = NULL, is_listed = 0, remote_key = NULL,
+       pending_change = coalesce(pending_change, CASE
+         WHEN is_removed THEN 'remove' WHEN relative_path IS NULL THEN 'add' ELSE 'move' END)
+     WHERE assessment_id IS NULL`,
   );
   transaction.markChanged('Photos');
 }

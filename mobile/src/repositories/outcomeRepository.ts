@@ -21,7 +21,7 @@ const SELECT_OUTCOMES = `SELECT json_object(
     'isRetracted', json(iif(is_retracted, 'true', 'false'))
   ) AS record FROM address_outcomes`;
 
-/** A stored row takes the server's time. Its retraction, which the server lacks, is queued again. */
+/** A stored row takes the server's time and incident. A retraction that the server lacks is queued. */
 async function upsertOutcomes(
   transaction: Transaction,
   incidentId: string,
@@ -37,6 +37,7 @@ async function upsertOutcomes(
       value ->> 'userName', value ->> 'address', iif(value ->> 'userId' = ?, ?, NULL)
     FROM json_each(?) WHERE true
     ON CONFLICT DO UPDATE SET recorded_at = excluded.recorded_at, user_name = excluded.user_name,
+      incident_id = excluded.incident_id,
       sync_state = iif(is_retracted, 'pending', excluded.sync_state), is_unconfirmed = 0`,
     [incidentId, ownRows.userId, ownRows.syncState, JSON.stringify(outcomes)],
   );
@@ -175,7 +176,8 @@ export async function countUnsentOutcomes(
 
 export function listRefusedOutcomes(reader: SqlReader): Promise<RefusedOutcome[]> {
   return reader.queryRows(
-    `SELECT id, coalesce(address, 'An address') AS address, outcome, refusal_message AS message
+    `SELECT id, coalesce(address, 'An address') AS address, outcome, refusal_message AS message,
+      incident_id AS incidentId
     FROM address_outcomes WHERE sync_state = 'refused' ORDER BY rowid`,
   );
 }

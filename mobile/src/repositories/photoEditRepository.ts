@@ -1,5 +1,6 @@
-import type { PhotoEntry } from '@aftermark/domain';
+import type { Assessment, PhotoEntry } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
+import { JSON_VALUES } from '../database/queryRecords';
 import { NEXT_LIST_INDEX } from './photoRepository';
 import { RESET_BACKOFF } from './photoUploadRepository';
 
@@ -35,6 +36,20 @@ export async function reassignPhoto(
        remote_key = NULL, is_listed = 0, is_detached = 0, is_uploading = 0, ${RESET_BACKOFF}
      WHERE id = ?`,
     [newPhotoId, assessmentId, assessmentId, photoId],
+  );
+  transaction.markChanged('Photos');
+}
+
+/** Moves the local photos that the server's `original` does not list to `assessmentId`, with their ids. */
+export async function transferNewPhotos(
+  transaction: Transaction,
+  original: Pick<Assessment, 'id' | 'photos'>,
+  assessmentId: string,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE photos SET assessment_id = ?, remote_key = NULL, is_listed = 0, ${RESET_BACKOFF}
+     WHERE assessment_id = ? AND NOT is_detached AND id NOT IN ${JSON_VALUES}`,
+    [assessmentId, original.id, JSON.stringify(original.photos.map(photo => photo.id))],
   );
   transaction.markChanged('Photos');
 }

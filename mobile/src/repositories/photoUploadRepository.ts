@@ -102,13 +102,15 @@ export async function listBlockedAssessmentIds(reader: SqlReader): Promise<strin
 }
 
 export function listAbsentPhotos(reader: SqlReader): Promise<AbsentPhotoGroup[]> {
+  const isAbsent = 'is_listed AND relative_path IS NULL AND remote_key IS NULL';
   return reader.queryRows(
-    `SELECT assessments.id, record ->> 'street' AS street, record ->> 'unit' AS unit,
-       count(*) AS absentCount
-     FROM assessments INDEXED BY assessments_own CROSS JOIN photos ON assessment_id = assessments.id
-     WHERE assessments.is_own AND status <> 'draft' AND sync_state = 'synced'
-       AND is_listed AND relative_path IS NULL AND remote_key IS NULL
-     GROUP BY assessments.rowid`,
+    `SELECT id, street, unit, count(*) AS absentCount FROM (
+       SELECT assessments.id, record ->> 'street' AS street, record ->> 'unit' AS unit
+       FROM assessments INDEXED BY assessments_own CROSS JOIN photos ON assessment_id = assessments.id
+       WHERE assessments.is_own AND status <> 'draft' AND sync_state = 'synced' AND ${isAbsent}
+       UNION ALL SELECT attached_to_id, street, unit FROM photos
+       WHERE assessment_id IS NULL AND NOT is_removed AND refusal IS NULL AND ${isAbsent}
+     ) GROUP BY id ORDER BY street, unit`,
   );
 }
 

@@ -13,6 +13,8 @@ interface StoredState {
   incidentPulls: Record<string, IncidentPull>;
   lastSyncAt: string;
   licenseCache: LicenseCache;
+  /** By id, the names of the incidents and municipalities that restores have removed. */
+  lostReferenceNames: Record<string, string>;
   outdatedAttachmentIncidentIds: string[];
   pullCursor: string;
   /** The `PULL_FORMAT` with which the last complete pull began. */

@@ -6,6 +6,7 @@ import { JSON_VALUES } from '../database/queryRecords';
 export function markRowsUnconfirmed(transaction: Transaction): Promise<void> {
   const tableNames = Object.values(REFERENCE_ENTITIES).map(entity => entity.tableName);
   const queries = ['assessments WHERE is_own', ...tableNames].map(rows => `SELECT id FROM ${rows}`);
+  queries.push('SELECT assessment_id FROM deleted_status_events');
   return transaction.execute(`INSERT OR IGNORE INTO unconfirmed_rows ${queries.join(' UNION ')}`);
 }
 

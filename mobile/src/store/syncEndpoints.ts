@@ -1,13 +1,19 @@
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
-import { listUnsentItems } from '../repositories/assessmentListRepository';
+import {
+  listRecoveredCorrections,
+  listUnsentItems,
+} from '../repositories/assessmentListRepository';
+import { listLostReferences } from '../repositories/lostReferenceRepository';
 import {
   findUploadOutage,
   listAbsentPhotos,
   listBlockedAssessmentIds,
 } from '../repositories/photoUploadRepository';
 import { getDatabaseSizeBytes } from '../repositories/stateRepository';
-import type { SyncFailure } from '../types/sync';
+import type { ReferenceReplacement, SyncFailure } from '../types/sync';
+import { detachCorrection } from '../usecases/detachCorrection';
 import { getDiagnostics, type DiagnosticEntry } from '../usecases/getDiagnostics';
+import { replaceLostReferences } from '../usecases/replaceLostReferences';
 import { shareDiagnostics } from '../usecases/shareDiagnostics';
 import { syncNow } from '../usecases/syncNow';
 import { baseApi, createQueryFn, createReadQueryFn } from './baseApi';
@@ -16,7 +22,7 @@ export const syncApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getUnsentCounts: build.query({
       queryFn: createReadQueryFn(countUnsentItems),
-      providesTags: ['Assessments', 'Photos', 'Outcomes'],
+      providesTags: ['Assessments', 'Photos', 'Outcomes', 'Incidents', 'Municipalities'],
     }),
     listUnsentItems: build.query({
       queryFn: createReadQueryFn(listUnsentItems),
@@ -34,6 +40,18 @@ export const syncApi = baseApi.injectEndpoints({
       queryFn: createReadQueryFn(listAbsentPhotos),
       providesTags: ['Assessments', 'Photos'],
     }),
+    listRecoveredCorrections: build.query({
+      queryFn: createReadQueryFn(listRecoveredCorrections),
+      providesTags: ['Assessments'],
+    }),
+    listLostReferences: build.query({
+      queryFn: createReadQueryFn(listLostReferences),
+      providesTags: ['Assessments', 'Photos', 'Outcomes', 'Incidents', 'Municipalities'],
+    }),
+    replaceLostReferences: build.mutation<void, ReferenceReplacement[]>({
+      queryFn: createQueryFn(replaceLostReferences),
+    }),
+    detachCorrection: build.mutation<void, string>({ queryFn: createQueryFn(detachCorrection) }),
     syncNow: build.mutation<SyncFailure | null, void>({
       queryFn: createQueryFn(syncNow),
     }),
@@ -55,6 +73,10 @@ export const {
   useGetUploadOutageQuery,
   useListBlockedAssessmentIdsQuery,
   useListAbsentPhotosQuery,
+  useListRecoveredCorrectionsQuery,
+  useListLostReferencesQuery,
+  useReplaceLostReferencesMutation,
+  useDetachCorrectionMutation,
   useSyncNowMutation,
   useGetDatabaseSizeQuery,
   useListDiagnosticsQuery,

@@ -9,8 +9,9 @@ import {
 } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import type { SummaryInput } from '../database/teamSummaryRows';
-import { findAssessments } from '../repositories/assessmentRepository';
+import { findAssessments, findDeletedEventIds } from '../repositories/assessmentRepository';
 import { noteRecordChanges } from '../repositories/attachmentSyncRepository';
+import { saveLostNames } from '../repositories/lostReferenceRepository';
 import { moveRecordsToCache, trimRecordCache } from '../repositories/recordCacheRepository';
 import { deleteReferenceRows, saveReferenceChanges } from '../repositories/referenceRepository';
 import {
@@ -21,6 +22,7 @@ import {
 import { clearUnconfirmedRows, confirmRows } from '../repositories/unconfirmedRowRepository';
 import type { LocalAssessment } from '../types/assessments';
 import {
+  reconcileAbsentRecord,
   reconcileRestoredRecord,
   reconcileServerDeletion,
   reconcileServerRecord,
@@ -71,6 +73,7 @@ export async function reconcileUnconfirmedRows(
     transaction,
     assessments.map(local => reconcileRestoredRecord(local, null, user)),
   );
+  await saveLostNames(transaction, ids);
   await deleteReferenceRows(transaction, ids);
 }
 
@@ -85,6 +88,10 @@ export async function applyPage(
   const referenceIds = REFERENCE_NAMES.flatMap(name => page[name].map(({ id }) => id));
   const restoredIds = await confirmRows(transaction, [...assessmentIds, ...referenceIds]);
   const localsById = await findAssessmentsById(transaction, assessmentIds);
+  const deletedEventIds = await findDeletedEventIds(
+    transaction,
+    page.assessments.map(({ id }) => id).filter(id => !localsById.has(id)),
+  );
   const summaries = [...page.teamAssessments, ...page.reviewSummaries];
 
   await saveReferenceChanges(transaction, page);
@@ -108,10 +115,14 @@ export async function applyPage(
   await applyReconciliations(transaction, [
     ...page.assessments.map(remote => {
       const local = localsById.get(remote.id);
-      return local && restoredIds.has(local.id)
+      const isRestored = restoredIds.has(remote.id);
+      if (!local) return reconcileAbsentRecord(remote, { deletedEventIds, isRestored }, user);
+      return isRestored
         ? reconcileRestoredRecord(local, remote, user)
         : reconcileServerRecord(local, remote, user);
     }),
-    ...page.deletedAssessmentIds.map(id => reconcileServerDeletion(localsById.get(id), id)),
+    ...page.deletedAssessmentIds.map(id =>
+      reconcileServerDeletion(localsById.get(id), id, restoredIds.has(id)),
+    ),
   ]);
 }

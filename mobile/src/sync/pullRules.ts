@@ -1,5 +1,7 @@
 import {
   findNewestAuthorEvent,
+  isKnownRevision,
+  isOwnRecord,
   isRevisionMissing,
   type Assessment,
   type User,
@@ -11,7 +13,7 @@ import {
   keepLocalVersion,
   type Reconciliation,
 } from './reconciliation';
-import { queueAssessment } from './revisions';
+import { AWAITING_DELETE_REQUEST, listEventIds, queueAssessment } from './revisions';
 
 /** Queues the last submission or withdrawal again. A later review is lost and must be redone. */
 function queueLostRevision(local: LocalAssessment): LocalAssessment {
@@ -35,14 +37,28 @@ function keepUnsentChanges(local: LocalAssessment, remote: Assessment | null): R
   return keepLocalVersion({ ...updated, attachments }, remote?.photos ?? []);
 }
 
-/** The server can accept a delayed copy of a submission after it has refused another copy. */
-function isConflictAccepted(local: LocalAssessment, remote: Assessment): boolean {
-  const submissionId = local.unsentEventIds.at(-1);
-  return (
-    local.syncState === 'conflict' &&
-    local.status === 'submitted' &&
-    remote.statusEvents.some(({ id }) => id === submissionId)
-  );
+/** After it has refused a submission, the server can accept a delayed copy, or another phone's. */
+function isRefusalOutdated(local: LocalAssessment, remote: Assessment): boolean {
+  const isConflict = local.syncState === 'conflict' && local.status === 'submitted';
+  const submissionId = isConflict ? local.unsentEventIds.at(-1) : local.refusedSubmission?.id;
+  return remote.statusEvents.some(({ id }) => id === submissionId);
+}
+
+/**
+ * For a record of which the phone has no copy. A deleted revision is deleted again, whether a backup
+ * or an outdated phone brought it back. Without a restore, a draft is kept: another phone has
+ * recreated it with its own edits, which adds no event.
+ */
+export function reconcileAbsentRecord(
+  remote: Assessment,
+  { deletedEventIds, isRestored }: { deletedEventIds: readonly string[]; isRestored: boolean },
+  user: User,
+): Reconciliation {
+  const isDeletionLost =
+    (isRestored || remote.status !== 'draft') &&
+    isOwnRecord(remote, user) &&
+    isKnownRevision(remote, deletedEventIds);
+  return acceptServerVersion(remote, user, isDeletionLost ? AWAITING_DELETE_REQUEST : undefined);
 }
 
 /** A row of equal version is applied, because duplicate flags and photo receipts keep `version`. */
@@ -52,16 +68,20 @@ export function reconcileServerRecord(
   user: User,
 ): Reconciliation {
   if (local && remote.version < (local.serverAssessment ?? local).version) return IGNORE;
-  if (local && local.syncState !== 'synced' && !isConflictAccepted(local, remote))
+  if (local && local.syncState !== 'synced' && !isRefusalOutdated(local, remote))
     return keepUnsentChanges(local, remote);
   return acceptServerVersion(remote, user);
 }
 
+/** A restored tombstone may be older than the local submission, so the server decides on its resend. */
 export function reconcileServerDeletion(
   local: LocalAssessment | undefined,
   id: string,
+  isRestored: boolean,
 ): Reconciliation {
-  if (local && local.syncState !== 'synced') return keepUnsentChanges(local, null);
+  if (!local || local.isDeletionRefused) return { action: 'delete', id };
+  if (local.syncState !== 'synced') return keepUnsentChanges(local, null);
+  if (isRestored && local.status !== 'draft') return keepLocalVersion(queueLostRevision(local), []);
   return { action: 'delete', id };
 }
 
@@ -74,9 +94,12 @@ export function reconcileRestoredRecord(
   remote: Assessment | null,
   user: User,
 ): Reconciliation {
+  if (remote && isRefusalOutdated(local, remote)) return acceptServerVersion(remote, user);
+  if (remote && local.isDeletionRefused && isKnownRevision(remote, listEventIds(local)))
+    return acceptServerVersion(remote, user, AWAITING_DELETE_REQUEST);
   const isMissing = isRevisionMissing(local, remote);
   const isWithdrawalLost =
-    local.syncState === 'local' && local.status === 'draft' && remote?.status === 'submitted';
+    local.syncState === 'local' && local.status === 'draft' && remote && remote.status !== 'draft';
   if (isMissing && (local.syncState === 'synced' || isWithdrawalLost)) {
     return keepLocalVersion(queueLostRevision(local), remote?.photos ?? []);
   }

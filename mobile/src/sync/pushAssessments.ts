@@ -2,27 +2,31 @@ import { ApiError, NetworkError, UnreadableResponseError } from '@aftermark/api-
 import {
   getRequiredFields,
   LIMITS,
+  splitIntoChunks,
   STATUS_CODE_BY_ERROR_CODE,
   type ErrorDetail,
 } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import {
   findAssessments,
+  findQueuedDeletions,
   listPendingIds,
   saveAssessments,
 } from '../repositories/assessmentRepository';
 import { listPhotos } from '../repositories/photoRepository';
+import type { LocalAssessment } from '../types/assessments';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 import {
   isReadyForDeleteRequest,
   isTransientError,
   partialResultsSchema,
+  reconcileRefusedDeletion,
   reconcileWriteResult,
   toQueuedWrite,
   type PartialResult,
   type QueuedWrite,
 } from './pushRules';
-import { acceptServerVersion, applyReconciliations, type Reconciliation } from './reconciliation';
+import { applyReconciliations, type Reconciliation } from './reconciliation';
 import { isServerOutdated } from './serverErrors';
 
 /** At 3 bytes per character, below the 1 MB that reverse proxies commonly allow for a body. */
@@ -129,27 +133,59 @@ async function pushWrites(cycle: CycleContext, writes: QueuedWrite[]): Promise<A
   return errors;
 }
 
-async function requestDeletion(cycle: CycleContext, id: string): Promise<Reconciliation> {
+async function requestDeletion(
+  cycle: CycleContext,
+  local: LocalAssessment,
+): Promise<Reconciliation> {
   const { api, sendRequest } = cycle;
-  const params = { id };
+  const params = { id: local.id };
   try {
     await sendRequest(options => api.deleteAssessment({ params, ...options }));
   } catch (error) {
     if (!(error instanceof ApiError) || isTransientError(error)) throw error;
     if (error.code !== 'not_found') {
-      // Another phone submitted the draft in the meantime, so the record is shown again.
       const remote = await sendRequest(options => api.getAssessment({ params, ...options }));
-      return acceptServerVersion(remote, cycle.getSession().user);
+      return reconcileRefusedDeletion(cycle, local, remote);
     }
   }
-  return { action: 'delete', id };
+  return { action: 'delete', id: local.id };
 }
 
-async function pushDeletion(cycle: CycleContext, id: string): Promise<void> {
-  const reconciliation = await requestDeletion(cycle, id);
-  await cycle.database.runTransaction(transaction =>
-    applyReconciliations(transaction, [reconciliation]),
-  );
+/** Sends the deletions that are due among `ids`, and returns the errors of those that stay queued. */
+async function pushDeletions(cycle: CycleContext, ids: readonly string[]): Promise<ApiError[]> {
+  const { database } = cycle;
+  const errors: ApiError[] = [];
+  for (const local of (await findQueuedDeletions(database, ids)).filter(isReadyForDeleteRequest)) {
+    try {
+      const reconciliation = await requestDeletion(cycle, local);
+      await database.runTransaction(transaction =>
+        applyReconciliations(transaction, [reconciliation]),
+      );
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      errors.push(error);
+    }
+  }
+  return errors;
+}
+
+/** A refused deletion can queue a withdrawal, and an acknowledged write can make a deletion due. */
+async function pushRecords(
+  cycle: CycleContext,
+  pendingIds: readonly string[],
+): Promise<ApiError[]> {
+  const errors: ApiError[] = [];
+  for (const ids of splitIntoChunks(pendingIds, LIMITS.assessmentsPerBatch)) {
+    errors.push(...(await pushDeletions(cycle, ids)));
+    const writes = await cycle.database.runTransaction(transaction =>
+      prepareWrites(cycle, transaction, ids),
+    );
+    if (writes.length === 0) continue;
+    errors.push(...(await pushWrites(cycle, writes)));
+    const writtenIds = writes.map(write => write.id);
+    errors.push(...(await pushDeletions(cycle, writtenIds)));
+  }
+  return errors;
 }
 
 /**
@@ -157,21 +193,11 @@ async function pushDeletion(cycle: CycleContext, id: string): Promise<void> {
  * affect the others. Returns the first such error.
  */
 export async function pushAssessments(cycle: CycleContext): Promise<ApiError | undefined> {
-  const { database } = cycle;
-  const errors: ApiError[] = [];
-  const pendingIds = await listPendingIds(database);
-  while (pendingIds.length > 0) {
-    const ids = pendingIds.splice(0, LIMITS.assessmentsPerBatch);
-    const writes = await database.runTransaction(transaction =>
-      prepareWrites(cycle, transaction, ids),
-    );
-    if (writes.length > 0) errors.push(...(await pushWrites(cycle, writes)));
-    for (const { id } of (await findAssessments(database, ids)).filter(isReadyForDeleteRequest)) {
-      await pushDeletion(cycle, id).catch((error: unknown) => {
-        if (!(error instanceof ApiError)) throw error;
-        errors.push(error);
-      });
-    }
-  }
+  const pendingIds = new Set(await listPendingIds(cycle.database));
+  if (pendingIds.size === 0) return undefined;
+  const errors = await pushRecords(cycle, [...pendingIds]);
+  // A conflict can queue a recovered correction.
+  const newIds = (await listPendingIds(cycle.database)).filter(id => !pendingIds.has(id));
+  errors.push(...(await pushRecords(cycle, newIds)));
   return errors[0];
 }

@@ -1,10 +1,15 @@
 import type { ApiErrorCode } from '@aftermark/api-client';
 import {
+  isAuthorTransitionAllowed,
+  isKnownRevision,
+  keepOmittedFields,
   LIMITS,
   normalizeFields,
+  omitEmptyNewerFields,
   photoSchema,
   writeResultSchema,
   type Assessment,
+  type AssessmentFields,
   type AssessmentWrite,
   type ErrorDetail,
   type PhotoEntry,
@@ -19,7 +24,17 @@ import {
   keepLocalVersion,
   type Reconciliation,
 } from './reconciliation';
-import { hasUnacknowledgedMutation, startRevision } from './revisions';
+import { buildRecoveredCorrection } from './recoveredCorrection';
+import {
+  AWAITING_DELETE_REQUEST,
+  changeStatus,
+  hasUnacknowledgedMutation,
+  listEventIds,
+  queueAssessment,
+  startRevision,
+  toLocalAssessment,
+} from './revisions';
+import type { SyncContext } from './SyncContext';
 
 export type QueuedWrite = AssessmentWrite & { id: string };
 
@@ -35,14 +50,6 @@ export const partialResultsSchema = z.object({
   results: z.array(writeResultSchema.or(receiptSchema)),
 });
 export type PartialResult = z.output<typeof partialResultsSchema>['results'][number];
-
-const AWAITING_DELETE_REQUEST: Partial<LocalAssessment> = {
-  isDeleted: true,
-  syncState: 'pending',
-  mutationId: null,
-  previousMutationIds: [],
-  unsentEventIds: [],
-};
 
 /**
  * A deletion is sent only after the record's writes are acknowledged. Otherwise the server could
@@ -72,7 +79,7 @@ export function toQueuedWrite(
   assessment: LocalAssessment & { mutationId: string },
   photos: LocalPhoto[],
 ): QueuedWrite {
-  return Object.assign(normalizeFields(assessment), {
+  const write: QueuedWrite = Object.assign(normalizeFields(assessment), {
     id: assessment.id,
     mutationId: assessment.mutationId,
     previousMutationIds: assessment.previousMutationIds.slice(-LIMITS.idsPerList),
@@ -90,11 +97,20 @@ export function toQueuedWrite(
       .filter(event => assessment.unsentEventIds.includes(event.id))
       .map(({ id, fromStatus, toStatus, at }) => ({ id, fromStatus, toStatus, at })),
   });
+  if (!assessment.lacksNewerFields) return write;
+  // Only the server can clear a stored `confirmedSameId` that a new address has outdated.
+  return omitEmptyNewerFields({ ...write, hasCurrentAnswers: write.confirmedSameId !== null });
 }
 
-function serializeContent(record: Assessment | QueuedWrite): string {
-  const photos = record.photos.map(photo => [photo.id, photo.caption]);
-  return JSON.stringify([record.status, normalizeFields(record), photos]);
+function serializeContent(fields: AssessmentFields, photos: readonly PhotoEntry[]): string {
+  return JSON.stringify([normalizeFields(fields), photos.map(({ id, caption }) => [id, caption])]);
+}
+
+function hasSameContent(write: QueuedWrite, remote: Assessment): boolean {
+  return (
+    serializeContent(keepOmittedFields(write, remote), write.photos) ===
+    serializeContent(remote, remote.photos)
+  );
 }
 
 function getAcknowledgedState(
@@ -140,6 +156,7 @@ function acknowledgeEarlierRevision(local: LocalAssessment, remote: Assessment):
 function storeRefusal(local: LocalAssessment, error: ErrorDetail): LocalAssessment {
   const refused: LocalAssessment = {
     ...startRevision(local),
+    isOriginalMissing: undefined,
     syncState: 'local',
     refusal: { message: error.message, fieldErrors: error.fieldErrors ?? {} },
   };
@@ -148,9 +165,61 @@ function storeRefusal(local: LocalAssessment, error: ErrorDetail): LocalAssessme
   return {
     ...refused,
     status: submission.fromStatus === 'returned' ? 'returned' : 'draft',
+    refusedSubmission: submission,
     statusEvents: local.statusEvents.slice(0, -1),
     unsentEventIds: local.unsentEventIds.filter(id => id !== submission.id),
   };
+}
+
+/** The original is unknown, or it is withdrawn although the server once accepted this correction. */
+function isOriginalMissing({ version }: LocalAssessment, error: ErrorDetail): boolean {
+  return (
+    error.fieldErrors?.supersedesId !== undefined && (error.code === 'not_found' || version > 0)
+  );
+}
+
+function reconcileConflict(
+  local: LocalAssessment,
+  write: QueuedWrite,
+  remote: Assessment,
+  user: User,
+): Reconciliation {
+  const correction = buildRecoveredCorrection(local, remote, user);
+  if ((correction || write.status === remote.status) && hasSameContent(write, remote))
+    return acknowledgeRevision(local, remote, user);
+  if (correction) {
+    const assessment = toLocalAssessment(remote, user);
+    return { action: 'replace', assessment, serverPhotos: remote.photos, correction };
+  }
+  return storeConflict(local, remote);
+}
+
+function storeConflict(local: LocalAssessment, serverAssessment: Assessment): Reconciliation {
+  const deletion = local.isDeleted && { isDeleted: false, isDeletionRefused: true };
+  return keepLocalVersion(
+    { ...local, ...deletion, syncState: 'conflict', serverAssessment },
+    serverAssessment.photos,
+  );
+}
+
+/**
+ * `remote` is not a draft, so the server refused to delete it. Another phone's submission is shown
+ * again. A known revision means that a restore lost the withdrawal, which is repeated.
+ */
+export function reconcileRefusedDeletion(
+  context: SyncContext,
+  local: LocalAssessment,
+  remote: Assessment,
+): Reconciliation {
+  const { user } = context.getSession();
+  if (!isKnownRevision(remote, listEventIds(local))) return acceptServerVersion(remote, user);
+  // The local history stays, so that the deletion covers each revision that the restore lost.
+  const { statusEvents } = local;
+  const restored = { ...toLocalAssessment(remote, user), statusEvents, isDeleted: true };
+  const withdrawn = changeStatus(context, restored, 'draft');
+  return isAuthorTransitionAllowed(remote, 'draft')
+    ? keepLocalVersion(queueAssessment(withdrawn), remote.photos)
+    : storeConflict(withdrawn, remote);
 }
 
 /** `local` is the record as stored when `result`, the response to `write`, arrives. */
@@ -170,18 +239,13 @@ export function reconcileWriteResult(
     return assessment ? acknowledgeEarlierRevision(local, assessment) : IGNORE;
   if (assessment) return acknowledgeRevision(local, assessment, user);
 
-  if (currentAssessment) {
-    if (serializeContent(currentAssessment) === serializeContent(write)) {
-      return acknowledgeRevision(local, currentAssessment, user);
-    }
-    return keepLocalVersion(
-      { ...local, syncState: 'conflict', serverAssessment: currentAssessment, isDeleted: false },
-      currentAssessment.photos,
-    );
-  }
+  if (currentAssessment) return reconcileConflict(local, write, currentAssessment, user);
 
   if (!error || isTransientError(error)) return IGNORE;
-  return keepLocalVersion(
-    local.isDeleted ? { ...local, ...AWAITING_DELETE_REQUEST } : storeRefusal(local, error),
-  );
+  if (local.isDeleted) return keepLocalVersion({ ...local, ...AWAITING_DELETE_REQUEST });
+  if (local.status === 'submitted' && isOriginalMissing(local, error))
+    return local.isOriginalMissing
+      ? IGNORE
+      : keepLocalVersion({ ...local, isOriginalMissing: true });
+  return keepLocalVersion(storeRefusal(local, error));
 }

@@ -1,6 +1,11 @@
 import type { Assessment, Photo, User } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
-import { deleteAssessments, saveAssessments } from '../repositories/assessmentRepository';
+import {
+  deleteAssessments,
+  findAssessments,
+  saveAssessments,
+} from '../repositories/assessmentRepository';
+import { transferNewPhotos } from '../repositories/photoEditRepository';
 import { applyPhotoReceipts, applyServerPhotos } from '../repositories/photoRepository';
 import type { LocalAssessment } from '../types/assessments';
 import { toLocalAssessment } from './revisions';
@@ -9,8 +14,13 @@ import { toLocalAssessment } from './revisions';
 export type Reconciliation =
   | { action: 'ignore' }
   | { action: 'delete'; id: string }
-  /** The server's fields and photo list replace the local ones. */
-  | { action: 'replace'; assessment: LocalAssessment; serverPhotos: Photo[] }
+  /** The server's fields and photo list replace the local ones, which pass to `correction`. */
+  | {
+      action: 'replace';
+      assessment: LocalAssessment;
+      serverPhotos: Photo[];
+      correction?: LocalAssessment;
+    }
   /** The local fields and photo list stay. `serverPhotos` updates what is left to upload. */
   | { action: 'keep'; assessment: LocalAssessment; serverPhotos?: Photo[] };
 
@@ -32,7 +42,18 @@ export function keepLocalVersion(
   return { action: 'keep', assessment, serverPhotos };
 }
 
-/** Uses a constant number of statements, whatever the length of `reconciliations`. */
+/** A pulled copy of `correction` is queued too, because the replay's response lists its photos. */
+async function storeCorrection(
+  transaction: Transaction,
+  correction: LocalAssessment,
+  original: Pick<Assessment, 'id' | 'photos'>,
+): Promise<void> {
+  const [stored] = await findAssessments(transaction, [correction.id]);
+  if (!stored || stored.syncState === 'synced') await saveAssessments(transaction, [correction]);
+  await transferNewPhotos(transaction, original, correction.id);
+}
+
+/** Except for corrections, the number of statements is independent of `reconciliations.length`. */
 export async function applyReconciliations(
   transaction: Transaction,
   reconciliations: readonly Reconciliation[],
@@ -45,6 +66,11 @@ export async function applyReconciliations(
         : [],
     );
 
+  for (const update of updates) {
+    if (update.action !== 'replace' || !update.correction) continue;
+    const original = { id: update.assessment.id, photos: update.serverPhotos };
+    await storeCorrection(transaction, update.correction, original);
+  }
   await saveAssessments(
     transaction,
     updates.map(update => update.assessment),

@@ -1,10 +1,4 @@
-import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
-import { expect, onTestFinished, test } from 'vitest';
-import { createFakeApi } from '../../../test/fake-api/createFakeApi';
+import { expect, test } from 'vitest';
 import { createStreetRows, importRows } from '../../../test/support/api/addressFiles';
 import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
 import {
@@ -25,72 +19,40 @@ import {
   submitAndSync,
   submitWithPhotos,
 } from '../../../test/support/phone/phoneScenarios';
-import { dropConnection } from '../../../test/support/phone/testNetwork';
 import {
-  createFields,
-  createTestPhone,
-  type TestPhoneOptions,
-} from '../../../test/support/phone/testPhone';
-import { createTestDatabase } from '../../../test/support/server/testDatabase';
-import { startTestServer, type TestServer } from '../../../test/support/server/testServer';
+  reopenRecord,
+  startWithFakeApi,
+  startWithServer,
+  submitAndApprove,
+  syncPhones,
+  withdrawAndDelete,
+} from '../../../test/support/phone/restoreScenarios';
+import { dropConnection } from '../../../test/support/phone/testNetwork';
+import { createFields } from '../../../test/support/phone/testPhone';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
-import { listUnsentItems } from '../repositories/assessmentListRepository';
+import {
+  listRecoveredCorrections,
+  listUnsentItems,
+} from '../repositories/assessmentListRepository';
 import { listOutcomes } from '../repositories/outcomeRepository';
+import { listAbsentPhotos } from '../repositories/photoUploadRepository';
 import { listIncidents } from '../repositories/referenceRepository';
 import { freePhotoSpace } from '../usecases/freePhotoSpace';
 import { movePhotos } from '../usecases/movePhotos';
 import { recordOutcomes } from '../usecases/recordOutcomes';
 import { removePhotos } from '../usecases/removePhotos';
+import { replaceLostReferences } from '../usecases/replaceLostReferences';
 import { retractOutcomes } from '../usecases/retractOutcomes';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
-const runProgram = promisify(execFile);
-
-async function startPhone(options: TestPhoneOptions) {
-  const phone = await createTestPhone(options);
-  onTestFinished(phone.close);
-  return phone;
-}
-
-/** Returns the function that replaces `server` with one restored from this backup. */
-async function backUpServer(server: TestServer): Promise<() => Promise<TestServer>> {
-  const backupDirectory = await mkdtemp(path.join(tmpdir(), 'aftermark-backup-'));
-  onTestFinished(() => rm(backupDirectory, { recursive: true }));
-  const dumpPath = path.join(backupDirectory, 'database.dump');
-  const mediaDirectory = path.join(backupDirectory, 'media');
-  await runProgram('pg_dump', ['--format=custom', '--file', dumpPath, server.database.url]);
-  await cp(server.settings.mediaDirectory, mediaDirectory, { recursive: true });
-
-  return async () => {
-    const database = await createTestDatabase();
-    onTestFinished(database.drop);
-    await runProgram('pg_restore', ['--no-owner', '--dbname', database.url, dumpPath]);
-    await server.close();
-    const settings = { port: server.settings.port, mediaDirectory };
-    const restoredServer = await startTestServer({ database, settings });
-    onTestFinished(restoredServer.close);
-    return restoredServer;
-  };
-}
-
-async function startWithFakeApi() {
-  const api = createFakeApi({ changesPerPull: 2 });
-  const { organization, url: serverUrl, httpAdapter } = api;
-  const phone = await startPhone({ serverUrl, httpAdapter, member: organization.assessor });
-  return { api, organization, phone };
-}
-
 test('after pg_restore, phones that synced since the backup send again what the server lacks', async () => {
-  const server = await startTestServer();
-  onTestFinished(server.close);
-  const organization = await server.createOrganization();
+  const { organization, createBackup, startPhone, phone } = await startWithServer();
   const { assessor, reviewer } = organization;
-  const phone = await startPhone({ serverUrl: server.url, member: assessor });
   const unchangedRecord = await submitAndSync(phone, organization);
   const revised = await submitAndSync(phone, organization);
   const withdrawn = await submitAndSync(phone, organization);
   const approved = await submitAndSync(phone, organization);
-  const restoreServer = await backUpServer(server);
+  const restoreServer = await createBackup();
 
   await reviewRecord(organization, approved.id, 'approve');
   await reviewRecord(organization, revised.id, 'return');
@@ -102,7 +64,7 @@ test('after pg_restore, phones that synced since the backup send again what the 
   const photo = await attachPhoto(phone, newId);
   await phone.submitAssessment(newFields, newId);
   await phone.runSync();
-  const reviewerPhone = await startPhone({ serverUrl: server.url, member: reviewer });
+  const reviewerPhone = await startPhone(reviewer);
 
   await restoreServer();
   await reviewerPhone.runSync();
@@ -126,13 +88,11 @@ test('after pg_restore, phones that synced since the backup send again what the 
 });
 
 test('after pg_restore, outcomes and retractions are sent again, and lost ones disappear', async () => {
-  const server = await startTestServer();
-  onTestFinished(server.close);
-  const organization = await server.createOrganization();
-  const { admin, assessor, incident } = organization;
+  const { organization, createBackup, phone } = await startWithServer();
+  const { admin, incident } = organization;
   await importRows(organization, createStreetRows(3));
   const pointIds = [...(await getPointIdsByAddress(admin)).values()];
-  const phone = await startPhone({ serverUrl: server.url, member: assessor });
+  await phone.runSync();
   const markPoint = (id: string) =>
     recordOutcomes(phone.context, {
       incidentId: incident.id,
@@ -141,7 +101,7 @@ test('after pg_restore, outcomes and retractions are sent again, and lost ones d
     });
   const retractedIds = await markPoint(pointIds[0]!);
   await phone.runSync();
-  const restoreServer = await backUpServer(server);
+  const restoreServer = await createBackup();
 
   await retractOutcomes(phone.context, retractedIds);
   const [id] = await markPoint(pointIds[1]!);
@@ -155,20 +115,18 @@ test('after pg_restore, outcomes and retractions are sent again, and lost ones d
 });
 
 test('a member whom the backup lacks sends their work after a new invitation', async () => {
-  const server = await startTestServer();
-  onTestFinished(server.close);
-  const organization = await server.createOrganization();
-  const restoreServer = await backUpServer(server);
-  const member = await server.createMember(organization.id, 'assessor');
-  const phone = await startPhone({ serverUrl: server.url, member });
+  const { deployment, organization, createBackup, startPhone } = await startWithServer();
+  const restoreServer = await createBackup();
+  const member = await deployment.server.createMember(organization.id, 'assessor');
+  const phone = await startPhone(member);
   const { id } = await submitAndSync(phone, organization);
   await attachPhoto(phone, id);
   await phone.runSync();
 
-  const restoredServer = await restoreServer();
+  await restoreServer();
   expect(await phone.runSync()).toBe('signed_out');
   const { email } = member.user;
-  await signIn(phone, await restoredServer.createMember(organization.id, 'assessor', { email }));
+  await signIn(phone, await deployment.server.createMember(organization.id, 'assessor', { email }));
   await phone.runSync();
 
   expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
@@ -233,7 +191,7 @@ test('a resubmission that is pushed before the phone notices the restore is acce
   expect(await listUnsentItems(phone.context.database)).toEqual([]);
 });
 
-test('a lost revision is a conflict when the older one was approved after the restore', async () => {
+test('a lost revision becomes a correction when the older one was approved after the restore', async () => {
   const { api, organization, phone } = await startWithFakeApi();
   const { id, fields } = await submitAndSync(phone, organization);
   const restoreBackup = api.createBackup();
@@ -246,10 +204,12 @@ test('a lost revision is a conflict when the older one was approved after the re
   await phone.runSync();
 
   expect(await phone.findAssessment(id)).toMatchObject({
-    syncState: 'conflict',
-    designation: 'major',
-    serverAssessment: { status: 'approved', designation: 'minor' },
+    status: 'approved',
+    designation: 'minor',
   });
+  expect(await listRecoveredCorrections(phone.context.database)).toMatchObject([
+    { supersedesId: id, designation: 'major', syncState: 'synced' },
+  ]);
 });
 
 test('records and drafts whose incident the backup lacks are listed in Sync status', async () => {
@@ -273,18 +233,15 @@ test('records and drafts whose incident the backup lacks are listed in Sync stat
 });
 
 test("after pg_restore, attachments, moves and removals are sent again, also before a teammate's record", async () => {
-  const server = await startTestServer();
-  onTestFinished(server.close);
-  const organization = await server.createOrganization();
-  const { assessor, admin, reviewer } = organization;
-  const writer = await startPhone({ serverUrl: server.url, member: admin });
-  const phone = await startPhone({ serverUrl: server.url, member: assessor });
+  const { organization, createBackup, startPhone, phone } = await startWithServer();
+  const { admin, reviewer } = organization;
+  const writer = await startPhone(admin);
   const keptRecord = await submitAndSync(writer, organization);
   await phone.runSync();
   const moved = await attachPhoto(phone, keptRecord.id);
   const removed = await attachPhoto(phone, keptRecord.id);
   await phone.runSync();
-  const restoreServer = await backUpServer(server);
+  const restoreServer = await createBackup();
 
   const lostRecord = await submitAndSync(writer, organization);
   await phone.runSync();
@@ -304,4 +261,66 @@ test("after pg_restore, attachments, moves and removals are sent again, also bef
     waitingCount: 0,
     attentionCount: 0,
   });
+});
+
+test('a lost attachment whose file was released is listed as not received', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const { id, fields } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  const photo = await attachPhoto(phone, id);
+  await phone.runSync();
+  await freePhotoSpace(phone.context);
+  restoreBackup();
+
+  await syncPhones(phone);
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    attachments: [{ id: photo.id, remoteKey: null }],
+  });
+  expect(await listAbsentPhotos(phone.context.database)).toEqual([
+    { id, street: fields.street, unit: null, absentCount: 1 },
+  ]);
+});
+
+test('after pg_restore, a move and a review, the loss total is what it was', async () => {
+  const { organization, createBackup, phone } = await startWithServer();
+  const { admin, incident, municipality } = organization;
+  const fetchTotals = () => admin.client.getIncidentSummary({ params: { id: incident.id } });
+  const createTown = () =>
+    admin.client.createMunicipality({ body: { ...municipality, name: 'Cabot town' } });
+  await submitAndSync(phone, organization, { estimatedLoss: 20_000 });
+  const deleted = await submitAndSync(phone, organization, { estimatedLoss: 900_000 });
+  const withdrawn = await submitAndSync(phone, organization, { estimatedLoss: 60_000 });
+  const corrected = await submitAndApprove(phone, organization, { estimatedLoss: 5_000 });
+  const restoreServer = await createBackup();
+
+  await withdrawAndDelete(phone, deleted.id);
+  await withdrawAssessment(phone.context, withdrawn.id);
+  await reopenRecord(phone, organization, corrected.id);
+  await phone.submitAssessment(
+    { ...corrected.fields, designation: 'destroyed', estimatedLoss: 200_000 },
+    corrected.id,
+  );
+  const town = await createTown();
+  await submitAndSync(phone, organization, { municipalityId: town.id, estimatedLoss: 40_000 });
+  await reviewRecord(organization, corrected.id, 'approve');
+  const expectedTotals = {
+    estimatedLossTotal: 260_000,
+    countedTotal: 3,
+    countByDesignation: { minor: 2, destroyed: 1 },
+  };
+  expect(await fetchTotals()).toMatchObject(expectedTotals);
+
+  await restoreServer();
+  expect(await fetchTotals()).toMatchObject({ estimatedLossTotal: 985_000 });
+  const { id: replacementId } = await createTown();
+  await syncPhones(phone);
+  await replaceLostReferences(phone.context, [
+    { id: town.id, fieldName: 'municipalityId', replacementId },
+  ]);
+  await syncPhones(phone);
+  const { assessments } = await admin.client.listAssessments();
+  await reviewRecord(organization, assessments.find(record => record.supersedesId)!.id, 'approve');
+
+  expect(await fetchTotals()).toMatchObject(expectedTotals);
 });

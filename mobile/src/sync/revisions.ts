@@ -21,6 +21,15 @@ const SYNCED_METADATA: Omit<LocalMetadata, 'isOwn'> = {
   serverAssessment: null,
 };
 
+export const AWAITING_DELETE_REQUEST: Partial<LocalAssessment> = {
+  status: 'draft',
+  isDeleted: true,
+  syncState: 'pending',
+  mutationId: null,
+  previousMutationIds: [],
+  unsentEventIds: [],
+};
+
 export function toLocalAssessment(
   { photos, ...assessment }: Assessment,
   user: User,
@@ -94,7 +103,8 @@ export function reviseAssessment(
   changes: Partial<LocalAssessment>,
   timestamp: string,
 ): LocalAssessment {
-  return { ...startRevision(assessment), ...changes, updatedAt: timestamp };
+  const { refusedSubmission, isOriginalMissing, ...revision } = startRevision(assessment);
+  return { ...revision, ...changes, updatedAt: timestamp };
 }
 
 /** Puts the record in the push queue, unless it waits for the resolution of a conflict. */
@@ -120,4 +130,8 @@ export function changeStatus(
     submittedAt: toStatus === 'submitted' ? at : assessment.submittedAt,
   };
   return reviseAssessment(assessment, changes, at);
+}
+
+export function listEventIds({ statusEvents }: Pick<Assessment, 'statusEvents'>): string[] {
+  return statusEvents.map(event => event.id);
 }

@@ -17,6 +17,7 @@ const counts: UnsentCounts = {
   refusalCount: 0,
   attentionCount: 0,
   draftCount: 0,
+  attentionDraftCount: 0,
   unsentPhotoCount: 0,
 };
 

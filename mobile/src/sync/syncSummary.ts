@@ -61,8 +61,9 @@ export function getSignOutWarning({
   waitingCount,
   attentionCount,
   draftCount,
+  attentionDraftCount,
 }: UnsentCounts): string | null {
-  const itemCount = waitingCount + attentionCount + draftCount;
+  const itemCount = waitingCount + attentionCount + draftCount - attentionDraftCount;
   if (itemCount === 0) return null;
   const drafts = draftCount > 0 ? `, including ${formatCount(draftCount, 'draft')}` : '';
   return `You have ${formatCount(itemCount, 'unsynced item')}${drafts}. That work stays on this phone, but no one else sees it until you sign in here again and send it.`;

@@ -1,7 +1,12 @@
 import { ASSESSMENT_FIELD_NAMES, DAY_MS, getRequiredFields, MINUTE_MS } from '@aftermark/domain';
 import { expect } from 'vitest';
 import manifest from '../../../test/fixtures/releases/1.0.0/manifest.json';
-import { fetchAssessment, submitAssessment } from '../../../test/support/api/assessmentWrites';
+import { downgradePhone } from '../../../test/simulation/downgradePhone';
+import {
+  fetchAssessment,
+  resubmitAsDestroyed,
+  submitAssessment,
+} from '../../../test/support/api/assessmentWrites';
 import { test } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
@@ -17,6 +22,7 @@ import { createResponse } from '../../../test/support/phone/testNetwork';
 import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
 import { countUnsentItems } from '../repositories/assessmentCountRepository';
 import { findTeamAssessment } from '../repositories/assessmentRepository';
+import { resolveConflict } from '../usecases/resolveConflict';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 /** Replaces `knownValue` in each response with a value of a later release. */
@@ -202,4 +208,68 @@ test('each field that release 1.0.0 lacks is required when it has a value', () =
   expect(
     getRequiredFields([{ ...write, photos: [{ takenAt: null }] } as never])!.split(','),
   ).toEqual(expect.arrayContaining([...newerNames, 'photos']));
+});
+
+test.for([false, true])(
+  'an unsent edit from release 1.0.0 keeps the newer fields after the upgrade (conflict: %s)',
+  async (hasConflict, { phone, organization }) => {
+    const newerFields = {
+      basementWaterDepthInches: 40,
+      secondContactName: 'Lee Tran',
+      secondContactPhone: '8025550177',
+      confirmedSameId: (await submitAssessment(organization)).id,
+    };
+    const { id, fields } = await submitAndSync(phone, organization, newerFields);
+    phone.network.setConnection({ isConnected: false });
+    await withdrawAssessment(phone.context, id);
+    await phone.submitAssessment({ ...fields, designation: 'major' }, id);
+    if (hasConflict)
+      await resubmitAsDestroyed(organization, await fetchAssessment(organization.assessor, { id }));
+    await downgradePhone(phone);
+    await phone.restartApp();
+    expect(await phone.findAssessment(id)).toMatchObject({ secondContactName: null });
+
+    await reconnectPhone(phone);
+    if (hasConflict) await resolveConflict(phone.context, { id, choice: 'local' });
+    await phone.runSync();
+
+    expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+      ...newerFields,
+      designation: 'major',
+    });
+
+    await withdrawAssessment(phone.context, id);
+    await phone.submitAssessment({ ...fields, basementWaterDepthInches: null }, id);
+    await phone.runSync();
+    expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+      basementWaterDepthInches: null,
+    });
+  },
+);
+
+test("a second contact entered before the first pull after an upgrade gets no stored contact's number", async ({
+  phone,
+  organization,
+}) => {
+  const { id } = await submitAndSync(phone, organization, {
+    secondContactName: 'Lee Tran',
+    secondContactPhone: '8025550177',
+    occupantsDisplaced: true,
+  });
+  phone.network.setConnection({ isConnected: false });
+  await downgradePhone(phone);
+  await phone.restartApp();
+  await withdrawAssessment(phone.context, id);
+  await phone.submitAssessment(
+    { ...(await phone.findAssessment(id))!, secondContactName: 'Rosa Peña' },
+    id,
+  );
+
+  await reconnectPhone(phone);
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    secondContactName: 'Rosa Peña',
+    secondContactPhone: null,
+    occupantsDisplaced: true,
+  });
 });

@@ -6,6 +6,7 @@ import type {
   FormSources,
   InvalidInputs,
   ReviewSummary,
+  StatusEvent,
   StructureType,
   SyncState,
 } from '@aftermark/domain';
@@ -35,6 +36,14 @@ export interface LocalMetadata {
   formSources?: FormSources;
   saveCount?: number;
   refusal: PushRefusal | null;
+  /** The event of the submission that `refusal` undid, until the next edit. */
+  refusedSubmission?: StatusEvent;
+  /** A queued correction waits for a restored server to receive its original. */
+  isOriginalMissing?: boolean;
+  /** The conflict is between the user's deletion and a review. */
+  isDeletionRefused?: boolean;
+  /** Release 1.0.0 stored the record, so an empty newer field may have a value on the server. */
+  lacksNewerFields?: boolean;
   /** The server's version, while `syncState` is `conflict`. */
   serverAssessment: Assessment | null;
 }

@@ -41,6 +41,7 @@ export type RootStackParamList = {
   MatchPhotos: undefined;
   SyncStatus: undefined;
   Conflict: { assessmentId: string };
+  MoveWork: undefined;
   ReviewDetail: {
     assessmentId: string;
     filters?: Omit<ReviewQueueQuery, 'incidentId'>;

@@ -75,7 +75,7 @@ export interface PhotoBacklogGroup extends Pick<AssessmentFields, 'street' | 'un
   photos: LocalPhoto[];
 }
 
-/** An own record that lists photos whose files are neither on the server nor on this phone. */
+/** A record with photos of the user whose files are neither on the server nor on this phone. */
 export interface AbsentPhotoGroup extends Pick<Assessment, 'id' | 'street' | 'unit'> {
   absentCount: number;
 }

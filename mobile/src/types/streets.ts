@@ -80,6 +80,7 @@ export interface BuildingMark extends MapAddress {
 /** An outcome that the server will not store. It is kept until its author dismisses it. */
 export interface RefusedOutcome {
   id: string;
+  incidentId: string;
   address: string;
   outcome: OutcomeKind;
   message: string;

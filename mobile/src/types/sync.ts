@@ -44,11 +44,29 @@ export interface UnsentCounts {
   waitingCount: number;
   conflictCount: number;
   refusalCount: number;
-  /** Records that are in conflict, refused, or have a blocked photo, and refused outcomes. */
+  /** Records that are in conflict, refused or orphaned, or have a blocked photo, and refused outcomes. */
   attentionCount: number;
   /** Drafts and edited Returned records whose changes exist only on this phone, without refusals. */
   draftCount: number;
+  /** The part of `draftCount` that is also in `attentionCount`. */
+  attentionDraftCount: number;
   unsentPhotoCount: number;
   /** Queued or refused outcomes, and queued retractions. */
   unsentOutcomeCount: number;
+}
+
+/** An incident or municipality that a restore removed, with the user's work that refers to it. */
+export interface LostReference {
+  id: string;
+  fieldName: 'incidentId' | 'municipalityId';
+  /** `null` when release 1.0.0 handled the restore. */
+  name: string | null;
+  submissionCount: number;
+  draftCount: number;
+  outcomeCount: number;
+  attachmentCount: number;
+}
+
+export interface ReferenceReplacement extends Pick<LostReference, 'id' | 'fieldName'> {
+  replacementId: string;
 }

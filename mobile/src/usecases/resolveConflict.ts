@@ -40,7 +40,11 @@ function rebaseAssessment(
   }
   const rebased = reviseAssessment(
     toLocalAssessment(remote, context.getSession().user),
-    { ...normalizeFields(local), invalidInputs: local.invalidInputs },
+    {
+      ...normalizeFields(local),
+      invalidInputs: local.invalidInputs,
+      lacksNewerFields: local.lacksNewerFields,
+    },
     local.updatedAt,
   );
   const isEditInProgress = local.status === 'draft' && isEditableStatus(remote.status);

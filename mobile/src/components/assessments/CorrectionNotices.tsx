@@ -1,3 +1,4 @@
+import { isRecoveredCorrection } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Notice } from '../ui';
@@ -9,11 +10,18 @@ export function describeRefusal({
   return [...new Set([message, ...Object.values(fieldErrors)])].join(' ');
 }
 
-/** What the reviewer or the server asked the assessor to correct. */
+/** What the reviewer or the server asked the assessor to correct, or why sync made a correction. */
 export function CorrectionNotices({ assessment }: { assessment: LocalAssessment }): ReactNode {
   const { status, reviewComment, refusal } = assessment;
   return (
     <>
+      {status === 'submitted' && isRecoveredCorrection(assessment) && (
+        <Notice
+          tone="info"
+          title="Sent again after a restore"
+          message="The server went back to an older, approved version, so this newer one became its correction."
+        />
+      )}
       {refusal && (
         <Notice
           tone="error"

@@ -127,11 +127,18 @@ function RetryAllButton({ groups }: { groups: PhotoBacklogGroup[] }): ReactNode 
 }
 
 /** The photos that reviewers cannot see yet, by record. Those that need the user come first. */
-export function PhotoUploadList(): ReactNode {
-  const { data: groups = [], isError, refetch } = useGetPhotoBacklogQuery();
+export function PhotoUploadList({
+  omittedIncidentIds,
+}: {
+  omittedIncidentIds: readonly string[];
+}): ReactNode {
+  const { data = [], isError, refetch } = useGetPhotoBacklogQuery();
   if (isError)
     return <ErrorState title="The waiting photos could not be loaded" onRetry={refetch} />;
 
+  const groups = data.filter(({ photos }) =>
+    photos.some(({ incidentId }) => !incidentId || !omittedIncidentIds.includes(incidentId)),
+  );
   const blockedGroups = groups.filter(requiresUserAction);
   const queuedGroups = groups.filter(group => !requiresUserAction(group));
   const photos = groups.flatMap(group => group.photos);

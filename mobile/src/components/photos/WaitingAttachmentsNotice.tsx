@@ -7,7 +7,7 @@ import { BLOCKED_PHOTO_HINT } from './photoText';
 
 const REFUSAL_MESSAGES: Record<AttachmentRefusal, string> = {
   withdrawn:
-    'The assessment was withdrawn or deleted. Added photos join it if it is submitted again.',
+    'The assessment was withdrawn, deleted or lost in a restore. Added photos join it if it is sent again.',
   rejected: `The assessment already has ${LIMITS.attachmentsPerAssessment} added photos, or the same photo.`,
 };
 

@@ -8,6 +8,7 @@ import { ASSESSMENT_SCHEMA } from './assessmentSchema';
 import { ATTACHMENT_SCHEMA } from './attachmentSchema';
 import { BASE_MAP_SCHEMA } from './baseMapSchema';
 import { CORE_SCHEMA } from './coreSchema';
+import { DELETION_SCHEMA } from './deletionSchema';
 import { MAP_SCHEMA } from './mapSchema';
 import { OUTCOME_SCHEMA } from './outcomeSchema';
 import { PHOTO_SCHEMA } from './photoSchema';
@@ -26,4 +27,5 @@ export const SCHEMA_MIGRATIONS: readonly (readonly MigrationStep[])[] = [
   OUTCOME_SCHEMA,
   BASE_MAP_SCHEMA,
   ATTACHMENT_SCHEMA,
+  DELETION_SCHEMA,
 ];

@@ -16,6 +16,7 @@ import { getErrorMessage } from '../../store/appError';
 import { useGetAssessmentQuery, useResolveConflictMutation } from '../../store/assessmentEndpoints';
 import { useListPhotosQuery } from '../../store/photoEndpoints';
 import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import type { LocalAssessment } from '../../types/assessments';
 import type { RootScreenProps } from '../../types/navigation';
 import { compareVersions } from './compareVersions';
 import { KeepPhotosSheet } from './KeepPhotosSheet';
@@ -34,6 +35,14 @@ const CHOICE_TEXTS = {
 };
 
 type Choice = keyof typeof CHOICE_TEXTS;
+
+function describeReview({ isDeletionRefused, serverAssessment }: LocalAssessment): string {
+  if (isDeletionRefused)
+    return 'You deleted this assessment, but the server has a reviewed version, which stays and counts. If it should not count, ask a reviewer to exclude it.';
+  return serverAssessment?.status === 'approved'
+    ? 'A reviewer approved the server’s version before your change arrived, so it stays. To change it, ask an administrator to reopen it.'
+    : 'This assessment has been reviewed, so it can no longer be withdrawn. The server’s version stays.';
+}
 
 export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'>): ReactNode {
   const { assessmentId } = route.params;
@@ -102,21 +111,13 @@ export function ConflictScreen({ navigation, route }: RootScreenProps<'Conflict'
         />
       }
     >
-      {canKeepLocal ? (
+      {canKeepLocal && !(local.isDeletionRefused && server.reviewerId) ? (
         <Notice
           icon="git-compare-outline"
           message="This assessment changed on the server while you were changing it here. Choose the version to keep. No photo is lost either way."
         />
       ) : (
-        <Notice
-          tone="info"
-          title="Already reviewed"
-          message={
-            server.status === 'approved'
-              ? 'A reviewer approved the server’s version before your change arrived, so it stays. To change it, ask an administrator to reopen it.'
-              : 'This assessment has been reviewed, so it can no longer be withdrawn. The server’s version stays.'
-          }
-        />
+        <Notice tone="info" title="Already reviewed" message={describeReview(local)} />
       )}
       {server.status === 'returned' && server.reviewComment !== null && (
         <Notice tone="warning" title="Reviewer’s comment" message={server.reviewComment} />

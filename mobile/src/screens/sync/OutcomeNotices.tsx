@@ -6,11 +6,20 @@ import {
   useListRefusedOutcomesQuery,
 } from '../../store/streetEndpoints';
 
+interface OutcomeNoticesProps {
+  unsentCount: number;
+  omittedIncidentIds: readonly string[];
+}
+
 /** The addresses marked "No damage" or "Inaccessible" that the server does not have. */
-export function OutcomeNotices({ unsentCount }: { unsentCount: number }): ReactNode {
-  const { data: refusals = [] } = useListRefusedOutcomesQuery();
+export function OutcomeNotices({
+  unsentCount,
+  omittedIncidentIds,
+}: OutcomeNoticesProps): ReactNode {
+  const { data: allRefusals = [] } = useListRefusedOutcomesQuery();
   const [dismissRefusals] = useDismissRefusedOutcomesMutation();
-  const pendingCount = unsentCount - refusals.length;
+  const refusals = allRefusals.filter(({ incidentId }) => !omittedIncidentIds.includes(incidentId));
+  const pendingCount = unsentCount - allRefusals.length;
   return (
     <>
       {refusals.length > 0 && (

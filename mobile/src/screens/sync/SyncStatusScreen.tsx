@@ -22,6 +22,7 @@ import { useGetPhotoBacklogQuery } from '../../store/photoEndpoints';
 import {
   useGetUnsentCountsQuery,
   useListAbsentPhotosQuery,
+  useListLostReferencesQuery,
   useListUnsentItemsQuery,
 } from '../../store/syncEndpoints';
 import {
@@ -32,12 +33,19 @@ import {
 import { SPACING } from '../../theme';
 import { AbsentPhotoList } from './AbsentPhotoList';
 import { OutcomeNotices } from './OutcomeNotices';
+import { RestoreNotices } from './RestoreNotices';
 import { UnsentItemCard } from './UnsentItemCard';
 
 export function SyncStatusScreen(): ReactNode {
   const blockingFailure = getBlockingFailure(useSyncStatus());
   const hasOwnNotice = blockingFailure === 'license_expired' || isVersionFailure(blockingFailure);
   const query = useListUnsentItemsQuery();
+  // The work of a lost incident or municipality has one notice, instead of a card for each item.
+  const { data: lostReferences = [] } = useListLostReferencesQuery();
+  const lostIds = lostReferences.map(({ id }) => id);
+  const items = query.data?.filter(item =>
+    lostReferences.every(({ id, fieldName }) => item[fieldName] !== id),
+  );
   const { draftCount = 0, unsentOutcomeCount } = useGetUnsentCountsQuery().data ?? {};
   const { data: photoBacklog } = useGetPhotoBacklogQuery();
   const { data: absentPhotoGroups } = useListAbsentPhotosQuery();
@@ -70,16 +78,18 @@ export function SyncStatusScreen(): ReactNode {
                 message={SYNC_FAILURE_MESSAGES[blockingFailure]}
               />
             )}
-            <OutcomeNotices unsentCount={unsentOutcomeCount ?? 0} />
-            {Boolean(query.data?.length) && <SectionTitle>Assessments</SectionTitle>}
+            <RestoreNotices lostReferences={lostReferences} />
+            <OutcomeNotices unsentCount={unsentOutcomeCount ?? 0} omittedIncidentIds={lostIds} />
+            {Boolean(items?.length) && <SectionTitle>Assessments</SectionTitle>}
           </>
         }
-        data={query.data}
+        data={items}
         keyExtractor={item => item.id}
         renderItem={({ item }) => <UnsentItemCard item={item} />}
         ListEmptyComponent={
           <QueryFallback query={query}>
-            {photoBacklog?.length === 0 &&
+            {lostIds.length === 0 &&
+              photoBacklog?.length === 0 &&
               absentPhotoGroups?.length === 0 &&
               unsentOutcomeCount === 0 && (
                 <EmptyState
@@ -93,7 +103,7 @@ export function SyncStatusScreen(): ReactNode {
         }
         ListFooterComponent={
           <Column gap="md" style={styles.footer}>
-            <PhotoUploadList />
+            <PhotoUploadList omittedIncidentIds={lostIds} />
             <AbsentPhotoList groups={absentPhotoGroups ?? []} />
             {draftCount > 0 && (
               <Notice

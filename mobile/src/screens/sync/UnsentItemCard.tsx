@@ -1,8 +1,10 @@
 import { formatAddress } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { describeRefusal } from '../../components/assessments';
-import { Button, Card, ListRow, type IconName } from '../../components/ui';
+import { Button, Card, ConfirmDialog, ListRow, type IconName } from '../../components/ui';
+import { getErrorMessage } from '../../store/appError';
+import { useDetachCorrectionMutation } from '../../store/syncEndpoints';
 import { useAppTheme, type Tone } from '../../theme';
 import type { UnsentItem, UnsentReason } from '../../types/sync';
 
@@ -39,11 +41,45 @@ const REASON_ROWS: Record<UnsentReason, { icon: IconName; tone: Tone; descriptio
   },
 };
 
+const MISSING_ORIGINAL_MESSAGE =
+  'This correction waits for its original, which the server lost in a restore. It is sent by itself once the original’s phone has synced.';
+
+function describeItem({ reason, refusal, isOriginalMissing }: UnsentItem): string {
+  if (isOriginalMissing) return MISSING_ORIGINAL_MESSAGE;
+  const { description } = REASON_ROWS[reason];
+  return refusal ? `${description} ${describeRefusal(refusal)}` : description;
+}
+
+function DetachCorrectionButton({ assessmentId }: { assessmentId: string }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [detachCorrection, { isLoading, error }] = useDetachCorrectionMutation();
+  return (
+    <>
+      <Button
+        label="Send without the original"
+        variant="secondary"
+        isCompact
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Send without the original?"
+        message="It becomes a visit of its own, without the original’s photos. Do this if no phone has the original."
+        confirmLabel="Send"
+        isLoading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={() => detachCorrection(assessmentId)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
 export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
   const navigation = useNavigation();
   const { tones } = useAppTheme();
-  const { id: assessmentId, reason, refusal } = item;
-  const { icon, tone, description } = REASON_ROWS[reason];
+  const { id: assessmentId, reason } = item;
+  const { icon, tone } = REASON_ROWS[reason];
   const opensDetail = reason !== 'conflict' && reason !== 'deletion';
   return (
     <Card
@@ -56,9 +92,10 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
         icon={icon}
         tone={tone}
         title={formatAddress(item)}
-        description={refusal ? `${description} ${describeRefusal(refusal)}` : description}
+        description={describeItem(item)}
         hasChevron={opensDetail}
       />
+      {item.isOriginalMissing && <DetachCorrectionButton assessmentId={assessmentId} />}
       {reason === 'conflict' && (
         <Button
           label="Compare versions"

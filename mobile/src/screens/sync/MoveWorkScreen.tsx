@@ -1,0 +1,133 @@
+import type { Option } from '@aftermark/domain';
+import { useState, type ReactNode } from 'react';
+import { QueryFallback } from '../../components/QueryFallback';
+import {
+  AppBar,
+  AppText,
+  Button,
+  ConfirmDialog,
+  EmptyState,
+  Screen,
+  useToast,
+} from '../../components/ui';
+import { getErrorMessage } from '../../store/appError';
+import { useAppSelector, useUpdatePreferences } from '../../store/hooks';
+import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
+import {
+  useListLostReferencesQuery,
+  useListUnsentItemsQuery,
+  useReplaceLostReferencesMutation,
+} from '../../store/syncEndpoints';
+import type { RootScreenProps } from '../../types/navigation';
+import type { LostReference } from '../../types/sync';
+import { getLostName, LostReferenceCard } from './LostReferenceCard';
+
+/** A closed incident is offered too, because the work was done while its predecessor was open. */
+function useReplacementOptions(): Record<LostReference['fieldName'], Option<string>[]> {
+  const { data: incidents = [] } = useListIncidentsQuery();
+  const { data: municipalities = [] } = useListMunicipalitiesQuery();
+  return {
+    incidentId: incidents.map(({ id, name, open }) => ({
+      value: id,
+      label: open ? name : `${name} (closed)`,
+    })),
+    municipalityId: municipalities
+      .filter(({ active }) => active)
+      .map(({ id, name }) => ({ value: id, label: name })),
+  };
+}
+
+export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): ReactNode {
+  const showToast = useToast();
+  const query = useListLostReferencesQuery();
+  const { data: records = [] } = useListUnsentItemsQuery();
+  const optionsByField = useReplacementOptions();
+  const activeIncidentId = useAppSelector(state => state.preferences.activeIncidentId);
+  const updatePreferences = useUpdatePreferences();
+  const [replaceReferences, { isLoading, error }] = useReplaceLostReferencesMutation();
+  const [chosenIds, setChosenIds] = useState<Record<string, string>>({});
+  const [phase, setPhase] = useState<'choosing' | 'incomplete' | 'confirming'>('choosing');
+  const references = query.data ?? [];
+  const header = <AppBar title="Move your work" />;
+
+  // Until the user chooses, the replacement is the one that was created again with the same name.
+  const findChoice = ({ id, name, fieldName }: LostReference): Option<string> | undefined =>
+    optionsByField[fieldName].find(({ value, label }) =>
+      id in chosenIds ? value === chosenIds[id] : label === name,
+    );
+  const replacements = references.flatMap(reference => {
+    const choice = findChoice(reference);
+    return choice ? { ...reference, replacementId: choice.value, label: choice.label } : [];
+  });
+
+  async function moveWork(): Promise<void> {
+    if ((await replaceReferences(replacements)).error) return;
+    const activeReplacement = replacements.find(({ id }) => id === activeIncidentId);
+    if (activeReplacement) updatePreferences({ activeIncidentId: activeReplacement.replacementId });
+    setPhase('choosing');
+    showToast('Your work was moved.');
+    navigation.goBack();
+  }
+
+  const hasOptions = references.some(({ fieldName }) => optionsByField[fieldName].length > 0);
+  return (
+    <Screen
+      header={header}
+      footer={
+        hasOptions && (
+          <Button
+            label="Move all"
+            icon="arrow-forward"
+            onPress={() => setPhase(replacements.length > 0 ? 'confirming' : 'incomplete')}
+          />
+        )
+      }
+    >
+      {references.length > 0 ? (
+        <AppText color="mutedText">
+          The server was restored from an older backup. Your work is safe on this phone. Choose
+          where it belongs now.
+        </AppText>
+      ) : (
+        <QueryFallback query={query}>
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title="Nothing to move"
+            message="All your work belongs to incidents and municipalities that the server has."
+          />
+        </QueryFallback>
+      )}
+      {references.map(reference => (
+        <LostReferenceCard
+          key={reference.id}
+          reference={reference}
+          records={records.filter(record => record[reference.fieldName] === reference.id)}
+          options={optionsByField[reference.fieldName]}
+          replacementId={findChoice(reference)?.value ?? null}
+          error={phase === 'incomplete' ? 'Choose where to move this work.' : undefined}
+          onChange={replacementId => {
+            setChosenIds({ ...chosenIds, [reference.id]: replacementId });
+            setPhase('choosing');
+          }}
+        />
+      ))}
+      <ConfirmDialog
+        isOpen={phase === 'confirming'}
+        title="Move your work?"
+        message={[
+          ...replacements.map(
+            item =>
+              `Work in ${getLostName(item)} moves to ${item.label === item.name ? 'the new ' : ''}${item.label}.`,
+          ),
+          'Submitted assessments go to review again, and drafts stay drafts.',
+        ].join(' ')}
+        confirmLabel="Move"
+        isLoading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={moveWork}
+        onClose={() => setPhase('choosing')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,181 @@
+import { expect, test } from 'vitest';
+import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import {
+  reconnectPhone,
+  reviewRecord,
+  submitAndSync,
+  submitWithPhotos,
+} from '../../../test/support/phone/phoneScenarios';
+import {
+  startWithFakeApi,
+  startWithServer,
+  syncPhones,
+  withdrawAndDelete,
+} from '../../../test/support/phone/restoreScenarios';
+import type { TestPhone } from '../../../test/support/phone/testPhone';
+import { findAssessments } from '../repositories/assessmentRepository';
+import { deleteDraft } from '../usecases/deleteDraft';
+import { resolveConflict } from '../usecases/resolveConflict';
+import { withdrawAssessment } from '../usecases/withdrawAssessment';
+
+async function expectDeleted(id: string, ...phones: TestPhone[]) {
+  for (const { context } of phones) {
+    expect(await findAssessments(context.database, [id])).toEqual([]);
+    await expect(context.api.getAssessment({ params: { id } })).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  }
+}
+
+test('after each pg_restore, one sync repeats the deletion of a submission and of a draft', async () => {
+  const { organization, createBackup, phone } = await startWithServer();
+  const submitted = await submitWithPhotos(phone, organization, 1);
+  const draft = await submitAndSync(phone, organization);
+  await withdrawAssessment(phone.context, draft.id);
+  await syncPhones(phone);
+  const restoreServer = await createBackup();
+  await deleteDraft(phone.context, draft.id);
+  await withdrawAndDelete(phone, submitted.id);
+
+  for (let restoreCount = 0; restoreCount < 2; restoreCount++) {
+    await restoreServer();
+    expect(await fetchAssessment(organization.reviewer, submitted)).toMatchObject({
+      isCounted: true,
+    });
+    await syncPhones(phone);
+
+    await expectDeleted(submitted.id, phone);
+    await expectDeleted(draft.id, phone);
+  }
+});
+
+test('a deletion that is sent before the phone notices the restore repeats its withdrawal', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const { id } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await withdrawAssessment(phone.context, id);
+  await syncPhones(phone);
+  restoreBackup();
+
+  await deleteDraft(phone.context, id);
+  await syncPhones(phone);
+
+  await expectDeleted(id, phone);
+});
+
+test("the user's second phone repeats a deletion that it has pulled", async () => {
+  const { api, organization, phone, startPhone } = await startWithFakeApi();
+  const { id } = await submitAndSync(phone, organization);
+  const secondPhone = await startPhone();
+  const restoreBackup = api.createBackup();
+  await withdrawAndDelete(phone, id);
+  await syncPhones(secondPhone);
+  restoreBackup();
+
+  await syncPhones(secondPhone);
+
+  await expectDeleted(id, secondPhone);
+});
+
+test.for(['first', 'last'])(
+  'a second phone that missed the deletion and syncs %s does not bring the record back',
+  async order => {
+    const { api, organization, phone, startPhone } = await startWithFakeApi();
+    const restored = await submitAndSync(phone, organization);
+    const restoreBackup = api.createBackup();
+    const lost = await submitAndSync(phone, organization);
+    const secondPhone = await startPhone();
+    for (const { id } of [restored, lost]) await withdrawAndDelete(phone, id);
+    restoreBackup();
+
+    if (order === 'last') {
+      await syncPhones(phone, secondPhone);
+      await expectDeleted(restored.id, secondPhone);
+    }
+    await syncPhones(secondPhone, phone, secondPhone);
+
+    for (const { id } of [restored, lost]) await expectDeleted(id, phone, secondPhone);
+  },
+);
+
+test("a second phone's submission that followed the deletion survives its repetition", async () => {
+  const { api, organization, phone, startPhone } = await startWithFakeApi();
+  const { id, fields } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await withdrawAssessment(phone.context, id);
+  await syncPhones(phone);
+  const secondPhone = await startPhone();
+  secondPhone.network.setConnection({ isConnected: false });
+  await secondPhone.submitAssessment({ ...fields, designation: 'major' }, id);
+  await deleteDraft(phone.context, id);
+  await syncPhones(phone);
+  await reconnectPhone(secondPhone);
+  restoreBackup();
+
+  await syncPhones(phone, secondPhone, phone);
+
+  const expected = { status: 'submitted', designation: 'major' };
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject(expected);
+  expect(await phone.findAssessment(id)).toMatchObject(expected);
+});
+
+test('a review of the restored record stands, and is shown once as a conflict', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const { id } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await withdrawAndDelete(phone, id);
+  restoreBackup();
+  await reviewRecord(organization, id, 'approve');
+
+  await syncPhones(phone);
+  expect(await phone.findAssessment(id)).toMatchObject({
+    syncState: 'conflict',
+    isDeletionRefused: true,
+    serverAssessment: { status: 'approved' },
+  });
+
+  await resolveConflict(phone.context, { id, choice: 'server' });
+  api.createBackup()();
+  await syncPhones(phone);
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced', status: 'approved' });
+});
+
+test('a second restore that loses that review repeats the deletion', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const { id } = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  await withdrawAndDelete(phone, id);
+  restoreBackup();
+  await reviewRecord(organization, id, 'return');
+  await syncPhones(phone);
+  expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'conflict' });
+
+  restoreBackup();
+  await syncPhones(phone);
+
+  await expectDeleted(id, phone);
+});
+
+test('a lost withdrawal of an edited draft is repeated, or a conflict after a review', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const unreviewed = await submitAndSync(phone, organization);
+  const reviewed = await submitAndSync(phone, organization);
+  const restoreBackup = api.createBackup();
+  for (const { id, fields } of [unreviewed, reviewed]) {
+    await withdrawAssessment(phone.context, id);
+    await syncPhones(phone);
+    await phone.saveDraft({ ...fields, waterDepthInches: 18 }, id);
+  }
+  restoreBackup();
+  await reviewRecord(organization, reviewed.id, 'approve');
+
+  await syncPhones(phone);
+
+  expect(await fetchAssessment(organization.assessor, unreviewed)).toMatchObject({
+    status: 'draft',
+  });
+  expect(await phone.findAssessment(reviewed.id)).toMatchObject({
+    syncState: 'conflict',
+    waterDepthInches: 18,
+  });
+});
