@@ -10,7 +10,7 @@ import type { Database, SqlReader } from '../database/Database';
 import type {
   BuildingMark,
   PointIdRange,
-  StreetName,
+  StreetHeading,
   StreetProgress,
   TeammateVisit,
 } from '../types/streets';
@@ -26,7 +26,7 @@ export interface ProgressQuery extends Pick<StatusScope, 'incidentId' | 'userId'
 
 type NamingFields = Pick<StoredAddressPoint, 'street' | 'municipalityName' | 'postalCode'>;
 type ProgressRow = NamingFields &
-  Omit<StreetProgress, keyof StreetName | 'distanceM' | 'lastTeammateVisit'> & {
+  Omit<StreetProgress, keyof StreetHeading | 'distanceM' | 'lastTeammateVisit'> & {
     squaredDistance: number | null;
     teammateVisit: string | null;
   };
@@ -42,7 +42,7 @@ function toDistanceM(squaredDistance: number | null): number | null {
 /** Returns a function that names the street of a point. */
 export async function loadStreetNamer(
   reader: SqlReader,
-): Promise<(point: NamingFields) => StreetName> {
+): Promise<(point: NamingFields) => StreetHeading> {
   const municipalities = await listMunicipalities(reader);
   const resolveMunicipality = await loadMunicipalityResolver(reader);
   return ({ street, municipalityName, postalCode }) => {

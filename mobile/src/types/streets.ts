@@ -37,12 +37,12 @@ export interface TeammateVisit {
   visitedAt: string;
 }
 
-export interface StreetName {
+export interface StreetHeading {
   name: string;
   townName: string | null;
 }
 
-export interface StreetProgress extends StreetName, CoverageCounts {
+export interface StreetProgress extends StreetHeading, CoverageCounts {
   streetId: string;
   /** To its nearest address; `null` without a position. */
   distanceM: number | null;
@@ -60,7 +60,7 @@ export interface AreaProgress {
   streets: StreetProgress[];
 }
 
-export interface Street extends StreetName {
+export interface Street extends StreetHeading {
   /** By house number, then by unit. */
   addresses: (ListedAddress & { isInOwnArea: boolean })[];
 }
@@ -69,9 +69,9 @@ export interface RequestedAddress extends ListedAddress {
   distanceM: number | null;
 }
 
-export type MapAddress = Pick<AddressPoint, 'addressPointId' | 'street' | 'lat' | 'lng'>;
+export type BuildingPoint = Pick<AddressPoint, 'addressPointId' | 'street' | 'lat' | 'lng'>;
 
-export interface BuildingMark extends MapAddress {
+export interface BuildingMark extends BuildingPoint {
   state: CoverageStatus | 'requested';
   recordId: string | null;
   designation: Designation | null;

@@ -1,13 +1,13 @@
 import { normalizeAddress } from '@aftermark/domain';
 import { listPointsAtAddresses } from '../repositories/addressRepository';
 import { loadAddressStates } from '../repositories/addressStateRepository';
-import type { ListedAddress, MapAddress } from '../types/streets';
+import type { BuildingPoint, ListedAddress } from '../types/streets';
 import type { UserContext } from './UserContext';
 
 /** The address and the other units of its building. None for a point without a house number. */
 export async function listBuildingAddresses(
   { database }: UserContext,
-  { incidentId, address }: { incidentId: string; address: MapAddress },
+  { incidentId, address }: { incidentId: string; address: BuildingPoint },
 ): Promise<ListedAddress[]> {
   const points = await listPointsAtAddresses(database, [normalizeAddress(address.street)]);
   const addresses = await loadAddressStates(database, incidentId, points);

@@ -9,7 +9,7 @@ import {
   useListMapBuildingsQuery,
 } from '../../store/streetEndpoints';
 import type { MapCluster, MapViewport } from '../../types/map';
-import type { ListedAddress, MapAddress } from '../../types/streets';
+import type { BuildingPoint, ListedAddress } from '../../types/streets';
 import { AddressCard } from '../streets/AddressCard';
 import { describeUnitProgress } from '../streets/addressText';
 import type { AddressActions } from '../streets/useAddressActions';
@@ -28,7 +28,7 @@ interface MapAddresses {
   markers: MapMarker[];
   /** Of the selected address. */
   card: ReactNode;
-  selectAddress(address: MapAddress | null): void;
+  selectAddress(address: BuildingPoint | null): void;
 }
 
 function BuildingCard(props: {
@@ -62,7 +62,7 @@ export function useMapAddresses({
   clusters,
   ownPosition,
 }: MapAddressOptions): MapAddresses {
-  const [selected, selectAddress] = useState<MapAddress | null>(null);
+  const [selected, selectAddress] = useState<BuildingPoint | null>(null);
   const bounds = viewport && isStreetLevel(viewport.metersPerPoint) ? viewport.bounds : null;
   const { incidentId } = actions;
   const { data: marks = [] } = useListMapBuildingsQuery(
