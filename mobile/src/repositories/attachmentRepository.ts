@@ -4,7 +4,7 @@ import { LIMITS, type Attachment } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
 import type { LocalPhoto, PhotoAddition } from '../types/photos';
-import type { NewPhoto } from './photoEditRepository';
+import { listPhotoValues, NEW_PHOTO_COLUMNS, type NewPhoto } from './photoEditRepository';
 import { listPhotos, queryPhotos } from './photoRepository';
 import { RESET_BACKOFF } from './photoUploadRepository';
 
@@ -64,14 +64,12 @@ export async function insertAttachment(
   photo: NewPhoto,
   addition: PhotoAddition,
 ): Promise<void> {
-  const { id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes } = photo;
-  const values = [id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes];
   await transaction.execute(
-    `INSERT INTO photos (id, sha256, taken_at, width_px, height_px, lat, lng, relative_path,
-       size_bytes, addition, attached_to_id, list_index, pending_change, incident_id, street, unit)
+    `INSERT INTO photos (${NEW_PHOTO_COLUMNS},
+       addition, attached_to_id, list_index, pending_change, incident_id, street, unit)
      SELECT ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${ATTACHMENT_LIST_INDEX}, 'add', address.*
      FROM (SELECT 1) LEFT JOIN (${selectRecordAddress('?')}) AS address`,
-    [...values, JSON.stringify(addition), assessmentId, assessmentId, assessmentId],
+    [...listPhotoValues(photo), JSON.stringify(addition), assessmentId, assessmentId, assessmentId],
   );
   transaction.markChanged('Photos');
 }

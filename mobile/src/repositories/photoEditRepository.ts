@@ -1,6 +1,7 @@
 import type { Assessment, PhotoEntry } from '@aftermark/domain';
 import type { Transaction } from '../database/Database';
 import { JSON_VALUES } from '../database/queryRecords';
+import type { SqlValue } from '../services/SqlDriver';
 import { NEXT_LIST_INDEX } from './photoRepository';
 import { RESET_BACKOFF } from './photoUploadRepository';
 
@@ -9,18 +10,23 @@ export interface NewPhoto extends Omit<PhotoEntry, 'caption'> {
   sizeBytes: number;
 }
 
+export const NEW_PHOTO_COLUMNS =
+  'id, sha256, taken_at, width_px, height_px, lat, lng, relative_path, size_bytes';
+
+export function listPhotoValues(photo: NewPhoto): SqlValue[] {
+  const { id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes } = photo;
+  return [id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes];
+}
+
 export async function appendPhoto(
   transaction: Transaction,
   assessmentId: string,
   photo: NewPhoto,
 ): Promise<void> {
-  const { id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes } = photo;
-  const values = [id, sha256, takenAt, widthPx, heightPx, lat, lng, relativePath, sizeBytes];
   await transaction.execute(
-    `INSERT INTO photos (id, sha256, taken_at, width_px, height_px, lat, lng, relative_path,
-       size_bytes, assessment_id, list_index)
+    `INSERT INTO photos (${NEW_PHOTO_COLUMNS}, assessment_id, list_index)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${NEXT_LIST_INDEX})`,
-    [...values, assessmentId, assessmentId],
+    [...listPhotoValues(photo), assessmentId, assessmentId],
   );
   transaction.markChanged('Photos');
 }
