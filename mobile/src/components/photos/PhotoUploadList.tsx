@@ -1,5 +1,5 @@
 import { formatAddress, formatCount, formatPhotoDelivery, formatTime } from '@aftermark/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useGetPhotoBacklogQuery, useRetryPhotoUploadsMutation } from '../../store/photoEndpoints';
 import { isOutage } from '../../sync/photoUploader';
 import type { LocalPhoto, PhotoBacklogGroup } from '../../types/photos';
@@ -11,6 +11,7 @@ import {
   Column,
   ErrorState,
   ListRow,
+  PagedList,
   Row,
   SectionTitle,
 } from '../ui';
@@ -91,20 +92,12 @@ function BacklogCard({ group }: { group: PhotoBacklogGroup }): ReactNode {
 }
 
 function BacklogCards({ groups }: { groups: PhotoBacklogGroup[] }): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
-    <>
-      {groups.slice(0, visibleCount).map(group => (
-        <BacklogCard key={group.assessmentId} group={group} />
-      ))}
-      {groups.length > visibleCount && (
-        <Button
-          label="Show more"
-          variant="text"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+    <PagedList
+      items={groups}
+      pageSize={PAGE_SIZE}
+      renderItem={group => <BacklogCard key={group.assessmentId} group={group} />}
+    />
   );
 }
 
