@@ -59,6 +59,19 @@ export async function listVisitIds(
   return new Set(rows.map(({ id }) => id));
 }
 
+/** The ids of all visits of the incident; `null` when it has more than `maxCount`. */
+export async function listAllVisitIds(
+  database: Queryable,
+  incidentId: string,
+  maxCount: number,
+): Promise<string[] | null> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM assessments WHERE incident_id = $1 AND property_id IS NOT NULL LIMIT $2',
+    [incidentId, maxCount + 1],
+  );
+  return rows.length > maxCount ? null : rows.map(({ id }) => id);
+}
+
 /** Returns the id of a new import, or of the one with the same content, which then resumes. */
 export async function startImport(
   database: Queryable,
@@ -138,19 +151,24 @@ export async function markImportUndone(
   return rowCount === 1;
 }
 
-/** The ids of the records of the import's last `rowCount` rows, and of their corrections. */
-export async function listLastRecordIds(
-  database: Queryable,
-  importId: string,
-  rowCount: number,
-): Promise<string[]> {
+/** The ids of the records that no undo has reached, the last row's first. */
+export async function listImportedIds(database: Queryable, importId: string): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT assessment_id AS id FROM imported_rows WHERE import_id = $1 ORDER BY row_number DESC',
+    [importId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Returns `ids` and the ids of their corrections. */
+export async function addCorrectionIds(database: Queryable, ids: string[]): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(
     `WITH RECURSIVE records (id) AS (
-       (SELECT assessment_id FROM imported_rows WHERE import_id = $1 ORDER BY row_number DESC LIMIT $2)
+       SELECT unnest($1::uuid[])
        UNION SELECT assessments.id FROM records JOIN assessments ON supersedes_id = records.id
      )
      SELECT id FROM records`,
-    [importId, rowCount],
+    [ids],
   );
   return rows.map(({ id }) => id);
 }

@@ -48,6 +48,17 @@ test('a row is placed by its position, else by the county’s list, else at the 
   ]);
 });
 
+test('a file with fewer rows than the incident has visits finds its match', async () => {
+  const organization = await server.createOrganization();
+  await submitAssessment(organization, { street: '1 Elm Street' });
+  await submitAssessment(organization, { street: '2 Elm Street' });
+
+  expect(await previewSpreadsheet(organization, createSheet([{}]))).toMatchObject({
+    newCount: 0,
+    matchedCount: 1,
+  });
+});
+
 test('an undated row joins a field visit without displacing it, and a later date displaces it', async () => {
   const organization = await server.createOrganization();
   const visit = { designation: 'major', visitedAt: '2024-07-10T00:30:00-04:00' } as const;

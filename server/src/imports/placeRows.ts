@@ -13,7 +13,11 @@ import {
   type AddressPoint,
   type AssessmentFields,
   type ImportTarget,
+  type LinkFields,
+  type MatchProfile,
   type Municipality,
+  type PointLinker,
+  type PointProfile,
   type RequiredFields,
   type SiteProfile,
 } from '@aftermark/domain';
@@ -26,6 +30,9 @@ import { describeCell, markUnreadable, type SkippedRow } from './skippedRows';
 
 export interface PlacedRow extends Omit<ParsedRow, 'values'> {
   fields: AssessmentFields & RequiredFields;
+  /** The profile of `fields`, so that later steps do not parse the address again. */
+  site: MatchProfile<LinkFields>;
+  linkedPointId: number | null;
   /** Identifies the row in a file with the same cells, also under another mapping of its details. */
   cellHash: string;
   /** Identifies it in a file that has other columns, or was saved in another format. */
@@ -49,13 +56,11 @@ export function computeHash(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 22);
 }
 
-/** Loads the county's points at `sites`, and returns the lookup of each site's point. */
-async function loadPointFinder(
-  { database, organizationId }: PlacementContext,
-  sites: SiteProfile[],
-): Promise<(site: SiteProfile) => AddressPoint | undefined> {
-  const points = await listPointProfiles(database, organizationId, sites);
-  const findLinkedPointId = createPointLinker(points);
+/** Returns the lookup of a site's point among `points`, which `findLinkedPointId` indexes. */
+function createPointFinder(
+  points: PointProfile[],
+  findLinkedPointId: PointLinker,
+): (site: SiteProfile) => AddressPoint | undefined {
   const pointsById = new Map(points.map(({ record }) => [record.linkedPointId, record]));
   const pointsByStreet = groupItems(points, point => point.streetKey);
 
@@ -89,6 +94,7 @@ function validateRow(
   { row, values, visitTime, observerName }: ParsedRow,
   { sources }: ResolvedMapping,
   { position }: SiteProfile,
+  findLinkedPointId: PointLinker,
 ): PlacedRow | SkippedRow {
   let result = assessmentFormSchema.safeParse(values);
   // An amount that was edited in an export no longer follows from the percent.
@@ -112,11 +118,14 @@ function validateRow(
     fields[name],
   ]);
   const coordinates = position && [position.lat.toFixed(6), position.lng.toFixed(6)];
+  const site = createMatchProfile(fields);
   return {
     row,
     visitTime,
     observerName,
     fields,
+    site,
+    linkedPointId: findLinkedPointId(site),
     cellHash: computeHash([row.cells, fields.municipalityId, fields.designation]),
     valueHash: computeHash([answers, coordinates, visitTime?.slice(0, 10)]),
   };
@@ -127,10 +136,9 @@ function validateRow(
  * by the county's list, else at its municipality's center and marked to verify.
  */
 export async function placeRows(
-  context: PlacementContext,
+  { database, organizationId, municipalities, mapping }: PlacementContext,
   parsedRows: ParsedRow[],
 ): Promise<(PlacedRow | SkippedRow)[]> {
-  const { municipalities, mapping } = context;
   const sites = parsedRows.map(
     ({ values: { municipalityId, street, unit, lat, lng, locationSource } }) =>
       createMatchProfile({
@@ -139,7 +147,9 @@ export async function placeRows(
         unit: unit?.slice(0, LIMITS.unitLength) ?? null,
       }),
   );
-  const findPoint = await loadPointFinder(context, sites);
+  const points = await listPointProfiles(database, organizationId, sites);
+  const findLinkedPointId = createPointLinker(points);
+  const findPoint = createPointFinder(points, findLinkedPointId);
 
   return parsedRows.map((parsedRow, index) => {
     const [{ row, values }, site] = [parsedRow, sites[index]!];
@@ -161,6 +171,6 @@ export async function placeRows(
     }
     const unmatchedStatus = site.position ? 'entered' : 'to_verify';
     values.addressStatus = values.addressPointId ? 'matched' : unmatchedStatus;
-    return validateRow(parsedRow, mapping, site);
+    return validateRow(parsedRow, mapping, site, findLinkedPointId);
   });
 }

@@ -2,6 +2,7 @@ import {
   createKeyedRecord,
   createMatchProfile,
   DESIGNATIONS,
+  getLocationFields,
   groupDuplicates,
   groupItems,
   hasValueMapping,
@@ -10,13 +11,14 @@ import {
   type SheetPreview,
 } from '@aftermark/domain';
 import type { Pool } from 'pg';
-import { loadPointLinker } from '../addresses/countyLinkQueries';
 import { createPacer } from '../dataFiles/createPacer';
 import type { Candidate } from '../duplicates/candidate';
 import { findCandidates } from '../duplicates/candidateQueries';
 import { createLikelyMatchFinder } from './createLikelyMatchFinder';
+import { listAllVisitIds } from './importQueries';
 import type { ImportPlan, PlannedRow } from './planImport';
-import { listSkippingTargets } from './resolveMapping';
+import type { SheetRow } from './readSheet';
+import { listSkippingTargets, type TargetSource } from './resolveMapping';
 import { groupSkippedRows } from './skippedRows';
 
 const SAMPLE_ROW_COUNT = 5;
@@ -25,6 +27,15 @@ const ROWS_PER_LOOKUP = 500;
 /** After that of every stored record. */
 const FIRST_ARRIVAL_ORDER = 2 ** 52;
 
+function listExamples(rows: SheetRow[], readText: TargetSource['readText']): string[] {
+  const texts = new Set<string>();
+  for (const row of rows) {
+    const text = readText(row);
+    if (text && texts.add(text).size === EXAMPLE_COUNT) break;
+  }
+  return [...texts].map(text => text.slice(0, LIMITS.nameLength));
+}
+
 function describeTargets({ sheet, mapping }: ImportPlan): MappedTarget[] {
   const skippingTargets = sheet.rows.map(row => listSkippingTargets(row, mapping));
   return [...mapping.sources].map(([target, { column, value, readText, findOption }]) => {
@@ -32,11 +43,8 @@ function describeTargets({ sheet, mapping }: ImportPlan): MappedTarget[] {
     const rows = sheet.rows.filter(
       (_row, index) => !skippingTargets[index]![0] || skippingTargets[index]!.includes(target),
     );
-    const groups = column === null ? [] : [...groupItems(rows, readText)];
-    const examples = groups
-      .flatMap(([text]) => text.slice(0, LIMITS.nameLength) || [])
-      .slice(0, EXAMPLE_COUNT);
-    const values = (hasValueMapping(target) ? groups : [])
+    const examples = column === null ? [] : listExamples(rows, readText);
+    const values = [...(column !== null && hasValueMapping(target) ? groupItems(rows, readText) : [])]
       .filter(([text]) => text.length <= LIMITS.nameLength)
       .sort(([, left], [, right]) => right.length - left.length)
       .slice(0, LIMITS.importValuesPerColumn)
@@ -45,18 +53,48 @@ function describeTargets({ sheet, mapping }: ImportPlan): MappedTarget[] {
   });
 }
 
-function createRowCandidate({ id, fields, visitedAt }: PlannedRow, index: number): Candidate {
-  return createMatchProfile({
+function createRowCandidate(row: PlannedRow, index: number): Candidate {
+  const { id, fields, visitedAt, linkedPointId } = row;
+  const record = {
     id,
-    ...fields,
+    linkedPointId,
     visitedAt,
     createdAt: visitedAt,
     arrivalOrder: FIRST_ARRIVAL_ORDER + index,
-    status: 'submitted',
+    incidentId: fields.incidentId,
+    structureType: fields.structureType,
+    dwellingType: fields.dwellingType,
+    designation: fields.designation,
+    confirmedSameId: fields.confirmedSameId,
+    confirmedSeparateIds: fields.confirmedSeparateIds,
+    status: 'submitted' as const,
     exclusionReason: null,
     supersedesId: null,
     duplicateOfId: null,
-  });
+  };
+  return { ...row.site, record: Object.assign(record, getLocationFields(fields)) };
+}
+
+/** The stored visits that may match `subjects`. Reading one costs less than a subject's lookups. */
+async function loadStoredCandidates(
+  pool: Pool,
+  incidentId: string,
+  subjects: Candidate[],
+): Promise<Map<string, Candidate>> {
+  const storedById = new Map<string, Candidate>();
+  const visitIds = await listAllVisitIds(pool, incidentId, subjects.length);
+  const [pendingIds, pendingSubjects] = visitIds ? [visitIds, []] : [[], [...subjects]];
+  while (pendingIds.length + pendingSubjects.length > 0) {
+    const rows = await findCandidates(pool, {
+      incidentId,
+      subjects: pendingSubjects.splice(0, ROWS_PER_LOOKUP),
+      possibleMatchLimit: 0,
+      additionalIds: pendingIds.splice(0, ROWS_PER_LOOKUP),
+      linkedIds: [],
+    });
+    for (const row of rows) storedById.set(row.id, createMatchProfile(row));
+  }
+  return storedById;
 }
 
 /** The primary row of each property that would have no visit but the file's rows. */
@@ -64,24 +102,8 @@ async function listNewProperties(
   pool: Pool,
   { incident, newRows }: ImportPlan,
 ): Promise<PlannedRow[]> {
-  const storedById = new Map<string, Candidate>();
-  const candidates: Candidate[] = [];
-  for (let offset = 0; offset < newRows.length; offset += ROWS_PER_LOOKUP) {
-    const subjects = newRows
-      .slice(offset, offset + ROWS_PER_LOOKUP)
-      .map((row, index) => createRowCandidate(row, offset + index));
-    const findLinkedPointId = await loadPointLinker(pool, incident.orgId, subjects);
-    for (const subject of subjects) subject.record.linkedPointId = findLinkedPointId(subject);
-    const storedRows = await findCandidates(pool, {
-      incidentId: incident.id,
-      subjects,
-      possibleMatchLimit: 0,
-      additionalIds: [],
-      linkedIds: [],
-    });
-    for (const row of storedRows) storedById.set(row.id, createMatchProfile(row));
-    candidates.push(...subjects);
-  }
+  const candidates = newRows.map(createRowCandidate);
+  const storedById = await loadStoredCandidates(pool, incident.id, candidates);
   const profiles = [...storedById.values(), ...candidates].sort(
     (left, right) => left.record.arrivalOrder - right.record.arrivalOrder,
   );

@@ -2,7 +2,6 @@
 // `confirmedSeparateIds` or `confirmedSameId`. It covers only the rows of the file, so each row
 // still matches a field visit to its address.
 import {
-  createMatchProfile,
   formatAddress,
   formatCount,
   getLocationFields,
@@ -31,7 +30,7 @@ const CROWDED_MESSAGE = `Over ${LIMITS.likelyMatchesPerAssessment} rows have thi
 function createRowProfile(entry: IdentifiedRow): RowProfile {
   const { structureType, dwellingType } = entry.fields;
   const record = { id: entry.id, entry, structureType, dwellingType };
-  return createMatchProfile(Object.assign(record, getLocationFields(entry.fields)));
+  return { ...entry.site, record: Object.assign(record, getLocationFields(entry.fields)) };
 }
 
 function getSiteKey({ record, houseNumber, streetKey, unitKey, position }: RowProfile): string {

@@ -37,6 +37,8 @@ export interface TargetSource {
 
 export interface ResolvedMapping {
   sources: Map<ImportTarget, TargetSource>;
+  /** The entries of `sources` whose target has a value mapping. */
+  choiceSources: [ImportTarget, TargetSource][];
   /** `null` unless the file is one of the product's exports. */
   exportIndexes: ExportIndexes | null;
 }
@@ -106,15 +108,13 @@ export function resolveMapping(
       sources.set(target, { column, value: null, readText, findOption });
     }
   }
-  return { sources, exportIndexes };
+  const choiceSources = [...sources].filter(([target]) => hasValueMapping(target));
+  return { sources, choiceSources, exportIndexes };
 }
 
 /** The targets whose value in `row` is mapped to skipping it. */
-export function listSkippingTargets(row: SheetRow, { sources }: ResolvedMapping): ImportTarget[] {
-  const targets: ImportTarget[] = [];
-  for (const [target, { readText, findOption }] of sources) {
-    if (hasValueMapping(target) && findOption(readText(row)) === SKIP_ROW_OPTION)
-      targets.push(target);
-  }
-  return targets;
+export function listSkippingTargets(row: SheetRow, { choiceSources }: ResolvedMapping): ImportTarget[] {
+  return choiceSources
+    .filter(([, { readText, findOption }]) => findOption(readText(row)) === SKIP_ROW_OPTION)
+    .map(([target]) => target);
 }

@@ -14,8 +14,9 @@ import { assertAccepted, createChangeContext } from '../assessments/decisions';
 import { HttpError } from '../http/httpError';
 import { changeAssessments, type WriteContext } from '../writes/changeAssessments';
 import {
+  addCorrectionIds,
   deleteImportedRows,
-  listLastRecordIds,
+  listImportedIds,
   markImportUndone,
   saveProgress,
   startImport,
@@ -125,9 +126,9 @@ export async function undoImport(
 ): Promise<void> {
   if (!(await markImportUndone(context.pool, actor.orgId, importId)))
     throw new HttpError('not_found');
-  for (;;) {
-    const ids = await listLastRecordIds(context.pool, importId, ROWS_PER_TRANSACTION);
-    if (ids.length === 0) return;
+  const pendingIds = await listImportedIds(context.pool, importId);
+  while (pendingIds.length > 0) {
+    const ids = await addCorrectionIds(context.pool, pendingIds.splice(0, ROWS_PER_TRANSACTION));
     await changeAssessments(context, actor.orgId, ids, async (recordsById, transaction) => {
       await deleteImportedRows(transaction, ids);
       const changeContext = createChangeContext(actor);
