@@ -81,6 +81,15 @@ export async function getAddressSummary(
   };
 }
 
+/** The resolved id of each municipality name that the organization's address points have. */
+export async function loadMunicipalityIdsByName(
+  database: Queryable,
+  organizationId: string,
+): Promise<Record<string, string | null>> {
+  const { municipalityNames } = await getAddressSummary(database, organizationId);
+  return Object.fromEntries(municipalityNames.map(entry => [entry.name, entry.municipalityId]));
+}
+
 /**
  * Maps to `renamed` each name of the address file that only its former name matches. Call it before
  * the rename: it changes no point's municipality, and it may wait for a running import.

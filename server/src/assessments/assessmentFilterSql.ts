@@ -10,6 +10,8 @@ import {
   type SearchTerm,
   type User,
 } from '@aftermark/domain';
+import { loadMunicipalityIdsByName } from '../addresses/municipalityNameQueries';
+import type { Queryable } from '../database/pool';
 import { IS_OWN_PHOTO, PROPERTY_SCOPE } from '../photos/photoSql';
 
 /** Both have the same columns and the alias `assessments`, so that one query serves either. */
@@ -83,17 +85,29 @@ function buildTermCondition(term: SearchTerm, organizationId: string, values: un
     WHERE org_id = ${addParameter(values, organizationId)} AND municipalities.${isMatch}))`;
 }
 
-/** A record without a county link, such as a building of listed units, is matched by its address. */
-function buildAreaCondition(areaId: string, values: unknown[]): string {
+export const IS_WHOLE_BUILDING = `assessments.dwelling_type = 'multi_family' AND assessments.unit_key = ''`;
+
+/**
+ * `listBuildingPoints` in SQL: whether the row `points` has the record's street address, with any
+ * unit. `municipalityIds` is the placeholder of a `loadMunicipalityIdsByName` result.
+ */
+export function buildSameBuildingCondition(municipalityIds: string): string {
+  return `points.org_id = assessments.org_id AND points.street_key = assessments.street_key
+    AND points.has_house_number
+    AND (${municipalityIds}::jsonb ->> points.municipality_name = assessments.municipality_id::text
+      OR assessments.location_source <> 'municipality_center' AND ${SAME_ADDRESS_RADIUS_M / METERS_PER_DEGREE} >=
+        sqrt((points.lat - assessments.lat) ^ 2 + ((points.lng - assessments.lng) * cosd(assessments.lat)) ^ 2))`;
+}
+
+/** The records that coverage places in the area, and the unlisted units of its buildings. */
+function buildAreaCondition(areaId: string, municipalityIds: object, values: unknown[]): string {
   const areaPointIds = `SELECT address_point_id FROM area_points WHERE area_id = ${addParameter(values, areaId)}`;
   return `assessments.incident_id = (SELECT incident_id FROM survey_areas WHERE id = ${addParameter(values, areaId)})
-    AND CASE WHEN assessments.linked_point_id IS NOT NULL THEN assessments.linked_point_id IN (${areaPointIds})
-    ELSE EXISTS (
-      SELECT FROM address_points AS points
-      WHERE points.org_id = assessments.org_id AND points.street_key = assessments.street_key
-        AND points.id IN (${areaPointIds}) AND ${SAME_ADDRESS_RADIUS_M / METERS_PER_DEGREE} >=
-          sqrt((points.lat - assessments.lat) ^ 2 + ((points.lng - assessments.lng) * cosd(points.lat)) ^ 2))
-    END`;
+    AND (assessments.linked_point_id IN (${areaPointIds})
+      OR (assessments.linked_point_id IS NULL OR ${IS_WHOLE_BUILDING}) AND EXISTS (
+        SELECT FROM address_points AS points
+        WHERE ${buildSameBuildingCondition(addParameter(values, municipalityIds))}
+          AND points.id IN (${areaPointIds})))`;
 }
 
 /** An assessor reads only visits, because a property holds the private fields of teammates' visits. */
@@ -109,12 +123,13 @@ export function selectRelation(
  * `filters`. Its parameters are appended to `values`. Drafts are in no total, so a reviewer or admin
  * gets their own only with `status=draft`.
  */
-export function buildFilterCondition(
+export async function buildFilterCondition(
+  database: Queryable,
   relationName: RelationName,
   reader: Pick<User, 'id' | 'orgId' | 'role'>,
   filters: Filters,
   values: unknown[],
-): string {
+): Promise<string> {
   const isOrganizationWide = OVERSIGHT_ROLES.includes(reader.role) && filters.status !== 'draft';
   const conditions = [
     `assessments.org_id = ${addParameter(values, reader.orgId)}`,
@@ -133,7 +148,10 @@ export function buildFilterCondition(
     );
   if (filters.minDamagePercent)
     conditions.push(`${DAMAGE_PERCENT} >= ${addParameter(values, filters.minDamagePercent)}`);
-  if (filters.areaId) conditions.push(buildAreaCondition(filters.areaId, values));
+  if (filters.areaId) {
+    const municipalityIds = await loadMunicipalityIdsByName(database, reader.orgId);
+    conditions.push(buildAreaCondition(filters.areaId, municipalityIds, values));
+  }
   if (filters.reviewable !== undefined)
     conditions.push(`(${IS_REVIEWABLE}) = ${addParameter(values, filters.reviewable)}`);
   if (filters.flag === 'likely_duplicate' && relationName === 'properties')

@@ -49,7 +49,7 @@ export async function listAssessments(
 ): Promise<SerializedJson> {
   const { expression, valueSchema } = SORTS[sort];
   const values: unknown[] = [limit + 1];
-  const conditions = [buildFilterCondition(relationName, reader, filters, values)];
+  const conditions = [await buildFilterCondition(database, relationName, reader, filters, values)];
   if (cursor) {
     const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, z.int()]);
     const [, , ...lastRow] = decodeCursor(positionSchema, cursor);

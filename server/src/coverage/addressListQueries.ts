@@ -102,7 +102,7 @@ export async function listCoverageCells(
        has_open_request AS "hasOpenRequest", area_id AS "areaId", "addressCount"
      FROM (
        SELECT *, row_number() OVER cell AS cell_rank, count(*) OVER cell AS "addressCount"
-       FROM ${selectAddressStates('lat BETWEEN $4 AND $5 AND lng BETWEEN $6 AND $7')}
+       FROM ${selectAddressStates({ pointCondition: 'lat BETWEEN $4 AND $5 AND lng BETWEEN $6 AND $7' })}
        WINDOW cell AS (
          PARTITION BY floor(lat / $8), floor(lng / $9)
          ORDER BY NOT has_open_request, area_id IS NULL AND status = 'unvisited', address_point_id

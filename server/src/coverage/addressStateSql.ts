@@ -3,14 +3,12 @@
 import {
   buildStreetPattern,
   DESIGNATIONS,
-  METERS_PER_DEGREE,
   normalizeAddress,
-  SAME_ADDRESS_RADIUS_M,
   type AddressFilters,
   type Incident,
 } from '@aftermark/domain';
-import { getAddressSummary } from '../addresses/municipalityNameQueries';
-import { addParameter } from '../assessments/assessmentFilterSql';
+import { loadMunicipalityIdsByName } from '../addresses/municipalityNameQueries';
+import { addParameter, buildSameBuildingCondition, IS_WHOLE_BUILDING, RELATIONS } from '../assessments/assessmentFilterSql';
 import type { Queryable } from '../database/pool';
 
 /** The first three parameters of each statement that uses this module's SQL. */
@@ -18,9 +16,7 @@ export async function loadStateParameters(
   database: Queryable,
   { id, orgId }: Pick<Incident, 'id' | 'orgId'>,
 ): Promise<unknown[]> {
-  const { municipalityNames } = await getAddressSummary(database, orgId);
-  const entries = municipalityNames.map(({ name, municipalityId }) => [name, municipalityId]);
-  return [id, orgId, JSON.stringify(Object.fromEntries(entries))];
+  return [id, orgId, JSON.stringify(await loadMunicipalityIdsByName(database, orgId))];
 }
 
 const DESIGNATION_ARRAY = `('{${DESIGNATIONS.join()}}'::text[])`;
@@ -28,24 +24,20 @@ const DESIGNATION_ARRAY = `('{${DESIGNATIONS.join()}}'::text[])`;
 /** The normalized street name of a row with a house number. */
 export const STREET_NAME_KEY = `substr(street_key, strpos(street_key, ' ') + 1)`;
 
-/** Whether the property `site` is the whole building of the point `units`. */
-const COVERS_UNIT = `site.dwelling_type = 'multi_family' AND site.unit_key = ''
-  AND units.org_id = $2 AND units.street_key = site.street_key
-  AND units.unit_key <> '' AND units.has_house_number
-  AND ($3::jsonb ->> units.municipality_name = site.municipality_id::text
-    OR site.location_source <> 'municipality_center' AND ${SAME_ADDRESS_RADIUS_M / METERS_PER_DEGREE} >=
-      sqrt((units.lat - site.lat) ^ 2 + ((units.lng - site.lng) * cosd(site.lat)) ^ 2))`;
+/** Whether the property `assessments` is the whole building of the unit `points`. */
+const COVERS_UNIT = `${IS_WHOLE_BUILDING} AND points.org_id = $2 AND points.unit_key <> ''
+  AND ${buildSameBuildingCondition('$3')}`;
 
-const SITE_COLUMNS = `site.id AS property_id, last_visited_at,
+const SITE_COLUMNS = `assessments.id AS property_id, last_visited_at,
   CASE WHEN is_counted THEN array_position(${DESIGNATION_ARRAY}, designation) ELSE 0 END AS severity`;
 
 const PROPERTIES_BY_POINT = `
   SELECT id, max(severity) AS severity, max(last_visited_at) AS last_visited_at,
     substr(max(severity || property_id::text COLLATE "C"), 2)::uuid AS property_id
   FROM (
-    SELECT linked_point_id AS id, ${SITE_COLUMNS} FROM properties AS site WHERE incident_id = $1
+    SELECT linked_point_id AS id, ${SITE_COLUMNS} FROM ${RELATIONS.properties} WHERE incident_id = $1
     UNION ALL
-    SELECT units.id, ${SITE_COLUMNS} FROM properties AS site, address_points AS units
+    SELECT points.id, ${SITE_COLUMNS} FROM ${RELATIONS.properties}, address_points AS points
     WHERE incident_id = $1 AND ${COVERS_UNIT}
   ) AS locations GROUP BY id`;
 
@@ -62,12 +54,19 @@ export const UNANSWERED_REQUESTS = `visit_requests
     WHERE incident_id = $1 AND address_point_id = visit_requests.address_point_id
       AND seen_request_ids <> '{}' AND visit_requests.id = ANY (seen_request_ids) AND NOT is_retracted)`;
 
+const AREAS_BY_POINT = 'SELECT address_point_id AS id, area_id FROM area_points WHERE incident_id = $1';
+
+const REQUESTS_BY_POINT = `SELECT address_point_id AS id, max(requested_at) AS requested_at
+  FROM ${UNANSWERED_REQUESTS} GROUP BY address_point_id`;
+
 /**
- * The relation `addresses`: each numbered point that meets `pointCondition`, with its state.
+ * The relation `addresses`: each numbered point that meets both conditions, with its state.
+ * `idCondition` names only the point's `id`, so it also limits what is read about the points.
  * A new incident has no statistics, and a LEFT JOIN planned for one row would be a nested loop.
  * A FULL JOIN never is one, and the coalesce and the OFFSET keep it from being reduced.
  */
-export function selectAddressStates(pointCondition = 'true'): string {
+export function selectAddressStates({ pointCondition = 'true', idCondition = 'true' } = {}): string {
+  const filterById = (query: string): string => `(SELECT * FROM (${query}) AS items WHERE ${idCondition})`;
   return `(
     SELECT id AS address_point_id, street, unit, postal_code, lat, lng, street_key, unit_key,
       $3::jsonb ->> municipality_name AS municipality_id, area_id,
@@ -77,13 +76,12 @@ export function selectAddressStates(pointCondition = 'true'): string {
       outcome_id, outcome, note, recorded_at, user_id,
       (severity > 0 AND outcome = 'no_damage' AND recorded_at > last_visited_at) IS TRUE AS has_disagreement,
       (requested_at >= coalesce(last_visited_at, '-infinity')) IS TRUE AS has_open_request
-    FROM (SELECT * FROM address_points WHERE org_id = $2 AND ${pointCondition}) AS points
+    FROM ${filterById(`SELECT * FROM address_points WHERE org_id = $2 AND ${pointCondition}`)} AS points
     FULL JOIN (
-      (${PROPERTIES_BY_POINT}) AS located_properties
-      FULL JOIN (${OUTCOMES_BY_POINT}) AS outcomes USING (id)
-      FULL JOIN (SELECT address_point_id AS id, area_id FROM area_points WHERE incident_id = $1) AS areas USING (id)
-      FULL JOIN (SELECT address_point_id AS id, max(requested_at) AS requested_at
-                 FROM ${UNANSWERED_REQUESTS} GROUP BY address_point_id) AS requests USING (id)
+      ${filterById(PROPERTIES_BY_POINT)} AS located_properties
+      FULL JOIN ${filterById(OUTCOMES_BY_POINT)} AS outcomes USING (id)
+      FULL JOIN ${filterById(AREAS_BY_POINT)} AS areas USING (id)
+      FULL JOIN ${filterById(REQUESTS_BY_POINT)} AS requests USING (id)
     ) AS findings USING (id)
     WHERE coalesce(has_house_number, false) OFFSET 0
   ) AS addresses`;
@@ -97,9 +95,9 @@ export const UNLISTED_PROPERTIES = `(
     id AS property_id, designation, last_visited_at, NULL::uuid AS outcome_id,
     NULL AS outcome, NULL AS note, NULL::timestamptz AS recorded_at, NULL::uuid AS user_id,
     false AS has_disagreement, false AS has_open_request
-  FROM properties AS site
+  FROM ${RELATIONS.properties}
   WHERE incident_id = $1 AND linked_point_id IS NULL
-    AND NOT EXISTS (SELECT FROM address_points AS units WHERE ${COVERS_UNIT})
+    AND NOT EXISTS (SELECT FROM address_points AS points WHERE ${COVERS_UNIT})
 ) AS addresses`;
 
 const FLAG_CONDITIONS = {
@@ -135,6 +133,6 @@ export function buildAddressSource(filters: AddressFilters, values: unknown[]): 
   const relation =
     flag === 'unlisted'
       ? UNLISTED_PROPERTIES
-      : selectAddressStates(matchColumn('id', addressPointId));
+      : selectAddressStates({ idCondition: matchColumn('id', addressPointId) });
   return `${relation} WHERE ${conditions.join(' AND ')}`;
 }

@@ -58,6 +58,38 @@ test.each([
   },
 );
 
+test('`areaId` selects the buildings that the coverage of that area counts', async () => {
+  const county = await server.createOrganization();
+  const { client } = county.admin;
+  const otherTown = await client.createMunicipality({
+    body: { name: 'Berlin town', county: 'Washington County', ...getStreetPosition(0) },
+  });
+  await importRows(county, [
+    { street: '1 Mill St', unit: 'Apt 1', town: 'Barre City', eastM: 2_000 },
+    { street: '2 Mill St', town: 'Barre City', eastM: 100 },
+    { street: '2 Mill St', unit: 'Apt 1', town: 'Barre City', eastM: 100 },
+    { street: '3 Mill St', unit: 'Apt 1', town: 'Barre City', eastM: 200 },
+  ]);
+  const pointIds = await getPointIdsByAddress(county.admin);
+  pointIds.delete('2 Mill St');
+  const area = await createArea(county, 'Mills', [...pointIds.values()]);
+  const centerPin = { locationSource: 'municipality_center', ...getStreetPosition(0) } as const;
+  for (const building of [
+    { street: '1 Mill St', ...centerPin },
+    { street: '2 Mill St', ...getStreetPosition(100) },
+    { street: '3 Mill St', ...centerPin, municipalityId: otherTown.id },
+  ])
+    await submitAssessment(county, { ...building, dwellingType: 'multi_family' });
+
+  const { areas } = await client.getCoverage({ params: { id: county.incident.id } });
+  const { properties } = await client.listProperties({
+    query: { incidentId: county.incident.id, areaId: area.id, sort: 'address', order: 'asc' },
+  });
+
+  expect(areas).toMatchObject([{ addressCount: 3, damagedCount: 2 }]);
+  expect(properties.map(property => property.street)).toEqual(['1 Mill St', '2 Mill St']);
+});
+
 test.each([
   { designations: 'major,flattened' },
   { designations: '' },

@@ -125,7 +125,8 @@ export function createExportHandlers(
         const { incidentId, ...filters } = selection.filters;
         const columns = listRecordColumns({ relationName, disclosure });
         const statesByMunicipalityId = await findMunicipalityStates(pool, organization);
-        const query = buildRecordQuery(
+        const query = await buildRecordQuery(
+          pool,
           selection,
           { incidentName: incident.name, statesByMunicipalityId },
           listRowFields(request.query, columns),

@@ -72,19 +72,22 @@ const FIELD_EXPRESSIONS: Partial<Record<keyof ExportRow, string>> = {
     ORDER BY ${PROPERTY_SCOPE.visitOrder} ${PHOTO_ORDER}) AS photo)`,
 };
 
-function buildCondition(
+async function buildCondition(
+  database: Queryable,
   { relationName, reader, filters, isHomesOnly }: RecordSelection,
   values: unknown[],
-): string {
-  return `${buildFilterCondition(relationName, reader, filters, values)} AND ${isHomesOnly ? IS_HOME : 'true'}`;
+): Promise<string> {
+  const condition = await buildFilterCondition(database, relationName, reader, filters, values);
+  return isHomesOnly ? `${condition} AND ${IS_HOME}` : condition;
 }
 
 /** Orders by municipality, street and house number. */
-export function buildRecordQuery(
+export async function buildRecordQuery(
+  database: Queryable,
   selection: RecordSelection,
   { incidentName, statesByMunicipalityId }: RowConstants,
   fields: readonly (keyof ExportRow)[],
-): SpoolQuery {
+): Promise<SpoolQuery> {
   const values: unknown[] = [];
   function getExpression(field: keyof ExportRow): string {
     if (field === 'incidentName') return `${addParameter(values, incidentName)}::text`;
@@ -100,7 +103,7 @@ export function buildRecordQuery(
       FROM ${RELATIONS[selection.relationName]}
       LEFT JOIN users ON users.id = assessments.assessor_id
       LEFT JOIN municipalities ON municipalities.id = assessments.municipality_id
-      WHERE ${buildCondition(selection, values)} ${ROW_ORDER}
+      WHERE ${await buildCondition(database, selection, values)} ${ROW_ORDER}
     ) AS assessments ${ROW_ORDER}`,
     values,
   };
@@ -113,7 +116,7 @@ export async function getExportSize(
   const values: unknown[] = [];
   const { rows } = await database.query<ExportSize>(
     `SELECT count(*) AS "recordCount", coalesce(sum(${FIELD_EXPRESSIONS.photoCount}), 0) AS "photoCount"
-     FROM ${RELATIONS[selection.relationName]} WHERE ${buildCondition(selection, values)}`,
+     FROM ${RELATIONS[selection.relationName]} WHERE ${await buildCondition(database, selection, values)}`,
     values,
   );
   return rows[0]!;

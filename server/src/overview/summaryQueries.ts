@@ -86,7 +86,8 @@ export async function countRecords(
   async function listGroups(relationName: RelationName): Promise<HeadlineGroup[]> {
     const values: unknown[] = [];
     const scope = { ...filters, incidentId: incident.id };
-    const source = `${RELATIONS[relationName]} WHERE ${buildFilterCondition(relationName, reader, scope, values)}`;
+    const condition = await buildFilterCondition(database, relationName, reader, scope, values);
+    const source = `${RELATIONS[relationName]} WHERE ${condition}`;
     return (await database.query(buildHeadlineSelect(incident, source), values)).rows;
   }
   const countRows = (groups: HeadlineGroup[]): number =>
