@@ -28,12 +28,14 @@ export const OUTSTANDING_PHOTOS = `${RECORD_PHOTOS} AND ${IS_OWN_PHOTO} AND phot
 export const IS_REVIEWABLE =
   'assessments.exclusion_reason IS NULL AND assessments.superseded_by_id IS NULL';
 
+// With NOT EXISTS, PostgreSQL hashes every point of every organization, which is most of the time
+// of a small incident's summary.
 export const IS_ADDRESS_UNMATCHED = `assessments.address_point_id IS NULL
   AND assessments.org_id IN (SELECT org_id FROM address_sets WHERE point_count > 0)
-  AND NOT EXISTS (
-    SELECT FROM address_points
+  AND (
+    SELECT true FROM address_points
     WHERE address_points.org_id = assessments.org_id
-      AND address_points.street_key = assessments.street_key)`;
+      AND address_points.street_key = assessments.street_key LIMIT 1) IS NULL`;
 
 /** SQL conditions on one of `RELATIONS`. */
 export const FLAG_CONDITIONS: Record<AssessmentFlag, string> = {

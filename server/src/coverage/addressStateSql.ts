@@ -8,7 +8,12 @@ import {
   type Incident,
 } from '@aftermark/domain';
 import { loadMunicipalityIdsByName } from '../addresses/municipalityNameQueries';
-import { addParameter, buildSameBuildingCondition, IS_WHOLE_BUILDING, RELATIONS } from '../assessments/assessmentFilterSql';
+import {
+  addParameter,
+  buildSameBuildingCondition,
+  IS_WHOLE_BUILDING,
+  RELATIONS,
+} from '../assessments/assessmentFilterSql';
 import type { Queryable } from '../database/pool';
 
 /** The first three parameters of each statement that uses this module's SQL. */
@@ -54,7 +59,8 @@ export const UNANSWERED_REQUESTS = `visit_requests
     WHERE incident_id = $1 AND address_point_id = visit_requests.address_point_id
       AND seen_request_ids <> '{}' AND visit_requests.id = ANY (seen_request_ids) AND NOT is_retracted)`;
 
-const AREAS_BY_POINT = 'SELECT address_point_id AS id, area_id FROM area_points WHERE incident_id = $1';
+const AREAS_BY_POINT =
+  'SELECT address_point_id AS id, area_id FROM area_points WHERE incident_id = $1';
 
 const REQUESTS_BY_POINT = `SELECT address_point_id AS id, max(requested_at) AS requested_at
   FROM ${UNANSWERED_REQUESTS} GROUP BY address_point_id`;
@@ -65,8 +71,12 @@ const REQUESTS_BY_POINT = `SELECT address_point_id AS id, max(requested_at) AS r
  * A new incident has no statistics, and a LEFT JOIN planned for one row would be a nested loop.
  * A FULL JOIN never is one, and the coalesce and the OFFSET keep it from being reduced.
  */
-export function selectAddressStates({ pointCondition = 'true', idCondition = 'true' } = {}): string {
-  const filterById = (query: string): string => `(SELECT * FROM (${query}) AS items WHERE ${idCondition})`;
+export function selectAddressStates({
+  pointCondition = 'true',
+  idCondition = 'true',
+} = {}): string {
+  const filterById = (query: string): string =>
+    `(SELECT * FROM (${query}) AS items WHERE ${idCondition})`;
   return `(
     SELECT id AS address_point_id, street, unit, postal_code, lat, lng, street_key, unit_key,
       $3::jsonb ->> municipality_name AS municipality_id, area_id,

@@ -44,7 +44,9 @@ function describeTargets({ sheet, mapping }: ImportPlan): MappedTarget[] {
       (_row, index) => !skippingTargets[index]![0] || skippingTargets[index]!.includes(target),
     );
     const examples = column === null ? [] : listExamples(rows, readText);
-    const values = [...(column !== null && hasValueMapping(target) ? groupItems(rows, readText) : [])]
+    const values = [
+      ...(column !== null && hasValueMapping(target) ? groupItems(rows, readText) : []),
+    ]
       .filter(([text]) => text.length <= LIMITS.nameLength)
       .sort(([, left], [, right]) => right.length - left.length)
       .slice(0, LIMITS.importValuesPerColumn)

@@ -113,7 +113,10 @@ export function resolveMapping(
 }
 
 /** The targets whose value in `row` is mapped to skipping it. */
-export function listSkippingTargets(row: SheetRow, { choiceSources }: ResolvedMapping): ImportTarget[] {
+export function listSkippingTargets(
+  row: SheetRow,
+  { choiceSources }: ResolvedMapping,
+): ImportTarget[] {
   return choiceSources
     .filter(([, { readText, findOption }]) => findOption(readText(row)) === SKIP_ROW_OPTION)
     .map(([target]) => target);

@@ -5,6 +5,7 @@ import {
   decideExclusion,
   decideWrite,
   LIMITS,
+  splitIntoChunks,
   type Actor,
   type ImportResult,
   type WriteRequest,
@@ -126,9 +127,9 @@ export async function undoImport(
 ): Promise<void> {
   if (!(await markImportUndone(context.pool, actor.orgId, importId)))
     throw new HttpError('not_found');
-  const pendingIds = await listImportedIds(context.pool, importId);
-  while (pendingIds.length > 0) {
-    const ids = await addCorrectionIds(context.pool, pendingIds.splice(0, ROWS_PER_TRANSACTION));
+  const importedIds = await listImportedIds(context.pool, importId);
+  for (const chunk of splitIntoChunks(importedIds, ROWS_PER_TRANSACTION)) {
+    const ids = await addCorrectionIds(context.pool, chunk);
     await changeAssessments(context, actor.orgId, ids, async (recordsById, transaction) => {
       await deleteImportedRows(transaction, ids);
       const changeContext = createChangeContext(actor);

@@ -30,7 +30,7 @@ const INCIDENT_SOURCES = [
      LATERAL (SELECT count(*) AS outstanding_photo_count FROM ${OUTSTANDING_PHOTOS}) AS photo_counts
    WHERE incident_id = $1`,
   `${RELATIONS.visits}, (SELECT 0 AS outstanding_photo_count) AS photo_counts
-   WHERE incident_id = $1 AND status <> 'draft' AND NOT (${IS_PROPERTY})`,
+   WHERE incident_id = $1 AND status <> 'draft' AND NOT is_counted AND NOT (${IS_PROPERTY})`,
 ];
 
 function countWhere(...conditions: string[]): string {
@@ -90,6 +90,10 @@ function getAttributeExpressions(
   };
 }
 
+// The planner expects a group for each row, and so sorts the rows. `xid` has no sort order, so this
+// constant key makes it hash them, which takes a third less time at 20,000 and 200,000 records.
+const HASH_ONLY_KEY = `'0'::xid`;
+
 function selectGroups(
   source: string,
   attributes: Record<string, string>,
@@ -98,7 +102,8 @@ function selectGroups(
   const columns = Object.entries({ ...attributes, ...measures }).map(
     ([name, expression]) => `${expression} AS "${name}"`,
   );
-  return `SELECT ${columns.join()} FROM ${source} GROUP BY ${Object.values(attributes).join()}`;
+  const keys = [...Object.values(attributes), HASH_ONLY_KEY];
+  return `SELECT ${columns.join()} FROM ${source} GROUP BY ${keys.join()}`;
 }
 
 /** Selects the `RecordGroup` rows of `incident`, whose id is `$1`. */
