@@ -18,9 +18,15 @@ export interface NormalizedAddress {
   unitKey: string;
 }
 
-interface StreetLine extends Pick<NormalizedAddress, 'houseNumber' | 'street'> {
+interface StreetLine extends Pick<NormalizedAddress, 'houseNumber' | 'street' | 'streetKey'> {
   /** The unit that is typed into the line; empty for none. */
   unitText: string;
+}
+
+/** "12E Main St" and "12 E Main St" share a key, because people type either for the other. */
+function buildStreetKey(houseNumber: string | null, street: StreetName): string {
+  const numberText = houseNumber?.replace(/[NSEW]$/, ' $&') ?? '';
+  return `${numberText} ${formatStreetKey(street)}`.trim();
 }
 
 function parseStreetLine(line: string): StreetLine {
@@ -36,9 +42,11 @@ function parseStreetLine(line: string): StreetLine {
     else if (index === 0 && words[0] === 'JR') streetWords.push(...words);
     else unitWords.push(...findUnitWords(words));
   });
+  const street = parseStreetName(streetWords);
   return {
     houseNumber: split.houseNumber,
-    street: parseStreetName(streetWords),
+    street,
+    streetKey: buildStreetKey(split.houseNumber, street),
     unitText: unitWords.join(' '),
   };
 }
@@ -52,17 +60,14 @@ export function normalizeAddress(
 ): NormalizedAddress {
   const streetLine = getStreetLine(line ?? '');
   const { street } = streetLine;
-  let { houseNumber } = streetLine;
+  let { houseNumber, streetKey } = streetLine;
   let unitKey = combineUnits(streetLine.unitText, unit ?? '');
   // Some counties store the fraction of "12 1/2" as the unit.
   if (houseNumber && unitKey === '1/2') {
     houseNumber = `${houseNumber.replace('+1/2', '')}+1/2`;
+    streetKey = buildStreetKey(houseNumber, street);
     unitKey = '';
   }
-
-  // "12E Main St" and "12 E Main St" share a key, because people type either for the other.
-  const numberText = houseNumber?.replace(/[NSEW]$/, ' $&') ?? '';
-  const streetKey = `${numberText} ${formatStreetKey(street)}`.trim();
   return { houseNumber, street, streetKey, unitKey };
 }
 

@@ -19,7 +19,7 @@ import {
   type StoredAddressPoint,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
-import { queryRecords } from '../database/queryRecords';
+import { JSON_VALUES, queryRecords } from '../database/queryRecords';
 import type { LocalAssessment } from '../types/assessments';
 import type { MapAddressPoint } from '../types/map';
 import { listMunicipalities } from './referenceRepository';
@@ -86,6 +86,7 @@ export async function createPointProfiles(
 export function listPointsAtAddresses(
   reader: SqlReader,
   addresses: readonly NormalizedAddress[],
+  excludedPointIds: readonly string[] = [],
 ): Promise<StoredAddressPoint[]> {
   // The street key of "12E Main St" equals that of "12 E Main St", so both numbers are looked up.
   const keys = addresses.flatMap(address => {
@@ -96,8 +97,9 @@ export function listPointsAtAddresses(
   return reader.queryRows(
     `SELECT ${POINT_COLUMNS} FROM json_each(?)
     CROSS JOIN address_points INDEXED BY address_points_by_number
-      ON house_number = value ->> 0 AND name_key = value ->> 1`,
-    [`[${[...new Set(keys)].join()}]`],
+      ON house_number = value ->> 0 AND name_key = value ->> 1
+    WHERE address_points.id NOT IN ${JSON_VALUES}`,
+    [`[${[...new Set(keys)].join()}]`, JSON.stringify(excludedPointIds.map(Number))],
   );
 }
 

@@ -102,11 +102,11 @@ export async function loadAddressStates(
   const linkablePoints = await listPointsAtAddresses(
     reader,
     [...new Set(records.map(record => record.street))].map(street => normalizeAddress(street)),
+    pointIds,
   );
-  const listedIds = new Set(pointIds);
   const allPoints = await resolveMunicipalities(reader, [
     ...entries.map(({ point }) => point),
-    ...linkablePoints.filter(point => !listedIds.has(point.addressPointId)),
+    ...linkablePoints,
   ]);
   const points = allPoints.slice(0, entries.length);
   const linkTargets = records.length > 0 ? allPoints : [];

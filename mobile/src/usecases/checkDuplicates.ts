@@ -24,12 +24,13 @@ export async function checkDuplicates(
   const keys = [getSearchKeys(subject)];
   const records = await listCandidates(database, input.incidentId, keys, [...hashById.keys()]);
   const candidates = records.map(record =>
-    createMatchProfile({
-      ...record,
-      photoHashes: hashById.has(record.id) ? [hashById.get(record.id)!] : [],
-      // A candidate's answer may date from before `input` moved to its address.
-      confirmedSeparateIds: [] as string[],
-    }),
+    createMatchProfile(
+      Object.assign(record, {
+        photoHashes: hashById.has(record.id) ? [hashById.get(record.id)!] : [],
+        // A candidate's answer may date from before `input` moved to its address.
+        confirmedSeparateIds: [] as string[],
+      }),
+    ),
   );
 
   // A link only lowers a match, so the records beyond the limit need none.
