@@ -33,10 +33,10 @@ export async function queryDatabaseServer(text: string, values?: unknown[]): Pro
   }
 }
 
-/** Creates an empty database with a random name. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a database with a random name: an empty one, or a copy of `templateName`. */
+export async function createTestDatabase(templateName = 'template0'): Promise<TestDatabase> {
   const name = `aftermark_test_${randomBytes(8).toString('hex')}`;
-  await queryDatabaseServer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await queryDatabaseServer(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   return {
     name,
     url: getDatabaseUrl(name),
