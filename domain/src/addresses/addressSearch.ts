@@ -1,4 +1,5 @@
 import { getDistanceM, type Position } from '../geography/position';
+import { buildStreetPattern } from '../search/streetPattern';
 import type { AddressPoint } from './addressRoutes';
 import { foldText } from './addressWords';
 import { NEARBY_ADDRESS_COUNT } from './nearbyAddresses';
@@ -9,6 +10,8 @@ export interface AddressSearch extends NormalizedAddress {
   foldedText: string;
   /** The name key of a matching address starts with one of these. */
   namePrefixes: string[];
+  /** Finds the typed name at any word of a street as the county spells it; `null` without a name. */
+  namePattern: RegExp | null;
 }
 
 function listNameWords({ street }: NormalizedAddress): string[] {
@@ -29,21 +32,25 @@ export function parseAddressSearch(text: string): AddressSearch {
   // The last word may be unfinished: "St" is short for "Street" and also the start of "State".
   const asTyped = [...words.slice(0, -1), ...address.street.typedWords.slice(-1)];
   const namePrefixes = [...new Set([words.join(''), asTyped.join('')])].filter(Boolean);
-  return { ...address, foldedText: foldText(text), namePrefixes };
+  const pattern = buildStreetPattern(address.street.typedWords.join(' '));
+  const namePattern = pattern === null ? null : new RegExp(pattern, 'i');
+  return { ...address, foldedText: foldText(text), namePrefixes, namePattern };
 }
 
-function matchesSearch(search: AddressSearch, street: string): boolean {
-  if (foldText(street).startsWith(search.foldedText)) return true;
+/** 0 when the street's name starts with `search`, 1 when a later word does, and `null` otherwise. */
+function rankStreet(search: AddressSearch, street: string): 0 | 1 | null {
+  if (foldText(street).startsWith(search.foldedText)) return 0;
   const address = normalizeAddress(street);
   const { preDirectional } = search.street;
-  return (
-    (search.houseNumber === null || search.houseNumber === address.houseNumber) &&
-    (!preDirectional || preDirectional === address.street.preDirectional) &&
-    search.namePrefixes.some(prefix => getNameKey(address).startsWith(prefix))
-  );
+  if (search.houseNumber !== null && search.houseNumber !== address.houseNumber) return null;
+  if (preDirectional && preDirectional !== address.street.preDirectional) return null;
+  if (search.namePrefixes.some(prefix => getNameKey(address).startsWith(prefix))) return 0;
+  // Without the suffix, so that "5 St" does not list number 5 of every "St".
+  const name = (address.street.suffix ? street.replace(/ \S+$/, '') : street).replace(/^\d+ /, '');
+  return search.namePattern?.test(name) ? 1 : null;
 }
 
-/** Up to `limit` buildings among `points` that match `search`, nearest to `position` first. */
+/** Up to `limit` buildings among `points` that match `search`, by rank and then by distance. */
 export function selectSuggestions(
   search: AddressSearch,
   points: readonly AddressPoint[],
@@ -56,9 +63,12 @@ export function selectSuggestions(
     if (point.unit === null || !pointsByBuilding.has(key)) pointsByBuilding.set(key, point);
   }
   return [...pointsByBuilding.values()]
-    .filter(point => matchesSearch(search, point.street))
-    .map(point => ({ point, distanceM: position ? getDistanceM(position, point) : 0 }))
-    .sort((left, right) => left.distanceM - right.distanceM)
+    .flatMap(point => {
+      const rank = rankStreet(search, point.street);
+      if (rank === null) return [];
+      return { point, rank, distanceM: position ? getDistanceM(position, point) : 0 };
+    })
+    .sort((left, right) => left.rank - right.rank || left.distanceM - right.distanceM)
     .slice(0, limit)
     .map(({ point }) =>
       point.unit === null ? point : { ...point, unit: null, structureValue: null },

@@ -1,3 +1,4 @@
 export * from './searchTerms';
 export * from './searchText';
+export { splitSearchWords } from './searchWords';
 export * from './streetPattern';

@@ -23,6 +23,7 @@ import { JSON_VALUES, queryRecords } from '../database/queryRecords';
 import type { LocalAssessment } from '../types/assessments';
 import type { MapAddressPoint } from '../types/map';
 import { listMunicipalities } from './referenceRepository';
+import type { Condition } from './searchConditions';
 import { readState } from './stateRepository';
 
 const MAP_TILES_PER_SIDE = 64;
@@ -128,14 +129,38 @@ export function listPointsWithNumber(
   );
 }
 
-/** One point for each of the first buildings that have the house number and a name prefix. */
+/** The point with the closest house number on each street that has the name of `address`. */
+export function listNeighborPoints(
+  reader: SqlReader,
+  address: NormalizedAddress,
+): Promise<StoredAddressPoint[]> {
+  // SQLite takes a bare column from the row that has the minimum.
+  return reader.queryRows(
+    `SELECT ${POINT_COLUMNS} FROM address_points WHERE id IN (
+      SELECT id FROM (
+        SELECT id, min(abs(CAST(house_number AS INTEGER) - CAST(? AS INTEGER))) FROM address_points
+        WHERE name_key = ? GROUP BY municipality_name, substr(street, instr(street, ' '))
+      )
+    )`,
+    [address.houseNumber, getNameKey(address)],
+  );
+}
+
+/** One point for each of the first buildings with the house number, and a name prefix or one of `nameKeys`. */
 export async function searchPoints(
   reader: SqlReader,
   { houseNumber, namePrefixes }: AddressSearch,
+  nameKeys: readonly string[],
 ): Promise<StoredAddressPoint[]> {
   const numberCondition = houseNumber === null ? '? IS NULL' : 'house_number = ?';
+  const nameConditions: Condition[] = [
+    ...namePrefixes.map(
+      prefix => ['name_key >= ? AND name_key < ?', prefix, `${prefix}\ufffd`] as const,
+    ),
+    [`name_key IN ${JSON_VALUES}`, JSON.stringify(nameKeys)],
+  ];
   const pointLists = await Promise.all(
-    namePrefixes.map(prefix =>
+    nameConditions.map(([nameCondition, ...parameters]) =>
       reader.queryRows<StoredAddressPoint>(
         `SELECT ${POINT_COLUMNS} FROM address_points WHERE id IN (
           SELECT (
@@ -146,10 +171,10 @@ export async function searchPoints(
           )
           FROM (
             SELECT DISTINCT house_number, name_key, street, municipality_name FROM address_points
-            WHERE ${numberCondition} AND name_key >= ? AND name_key < ? LIMIT ${SEARCH_LIMIT}
+            WHERE ${numberCondition} AND ${nameCondition} LIMIT ${SEARCH_LIMIT}
           ) AS building
         )`,
-        [houseNumber, prefix, `${prefix}\ufffd`],
+        [houseNumber, ...parameters],
       ),
     ),
   );

@@ -1,4 +1,4 @@
-import { buildStreetPattern, type AddressSearch } from '@aftermark/domain';
+import type { AddressSearch } from '@aftermark/domain';
 import type { Database } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
 import { LOCALITY_SQL } from './addressStateRepository';
@@ -37,18 +37,28 @@ async function listStreetNames(database: Database): Promise<NameEntry[]> {
   return names;
 }
 
+/** The name keys that `namePattern` finds and `namePrefixes` do not. */
+export async function searchNameKeys(
+  database: Database,
+  { namePattern, namePrefixes }: AddressSearch,
+): Promise<string[]> {
+  if (!namePattern) return [];
+  return (await listStreetNames(database))
+    .filter(({ spelling }) => namePattern.test(spelling))
+    .map(({ nameKey }) => nameKey)
+    .filter(nameKey => !namePrefixes.some(prefix => nameKey.startsWith(prefix)));
+}
+
 /** The groups whose name contains `search`: those that start with it first, then the shortest. */
 export async function searchStreetGroups(
   database: Database,
-  { namePrefixes, street, foldedText }: AddressSearch,
+  { namePrefixes, namePattern, street }: AddressSearch,
 ): Promise<StreetGroup[]> {
   const typedName = street.typedWords.join(' ');
-  const pattern = buildStreetPattern(foldedText);
-  const spellingPattern = pattern === null ? null : new RegExp(pattern, 'i');
   const isMatch = ({ nameKey, spelling }: NameEntry, method: 'includes' | 'startsWith'): boolean =>
     spelling[method](typedName) || namePrefixes.some(prefix => nameKey[method](prefix));
   const nameKeys = (await listStreetNames(database))
-    .filter(name => isMatch(name, 'includes') || spellingPattern?.test(name.spelling))
+    .filter(name => isMatch(name, 'includes') || namePattern?.test(name.spelling))
     .map(name => ({ nameKey: name.nameKey, rank: isMatch(name, 'startsWith') ? 0 : 1 }))
     .sort((left, right) => left.rank - right.rank || left.nameKey.length - right.nameKey.length)
     .slice(0, NAME_LIMIT)

@@ -9,6 +9,7 @@ import {
   resolveMunicipalities,
   searchPoints,
 } from '../repositories/addressRepository';
+import { searchNameKeys } from '../repositories/streetSearchRepository';
 import type { UserContext } from './UserContext';
 
 interface AddressSuggestionsInput {
@@ -26,7 +27,7 @@ export async function suggestAddresses(
   // The search by name is cut off at a limit, so the points around the pin are added to it.
   const points = [
     ...(position ? await listPointsAround(database, position) : []),
-    ...(await searchPoints(database, search)),
+    ...(await searchPoints(database, search, await searchNameKeys(database, search))),
   ];
   return selectSuggestions(search, await resolveMunicipalities(database, points), position);
 }

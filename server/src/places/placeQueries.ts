@@ -1,4 +1,4 @@
-import { LIMITS, type Place } from '@aftermark/domain';
+import { buildStreetPattern, LIMITS, splitSearchWords, type Place } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 import type { CountyPlace } from './joinCensusRows';
 import { moveTypeToEnd, toPlaceKey } from './placeKeys';
@@ -45,7 +45,7 @@ export async function listPlacesByNameKeys(database: Queryable, keys: string[]):
 
 /** Lists each way to read `text` as a name and an optional state, since the comma is optional. */
 function listInterpretations(text: string): Interpretation[] {
-  const words = toPlaceKey(text).split(' ');
+  const words = toPlaceKey(splitSearchWords(text).join(' ')).split(' ');
   const withState = STATE_WORD_COUNTS.map(count => ({
     name: words.slice(0, -count).join(' ').replace(/ co$/, ' county'),
     state: words.slice(-count).join(' '),
@@ -58,32 +58,46 @@ function listInterpretations(text: string): Interpretation[] {
     }));
 }
 
-/** Adds the stored spellings of `typed` that differ only in spaces: "de kalb" for "dekalb". */
+/**
+ * Cuts each stored key that matches `typed` after the match: "de ka" for "deka". With `isAnyWord`,
+ * which no index serves, the match may start at a later word: "east montp" for "montp".
+ */
 async function listSpellings(
   database: Queryable,
   typed: Interpretation,
+  isAnyWord: boolean,
 ): Promise<Interpretation[]> {
-  const letters = typed.name.replaceAll(' ', '');
-  const selections = ['name_key', 'county_key'].map(
-    column => `SELECT string_to_array(${column}, ' ') AS words FROM places
-      WHERE replace(${column}, ' ', '') ~>=~ $1 AND replace(${column}, ' ', '') ~<~ ($1 || '~')`,
-  );
-  const { rows } = await database.query<{ words: string[] }>(selections.join(' UNION '), [letters]);
-  const names = rows
-    .flatMap(({ words }) => words.map((_, index) => words.slice(0, index + 1)))
-    .filter(words => words.join('') === letters)
-    .map(words => words.join(' '));
-  return [...new Set([typed.name, ...names])].map(name => ({ ...typed, name }));
+  const pattern = buildStreetPattern(typed.name);
+  if (pattern === null) return [];
+  const selections = ['name_key', 'county_key'].map(column => {
+    const letters = `replace(${column}, ' ', '')`;
+    const condition = isAnyWord
+      ? `strpos(${letters}, $1) > 0`
+      : `${letters} ~>=~ $1 AND ${letters} ~<~ ($1 || '~')`;
+    return `SELECT ${column} AS key FROM places
+      WHERE ($2::text IS NULL OR $2 IN (lower(state), state_name_key)) AND ${condition}`;
+  });
+  const { rows } = await database.query<{ key: string }>(selections.join(' UNION '), [
+    typed.name.replaceAll(' ', ''),
+    typed.state,
+  ]);
+  const prefixPattern = new RegExp(`^.*?${pattern}`, 'i');
+  const names = new Set(rows.flatMap(({ key }) => prefixPattern.exec(key)?.[0] ?? []));
+  return [...names].map(name => ({ ...typed, name }));
 }
 
 /**
- * Finds the places whose name starts with `text`, and every place of a county named `text`.
- * A county also matches without the word "County", unless a place has that name.
+ * Finds the places whose name starts with `text`, else those with a later word that does, and every
+ * place of a county named `text`. A county also matches without the word "County", unless a place
+ * has that name.
  */
 export async function searchPlaces(database: Queryable, text: string): Promise<Place[]> {
   const interpretations: Interpretation[] = [];
-  for (const typed of listInterpretations(text))
-    interpretations.push(...(await listSpellings(database, typed)));
+  for (const isAnyWord of [false, true]) {
+    for (const typed of listInterpretations(text))
+      interpretations.push(...(await listSpellings(database, typed, isAnyWord)));
+    if (interpretations.length > 0) break;
+  }
   // The ranges are prefix matches that can use the text_pattern_ops indexes in a join.
   const { rows } = await database.query<Place>(
     `WITH matches AS (

@@ -68,22 +68,28 @@ describe('search', () => {
     expect((await searchPlaces(q)).map(place => place.name)).toEqual(ALDER_COUNTY_NAMES);
   });
 
-  test.each(['St. Iñigo', 'saint inigo, CO', 'st in', 'City of St Inigo', 'StInigo'])(
-    '"%s" finds the place once, in the county of most residents',
-    async q => {
-      expect(await searchPlaces(q)).toEqual([
-        {
-          externalPlaceId: '0800100',
-          isListed: false,
-          name: 'St. Iñigo city',
-          county: 'Alder County',
-          state: 'CO',
-          lat: 39.1,
-          lng: -105.1,
-        },
-      ]);
-    },
-  );
+  test.each([
+    'St. Iñigo',
+    'saint inigo, CO',
+    'st in',
+    'City of St Inigo',
+    'StInigo',
+    'stini',
+    'Iñigo',
+    'St Iʻnigo, CO',
+  ])('"%s" finds the place once, in the county of most residents', async q => {
+    expect(await searchPlaces(q)).toEqual([
+      {
+        externalPlaceId: '0800100',
+        isListed: false,
+        name: 'St. Iñigo city',
+        county: 'Alder County',
+        state: 'CO',
+        lat: 39.1,
+        lng: -105.1,
+      },
+    ]);
+  });
 
   test('a place that spans two counties is listed in both', async () => {
     expect((await searchPlaces('Birch County'))[0]).toMatchObject({
@@ -92,7 +98,7 @@ describe('search', () => {
     });
   });
 
-  test.each(['%', '_', 'Ferry', 'Quarry, VT'])('"%s" finds nothing', async q => {
+  test.each(['%', '_', 'Ferry', 'Quarry, VT', 'nigo'])('"%s" finds nothing', async q => {
     expect(await searchPlaces(q)).toEqual([]);
   });
 });
@@ -204,6 +210,16 @@ describe.skipIf(!hasTestData)('the Census files as published', () => {
       ...expectedNames,
       'Unincorporated Washington County',
     ]);
+  });
+
+  test.each([
+    ['Hawaiʻi County', 'Hawaii County'],
+    ['lacros', 'La Crosse city'],
+    ['o fal', "O'Fallon city"],
+    ['Johnsbury, VT', 'St. Johnsbury town'],
+  ])('"%s" finds %s', async (q, expectedName) => {
+    const places = await searchPlaces(q);
+    expect(places.flatMap(({ name, county }) => [name, county])).toContain(expectedName);
   });
 
   test('keep the accents of the Latin-1 file', async () => {
