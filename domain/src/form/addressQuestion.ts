@@ -98,6 +98,33 @@ const findDefaultMunicipalityQuestion: QuestionFinder = ({ values, sources }, mu
   };
 };
 
+/** The form put the pin at the device by default, and the county's list has the street elsewhere. */
+function isDefaultPinOffStreet({ values, sources }: FormState): boolean {
+  return (
+    sources.site?.isPinOffStreet === true &&
+    values.locationSource === 'gps' &&
+    !sources.enteredNames.includes('lat') &&
+    !sources.template &&
+    !sources.point
+  );
+}
+
+const findNeighborQuestion: QuestionFinder = state => {
+  const { values, sources } = state;
+  const neighbor = sources.site?.neighborPoint;
+  const distance = neighbor && measureFromPin(state, neighbor);
+  if (!distance || sources.template || sources.point) return null;
+  const isPlacedElsewhere =
+    values.locationSource === 'pin' && distance.meters > SAME_ADDRESS_RADIUS_M;
+  if (!isPlacedElsewhere && !isDefaultPinOffStreet(state)) return null;
+  return createQuestion(
+    'position',
+    `This address is not in the county’s list. The closest number, ${neighbor.street}, is ${distance.text} from your pin.`,
+    { label: 'Move the pin there', action: { type: 'movePin', position: neighbor } },
+    'The property is at my pin',
+  );
+};
+
 const findPositionQuestion: QuestionFinder = (state, municipalities) => {
   const { values, sources } = state;
   const action: FormAction = { type: 'acceptSource', name: 'lat' };
@@ -127,11 +154,26 @@ const findPositionQuestion: QuestionFinder = (state, municipalities) => {
   );
 };
 
+const findUnlistedStreetQuestion: QuestionFinder = (state, municipalities) => {
+  const municipality = municipalities.find(({ id }) => id === state.values.municipalityId);
+  if (!municipality || !isDefaultPinOffStreet(state)) return null;
+  return {
+    kind: 'position',
+    message: `The county does not list this street in ${municipality.name}, so the pin is at your phone’s position.`,
+    answers: [
+      { label: 'I am at the property', action: { type: 'dismissQuestion', kind: 'position' } },
+      { label: 'I am somewhere else', action: { type: 'clearPin', municipality } },
+    ],
+  };
+};
+
 const QUESTION_FINDERS = [
   findIntendedAddressQuestion,
   findOtherMunicipalityQuestion,
   findDefaultMunicipalityQuestion,
+  findNeighborQuestion,
   findPositionQuestion,
+  findUnlistedStreetQuestion,
 ];
 
 /** The first open question. `sources.site` must be current; see `needsSiteLookup`. */

@@ -15,11 +15,15 @@ import { toSiteQuery, type SiteQuery } from './siteFacts';
 
 /** The county's value covers the whole parcel, so it never applies to a unit or an outbuilding. */
 function getParcelValue({ values, sources }: FormState): number | null {
+  const point = getCountyPoint(sources);
+  if (!point) return null;
+  // The end of a county's street name may parse as a unit, as in "Forest Road 12".
   const isPartOfParcel =
-    normalizeAddress(values.street, values.unit).unitKey !== '' ||
+    normalizeAddress(values.street, values.unit).unitKey !==
+      normalizeAddress(point.street).unitKey ||
     sources.template?.kind === 'another_unit' ||
     (values.structureType === 'residential' && values.dwellingType === 'outbuilding');
-  return isPartOfParcel ? null : (getCountyPoint(sources)?.structureValue ?? null);
+  return isPartOfParcel ? null : point.structureValue;
 }
 
 export function isCountyValueUsed({ values, sources }: FormState): boolean {

@@ -83,6 +83,16 @@ describe('the address', () => {
     });
   });
 
+  it("does not read the last letter of a county's street as a unit", () => {
+    const { lettered } = POINTS;
+    const state = fillForm(enterValues({ street: '9409 heron way p' }), chooseAddress(lettered));
+    expect(formatAddress(state.values)).toBe('9409 Heron Way P');
+    expect(findCountyValueOffer(state)).toBe(9_000_000);
+    const record = { id: 'first', ...toFormDraft(state).fields };
+    const { values } = createTemplateState('another_unit', record, BARRE, lettered);
+    expect(values.street).toBe('9409 Heron Way P');
+  });
+
   it('discards a lookup that arrives after the address has changed', () => {
     const state = reduceForm(createBlankState(), enterValues({ street: '52 Canal St' }));
     const editedState = reduceForm(state, enterValues({ street: '52 Elm St' }));
@@ -163,6 +173,49 @@ describe('the pin', () => {
     expect(state.values).toMatchObject(position);
     expect(findQuestion(state)?.message).toMatch(/9 Ridge Rd 7\.5\smi from your pin/);
     expect(answerQuestion(state).values).toMatchObject(getPosition(12_000));
+  });
+
+  const typeUnlistedAddress = (street: string, eastM = 15) =>
+    fillForm(
+      { type: 'receiveFix', fix: { ...FIX, ...getPosition(eastM) } },
+      { type: 'chooseMunicipality', municipality: BARRE },
+      enterValues({ street }),
+    );
+
+  it.each([
+    ['56 Canal St', 15, undefined],
+    ['56 Canal', 15, undefined],
+    ['11 Ridge Rd', 12_300, undefined],
+    ['Town garage', 15, undefined],
+    ['11 Ridge Rd', 15, 'Move the pin there'],
+    ['5 Park Ln', -50, 'Move the pin there'],
+    ['1 Elm St', 15, 'I am at the property'],
+    ['9 Quarry Rd', 15, 'I am at the property'],
+  ])('of the unlisted %j, with the device at %i m, offers %j', (street, eastM, expectedLabel) => {
+    expect(findQuestion(typeUnlistedAddress(street, eastM))?.answers[0].label).toBe(expectedLabel);
+  });
+
+  it('moves to the closest listed number, and is questioned again for the next address', () => {
+    const state = typeUnlistedAddress('62 Canal St', 2_000);
+    expect(findQuestion(state)?.message).toMatch(/60 Canal St, is 1\.2\smi from your pin/);
+    expect(findQuestion(answerQuestion(state, 1))).toBeNull();
+    const movedState = answerQuestion(state);
+    expect(movedState.values).toMatchObject(getPosition(50));
+    expect(findQuestion(movedState)).toBeNull();
+    const retypedState = applyActions(movedState, enterValues({ street: '11 Ridge Rd' }));
+    expect(answerQuestion(retypedState).values).toMatchObject(getPosition(12_000));
+  });
+
+  it('leaves the device for an unlisted street, unless the assessor is there', () => {
+    const state = typeUnlistedAddress('1 Elm St');
+    const clearedState = answerQuestion(state, 1);
+    expect(clearedState.values).toMatchObject({
+      lng: BARRE.lng,
+      locationSource: 'municipality_center',
+    });
+    const locatedState = applyActions(state, ...USE_MY_LOCATION);
+    for (const answeredState of [clearedState, locatedState, answerQuestion(state)])
+      expect(findQuestion(answeredState)).toBeNull();
   });
 
   it('gets a question for an unlisted address in a distant municipality', () => {

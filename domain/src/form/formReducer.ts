@@ -28,6 +28,8 @@ export type FormAction =
   | { type: 'chooseAddress'; point: AddressPoint; replacedNames?: DerivableName[] }
   | { type: 'chooseMunicipality'; municipality: Pick<Municipality, 'id' | 'lat' | 'lng'> }
   | { type: 'movePin'; position: Position }
+  /** The device is not at the property. The pin goes to the center of `municipality`. */
+  | { type: 'clearPin'; municipality: Position }
   /** "Use my location". */
   | { type: 'locateDevice'; fix: Fix }
   /** The assessor prefers the county's value or position to the current one. */
@@ -112,8 +114,10 @@ function chooseAddress(
   const { values, sources } = state;
   // A unit that was typed into the street would be lost with that street.
   const hasEnteredUnit = sources.enteredNames.includes('unit') && !isBlankInput(values.unit);
-  const hasTypedStreet = values.street !== sources.point?.street;
-  const unit = hasTypedStreet && !hasEnteredUnit && splitStreetUnit(values.street ?? '').unit;
+  const hasTypedUnit =
+    values.street !== sources.point?.street &&
+    normalizeAddress(values.street).unitKey !== normalizeAddress(point.street).unitKey;
+  const unit = hasTypedUnit && !hasEnteredUnit && splitStreetUnit(values.street ?? '').unit;
   const changes = { street: point.street, ...(unit && { unit }) };
   return clearEntered(setEntered(setPoint(state, point), changes), replacedNames);
 }
@@ -170,6 +174,10 @@ function applyAction(state: FormState, action: FormAction): FormState {
       return chooseMunicipality(state, action.municipality);
     case 'movePin':
       return setEntered(state, createPin(action.position, 'pin'));
+    case 'clearPin': {
+      const { lat, lng } = action.municipality;
+      return setSources(acceptSource(state, 'lat'), { municipalityCenter: { lat, lng } });
+    }
     case 'locateDevice': {
       const fix = createPin(action.fix, 'gps');
       return setEntered(setSources(state, { fix }), fix);

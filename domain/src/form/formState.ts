@@ -46,15 +46,19 @@ export function createFormState(
   return deriveState(createEmptyFields(incidentId), createSources(defaultMunicipality));
 }
 
-/** A form at the address of `record`. `municipality` is that of `record`. */
+/** A form at the address of `record`. `municipality` and `point` are those that `record` names. */
 export function createTemplateState(
   kind: FormTemplate['kind'],
   record: Omit<FormTemplate, 'kind'> & { id: string; incidentId: string },
   municipality: MunicipalityCenter | undefined,
+  point: Pick<AddressPoint, 'street'> | null = null,
 ): FormState {
   const { structureType, dwellingType, addressPointId, addressStatus } = record;
   const isVisit = kind === 'another_visit';
-  const street = isVisit ? record.street : record.street && splitStreetUnit(record.street).street;
+  const keepsStreet = isVisit || record.street === point?.street;
+  const street = keepsStreet
+    ? record.street
+    : record.street && splitStreetUnit(record.street).street;
   const location = { ...getLocationFields(record), street, unit: isVisit ? record.unit : null };
   return deriveState(
     {

@@ -151,6 +151,9 @@ describe('offline lookups', () => {
       ...['1', '2'].map(unit => ({ street: '5 N Main St', unit, eastM: 8, town })),
       { street: '5 State St', eastM: 5_000 },
       { street: '5 VT Route 14', eastM: 6_000 },
+      ...['Cañizal Rd', "O'Tarrel Ln", 'De La Cruz Ave', 'Cruzan Rd', 'Second St', 'Ærø Way'].map(
+        (name, index) => ({ street: `70 ${name}`, eastM: 6_010 + index }),
+      ),
     ]);
     await syncAndDisconnect();
   });
@@ -187,6 +190,14 @@ describe('offline lookups', () => {
     ['5 rte 14', ['5 VT Route 14']],
     ['canal', ['60 Canal St', '59 Canal St', '58 Canal St', '57 Canal St', '56 Canal St']],
     ['59', ['59 Canal St']],
+    ['70 caniz', ['70 Cañizal Rd']],
+    ['70 o tar', ["70 O'Tarrel Ln"]],
+    ['tarrel', ["70 O'Tarrel Ln"]],
+    ['70 delac', ['70 De La Cruz Ave']],
+    ['70 cruz', ['70 Cruzan Rd', '70 De La Cruz Ave']],
+    ['70 sec', ['70 Second St']],
+    ['70 aero', ['70 Ærø Way']],
+    ['71 cruz', []],
     ['%', []],
   ])('completes "%s"', async (text, expectedStreets) => {
     const points = await suggestAddresses(phone.context, {
@@ -207,6 +218,17 @@ describe('offline lookups', () => {
       structures: [],
     });
     expect(await findSite('')).toMatchObject({ structures: [{ structureType: 'business' }] });
+  });
+
+  it('finds the closest listed number of an unlisted address', async () => {
+    const findSite = (eastM: number) =>
+      findSiteFacts(phone.context, {
+        assessmentId: '',
+        query: createInput(eastM, { street: '64 Canal Street' }),
+      });
+    const neighborPoint = { street: '60 Canal St' };
+    expect(await findSite(0)).toMatchObject({ neighborPoint, isPinOffStreet: true });
+    expect(await findSite(1_250)).toMatchObject({ neighborPoint, isPinOffStreet: false });
   });
 
   it('lists the points of a map view, thinned when it is large', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@aftermark/domain';
 import { getAddressAvailability } from '../repositories/addressDownloadRepository';
 import {
+  listNeighborPoints,
   listPointsAround,
   listPointsAtAddresses,
   listPointsWithNumber,
@@ -35,6 +36,7 @@ export async function findSiteFacts(
     ? await Promise.all([
         listPointsAtAddresses(database, [site]),
         listPointsWithNumber(database, site),
+        site.position ? listNeighborPoints(database, site) : [],
         site.position ? listPointsAround(database, site.position) : [],
       ])
     : [];
@@ -43,5 +45,6 @@ export async function findSiteFacts(
     .sort((left, right) =>
       toAddressVisit(left).assessedAt > toAddressVisit(right).assessedAt ? -1 : 1,
     );
-  return createSiteFacts(query, await resolveMunicipalities(database, pointLists.flat()), records);
+  const points = await resolveMunicipalities(database, pointLists.flat());
+  return createSiteFacts(query, points, records, canUseList);
 }

@@ -57,19 +57,26 @@ async function findTemplateFields(reader: SqlReader, id: string): Promise<Assess
   return summary ? completeSummary(reader, summary) : findAssessment(reader, id);
 }
 
+async function findCountyPoint(
+  context: UserContext,
+  record: AssessmentFields & { id: string },
+): Promise<AddressPoint | null> {
+  const query = toSiteQuery(record);
+  return (await findSiteFacts(context, { assessmentId: record.id, query })).point;
+}
+
 async function createInitialState(
-  { database, getPreferences }: UserContext,
+  context: UserContext,
   { activeIncidentId, template, point }: FormRequest,
 ): Promise<FormState> {
+  const { database, getPreferences } = context;
   const previous = template ? await findTemplateFields(database, template.assessmentId) : null;
   const preferredId = previous?.municipalityId ?? getPreferences().lastMunicipalityId;
   const municipality = await findDefaultMunicipality(database, preferredId);
   if (previous && template && template.kind !== 'next_property') {
-    return createTemplateState(
-      template.kind,
-      { ...previous, id: template.assessmentId },
-      municipality,
-    );
+    const record = { ...previous, id: template.assessmentId };
+    const countyPoint = await findCountyPoint(context, record);
+    return createTemplateState(template.kind, record, municipality, countyPoint);
   }
   if (activeIncidentId === null) {
     throw new ActionError('validation_failed', 'Choose an incident on Home first.');
@@ -82,11 +89,7 @@ async function readStoredState(context: UserContext, record: LocalAssessment): P
   const municipalities = await listMunicipalities(context.database);
   const municipality = municipalities.find(({ id }) => id === record.municipalityId);
   if (record.addressPointId === null) return restoreFormState(record, municipality);
-  const site = await findSiteFacts(context, {
-    assessmentId: record.id,
-    query: toSiteQuery(record),
-  });
-  return restoreFormState(record, municipality, site.point);
+  return restoreFormState(record, municipality, await findCountyPoint(context, record));
 }
 
 /** Reads the values that a form starts with. Opening a form writes nothing. */

@@ -44,6 +44,7 @@ export const POINTS = {
   mobileHome: createPoint('3 Park Ln', 80, { siteType: 'Mobile Home' }),
   unmapped: createPoint('70 Canal St', 90, { municipalityId: null }),
   distant: createPoint('9 Ridge Rd', 12_000),
+  lettered: createPoint('9409 Heron Way P', 3_000, { structureValue: 9_000_000 }),
   otherTown: createPoint('7 Quarry Rd', 21_000, IN_BERLIN),
   barreMain: createPoint('12 Main St', 2_000, { structureValue: 11_000_000 }),
   berlinMain: createPoint('12 Main St', 22_000, { ...IN_BERLIN, siteType: 'Commercial' }),
@@ -54,7 +55,7 @@ export function createBlankState(): FormState {
 }
 
 export function createSiteAction(state: FormState, records: MatchRecord[] = []): FormAction {
-  const site = createSiteFacts(getSiteQuery(state), Object.values(POINTS), records);
+  const site = createSiteFacts(getSiteQuery(state), Object.values(POINTS), records, true);
   return { type: 'receiveSite', site };
 }
 

@@ -27,6 +27,11 @@ describe('faults of real files', () => {
     ['7,Birch Rd,C,BLDG C APT 2', '7 Birch Rd', 'Bldg C Apt 2'],
     ['7,Birch Rd,C,APT 2', '7 Birch Rd', 'Bldg C Apt 2'],
     ['7,"MARY, OWENS DR",,', '7 Mary Owens Dr', null],
+    ['9409,HERON WAY P,,', '9409 Heron Way P', null],
+    ['9409,HERON WAY P,,2', '9409 Heron Way P', '2'],
+    ['11288,TWP 157 A,,', '11288 Twp 157 A', null],
+    ['7,BIRCH RD APT B,,', '7 Birch Rd', 'Apt B'],
+    ['7,BIRCH RD B,,APT B', '7 Birch Rd', 'Apt B'],
   ])('reads the parts %s', async (line, street, unit) => {
     expect(await readAddresses('number,street,building,unit', [line])).toEqual([[street, unit]]);
   });

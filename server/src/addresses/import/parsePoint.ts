@@ -67,6 +67,22 @@ function readMunicipalityName(readCell: CellReader): string {
   );
 }
 
+/** A file with a unit column has no unit in its street name, so the "P" of "Heron Way P" is none. */
+function hasLetteredStreetName(
+  line: string,
+  readCell: CellReader,
+  columnIndexes: RowBatch['columnIndexes'],
+): boolean {
+  if (!/ [a-z]$/i.test(line) || columnIndexes.unit === undefined) return false;
+  const name = readCell('fullStreetName') || readCell('streetName');
+  return (
+    name !== '' &&
+    line.toUpperCase().endsWith(` ${name.toUpperCase()}`) &&
+    splitAddressLine(line).unit.length === 1 &&
+    !readCell('unit').toUpperCase().endsWith(line.slice(-1).toUpperCase())
+  );
+}
+
 /** Returns the row's point, or the reason to skip the row. */
 export function parsePoint(
   row: AddressRow,
@@ -95,10 +111,10 @@ export function parsePoint(
   const line = repairAddressLine(sourceLine);
   const postalCode = parsePostalCode(readCell('postalCode'));
   const split = splitFiveDigitUnit(line, postalCode, hasZipSuffixes);
-  const { street, unit } = splitAddressLine(
-    split?.line ?? line,
-    composeUnit(readCell, split?.unit),
-  );
+  const unitCell = composeUnit(readCell, split?.unit);
+  const { street, unit } = hasLetteredStreetName(line, readCell, columnIndexes)
+    ? { street: line, unit: unitCell }
+    : splitAddressLine(split?.line ?? line, unitCell);
   if (unit.length > LIMITS.unitLength) return 'too_long';
   const address = normalizeAddress(street, unit);
   if (address.street.nameWords.length === 0) return 'no_street';
