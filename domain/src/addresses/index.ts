@@ -1,6 +1,5 @@
 export * from './addressImportSchemas';
 export * from './addressRoutes';
-export * from './addressSearch';
 export * from './describeImport';
 export * from './formatSourceAddress';
 export * from './municipalityNames';

@@ -1,3 +1,4 @@
+export * from './addressSearch';
 export * from './searchTerms';
 export * from './searchText';
 export { splitSearchWords } from './searchWords';

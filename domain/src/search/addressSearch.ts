@@ -1,9 +1,9 @@
+import type { AddressPoint } from '../addresses/addressRoutes';
+import { foldText } from '../addresses/addressWords';
+import { NEARBY_ADDRESS_COUNT } from '../addresses/nearbyAddresses';
+import { normalizeAddress, type NormalizedAddress } from '../addresses/normalizeAddress';
 import { getDistanceM, type Position } from '../geography/position';
-import { buildStreetPattern } from '../search/streetPattern';
-import type { AddressPoint } from './addressRoutes';
-import { foldText } from './addressWords';
-import { NEARBY_ADDRESS_COUNT } from './nearbyAddresses';
-import { normalizeAddress, type NormalizedAddress } from './normalizeAddress';
+import { buildStreetPattern } from './streetPattern';
 
 /** A partly typed street line. */
 export interface AddressSearch extends NormalizedAddress {
