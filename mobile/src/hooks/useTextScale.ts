@@ -13,3 +13,9 @@ export function useIsNarrowScreen(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < SIZES.narrowScreenWidth;
 }
+
+/** Like `useIsNarrowScreen`, for the height. */
+export function useIsShortScreen(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SIZES.shortScreenHeight;
+}

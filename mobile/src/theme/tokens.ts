@@ -37,7 +37,8 @@ export const SIZES = {
   photoTileImageHeight: 116,
   photoPreviewHeight: 160,
   narrowScreenWidth: 360,
-  minHalfWidth: 128,
+  shortScreenHeight: 640,
+  minHalfWidth: 120,
   maxDialogWidth: 420,
   maxContentWidth: 720,
 } as const;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsLargeText } from '../../hooks/useTextScale';
+import { useIsLargeText, useIsNarrowScreen } from '../../hooks/useTextScale';
 import {
   BORDER_WIDTHS,
   createStylesHook,
@@ -74,14 +74,20 @@ export function Button({
   );
 }
 
-/** Buttons side by side. They stack when their labels do not fit. */
+/** Buttons side by side. On a narrow screen they drop their icons, and stack if they must. */
 export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const widthStyle = useEqualWidthStyle(SIZES.minHalfWidth);
   return (
     <Row isWrapping>
       {buttons.map(button => (
-        <Button key={button.label} {...button} style={[widthStyle, styles.rowItem]} />
+        <Button
+          key={button.label}
+          {...button}
+          icon={isNarrow ? undefined : button.icon}
+          style={isNarrow ? styles.narrowRowItem : [widthStyle, styles.rowItem]}
+        />
       ))}
     </Row>
   );
@@ -103,6 +109,7 @@ const useStyles = createStylesHook(({ colors }) => {
     },
     compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
     rowItem: { minWidth: 'auto' },
+    narrowRowItem: { flexGrow: 1, minWidth: SIZES.minHalfWidth, paddingHorizontal: SPACING.sm },
     primary: { backgroundColor: colors.accent },
     secondary: { ...outlined, borderColor: colors.accent },
     text: { minHeight: SIZES.touchTarget },

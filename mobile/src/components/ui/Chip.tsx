@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { BORDER_WIDTHS, createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +13,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** For a chip on a card, whose background is too close to the plain chip's. */
   isOutlined?: boolean;
+  /** For a filter whose items need the user's work. */
+  isHighlighted?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   'aria-label'?: string;
@@ -28,11 +31,13 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isOutlined,
+  isHighlighted,
   icon,
   trailingIcon,
   ...touchableProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -40,7 +45,13 @@ export function Chip({
       {...touchableProps}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.chip, isOutlined && styles.outlined, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isNarrow && styles.narrow,
+        isOutlined && styles.outlined,
+        isHighlighted && styles.highlighted,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon name={icon} size="sm" color={color} />}
       <AppText variant="captionStrong" color={color}>
@@ -69,7 +80,7 @@ export function ChipRow({ label, role = 'group', children }: ChipRowProps): Reac
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tones }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,6 +89,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
     backgroundColor: colors.inset,
+  },
+  narrow: { paddingHorizontal: SPACING.md },
+  highlighted: {
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: tones.warning.solid,
+    backgroundColor: tones.warning.background,
   },
   outlined: {
     justifyContent: 'center',

@@ -71,6 +71,6 @@ export function CaptureActions({
 }
 
 const styles = StyleSheet.create({
-  secondaryRow: { justifyContent: 'flex-end', rowGap: 0, marginVertical: -SPACING.sm },
+  secondaryRow: { rowGap: 0, marginVertical: -SPACING.sm },
   matchButton: { paddingHorizontal: 0 },
 });

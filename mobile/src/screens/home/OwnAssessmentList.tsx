@@ -1,13 +1,15 @@
 import {
-  formatCount,
+  DESIGNATION_LABELS,
+  DESIGNATIONS,
   formatInteger,
+  insertNoBreakSpaces,
+  joinDetails,
   STATUS_LABELS,
   type AssessmentStatus,
   type Incident,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   AssessmentSearchBar,
   DesignationTiles,
@@ -16,22 +18,22 @@ import {
 } from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
+  AppText,
   CardList,
   Chip,
   ChipRow,
   EmptyState,
-  LinkCard,
   PageTitle,
   Screen,
 } from '../../components/ui';
 import { usePullToSync } from '../../hooks/useManualSync';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useIsShortScreen } from '../../hooks/useTextScale';
 import {
   useGetOwnAssessmentCountsQuery,
   useListOwnAssessmentsInfiniteQuery,
 } from '../../store/assessmentEndpoints';
-import { createStylesHook, SPACING } from '../../theme';
-import type { AssessmentListItem, ListCounts } from '../../types/assessments';
+import type { ListCounts } from '../../types/assessments';
 import { OwnAssessmentCard } from './OwnAssessmentCard';
 
 interface OwnAssessmentListProps {
@@ -47,7 +49,7 @@ interface StatusFilterProps {
 }
 
 /** The statuses that need the assessor's work come first. `undefined` is no filter. */
-const FILTER_STATUSES = [undefined, 'draft', 'returned', 'submitted', 'approved'] as const;
+const FILTER_STATUSES = [undefined, 'returned', 'draft', 'submitted', 'approved'] as const;
 
 function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactNode {
   return (
@@ -55,11 +57,14 @@ function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactNode
       {FILTER_STATUSES.map(status => {
         const label = status ? STATUS_LABELS[status] : 'All';
         const count = status ? counts.countByStatus[status] : counts.totalCount;
+        const hasWorkToFix = status === 'returned' && count > 0;
         return (
           <Chip
             key={label}
             role="radio"
             label={`${label} (${formatInteger(count)})`}
+            icon={hasWorkToFix ? 'arrow-undo' : undefined}
+            isHighlighted={hasWorkToFix}
             isSelected={status === value}
             onPress={() => onChange(status)}
           />
@@ -69,29 +74,33 @@ function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactNode
   );
 }
 
+/** On a short screen, tiles would push the list out of view. */
+function DesignationCounts({ counts }: { counts: ListCounts['countByDesignation'] }): ReactNode {
+  if (!useIsShortScreen()) return <DesignationTiles counts={counts} />;
+  const labels = DESIGNATIONS.map(name =>
+    insertNoBreakSpaces(`${formatInteger(counts[name])} ${DESIGNATION_LABELS[name]}`),
+  );
+  return (
+    <AppText variant="smallStrong" color="mutedText">
+      {joinDetails(labels)}
+    </AppText>
+  );
+}
+
 export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps): ReactNode {
   const navigation = useNavigation();
-  const styles = useStyles();
   const nowMs = useNowMs();
   const refreshProps = usePullToSync();
-  const listRef = useRef<FlashListRef<AssessmentListItem>>(null);
   const [status, setStatus] = useState<AssessmentStatus>();
   const [search, setSearch] = useState<string>();
   const { data: counts } = useGetOwnAssessmentCountsQuery(incident.id);
   const query = useListOwnAssessmentsInfiniteQuery({ incidentId: incident.id, status, search });
   const assessments = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
   const hasAssessments = counts !== undefined && counts.totalCount > 0;
-  const returnedCount = counts?.countByStatus.returned ?? 0;
 
   function clearFilters(): void {
     setStatus(undefined);
     setSearch(undefined);
-  }
-
-  function showReturnedAssessments(): void {
-    setStatus('returned');
-    // On a small screen the list starts below the visible area.
-    void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.75 });
   }
 
   const overview = (
@@ -114,16 +123,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
         }
       />
       {children}
-      {returnedCount > 0 && (
-        <LinkCard
-          onPress={showReturnedAssessments}
-          style={styles.returnedCard}
-          icon="arrow-undo"
-          tone="warning"
-          title={`${formatCount(returnedCount, 'assessment')} to fix`}
-        />
-      )}
-      {hasAssessments && <DesignationTiles counts={counts.countByDesignation} />}
+      {hasAssessments && <DesignationCounts counts={counts.countByDesignation} />}
     </>
   );
 
@@ -131,7 +131,6 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
     <Screen layout="list">
       <CardList
         {...refreshProps}
-        ref={listRef}
         header={
           <>
             {search === undefined ? (
@@ -173,11 +172,3 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(({ tones }) => ({
-  returnedCard: {
-    paddingVertical: SPACING.xs,
-    borderColor: tones.warning.border,
-    backgroundColor: tones.warning.background,
-  },
-}));

@@ -1,7 +1,17 @@
 import { formatAddress } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, ButtonRow, Card, IconButton, ListRow } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Caption,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+} from '../../components/ui';
 import { useIncident } from '../../hooks/useReferenceData';
 import { useGetAssessmentQuery } from '../../store/assessmentEndpoints';
 import { useAppDispatch } from '../../store/hooks';
@@ -38,13 +48,14 @@ export function SubmissionCard({
   const address = formatAddress(assessment);
   return (
     <Card style={styles.card}>
-      <ListRow
-        icon="checkmark-circle"
-        tone="success"
-        title="Assessment submitted"
-        description={otherIncident ? `${address}, under ${otherIncident.name}` : address}
-        trailing={<IconButton icon="close" label="Dismiss" color="mutedText" onPress={onDismiss} />}
-      />
+      <Row style={styles.heading}>
+        <Icon name="checkmark-circle" color="success" />
+        <Column isFlexible>
+          <AppText variant="bodyStrong">Assessment submitted</AppText>
+          <Caption>{otherIncident ? `${address}, under ${otherIncident.name}` : address}</Caption>
+        </Column>
+        <IconButton icon="close" label="Dismiss" color="mutedText" onPress={onDismiss} />
+      </Row>
       {otherIncident && (
         <Button
           label={`Switch to ${otherIncident.name}`}
@@ -70,8 +81,11 @@ export function SubmissionCard({
 
 const useStyles = createStylesHook(({ tones }) => ({
   card: {
-    paddingTop: SPACING.sm,
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingTop: SPACING.xs,
     borderColor: tones.success.border,
     backgroundColor: tones.success.background,
   },
+  heading: { marginLeft: SPACING.xs, marginRight: -SPACING.sm },
 }));
