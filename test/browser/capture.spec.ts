@@ -117,7 +117,7 @@ test('every field, as people type it, reaches the server and a second phone', as
   const checkOptions = async (...names: string[]) => {
     for (const name of names) await phone.getByRole('checkbox', { name, exact: true }).click();
   };
-  await startAssessment(phone, { street: ' 112 Orchard Ave ' });
+  await startAssessment(phone, { street: ' 112 Canal St ' });
   await fillSection(phone, 'Location', { Unit: 'Apt 2', 'ZIP code': '05999 1234' });
   await fillSection(phone, 'Structure', { 'Dwelling units': '2' });
   await chooseAnswer(phone, 'Primary residence', 'Yes');
@@ -173,7 +173,7 @@ test('every field, as people type it, reaches the server and a second phone', as
 
   const details: string[][] = [];
   for (const device of [phone, await openPhoneOnStreet()]) {
-    await getAssessmentCard(device, '112 Orchard Ave, Apt 2').click();
+    await getAssessmentCard(device, '112 Canal St, Apt 2').click();
     await expect(getVisibleText(device, 'Prefers Spanish')).toBeVisible();
     const name = /^(Contact|Structure|Damage|Values|Insurance|Special needs)$/;
     details.push(await device.getByRole('group', { name }).allInnerTexts());
@@ -194,12 +194,12 @@ test('after a reload mid-form the draft reopens as it was, with invalid text as 
   const phone = await openPhoneOnStreet();
   await openNewAssessment(phone);
   await fillSection(phone, 'Values', { 'Structure value': '200.000' });
-  await fillSection(phone, 'Location', { 'Street address': '9 Mill St' });
+  await fillSection(phone, 'Location', { 'Street address': '9 Canal St' });
   // Home, under the form, lists what SQLite holds.
-  await expect(phone.getByText('9 Mill St')).toBeAttached();
+  await expect(phone.getByText('9 Canal St')).toBeAttached();
   await phone.reload();
 
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await expect(getSectionHeader(phone, 'Values')).toContainText('Enter dollars like');
   await openSection(phone, 'Values');
   await expect(getTextField(phone, 'Structure value')).toHaveValue('200.000');
@@ -214,10 +214,10 @@ test('an untouched form leaves no draft, and a deleted draft stays deleted', asy
   await openSection(phone, 'Contact');
   await getButton(phone, 'Back').click();
 
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await getButton(phone, 'Save draft').click();
   await expect(phone.getByRole('radio', { name: 'All (1)' })).toBeVisible();
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await fillSection(phone, 'Contact', { Phone: '8025550142' });
   await confirmAction(phone, 'Delete draft', 'Delete');
   await expectHome(phone);
@@ -231,7 +231,7 @@ test('a failed autosave is shown, asks before leaving, and succeeds on Retry', a
   const phone = await openPhoneOnStreet();
   await openNewAssessment(phone);
   await setControls(phone, { isStorageFull: true });
-  await getTextField(phone, 'Street address').fill('9 Mill St');
+  await getTextField(phone, 'Street address').fill('9 Canal St');
   await expect(getVisibleText(phone, 'out of storage')).toBeVisible();
   await confirmAction(phone, 'Back', 'Keep editing');
 
@@ -239,7 +239,7 @@ test('a failed autosave is shown, asks before leaving, and succeeds on Retry', a
   await getButton(phone, 'Retry').click();
   await expect(phone.getByText('Draft saved')).toBeVisible();
   await getButton(phone, 'Back').click();
-  await expect(getAssessmentCard(phone, '9 Mill St')).toBeVisible();
+  await expect(getAssessmentCard(phone, '9 Canal St')).toBeVisible();
 });
 
 test('a double-tapped Submit gives one submission, which can be withdrawn', async ({
@@ -247,7 +247,7 @@ test('a double-tapped Submit gives one submission, which can be withdrawn', asyn
   waitForRecords,
 }) => {
   const phone = await openPhoneOnStreet();
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Damage', { 'Damage percent': '60' });
   await getButton(phone, 'Submit').evaluate((button: HTMLElement) => {
     button.click();
@@ -257,7 +257,7 @@ test('a double-tapped Submit gives one submission, which can be withdrawn', asyn
     { damagePercent: 60, statusEvents: [{ toStatus: 'submitted' }] },
   ]);
 
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await confirmAction(phone, 'Withdraw to edit', 'Withdraw');
   await expect(getButton(phone, 'Edit draft')).toBeVisible();
   await waitForRecords(0);
@@ -269,7 +269,7 @@ test('the form shows the incident, a draft can change it, and Home confirms wher
   waitForRecords,
 }) => {
   const phone = await openPhoneOnStreet();
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await expect(getVisibleText(phone, 'July Flood')).toBeVisible();
   const windstorm = await organization.admin.client.createIncident({
     body: { name: 'August Wind', hazardType: 'wind', startDate: '2024-08-01' },
@@ -279,12 +279,12 @@ test('the form shows the incident, a draft can change it, and Home confirms wher
   expect(await waitForRecords(1)).toMatchObject([{ incidentId: windstorm.id }]);
   await expect(getVisibleText(phone, 'Assessment submitted')).toBeVisible();
 
-  await startAssessment(phone, { street: '11 Mill St' });
+  await startAssessment(phone, { street: '11 Canal St' });
   await phone.getByRole('combobox', { name: 'Incident' }).selectOption('July Flood');
   await submitAssessmentForm(phone);
-  await expect(getVisibleText(phone, '11 Mill St, under July Flood')).toBeVisible();
+  await expect(getVisibleText(phone, '11 Canal St, under July Flood')).toBeVisible();
   await getButton(phone, 'Switch to July Flood').click();
-  await expect(getAssessmentCard(phone, '11 Mill St')).toBeVisible();
+  await expect(getAssessmentCard(phone, '11 Canal St')).toBeVisible();
 });
 
 test('"Another unit here" keeps the address and "Next property" does not; neither keeps the rest', async ({

@@ -125,6 +125,7 @@ test('"70 Orchard St" at the position of 70 Orchard Ave can be the same property
   });
   const phone = await openPhoneOnStreet();
   await startAssessment(phone, { street: '70 Orchard St', designation: 'Minor' });
+  await getButton(phone, 'I am at the property').click();
   await tapSubmit(phone);
   await expect(phone.getByRole('dialog')).toContainText('It counts once, as Minor');
   await getButton(phone, 'Same property').click();

@@ -24,13 +24,13 @@ test('a refused record shows the reason on its field, and is corrected and sent'
   await phone.route('**/assessments/*', route =>
     route.continue({ postData: route.request().postData()?.replace('8025550142', '802') }),
   );
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Contact', { Phone: '8025550142' });
   await submitAssessmentForm(phone);
-  await expect(getAssessmentCard(phone, '9 Mill St')).toContainText('Not accepted');
+  await expect(getAssessmentCard(phone, '9 Canal St')).toContainText('Not accepted');
   await expect(getSyncBadge(phone)).toContainText('1 needs your attention');
 
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await expect(phone.getByRole('alert')).toContainText('Not accepted by the server');
   await expect(getSectionHeader(phone, 'Contact')).toContainText('10');
   await expectNoSeriousViolations(phone);

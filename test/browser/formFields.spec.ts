@@ -19,7 +19,7 @@ test('a digit in the middle of a phone number is corrected where the caret is', 
 }) => {
   const phone = await openPhoneOnStreet();
   const field = getTextField(phone, 'Phone');
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Contact', { Phone: '802-565-0142 x11' });
   await field.blur();
   await expect(field).toHaveValue('(802) 565-0142');
@@ -73,7 +73,7 @@ test('an implausible loss warns the assessor and the reviewer, on the phone and 
 }) => {
   const warning = 'The loss of $20,000,000 is far above the property’s value of $200,000.';
   const phone = await openPhoneOnStreet();
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Values', { 'Structure value': '200k' });
   await fillSection(phone, 'Damage', { 'Estimated loss': '20000000' });
   await expect(getVisibleText(phone, warning)).toBeVisible();
@@ -81,7 +81,7 @@ test('an implausible loss warns the assessor and the reviewer, on the phone and 
   await waitForRecords(1);
 
   const reviewerPhone = await openPhone(reviewer);
-  await getAssessmentCard(reviewerPhone, '9 Mill St').click();
+  await getAssessmentCard(reviewerPhone, '9 Canal St').click();
   await expect(getVisibleText(reviewerPhone, warning)).toBeVisible();
   const dashboard = await openDashboard(reviewer, 'review');
   await expect(getVisibleText(dashboard, warning)).toBeVisible();
@@ -92,7 +92,7 @@ test('a note that is too long shows its error, although no issue is checked any 
 }) => {
   const phone = await openPhoneOnStreet();
   const checkbox = phone.getByRole('checkbox', { name: 'Mold' });
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await checkbox.click();
   await getTextField(phone, 'Environmental note').fill('x'.repeat(LIMITS.noteLength + 1));
   await checkbox.click();
@@ -107,12 +107,12 @@ test('the detail wraps a long URL, and says that no special needs were recorded'
 }) => {
   const damageDescription = `See https://example.com/${'a1b2c3'.repeat(30)}`;
   await submitAssessment(organization, {
-    street: '9 Mill St',
+    street: '9 Canal St',
     damageDescription,
     specialNeeds: false,
   });
   const phone = await openPhone(organization.assessor);
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await expect(phone.getByRole('group', { name: 'Special needs' })).toContainText('None recorded');
   const card = (await phone.getByRole('group', { name: 'Damage' }).boundingBox())!;
   const remarks = (await getVisibleText(phone, damageDescription).boundingBox())!;

@@ -52,12 +52,27 @@ test('a typed address 12 km away gets the pin, also when Submit follows at once'
   const phone = await openPhoneOnStreet({
     extraRows: [{ street: '8 Ridge Rd', eastM: 12_000, town: 'Barre city' }],
   });
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Location', { 'Street address': '8 Ridge Rd' });
   await submitAssessmentForm(phone);
   const [record] = await waitForRecords(1);
   expect(record).toMatchObject({ locationSource: 'address_point', locationAccuracyM: null });
   expect(record!.lng).toBeCloseTo(getStreetPosition(12_000).lng, 4);
+});
+
+test('an unlisted address is not submitted at the position of a distant phone', async ({
+  openPhoneOnStreet,
+  waitForRecords,
+}) => {
+  const phone = await openPhoneOnStreet({
+    extraRows: [{ street: '8 Ridge Rd', eastM: 3_000, town: 'Barre city' }],
+  });
+  await startAssessment(phone, { street: '10 Ridge Rd' });
+  await tapSubmit(phone);
+  await getButton(phone.getByRole('dialog'), 'Move the pin there').click();
+  const [record] = await waitForRecords(1);
+  expect(record!.street).toBe('10 Ridge Rd');
+  expect(record!.lng).toBeCloseTo(getStreetPosition(3_000).lng, 4);
 });
 
 test('a typed unit and ZIP+4 and the chosen address stay through its row and "Use my location"', async ({
@@ -103,16 +118,16 @@ test('"Another unit here" on the detail drops the unit from the street and propo
   waitForRecords,
 }) => {
   const phone = await openPhoneOnStreet();
-  await startAssessment(phone, { street: '66 Prospect St Apt 1' });
+  await startAssessment(phone, { street: '66 Canal St Apt 1' });
   await submitAssessmentForm(phone);
-  await getAssessmentCard(phone, '66 Prospect St Apt 1').click();
+  await getAssessmentCard(phone, '66 Canal St Apt 1').click();
   await getButton(phone, 'Another unit here').click();
   await getTextField(phone, 'Unit').fill('Apt 2');
   await chooseDesignation(phone);
   await getButton(phone, 'Submit as a separate unit').click();
   expect(await waitForRecords(2)).toMatchObject([
     { dwellingType: 'multi_family' },
-    { street: '66 Prospect St', unit: 'Apt 2', dwellingType: 'multi_family', isCounted: true },
+    { street: '66 Canal St', unit: 'Apt 2', dwellingType: 'multi_family', isCounted: true },
   ]);
 });
 
@@ -124,12 +139,12 @@ test('a draft that is opened twice through the duplicate warning keeps its newes
     await getButton(phone, 'View that record').click();
     await getButton(phone, 'Edit draft').click();
   }
-  await startAssessment(phone, { street: '9 Mill Street' });
+  await startAssessment(phone, { street: '9 Canal Street' });
   await saveDraft(phone);
-  await startAssessment(phone, { street: '9 Mill St' });
+  await startAssessment(phone, { street: '9 Canal St' });
   await fillSection(phone, 'Insurance', { Carrier: 'Older' });
   await openOtherDraft();
-  await expect(getSectionHeader(phone, 'Location')).toContainText('9 Mill Street');
+  await expect(getSectionHeader(phone, 'Location')).toContainText('9 Canal Street');
   await openOtherDraft();
   await expect(getSectionHeader(phone, 'Insurance')).toContainText('Older');
   await fillSection(phone, 'Insurance', { Carrier: 'Newest' });
@@ -137,7 +152,7 @@ test('a draft that is opened twice through the duplicate warning keeps its newes
 
   await expect(getTextField(phone, 'Carrier')).toHaveValue('Newest');
   await saveDraft(phone);
-  await getAssessmentCard(phone, '9 Mill St').click();
+  await getAssessmentCard(phone, '9 Canal St').click();
   await expect(getSectionHeader(phone, 'Insurance')).toContainText('Newest');
 });
 
