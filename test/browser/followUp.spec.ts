@@ -35,7 +35,7 @@ test('a reviewer resolves an urgent household after a colleague acted first', as
   expect((await fetchFollowUp(admin, visit)).updates).toHaveLength(2);
   await expect(phone.getByRole('group', { name: '1 Elm St' })).toBeHidden();
   await expectNoSeriousViolations(phone);
-  await phone.getByRole('radio', { name: 'Hazards 1' }).click();
+  await phone.getByRole('radio', { name: 'Hazards (1)' }).click();
   await expect(phone.getByRole('group', { name: '2 Elm St' })).toContainText('Asbestos');
 });
 

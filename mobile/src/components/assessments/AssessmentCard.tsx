@@ -1,5 +1,6 @@
 import { formatAddress, joinDetails, type AssessmentFields } from '@aftermark/domain';
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import type { PhotoReference } from '../../types/photos';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { AppText, Caption, Card, Column, Row } from '../ui';
@@ -26,22 +27,30 @@ export function AssessmentCard({
   children,
 }: AssessmentCardProps): ReactNode {
   const { designation } = assessment;
+  // With large text, the address and the badges need the card's whole width.
+  const isLargeText = useIsLargeText();
+  const address = <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>;
+  const badges = (
+    <Row gap="xs" isWrapping>
+      {designation && <DesignationBadge designation={designation} />}
+      {children}
+    </Row>
+  );
   return (
     <Card stripeColor={useDesignationColor(designation)} onPress={onPress}>
+      {isLargeText && address}
       <Row gap="md">
         <PhotoThumbnail photo={coverPhoto} />
         <Column gap="xs" isFlexible>
           <Column>
-            <AppText variant="largeStrong">{formatAddress(assessment)}</AppText>
+            {!isLargeText && address}
             {contactNames ? <AppText>{contactNames}</AppText> : null}
             <Caption>{joinDetails(details)}</Caption>
           </Column>
-          <Row gap="xs" isWrapping>
-            {designation && <DesignationBadge designation={designation} />}
-            {children}
-          </Row>
+          {!isLargeText && badges}
         </Column>
       </Row>
+      {isLargeText && badges}
     </Card>
   );
 }

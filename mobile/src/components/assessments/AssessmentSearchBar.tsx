@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { Button, Column, IconButton, Row, SearchField } from '../ui';
 
 interface AssessmentSearchBarProps {
@@ -13,12 +14,15 @@ export function AssessmentSearchBar({
   value,
   onChange,
 }: AssessmentSearchBarProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
+  const cancelProps = { label: 'Cancel', onPress: () => onChange(undefined) };
   return (
     <Row gap="xs">
+      {isNarrow && <IconButton {...cancelProps} icon="arrow-back" />}
       <Column isFlexible>
         <SearchField label={label} autoFocus value={value} onChangeText={onChange} />
       </Column>
-      <Button label="Cancel" variant="text" isCompact onPress={() => onChange(undefined)} />
+      {!isNarrow && <Button {...cancelProps} variant="text" isCompact />}
     </Row>
   );
 }

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useOpenCamera, type PrepareDraft } from '../../hooks/useOpenCamera';
 import { useServices } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../store/appError';
 import { useAddPickedPhotosMutation } from '../../store/photoEndpoints';
-import { Button, Notice, Row, useToast } from '../ui';
+import { ButtonRow, Notice, useToast, type ButtonProps } from '../ui';
 import { CAMERA_DENIED_MESSAGE, CAMERA_DENIED_TITLE, PhotoErrors } from './PhotoMessages';
 
 interface AddPhotoButtonsProps {
@@ -42,6 +41,20 @@ export function AddPhotoButtons({
     }
   }
 
+  const cameraButton: ButtonProps = {
+    label: 'Take photos',
+    icon: 'camera',
+    variant: 'secondary',
+    isCompact: true,
+    onPress: openCamera,
+  };
+  const pickerButton: ButtonProps = {
+    ...cameraButton,
+    label: 'Choose photos',
+    icon: 'images',
+    isLoading,
+    onPress: () => void openPicker(),
+  };
   return (
     <>
       {isCameraDenied && prepareDraft && (
@@ -52,30 +65,8 @@ export function AddPhotoButtons({
           action={{ label: 'Open Settings', onPress: () => void sharing.openAppSettings() }}
         />
       )}
-      <Row isWrapping>
-        {!isCameraDenied && (
-          <Button
-            label="Take photos"
-            icon="camera"
-            variant="secondary"
-            isCompact
-            onPress={openCamera}
-            style={styles.action}
-          />
-        )}
-        <Button
-          label="Choose photos"
-          icon="images"
-          variant="secondary"
-          isCompact
-          isLoading={isLoading}
-          onPress={() => void openPicker()}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow buttons={isCameraDenied ? [pickerButton] : [cameraButton, pickerButton]} />
       <PhotoErrors error={error} rejections={data} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -32,13 +32,16 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  // A zero-width space lets an e-mail address wrap at its "@" instead of inside a word.
+  const addBreakPoint = (text: string): string =>
+    isLargeText ? text.replace('@', '\u200b@') : text;
   return (
     <Row gap="md" style={styles.row}>
       {icon && !isLargeText && <IconCircle icon={icon} tone={tone} />}
       <Column gap="xs" isFlexible>
         <Column>
-          <AppText variant="largeStrong">{title}</AppText>
-          {description ? <Caption>{description}</Caption> : null}
+          <AppText variant="largeStrong">{addBreakPoint(title)}</AppText>
+          {description ? <Caption>{addBreakPoint(description)}</Caption> : null}
         </Column>
         {children ? <Row isWrapping>{children}</Row> : null}
       </Column>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -29,6 +30,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const { solid, text, background } = useAppTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   return (
     <Card
       role={tone === 'error' ? 'alert' : undefined}
@@ -36,7 +38,7 @@ export function Notice({
       style={{ backgroundColor: background }}
     >
       <Row style={styles.content}>
-        {icon && <Icon name={icon} style={{ color: solid }} />}
+        {icon && !isLargeText && <Icon name={icon} style={{ color: solid }} />}
         <Column gap="xs" isFlexible>
           {title ? (
             <AppText variant="overline" style={{ color: text }}>

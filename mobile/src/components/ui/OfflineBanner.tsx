@@ -17,5 +17,10 @@ export function OfflineBanner({ message }: { message: string }): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  banner: { justifyContent: 'center', padding: SPACING.sm, backgroundColor: colors.banner },
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.banner,
+  },
 }));

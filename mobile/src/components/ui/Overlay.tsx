@@ -1,7 +1,16 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, RADII, SIZES, SPACING, useAppTheme, type Tone } from '../../theme';
+import { useIsLargeText } from '../../hooks/useTextScale';
+import {
+  BORDER_WIDTHS,
+  createStylesHook,
+  RADII,
+  SIZES,
+  SPACING,
+  useAppTheme,
+  type Tone,
+} from '../../theme';
 import { AppText } from './AppText';
 import { DoubleTapGuard, useAcceptPress } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +50,7 @@ function Overlay({
   const { tones } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const acceptPress = useAcceptPress();
   const queue = useContext(ModalQueueContext);
   const [isPresented, setIsPresented] = useState(false);
@@ -48,6 +58,20 @@ function Overlay({
   if (!isPresented) return null;
 
   const isSheet = placement === 'sheet';
+  // With large text it scrolls with the content, since it would fill the space above a keyboard.
+  const header = (
+    <Row style={styles.header}>
+      {icon && !isLargeText && <Icon name={icon} size="lg" style={{ color: tones[tone].solid }} />}
+      <AppText
+        role="heading"
+        variant={isSheet && !isLargeText ? 'title' : 'heading'}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
       transparent
@@ -72,23 +96,15 @@ function Overlay({
           ]}
         >
           <SlideIn onAccessibilityEscape={onClose} style={[styles.panel, styles[placement]]}>
-            <Row style={styles.header}>
-              {icon && <Icon name={icon} size="lg" style={{ color: tones[tone].solid }} />}
-              <AppText role="heading" variant={isSheet ? 'title' : 'heading'} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[
-                styles.content,
-                isSheet && { paddingBottom: insets.bottom + SPACING.lg },
-              ]}
-            >
-              {message ? <AppText>{message}</AppText> : null}
-              {children}
+            {!isLargeText && header}
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              {isLargeText && header}
+              <View
+                style={[styles.content, isSheet && { paddingBottom: insets.bottom + SPACING.lg }]}
+              >
+                {message ? <AppText>{message}</AppText> : null}
+                {children}
+              </View>
             </ScrollView>
           </SlideIn>
         </View>
@@ -114,14 +130,19 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  dialogViewport: { justifyContent: 'center', padding: SPACING.xl },
+  dialogViewport: { justifyContent: 'center', padding: SPACING.lg },
   panel: { flexShrink: 1, width: '100%', backgroundColor: isDark ? colors.card : colors.page },
   sheet: {
     maxWidth: SIZES.maxContentWidth,
     borderTopLeftRadius: RADII.dialog,
     borderTopRightRadius: RADII.dialog,
   },
-  dialog: { maxWidth: SIZES.maxDialogWidth, borderRadius: RADII.dialog },
+  dialog: {
+    maxWidth: SIZES.maxDialogWidth,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: colors.border,
+    borderRadius: RADII.dialog,
+  },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   title: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../store/hooks';
 import { BORDER_WIDTHS, createStylesHook, SIZES, SPACING } from '../../theme';
+import { Toolbar } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -59,7 +60,7 @@ export function Screen({
       <View
         style={[Boolean(footer) && styles.footer, !hasTabBar && { paddingBottom: insets.bottom }]}
       >
-        {footer ? <View style={[styles.column, styles.footerContent]}>{footer}</View> : null}
+        {footer ? <Toolbar style={[styles.column, styles.footerContent]}>{footer}</Toolbar> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -75,5 +76,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footerContent: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 }));

@@ -1,6 +1,7 @@
 import { LIMITS } from '@aftermark/domain';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { createStylesHook, SIZES, SPACING, TYPOGRAPHY, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Field, useInputFrameStyles, type FieldProps } from './Field';
@@ -115,16 +116,17 @@ export function TextField({
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <FramedInput
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isLargeText ? 'Search' : label}
       enterKeyHint="search"
       autoCorrect={false}
       maxLength={LIMITS.searchLength}
       {...inputProps}
-      leading={<Icon name="search" size="sm" />}
+      leading={!isLargeText && <Icon name="search" size="sm" />}
       trailing={
         inputProps.value !== '' && (
           <IconButton

@@ -1,5 +1,6 @@
 import { formatCount, toggleItem, type Place } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   Badge,
@@ -108,10 +109,8 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
               A county with its state, like Washington County, VT, lists all its municipalities.
             </Caption>
             {places.length > 0 && (
-              <Row>
-                <Column isFlexible>
-                  <SectionTitle>{`${formatCount(places.length, 'place')} · ${newPlaces.length} new`}</SectionTitle>
-                </Column>
+              <Row isWrapping style={styles.summary}>
+                <SectionTitle>{`${formatCount(places.length, 'place')} · ${newPlaces.length} new`}</SectionTitle>
                 {newPlaces.length > 0 && (
                   <Button
                     label={isAllSelected ? 'Select none' : 'Select all'}
@@ -154,3 +153,5 @@ export function PlaceImportScreen({ navigation }: RootScreenProps<'PlaceImport'>
     </AdminScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ summary: { justifyContent: 'space-between' } });

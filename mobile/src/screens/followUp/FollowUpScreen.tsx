@@ -54,15 +54,18 @@ export function FollowUpScreen({ route }: RootScreenProps<'FollowUp'>): ReactNod
   const header = (
     <>
       <ChipRow label="List" role="radiogroup">
-        {FOLLOW_UP_LISTS.map(name => (
-          <Chip
-            key={name}
-            role="radio"
-            label={`${TEXTS[name].label} ${queries[name].page?.countByStatus.unresolved ?? ''}`}
-            isSelected={name === list}
-            onPress={() => setList(name)}
-          />
-        ))}
+        {FOLLOW_UP_LISTS.map(name => {
+          const count = queries[name].page?.countByStatus.unresolved;
+          return (
+            <Chip
+              key={name}
+              role="radio"
+              label={TEXTS[name].label + (count === undefined ? '' : ` (${count})`)}
+              isSelected={name === list}
+              onPress={() => setList(name)}
+            />
+          );
+        })}
       </ChipRow>
       {asOfText && (!isOnline || query.error) ? (
         <Notice

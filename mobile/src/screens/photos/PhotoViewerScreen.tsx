@@ -14,7 +14,7 @@ import {
   ErrorState,
   IconButton,
   Notice,
-  Row,
+  Toolbar,
 } from '../../components/ui';
 import { IDENTITY_TRANSFORM } from '../../geometry/transforms';
 import { useAssessmentPhotos } from '../../hooks/useAssessmentPhotos';
@@ -130,7 +130,7 @@ export function PhotoViewerScreen({
             message={photo.notices.map(notice => notice.message).join(' ')}
           />
         )}
-        <Row>
+        <Toolbar>
           <IconButton
             icon="chevron-back"
             label="Previous photo"
@@ -162,7 +162,7 @@ export function PhotoViewerScreen({
             isDisabled={index === photos.length - 1}
             onPress={() => showPhoto(index + 1)}
           />
-        </Row>
+        </Toolbar>
         {isAttachment(photo) && assessment && (
           <AttachmentActions
             photo={photo}

@@ -18,6 +18,7 @@ import { CardList, Chip, EmptyState, PageTitle, Screen } from '../../components/
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePullToSync } from '../../hooks/useManualSync';
+import { useIsShortScreen } from '../../hooks/useTextScale';
 import { useGetTeamPercentQuery } from '../../store/incidentEndpoints';
 import {
   useGetReviewQueueCountsQuery,
@@ -34,6 +35,7 @@ const SEARCH_DELAY_MS = 150;
 
 function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const refreshProps = usePullToSync();
   const [filters, setFilters] = useState<QueueFilters>({});
   const [search, setSearch] = useState<string>();
@@ -83,7 +85,7 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       <UpdateNotice />
       <ClosedIncidentCard kind="review" />
       <UrgentFollowUpCard incidentId={incident.id} />
-      {counts && <DesignationTiles counts={counts.countByDesignation} isLarge />}
+      {counts && <DesignationTiles counts={counts.countByDesignation} isLarge={!isShortScreen} />}
       {counts && <StructureTypeCounts counts={counts.countByStructureType} />}
     </>
   );

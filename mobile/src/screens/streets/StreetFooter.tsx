@@ -2,7 +2,7 @@ import { formatInteger } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, FooterNote, Toolbar, type ButtonProps } from '../../components/ui';
+import { Button, FooterNote, Row, type ButtonProps } from '../../components/ui';
 import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { isUntouched } from '../../rules/streetRules';
 import { useLicenseState } from '../../store/hooks';
@@ -68,11 +68,11 @@ export function StreetFooter({
     <>
       <UndoBar actions={actions} />
       {canCapture ? (
-        <Toolbar style={styles.buttons}>
+        <Row style={styles.buttons}>
           {buttons.map((button, index) => (
             <Button key={index} variant="secondary" isCompact {...button} style={styles.button} />
           ))}
-        </Toolbar>
+        </Row>
       ) : (
         <FooterNote>
           {`${isLicenseExpired ? 'The license is not active' : 'This incident is closed'}, so no address can be marked.`}

@@ -13,25 +13,28 @@ export function UndoBar({ actions }: { actions: AddressActions }): ReactNode {
   }, [lastMarking]);
   if (!lastMarking) return null;
   return (
-    <Toolbar role="status" style={styles.bar}>
-      <Icon name="checkmark-circle" size="sm" color="white" />
-      <Column isFlexible>
-        <AppText variant="captionStrong" color="white">
-          {lastMarking.message}
-        </AppText>
-      </Column>
-      <Touchable onPress={() => void undoOutcomes(lastMarking.outcomeIds)} style={styles.button}>
-        <Icon name="arrow-undo" size="sm" color="white" />
-        <AppText variant="bodyStrong" color="white">
-          Undo
-        </AppText>
-      </Touchable>
-    </Toolbar>
+    <Column role="status">
+      <Toolbar style={styles.bar}>
+        <Icon name="checkmark-circle" size="sm" color="white" />
+        <Column isFlexible style={styles.message}>
+          <AppText variant="captionStrong" color="white">
+            {lastMarking.message}
+          </AppText>
+        </Column>
+        <Touchable onPress={() => void undoOutcomes(lastMarking.outcomeIds)} style={styles.button}>
+          <Icon name="arrow-undo" size="sm" color="white" />
+          <AppText variant="bodyStrong" color="white">
+            Undo
+          </AppText>
+        </Touchable>
+      </Toolbar>
+    </Column>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   bar: { paddingLeft: SPACING.md, borderRadius: RADII.card, backgroundColor: colors.banner },
+  message: { paddingVertical: SPACING.xs },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

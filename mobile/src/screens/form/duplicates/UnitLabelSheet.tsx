@@ -46,7 +46,7 @@ export function UnitLabelSheet({
         label="Unit label"
         isRequired
         autoCapitalize="words"
-        placeholder="Apt 2, Lot 4, Garage"
+        placeholder="Like Lot 4"
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={field.onChange}

@@ -65,7 +65,7 @@ export function StreetField({ onChoose, fallback }: StreetFieldProps): ReactNode
         name="street"
         isRequired
         autoCapitalize="words"
-        placeholder="House number and street"
+        placeholder="Like 12 Oak St"
         onChangeText={() => setHasTyped(true)}
         onFocus={() => scrollToField('street')}
       />

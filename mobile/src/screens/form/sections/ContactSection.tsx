@@ -64,7 +64,6 @@ function ContactFields({ prefix }: { prefix: 'contact' | 'secondContact' }): Rea
         shortLabel="E-mail"
         inputMode="email"
         autoCapitalize="none"
-        placeholder="name@example.com"
       />
     </>
   );
@@ -116,10 +115,7 @@ export function ContactSection(): ReactNode {
       <Divider />
       <BooleanField name="ownerOccupied" />
       <BooleanField name="occupantsDisplaced" />
-      <FormTextField
-        name="temporaryLocation"
-        placeholder="Shelter, hotel or a relative’s address"
-      />
+      <FormTextField name="temporaryLocation" hint="Shelter, hotel or a relative’s address" />
       <PrivacyNote />
     </FormSection>
   );

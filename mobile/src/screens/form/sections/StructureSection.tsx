@@ -152,14 +152,14 @@ export function StructureSection(): ReactNode {
       <FormTextField
         name="publicAssistanceApplicant"
         autoCapitalize="words"
-        placeholder="Town, district or utility"
+        hint="Town, district or utility"
       />
       <FormField name="publicAssistanceCategory">
         {(props, { onChoose }) => (
           <Select {...props} options={CATEGORY_OPTIONS} onChange={onChoose} />
         )}
       </FormField>
-      <FormTextField name="damageDimensions" placeholder="Like 120 ft × 18 ft × 3 ft" />
+      <FormTextField name="damageDimensions" hint="Like 120 ft × 18 ft × 3 ft" />
       <FormTextField
         name="workCompletePercent"
         inputMode="numeric"

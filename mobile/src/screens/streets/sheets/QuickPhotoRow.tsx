@@ -2,8 +2,9 @@ import { formatCount } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
-import { Column, IconButton, Row, Touchable, useEqualWidthStyle } from '../../../components/ui';
+import { Column, IconButton, Row, Touchable } from '../../../components/ui';
 import { useOpenCamera } from '../../../hooks/useOpenCamera';
+import { useIsLargeText } from '../../../hooks/useTextScale';
 import { createStylesHook, RADII, SIZES } from '../../../theme';
 import type { LocalPhoto } from '../../../types/photos';
 import { useEditorContext } from '../../form/FormContext';
@@ -18,7 +19,7 @@ export function QuickPhotoRow({ photos, children }: QuickPhotoRowProps): ReactNo
   const { assessmentId, prepareDraft } = useEditorContext();
   const navigation = useNavigation();
   const styles = useStyles();
-  const widthStyle = useEqualWidthStyle(SIZES.minHalfWidth);
+  const isLargeText = useIsLargeText();
   // Most houses get one photo, so the first returns here by itself.
   const openCamera = useOpenCamera(assessmentId, prepareDraft, photos.length === 0);
   const lastPhoto = photos.at(-1);
@@ -39,9 +40,9 @@ export function QuickPhotoRow({ photos, children }: QuickPhotoRowProps): ReactNo
         label="Take photo"
         variant="outlined"
         onPress={openCamera}
-        style={styles.cameraButton}
+        style={[styles.cameraButton, isLargeText && styles.wideButton]}
       />
-      <Column gap="sm" style={widthStyle}>
+      <Column gap="sm" isFlexible={!isLargeText} style={isLargeText && styles.fullWidth}>
         {children}
       </Column>
     </Row>
@@ -50,6 +51,8 @@ export function QuickPhotoRow({ photos, children }: QuickPhotoRowProps): ReactNo
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { alignItems: 'flex-end' },
+  wideButton: { flexGrow: 1 },
+  fullWidth: { width: '100%' },
   cameraButton: {
     width: SIZES.button,
     height: SIZES.button,
