@@ -162,7 +162,10 @@ const findUnlistedStreetQuestion: QuestionFinder = (state, municipalities) => {
     message: `The county does not list this street in ${municipality.name}, so the pin is at your phone’s position.`,
     answers: [
       { label: 'I am at the property', action: { type: 'dismissQuestion', kind: 'position' } },
-      { label: 'I am somewhere else', action: { type: 'clearPin', municipality } },
+      {
+        label: `Use the center of ${municipality.name}`,
+        action: { type: 'clearPin', municipality },
+      },
     ],
   };
 };

@@ -11,7 +11,7 @@ import {
   useAppTheme,
   type Tone,
 } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { DoubleTapGuard, useAcceptPress } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -73,44 +73,47 @@ function Overlay({
     </Row>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={event => acceptPress(event) && onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          style={[
-            styles.viewport,
-            !isSheet && styles.dialogViewport,
-            { paddingTop: insets.top + SPACING.lg },
-          ]}
-        >
-          <SlideIn onAccessibilityEscape={onClose} style={[styles.panel, styles[placement]]}>
-            {!isLargeText && header}
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              {isLargeText && header}
-              <View
-                style={[styles.content, isSheet && { paddingBottom: insets.bottom + SPACING.lg }]}
-              >
-                {message ? <AppText>{message}</AppText> : null}
-                {children}
-              </View>
-            </ScrollView>
-          </SlideIn>
-        </View>
-        <DoubleTapGuard />
-      </KeyboardAvoidingView>
-    </Modal>
+    // A button in a toolbar may render the overlay, which must not inherit the toolbar's limit.
+    <MaxFontScaleContext value={undefined}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        supportedOrientations={['portrait', 'landscape']}
+        onRequestClose={onClose}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={event => acceptPress(event) && onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            style={[
+              styles.viewport,
+              !isSheet && styles.dialogViewport,
+              { paddingTop: insets.top + SPACING.lg },
+            ]}
+          >
+            <SlideIn onAccessibilityEscape={onClose} style={[styles.panel, styles[placement]]}>
+              {!isLargeText && header}
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                {isLargeText && header}
+                <View
+                  style={[styles.content, isSheet && { paddingBottom: insets.bottom + SPACING.lg }]}
+                >
+                  {message ? <AppText>{message}</AppText> : null}
+                  {children}
+                </View>
+              </ScrollView>
+            </SlideIn>
+          </View>
+          <DoubleTapGuard />
+        </KeyboardAvoidingView>
+      </Modal>
+    </MaxFontScaleContext>
   );
 }
 

@@ -5,6 +5,7 @@ import { MiniMap } from '../../components/map/MiniMap';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { AppText, Caption, Card, Column, Row, SectionTitle } from '../../components/ui';
+import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { SIZES } from '../../theme';
 import { RecordHeading } from './RecordHeading';
 
@@ -16,16 +17,14 @@ interface TeamSummaryProps {
 
 export function TeamSummary({ summary, children }: TeamSummaryProps): ReactNode {
   const { lat, lng, coverPhotoId } = summary;
+  const photoSize = useIsNarrowScreen() ? SIZES.photoTileImageHeight : SIZES.photoTileWidth;
   return (
     <>
       <RecordHeading record={summary} />
       <Card>
         <Row gap="md" isWrapping>
           {coverPhotoId !== null && (
-            <PhotoThumbnail
-              photo={{ id: coverPhotoId, relativePath: null }}
-              size={SIZES.photoTileWidth}
-            />
+            <PhotoThumbnail photo={{ id: coverPhotoId, relativePath: null }} size={photoSize} />
           )}
           <Column gap="xs" style={styles.details}>
             <SectionTitle>Assessed by</SectionTitle>

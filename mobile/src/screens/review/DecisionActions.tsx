@@ -6,7 +6,7 @@ import {
   type GroupDraft,
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
-import { AppText, Button, Column, Notice, Toolbar, type ButtonProps } from '../../components/ui';
+import { AppText, Button, Notice, type ButtonProps } from '../../components/ui';
 import { getErrorMessage, isVersionConflict } from '../../store/appError';
 import { useIsOnline } from '../../store/hooks';
 import type { DecisionEditor } from './useGroupDecision';
@@ -68,11 +68,7 @@ export function DecisionActions(decision: DecisionProps): ReactNode {
   const action = getMainAction(decision);
   return (
     <>
-      <Toolbar>
-        <Column isFlexible>
-          <DecisionStatus {...decision} />
-        </Column>
-      </Toolbar>
+      <DecisionStatus {...decision} />
       <Button {...action} isDisabled={!isOnline} isLoading={decision.isSending} />
     </>
   );
