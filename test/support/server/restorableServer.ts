@@ -16,7 +16,7 @@ async function createTemporaryDirectory(): Promise<string> {
 }
 
 /** Returns the function that restores this dump into a new database. */
-export async function dumpDatabase({ url }: TestDatabase): Promise<() => Promise<TestDatabase>> {
+async function dumpDatabase({ url }: TestDatabase): Promise<() => Promise<TestDatabase>> {
   const dumpPath = path.join(await createTemporaryDirectory(), 'aftermark.dump');
   await runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, url]);
   return async () => {
