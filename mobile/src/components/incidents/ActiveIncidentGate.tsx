@@ -5,6 +5,7 @@ import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useSession } from '../../store/hooks';
 import { LicenseNotice } from '../license/LicenseNotice';
 import { QueryFallback } from '../QueryFallback';
+import { LostReferenceNotice } from '../sync/LostReferenceNotice';
 import { Button, EmptyState, PageTitle, Screen } from '../ui';
 import { ClosedIncidentCard } from './ClosedIncidentCard';
 import { NoIncidentState } from './NoIncidentState';
@@ -25,6 +26,7 @@ export function ActiveIncidentGate({ title, children }: ActiveIncidentGateProps)
     <Screen>
       <PageTitle overline={organization.jurisdictionName} title={title} />
       <LicenseNotice />
+      <LostReferenceNotice />
       <ClosedIncidentCard kind="finish" />
       <ClosedIncidentCard kind="review" />
       <QueryFallback query={query}>

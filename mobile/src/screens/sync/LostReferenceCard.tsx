@@ -1,8 +1,9 @@
 import { formatAddress, formatCount, type Option } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Badge, Card, ExpandableList, ListRow, Notice, Select } from '../../components/ui';
-import { useAppTheme } from '../../theme';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Card, ListRow, Notice, Select } from '../../components/ui';
+import { SPACING, useAppTheme } from '../../theme';
 import type { LostReference, UnsentItem } from '../../types/sync';
 
 const REFERENCE_TEXTS = {
@@ -33,6 +34,7 @@ export function LostReferenceCard({
 }: LostReferenceCardProps): ReactNode {
   const navigation = useNavigation();
   const { tones } = useAppTheme();
+  const [isListOpen, setIsListOpen] = useState(false);
   const { noun, label, icon } = REFERENCE_TEXTS[reference.fieldName];
   const name = getLostName(reference);
   const countsByNoun = {
@@ -42,7 +44,7 @@ export function LostReferenceCard({
     'added photo': reference.attachmentCount,
   };
   return (
-    <Card role="group" aria-label={name} stripeColor={tones.warning.solid}>
+    <Card role="group" aria-label={name} stripeColor={tones.warning.solid} style={styles.card}>
       <ListRow
         icon={icon}
         tone="warning"
@@ -60,7 +62,9 @@ export function LostReferenceCard({
           options={options}
           value={replacementId}
           error={error}
-          hint="Not in the list? Ask your administrator to add it again."
+          hint={
+            replacementId ? undefined : 'Not in the list? Ask your administrator to add it again.'
+          }
           onChange={onChange}
         />
       ) : (
@@ -68,8 +72,16 @@ export function LostReferenceCard({
           message={`There is no ${noun} to move it to yet. Ask your administrator to add it again.`}
         />
       )}
-      <ExpandableList initialCount={2} noun="record">
-        {records.map(record => (
+      {records.length > 0 && (
+        <Button
+          label={`${isListOpen ? 'Hide' : 'Show'} ${formatCount(records.length, 'address', 'addresses')}`}
+          variant="text"
+          isCompact
+          onPress={() => setIsListOpen(!isListOpen)}
+        />
+      )}
+      {isListOpen &&
+        records.map(record => (
           <Card
             key={record.id}
             onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: record.id })}
@@ -77,7 +89,8 @@ export function LostReferenceCard({
             <ListRow title={formatAddress(record)} hasChevron />
           </Card>
         ))}
-      </ExpandableList>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

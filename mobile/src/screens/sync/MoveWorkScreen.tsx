@@ -10,8 +10,9 @@ import {
   Screen,
   useToast,
 } from '../../components/ui';
+import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { getErrorMessage } from '../../store/appError';
-import { useAppSelector, useUpdatePreferences } from '../../store/hooks';
+import { useUpdatePreferences } from '../../store/hooks';
 import { useListIncidentsQuery, useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import {
   useListLostReferencesQuery,
@@ -37,18 +38,23 @@ function useReplacementOptions(): Record<LostReference['fieldName'], Option<stri
   };
 }
 
+function describeMove(reference: LostReference, choice: Option<string> | undefined): string {
+  const name = getLostName(reference);
+  if (!choice) return `Work in ${name} waits until you choose where to move it.`;
+  return `Work in ${name} moves to ${choice.label === name ? 'the new ' : ''}${choice.label}.`;
+}
+
 export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): ReactNode {
   const showToast = useToast();
   const query = useListLostReferencesQuery();
   const { data: records = [] } = useListUnsentItemsQuery();
   const optionsByField = useReplacementOptions();
-  const activeIncidentId = useAppSelector(state => state.preferences.activeIncidentId);
+  const { incident: activeIncident } = useActiveIncident();
   const updatePreferences = useUpdatePreferences();
   const [replaceReferences, { isLoading, error }] = useReplaceLostReferencesMutation();
   const [chosenIds, setChosenIds] = useState<Record<string, string>>({});
   const [phase, setPhase] = useState<'choosing' | 'incomplete' | 'confirming'>('choosing');
   const references = query.data ?? [];
-  const header = <AppBar title="Move your work" />;
 
   // Until the user chooses, the replacement is the one that was created again with the same name.
   const findChoice = ({ id, name, fieldName }: LostReference): Option<string> | undefined =>
@@ -62,8 +68,10 @@ export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): Rea
 
   async function moveWork(): Promise<void> {
     if ((await replaceReferences(replacements)).error) return;
-    const activeReplacement = replacements.find(({ id }) => id === activeIncidentId);
-    if (activeReplacement) updatePreferences({ activeIncidentId: activeReplacement.replacementId });
+    const newIncidentId = replacements.find(
+      ({ fieldName }) => fieldName === 'incidentId',
+    )?.replacementId;
+    if (newIncidentId && !activeIncident) updatePreferences({ activeIncidentId: newIncidentId });
     setPhase('choosing');
     showToast('Your work was moved.');
     navigation.goBack();
@@ -72,7 +80,7 @@ export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): Rea
   const hasOptions = references.some(({ fieldName }) => optionsByField[fieldName].length > 0);
   return (
     <Screen
-      header={header}
+      header={<AppBar title="Move your work" />}
       footer={
         hasOptions && (
           <Button
@@ -85,8 +93,7 @@ export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): Rea
     >
       {references.length > 0 ? (
         <AppText color="mutedText">
-          The server was restored from an older backup. Your work is safe on this phone. Choose
-          where it belongs now.
+          The server was restored from a backup. Choose where your work belongs now.
         </AppText>
       ) : (
         <QueryFallback query={query}>
@@ -116,10 +123,7 @@ export function MoveWorkScreen({ navigation }: RootScreenProps<'MoveWork'>): Rea
         isOpen={phase === 'confirming'}
         title="Move your work?"
         message={[
-          ...replacements.map(
-            item =>
-              `Work in ${getLostName(item)} moves to ${item.label === item.name ? 'the new ' : ''}${item.label}.`,
-          ),
+          ...references.map(reference => describeMove(reference, findChoice(reference))),
           'Submitted assessments go to review again, and drafts stay drafts.',
         ].join(' ')}
         confirmLabel="Move"

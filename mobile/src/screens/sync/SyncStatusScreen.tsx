@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { PhotoUploadList } from '../../components/photos/PhotoUploadList';
 import { QueryFallback } from '../../components/QueryFallback';
+import { LostReferenceNotice } from '../../components/sync/LostReferenceNotice';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
 import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import {
@@ -33,7 +34,7 @@ import {
 import { SPACING } from '../../theme';
 import { AbsentPhotoList } from './AbsentPhotoList';
 import { OutcomeNotices } from './OutcomeNotices';
-import { RestoreNotices } from './RestoreNotices';
+import { RecoveredCorrectionNotice } from './RecoveredCorrectionNotice';
 import { UnsentItemCard } from './UnsentItemCard';
 
 export function SyncStatusScreen(): ReactNode {
@@ -78,7 +79,8 @@ export function SyncStatusScreen(): ReactNode {
                 message={SYNC_FAILURE_MESSAGES[blockingFailure]}
               />
             )}
-            <RestoreNotices lostReferences={lostReferences} />
+            <LostReferenceNotice />
+            <RecoveredCorrectionNotice />
             <OutcomeNotices unsentCount={unsentOutcomeCount ?? 0} omittedIncidentIds={lostIds} />
             {Boolean(items?.length) && <SectionTitle>Assessments</SectionTitle>}
           </>
