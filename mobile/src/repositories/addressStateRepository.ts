@@ -18,7 +18,7 @@ import {
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { JSON_VALUES, queryRecords } from '../database/queryRecords';
-import type { AddressRecord, ListedAddress } from '../types/streets';
+import type { AddressRecord, StreetAddress } from '../types/streets';
 import { listPointsAtAddresses, resolveMunicipalities } from './addressRepository';
 import { listCandidates, toAddressVisit, type LocalCandidate } from './duplicateRepository';
 import { listOutcomes } from './outcomeRepository';
@@ -88,7 +88,7 @@ export async function loadAddressStates(
   reader: SqlReader,
   incidentId: string,
   storedPoints: readonly StoredAddressPoint[],
-): Promise<ListedAddress[]> {
+): Promise<StreetAddress[]> {
   const entries = storedPoints
     .map(point => ({ point, address: normalizeAddress(point.street, point.unit) }))
     .filter(({ address }) => hasHouseNumber(address));

@@ -1,5 +1,5 @@
 import type { SurveyArea } from '@aftermark/domain';
-import type { ListedAddress, PointIdRange, StreetProgress, TeammateVisit } from '../types/streets';
+import type { PointIdRange, StreetAddress, StreetProgress, TeammateVisit } from '../types/streets';
 
 /** The points of `areas`, in ascending ranges that do not overlap. */
 export function listPointIdRanges(areas: readonly Pick<SurveyArea, 'pointRuns'>[]): PointIdRange[] {
@@ -34,17 +34,17 @@ export function isInRanges(ranges: readonly PointIdRange[], pointId: number): bo
 }
 
 /** Without a record, a draft, an outcome or a visit request. "Mark the rest" marks only these. */
-export function isUntouched(address: ListedAddress): boolean {
+export function isUntouched(address: StreetAddress): boolean {
   const { status, records, draftId, openRequests } = address;
   return status === 'unvisited' && records.length + openRequests.length === 0 && draftId === null;
 }
 
-export function needsVisit({ status, openRequests }: ListedAddress): boolean {
+export function needsVisit({ status, openRequests }: StreetAddress): boolean {
   return status === 'unvisited' || openRequests.length > 0;
 }
 
 export function findLastTeammateVisit(
-  { records, latestOutcome }: ListedAddress,
+  { records, latestOutcome }: StreetAddress,
   userId: string,
 ): TeammateVisit | null {
   const visits = records
@@ -67,6 +67,6 @@ export function compareByUrgency(left: StreetProgress, right: StreetProgress): n
 }
 
 /** Whether one tap may mark the address, without first showing what is recorded there. */
-export function canMarkUndamaged(address: ListedAddress): boolean {
+export function canMarkUndamaged(address: StreetAddress): boolean {
   return needsVisit(address) && address.records.length === 0 && address.draftId === null;
 }

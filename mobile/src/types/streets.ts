@@ -20,7 +20,7 @@ export interface AddressRecord extends AddressVisit {
 }
 
 /** A numbered county address, and what this phone knows of it in one incident. */
-export interface ListedAddress {
+export interface StreetAddress {
   point: AddressPoint;
   /** Equal for the addresses of one street in one town. */
   streetId: string;
@@ -62,10 +62,10 @@ export interface AreaProgress {
 
 export interface Street extends StreetHeading {
   /** By house number, then by unit. */
-  addresses: (ListedAddress & { isInOwnArea: boolean })[];
+  addresses: (StreetAddress & { isInOwnArea: boolean })[];
 }
 
-export interface RequestedAddress extends ListedAddress {
+export interface RequestedAddress extends StreetAddress {
   distanceM: number | null;
 }
 

@@ -12,7 +12,7 @@ import { listIncidents } from '../repositories/referenceRepository';
 import { listPointsById } from '../repositories/streetRepository';
 import { isUntouched } from '../rules/streetRules';
 import { ActionError } from '../types/errors';
-import type { ListedAddress } from '../types/streets';
+import type { StreetAddress } from '../types/streets';
 import type { UserContext } from './UserContext';
 
 export interface OutcomeInput {
@@ -52,9 +52,9 @@ export async function recordOutcomes(
   }
   const note = validateNote(input.note);
   const { id: userId, displayName: userName } = getSession().user;
-  const listSeenIds = ({ openRequests }: ListedAddress): string[] =>
+  const listSeenIds = ({ openRequests }: StreetAddress): string[] =>
     openRequests.map(({ id }) => id).filter(id => seenRequestIds.includes(id));
-  const isChange = (address: ListedAddress): boolean =>
+  const isChange = (address: StreetAddress): boolean =>
     address.latestOutcome?.userId !== userId ||
     address.latestOutcome.outcome !== outcome ||
     address.latestOutcome.note !== note ||

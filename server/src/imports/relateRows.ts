@@ -38,8 +38,8 @@ function getSiteKey({ record, houseNumber, streetKey, unitKey, position }: RowPr
   return [record.municipalityId, streetKey, unitKey, site?.lat, site?.lng].join('|');
 }
 
-function createQuestion([first, second]: IdentifiedRow[], rowCount: number): ImportQuestion {
-  const example = `rows ${first!.row.rowNumber} and ${second!.row.rowNumber} at ${formatAddress(second!.fields)}`;
+function createQuestion([firstRow, secondRow]: IdentifiedRow[], rowCount: number): ImportQuestion {
+  const example = `rows ${firstRow!.row.rowNumber} and ${secondRow!.row.rowNumber} at ${formatAddress(secondRow!.fields)}`;
   return {
     name: 'sameAddress',
     message: `${formatCount(rowCount, 'row has', 'rows have')} the address of another row, such as ${example}. Are they separate structures or repeats?`,

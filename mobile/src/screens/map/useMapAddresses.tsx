@@ -9,7 +9,7 @@ import {
   useListMapBuildingsQuery,
 } from '../../store/streetEndpoints';
 import type { MapCluster, MapViewport } from '../../types/map';
-import type { BuildingPoint, ListedAddress } from '../../types/streets';
+import type { BuildingPoint, StreetAddress } from '../../types/streets';
 import { AddressCard } from '../streets/AddressCard';
 import { describeUnitProgress } from '../streets/addressText';
 import type { AddressActions } from '../streets/useAddressActions';
@@ -33,7 +33,7 @@ interface MapAddresses {
 
 function BuildingCard(props: {
   incidentId: string;
-  addresses: ListedAddress[];
+  addresses: StreetAddress[];
   trailing: ReactNode;
 }): ReactNode {
   const navigation = useNavigation();

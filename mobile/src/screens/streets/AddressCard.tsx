@@ -2,13 +2,13 @@ import { formatAddress, formatDistance, joinDetails } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { ButtonRow, Card, ListRow, type ButtonProps } from '../../components/ui';
 import { canMarkUndamaged } from '../../rules/streetRules';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 import { AddressStatusBadge, RequestNotices } from './AddressStatus';
 import { describeLastVisit, getSiteLabel } from './addressText';
 import type { AddressActions } from './useAddressActions';
 
 interface AddressCardProps {
-  address: ListedAddress;
+  address: StreetAddress;
   actions: AddressActions;
   distanceM: number | null;
   townName?: string | null;

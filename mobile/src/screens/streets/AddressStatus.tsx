@@ -2,10 +2,10 @@ import { COVERAGE_STATUS_LABELS, formatElapsedTime, VISIT_REQUEST_LABELS } from 
 import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../components/assessments';
 import { Badge, Notice } from '../../components/ui';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 import type { Viewer } from './addressText';
 
-export function AddressStatusBadge({ address }: { address: ListedAddress }): ReactNode {
+export function AddressStatusBadge({ address }: { address: StreetAddress }): ReactNode {
   const { status, records, draftId } = address;
   const label = COVERAGE_STATUS_LABELS[status];
   if (draftId) return <Badge label="Draft" icon="pencil" tone="accent" />;
@@ -25,7 +25,7 @@ export function RequestNotices({
   address,
   viewer,
 }: {
-  address: ListedAddress;
+  address: StreetAddress;
   viewer: Viewer;
 }): ReactNode {
   return address.openRequests.map(({ id, reason, note, requestedAt, requestedByName }) => (

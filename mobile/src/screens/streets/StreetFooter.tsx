@@ -7,17 +7,17 @@ import { useIsNarrowScreen } from '../../hooks/useTextScale';
 import { isUntouched } from '../../rules/streetRules';
 import { useLicenseState } from '../../store/hooks';
 import { SPACING } from '../../theme';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 import { UndoBar } from './UndoBar';
 import type { AddressActions } from './useAddressActions';
 
 interface StreetFooterProps {
   actions: AddressActions;
   /** The addresses that the list shows, and a name for them: "the even side of Canal St". */
-  addresses: ListedAddress[];
+  addresses: StreetAddress[];
   scopeText: string;
   /** `null` outside selection mode. */
-  selection: ListedAddress[] | null;
+  selection: StreetAddress[] | null;
   onSelectionDone: () => void;
 }
 

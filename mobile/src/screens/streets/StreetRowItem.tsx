@@ -4,7 +4,7 @@ import { AppText, Caption, Column, Icon, IconButton, Row, Touchable } from '../.
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { canMarkUndamaged } from '../../rules/streetRules';
 import { BORDER_WIDTHS, createFrameStyle, createStylesHook, SIZES, SPACING } from '../../theme';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 import { AddressStatusBadge } from './AddressStatus';
 import {
   describeLastVisit,
@@ -25,7 +25,7 @@ interface StreetRowItemProps {
   /** The ids of the selected points; `null` outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   onToggleExpansion: () => void;
-  onSelect: (addresses: ListedAddress[], isSelected: boolean) => void;
+  onSelect: (addresses: StreetAddress[], isSelected: boolean) => void;
 }
 
 function getRowText(row: StreetRow, viewer: Viewer): { title: string | null; detail: string } {

@@ -29,7 +29,7 @@ import { useIsLargeText } from '../../hooks/useTextScale';
 import { useGetStreetQuery } from '../../store/streetEndpoints';
 import { SPACING } from '../../theme';
 import type { RootScreenProps, RootStackParamList } from '../../types/navigation';
-import type { ListedAddress, Street } from '../../types/streets';
+import type { Street, StreetAddress } from '../../types/streets';
 import { AddressSheets } from './sheets/AddressSheets';
 import { StreetFooter } from './StreetFooter';
 import { StreetRowItem } from './StreetRowItem';
@@ -113,7 +113,7 @@ function AddressList({ incident, street, ...params }: AddressListProps): ReactNo
   const unvisitedCount = addresses.filter(({ status }) => status === 'unvisited').length;
   const progress = `${formatInteger(unvisitedCount)} of ${formatInteger(addresses.length)} left`;
 
-  function selectAddresses(targets: ListedAddress[], isSelected: boolean): void {
+  function selectAddresses(targets: StreetAddress[], isSelected: boolean): void {
     const nextIds = new Set(selectedIds);
     for (const { point } of targets) nextIds[isSelected ? 'add' : 'delete'](point.addressPointId);
     setSelectedIds(nextIds);

@@ -9,7 +9,7 @@ import {
   proposeStructure,
   VISIT_REQUEST_LABELS,
 } from '@aftermark/domain';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 
 /** Who reads a text, and when. */
 export interface Viewer {
@@ -18,19 +18,19 @@ export interface Viewer {
 }
 
 /** "52 Canal St", or "3 addresses". */
-export function describeAddresses(addresses: readonly ListedAddress[]): string {
+export function describeAddresses(addresses: readonly StreetAddress[]): string {
   return addresses.length === 1
     ? formatAddress(addresses[0]!.point)
     : formatAddressCount(addresses.length);
 }
 
 /** The kind of structure that the county lists, such as "Mobile home". */
-export function getSiteLabel({ point }: ListedAddress): string | null {
+export function getSiteLabel({ point }: StreetAddress): string | null {
   const countyText = point.siteType?.toLowerCase().replace(/^./, letter => letter.toUpperCase());
   return proposeStructure(point)?.label ?? countyText ?? null;
 }
 
-export function getRequestLabel({ openRequests: [request] }: ListedAddress): string | null {
+export function getRequestLabel({ openRequests: [request] }: StreetAddress): string | null {
   return request ? VISIT_REQUEST_LABELS[request.reason] : null;
 }
 
@@ -42,7 +42,7 @@ export function formatVisit(name: string, timestamp: string, { nowMs }: Viewer):
 }
 
 /** Who made the visit that decides the status, and when. */
-export function describeLastVisit(address: ListedAddress, viewer: Viewer): string {
+export function describeLastVisit(address: StreetAddress, viewer: Viewer): string {
   const { records, latestOutcome } = address;
   if (records[0]) {
     const { isOwn, assessorName, assessedAt } = records[0];
@@ -54,7 +54,7 @@ export function describeLastVisit(address: ListedAddress, viewer: Viewer): strin
   return note ? `${note} · ${visit}` : visit;
 }
 
-export function describeUnitProgress(addresses: readonly ListedAddress[]): string {
+export function describeUnitProgress(addresses: readonly StreetAddress[]): string {
   // A list can have a point for the building itself, or several points without a unit.
   const noun = addresses.every(({ point }) => point.unit) ? 'units' : 'addresses';
   const visitedCount = addresses.filter(({ status }) => status !== 'unvisited').length;

@@ -8,7 +8,7 @@ import {
   type StreetSide,
 } from '@aftermark/domain';
 import { needsVisit } from '../../rules/streetRules';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 
 /** The addresses that share a house number on one street. */
 export interface Building {
@@ -16,7 +16,7 @@ export interface Building {
   id: string;
   number: string;
   side: StreetSide;
-  addresses: ListedAddress[];
+  addresses: StreetAddress[];
 }
 
 export interface StreetFilter {
@@ -27,9 +27,9 @@ export interface StreetFilter {
 
 export type StreetRow =
   | { kind: 'building'; key: string; building: Building }
-  | { kind: 'house' | 'unit'; key: string; building: Building; address: ListedAddress };
+  | { kind: 'house' | 'unit'; key: string; building: Building; address: StreetAddress };
 
-export function groupBuildings(addresses: readonly ListedAddress[]): Building[] {
+export function groupBuildings(addresses: readonly StreetAddress[]): Building[] {
   const buildingsByKey = new Map<string, Building>();
   for (const address of addresses) {
     const { addressPointId, street } = address.point;

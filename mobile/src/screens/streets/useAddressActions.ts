@@ -5,16 +5,16 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { getErrorMessage } from '../../store/appError';
 import { useLicenseState, useSession } from '../../store/hooks';
 import { useRecordOutcomesMutation, useRetractOutcomesMutation } from '../../store/streetEndpoints';
-import type { ListedAddress } from '../../types/streets';
+import type { StreetAddress } from '../../types/streets';
 import type { OutcomeInput } from '../../usecases/recordOutcomes';
 import { describeAddresses, type Viewer } from './addressText';
 
 export type OutcomeChoice = Pick<OutcomeInput, 'outcome' | 'note' | 'isUntouchedOnly'>;
 
 export type AddressSheet =
-  | { kind: 'visits' | 'quick'; address: ListedAddress }
-  | { kind: 'selection'; addresses: ListedAddress[]; onDone(): void }
-  | { kind: 'rest'; addresses: ListedAddress[]; scopeText: string };
+  | { kind: 'visits' | 'quick'; address: StreetAddress }
+  | { kind: 'selection'; addresses: StreetAddress[]; onDone(): void }
+  | { kind: 'rest'; addresses: StreetAddress[]; scopeText: string };
 
 /** What a screen can do with its addresses. It also renders `AddressSheets` and `UndoBar`. */
 export interface AddressActions {
@@ -27,9 +27,9 @@ export interface AddressActions {
   lastMarking: { outcomeIds: string[]; message: string } | null;
   setSheet(sheet: AddressSheet | null): void;
   /** Opens the quick sheet, or the visits of an address that has some. */
-  openAddress(address: ListedAddress): void;
+  openAddress(address: StreetAddress): void;
   /** Resolves with the message of a failure, which a toast also shows. */
-  markAddresses(addresses: ListedAddress[], choice: OutcomeChoice): Promise<string | null>;
+  markAddresses(addresses: StreetAddress[], choice: OutcomeChoice): Promise<string | null>;
   undoOutcomes(outcomeIds: string[]): Promise<void>;
 }
 

@@ -1,13 +1,13 @@
 import { COVERAGE_STATUS_LABELS } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../components/ui';
-import type { ListedAddress } from '../../../types/streets';
+import type { StreetAddress } from '../../../types/streets';
 import { RequestNotices } from '../AddressStatus';
 import { describeLastVisit } from '../addressText';
 import type { AddressActions } from '../useAddressActions';
 
 interface AddressNoticesProps {
-  address: ListedAddress;
+  address: StreetAddress;
   actions: AddressActions;
 }
 

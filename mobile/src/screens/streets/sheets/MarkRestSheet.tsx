@@ -2,12 +2,12 @@ import { formatAddressCount, formatCount, formatInteger } from '@aftermark/domai
 import { useState, type ReactNode } from 'react';
 import { BottomSheet, Button, Caption, Notice } from '../../../components/ui';
 import { isUntouched } from '../../../rules/streetRules';
-import type { ListedAddress } from '../../../types/streets';
+import type { StreetAddress } from '../../../types/streets';
 import type { AddressActions, OutcomeChoice } from '../useAddressActions';
 import { InaccessibleSheet } from './InaccessibleSheet';
 
 interface MarkRestSheetProps {
-  addresses: ListedAddress[];
+  addresses: StreetAddress[];
   scopeText: string;
   actions: AddressActions;
 }

@@ -22,7 +22,7 @@ import { getErrorMessage } from '../../../store/appError';
 import { useDeleteDraftMutation } from '../../../store/assessmentEndpoints';
 import { useListMunicipalitiesQuery } from '../../../store/referenceEndpoints';
 import { SPACING } from '../../../theme';
-import type { ListedAddress } from '../../../types/streets';
+import type { StreetAddress } from '../../../types/streets';
 import { NearbyRecordsNotice } from '../../form/duplicates/NearbyRecordsNotice';
 import { useEditorContext } from '../../form/FormContext';
 import { SubmissionSheets, SubmitButton } from '../../form/SubmitControls';
@@ -35,7 +35,7 @@ import { QuickPhotoRow } from './QuickPhotoRow';
 import { useUnitSubmission } from './useUnitSubmission';
 
 export interface QuickFormProps {
-  address: ListedAddress;
+  address: StreetAddress;
   actions: AddressActions;
 }
 

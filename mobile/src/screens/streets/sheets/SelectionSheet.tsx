@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { BottomSheet, Button } from '../../../components/ui';
 import { useServices } from '../../../hooks/useRuntime';
 import { useListMunicipalitiesQuery } from '../../../store/referenceEndpoints';
-import type { ListedAddress } from '../../../types/streets';
+import type { StreetAddress } from '../../../types/streets';
 import { describeAddresses } from '../addressText';
 import type { AddressActions, OutcomeChoice } from '../useAddressActions';
 import { InaccessibleSheet } from './InaccessibleSheet';
@@ -19,7 +19,7 @@ import { DesignationChoices, MunicipalitySelect, StructureChips } from './QuickF
 import { createPointFields, useSelectionSubmission } from './useSelectionSubmission';
 
 interface SelectionSheetProps {
-  addresses: ListedAddress[];
+  addresses: StreetAddress[];
   actions: AddressActions;
   onDone: () => void;
 }
@@ -44,7 +44,7 @@ export function SelectionSheet({ addresses, actions, onDone }: SelectionSheetPro
   const defaultMunicipalityId =
     municipalities?.length === 1 ? municipalities[0]!.id : chosenMunicipalityId;
 
-  function createFields(address: ListedAddress): AssessmentFields {
+  function createFields(address: StreetAddress): AssessmentFields {
     const usesChoice = untypedAddresses.length === 0 || untypedAddresses.includes(address);
     return createPointFields(actions.incidentId, address.point, {
       ...(usesChoice && structure),

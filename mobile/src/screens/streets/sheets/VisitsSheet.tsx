@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { DesignationBadge } from '../../../components/assessments';
 import { AppText, BottomSheet, Button, ExpandableList, LinkCard } from '../../../components/ui';
 import { useSession } from '../../../store/hooks';
-import type { ListedAddress } from '../../../types/streets';
+import type { StreetAddress } from '../../../types/streets';
 import { formatVisit } from '../addressText';
 import type { AddressActions } from '../useAddressActions';
 import { AddressNotices } from './AddressNotices';
 
 interface VisitsSheetProps {
-  address: ListedAddress;
+  address: StreetAddress;
   actions: AddressActions;
 }
 
