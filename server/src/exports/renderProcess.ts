@@ -20,7 +20,7 @@ export type ServerMessage = { jobId: number } & (
   | { type: 'cancel' }
 );
 
-/** The server answers a `write` when its client has taken the chunk, which gives backpressure. */
+/** The server responds to a `write` when its client has taken the chunk, which gives backpressure. */
 export type WorkerRequest =
   { type: 'read'; chunkIndex: number } | { type: 'write'; chunk: Buffer | string };
 

@@ -7,6 +7,7 @@ import {
   listFieldsOfKind,
   NOT_RECORDED_LABEL,
   RECORD_SOURCE_LABELS,
+  splitIntoChunks,
   type Assessment,
   type Designation,
   type FieldDescription,
@@ -78,9 +79,7 @@ export function writeFields(writer: PdfWriter, fields: FieldDescription[]): void
   const shortFields = fields.filter(
     ({ name }) => ![...NOTE_FIELD_NAMES, ...TITLE_FIELD_NAMES].includes(name),
   );
-  for (let index = 0; index < shortFields.length; index += FIELDS_PER_ROW) {
-    writeFieldRow(writer, shortFields.slice(index, index + FIELDS_PER_ROW));
-  }
+  for (const row of splitIntoChunks(shortFields, FIELDS_PER_ROW)) writeFieldRow(writer, row);
   for (const { name, label, value } of fields) {
     if (value !== null && NOTE_FIELD_NAMES.includes(name)) writeNote(writer, label, value);
   }
