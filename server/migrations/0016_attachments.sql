@@ -5,9 +5,10 @@ ALTER TABLE photos
   ADD COLUMN added_by_id uuid REFERENCES users,
   ADD COLUMN added_at timestamptz(3),
   ADD COLUMN is_added_after_approval boolean,
+  ADD COLUMN revision integer,
   ADD COLUMN source_key text COLLATE "C",
-  ADD CHECK (num_nonnulls(added_by_id, added_at, is_added_after_approval)
-    = CASE WHEN list_index IS NULL THEN 3 ELSE 0 END);
+  ADD CHECK (num_nonnulls(added_by_id, added_at, is_added_after_approval, revision)
+    = CASE WHEN list_index IS NULL THEN 4 ELSE 0 END);
 
 -- Each predicate differs, so that a lookup implies only that of its own index.
 CREATE INDEX photos_attachment_index ON photos (assessment_id) WHERE list_index IS NULL;

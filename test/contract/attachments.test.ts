@@ -18,10 +18,10 @@ type Identified = { id: string };
 const addPhotos = ({ client }: FakeMember, { id }: Identified, photos: PhotoEntry[]) =>
   client.addAttachments({ params: { id }, body: { photos } });
 
-const movePhoto = ({ client }: FakeMember, { id }: Identified, to: Identified, from?: Identified) =>
-  client.moveAttachment({
+const movePhoto = ({ client }: FakeMember, { id }: Identified, to: Identified, revision?: number) =>
+  client.updateAttachment({
     params: { id },
-    body: { assessmentId: to.id, fromAssessmentId: from?.id },
+    body: { assessmentId: to.id, revision },
   });
 
 const removePhoto = ({ client }: FakeMember, { id }: Identified) =>
@@ -77,6 +77,7 @@ describeContract(createOrganization => {
             addedByName: partner.user.displayName,
             addedAt: expect.any(String),
             isAddedAfterApproval: action === 'approve',
+            revision: 1,
           },
         ],
       });
@@ -171,9 +172,9 @@ describeContract(createOrganization => {
     const record = await submitAssessment(organization);
     const target = await sendReview(reviewer, await submitAssessment(organization), 'approve');
     const photo = await attachPhoto(partner, record);
-    await movePhoto(reviewer, photo, target, record);
-    await movePhoto(reviewer, photo, target, record);
-    const staleMove = movePhoto(admin, photo, await submitAssessment(organization), record);
+    await movePhoto(reviewer, photo, target, 1);
+    await movePhoto(reviewer, photo, target, 1);
+    const staleMove = movePhoto(admin, photo, await submitAssessment(organization), 1);
     expect(await getStatusCode(staleMove)).toBe(409);
     expect((await addPhotos(partner, record, [photo.entry])).results).toMatchObject([
       { attachment: { assessmentId: target.id, isAddedAfterApproval: true } },
@@ -184,6 +185,16 @@ describeContract(createOrganization => {
     const { results } = await addPhotos(partner, record, [photo.entry]);
     expect(results).toEqual([{ id: photo.id, outcome: 'removed' }]);
     expect([await listAttachmentIds(record), await listAttachmentIds(target)]).toEqual([[], []]);
+  });
+
+  it('refuses a repeated move after the photo has been moved back, and keeps its caption', async () => {
+    const record = await submitAssessment(organization);
+    const target = await submitAssessment(organization);
+    const photo = await attachPhoto(partner, record, { caption: 'Roof' });
+    await movePhoto(partner, photo, target, 1);
+    expect(await movePhoto(partner, photo, record, 2)).toMatchObject({ caption: 'Roof' });
+    expect(await getStatusCode(movePhoto(partner, photo, target, 1))).toBe(409);
+    expect(await listAttachmentIds(record)).toEqual([photo.id]);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import {
   decideAttachmentAccess,
-  decideAttachmentMove,
+  decideAttachmentUpdate,
   decideAttachments,
   findCoverPhoto,
   isAttachment,
@@ -106,10 +106,10 @@ export function createPhotoHandlers(state: FakeState): FakeHandlers {
       return { results: decision.results };
     },
 
-    moveAttachment({ user, params, body }) {
+    updateAttachment({ user, params, body }) {
       const attachment = requireChangeable(params.id, user);
-      const target = findAssessment(body.assessmentId);
-      const decision = decideAttachmentMove(attachment, body, target, user);
+      const target = findAssessment(body.assessmentId ?? attachment.assessmentId);
+      const decision = decideAttachmentUpdate(attachment, body, target, user);
       assertAccepted(decision);
       deleteAttachment(attachment);
       insertAttachment(decision.attachment);

@@ -202,7 +202,7 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
       body: { photos: [createPhotoEntry()] },
     }),
   },
-  moveAttachment: {
+  updateAttachment: {
     allowed: MEMBERS,
     createInput: async fixture => ({
       ...(await createAttachmentParams(fixture)),

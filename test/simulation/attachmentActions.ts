@@ -26,7 +26,7 @@ function listLocalAttachments({ app }: SimulatedPhone) {
 /** One of the records, own or a teammate's, that this phone shows as not a draft. */
 async function selectRecordId(
   { state, phone: { app }, targetIndex }: StepContext,
-  excludedIds: string[] = [],
+  excludedId?: string,
 ) {
   const records = await listLocalRecords(state, app);
   const ids = [];
@@ -34,7 +34,7 @@ async function selectRecordId(
     const record =
       records.find(local => local.id === id) ??
       (await inspectPhone(app, reader => findTeamAssessment(reader, id)));
-    if (record && record.status !== 'draft' && !excludedIds.includes(id)) ids.push(id);
+    if (record && record.status !== 'draft' && id !== excludedId) ids.push(id);
   }
   return ids[targetIndex % ids.length];
 }
@@ -75,8 +75,7 @@ export async function addAttachment(step: StepContext): Promise<void> {
 
 export async function moveAttachment(step: StepContext): Promise<void> {
   const model = selectAttachment(step);
-  // After a move back, the server could not tell a delayed first move from a new one.
-  const assessmentId = await selectRecordId(step, model?.assessmentIds);
+  const assessmentId = await selectRecordId(step, model?.assessmentIds.at(-1));
   if (!model || !assessmentId) return;
   await observeAction(
     step,

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { AUTHOR_ROLES, ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
-import { cursorSchema, idParamsSchema, idSchema, queryBooleanSchema } from '../primitives';
+import {
+  createTextSchema,
+  cursorSchema,
+  idParamsSchema,
+  idSchema,
+  queryBooleanSchema,
+} from '../primitives';
 import type { RouteCatalog } from '../routeDefinition';
 import {
   attachmentEntrySchema,
@@ -13,12 +19,17 @@ import {
 
 export const ATTACHMENT_LIMIT_MESSAGE = `Up to ${LIMITS.attachmentsPerAssessment} photos can be added to a submitted assessment.`;
 
-const attachmentMoveSchema = z.object({
-  assessmentId: idSchema,
-  /** The record on which the user saw the photo. */
-  fromAssessmentId: idSchema.nullish(),
-});
-export type AttachmentMove = z.output<typeof attachmentMoveSchema>;
+/** An omitted property keeps its value. `revision` is the one that the user saw. */
+const attachmentUpdateSchema = z
+  .object({
+    assessmentId: idSchema,
+    caption: createTextSchema(LIMITS.captionLength)
+      .nullable()
+      .transform(text => text || null),
+    revision: attachmentSchema.shape.revision,
+  })
+  .partial();
+export type AttachmentUpdate = z.output<typeof attachmentUpdateSchema>;
 
 export const attachmentRoutes = {
   addAttachments: {
@@ -34,13 +45,13 @@ export const attachmentRoutes = {
     }),
     response: z.object({ results: z.array(attachmentResultSchema) }),
   },
-  moveAttachment: {
+  updateAttachment: {
     method: 'patch',
     path: '/attachments/:id',
-    summary: 'Move an attachment to another record',
+    summary: 'Move an attachment to another record, or change its caption',
     access: ROLES,
     params: idParamsSchema,
-    body: attachmentMoveSchema,
+    body: attachmentUpdateSchema,
     response: attachmentSchema,
   },
   removeAttachment: {

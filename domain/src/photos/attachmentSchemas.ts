@@ -17,6 +17,8 @@ const additionSchema = z.object({
   addedAt: timestampSchema,
   /** The record was approved when the photo was added or moved to it. */
   isAddedAfterApproval: z.boolean(),
+  /** Starts at 1, and rises with each update of the attachment. */
+  revision: z.int32().min(1),
 });
 
 const storedEntrySchema = photoEntrySchema.extend({ remoteKey: photoSchema.shape.remoteKey });

@@ -4,7 +4,7 @@ import type { Assessment } from '../assessments/assessmentSchemas';
 import { getVisibility } from '../assessments/statusRules';
 import { OVERSIGHT_ROLES } from '../enumValues';
 import { LIMITS } from '../limits';
-import { ATTACHMENT_LIMIT_MESSAGE, type AttachmentMove } from '../photos/attachmentRoutes';
+import { ATTACHMENT_LIMIT_MESSAGE, type AttachmentUpdate } from '../photos/attachmentRoutes';
 import type { Attachment, AttachmentEntry, AttachmentResult } from '../photos/attachmentSchemas';
 import { listRecordPhotos } from '../photos/recordPhotos';
 import {
@@ -66,6 +66,7 @@ export function decideAttachments(
         addedByName: actor.displayName,
         addedAt: now,
         isAddedAfterApproval: target.status === 'approved',
+        revision: 1,
       };
       hashes.add(sha256);
       newAttachments.push({ ...attachment, sourceKey });
@@ -77,7 +78,7 @@ export function decideAttachments(
     : { outcome: 'accepted', results, newAttachments };
 }
 
-/** Refuses unless `actor` may move or remove the photo. `source` is the record that has it. */
+/** Refuses unless `actor` may update or remove the photo. `source` is the record that has it. */
 export function decideAttachmentAccess(
   use: PhotoIdUse | undefined,
   source: Assessment | undefined,
@@ -94,21 +95,30 @@ export function decideAttachmentAccess(
   return { outcome: 'accepted', attachment: use };
 }
 
-/** Returns `attachment` itself when it is on `target` already. */
-export function decideAttachmentMove(
+/**
+ * Returns `attachment` itself for a replay. An update that names the current `revision` raises it
+ * even when it changes no value, so that an earlier request that is still in flight is refused.
+ */
+export function decideAttachmentUpdate(
   attachment: Attachment,
-  { assessmentId, fromAssessmentId }: AttachmentMove,
+  update: AttachmentUpdate,
   target: Assessment | undefined,
   actor: Actor,
 ): AttachmentDecision<{ attachment: Attachment }> {
-  if (attachment.assessmentId === assessmentId) return { outcome: 'accepted', attachment };
-  if (fromAssessmentId && fromAssessmentId !== attachment.assessmentId)
-    return createRefusal('version_conflict', 'Someone else has already moved this photo.');
+  const { assessmentId = attachment.assessmentId, caption = attachment.caption, revision } = update;
+  const isMove = assessmentId !== attachment.assessmentId;
+  if (revision !== attachment.revision) {
+    if (!isMove && caption === attachment.caption) return { outcome: 'accepted', attachment };
+    if (revision !== undefined)
+      return createRefusal('version_conflict', 'Someone else has already changed this photo.');
+  }
+  const updated = { ...attachment, assessmentId, caption, revision: attachment.revision + 1 };
+  if (!isMove) return { outcome: 'accepted', attachment: updated };
   if (!acceptsAttachments(target, actor)) return ASSESSMENT_NOT_FOUND;
   if (listRecordPhotos(target).some(photo => photo.sha256 === attachment.sha256))
     return refuseField('assessmentId', 'That assessment already has this photo.');
   if (target.attachments.length >= LIMITS.attachmentsPerAssessment)
     return refuseField('assessmentId', ATTACHMENT_LIMIT_MESSAGE);
   const isAddedAfterApproval = target.status === 'approved';
-  return { outcome: 'accepted', attachment: { ...attachment, assessmentId, isAddedAfterApproval } };
+  return { outcome: 'accepted', attachment: { ...updated, isAddedAfterApproval } };
 }

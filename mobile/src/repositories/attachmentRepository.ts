@@ -97,11 +97,22 @@ export async function queueAttachmentMove(
   await transaction.execute(
     `UPDATE photos SET attached_to_id = ?, (incident_id, street, unit) = (${selectRecordAddress('?')}),
        addition = json_set(addition, '$.isAddedAfterApproval', json(?)),
-       pending_change = 'move', refusal = NULL, ${RESET_BACKOFF}
+       pending_change = iif(pending_change IN ('caption', 'move_and_caption'), 'move_and_caption', 'move'),
+       refusal = NULL, ${RESET_BACKOFF}
      WHERE id = ?`,
     [assessmentId, assessmentId, assessmentId, String(isApproved), photoId],
   );
   transaction.markChanged('Photos');
+}
+
+/** Queues the caption that `updateCaption` stored. An attachment that waits goes on waiting. */
+export function queueAttachmentCaption(transaction: Transaction, photoId: string): Promise<void> {
+  return transaction.execute(
+    `UPDATE photos
+     SET pending_change = iif(pending_change IN ('move', 'move_and_caption'), 'move_and_caption', 'caption')
+     WHERE id = ?`,
+    [photoId],
+  );
 }
 
 /** With `copyId`, the file passes to a copy of the row with that id, instead of being deleted. */

@@ -66,6 +66,7 @@ export async function saveServerAttachments(
      ON CONFLICT (id) DO UPDATE SET attached_to_id = excluded.attached_to_id, is_listed = 1,
        remote_key = excluded.remote_key, refusal = iif(is_removed, NULL, excluded.refusal),
        addition = excluded.addition, incident_id = coalesce(excluded.incident_id, incident_id),
+       caption = excluded.caption,
        -- A delayed addition reached the server after the removal.
        pending_change = iif(is_removed, 'remove', NULL)
      WHERE coalesce(pending_change, 'add') = 'add'`,
@@ -168,8 +169,9 @@ export async function restartAttachmentSync(transaction: Transaction): Promise<v
   await markIncidentsOutdated(transaction, rows);
   await transaction.execute(
     `UPDATE photos SET refusal = NULL, is_listed = 0, remote_key = NULL,
-       pending_change = coalesce(pending_change, CASE
-         WHEN is_removed THEN 'remove' WHEN relative_path IS NULL THEN 'add' ELSE 'move' END)
+       pending_change = CASE WHEN is_removed THEN 'remove'
+         WHEN relative_path IS NULL OR pending_change = 'add' THEN coalesce(pending_change, 'add')
+         ELSE 'move_and_caption' END
      WHERE assessment_id IS NULL`,
   );
   transaction.markChanged('Photos');

@@ -21,6 +21,7 @@ import { deleteDraft } from '../usecases/deleteDraft';
 import { fetchAssessment as downloadAssessment } from '../usecases/fetchAssessment';
 import { movePhotos } from '../usecases/movePhotos';
 import { removePhotos } from '../usecases/removePhotos';
+import { setPhotoCaption } from '../usecases/setPhotoCaption';
 import { withdrawAssessment } from '../usecases/withdrawAssessment';
 
 const RECEIVED = { remoteKey: expect.any(String) };
@@ -105,7 +106,7 @@ test('after a lost response, a move or removal by the author or a reviewer stand
   for (const changePhoto of [
     (id: string) => movePhotos(phone.context, { photoIds: [id], assessmentId }),
     (id: string) => removePhotos(phone.context, [id]),
-    (id: string) => reviewer.client.moveAttachment({ params: { id }, body: { assessmentId } }),
+    (id: string) => reviewer.client.updateAttachment({ params: { id }, body: { assessmentId } }),
     (id: string) => reviewer.client.removeAttachment({ params: { id } }),
   ]) {
     await changePhoto((await attachWithLostResponse(phone, source.id)).id);
@@ -138,6 +139,68 @@ test('a photo that moves while its addition is in flight arrives on the other re
   expect((await fetchAssessment(organization.reviewer, destination)).attachments).toMatchObject([
     { id, ...RECEIVED },
   ]);
+});
+
+test.for(['before', 'after'])(
+  'a photo that is moved back stays there when the first move arrives %s the second',
+  async (order, { phone, organization }) => {
+    const source = await submitAndSync(phone, organization);
+    const destination = await submitAndSync(phone, organization);
+    const { id } = await attachPhoto(phone, source.id);
+    await phone.runSync();
+    let sendDelayedMove: (() => Promise<unknown>) | undefined;
+    phone.network.interceptor = async ({ route, forwardRequest }) => {
+      if (!route.startsWith('PATCH /attachments')) return forwardRequest();
+      sendDelayedMove ??= forwardRequest;
+      return dropConnection();
+    };
+    await movePhotos(phone.context, { photoIds: [id], assessmentId: destination.id });
+    await phone.context.sync.waitUntilIdle();
+
+    phone.network.interceptor = async ({ route, forwardRequest }) => {
+      if (order === 'before' && route.startsWith('PATCH /attachments')) await sendDelayedMove!();
+      return forwardRequest();
+    };
+    await movePhotos(phone.context, { photoIds: [id], assessmentId: source.id });
+    await phone.runSync();
+    await sendDelayedMove!();
+
+    expect(await fetchAssessment(organization.reviewer, source)).toMatchObject({
+      attachments: [{ id }],
+    });
+    expect(await countUnsent(phone)).toMatchObject(ALL_SYNCED);
+  },
+);
+
+test('a caption written offline arrives, and undoes no move by its author or a reviewer', async ({
+  phone,
+  organization,
+}) => {
+  const { reviewer } = organization;
+  const source = await submitAndSync(phone, organization);
+  const destination = await submitAndSync(phone, organization);
+  const { id } = await attachWithLostResponse(phone, source.id);
+  await setPhotoCaption(phone.context, { photoId: id, caption: 'Roof' });
+  await reviewer.client.updateAttachment({
+    params: { id },
+    body: { assessmentId: destination.id },
+  });
+  await reconnectPhone(phone);
+  expect(await fetchAssessment(reviewer, destination)).toMatchObject({
+    version: 1,
+    attachments: [{ caption: 'Roof', ...RECEIVED }],
+  });
+
+  phone.network.setConnection({ isConnected: false });
+  await setPhotoCaption(phone.context, { photoId: id, caption: '' });
+  expect(await countUnsent(phone)).toMatchObject({ waitingCount: 1 });
+  await movePhotos(phone.context, { photoIds: [id], assessmentId: source.id });
+  await reconnectPhone(phone);
+  expect(await fetchAssessment(reviewer, source)).toMatchObject({
+    version: 1,
+    attachments: [{ caption: null }],
+  });
+  expect(await countUnsent(phone)).toMatchObject(ALL_SYNCED);
 });
 
 test('attachments of a withdrawn record wait visibly, and join it when it is resubmitted', async ({

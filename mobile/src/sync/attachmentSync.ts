@@ -1,5 +1,5 @@
 // Repeating an addition changes nothing on the server, and reports where the attachment is now. So
-// the phone repeats it whenever it is unsure, and moves a photo only when its user asked for that.
+// the phone repeats it whenever it is unsure, and updates only the values that its user changed.
 import { ApiError } from '@aftermark/api-client';
 import type { Attachment, OwnAttachment } from '@aftermark/domain';
 import {
@@ -16,13 +16,14 @@ import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 import { toPhotoEntry } from './pushRules';
 import { isMissingOnServer } from './serverErrors';
 
-type ChangeResult = Attachment | 'removed' | AttachmentRefusal;
+/** `conflict`: another update arrived between the addition and the update. */
+type ChangeResult = Attachment | 'removed' | 'conflict' | AttachmentRefusal;
 
 async function sendChange(
   { api, sendRequest }: CycleContext,
   photo: LocalPhoto,
 ): Promise<ChangeResult> {
-  const { id, assessmentId, pendingChange } = photo;
+  const { id, assessmentId, caption, pendingChange } = photo;
   if (pendingChange === 'remove') {
     await sendRequest(options => api.removeAttachment({ params: { id }, ...options }));
     return 'removed';
@@ -31,15 +32,21 @@ async function sendChange(
   const { results } = await sendRequest(options => api.addAttachments({ ...addition, ...options }));
   const attachment = results[0]?.attachment;
   if (!attachment) return 'removed';
-  if (pendingChange === 'add' || attachment.assessmentId === assessmentId) return attachment;
-  const body = { assessmentId, fromAssessmentId: attachment.assessmentId };
-  return sendRequest(options => api.moveAttachment({ params: { id }, body, ...options }));
+  if (pendingChange === 'add') return attachment;
+  // Sent even when the server has these values, to invalidate an earlier update that is delayed.
+  const body = {
+    revision: attachment.revision,
+    ...(pendingChange !== 'caption' && { assessmentId }),
+    ...(pendingChange !== 'move' && { caption }),
+  };
+  return sendRequest(options => api.updateAttachment({ params: { id }, body, ...options }));
 }
 
 /** Rethrows an `error` that does not concern this attachment alone. */
 function toChangeResult(error: unknown, { pendingChange }: LocalPhoto): ChangeResult {
   if (isMissingOnServer(error)) return pendingChange === 'remove' ? 'removed' : 'withdrawn';
   if (error instanceof ApiError && error.code === 'validation_failed') return 'rejected';
+  if (error instanceof ApiError && error.code === 'version_conflict') return 'conflict';
   throw error;
 }
 
@@ -51,8 +58,10 @@ export async function pushNextAttachment(cycle: CycleContext): Promise<boolean> 
   await cycle.database.runTransaction(async transaction => {
     const current = await findPhoto(transaction, photo.id);
     const isChangedSince =
-      current?.assessmentId !== photo.assessmentId || current.pendingChange !== photo.pendingChange;
-    if (isChangedSince) return;
+      current?.assessmentId !== photo.assessmentId ||
+      current.caption !== photo.caption ||
+      current.pendingChange !== photo.pendingChange;
+    if (isChangedSince || result === 'conflict') return;
     if (result === 'removed') return markAttachmentRemoved(transaction, photo.id);
     if (typeof result === 'string') return settleAttachmentChange(transaction, photo.id, result);
     await settleAttachmentChange(transaction, photo.id, null);

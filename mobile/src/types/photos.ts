@@ -61,7 +61,7 @@ export interface LocalPhoto extends RecordPhoto, Pick<PhotoReference, 'relativeP
   /** An attachment's incident, which stays known when its record is gone. */
   incidentId?: string | null;
   /** What the server has yet to learn about an attachment. */
-  pendingChange: 'add' | 'move' | 'remove' | null;
+  pendingChange: 'add' | 'move' | 'caption' | 'move_and_caption' | 'remove' | null;
   /** Why an attachment waits for its record to change, or for the user to move it. */
   refusal: AttachmentRefusal | null;
   /** An attachment that has no row on this phone, so that only the server can change it. */

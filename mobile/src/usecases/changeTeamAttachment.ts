@@ -1,9 +1,9 @@
-import type { Attachment } from '@aftermark/domain';
 import { deleteFromStoredRecord } from '../repositories/attachmentRepository';
+import type { LocalPhoto } from '../types/photos';
 import type { UserContext } from './UserContext';
 
 interface TeamAttachmentChange {
-  attachment: Pick<Attachment, 'id' | 'assessmentId'>;
+  attachment: Pick<LocalPhoto, 'id' | 'assessmentId' | 'revision'>;
   /** `null` removes the attachment. */
   destinationId: string | null;
 }
@@ -18,8 +18,8 @@ export async function changeTeamAttachment(
     if (destinationId === null) {
       await api.removeAttachment({ params });
     } else {
-      const body = { assessmentId: destinationId, fromAssessmentId: attachment.assessmentId };
-      await api.moveAttachment({ params, body });
+      const body = { assessmentId: destinationId, revision: attachment.revision };
+      await api.updateAttachment({ params, body });
     }
     await database.runTransaction(transaction => deleteFromStoredRecord(transaction, attachment));
   } finally {

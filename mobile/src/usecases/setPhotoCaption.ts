@@ -1,4 +1,5 @@
-import { photoEntrySchema } from '@aftermark/domain';
+import { isAttachment, photoEntrySchema } from '@aftermark/domain';
+import { queueAttachmentCaption } from '../repositories/attachmentRepository';
 import { updateCaption } from '../repositories/photoEditRepository';
 import { changePhotoLists, requirePhoto } from './changePhotoLists';
 import type { UserContext } from './UserContext';
@@ -14,6 +15,9 @@ export function setPhotoCaption(
 ): Promise<void> {
   return changePhotoLists(context, async transaction => {
     await updateCaption(transaction, photoId, photoEntrySchema.shape.caption.parse(caption));
-    return [(await requirePhoto(transaction, photoId)).assessmentId];
+    const photo = await requirePhoto(transaction, photoId);
+    if (!isAttachment(photo)) return [photo.assessmentId];
+    await queueAttachmentCaption(transaction, photoId);
+    return [];
   });
 }

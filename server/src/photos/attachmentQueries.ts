@@ -44,13 +44,14 @@ export async function insertAttachments(
   );
 }
 
-export async function saveAttachmentMove(
+export async function saveAttachmentUpdate(
   transaction: Queryable,
-  { id, assessmentId, isAddedAfterApproval }: Attachment,
+  { id, assessmentId, isAddedAfterApproval, caption, revision }: Attachment,
 ): Promise<void> {
   await transaction.query(
-    'UPDATE photos SET assessment_id = $2, is_added_after_approval = $3 WHERE id = $1',
-    [id, assessmentId, isAddedAfterApproval],
+    `UPDATE photos SET assessment_id = $2, is_added_after_approval = $3, caption = $4, revision = $5
+     WHERE id = $1`,
+    [id, assessmentId, isAddedAfterApproval, caption, revision],
   );
 }
 

@@ -2,7 +2,7 @@
 // change between the decision and its commit. None goes through the record write path.
 import {
   decideAttachmentAccess,
-  decideAttachmentMove,
+  decideAttachmentUpdate,
   decideAttachments,
   idSchema,
   LIMITS,
@@ -27,7 +27,7 @@ import {
   insertAttachments,
   listAttachmentsBySource,
   listOwnAttachments,
-  saveAttachmentMove,
+  saveAttachmentUpdate,
 } from '../photos/attachmentQueries';
 import type { ServerContext } from '../serverContext';
 
@@ -72,16 +72,17 @@ export function createAttachmentHandlers(
         return { results: decision.results };
       }),
 
-    moveAttachment: ({ session: { user }, params: { id }, body }) =>
+    updateAttachment: ({ session: { user }, params: { id }, body }) =>
       commitChange(context, user.orgId, async (transaction, changeSequence) => {
         const use = (await findPhotoIdUses(transaction, user.orgId, [id])).get(id);
         const attachment = await requireChangeable(transaction, use, user);
-        const target = await findAssessment(transaction, body.assessmentId);
-        const decision = decideAttachmentMove(attachment, body, target, user);
+        const { assessmentId = attachment.assessmentId } = body;
+        const target = await findAssessment(transaction, assessmentId);
+        const decision = decideAttachmentUpdate(attachment, body, target, user);
         assertAccepted(decision);
         if (decision.attachment !== attachment) {
-          await saveAttachmentMove(transaction, decision.attachment);
-          const assessmentIds = [attachment.assessmentId, body.assessmentId];
+          await saveAttachmentUpdate(transaction, decision.attachment);
+          const assessmentIds = [attachment.assessmentId, assessmentId];
           await advanceAssessments(transaction, assessmentIds, changeSequence);
         }
         return decision.attachment;

@@ -26,7 +26,7 @@ export function AttachmentDialog({
     'getAssessment',
     kind === 'move' ? { params: { id: attachment.assessmentId } } : null,
   );
-  const move = useApiMutation('moveAttachment', { isIdempotent: true });
+  const move = useApiMutation('updateAttachment', { isIdempotent: true });
   const removal = useApiMutation('removeAttachment', {
     isIdempotent: true,
     hasInlineError: true,
@@ -51,7 +51,7 @@ export function AttachmentDialog({
       incidentId={recordQuery.isError ? selectedIncident?.id : recordQuery.data?.incidentId}
       onSelect={visit => {
         if (move.isPending) return;
-        const body = { assessmentId: visit.id, fromAssessmentId: attachment.assessmentId };
+        const body = { assessmentId: visit.id, revision: attachment.revision };
         // `useApiMutation` reports a failure, and the dialog stays open.
         move.mutateAsync({ params, body }).then(
           () => {

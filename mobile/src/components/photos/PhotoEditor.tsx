@@ -1,22 +1,11 @@
-import { LIMITS } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AnnotatedPhoto } from '../../hooks/useAssessmentPhotos';
 import { useSetCoverPhotoMutation, useSetPhotoCaptionMutation } from '../../store/photoEndpoints';
 import { SPACING } from '../../theme';
-import {
-  BottomSheet,
-  Button,
-  Caption,
-  Chip,
-  ChipRow,
-  Column,
-  IconButton,
-  Notice,
-  Row,
-  TextField,
-} from '../ui';
+import { BottomSheet, Button, Caption, Chip, Column, IconButton, Notice, Row } from '../ui';
+import { CaptionField } from './CaptionField';
 import { MovePhotoSheet } from './MovePhotoSheet';
 import { PhotoActionRow, type PhotoAction } from './PhotoActionRow';
 import { PhotoImage } from './PhotoImage';
@@ -24,8 +13,6 @@ import { PhotoErrors } from './PhotoMessages';
 import { describeCapture } from './photoText';
 import { PhotoFrame } from './PhotoThumbnail';
 import { RemovePhotosDialog } from './RemovePhotosDialog';
-
-const CAPTION_SUGGESTIONS = ['Front', 'Roof', 'Interior', 'Water line'];
 
 interface PhotoEditorProps {
   photo: AnnotatedPhoto;
@@ -84,24 +71,7 @@ export function PhotoEditor({ photo, incidentId, isCover, onClose }: PhotoEditor
       {photo.notices.map(({ kind, message }) => (
         <Notice key={kind} tone="warning" icon="warning" message={message} />
       ))}
-      <TextField
-        label="Caption"
-        placeholder="Optional"
-        value={caption}
-        maxLength={LIMITS.captionLength}
-        enterKeyHint="done"
-        onChangeText={changeCaption}
-      />
-      <ChipRow label="Suggestions">
-        {CAPTION_SUGGESTIONS.map(suggestion => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            isSelected={caption === suggestion}
-            onPress={() => changeCaption(suggestion)}
-          />
-        ))}
-      </ChipRow>
+      <CaptionField caption={caption} onChange={changeCaption} />
       <PhotoErrors error={captionSave.error ?? coverSave.error} />
       <PhotoActionRow canMove={photo.relativePath !== null} onPress={setStep} />
       <Button label="Done" onPress={onClose} />

@@ -1,6 +1,7 @@
 import { describeAddition, formatAddress, isAttachment, OVERSIGHT_ROLES } from '@aftermark/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { CaptionSheet } from '../../components/photos/CaptionField';
 import { MovePhotoSheet } from '../../components/photos/MovePhotoSheet';
 import { PhotoActionRow, type PhotoAction } from '../../components/photos/PhotoActionRow';
 import { describeCapture } from '../../components/photos/photoText';
@@ -8,6 +9,7 @@ import { RemovePhotosDialog } from '../../components/photos/RemovePhotosDialog';
 import { QueryFallback } from '../../components/QueryFallback';
 import {
   AppText,
+  Button,
   Caption,
   Column,
   EmptyState,
@@ -34,15 +36,25 @@ interface AttachmentActionsProps {
   onDone: () => void;
 }
 
-/** Move and Remove, for an attachment's author, a reviewer or an admin. */
+/** Move and Remove, for an attachment's author, a reviewer or an admin. Its author can caption it. */
 function AttachmentActions({ photo, incidentId, onDone }: AttachmentActionsProps): ReactNode {
   const { user } = useSession();
-  const [action, setAction] = useState<PhotoAction | null>(null);
+  const [action, setAction] = useState<PhotoAction | 'caption' | null>(null);
   if (photo.addedById !== user.id && !OVERSIGHT_ROLES.includes(user.role)) return null;
   const cancelAction = (): void => setAction(null);
   return (
     <>
+      {!photo.isRemote && (
+        <Button
+          label={photo.caption ? 'Edit caption' : 'Add a caption'}
+          icon="create-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => setAction('caption')}
+        />
+      )}
       <PhotoActionRow canMove onPress={setAction} />
+      {action === 'caption' && <CaptionSheet photo={photo} onClose={cancelAction} />}
       {action === 'move' && (
         <MovePhotoSheet
           photo={photo}

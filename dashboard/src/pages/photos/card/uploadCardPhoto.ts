@@ -50,7 +50,11 @@ export async function uploadCardPhoto(
       : 'Someone has removed this photo.';
   }
   if (attachment.assessmentId !== assessmentId)
-    attachment = await client.moveAttachment({ params: { id }, body: { assessmentId }, signal });
+    attachment = await client.updateAttachment({
+      params: { id },
+      body: { assessmentId, revision: attachment.revision },
+      signal,
+    });
   onAttachmentChange(attachment);
   if (attachment.remoteKey !== null) return null;
 
