@@ -8,7 +8,8 @@ import {
   type Site,
   type TimedObservation,
 } from './observations';
-import { OFFSET_STEP_MS, type OffsetRange } from './scoreTiming';
+import { OFFSET_STEP_MS } from './rateProfiles';
+import type { OffsetRange } from './scoreTiming';
 import { getIntervalProbability, getTimeGapMs, type Walk } from './walks';
 
 /** The prior of a site when no walk explains the photo. Damaged houses get records, and photos. */
@@ -18,8 +19,10 @@ const TYPICAL_GPS_ERROR_M = 8;
 const DURING_VISIT_PROBABILITY = 0.6;
 const PLACED_PHOTO_ODDS = 1e6;
 const MIN_LINK_ODDS = 0.2;
-/** The odds from which an anchor names the walk of the photos around it. */
-const MIN_WALK_ODDS = 3;
+/** The log odds against a photographer's change from one walk to another. */
+const WALK_CHANGE_PENALTY = 4;
+/** The log odds from which the anchors name a walk. */
+const MIN_WALK_SCORE = Math.log(4);
 const SAME_HOUSE_DISTANCE_M = 30;
 
 const MAX_LINK_GAP_MS = 4 * MINUTE_MS;
@@ -34,6 +37,12 @@ export interface Anchor {
   weight: number;
 }
 
+interface WalkPath {
+  walk: Walk;
+  score: number;
+  previous: WalkPath | null;
+}
+
 function listLinks({
   placedSite,
   distancesMBySite,
@@ -43,7 +52,7 @@ function listLinks({
   const links: Link[] = [];
   let totalDensity = unknownHouseDensity * SITE_PRIORS.address;
   for (const [site, distanceM] of distancesMBySite) {
-    const density = getPositionDensity(site, distanceM, TYPICAL_GPS_ERROR_M);
+    const density = getPositionDensity(distanceM, TYPICAL_GPS_ERROR_M, 1);
     totalDensity += density * SITE_PRIORS[site.kind];
     for (const { walk, visit } of site.stops) links.push({ walk, visit, odds: density });
   }
@@ -69,11 +78,10 @@ export function listAnchors(observations: TimedObservation[]): Anchor[] {
 
 /** One photo in ten is from a walk around the house, before or after the form is open. */
 function getLinkOdds({ visit, odds }: Link, timeMs: number): number {
-  if (getTimeGapMs(visit, timeMs) > MAX_LINK_GAP_MS) return 0;
   return (
     odds *
-    (0.9 * getIntervalProbability(visit, timeMs, OFFSET_STEP_MS) +
-      0.1 * getIntervalProbability(visit, timeMs, MINUTE_MS))
+    (0.9 * getIntervalProbability(visit, timeMs, 4 * OFFSET_STEP_MS) +
+      0.1 * getIntervalProbability(visit, timeMs, MAX_LINK_GAP_MS))
   );
 }
 
@@ -97,12 +105,35 @@ export function scoreAnchors(anchors: Anchor[], { firstStep, stepCount }: Offset
   return scores.map(score => score + baseScore);
 }
 
-/** The walk in which the anchor was taken, if `offsetMs` puts it in a visit that it points to. */
-export function findAnchorWalk({ observation, links }: Anchor, offsetMs: number): Walk | undefined {
-  let [bestOdds, bestWalk]: [number, Walk | undefined] = [MIN_WALK_ODDS, undefined];
-  for (const link of links) {
-    const odds = getLinkOdds(link, observation.takenAtMs - offsetMs);
-    if (odds > bestOdds) [bestOdds, bestWalk] = [odds, link.walk];
+/**
+ * The most probable walk of each anchor at `offsetMs`, by the Viterbi algorithm. Empty when the
+ * anchors point to no visit at that offset.
+ */
+export function listAnchorWalks(anchors: Anchor[], offsetMs: number): Walk[] {
+  const gains = anchors.map(({ observation, links, weight }) => {
+    const gainsByWalk = new Map<Walk, number>();
+    for (const link of links) {
+      const gain = weight * Math.log1p(getLinkOdds(link, observation.takenAtMs - offsetMs));
+      if (gain > (gainsByWalk.get(link.walk) ?? 0)) gainsByWalk.set(link.walk, gain);
+    }
+    return gainsByWalk;
+  });
+  const walks = new Set(gains.flatMap(gainsByWalk => [...gainsByWalk.keys()]));
+  if (walks.size === 0) return [];
+  let paths = [...walks].map((walk): WalkPath => ({ walk, score: 0, previous: null }));
+  const findBestPath = (): WalkPath =>
+    paths.reduce((best, path) => (path.score > best.score ? path : best));
+  for (const gainsByWalk of gains) {
+    const best = findBestPath();
+    const changeScore = best.score - WALK_CHANGE_PENALTY;
+    paths = paths.map(path => ({
+      walk: path.walk,
+      score: Math.max(path.score, changeScore) + (gainsByWalk.get(path.walk) ?? 0),
+      previous: path.score >= changeScore ? path : best,
+    }));
   }
-  return bestWalk;
+  const anchorWalks: Walk[] = [];
+  if (findBestPath().score < MIN_WALK_SCORE) return [];
+  for (let path = findBestPath(); path.previous; path = path.previous) anchorWalks.push(path.walk);
+  return anchorWalks.reverse();
 }

@@ -4,19 +4,19 @@
 import { sumNumbers } from '../arithmetic';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { splitRuns } from '../groupItems';
-import { findAnchorWalk, listAnchors, scoreAnchors, type Anchor } from './anchors';
+import { listAnchors, listAnchorWalks, scoreAnchors, type Anchor } from './anchors';
 import type { MatchInput } from './matchInputs';
 import type { Observation, TimedObservation } from './observations';
+import { OFFSET_STEP_MS } from './rateProfiles';
 import {
   addLogs,
   createPhotoTiming,
   getOverlapRange,
-  OFFSET_STEP_MS,
   scoreTiming,
   type OffsetRange,
   type PhotoTiming,
 } from './scoreTiming';
-import { MAX_PAUSE_MS, type Walk } from './walks';
+import { getTimeGapMs, MAX_PAUSE_MS, type Walk } from './walks';
 
 const STEPS_PER_CELL = 12;
 const CELL_MS = STEPS_PER_CELL * OFFSET_STEP_MS;
@@ -24,7 +24,8 @@ const SCORED_CELL_COUNT = 24;
 const MAX_SEARCHED_PHOTO_COUNT = 300;
 /** Offsets this close to the best one are the same answer. */
 const OFFSET_TOLERANCE_MS = 8 * MINUTE_MS;
-const SAMPLE_QUANTILES = Array.from({ length: 15 }, (_, index) => (index + 0.5) / 15);
+/** An offset whose log mass is this far below the best is not passed on. */
+const MAX_LOG_MASS_DEFICIT = 7;
 /** The prior that a series of photos follows no assessor's walk. */
 const LOG_NO_WALK_PRIOR = Math.log(0.03);
 /** Offsets that score lower add next to nothing to a cell. */
@@ -43,24 +44,28 @@ interface Series {
 }
 
 export interface ClockEstimate {
-  /** Equally probable offsets around the best one, in ascending order. */
-  offsetsMs: number[];
+  /** The plausible offsets, best first. `logPrior` holds all evidence except that of the anchors. */
+  offsets: { offsetMs: number; logPrior: number }[];
   /** The probability that the true offset is within `OFFSET_TOLERANCE_MS` of the best one. */
   probability: number;
-  /** The walks that each photo may belong to, at the best offset. */
-  walksByObservation: Map<Observation, Walk[]>;
+  /** The walk of each photo, at the best offset. */
+  walksByObservation: Map<Observation, Walk | undefined>;
   /** False when the offset rests on the prior alone. */
   hasEvidence: boolean;
 }
 
-/** Clocks are right, or off by whole hours, give or take their drift. A few are set to anything. */
+/**
+ * Clocks are right, or off by whole hours: exactly when the network or GPS sets them, and otherwise
+ * give or take their drift. A few are set to anything.
+ */
 function getLogOffsetPrior(offsetMs: number, { libraryOwnerId }: ClockHints): number {
   const hours = Math.abs(Math.round(offsetMs / HOUR_MS));
   const driftMs = Math.abs(Math.abs(offsetMs) - hours * HOUR_MS);
   const getDriftDensity = (scaleMs: number): number => Math.exp(-driftMs / scaleMs) / (2 * scaleMs);
   const hourProbability = [0.6, 0.08][hours] ?? (hours <= 24 ? 0.003 : 0);
+  const exactDensity = driftMs === 0 ? 1 / OFFSET_STEP_MS : 0;
   const cameraDensity =
-    hourProbability * (0.6 * getDriftDensity(40_000) + 0.4 * getDriftDensity(5 * MINUTE_MS)) +
+    hourProbability * (0.4 * exactDensity + 0.3 * getDriftDensity(40_000) + 0.3 * getDriftDensity(5 * MINUTE_MS)) +
     0.1 / (2 * DAY_MS);
   const phoneDensity = hours === 0 ? getDriftDensity(20_000) : 0;
   const density = libraryOwnerId ? 0.93 * phoneDensity + 0.07 * cameraDensity : cameraDensity;
@@ -135,7 +140,7 @@ function searchByAnchors(anchors: Anchor[], hints: ClockHints): CellSearch {
 }
 
 /** Slides the longest series along every walk. */
-function searchByTiming(allSeries: Series[], hints: ClockHints): CellSearch {
+function* searchByTiming(allSeries: Series[], hints: ClockHints): Generator<void, CellSearch> {
   const { observations, logPriorsByWalk } = allSeries.reduce((longest, series) =>
     series.observations.length > longest.observations.length ? series : longest,
   );
@@ -152,6 +157,7 @@ function searchByTiming(allSeries: Series[], hints: ClockHints): CellSearch {
       scoresByCell.set(cell, addLogs(scoresByCell.get(cell) ?? -Infinity, logMass));
     };
     scoreTiming(timing, walk, range, addToCell, MIN_SEARCH_SCORE);
+    yield;
   }
   const ranking = rankCells(scoresByCell);
   return {
@@ -186,62 +192,64 @@ function findWalkByTiming({ timing, logPriorsByWalk }: Series, step: number): Wa
   )?.[0];
 }
 
-/** A photo is in the walks of the anchors before and after it, or else in that of its series. */
+/** A photo is in the walk of the nearest anchor, or else in that of its series. */
 function assignWalks(
   allSeries: Series[],
   step: number,
   hints: ClockHints,
 ): Pick<ClockEstimate, 'walksByObservation' | 'hasEvidence'> {
-  const walksByObservation = new Map<Observation, Walk[]>();
+  const walksByObservation = new Map<Observation, Walk | undefined>();
   let hasEvidence = false;
   for (const series of allSeries) {
-    const namedWalks = series.anchors.flatMap(anchor => {
-      const walk = findAnchorWalk(anchor, step * OFFSET_STEP_MS);
-      return walk ? { walk, takenAtMs: anchor.observation.takenAtMs } : [];
-    });
-    const seriesWalk = namedWalks[0]?.walk ?? findWalkByTiming(series, step);
+    const { anchors, observations, timing, logPriorsByWalk } = series;
+    const anchorWalks = listAnchorWalks(anchors, step * OFFSET_STEP_MS);
+    const seriesWalk = anchorWalks[0] ?? findWalkByTiming(series, step);
     hasEvidence ||= seriesWalk !== undefined;
     // Photos with positions gain from knowing that their owner was between two visits.
-    const hintedWalks = [...series.logPriorsByWalk.keys()].filter(
-      walk => !series.timing && walk.assessorId === (hints.assessorId ?? hints.libraryOwnerId),
+    const hintedWalks = [...logPriorsByWalk.keys()].filter(
+      walk => !timing && walk.assessorId === (hints.assessorId ?? hints.libraryOwnerId),
     );
     let index = 0;
-    for (const observation of series.observations) {
-      while ((namedWalks[index]?.takenAtMs ?? Infinity) < observation.takenAtMs) index++;
-      const walks = namedWalks.slice(Math.max(0, index - 1), index + 1).map(({ walk }) => walk);
-      const defaultWalks = seriesWalk ? [seriesWalk] : hintedWalks;
-      walksByObservation.set(observation, walks.length > 0 ? [...new Set(walks)] : defaultWalks);
+    for (const observation of observations) {
+      const { takenAtMs } = observation;
+      const getGapMs = (anchor?: Anchor): number =>
+        Math.abs((anchor?.observation.takenAtMs ?? NaN) - takenAtMs);
+      while (getGapMs(anchors[index + 1]) <= getGapMs(anchors[index])) index++;
+      const isCurrent = (walk: Walk): boolean =>
+        getTimeGapMs(walk, takenAtMs - step * OFFSET_STEP_MS) < MAX_PAUSE_MS / 2;
+      walksByObservation.set(observation, anchorWalks[index] ?? seriesWalk ?? hintedWalks.find(isCurrent));
     }
   }
   return { walksByObservation, hasEvidence };
 }
 
 /** `observations` are one camera's, sorted by time. Returns `null` when there is none. */
-export function estimateClock(
+export function* estimateClock(
   observations: TimedObservation[],
   walks: Walk[],
   hints: ClockHints,
-): ClockEstimate | null {
+): Generator<void, ClockEstimate | null> {
   if (observations.length === 0) return null;
   const allSeries = listSeries(observations, walks, hints);
   const anchors = allSeries.flatMap(series => series.anchors);
   const { cells, logOtherMass } =
     anchors.length > 0 || !allSeries.some(series => series.timing)
       ? searchByAnchors(anchors, hints)
-      : searchByTiming(allSeries, hints);
+      : yield* searchByTiming(allSeries, hints);
 
-  const steps = [...new Set(cells)]
-    .sort((left, right) => left - right)
-    .flatMap(cell => {
-      const range = { firstStep: (cell - 0.5) * STEPS_PER_CELL, stepCount: STEPS_PER_CELL };
-      const scores = scoreAnchors(anchors, range);
-      for (const series of allSeries)
-        scoreSeries(series, range).forEach((score, index) => (scores[index]! += score));
-      return scores.map((score, index) => {
-        const step = range.firstStep + index;
-        return { step, logMass: score + getLogOffsetPrior(step * OFFSET_STEP_MS, hints) };
-      });
+  const steps: { step: number; logPrior: number; logMass: number }[] = [];
+  for (const cell of new Set(cells)) {
+    yield;
+    const range = { firstStep: (cell - 0.5) * STEPS_PER_CELL, stepCount: STEPS_PER_CELL };
+    const seriesScores = allSeries.map(series => scoreSeries(series, range));
+    scoreAnchors(anchors, range).forEach((anchorScore, index) => {
+      const step = range.firstStep + index;
+      const logPrior =
+        getLogOffsetPrior(step * OFFSET_STEP_MS, hints) +
+        sumNumbers(seriesScores.map(scores => scores[index] ?? 0));
+      steps.push({ step, logPrior, logMass: logPrior + anchorScore });
     });
+  }
   const sumLogMass = (entries: typeof steps): number =>
     entries.reduce((sum, entry) => addLogs(sum, entry.logMass), -Infinity);
   const best = steps.reduce((left, right) => (right.logMass > left.logMass ? right : left));
@@ -255,15 +263,11 @@ export function estimateClock(
     .sort((left, right) => right - left)
     .filter((score, index) => index > 0 && score < 0);
   const logTotalMass = addLogs(sumLogMass(steps), logOtherMass + sumNumbers(unexplainedScores));
-  let cumulativeMass = 0;
-  const distribution = nearSteps.map(
-    ({ logMass }) => (cumulativeMass += Math.exp(logMass - logNearMass)),
-  );
   return {
-    offsetsMs: SAMPLE_QUANTILES.map(
-      quantile =>
-        nearSteps[distribution.findIndex(mass => mass >= quantile)]!.step * OFFSET_STEP_MS,
-    ),
+    offsets: nearSteps
+      .filter(({ logMass }) => logMass >= best.logMass - MAX_LOG_MASS_DEFICIT)
+      .sort((left, right) => right.logMass - left.logMass)
+      .map(({ step, logPrior }) => ({ offsetMs: step * OFFSET_STEP_MS, logPrior })),
     probability: Math.exp(logNearMass - logTotalMass),
     ...assignWalks(allSeries, best.step, hints),
   };

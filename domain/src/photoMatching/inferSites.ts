@@ -1,234 +1,191 @@
-// A hidden Markov model of the house at which the photographer stands. Consecutive photos tend to
-// show one house, so they pool their positions, which tells apart neighbors that one fix cannot.
+// A photo was taken during a visit, or at a stop between visits. Its time gives the odds of each, so
+// a time error may put photos out of order. The stops are the states of a hidden Markov model, in
+// which consecutive photos pool their positions and tell apart neighbors that one fix cannot.
 import { sumNumbers } from '../arithmetic';
-import { MINUTE_MS } from '../durations';
 import { getDistanceM } from '../geography/position';
-import {
-  getGaussianDensity,
-  getPositionDensity,
-  getStayProbability,
-  type Observation,
-  type Site,
-} from './observations';
-import { getIntervalProbability, listVisitsAround, type TimedVisit, type Walk } from './walks';
+import type { Candidate, Chain, Step } from './chains';
+import { getPositionDensity, type Observation, type Site } from './observations';
+import { getIntervalProbability, type TimedVisit } from './walks';
 
-/** A photo farther than this from every visit of its walk says nothing by its time. */
-const WALK_MARGIN_MS = 25 * MINUTE_MS;
-/** A photo without a position may be at the nearest sites of the photos before and after it. */
-const INHERITED_SITE_COUNT = 4;
-/** The priors of stopping at a site between two visits of a walk. */
-const BETWEEN_VISIT_PRIORS = { record: 0.003, address: 0.15 };
-const OFF_WALK_PRIORS = { record: 0.6, address: 0.15 };
-/** Few photos are taken in a gap this short. */
-const TRANSIT = { maxDurationMs: MINUTE_MS, weight: 0.05 };
-/** The weight of staying at a house before or after its visit. */
-const LINGERING_WEIGHT = 0.1;
-/** The weight of being at another house during a visit. */
-const STRAYING_WEIGHT = 0.005;
-/** The share of fixes that repeat the error of the previous one. */
-const CORRELATED_FIX_PROBABILITY = 0.03;
-/** Stands for the position density of a record whose pin was never set. */
-const UNPINNED_DENSITY = 1e-4;
+/** The rate of photos of another house during a visit. */
+const STRAYING_RATE = 0.005;
+/** Keeps a position that nothing explains from ruling out a hypothesis. */
+const OUTLIER_DENSITY = 1e-30;
+const MIN_REPORTED_PROBABILITY = 0.001;
 
 export interface Hypothesis {
   offsetMs: number;
-  /** How loosely the photographer follows the assessor's form. */
+  /** The most by which a photo's time, less `offsetMs`, lies outside its visit. */
   timeErrorMs: number;
   gpsErrorM: number;
-  /** Near 0 for a photographer who, away from a walk, takes one photo of each house. */
+  /** Near 0 for a photographer who takes one photo of each house. */
   stayScale: number;
 }
 
-interface State {
-  /** `null` is a house that has neither a record nor a county address. */
-  site: Site | null;
-  distanceM: number | undefined;
-  /** The site's visits in the photo's walk, around the photo's time. */
-  visits: TimedVisit[];
-  /** The index of the same site in the previous step, or -1. */
-  previousIndex: number;
+/** Each list has an entry for each candidate, and a last one for a stop at none of them. */
+export interface RoutePrior {
+  firstStop: number[];
+  /** The probabilities of the stop that follows each stop. */
+  nextStop: number[][];
+  /** The relative likelihood that the visit after the gap follows each stop. */
+  lastStop: number[];
 }
 
-export interface Step {
-  observation: Observation;
-  states: State[];
-  isOnWalk: boolean;
-  /** Whether the nearest gap between visits is too short for a stop at another house. */
-  isNearTransit: boolean;
-  stayProbability: number;
-  /** The distance from the previous photo, when both have a position. */
-  movedM: number | null;
+export interface ChainModel {
+  chain: Chain;
+  route: RoutePrior;
+  /** The density of a photo's position, given that it was taken during `visit`. */
+  getVisitDensity: (photo: Observation, visit: TimedVisit, gpsErrorM: number) => number;
 }
 
-/** For each photo, the nearest sites of the last photo at or before it that has a position. */
-function inheritSites(observations: Observation[]): Site[][] {
-  let sites: Site[] = [];
-  return observations.map(({ position, distancesMBySite }) => {
-    if (position) sites = [...distancesMBySite.keys()].slice(0, INHERITED_SITE_COUNT);
-    return sites;
-  });
-}
+/** The probability that a photo is from a visit, or from a stop at a site. */
+export type SiteProbability = { observation: Observation; probability: number } & (
+  { visit: TimedVisit; site: null } | { visit: null; site: Site }
+);
 
-function isNearTransit(visits: TimedVisit[], timeMs: number): boolean {
-  const getMiddleMs = ({ startMs, endMs }: TimedVisit): number => (startMs + endMs) / 2;
-  const index = visits.findIndex(visit => getMiddleMs(visit) > timeMs);
-  return index > 0 && visits[index]!.startMs - visits[index - 1]!.endMs < TRANSIT.maxDurationMs;
-}
-
-/** `observations` are one camera's, sorted by time. `offsetMs` selects the visits to consider. */
-export function createSteps(
-  observations: Observation[],
-  walksByObservation: ReadonlyMap<Observation, Walk[]>,
-  offsetMs: number,
-  sitesByPropertyId: ReadonlyMap<string, Site>,
-): Step[] {
-  const earlierSites = inheritSites(observations);
-  const laterSites = inheritSites([...observations].reverse()).reverse();
-  let previousSites: (Site | null)[] = [];
-  return observations.map((observation, index) => {
-    const { takenAtMs, position, placedSite, distancesMBySite } = observation;
-    const previous = observations[index - 1];
-    const visits = (walksByObservation.get(observation) ?? []).flatMap(walk =>
-      listVisitsAround(walk, takenAtMs! - offsetMs, WALK_MARGIN_MS),
-    );
-    const candidates = [
-      null,
-      ...(position ? distancesMBySite.keys() : [...earlierSites[index]!, ...laterSites[index]!]),
-      ...visits.map(visit => sitesByPropertyId.get(visit.propertyId)!),
-    ];
-    const sites = placedSite ? [placedSite] : [...new Set(candidates)];
-    const states = sites.map((site): State => {
-      const siteVisits = visits.filter(
-        visit => visit.propertyId === site?.id && site.kind === 'record',
-      );
-      const pin = siteVisits.find(visit => visit.position)?.position;
-      return {
-        site,
-        distanceM: pin && position ? getDistanceM(pin, position) : distancesMBySite.get(site!),
-        visits: siteVisits,
-        previousIndex: previousSites.indexOf(site),
-      };
-    });
-    previousSites = sites;
-    return {
-      observation,
-      states,
-      isOnWalk: visits.length > 0,
-      isNearTransit: isNearTransit(visits, takenAtMs! - offsetMs),
-      stayProbability: getStayProbability(previous, observation),
-      movedM: position && previous?.position ? getDistanceM(previous.position, position) : null,
-    };
-  });
-}
-
-function getDensity(
-  { site, distanceM, visits }: State,
+function getStopDensity(
   photo: Observation,
+  { site, position }: Candidate,
   gpsErrorM: number,
 ): number {
-  if (!photo.position) return 1;
-  if (!site) return photo.unknownHouseDensity;
-  if (distanceM !== undefined) return getPositionDensity(site, distanceM, gpsErrorM);
-  return visits.some(visit => !visit.position) ? UNPINNED_DENSITY : 0;
+  if (photo.placedSite) return Number(site === photo.placedSite);
+  if (!photo.position || !position) return photo.position ? 0 : 1;
+  const distanceM = photo.distancesMBySite.get(site!) ?? getDistanceM(position, photo.position);
+  return getPositionDensity(distanceM, gpsErrorM, site?.kind === 'record' ? 1 : Infinity);
 }
 
-/** The transitions into one state. Both weights include the likelihood of the photo there. */
-interface StateWeights {
-  /** Given that the previous photo was at the same site. */
-  stayProbability: number;
-  stayWeight: number;
-  /** Given that the photographer has left the previous site. */
-  arrivalWeight: number;
-}
+const densityCache = new WeakMap<Chain, Map<number, number[][]>>();
 
-function weighStates(
-  step: Step,
-  { offsetMs, timeErrorMs, gpsErrorM, stayScale }: Hypothesis,
-): StateWeights[] {
-  const { observation, states, isOnWalk, movedM } = step;
-  const baseStayProbability = step.stayProbability * (isOnWalk ? 1 : stayScale);
-  if (observation.placedSite)
-    return [
-      { stayProbability: baseStayProbability, stayWeight: baseStayProbability, arrivalWeight: 1 },
-    ];
-  let betweenVisitsWeight = 1;
-  const visitWeights = states.map(({ visits }) => {
-    let weight = 0;
-    for (const visit of visits)
-      weight += getIntervalProbability(visit, observation.takenAtMs! - offsetMs, timeErrorMs);
-    betweenVisitsWeight -= weight;
-    return weight;
-  });
-  if (step.isNearTransit) betweenVisitsWeight *= TRANSIT.weight;
-  betweenVisitsWeight = Math.max(betweenVisitsWeight, STRAYING_WEIGHT);
-  const priors = isOnWalk ? BETWEEN_VISIT_PRIORS : OFF_WALK_PRIORS;
-  const repeatDensity = movedM === null ? null : getGaussianDensity(movedM, 2 * gpsErrorM ** 2);
-
-  return states.map((state, index) => {
-    const kind = state.site?.kind ?? 'address';
-    const density = getDensity(state, observation, gpsErrorM);
-    const visitWeight = visitWeights[index]!;
-    const repeatShare = state.site ? CORRELATED_FIX_PROBABILITY : 1;
-    const lingeringWeight = isOnWalk && kind === 'record' ? LINGERING_WEIGHT : 1;
-    const stayProbability =
-      baseStayProbability * Math.min(1, visitWeight + betweenVisitsWeight * lingeringWeight);
-    return {
-      stayProbability,
-      stayWeight:
-        stayProbability * (density + repeatShare * ((repeatDensity ?? density) - density)),
-      arrivalWeight: density * (visitWeight + betweenVisitsWeight * priors[kind]),
-    };
-  });
-}
-
-export interface Inference {
-  /** For each step, the log likelihood of its photo given the earlier ones. */
-  logLikelihoods: number[];
-  /** For each step, the probability of each of its states. */
-  probabilities: number[][];
-}
-
-/** The forward-backward algorithm. A transition either stays or draws a site anew, so it is linear. */
-export function inferSites(steps: Step[], hypothesis: Hypothesis): Inference {
-  let previousForward: number[] = [];
-  const passes = steps.map(step => {
-    const weights = weighStates(step, hypothesis);
-    const previousMasses = step.states.map(({ previousIndex }) =>
-      previousIndex < 0 ? 0 : previousForward[previousIndex]!,
-    );
-    const leavingMass = weights.reduce(
-      (mass, { stayProbability }, index) => mass - previousMasses[index]! * stayProbability,
-      1,
-    );
-    const masses = weights.map(
-      ({ arrivalWeight, stayWeight }, index) =>
-        leavingMass * arrivalWeight + previousMasses[index]! * stayWeight,
-    );
-    const total = sumNumbers(masses);
-    previousForward = masses.map(mass => mass / total);
-    return { weights, total, forward: previousForward };
-  });
-
-  const probabilities: number[][] = [];
-  let backward = previousForward.map(() => 1);
-  for (let stepIndex = steps.length - 1; stepIndex >= 0; stepIndex--) {
-    const { weights, total, forward } = passes[stepIndex]!;
-    probabilities.push(forward.map((mass, index) => mass * backward[index]!));
-    const arrivalMass = backward.reduce(
-      (sum, mass, index) => sum + mass * weights[index]!.arrivalWeight,
-      0,
-    );
-    const previousBackward = passes[stepIndex - 1]?.forward.map(() => arrivalMass / total) ?? [];
-    steps[stepIndex]!.states.forEach(({ previousIndex }, index) => {
-      if (previousIndex < 0) return;
-      const { stayProbability, stayWeight } = weights[index]!;
-      previousBackward[previousIndex] =
-        ((1 - stayProbability) * arrivalMass + backward[index]! * stayWeight) / total;
-    });
-    backward = previousBackward;
+/** For each step, the density of its photo at each stop of a `RoutePrior`. */
+function getStopDensities(chain: Chain, gpsErrorM: number): number[][] {
+  const densitiesByError = densityCache.get(chain) ?? new Map<number, number[][]>();
+  if (!densitiesByError.has(gpsErrorM)) {
+    const densities = chain.steps.map(({ observation }) => [
+      ...chain.candidates.map(candidate => getStopDensity(observation, candidate, gpsErrorM)),
+      (observation.placedSite ?? observation.position) ? OUTLIER_DENSITY : 1,
+    ]);
+    densityCache.set(chain, densitiesByError.set(gpsErrorM, densities));
   }
+  return densitiesByError.get(gpsErrorM)!;
+}
+
+/** A photo's likelihood is the sum of `visitWeights`, plus `stopWeight` times its stop's density. */
+interface Emission {
+  /** One for each segment of the step. */
+  visitWeights: number[];
+  stopWeight: number;
+}
+
+function weighSegments(
+  { getVisitDensity }: ChainModel,
+  { observation, segments }: Step,
+  { offsetMs, timeErrorMs, gpsErrorM }: Hypothesis,
+): Emission {
+  let visitRate = 0;
+  let stopRate = 1 + STRAYING_RATE;
+  const weights = segments.map(segment => {
+    const { visit, rate } = segment;
+    const probability = getIntervalProbability(
+      segment,
+      observation.takenAtMs! - offsetMs,
+      timeErrorMs,
+    );
+    stopRate -= probability * (visit ? 1 : 1 - rate);
+    if (!visit || probability === 0) return 0;
+    visitRate += probability * rate;
+    return probability * rate * getVisitDensity(observation, visit, gpsErrorM);
+  });
+  const totalRate = visitRate + stopRate;
   return {
-    logLikelihoods: passes.map(pass => Math.log(pass.total)),
-    probabilities: probabilities.reverse(),
+    visitWeights: weights.map(weight => weight / totalRate),
+    stopWeight: stopRate / totalRate,
   };
+}
+
+interface ForwardStep extends Emission {
+  /** The probability of each stop, given the earlier photos. */
+  predictions: number[];
+  /** Of the step's photo, given the earlier ones. */
+  likelihood: number;
+}
+
+function predictStops(
+  { nextStop }: RoutePrior,
+  masses: number[],
+  stayProbability: number,
+): number[] {
+  const predictions = masses.slice();
+  for (let fromIndex = 0; fromIndex < masses.length; fromIndex++) {
+    const leavingMass = masses[fromIndex]! * (1 - stayProbability);
+    const probabilities = nextStop[fromIndex]!;
+    predictions[fromIndex]! -= leavingMass;
+    for (let index = 0; index < masses.length; index++)
+      predictions[index]! += leavingMass * probabilities[index]!;
+  }
+  return predictions;
+}
+
+function runForwardPass(model: ChainModel, hypothesis: Hypothesis): ForwardStep[] {
+  const { chain, route } = model;
+  const densities = getStopDensities(chain, hypothesis.gpsErrorM);
+  const masses = route.firstStop.slice();
+  return chain.steps.map((step, stepIndex) => {
+    const { visitWeights, stopWeight } = weighSegments(model, step, hypothesis);
+    const visitWeight = sumNumbers(visitWeights);
+    const predictions =
+      stepIndex === 0
+        ? route.firstStop
+        : predictStops(route, masses, step.stayProbability * hypothesis.stayScale);
+    const isLast = stepIndex === chain.steps.length - 1;
+    let likelihood = 0;
+    for (let index = 0; index < masses.length; index++) {
+      const emission = visitWeight + stopWeight * densities[stepIndex]![index]!;
+      masses[index] = predictions[index]! * emission * (isLast ? route.lastStop[index]! : 1);
+      likelihood += masses[index]!;
+    }
+    for (let index = 0; index < masses.length; index++) masses[index]! /= likelihood;
+    return { visitWeights, stopWeight, predictions, likelihood };
+  });
+}
+
+/** The log likelihood of the photos' positions and placements, given their times. */
+export function scoreChain(model: ChainModel, hypothesis: Hypothesis): number {
+  return sumNumbers(runForwardPass(model, hypothesis).map(step => Math.log(step.likelihood)));
+}
+
+/** The forward-backward algorithm. */
+export function inferSites(model: ChainModel, hypothesis: Hypothesis): SiteProbability[] {
+  const { chain, route } = model;
+  const densities = getStopDensities(chain, hypothesis.gpsErrorM);
+  const forwardSteps = runForwardPass(model, hypothesis);
+  const entries: SiteProbability[] = [];
+  let backward = route.lastStop;
+  for (let stepIndex = chain.steps.length - 1; stepIndex >= 0; stepIndex--) {
+    const { observation, segments, stayProbability } = chain.steps[stepIndex]!;
+    const { visitWeights, stopWeight, predictions, likelihood } = forwardSteps[stepIndex]!;
+    const visitWeight = sumNumbers(visitWeights);
+    let totalMass = 0;
+    const masses = backward.map((laterMass, index) => {
+      const stopDensity = stopWeight * densities[stepIndex]![index]!;
+      const mass = (predictions[index]! * laterMass) / likelihood;
+      const [site, probability] = [chain.candidates[index]?.site, mass * stopDensity];
+      if (site && probability > MIN_REPORTED_PROBABILITY)
+        entries.push({ observation, probability, visit: null, site });
+      totalMass += mass;
+      return (laterMass * (visitWeight + stopDensity)) / likelihood;
+    });
+    segments.forEach(({ visit }, index) => {
+      const probability = visitWeights[index]! * totalMass;
+      if (visit && probability > MIN_REPORTED_PROBABILITY)
+        entries.push({ observation, probability, visit, site: null });
+    });
+    const moveProbability = 1 - stayProbability * hypothesis.stayScale;
+    backward = route.nextStop.map((probabilities, fromIndex) => {
+      let movedMass = 0;
+      for (let index = 0; index < masses.length; index++)
+        movedMass += probabilities[index]! * masses[index]!;
+      return (1 - moveProbability) * masses[fromIndex]! + moveProbability * movedMass;
+    });
+  }
+  return entries;
 }

@@ -114,6 +114,35 @@ describe('matchPhotos', () => {
     },
   );
 
+  it('pools the positions of a stop between two visits, and extends them to a photo without one', () => {
+    const visits = [createVisit('before', 0, 0, 6), createVisit('after', 60, 12, 18)];
+    const photos = [20, 18, 32, null, 21].map((eastM, index) => createPhoto(eastM, 8 + index / 2));
+    const addresses = [20, 40].map(createAddress);
+    expect(listProposals({ ...OWN_LIBRARY, visits, photos, addresses })).toEqual(
+      photos.map(() => 'point 20'),
+    );
+  });
+
+  it("follows the positions when time errors interleave two houses' photos", () => {
+    const visits = [createVisit('first', 0, 0, 6), createVisit('second', 40, 6, 12)];
+    const photos = [
+      createPhoto(0, 1),
+      createPhoto(40, 5.6),
+      createPhoto(0, 5.9),
+      createPhoto(40, 6.1),
+      createPhoto(0, 6.4),
+      createPhoto(40, 11),
+    ];
+    expect(listProposals({ ...OWN_LIBRARY, visits, photos })).toEqual(
+      photos.map((_, index) => visits[index % 2]!.assessmentId),
+    );
+  });
+
+  it('does not give a photo without a position to the only house, an hour after its photo', () => {
+    const photos = [createPhoto(120, 500), createPhoto(null, 560)];
+    expect(listProposals({ ...OWN_LIBRARY, photos })).toEqual(['c', null]);
+  });
+
   it('proposes one record for a property with two visits', () => {
     const visits = [...STREET, { ...createVisit('second', 122, 500, 506, 'lee'), propertyId: 'c' }];
     const { matches } = matchPhotos({ visits, photos: [createPhoto(121, null)] });
@@ -197,7 +226,11 @@ it.skipIf(!hasTestData)('meets the accuracy targets on walks over real address p
     clockErrorScope: 'walk',
     clockOffset: 'day',
   } as const;
-  const withPositions = measureMatching(houses, { ...options, fractionWithoutPosition: 0.2 });
+  const withPositions = measureMatching(houses, {
+    ...options,
+    clockErrorScope: 'photo',
+    fractionWithoutPosition: 0.2,
+  });
   const withoutPositions = measureMatching(houses, { ...options, fractionWithoutPosition: 1 });
   expect(Math.min(withPositions.precision, withoutPositions.precision)).toBeGreaterThanOrEqual(
     0.98,

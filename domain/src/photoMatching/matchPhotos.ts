@@ -2,8 +2,9 @@
 // photo on a record misleads a reviewer, and a question costs one tap.
 import { sumNumbers } from '../arithmetic';
 import { groupItems, splitRuns } from '../groupItems';
+import { createChains, type Chain } from './chains';
 import { estimateClock } from './estimateClock';
-import { createSteps, inferSites, type Hypothesis, type Step } from './inferSites';
+import { fitCamera } from './fitCamera';
 import type { MatchInput } from './matchInputs';
 import {
   createObservations,
@@ -12,41 +13,15 @@ import {
   type Site,
   type TimedObservation,
 } from './observations';
-import { addLogs } from './scoreTiming';
 import { listWalks, type Walk } from './walks';
 
+/** Most proposals are far more probable, so that 98% are right even among close units. */
+const PROPOSAL_PROBABILITY = 0.73;
 const PLAUSIBLE_PROBABILITY = 0.05;
 const DETERMINED_CLOCK_PROBABILITY = 0.95;
-/** Below each `proposalProbability`, so that a clock in doubt proposes nothing by itself. */
-const MAX_UNDETERMINED_CLOCK_WEIGHT = 0.6;
-const MAX_CALIBRATION_PHOTO_COUNT = 300;
-/** A position is ambiguous when its fourth nearest site is within this distance. */
-const CROWDED_DISTANCE_M = 18;
-const CROWDED_SITE_INDEX = 3;
-const MIN_MODEL_WEIGHT = 0.005;
-
-/** How one photographer and camera behave. */
-type CameraModel = Omit<Hypothesis, 'offsetMs'> & { proposalProbability: number; weight: number };
-
-/** Loose times put photos out of order, which makes `inferSites` overconfident. */
-const TIMING_MODELS = [
-  { timeErrorMs: 3_000, proposalProbability: 0.7, weight: 0.5 },
-  { timeErrorMs: 20_000, proposalProbability: 0.93, weight: 0.3 },
-  { timeErrorMs: 70_000, proposalProbability: 0.93, weight: 0.2 },
-];
-const CAMERA_MODELS: CameraModel[] = TIMING_MODELS.flatMap(timing =>
-  [4, 8, 16].flatMap(gpsErrorM =>
-    [1, 0.05].map(stayScale => ({ ...timing, gpsErrorM, stayScale })),
-  ),
-);
-/** Without positions, nothing tells one model from another. */
-const DEFAULT_MODEL: CameraModel = {
-  timeErrorMs: 12_000,
-  gpsErrorM: 8,
-  stayScale: 1,
-  proposalProbability: 0.85,
-  weight: 1,
-};
+/** Below `PROPOSAL_PROBABILITY`, so that a clock in doubt proposes nothing by itself. */
+const MAX_UNDETERMINED_CLOCK_WEIGHT = 0.55;
+const NO_CLOCK = { offsets: [{ offsetMs: 0, logPrior: 0 }], walksByObservation: new Map() };
 
 /** A record by its id, or a county address without a record by its `addressPointId`. */
 export type MatchTarget = Pick<Site, 'kind' | 'id'>;
@@ -74,118 +49,64 @@ export interface MatchResult {
   cameras: CameraMatch[];
 }
 
-/** Both values are weighted sums over offsets and camera models. */
-interface PhotoPosterior {
-  probabilitiesBySite: Map<Site, number>;
-  proposalProbability: number;
-}
-
-/** Weighs each model by how well it explains the photos. */
-function calibrateModels(steps: Step[], offsetMs: number): CameraModel[] {
-  const firstIndex = steps.findIndex(step => step.observation.position);
-  if (firstIndex < 0) return [DEFAULT_MODEL];
-  const sample = steps.slice(0, firstIndex + MAX_CALIBRATION_PHOTO_COUNT);
-  // Among close houses any position fits some neighbor, which would favor the loosest model.
-  const areInformative = sample.map(
-    ({ observation }) =>
-      ([...observation.distancesMBySite.values()][CROWDED_SITE_INDEX] ?? Infinity) >
-      CROWDED_DISTANCE_M,
-  );
-  const scores = CAMERA_MODELS.map(model => {
-    const { logLikelihoods } = inferSites(sample, { offsetMs, ...model });
-    return (
-      Math.log(model.weight) +
-      sumNumbers(logLikelihoods.filter((_, index) => areInformative[index]))
-    );
-  });
-  const total = scores.reduce(addLogs);
-  return CAMERA_MODELS.map((model, index) => ({
-    ...model,
-    weight: Math.exp(scores[index]! - total),
-  })).filter(model => model.weight >= MIN_MODEL_WEIGHT);
-}
-
-/** Adds to `results` the probabilities under `offsetsMs`, which have `weight` in total. */
-function addProbabilities(
-  results: PhotoPosterior[],
-  steps: Step[],
-  offsetsMs: number[],
-  weight: number,
-): void {
-  for (const model of calibrateModels(steps, getMedian(offsetsMs))) {
-    for (const [offsetMs, samples] of groupItems(offsetsMs, Number)) {
-      const sampleWeight = (weight * model.weight * samples.length) / offsetsMs.length;
-      const { probabilities } = inferSites(steps, { offsetMs, ...model });
-      steps.forEach(({ observation, states }, stepIndex) => {
-        const result = results[observation.photoIndex]!;
-        const { probabilitiesBySite } = result;
-        result.proposalProbability += model.proposalProbability * sampleWeight;
-        probabilities[stepIndex]!.forEach((probability, stateIndex) => {
-          const { site } = states[stateIndex]!;
-          if (!site || probability < 0.001) return;
-          probabilitiesBySite.set(
-            site,
-            (probabilitiesBySite.get(site) ?? 0) + probability * sampleWeight,
-          );
-        });
-      });
-    }
-  }
-}
-
-function getMedian<Item>(sortedItems: Item[]): Item {
-  return sortedItems[sortedItems.length >> 1]!;
-}
+type SiteProbabilities = Map<Site, number>;
 
 /** The middle of the longest run of photos that only a placement can connect to a walk. */
-function selectQuestionPhoto(steps: Step[], isClockDetermined: boolean): number | null {
-  const isUnexplained = ({ observation, isOnWalk }: Step): boolean =>
-    observation.takenAtMs !== null &&
-    !observation.position &&
-    !observation.placedSite &&
-    !(isClockDetermined && isOnWalk);
-  const [longestRun] = splitRuns(
-    steps,
-    (left, right) => isUnexplained(left) !== isUnexplained(right),
+function selectQuestionPhoto(chains: Chain[], isClockDetermined: boolean): number | null {
+  const photos = chains.flatMap(({ steps, isOnWalk }) =>
+    steps.map(({ observation: { photoIndex, takenAtMs, position, placedSite } }) => ({
+      photoIndex,
+      isUnexplained:
+        takenAtMs !== null && !position && !placedSite && !(isClockDetermined && isOnWalk),
+    })),
+  );
+  const [longestRun = []] = splitRuns(
+    photos,
+    (left, right) => left.isUnexplained !== right.isUnexplained,
   )
-    .filter(run => isUnexplained(run[0]!))
+    .filter(run => run[0]!.isUnexplained)
     .sort((left, right) => right.length - left.length);
-  return longestRun && longestRun.length > 1 ? getMedian(longestRun).observation.photoIndex : null;
+  return longestRun.length > 1 ? longestRun[longestRun.length >> 1]!.photoIndex : null;
 }
 
-function matchCamera(
+function* matchCamera(
   observations: Observation[],
   walks: Walk[],
   sitesByPropertyId: Map<string, Site>,
   input: MatchInput,
-  results: PhotoPosterior[],
-): Omit<CameraMatch, 'cameraId'> {
+  results: SiteProbabilities[],
+): Generator<void, Omit<CameraMatch, 'cameraId'>> {
   const timedObservations = observations
     .filter((observation): observation is TimedObservation => observation.takenAtMs !== null)
     .sort((left, right) => left.takenAtMs - right.takenAtMs);
   const sequence = [...timedObservations, ...observations.filter(item => item.takenAtMs === null)];
-  const clock = estimateClock(timedObservations, walks, input);
+  const clock = yield* estimateClock(timedObservations, walks, input);
   const isCertain = clock !== null && clock.probability >= DETERMINED_CLOCK_PROBABILITY;
   const clockWeight = isCertain
     ? 1
     : Math.min(clock?.probability ?? 0, MAX_UNDETERMINED_CLOCK_WEIGHT);
-  let steps: Step[] = [];
-  if (!isCertain) {
-    steps = createSteps(sequence, new Map(), 0, sitesByPropertyId);
-    addProbabilities(results, steps, [0], 1 - clockWeight);
-  }
-  if (clock && clockWeight >= 0.01) {
-    const { walksByObservation, offsetsMs } = clock;
-    steps = createSteps(sequence, walksByObservation, getMedian(offsetsMs), sitesByPropertyId);
-    addProbabilities(results, steps, offsetsMs, clockWeight);
+  let chains: Chain[] = [];
+  let offsetMs = 0;
+  for (const [estimate, share] of [
+    [NO_CLOCK, 1 - clockWeight],
+    [clock, clockWeight],
+  ] as const) {
+    if (!estimate || share < 0.01) continue;
+    const { offsets, walksByObservation } = estimate;
+    chains = createChains(sequence, walksByObservation, offsets[0]!.offsetMs);
+    offsetMs = yield* fitCamera(chains, offsets, (entry, weight) => {
+      const result = results[entry.observation.photoIndex]!;
+      const site = entry.visit ? sitesByPropertyId.get(entry.visit.propertyId)! : entry.site;
+      result.set(site, (result.get(site) ?? 0) + entry.probability * weight * share);
+    });
   }
 
   const isDetermined = isCertain && clock.hasEvidence;
-  const followedWalks = isDetermined ? [...clock.walksByObservation.values()].flat() : [];
+  const followedWalks = isDetermined ? [...clock.walksByObservation.values()] : [];
   return {
-    offsetMs: isDetermined ? getMedian(clock.offsetsMs) : null,
-    assessorIds: [...new Set(followedWalks.map(walk => walk.assessorId))],
-    questionPhotoIndex: walks.length > 0 ? selectQuestionPhoto(steps, isDetermined) : null,
+    offsetMs: isDetermined ? offsetMs : null,
+    assessorIds: [...new Set(followedWalks.flatMap(walk => walk?.assessorId ?? []))],
+    questionPhotoIndex: walks.length > 0 ? selectQuestionPhoto(chains, isDetermined) : null,
   };
 }
 
@@ -201,36 +122,45 @@ function toTarget({ kind, id, stops }: Site, preferredAssessorIds: unknown[]): M
 }
 
 function decideMatch(
-  { probabilitiesBySite, proposalProbability }: PhotoPosterior,
+  probabilitiesBySite: SiteProbabilities,
   preferredAssessorIds: unknown[],
 ): PhotoMatch {
   const ranking = [...probabilitiesBySite]
     .filter(([, probability]) => probability >= PLAUSIBLE_PROBABILITY)
     .sort((left, right) => right[1] - left[1]);
   const targets = ranking.map(([site]) => toTarget(site, preferredAssessorIds));
-  if ((ranking[0]?.[1] ?? 0) >= proposalProbability) return { outcome: 'proposed', targets };
+  if ((ranking[0]?.[1] ?? 0) >= PROPOSAL_PROBABILITY) return { outcome: 'proposed', targets };
   return {
     outcome: sumNumbers([...probabilitiesBySite.values()]) >= 0.5 ? 'unclear' : 'none',
     targets,
   };
 }
 
-export function matchPhotos(input: MatchInput): MatchResult {
+/** Yields after each short part of the work, for a caller that shares its thread with a screen. */
+export function* matchPhotosInSteps(input: MatchInput): Generator<void, MatchResult> {
   const { photos } = input;
   const walks = listWalks(input.visits);
+  yield;
   const sitesByPropertyId = createRecordSites(walks);
-  const results = photos.map((): PhotoPosterior => ({
-    probabilitiesBySite: new Map(),
-    proposalProbability: 0,
-  }));
+  yield;
   const observationsByCamera = groupItems(
     createObservations(input, sitesByPropertyId.values()),
     ({ photoIndex }) => photos[photoIndex]!.cameraId ?? null,
   );
-  const cameras = [...observationsByCamera].map(([cameraId, observations]) => ({
-    cameraId,
-    ...matchCamera(observations, walks, sitesByPropertyId, input, results),
-  }));
+  const results = photos.map((): SiteProbabilities => new Map());
+  const cameras: CameraMatch[] = [];
+  for (const [cameraId, observations] of observationsByCamera) {
+    yield;
+    const camera = yield* matchCamera(observations, walks, sitesByPropertyId, input, results);
+    cameras.push({ cameraId, ...camera });
+  }
   const preferredIds = [input.libraryOwnerId, ...cameras.flatMap(camera => camera.assessorIds)];
   return { matches: results.map(result => decideMatch(result, preferredIds)), cameras };
+}
+
+export function matchPhotos(input: MatchInput): MatchResult {
+  const steps = matchPhotosInSteps(input);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -15,13 +15,14 @@ const LARGE_LOT = { probability: 0.03, radiusM: 50 };
 /** Houses for each square meter that the matcher knows nothing about. */
 const UNKNOWN_HOUSE_DENSITY = { withCountyList: 1e-5, withoutCountyList: 5e-4 };
 
-const STAY = { probability: 0.97, durationMs: 5 * MINUTE_MS };
+const STAY = { probability: 0.85, durationMs: 5 * MINUTE_MS };
 
 /** A property with its visits, or a county address that has none. */
 export interface Site {
   kind: 'record' | 'address';
   /** A `propertyId` or an `addressPointId`. */
   id: string;
+  position: Position | null;
   stops: { walk: Walk; visit: TimedVisit }[];
 }
 
@@ -38,13 +39,13 @@ export interface Observation {
 
 export type TimedObservation = Observation & { takenAtMs: number };
 
-export function getGaussianDensity(distanceM: number, varianceM2: number): number {
+function getGaussianDensity(distanceM: number, varianceM2: number): number {
   return Math.exp(-(distanceM * distanceM) / (2 * varianceM2)) / (2 * Math.PI * varianceM2);
 }
 
-/** The density of a photo's position. A record's pin has a GPS error of its own. */
-export function getPositionDensity(site: Site, distanceM: number, gpsErrorM: number): number {
-  const varianceM2 = gpsErrorM ** 2 * (site.kind === 'record' ? 2 : 1) + HOUSE_RADIUS_M ** 2;
+/** The density of a photo's position, at `distanceM` from the mean of `fixCount` fixes of a house. */
+export function getPositionDensity(distanceM: number, gpsErrorM: number, fixCount: number): number {
+  const varianceM2 = gpsErrorM ** 2 * (1 + 1 / fixCount) + HOUSE_RADIUS_M ** 2;
   return (
     (1 - LARGE_LOT.probability) * getGaussianDensity(distanceM, varianceM2) +
     LARGE_LOT.probability * getGaussianDensity(distanceM, LARGE_LOT.radiusM ** 2)
@@ -95,7 +96,12 @@ export function createRecordSites(walks: Walk[]): Map<string, Site> {
   const allStops = walks.flatMap(walk => walk.visits.map(visit => ({ walk, visit })));
   const sitesByPropertyId = new Map<string, Site>();
   for (const [id, stops] of groupItems(allStops, stop => stop.visit.propertyId))
-    sitesByPropertyId.set(id, { kind: 'record', id, stops });
+    sitesByPropertyId.set(id, {
+      kind: 'record',
+      id,
+      position: stops.find(stop => stop.visit.position)?.visit.position ?? null,
+      stops,
+    });
   return sitesByPropertyId;
 }
 
@@ -113,7 +119,7 @@ export function createObservations(
   }
   for (const address of addresses ?? [])
     points.push({
-      site: { kind: 'address', id: address.addressPointId, stops: [] },
+      site: { kind: 'address', id: address.addressPointId, position: address, stops: [] },
       position: address,
     });
 

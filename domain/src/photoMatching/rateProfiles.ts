@@ -1,7 +1,10 @@
 import { clampValue, sumNumbers } from '../arithmetic';
 import { MINUTE_MS } from '../durations';
 import { getDistanceM } from '../geography/position';
-import type { Interval, Walk } from './walks';
+import type { Interval, TimedVisit, Walk } from './walks';
+
+/** Clock offsets are tried in multiples of this. */
+export const OFFSET_STEP_MS = 10_000;
 
 const WALKING_MS_PER_M = 700;
 const MAX_TRANSIT_MS = 3 * MINUTE_MS;
@@ -13,14 +16,20 @@ const TRANSIT_RATE = 0.05;
 /** A photographer either skips the houses that get no record, or treats them alike. */
 const OTHER_STOP_RATES = [0.1, 1];
 
-/** The expected rate of photos along a walk, relative to that of an average visit. */
+/** A visit or a transit, with its expected rate of photos relative to that of an average visit. */
+export interface Segment extends Interval {
+  rate: number;
+  visit: TimedVisit | null;
+}
+
+/** The expected rate of photos along a walk. */
 export interface RateProfile {
   /** The rate outside `segments`. */
   baseRate: number;
   /** Sorted, without overlap. */
-  segments: (Interval & { rate: number })[];
-  /** The ascending times at which the rate changes. */
-  boundariesMs: Float64Array;
+  segments: Segment[];
+  /** The ascending times at which the rate changes, in units of `OFFSET_STEP_MS`. */
+  boundarySteps: Float64Array;
   /** The log of `rate / baseRate` before each boundary, and then after the last. */
   logRatios: Float64Array;
 }
@@ -57,11 +66,11 @@ function createRateProfiles(walk: Walk): RateProfile[] {
   const getVisitRate = ({ startMs, endMs }: Interval): number =>
     clampValue(meanDurationMs / Math.max(1, endMs - startMs), 0.4, 2.5);
   const segments = [
-    ...walk.visits.map(interval => ({ interval, rate: getVisitRate(interval) })),
-    ...listTransits(walk).map(interval => ({ interval, rate: TRANSIT_RATE })),
+    ...walk.visits.map(visit => ({ interval: visit, rate: getVisitRate(visit), visit })),
+    ...listTransits(walk).map(interval => ({ interval, rate: TRANSIT_RATE, visit: null })),
   ]
     .filter(({ interval }) => interval.endMs > interval.startMs)
-    .map(({ interval: { startMs, endMs }, rate }) => ({ startMs, endMs, rate }))
+    .map(({ interval: { startMs, endMs }, rate, visit }) => ({ startMs, endMs, rate, visit }))
     .sort((left, right) => left.startMs - right.startMs);
   return OTHER_STOP_RATES.map(baseRate => {
     const logRatiosByBoundary = new Map<number, number>();
@@ -70,7 +79,9 @@ function createRateProfiles(walk: Walk): RateProfile[] {
     return {
       baseRate,
       segments,
-      boundariesMs: new Float64Array([...logRatiosByBoundary.keys()]),
+      boundarySteps: new Float64Array(
+        [...logRatiosByBoundary.keys()].map(timeMs => timeMs / OFFSET_STEP_MS),
+      ),
       logRatios: new Float64Array([0, ...logRatiosByBoundary.values()]),
     };
   });
@@ -80,4 +91,8 @@ function createRateProfiles(walk: Walk): RateProfile[] {
 export function getRateProfiles(walk: Walk): RateProfile[] {
   if (!profilesByWalk.has(walk)) profilesByWalk.set(walk, createRateProfiles(walk));
   return profilesByWalk.get(walk)!;
+}
+
+export function listSegments(walk: Walk): Segment[] {
+  return getRateProfiles(walk)[0]!.segments;
 }

@@ -3,11 +3,8 @@
 // with those rates against one with a constant rate.
 import { sumNumbers } from '../arithmetic';
 import { MINUTE_MS } from '../durations';
-import { getRateProfiles, type RateProfile } from './rateProfiles';
+import { getRateProfiles, OFFSET_STEP_MS, type RateProfile } from './rateProfiles';
 import type { Interval, Walk } from './walks';
-
-/** Clock offsets are tried in multiples of this. */
-export const OFFSET_STEP_MS = 10_000;
 
 /** A walk that overlaps a smaller share of the series does not explain it. */
 const MIN_OVERLAP_SHARE = 0.2;
@@ -54,49 +51,54 @@ export function createPhotoTiming(timesMs: number[]): PhotoTiming {
 /** For each offset, the change from the previous one in the sum of the photos' `logRatio`. */
 function listScoreChanges(
   timesMs: number[],
-  { boundariesMs, logRatios }: RateProfile,
+  { boundarySteps, logRatios }: RateProfile,
   { firstStep, stepCount }: OffsetRange,
 ): Float64Array {
   const changes = new Float64Array(stepCount);
+  let firstIndex = 0;
   let passedCount = 0;
   for (const timeMs of timesMs) {
-    const latestMs = timeMs - firstStep * OFFSET_STEP_MS;
-    while (passedCount < boundariesMs.length && boundariesMs[passedCount]! <= latestMs)
+    const timeStep = timeMs / OFFSET_STEP_MS - firstStep + 1;
+    while (passedCount < boundarySteps.length && timeStep - boundarySteps[passedCount]! >= 1)
       passedCount++;
+    while (firstIndex < passedCount && timeStep - boundarySteps[firstIndex]! >= stepCount)
+      firstIndex++;
     changes[0]! += logRatios[passedCount]!;
-    for (let index = passedCount - 1; index >= 0; index--) {
-      const stepIndex = (latestMs - boundariesMs[index]!) / OFFSET_STEP_MS + 1;
-      if (stepIndex >= stepCount) break;
-      changes[stepIndex | 0]! += logRatios[index]! - logRatios[index + 1]!;
-    }
+    for (let index = firstIndex; index < passedCount; index++)
+      changes[(timeStep - boundarySteps[index]!) | 0]! += logRatios[index]! - logRatios[index + 1]!;
   }
   return changes;
 }
 
-/** Returns the function that integrates the rate's excess over `baseRate` after a decreasing time. */
-function createExcessReader({ segments, baseRate }: RateProfile): (timeMs: number) => number {
-  let index = segments.length - 1;
+/** For each offset of `range`, the integral of the rate's excess over `baseRate` after `timeMs`. */
+function listExcesses(
+  { segments, baseRate }: RateProfile,
+  timeMs: number,
+  range: OffsetRange,
+): Float32Array {
+  const excesses = new Float32Array(range.stepCount);
+  let shiftedMs = timeMs - range.firstStep * OFFSET_STEP_MS;
+  let stepIndex = 0;
   let laterExcess = 0;
-  return timeMs => {
-    for (; index >= 0; index--) {
-      const { startMs, endMs, rate } = segments[index]!;
-      if (startMs < timeMs) return laterExcess + Math.max(0, endMs - timeMs) * (rate - baseRate);
-      laterExcess += (endMs - startMs) * (rate - baseRate);
-    }
-    return laterExcess;
-  };
+  for (let index = segments.length - 1; index >= 0; index--) {
+    const { startMs, endMs, rate } = segments[index]!;
+    for (; shiftedMs > startMs && stepIndex < excesses.length; shiftedMs -= OFFSET_STEP_MS)
+      excesses[stepIndex++] =
+        laterExcess + (shiftedMs < endMs ? (endMs - shiftedMs) * (rate - baseRate) : 0);
+    laterExcess += (endMs - startMs) * (rate - baseRate);
+  }
+  return excesses.fill(laterExcess, stepIndex);
 }
 
 function scoreProfile(timing: PhotoTiming, profile: RateProfile, range: OffsetRange): Float64Array {
   const { timesMs, photoWeight, startMs, endMs } = timing;
   const scores = listScoreChanges(timesMs, profile, range);
-  const readExcessAfterStart = createExcessReader(profile);
-  const readExcessAfterEnd = createExcessReader(profile);
+  const excessesAfterStart = listExcesses(profile, startMs, range);
+  const excessesAfterEnd = listExcesses(profile, endMs, range);
   const baseIntegral = (endMs - startMs) * profile.baseRate;
   let logRatioSum = 0;
-  for (let stepIndex = 0; stepIndex < range.stepCount; stepIndex++) {
-    const offsetMs = (range.firstStep + stepIndex) * OFFSET_STEP_MS;
-    const excess = readExcessAfterStart(startMs - offsetMs) - readExcessAfterEnd(endMs - offsetMs);
+  for (let stepIndex = 0; stepIndex < scores.length; stepIndex++) {
+    const excess = excessesAfterStart[stepIndex]! - excessesAfterEnd[stepIndex]!;
     logRatioSum += scores[stepIndex]!;
     scores[stepIndex] =
       photoWeight * (logRatioSum - timesMs.length * Math.log(1 + excess / baseIntegral));
@@ -141,8 +143,8 @@ export function scoreTiming(
       Math.max(0, endMs - offsetMs - walk.endMs - WALK_MARGIN_MS);
     const penalty = (OUTSIDE_WALK_PENALTY * outsideMs) / (endMs - startMs);
     let score = -Infinity;
-    for (const scores of scoresByProfile) {
-      const profileScore = scores[step - firstStep]! - penalty;
+    for (let index = 0; index < scoresByProfile.length; index++) {
+      const profileScore = scoresByProfile[index]![step - firstStep]! - penalty;
       if (profileScore > minScore) score = addLogs(score, profileScore);
     }
     if (score > minScore) onScore(step - range.firstStep, score - Math.log(scoresByProfile.length));

@@ -35,7 +35,8 @@ function toTimedVisits(visits: MatchVisit[]): TimedVisit[] {
     const nextStartMs = visits[index + 1]?.startMs ?? Infinity;
     const endMs = Math.min(visit.endMs, startMs + MAX_VISIT_DURATION_MS, nextStartMs);
     previousEndMs = Math.max(startMs, endMs);
-    return { ...visit, startMs, endMs: previousEndMs };
+    const { assessmentId, propertyId, assessorId, position } = visit;
+    return { assessmentId, propertyId, assessorId, position, startMs, endMs: previousEndMs };
   });
 }
 
@@ -68,21 +69,29 @@ export function getTimeGapMs({ startMs, endMs }: Interval, timeMs: number): numb
   return Math.max(0, startMs - timeMs, timeMs - endMs);
 }
 
-export function listVisitsAround({ visits }: Walk, timeMs: number, marginMs: number): TimedVisit[] {
-  const startIndex = findIntervalIndex(visits, timeMs - marginMs);
+/** Those of the sorted `intervals` that are within `marginMs` of `timeMs`. */
+export function listIntervalsAround<Item extends Interval>(
+  intervals: readonly Item[],
+  timeMs: number,
+  marginMs: number,
+): Item[] {
+  const startIndex = findIntervalIndex(intervals, timeMs - marginMs);
   let endIndex = startIndex;
-  while (endIndex < visits.length && visits[endIndex]!.startMs <= timeMs + marginMs) endIndex++;
-  return visits.slice(startIndex, endIndex);
+  while (endIndex < intervals.length && intervals[endIndex]!.startMs <= timeMs + marginMs)
+    endIndex++;
+  return intervals.slice(startIndex, endIndex);
 }
 
-/** The probability that `timeMs`, with a logistic error of scale `errorMs`, is in the interval. */
+/** The distribution function of the Epanechnikov kernel. */
+function getErrorCdf(value: number): number {
+  return value <= -1 ? 0 : value >= 1 ? 1 : 0.5 + (value * (3 - value * value)) / 4;
+}
+
+/** The probability that `timeMs`, with a parabolic error of up to `errorMs`, is in the interval. */
 export function getIntervalProbability(
   { startMs, endMs }: Interval,
   timeMs: number,
   errorMs: number,
 ): number {
-  return (
-    1 / (1 + Math.exp((startMs - timeMs) / errorMs)) -
-    1 / (1 + Math.exp((endMs - timeMs) / errorMs))
-  );
+  return getErrorCdf((endMs - timeMs) / errorMs) - getErrorCdf((startMs - timeMs) / errorMs);
 }

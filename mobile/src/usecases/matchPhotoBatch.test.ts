@@ -12,6 +12,7 @@ import { createTestJpeg } from '../../../test/support/api/testPhotos';
 import { countFiles, readPhotos, setPickedFiles } from '../../../test/support/phone/phonePhotos';
 import { test } from '../../../test/support/phone/streetFixtures';
 import { createFields, type TestPhone } from '../../../test/support/phone/testPhone';
+import type { Clock } from '../services/Clock';
 import { updatePreferences } from '../store/preferencesSlice';
 import type { BatchSource } from '../types/photos';
 import { attachPhotoGroup } from './attachPhotoGroup';
@@ -178,6 +179,29 @@ test('a clock that is an hour fast is estimated, and the times are corrected', a
   const { cameras, photos } = await matchCaptures(phone, organization.incident.id, captures);
   expect(Math.abs(cameras[0]!.offsetMs! - HOUR_MS)).toBeLessThan(2 * MINUTE_MS);
   expect(Math.abs(photos[0]!.source.takenAtMs! - getWalkTimeMs(1))).toBeLessThan(2 * MINUTE_MS);
+});
+
+test('matching gives the thread back to the screen whenever a time slice has passed', async ({
+  phone,
+  organization,
+}) => {
+  const { id } = await submitWalkVisit(organization, '1 Elm St', 0, 0);
+  const incidentId = organization.incident.id;
+  const { sources } = await matchCaptures(phone, incidentId, [[0, 2]]);
+  let [timeMs, timerCount] = [0, 0];
+  const clock: Clock = {
+    getTimeMs: Date.now,
+    getMonotonicTimeMs: () => (timeMs += 100),
+    startTimer(callback) {
+      timerCount++;
+      const timer = setImmediate(callback);
+      return () => clearImmediate(timer);
+    },
+  };
+  const context = { ...phone.context, services: { ...phone.context.services, clock } };
+  const { photos } = await matchPhotoBatch(context, { incidentId, sources });
+  expect(photos).toMatchObject([{ destination: { id } }]);
+  expect(timerCount).toBeGreaterThan(10);
 });
 
 test('each bad file gets its reason, and the others go through', async ({

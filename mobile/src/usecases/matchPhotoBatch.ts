@@ -1,21 +1,38 @@
 import {
   correctCaptureTime,
   groupPhotosBySite,
-  matchPhotos,
+  matchPhotosInSteps,
   toMatchVisit,
+  type MatchInput,
+  type MatchResult,
 } from '@aftermark/domain';
 import {
   findPhotoDestinations,
   listVisitRecords,
 } from '../repositories/photoDestinationRepository';
+import type { Clock } from '../services/Clock';
 import type { BatchPhoto, BatchSource, PhotoBatch } from '../types/photos';
 import { proposeDrafts } from './proposeDrafts';
 import type { UserContext } from './UserContext';
+
+const TIME_SLICE_MS = 50;
 
 interface BatchInput {
   incidentId: string;
   /** Every photo picked so far, because each is evidence for its camera's clock. */
   sources: readonly BatchSource[];
+}
+
+/** The matcher shares the JavaScript thread with the screen, and takes seconds in a large incident. */
+async function matchInTimeSlices(clock: Clock, input: MatchInput): Promise<MatchResult> {
+  const steps = matchPhotosInSteps(input);
+  let sliceStartMs = clock.getMonotonicTimeMs();
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    if (clock.getMonotonicTimeMs() - sliceStartMs < TIME_SLICE_MS) continue;
+    await new Promise<void>(resolve => clock.startTimer(resolve, 0));
+    sliceStartMs = clock.getMonotonicTimeMs();
+  }
 }
 
 /** Proposes any user's record, or a new draft, for each source. It stores nothing. */
@@ -29,7 +46,7 @@ export async function matchPhotoBatch(
     sources.flatMap(({ position }) => (position ? { position } : [])),
   ).map(site => site.position);
   const drafts = await proposeDrafts(context, incidentId, positions, records);
-  const { matches, cameras } = matchPhotos({
+  const { matches, cameras } = await matchInTimeSlices(context.services.clock, {
     photos: sources,
     visits: records.map(toMatchVisit),
     addresses: drafts.addresses,
