@@ -149,6 +149,18 @@ svg {
   }
 }
 
+/* A phone with text at 200%: padding gives way to the text, and a button's label wraps. */
+@media (width < 16em) {
+  :root:root {
+    --mantine-spacing-md: var(--mantine-spacing-xs);
+    --mantine-spacing-lg: var(--mantine-spacing-xs);
+  }
+
+  .mantine-Button-label {
+    white-space: normal;
+  }
+}
+
 @media print {
   @page {
     margin: 0.5in;

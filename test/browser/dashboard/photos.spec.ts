@@ -7,6 +7,8 @@ import {
   type Assessment,
 } from '@aftermark/domain';
 import type { Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import {
   createPhotoEntry,
@@ -18,6 +20,7 @@ import {
 } from '../../support/api/assessmentWrites';
 import { downloadExport, readArchive, readCsv, readPdfText } from '../../support/api/exportFiles';
 import { attachPhoto, createTestJpeg, type TestJpegOptions } from '../../support/api/testPhotos';
+import { dropPaths } from '../../support/browser/dropPaths';
 import type { TestOrganization } from '../../support/server/testServer';
 import { expectAccessible, fetchSummary, getSidebarLink } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
@@ -62,7 +65,16 @@ async function createCard(offsetMs: number, getOptions: (houseIndex: number) => 
 
 const addPosition = (index: number) => ({ position: getHousePosition(index) });
 
-function dropFiles(page: Page, files: Record<string, Buffer>) {
+/** Drops a directory that has the files in a subdirectory, as a camera's card does. */
+async function dropCard(page: Page, files: Record<string, Buffer>) {
+  const directory = test.info().outputPath('DCIM');
+  await mkdir(join(directory, '100NIKON'), { recursive: true });
+  for (const [name, buffer] of Object.entries(files))
+    await writeFile(join(directory, '100NIKON', name), buffer);
+  await dropPaths(page.getByText('Drop a memory card'), [directory]);
+}
+
+function chooseFiles(page: Page, files: Record<string, Buffer>) {
   const payloads = Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: '' }));
   return page.getByLabel('Photo files').setInputFiles(payloads);
 }
@@ -107,7 +119,7 @@ test('a card from a camera one hour off lands on the records of two assessors', 
   const missingList = page.getByRole('region', { name: /with no photo/ });
   await expect(missingList.getByRole('link')).toHaveText(records.map(record => record.street!));
 
-  await dropFiles(page, {
+  await dropCard(page, {
     ...(await createCard(HOUR_MS, index => ({
       ...addPosition(index),
       ...(index === 0 && { widthPx: 2_000, heightPx: 500 }),
@@ -164,7 +176,7 @@ test('one placed photo matches a card without positions, whose clock is years of
 }) => {
   await submitWalk(organization);
   const page = await openDashboard(organization.admin, 'photos');
-  await dropFiles(page, await createCard(-1_200 * DAY_MS - 5 * HOUR_MS, () => ({})));
+  await chooseFiles(page, await createCard(-1_200 * DAY_MS - 5 * HOUR_MS, () => ({})));
   await getButton(page, 'Place one photo').click();
   await getButton(page, 'Show another photo').click();
   const dialog = page.getByRole('dialog', { name: 'Where was IMG_21.JPG taken?' });
@@ -206,7 +218,7 @@ test('each bad file is listed with its reason, and an interrupted card adds only
     'truncated.jpg': (await createTestJpeg({ widthPx: 400, heightPx: 300 })).subarray(0, 20_000),
   };
   const page = await openDashboard(organization.admin, 'photos');
-  await dropFiles(page, files);
+  await chooseFiles(page, files);
   const expectedFilesByReason = {
     Videos: ['MVI_1.MOV'],
     'RAW files': ['IMG_00.CR2'],
@@ -229,7 +241,7 @@ test('each bad file is listed with its reason, and an interrupted card adds only
   await expect(page.getByRole('alert')).toContainText('Interrupted');
 
   const nextPage = await openDashboard(organization.admin, 'photos');
-  await dropFiles(nextPage, card);
+  await chooseFiles(nextPage, card);
   await expect(getSkippedRow(nextPage, 'Already attached')).toHaveText(
     /^Already attached\.IMG_\d\d\.JPG$/,
   );

@@ -64,6 +64,7 @@
   height: 100%;
   border: 2px solid var(--color-page);
   border-radius: 50%;
-  font-size: var(--mantine-font-size-xs);
+  /* The pin's own size does not scale with the text. */
+  font-size: min(var(--mantine-font-size-xs), 14px);
   font-weight: 700;
 }

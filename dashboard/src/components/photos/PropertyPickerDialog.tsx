@@ -6,7 +6,7 @@ import {
   toTeamAssessment,
   type TeamAssessment,
 } from '@aftermark/domain';
-import { Badge, Box, Stack, Text, TextInput, UnstyledButton } from '@mantine/core';
+import { Badge, Box, Group, Stack, Text, TextInput, UnstyledButton } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -55,18 +55,20 @@ export function PropertyPickerDialog({
 
   const renderRow = (visit: TeamAssessment): ReactNode => (
     <UnstyledButton key={visit.id} className={rowClasses.row} onClick={() => onSelect(visit)}>
-      <Box flex={1}>
-        <Text fw={600}>{formatAddress(visit)}</Text>
-        <Caption>
-          {joinDetails([
-            municipalityNames[visit.municipalityId],
-            visit.assessorName,
-            formatDateTime(visit.visitedAt ?? visit.submittedAt),
-          ])}
-        </Caption>
-      </Box>
-      {shownSuggestions.includes(visit) && <Badge color="accent">Likely</Badge>}
-      <DesignationBadge designation={visit.designation} />
+      <Group gap="xs" flex={1}>
+        <Box flex="1 1 12rem">
+          <Text fw={600}>{formatAddress(visit)}</Text>
+          <Caption>
+            {joinDetails([
+              municipalityNames[visit.municipalityId],
+              visit.assessorName,
+              formatDateTime(visit.visitedAt ?? visit.submittedAt),
+            ])}
+          </Caption>
+        </Box>
+        {shownSuggestions.includes(visit) && <Badge color="accent">Likely</Badge>}
+        <DesignationBadge designation={visit.designation} />
+      </Group>
     </UnstyledButton>
   );
 
@@ -78,7 +80,7 @@ export function PropertyPickerDialog({
           type="search"
           data-autofocus
           label="Address"
-          placeholder="Search the incident’s properties"
+          placeholder="Search properties"
           leftSection={<IoSearch />}
           maxLength={LIMITS.searchLength}
           value={searchText}

@@ -6,14 +6,17 @@ import { createPin, type PinDescription } from '../../components/map/createPin';
 import { MapFrame, useMapLayer } from '../../components/map/MapFrame';
 import { usePalette } from '../../theme/mantineTheme';
 import type { CardPlan } from './card/planCard';
+import { getPageIndex } from './CardTimeline';
 
 interface CardMapProps {
   plan: CardPlan;
+  /** The groups on this page of the timeline get numbered pins, and the others get dots. */
+  pageIndex: number;
   onSelect: (focus: { groupIndex: number }) => void;
 }
 
 interface CardMapContent {
-  pins: (PinDescription & { groupIndex: number })[];
+  pins: (PinDescription & { groupIndex: number; isOnPage: boolean })[];
   /** Where the unmatched photos were taken. */
   dots: Position[];
 }
@@ -23,21 +26,29 @@ function CardLayer({
   contentJson,
   onSelect,
 }: Pick<CardMapProps, 'onSelect'> & { contentJson: string }): ReactNode {
-  const { accent } = usePalette();
+  const { accent, mutedText } = usePalette();
   const layer = useMemo(() => {
     const { pins, dots }: CardMapContent = JSON.parse(contentJson);
     return new LayerGroup([
       ...dots.map(dot => new CircleMarker(dot, { radius: 4, color: accent, interactive: false })),
       ...pins.map(pin =>
-        createPin(pin, true).on('click', () => onSelect({ groupIndex: pin.groupIndex })),
+        (pin.isOnPage
+          ? createPin(pin, true)
+          : new CircleMarker(pin, {
+              radius: 5,
+              stroke: false,
+              fillColor: mutedText,
+              fillOpacity: 1,
+            })
+        ).on('click', () => onSelect({ groupIndex: pin.groupIndex })),
       ),
     ]);
-  }, [contentJson, accent, onSelect]);
+  }, [contentJson, accent, mutedText, onSelect]);
   useMapLayer(layer);
   return null;
 }
 
-export function CardMap({ plan, onSelect }: CardMapProps): ReactNode {
+export function CardMap({ plan, pageIndex, onSelect }: CardMapProps): ReactNode {
   const pins = plan.groups.flatMap(({ visit, point }, groupIndex) => {
     const position = visit ? getPinPosition(visit) : point;
     if (!position) return [];
@@ -46,13 +57,15 @@ export function CardMap({ plan, onSelect }: CardMapProps): ReactNode {
       lat,
       lng,
       groupIndex,
+      isOnPage: getPageIndex(groupIndex) === pageIndex,
       designation: visit?.designation ?? null,
       label: String(groupIndex + 1),
     };
   });
   const dots = plan.unassignedItems.flatMap(item => item.photo.capture.position ?? []);
   if (pins.length + dots.length === 0) return null;
-  const bounds = getEnclosingBounds(pins.length > 0 ? pins : dots);
+  const pagePins = pins.filter(pin => pin.isOnPage);
+  const bounds = getEnclosingBounds(pagePins.length > 0 ? pagePins : [...pins, ...dots]);
   return (
     <MapFrame
       key={JSON.stringify(bounds)}

@@ -12,6 +12,7 @@ import classes from './PhotosPage.module.css';
 
 function describeActivity({ kind, doneCount, totalCount }: CardActivity): string {
   if (kind === 'matching') return 'Matching photos to visits';
+  if (totalCount === 0) return 'Looking for photos';
   const [verb, noun] = kind === 'reading' ? ['Reading', 'file'] : ['Uploading', 'photo'];
   return `${verb}: ${formatInteger(doneCount)} of ${formatCount(totalCount, noun)}`;
 }

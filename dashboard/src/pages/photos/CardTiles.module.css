@@ -1,7 +1,7 @@
 .tiles {
   display: grid;
   gap: var(--mantine-spacing-xs);
-  grid-template-columns: repeat(auto-fill, minmax(7.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(min(5.5rem, 100%), 45%, 7.5rem), 1fr));
 }
 
 .tile {

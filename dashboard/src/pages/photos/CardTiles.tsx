@@ -5,6 +5,7 @@ import { IoAlertCircle, IoCheckmarkCircle } from 'react-icons/io5';
 import { getCssColor } from '../../theme/mantineTheme';
 import type { CardPhoto } from './card/cardTypes';
 import type { PlannedPhoto } from './card/planCard';
+import { CardImage } from './CardImage';
 import classes from './CardTiles.module.css';
 
 const INITIAL_TILE_COUNT = 25;
@@ -36,17 +37,7 @@ function CardTile({
         disabled={!isMovable}
         onClick={() => onMove([photo])}
       >
-        {photo.urls ? (
-          <img
-            className={classes.image}
-            src={photo.urls.thumbnail}
-            alt=""
-            loading="lazy"
-            draggable={false}
-          />
-        ) : (
-          <span className={classes.image} />
-        )}
+        <CardImage photo={photo} size="thumbnail" className={classes.image} />
         <span className={classes.caption}>
           {status === 'blocked' ? 'Skipped' : time}
           {status === 'attached' && <IoCheckmarkCircle size={18} color={getCssColor('success')} />}

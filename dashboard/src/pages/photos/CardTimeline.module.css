@@ -26,3 +26,17 @@
   font-size: var(--mantine-font-size-xs);
   font-weight: 700;
 }
+
+@media (width < 16em) {
+  .stop {
+    display: block;
+
+    &::before {
+      display: none;
+    }
+  }
+
+  .marker {
+    width: 1.75rem;
+  }
+}

@@ -17,6 +17,10 @@ import classes from './CardTimeline.module.css';
 
 const GROUPS_PER_PAGE = 20;
 
+export function getPageIndex(groupIndex: number): number {
+  return Math.floor(groupIndex / GROUPS_PER_PAGE);
+}
+
 function TimelineStop({
   group,
   number,
@@ -38,7 +42,7 @@ function TimelineStop({
       <div>
         <Group gap="xs" mb="xs" align="flex-start">
           <Box flex="1 1 12rem">
-            <Group gap="xs" mih="1.75rem">
+            <Group gap="xs" mih="1.75rem" mb="xxs">
               <Text fw={600} size="lg">
                 {address}
               </Text>
@@ -73,17 +77,21 @@ function TimelineStop({
 
 interface CardTimelineProps {
   groups: CardGroup[];
-  /** Selects the page. Each new object scrolls its group into view. */
+  pageIndex: number;
+  /** Each new object scrolls its group into view. */
   focus: { groupIndex: number } | null;
   onFocus: (focus: { groupIndex: number }) => void;
   controls: TileControls;
 }
 
-export function CardTimeline({ groups, focus, onFocus, controls }: CardTimelineProps): ReactNode {
+export function CardTimeline({
+  groups,
+  pageIndex,
+  focus,
+  onFocus,
+  controls,
+}: CardTimelineProps): ReactNode {
   const listRef = useRef<HTMLOListElement>(null);
-  const pageIndex = Math.floor(
-    Math.min(focus?.groupIndex ?? 0, groups.length - 1) / GROUPS_PER_PAGE,
-  );
   const firstIndex = pageIndex * GROUPS_PER_PAGE;
   useEffect(() => {
     if (focus)

@@ -11,7 +11,7 @@ import type { Card } from './card/useCard';
 import { CardMap } from './CardMap';
 import { CardStatusBar } from './CardStatusBar';
 import { CardTiles, type TileControls } from './CardTiles';
-import { CardTimeline } from './CardTimeline';
+import { CardTimeline, getPageIndex } from './CardTimeline';
 import { MoveCardPhotosDialog, type MoveRequest } from './MoveCardPhotosDialog';
 import classes from './PhotosPage.module.css';
 
@@ -49,6 +49,7 @@ export function CardWorkspace({ card }: { card: Card }): ReactNode {
   const selectedPhotos = card.state.photos.filter(
     photo => selectedIds.has(photo.id) && !photo.attachment?.remoteKey,
   );
+  const pageIndex = getPageIndex(Math.min(focus?.groupIndex ?? 0, groups.length - 1));
   const hasPhotos = groups.length + unassignedItems.length > 0;
 
   return (
@@ -68,13 +69,21 @@ export function CardWorkspace({ card }: { card: Card }): ReactNode {
               </Panel>
             )}
             {groups.length > 0 && (
-              <CardTimeline groups={groups} focus={focus} onFocus={setFocus} controls={controls} />
+              <CardTimeline
+                groups={groups}
+                pageIndex={pageIndex}
+                focus={focus}
+                onFocus={setFocus}
+                controls={controls}
+              />
             )}
           </Stack>
-          <Stack>
+          <Stack h="100%">
             <CameraPanel card={card} />
-            <CardMap plan={card.plan} onSelect={setFocus} />
             <SkippedFilesPanel files={skippedFiles} />
+            <div className={classes.map}>
+              <CardMap plan={card.plan} pageIndex={pageIndex} onSelect={setFocus} />
+            </div>
           </Stack>
         </div>
       )}

@@ -1,12 +1,11 @@
 import { formatCount, type TeamAssessment } from '@aftermark/domain';
-import { Button, Group, Image, Skeleton } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { PropertyPickerDialog } from '../../components/photos/PropertyPickerDialog';
 import { useIncident } from '../../incident/IncidentContext';
-import { getCssColor } from '../../theme/mantineTheme';
 import type { Card } from './card/useCard';
-
-const PREVIEW_HEIGHT_PX = 280;
+import { CardImage } from './CardImage';
+import classes from './PhotosPage.module.css';
 
 export interface MoveRequest {
   photoIds: Set<string>;
@@ -32,7 +31,7 @@ export function MoveCardPhotosDialog({
   const photos = state.photos.filter(photo => photoIds.has(photo.id));
   const [firstPhoto] = photos;
   if (!firstPhoto) return null;
-  const { fileName, urls, match, capture } = firstPhoto;
+  const { fileName, match, capture } = firstPhoto;
   const isClockUnknown = state.cameras.some(
     camera =>
       camera.cameraId === capture.cameraId &&
@@ -65,19 +64,7 @@ export function MoveCardPhotosDialog({
       onSelect={movePhotos}
       onClose={onClose}
     >
-      {urls ? (
-        <Image
-          src={urls.full}
-          alt={fileName}
-          h={PREVIEW_HEIGHT_PX}
-          fit="contain"
-          radius="md"
-          bg={getCssColor('inset')}
-          draggable={false}
-        />
-      ) : (
-        <Skeleton height={PREVIEW_HEIGHT_PX} />
-      )}
+      <CardImage photo={firstPhoto} size="jpeg" className={classes.preview} alt={fileName} />
       <Group justify="center">
         {request.isPlacement ? (
           <Button variant="default" onClick={showNextPhoto}>

@@ -17,19 +17,37 @@
 
 .columns {
   @media (width >= 70em) {
-    grid-template-columns: minmax(0, 1fr) 24rem;
+    grid-template-columns: minmax(0, 1fr) min(24rem, 40%);
   }
 }
 
 .statusBar {
-  position: sticky;
-  bottom: var(--mantine-spacing-xs);
-  z-index: 2;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
   border: var(--border);
   border-radius: var(--mantine-radius-md);
   background: var(--color-page);
   box-shadow: var(--mantine-shadow-md);
+
+  /* With large text in a small window, it would cover the photos. */
+  @media (height >= 26em) {
+    position: sticky;
+    bottom: var(--mantine-spacing-xs);
+    z-index: 2;
+  }
+}
+
+.map {
+  position: sticky;
+  top: var(--mantine-spacing-md);
+}
+
+.preview {
+  display: block;
+  width: 100%;
+  height: min(17.5rem, 35vh);
+  object-fit: contain;
+  border-radius: var(--mantine-radius-md);
+  background: var(--color-inset);
 }
 
 .row {

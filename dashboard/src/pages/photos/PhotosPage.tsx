@@ -1,6 +1,5 @@
-import { Button, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
-import { useDropzone } from 'react-dropzone';
+import { Button, FileButton, Text } from '@mantine/core';
+import { useRef, type ReactNode } from 'react';
 import { IoAdd, IoImagesOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import { CardWorkspace } from './CardWorkspace';
 import { CloseCardButton } from './CloseCardButton';
 import { MissingPhotosPanel } from './MissingPhotosPanel';
 import classes from './PhotosPage.module.css';
+import { useFileDrop } from './useFileDrop';
 
 const WITHDRAWN_SUBJECT = {
   street: 'Withdrawn assessment',
@@ -43,21 +43,33 @@ export function PhotosPage(): ReactNode {
   const { user } = useSession();
   const { card, addFiles, closeCard } = useCard();
   const isBusy = Boolean(card?.state.activity);
-  const {
-    getRootProps,
-    getInputProps,
-    isDragActive,
-    open: openChooser,
-  } = useDropzone({ noClick: true, noKeyboard: true, noDrag: isBusy, onDropAccepted: addFiles });
+  const isAdmin = user.role === 'admin';
+  const isDragActive = useFileDrop(isAdmin && !isBusy, addFiles);
+  const resetChooserRef = useRef<() => void>(null);
+
+  function addChosenFiles(files: File[]): void {
+    if (files.length > 0) addFiles(files);
+    resetChooserRef.current?.();
+  }
+
   const chooseButton = (
-    <Button
-      variant={card ? 'default' : 'filled'}
-      leftSection={<IoAdd />}
-      disabled={isBusy}
-      onClick={openChooser}
+    <FileButton
+      multiple
+      resetRef={resetChooserRef}
+      inputProps={{ 'aria-label': 'Photo files' }}
+      onChange={addChosenFiles}
     >
-      {card ? 'Add more' : 'Choose photos'}
-    </Button>
+      {props => (
+        <Button
+          {...props}
+          variant={card ? 'default' : 'filled'}
+          leftSection={<IoAdd />}
+          disabled={isBusy}
+        >
+          {card ? 'Add more' : 'Choose photos'}
+        </Button>
+      )}
+    </FileButton>
   );
 
   return (
@@ -72,13 +84,11 @@ export function PhotosPage(): ReactNode {
         )
       }
     >
-      {user.role === 'admin' && (
+      {isAdmin && (
         <div
-          {...getRootProps()}
           className={card ? classes.workspace : classes.dropzone}
           data-accept={isDragActive || undefined}
         >
-          <input {...getInputProps()} aria-label="Photo files" />
           {card ? (
             <CardWorkspace card={card} />
           ) : (

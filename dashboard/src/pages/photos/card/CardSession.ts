@@ -4,7 +4,7 @@ import type { AftermarkClient } from '@aftermark/api-client';
 import { formatInteger, LIMITS, type PhotoCapture, type TeamAssessment } from '@aftermark/domain';
 import pLimit from 'p-limit';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
-import type { CardActivity, CardPhoto, CardState, InspectedFile } from './cardTypes';
+import type { CardActivity, CardPhoto, CardState, InspectedFile, ResizedPhoto } from './cardTypes';
 import { IncidentLookup } from './IncidentLookup';
 import { planCard, type PlannedPhoto } from './planCard';
 import { uploadCardPhoto } from './uploadCardPhoto';
@@ -31,6 +31,8 @@ export class CardSession {
   /** Apart from resizing, which takes minutes for a full card. */
   readonly #matchPool = createWorkerPool(1);
   readonly #resizePool = createWorkerPool(RESIZE_WORKER_COUNT);
+  /** Keeps the pool's queue short, so that a photo on the screen is resized next. */
+  readonly #limitBackgroundResizing = pLimit(RESIZE_WORKER_COUNT);
   readonly #photosByKey = new Map<string, CardPhoto>();
   /** Photos that an earlier upload attached. They tell the matcher the clock and the walk. */
   readonly #earlierCapturesByKey = new Map<string, PhotoCapture>();
@@ -55,10 +57,16 @@ export class CardSession {
     this.#onChange = onChange;
   }
 
-  addFiles(files: File[]): void {
+  /** A promise stands for directories that are still being listed. */
+  addFiles(files: File[] | Promise<File[]>): void {
     let unreadFiles = files;
     void this.#runActivity(async () => {
-      await this.#readFiles(unreadFiles);
+      this.#startActivity('reading', 0);
+      const listedFiles = await Promise.resolve(unreadFiles).catch(() => {
+        this.#skipFile('The dropped files', UNREADABLE_REASON);
+        return [];
+      });
+      await this.#readFiles(listedFiles);
       unreadFiles = [];
       await this.#matchPhotos();
     });
@@ -117,10 +125,9 @@ export class CardSession {
 
   dispose(): void {
     this.stopUpload();
+    this.#limitBackgroundResizing.clearQueue();
     this.#matchPool.terminate();
     this.#resizePool.terminate();
-    for (const { urls } of this.#photosByKey.values())
-      for (const url of Object.values(urls ?? {})) URL.revokeObjectURL(url);
   }
 
   async #readFiles(files: File[]): Promise<void> {
@@ -159,12 +166,17 @@ export class CardSession {
         const reason = `Past the limit of ${formatInteger(LIMITS.photosPerCard)} photos at a time. Drop the card again afterward.`;
         return this.#skipFile(file.name, reason);
       }
+      let resizing: Promise<ResizedPhoto> | undefined;
+      const resizeFile = (): Promise<ResizedPhoto> =>
+        (resizing ??= this.#startResizing(file, sourceKey));
+      // `#startResizing` reports a failure.
+      this.#limitBackgroundResizing(resizeFile).catch(() => undefined);
       this.#photosByKey.set(sourceKey, {
         ...inspection,
         id: crypto.randomUUID(),
         fileName: file.name,
-        resizing: this.#startResizing(file, sourceKey),
-        urls: null,
+        resizeFile,
+        resized: null,
         match: null,
         chosenId: attachment?.assessmentId,
         attachment,
@@ -173,13 +185,10 @@ export class CardSession {
     });
   }
 
-  #startResizing(file: File, sourceKey: string): CardPhoto['resizing'] {
+  #startResizing(file: File, sourceKey: string): Promise<ResizedPhoto> {
     const resizing = this.#resizePool.runTask(worker => worker.resizePhoto(file));
     resizing.then(
-      ({ jpeg, thumbnail }) =>
-        this.#updatePhoto(sourceKey, {
-          urls: { full: URL.createObjectURL(jpeg), thumbnail: URL.createObjectURL(thumbnail) },
-        }),
+      resized => this.#updatePhoto(sourceKey, { resized }),
       error => {
         this.#photosByKey.delete(sourceKey);
         const isOffline = error instanceof WorkerLoadError;

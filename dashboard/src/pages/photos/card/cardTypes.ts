@@ -23,10 +23,10 @@ export interface ResizedPhoto {
 export interface CardPhoto extends InspectedFile {
   id: string;
   fileName: string;
-  /** Rejects when the file cannot be decoded. */
-  resizing: Promise<ResizedPhoto>;
-  /** Object URLs, set once `resizing` has resolved. */
-  urls: { thumbnail: string; full: string } | null;
+  /** Decodes the file once, and rejects when it cannot. A call goes ahead of the background work. */
+  resizeFile: () => Promise<ResizedPhoto>;
+  /** Set once `resizeFile` has resolved. */
+  resized: ResizedPhoto | null;
   /** `null` until the matcher has seen the photo. */
   match: PhotoMatch | null;
   /** The record that overrides `match`; `null` leaves the photo out. */

@@ -18,7 +18,7 @@ export async function uploadCardPhoto(
   assessmentId: string,
   { client, userId, signal, onAttachmentChange }: UploadContext,
 ): Promise<string | null> {
-  const { jpeg, sha256, widthPx, heightPx } = await photo.resizing;
+  const { jpeg, sha256, widthPx, heightPx } = await photo.resizeFile();
   let id = photo.id;
   if (photo.attachment?.sha256 === sha256 && photo.attachment.addedById === userId) {
     id = photo.attachment.id;

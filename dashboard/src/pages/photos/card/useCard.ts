@@ -15,7 +15,7 @@ export interface Card {
 interface CardControls {
   /** `null` until files are added. */
   card: Card | null;
-  addFiles: (files: File[]) => void;
+  addFiles: CardSession['addFiles'];
   closeCard: () => void;
 }
 
