@@ -45,6 +45,12 @@ test('photos are added to an approved record from its detail, moved, and removed
 
   await phone.getByRole('button', { name: /^Photo 2/ }).click();
   await expect(getVisibleText(phone, 'No time')).toBeVisible();
+  await getButton(phone, 'Add a caption').click();
+  await phone.getByRole('textbox', { name: 'Caption' }).fill('Back porch');
+  await phone.waitForTimeout(600);
+  await getButton(phone, 'Done').click();
+  await expect(getButton(phone, 'Edit caption')).toBeVisible();
+  await phone.waitForTimeout(600);
   await getButton(phone, 'Move').click();
   await getAssessmentCard(phone.getByRole('dialog'), '12 Elm St').click();
   await expect(phone.getByRole('button', { name: addition })).toHaveCount(1);
@@ -53,7 +59,7 @@ test('photos are added to an approved record from its detail, moved, and removed
   const reviewerPhone = await openPhone(reviewer);
   await openTab(reviewerPhone, 'Review');
   await getAssessmentCard(reviewerPhone, '12 Elm St').click();
-  await reviewerPhone.getByRole('button', { name: /^Photo 1.*Added by/ }).click();
+  await reviewerPhone.getByRole('button', { name: /^Photo 1.*Back porch.*Added by/ }).click();
   await getButton(reviewerPhone, 'Remove').click();
   await reviewerPhone.getByRole('button', { name: 'Remove' }).last().click();
   await expect.poll(() => countAttachments(neighbor)).toBe(0);

@@ -24,3 +24,11 @@
     translate: 0 -200%;
   }
 }
+
+/* With large text on a phone, the name would push the menu button off the screen. */
+@media (width < 16em) {
+  .brandName {
+    width: 0;
+    overflow: hidden;
+  }
+}

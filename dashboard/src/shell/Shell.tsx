@@ -11,9 +11,9 @@ import { Sidebar } from './Sidebar';
 
 function Brand(): ReactNode {
   return (
-    <Group component="span" gap="sm" wrap="nowrap" miw={0}>
+    <Group component="span" gap="sm" wrap="nowrap">
       <img src={logoUrl} alt="" width={32} height={32} />
-      <Text truncate span fz="h2" fw={700}>
+      <Text span className={classes.brandName} fz="h2" fw={700}>
         Aftermark
       </Text>
     </Group>

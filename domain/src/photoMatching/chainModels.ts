@@ -109,7 +109,7 @@ export function createChainModels(chains: Chain[], inferences: SiteProbability[]
   return chains.map(chain => {
     const candidates = chain.candidates.map(({ site, position, weight }) => {
       stopsBySite.get(site)?.forEach((probability, otherChain) => {
-        if (otherChain !== chain && chain.isOnWalk && otherChain.isOnWalk)
+        if (otherChain !== chain && chain.walk && otherChain.walk)
           weight *= 1 - (1 - REVISIT_WEIGHT) * probability;
       });
       return { site, position, weight };

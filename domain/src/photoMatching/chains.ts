@@ -20,8 +20,11 @@ const CANDIDATE_MARGIN_M = 30;
 /** Within this time of a visit, the rate of moves between stops falls to `MIN_MOVE_RATE`. */
 const MIN_STOP_MS = 3 * MINUTE_MS;
 const MIN_MOVE_RATE = 0.05;
-/** On a walk, a house with a record is rarely photographed outside its visit. */
-const RECORD_WEIGHTS = { onWalk: 0.02, offWalk: 4 };
+/**
+ * A house that the walk visits is rarely photographed outside that visit, and one that a teammate
+ * assessed is often passed by. Away from a walk, damaged houses have both records and photos.
+ */
+const RECORD_WEIGHTS = { ownWalk: 0.01, otherWalk: 0.3, noWalk: 4 };
 /** The area for which a group of photos stands, as a house that the matcher does not know. */
 const UNKNOWN_HOUSE_AREA_M2 = 500;
 /** Such a house is unlikely to be closer to a known one. */
@@ -47,7 +50,8 @@ export interface Candidate {
 interface Gap {
   visitBefore: TimedVisit | undefined;
   visitAfter: TimedVisit | undefined;
-  isOnWalk: boolean;
+  /** `undefined` when none of its visits is near in time. */
+  walk: Walk | undefined;
 }
 
 export interface Chain extends Gap {
@@ -77,11 +81,11 @@ function locatePhoto(
     moveRate: Math.max(MIN_MOVE_RATE, getIntervalProbability(moveInterval, timeMs, MIN_STOP_MS)),
     visitBefore,
     visitAfter,
-    isOnWalk,
+    walk: isOnWalk ? walk : undefined,
   };
 }
 
-function listCandidates(observations: Observation[], isOnWalk: boolean): Candidate[] {
+function listCandidates(observations: Observation[], walk: Walk | undefined): Candidate[] {
   const sites = new Set<Site>();
   for (const { distancesMBySite, placedSite } of observations) {
     const [nearestM = 0] = distancesMBySite.values();
@@ -89,11 +93,12 @@ function listCandidates(observations: Observation[], isOnWalk: boolean): Candida
       if (distanceM <= nearestM + CANDIDATE_MARGIN_M) sites.add(site);
     if (placedSite) sites.add(placedSite);
   }
-  const weights = {
-    address: 1,
-    record: RECORD_WEIGHTS[isOnWalk ? 'onWalk' : 'offWalk'],
-    unknown: observations[0]!.unknownHouseDensity * UNKNOWN_HOUSE_AREA_M2,
+  const getWeight = ({ kind, stops }: Site): number => {
+    if (kind === 'address') return 1;
+    if (!walk) return RECORD_WEIGHTS.noWalk;
+    return RECORD_WEIGHTS[stops.some(stop => stop.walk === walk) ? 'ownWalk' : 'otherWalk'];
   };
+  const unknownWeight = observations[0]!.unknownHouseDensity * UNKNOWN_HOUSE_AREA_M2;
   const groups = groupPhotosBySite(
     observations.flatMap(({ position }) => (position ? { position } : [])),
   );
@@ -101,20 +106,20 @@ function listCandidates(observations: Observation[], isOnWalk: boolean): Candida
     const distancesM = [...sites].map(site =>
       site.position ? getDistanceM(site.position, position) : Infinity,
     );
-    return (Math.min(HOUSE_SPACING_M, ...distancesM) / HOUSE_SPACING_M) ** 2;
+    return (Math.min(HOUSE_SPACING_M, ...distancesM) / HOUSE_SPACING_M) ** 4;
   };
   return [
-    ...[...sites].map(site => ({ site, position: site.position, weight: weights[site.kind] })),
+    ...[...sites].map(site => ({ site, position: site.position, weight: getWeight(site) })),
     ...groups.map(({ position }) => ({
       site: null,
       position,
-      weight: weights.unknown * getVacancy(position),
+      weight: unknownWeight * getVacancy(position),
     })),
   ];
 }
 
 function createChain(photos: LocatedPhoto[]): Chain {
-  const { visitBefore, isOnWalk } = photos[0]!;
+  const { visitBefore, walk } = photos[0]!;
   const steps = photos.map(({ observation, segments, moveRate }, index) => {
     const previous = photos[index - 1];
     const stayProbability = previous
@@ -125,14 +130,14 @@ function createChain(photos: LocatedPhoto[]): Chain {
   });
   const candidates = listCandidates(
     photos.map(photo => photo.observation),
-    isOnWalk,
+    walk,
   );
   return {
     steps,
     candidates,
     visitBefore,
     visitAfter: photos[photos.length - 1]!.visitAfter,
-    isOnWalk,
+    walk,
   };
 }
 
@@ -155,7 +160,7 @@ export function createChains(
   offsetMs: number,
 ): Chain[] {
   const isSameGap = (left: Gap, right: Gap): boolean =>
-    (!left.isOnWalk && !right.isOnWalk) ||
+    (!left.walk && !right.walk) ||
     (['visitBefore', 'visitAfter'] as const).some(key => left[key] && left[key] === right[key]);
   return splitRuns(
     observations.map(item => locatePhoto(item, walksByObservation.get(item), offsetMs)),

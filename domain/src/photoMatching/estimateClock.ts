@@ -65,7 +65,8 @@ function getLogOffsetPrior(offsetMs: number, { libraryOwnerId }: ClockHints): nu
   const hourProbability = [0.6, 0.08][hours] ?? (hours <= 24 ? 0.003 : 0);
   const exactDensity = driftMs === 0 ? 1 / OFFSET_STEP_MS : 0;
   const cameraDensity =
-    hourProbability * (0.4 * exactDensity + 0.3 * getDriftDensity(40_000) + 0.3 * getDriftDensity(5 * MINUTE_MS)) +
+    hourProbability *
+      (0.4 * exactDensity + 0.3 * getDriftDensity(40_000) + 0.3 * getDriftDensity(5 * MINUTE_MS)) +
     0.1 / (2 * DAY_MS);
   const phoneDensity = hours === 0 ? getDriftDensity(20_000) : 0;
   const density = libraryOwnerId ? 0.93 * phoneDensity + 0.07 * cameraDensity : cameraDensity;
@@ -217,7 +218,10 @@ function assignWalks(
       while (getGapMs(anchors[index + 1]) <= getGapMs(anchors[index])) index++;
       const isCurrent = (walk: Walk): boolean =>
         getTimeGapMs(walk, takenAtMs - step * OFFSET_STEP_MS) < MAX_PAUSE_MS / 2;
-      walksByObservation.set(observation, anchorWalks[index] ?? seriesWalk ?? hintedWalks.find(isCurrent));
+      walksByObservation.set(
+        observation,
+        anchorWalks[index] ?? seriesWalk ?? hintedWalks.find(isCurrent),
+      );
     }
   }
   return { walksByObservation, hasEvidence };

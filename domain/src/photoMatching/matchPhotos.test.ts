@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { measureMatching, readHousePositions } from '../../../test/support/data/photoWalks';
+import {
+  measureMatching,
+  readHousePositions,
+  simulateWalk,
+} from '../../../test/support/data/photoWalks';
+import { createRandomGenerator } from '../../../test/support/data/random';
 import { hasTestData } from '../../../test/support/data/testData';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { offsetPosition } from '../geography/position';
@@ -91,6 +96,12 @@ describe('matchPhotos', () => {
     expect(listProposals({ photos, visits, addresses, libraryOwnerId: 'dana' })).toEqual(
       indexes.map(String),
     );
+  });
+
+  it("proposes a teammate's home that was photographed during the own walk", () => {
+    const visits = [...STREET, createVisit('teammate', 400, -600, -594, 'lee')];
+    const photos = [createPhoto(0, 3), createPhoto(120, 18), createPhoto(408, 30)];
+    expect(listProposals({ ...OWN_LIBRARY, visits, photos })).toEqual(['a', 'c', 'teammate']);
   });
 
   it('tells two adjacent county addresses apart', () => {
@@ -201,6 +212,25 @@ describe('clock offsets', () => {
 
     photos[4]!.placedAssessmentId = '4';
     expect(listProposals(input)).toEqual(visits.map(visit => visit.assessmentId));
+  });
+
+  it('follows the named assessor when the times fit two walks', () => {
+    const route = Array.from({ length: 60 }, (_, index) => createAddress(index * 150));
+    const walk = simulateWalk(route, { assessorId: 'dana', startMs: 0 }, createRandomGenerator(1), {
+      clockErrorScope: 'walk',
+      clockOffset: 'time zone',
+      fractionWithoutPosition: 1,
+    });
+    const copies = walk.visits.map((visit, index) => ({
+      ...visit,
+      assessorId: 'lee',
+      assessmentId: `${index}`,
+      propertyId: `${index}`,
+    }));
+    const input = { photos: walk.photos, visits: [...walk.visits, ...copies] };
+    expect(listProposals(input).filter(Boolean)).toEqual([]);
+    const proposedIds = new Set(listProposals({ ...input, assessorId: 'dana' }).filter(Boolean));
+    expect([...proposedIds]).toEqual(walk.visits.map(visit => visit.assessmentId));
   });
 
   it.each([

@@ -53,11 +53,10 @@ type SiteProbabilities = Map<Site, number>;
 
 /** The middle of the longest run of photos that only a placement can connect to a walk. */
 function selectQuestionPhoto(chains: Chain[], isClockDetermined: boolean): number | null {
-  const photos = chains.flatMap(({ steps, isOnWalk }) =>
+  const photos = chains.flatMap(({ steps, walk }) =>
     steps.map(({ observation: { photoIndex, takenAtMs, position, placedSite } }) => ({
       photoIndex,
-      isUnexplained:
-        takenAtMs !== null && !position && !placedSite && !(isClockDetermined && isOnWalk),
+      isUnexplained: takenAtMs !== null && !position && !placedSite && !(isClockDetermined && walk),
     })),
   );
   const [longestRun = []] = splitRuns(

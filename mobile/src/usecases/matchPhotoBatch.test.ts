@@ -2,7 +2,7 @@ import { HOUR_MS, LIMITS, MINUTE_MS } from '@aftermark/domain';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { getStreetPosition } from '../../../test/support/api/addressFiles';
-import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import { fetchAssessment, sendReview } from '../../../test/support/api/assessmentWrites';
 import {
   createWalkPhoto,
   getWalkTimeMs,
@@ -141,6 +141,27 @@ test('a closed incident offers no new draft', async ({
     includesNewDrafts: true,
   };
   expect(await listPhotoDestinations(phone.context, query)).toEqual([]);
+});
+
+test('a photo matched to a Returned record uploads', async ({ phone, organization }) => {
+  const { reviewer, incident } = organization;
+  const record = await sendReview(
+    reviewer,
+    await submitWalkVisit(organization, '1 Elm St', 0, 0),
+    'return',
+  );
+  const { sources, destinations } = await matchCaptures(phone, incident.id, [[0, 2]]);
+  await attachPhotoGroup(phone.context, {
+    incidentId: incident.id,
+    destination: destinations[0]!,
+    sources,
+  });
+  await phone.runSync();
+  expect(await fetchAssessment(reviewer, record)).toMatchObject({
+    status: 'returned',
+    version: record.version,
+    attachments: [{ remoteKey: expect.any(String) }],
+  });
 });
 
 test('a photo without a time keeps none, and is not the cover', async ({ phone, organization }) => {

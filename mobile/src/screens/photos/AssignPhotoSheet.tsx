@@ -27,14 +27,12 @@ export function AssignPhotoSheet({
         <SourceImage source={source} />
       </PhotoFrame>
       <Caption>{describeSource(source)}</Caption>
-      {destination && (
-        <Button
-          label="Leave this photo out"
-          variant="secondary"
-          isCompact
-          onPress={() => onAssign(null)}
-        />
-      )}
+      <Button
+        label="Leave this photo out"
+        variant="secondary"
+        isCompact
+        onPress={() => onAssign(null)}
+      />
       <DestinationList
         incidentId={incidentId}
         position={source.position}

@@ -62,6 +62,20 @@ export function usePhotoBatch(incidentId: string): PhotoBatchState {
   const photos = batch.photos.filter(({ source }) => !finishedUris.includes(source.uri));
   const { groups, unassignedPhotos } = groupBatchPhotos(photos, choices);
 
+  // A photo that the user left out or gave a new draft tells no clock, so the next one is asked about.
+  const cameras = batch.cameras.map(camera => {
+    const questionIndex = batch.photos.findIndex(({ source }) => source.uri === camera.questionUri);
+    if (questionIndex < 0) return camera;
+    const question = [...batch.photos.slice(questionIndex), ...batch.photos].find(
+      ({ source, destination }) =>
+        source.cameraId === camera.cameraId &&
+        source.takenAtMs !== null &&
+        !destination &&
+        !(source.uri in choices.destinationsByUri),
+    );
+    return { ...camera, questionUri: question?.source.uri ?? null };
+  });
+
   // An import in progress continues when the session ends, so its files must stay.
   const discardRemainingPhotos = useEffectEvent(() => {
     if (!isAttaching) void discardSources(photos.map(photo => photo.source));
@@ -86,9 +100,11 @@ export function usePhotoBatch(incidentId: string): PhotoBatchState {
   function assignPhoto({ source }: BatchPhoto, destination: PhotoDestination | null): void {
     const { uri } = source;
     setChoices(assignBatchPhoto(choices, groups, uri, destination));
-    const isAnswer = batch.cameras.some(camera => camera.questionUri === uri);
-    if (!isAnswer && !source.placedAssessmentId) return;
+    const isAnswer = cameras.some(({ cameraId, offsetMs, questionUri }) =>
+      offsetMs === null && questionUri ? cameraId === source.cameraId : questionUri === uri,
+    );
     const placedAssessmentId = destination?.newDraftFields ? null : destination?.id;
+    if (!(isAnswer && placedAssessmentId) && !source.placedAssessmentId) return;
     void matchSources(
       sources.map(item => (item.uri === uri ? { ...item, placedAssessmentId } : item)),
     );
@@ -127,7 +143,7 @@ export function usePhotoBatch(incidentId: string): PhotoBatchState {
   return {
     groups,
     unassignedPhotos,
-    cameras: batch.cameras,
+    cameras,
     isMatching: picking.isLoading || matching.isLoading,
     isAttaching,
     outcome: {
