@@ -103,13 +103,17 @@ export function buildSameBuildingCondition(municipalityIds: string): string {
 
 /** The records that coverage places in the area, and the unlisted units of its buildings. */
 function buildAreaCondition(areaId: string, municipalityIds: object, values: unknown[]): string {
-  const areaPointIds = `SELECT address_point_id FROM area_points WHERE area_id = ${addParameter(values, areaId)}`;
-  return `assessments.incident_id = (SELECT incident_id FROM survey_areas WHERE id = ${addParameter(values, areaId)})
-    AND (assessments.linked_point_id IN (${areaPointIds})
-      OR (assessments.linked_point_id IS NULL OR ${IS_WHOLE_BUILDING}) AND EXISTS (
-        SELECT FROM address_points AS points
-        WHERE ${buildSameBuildingCondition(addParameter(values, municipalityIds))}
-          AND points.id IN (${areaPointIds})))`;
+  const area = addParameter(values, areaId);
+  return `assessments.incident_id = (SELECT incident_id FROM survey_areas WHERE id = ${area})
+    AND CASE
+      WHEN assessments.linked_point_id IN (SELECT address_point_id FROM area_points WHERE area_id = ${area})
+        THEN true
+      WHEN assessments.linked_point_id IS NULL OR ${IS_WHOLE_BUILDING} THEN ${area} IN (
+        SELECT (SELECT area_id FROM area_points
+                WHERE incident_id = assessments.incident_id AND address_point_id = points.id)
+        FROM address_points AS points
+        WHERE ${buildSameBuildingCondition(addParameter(values, municipalityIds))})
+    END`;
 }
 
 /** An assessor reads only visits, because a property holds the private fields of teammates' visits. */

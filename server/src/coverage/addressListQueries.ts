@@ -24,6 +24,8 @@ import { VISIT_REQUEST_COLUMNS } from './visitRequestQueries';
 export const ADDRESSES_PER_PAGE = 100;
 /** Bounds a map's response at about this number squared. */
 const CELLS_PER_SIDE = 200;
+/** With more points in a viewport, reading the whole incident costs less than a lookup for each. */
+export const MAX_LOOKUP_POINT_COUNT = 5_000;
 
 const cursorSchema = z.tuple([z.int32().min(0)]);
 
@@ -88,13 +90,36 @@ export async function listAddresses(
   };
 }
 
+function buildViewportCondition({ south, west, north, east }: Bounds, values: unknown[]): string {
+  return `lat BETWEEN ${addParameter(values, south)} AND ${addParameter(values, north)}
+    AND lng BETWEEN ${addParameter(values, west)} AND ${addParameter(values, east)}`;
+}
+
+/** `selectAddressStates` for the points in `viewport`. Its parameters are appended to `values`. */
+async function selectViewportStates(
+  database: Queryable,
+  { orgId }: Incident,
+  viewport: Bounds,
+  values: unknown[],
+): Promise<string> {
+  const pointValues = [orgId];
+  const { rows } = await database.query<{ id: number }>(
+    `SELECT id FROM address_points WHERE org_id = $1 AND ${buildViewportCondition(viewport, pointValues)}
+     LIMIT ${MAX_LOOKUP_POINT_COUNT + 1}`,
+    pointValues,
+  );
+  const ids = rows.map(({ id }) => id);
+  return ids.length > MAX_LOOKUP_POINT_COUNT
+    ? selectAddressStates({ pointCondition: buildViewportCondition(viewport, values) })
+    : selectAddressStates({ idCondition: `id = ANY (${addParameter(values, ids)})` });
+}
+
 /** A cell shows a requested visit if it has one, else an address that is part of the survey. */
 export async function listCoverageCells(
   database: Queryable,
   incident: Incident,
   viewport: Bounds,
 ): Promise<CoverageCell[]> {
-  const { south, west, north, east } = viewport;
   const { latDegrees, lngDegrees } = getViewportCellSize(viewport, CELLS_PER_SIDE);
   const values = await loadStateParameters(database, incident);
   const { rows } = await database.query<CoverageCell>(
@@ -102,13 +127,13 @@ export async function listCoverageCells(
        has_open_request AS "hasOpenRequest", area_id AS "areaId", "addressCount"
      FROM (
        SELECT *, row_number() OVER cell AS cell_rank, count(*) OVER cell AS "addressCount"
-       FROM ${selectAddressStates({ pointCondition: 'lat BETWEEN $4 AND $5 AND lng BETWEEN $6 AND $7' })}
+       FROM ${await selectViewportStates(database, incident, viewport, values)}
        WINDOW cell AS (
-         PARTITION BY floor(lat / $8), floor(lng / $9)
+         PARTITION BY floor(lat / ${addParameter(values, latDegrees)}), floor(lng / ${addParameter(values, lngDegrees)})
          ORDER BY NOT has_open_request, area_id IS NULL AND status = 'unvisited', address_point_id
          ROWS BETWEEN CURRENT ROW AND UNBOUNDED FOLLOWING)
      ) AS ranked WHERE cell_rank = 1`,
-    [...values, south, north, west, east, latDegrees, lngDegrees],
+    values,
   );
   return rows;
 }

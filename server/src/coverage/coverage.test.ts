@@ -1,8 +1,10 @@
 import {
   buildCoverageTables,
   buildMunicipalityTable,
+  getBoundsAround,
   HOUR_MS,
   offsetPosition,
+  sumNumbers,
   type AddressExportFormat,
   type AddressFilters,
   type AddressSelector,
@@ -40,6 +42,7 @@ import { submitForm } from '../../../test/support/api/signIn';
 import { useTestServer } from '../../../test/support/server/useTestServer';
 import { encodeCursor } from '../http/pageCursor';
 import { issueInvitation } from '../users/invitations';
+import { MAX_LOOKUP_POINT_COUNT } from './addressListQueries';
 import { OUTCOMES_PER_PULL } from './outcomeHandlers';
 
 const server = await useTestServer();
@@ -271,4 +274,23 @@ test('phones get the name of an assignee who joins after the assignment', async 
 
   const { areas } = await assessor.client.pullChanges({ query: { since } });
   expect(areas).toMatchObject([{ assigneeNames: ['Kim Adler'], version: 1 }]);
+});
+
+test('the map has the same states in a viewport with few points and with many', async () => {
+  const county = await createCounty(createStreetRows(MAX_LOOKUP_POINT_COUNT + 2));
+  await county.assessAddress('1 Canal St');
+  await county.markAddress('2 Canal St');
+  async function listCells(radiusM: number) {
+    const { cells } = await county.admin.client.listCoverageCells({
+      params: { id: county.incident.id },
+      query: getBoundsAround(getStreetPosition(0), radiusM),
+    });
+    return cells.sort((left, right) => left.lng - right.lng);
+  }
+
+  const [nearCells, allCells] = [await listCells(50), await listCells(200_000)];
+
+  expect(nearCells.map(cell => cell.status)).toEqual(['damaged', 'no_damage', 'unvisited']);
+  expect(allCells[0]).toMatchObject({ street: '1 Canal St', status: 'damaged' });
+  expect(sumNumbers(allCells.map(cell => cell.addressCount))).toBe(MAX_LOOKUP_POINT_COUNT + 2);
 });

@@ -34,6 +34,7 @@ export async function findListedPhoto(
 
 /**
  * Marks photos as received and advances their records in the pull order, without a new version.
+ * Phones need that: the author's for the key, a reviewer's for the count, and all for the cover.
  * Returns the stored key of each photo, which is that of its first receipt, or `undefined` when
  * the record no longer lists the photo with that hash.
  */
