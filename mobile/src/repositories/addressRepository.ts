@@ -36,6 +36,7 @@ export const POINT_COLUMNS = `CAST(address_points.id AS TEXT) AS addressPointId,
   structure_value AS structureValue, site_type AS siteType, unit_count AS unitCount,
   parcel_id AS parcelId`;
 const IN_BOUNDS = 'lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?';
+const IS_NOT_EXCLUDED = `CAST(address_points.id AS TEXT) NOT IN ${JSON_VALUES}`;
 
 function toParameters({ south, north, west, east }: Bounds): number[] {
   return [south, north, west, east];
@@ -58,18 +59,20 @@ export function listPointsAround(
   reader: SqlReader,
   position: Position,
   radiusM: number = GEOCODE_RADIUS_M,
+  excludedPointIds: readonly string[] = [],
   houseNumber: string | null = null,
 ): Promise<StoredAddressPoint[]> {
   const bounds = getBoundsAround(position, radiusM);
   return reader.queryRows(
     `SELECT ${POINT_COLUMNS} FROM json_each(?)
     CROSS JOIN address_points ON position_key BETWEEN value ->> 0 AND value ->> 1
-    WHERE ${IN_BOUNDS} AND (house_number = ? OR ? IS NULL)`,
+    WHERE ${IN_BOUNDS} AND (house_number = ? OR ? IS NULL) AND ${IS_NOT_EXCLUDED}`,
     [
       JSON.stringify(listPositionKeyRanges(bounds)),
       ...toParameters(bounds),
       houseNumber,
       houseNumber,
+      JSON.stringify(excludedPointIds),
     ],
   );
 }
@@ -99,8 +102,8 @@ export function listPointsAtAddresses(
     `SELECT ${POINT_COLUMNS} FROM json_each(?)
     CROSS JOIN address_points INDEXED BY address_points_by_number
       ON house_number = value ->> 0 AND name_key = value ->> 1
-    WHERE address_points.id NOT IN ${JSON_VALUES}`,
-    [`[${[...new Set(keys)].join()}]`, JSON.stringify(excludedPointIds.map(Number))],
+    WHERE ${IS_NOT_EXCLUDED}`,
+    [`[${[...new Set(keys)].join()}]`, JSON.stringify(excludedPointIds)],
   );
 }
 
@@ -120,12 +123,15 @@ export async function findParcelIds(
 export function listPointsWithNumber(
   reader: SqlReader,
   site: SiteProfile,
+  excludedPointIds: readonly string[],
 ): Promise<StoredAddressPoint[]> {
   const { houseNumber, position } = site;
-  if (position) return listPointsAround(reader, position, SAME_ADDRESS_RADIUS_M, houseNumber);
+  if (position)
+    return listPointsAround(reader, position, SAME_ADDRESS_RADIUS_M, excludedPointIds, houseNumber);
   return reader.queryRows(
-    `SELECT ${POINT_COLUMNS} FROM address_points WHERE house_number = ? AND substr(name_key, 1, 1) = ?`,
-    [houseNumber, getNameKey(site).slice(0, 1)],
+    `SELECT ${POINT_COLUMNS} FROM address_points
+    WHERE house_number = ? AND substr(name_key, 1, 1) = ? AND ${IS_NOT_EXCLUDED}`,
+    [houseNumber, getNameKey(site).slice(0, 1), JSON.stringify(excludedPointIds)],
   );
 }
 
