@@ -165,6 +165,7 @@ test('every field, as people type it, reaches the server and a second phone', as
     createCompleteFields({
       incidentId: organization.incident.id,
       municipalityId: organization.municipality.id,
+      street: '112 Canal St',
       ...HOUSEHOLD_DETAILS,
       contactPhoneExtension: '204',
       ...DEVICE_POSITION,

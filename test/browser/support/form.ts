@@ -62,7 +62,11 @@ export async function startAssessment(phone: Page, house: HouseInput): Promise<v
   await openNewAssessment(phone);
   await getButton(phone, 'Use my location').click();
   await expect(getVisibleText(phone, /Nearest addresses|Type the address/)).toBeVisible();
-  await getTextField(phone, 'Street address').fill(house.street);
+  const streetField = getTextField(phone, 'Street address');
+  // The nearest address must not arrive between the selection and the insertion that `fill` makes.
+  if (await getVisibleText(phone, 'Nearest addresses').isVisible())
+    await expect(streetField).not.toHaveValue('');
+  await streetField.fill(house.street);
   await chooseStructure(phone, house);
 }
 
