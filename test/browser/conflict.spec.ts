@@ -59,6 +59,16 @@ test('a conflict between two phones marks the differing fields, and the chosen v
   ]);
   await expectNoSeriousViolations(phone);
 
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await setControls(phone, { textScale: 2 });
+  const serverValue = phone
+    .getByRole('group', { name: 'Structure type' })
+    .getByText('Residential')
+    .last();
+  await expect
+    .poll(() => serverValue.evaluate(element => element.getBoundingClientRect().right))
+    .toBeLessThan(304);
+
   await confirmAction(phone, 'Keep mine', 'Keep this version');
   await expect(getHeading(phone, 'Nothing is waiting')).toBeVisible();
   expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({

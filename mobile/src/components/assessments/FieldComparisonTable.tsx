@@ -1,7 +1,8 @@
 import { NOT_RECORDED_LABEL, type FieldComparison } from '@aftermark/domain';
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { BORDER_WIDTHS, createStylesHook, SPACING } from '../../theme';
-import { AppText, Badge, Card, Column, Row } from '../ui';
+import { AppText, Badge, Caption, Card, Column, Row } from '../ui';
 
 interface FieldComparisonTableProps {
   leftTitle: string;
@@ -9,27 +10,30 @@ interface FieldComparisonTableProps {
   comparisons: ReadonlyArray<Omit<FieldComparison, 'name'>>;
 }
 
-/** Two records side by side, with the differing fields first. */
+/** Two records side by side, or stacked for large text, with the differing fields first. */
 export function FieldComparisonTable({
   leftTitle,
   rightTitle,
   comparisons,
 }: FieldComparisonTableProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const titles = [leftTitle, rightTitle];
   const sortedComparisons = [
     ...comparisons.filter(comparison => comparison.isDifferent),
     ...comparisons.filter(comparison => !comparison.isDifferent),
   ];
   return (
     <Card style={styles.table}>
-      <Row gap="md" style={styles.header}>
-        <AppText variant="bodyStrong" style={styles.cell}>
-          {leftTitle}
-        </AppText>
-        <AppText variant="bodyStrong" style={styles.cell}>
-          {rightTitle}
-        </AppText>
-      </Row>
+      {!isStacked && (
+        <Row gap="md" style={styles.header}>
+          {titles.map(title => (
+            <AppText key={title} variant="bodyStrong" style={styles.cell}>
+              {title}
+            </AppText>
+          ))}
+        </Row>
+      )}
       {sortedComparisons.map(({ label, leftValue, rightValue, isDifferent }, rowIndex) => (
         <Column
           key={rowIndex}
@@ -44,16 +48,17 @@ export function FieldComparisonTable({
             </AppText>
             {isDifferent && <Badge label="Differs" tone="warning" />}
           </Row>
-          <Row gap="md">
+          <Row gap="md" isWrapping={isStacked}>
             {[leftValue, rightValue].map((value, columnIndex) => (
-              <AppText
-                key={columnIndex}
-                variant={isDifferent && value !== null ? 'bodyStrong' : 'body'}
-                color={value === null ? 'mutedText' : 'text'}
-                style={styles.cell}
-              >
-                {value ?? NOT_RECORDED_LABEL}
-              </AppText>
+              <Column key={columnIndex} style={isStacked ? styles.stackedCell : styles.cell}>
+                {isStacked && <Caption>{titles[columnIndex]}</Caption>}
+                <AppText
+                  variant={isDifferent && value !== null ? 'bodyStrong' : 'body'}
+                  color={value === null ? 'mutedText' : 'text'}
+                >
+                  {value ?? NOT_RECORDED_LABEL}
+                </AppText>
+              </Column>
             ))}
           </Row>
         </Column>
@@ -68,5 +73,6 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   row: { padding: SPACING.md, borderTopWidth: BORDER_WIDTHS.thin, borderTopColor: colors.border },
   differentRow: { backgroundColor: tones.warning.background },
   labelRow: { justifyContent: 'space-between' },
+  stackedCell: { width: '100%' },
   cell: { flex: 1, alignSelf: 'flex-start' },
 }));

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Toolbar } from './Layout';
 import { Dialog, OverlayProvider } from './Overlay';
 
-test('the text of a dialog scales without a limit, also when a toolbar renders it', async () => {
+test('the text of a dialog scales without a limit, also when a toolbar renders it', () => {
   render(
     <Toolbar>
       <AppText>In the toolbar</AppText>
@@ -15,8 +15,7 @@ test('the text of a dialog scales without a limit, also when a toolbar renders i
     </Toolbar>,
     { wrapper: OverlayProvider },
   );
-  const findLimit = async (text: string) =>
-    (await screen.findByText(text)).props.maxFontSizeMultiplier;
-  expect(await findLimit('In the dialog')).toBeUndefined();
-  expect(await findLimit('In the toolbar')).toBe(MAX_BAR_FONT_SCALE);
+  const getLimit = (text: string) => screen.getByText(text).props.maxFontSizeMultiplier;
+  expect(getLimit('In the dialog')).toBeUndefined();
+  expect(getLimit('In the toolbar')).toBe(MAX_BAR_FONT_SCALE);
 });

@@ -35,7 +35,7 @@ export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode
             Aftermark
           </AppText>
           <AppText variant="large" color="mutedText" isCentered>
-            Damage assessment that works without&nbsp;a&nbsp;signal.
+            Damage assessment that works without a&nbsp;signal.
           </AppText>
         </Column>
         {wasRevoked && !error && (
