@@ -48,13 +48,19 @@ export function createPhotoTiming(timesMs: number[]): PhotoTiming {
   };
 }
 
-/** For each offset, the change from the previous one in the sum of the photos' `logRatio`. */
+/**
+ * For each offset, the change from the previous one in the sum of the photos' `logRatio`. A walk's
+ * two profiles have the same boundaries, so they share this loop, which dominates the search.
+ */
 function listScoreChanges(
   timesMs: number[],
-  { boundarySteps, logRatios }: RateProfile,
+  profiles: RateProfile[],
   { firstStep, stepCount }: OffsetRange,
-): Float64Array {
-  const changes = new Float64Array(stepCount);
+): Float64Array[] {
+  const { boundarySteps, logRatios: firstRatios } = profiles[0]!;
+  const secondRatios = profiles[1]!.logRatios;
+  const firstChanges = new Float64Array(stepCount);
+  const secondChanges = new Float64Array(stepCount);
   let firstIndex = 0;
   let passedCount = 0;
   for (const timeMs of timesMs) {
@@ -63,45 +69,56 @@ function listScoreChanges(
       passedCount++;
     while (firstIndex < passedCount && timeStep - boundarySteps[firstIndex]! >= stepCount)
       firstIndex++;
-    changes[0]! += logRatios[passedCount]!;
-    for (let index = firstIndex; index < passedCount; index++)
-      changes[(timeStep - boundarySteps[index]!) | 0]! += logRatios[index]! - logRatios[index + 1]!;
+    firstChanges[0]! += firstRatios[passedCount]!;
+    secondChanges[0]! += secondRatios[passedCount]!;
+    for (let index = firstIndex; index < passedCount; index++) {
+      const stepIndex = (timeStep - boundarySteps[index]!) | 0;
+      firstChanges[stepIndex]! += firstRatios[index]! - firstRatios[index + 1]!;
+      secondChanges[stepIndex]! += secondRatios[index]! - secondRatios[index + 1]!;
+    }
   }
-  return changes;
+  return [firstChanges, secondChanges];
 }
 
-/** For each offset of `range`, the integral of the rate's excess over `baseRate` after `timeMs`. */
-function listExcesses(
+/** Adds, for each offset, `sign` times the integral of the rate's excess over `baseRate` after `timeMs`. */
+function addExcesses(
+  excesses: Float64Array,
   { segments, baseRate }: RateProfile,
   timeMs: number,
-  range: OffsetRange,
-): Float32Array {
-  const excesses = new Float32Array(range.stepCount);
-  let shiftedMs = timeMs - range.firstStep * OFFSET_STEP_MS;
+  sign: 1 | -1,
+): void {
+  let shiftedMs = timeMs;
   let stepIndex = 0;
   let laterExcess = 0;
-  for (let index = segments.length - 1; index >= 0; index--) {
+  for (let index = segments.length - 1; index >= 0 && stepIndex < excesses.length; index--) {
     const { startMs, endMs, rate } = segments[index]!;
+    const excessRate = sign * (rate - baseRate);
     for (; shiftedMs > startMs && stepIndex < excesses.length; shiftedMs -= OFFSET_STEP_MS)
-      excesses[stepIndex++] =
-        laterExcess + (shiftedMs < endMs ? (endMs - shiftedMs) * (rate - baseRate) : 0);
-    laterExcess += (endMs - startMs) * (rate - baseRate);
+      excesses[stepIndex++]! +=
+        laterExcess + (shiftedMs < endMs ? (endMs - shiftedMs) * excessRate : 0);
+    laterExcess += (endMs - startMs) * excessRate;
   }
-  return excesses.fill(laterExcess, stepIndex);
+  for (; stepIndex < excesses.length; stepIndex++) excesses[stepIndex]! += laterExcess;
 }
 
-function scoreProfile(timing: PhotoTiming, profile: RateProfile, range: OffsetRange): Float64Array {
+/** Turns `scores` from the result of `listScoreChanges` into the score of each offset. */
+function scoreProfile(
+  scores: Float64Array,
+  timing: PhotoTiming,
+  profile: RateProfile,
+  firstStep: number,
+): Float64Array {
   const { timesMs, photoWeight, startMs, endMs } = timing;
-  const scores = listScoreChanges(timesMs, profile, range);
-  const excessesAfterStart = listExcesses(profile, startMs, range);
-  const excessesAfterEnd = listExcesses(profile, endMs, range);
+  const excesses = new Float64Array(scores.length);
+  addExcesses(excesses, profile, startMs - firstStep * OFFSET_STEP_MS, 1);
+  addExcesses(excesses, profile, endMs - firstStep * OFFSET_STEP_MS, -1);
   const baseIntegral = (endMs - startMs) * profile.baseRate;
   let logRatioSum = 0;
   for (let stepIndex = 0; stepIndex < scores.length; stepIndex++) {
-    const excess = excessesAfterStart[stepIndex]! - excessesAfterEnd[stepIndex]!;
     logRatioSum += scores[stepIndex]!;
     scores[stepIndex] =
-      photoWeight * (logRatioSum - timesMs.length * Math.log(1 + excess / baseIntegral));
+      photoWeight *
+      (logRatioSum - timesMs.length * Math.log(1 + excesses[stepIndex]! / baseIntegral));
   }
   return scores;
 }
@@ -133,9 +150,11 @@ export function scoreTiming(
   );
   if (endStep <= firstStep) return;
   const { startMs, endMs } = timing;
-  const scoresByProfile = getRateProfiles(walk).map(profile =>
-    scoreProfile(timing, profile, { firstStep, stepCount: endStep - firstStep }),
-  );
+  const profiles = getRateProfiles(walk);
+  const scoresByProfile = listScoreChanges(timing.timesMs, profiles, {
+    firstStep,
+    stepCount: endStep - firstStep,
+  }).map((changes, index) => scoreProfile(changes, timing, profiles[index]!, firstStep));
   for (let step = firstStep; step < endStep; step++) {
     const offsetMs = step * OFFSET_STEP_MS;
     const outsideMs =
