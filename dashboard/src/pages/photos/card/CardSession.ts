@@ -3,6 +3,7 @@
 import type { AftermarkClient } from '@aftermark/api-client';
 import { formatInteger, LIMITS, type PhotoCapture, type TeamAssessment } from '@aftermark/domain';
 import pLimit from 'p-limit';
+import { startTransition } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../../api/feedback';
 import type { CardActivity, CardPhoto, CardState, InspectedFile, ResizedPhoto } from './cardTypes';
 import { IncidentLookup } from './IncidentLookup';
@@ -262,7 +263,7 @@ export class CardSession {
       this.#state.failure = { error, retry: () => void this.#runActivity(operation) };
     }
     this.#state.activity = null;
-    this.#publishState();
+    this.#publishInBackground();
   }
 
   #startActivity(kind: CardActivity['kind'], totalCount: number): CardActivity {
@@ -288,7 +289,15 @@ export class CardSession {
   }
 
   #schedulePublication(): void {
-    this.#publishTimer ??= window.setTimeout(() => this.#publishState(), PUBLISH_INTERVAL_MS);
+    this.#publishTimer ??= window.setTimeout(
+      () => this.#publishInBackground(),
+      PUBLISH_INTERVAL_MS,
+    );
+  }
+
+  /** For a change that answers no input. React renders a transition in short tasks. */
+  #publishInBackground(): void {
+    startTransition(() => this.#publishState());
   }
 
   #publishState(): void {
