@@ -18,7 +18,12 @@ import { deriveStructure } from './deriveStructure';
 import { findCountyValueOffer } from './deriveValues';
 import { reduceForm, type FormAction, type FormChanges } from './formReducer';
 import type { FormState } from './formSources';
-import { createTemplateState, restoreFormState, toFormDraft } from './formState';
+import {
+  createCorrectionState,
+  createTemplateState,
+  restoreFormState,
+  toFormDraft,
+} from './formState';
 import { splitStreetUnit } from './splitStreetUnit';
 
 const enterValues = (changes: FormChanges): FormAction => ({ type: 'enterValues', changes });
@@ -310,5 +315,39 @@ describe('a record without sources, as release 1.0.0 stored it', () => {
       structureValue: '',
       structureType: 'residential',
     });
+  });
+});
+
+describe.each([
+  ['a correction', createCorrectionState],
+  ['a record without sources whose address was typed', restoreFormState],
+])('%s', (_name, createState) => {
+  const { fields } = toFormDraft(
+    fillForm(enterValues({ street: '52 Canal St' }), USE_COUNTY_VALUE),
+  );
+
+  function openForm(overrides: Partial<AssessmentFields> = {}) {
+    const state = createState({ ...fields, ...overrides }, BARRE);
+    return reduceForm(state, createSiteAction(state));
+  }
+
+  it("keeps the county's value and ZIP code until its address changes", () => {
+    expect(toFormDraft(openForm()).fields).toEqual(fields);
+    expect(applyActions(openForm(), chooseAddress(POINTS.otherTown)).values).toMatchObject({
+      structureValue: '',
+      postalCode: '05602',
+    });
+  });
+
+  it("keeps values that differ from the county's, or that were typed before the lookup", () => {
+    const state = openForm({ structureValue: 100, postalCode: '05641-1234' });
+    expect(applyActions(state, chooseAddress(POINTS.otherTown)).values).toMatchObject({
+      structureValue: '1',
+      postalCode: '05641-1234',
+    });
+    const actions = [enterValues({ structureValue: '300,000' }), chooseAddress(POINTS.otherTown)];
+    expect(applyActions(createState(fields, BARRE), ...actions).values.structureValue).toBe(
+      '300,000',
+    );
   });
 });

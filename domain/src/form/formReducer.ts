@@ -55,7 +55,9 @@ function setEntered(state: FormState, changes: FormChanges): FormState {
   const enteredNames = DERIVABLE_NAMES.filter(
     name => name in changes || state.sources.enteredNames.includes(name),
   );
-  return setValues(setSources(state, { enteredNames }), changes);
+  const unattributedNames = state.sources.unattributedNames?.filter(name => !(name in changes));
+  const sourceChanges = { enteredNames, ...(unattributedNames && { unattributedNames }) };
+  return setValues(setSources(state, sourceChanges), changes);
 }
 
 function clearEntered(state: FormState, names: readonly DerivableName[]): FormState {
@@ -78,6 +80,7 @@ function clearAddressSources(state: FormState): FormState {
     template: null,
     site: null,
     dismissedQuestions: [],
+    ...(state.sources.unattributedNames && { unattributedNames: [] }),
   });
 }
 
@@ -164,6 +167,22 @@ function receiveNearestAddress(
   return setSources(setPoint(nextState, point), { enteredNames });
 }
 
+/** An unattributed value that equals the county's is taken to come from it, and then follows it. */
+function receiveSite(state: FormState, site: SiteFacts): FormState {
+  const { unattributedNames } = state.sources;
+  if (!unattributedNames) return setSources(state, { site });
+  return unattributedNames.reduce(
+    (current, name) => {
+      const derivedState = acceptSource(current, name);
+      const value = current.values[name];
+      return !isBlankInput(value) && deriveValues(derivedState)[name] === value
+        ? derivedState
+        : current;
+    },
+    setSources(state, { site, unattributedNames: [] }),
+  );
+}
+
 function applyAction(state: FormState, action: FormAction): FormState {
   switch (action.type) {
     case 'enterValues':
@@ -198,7 +217,7 @@ function applyAction(state: FormState, action: FormAction): FormState {
         : state;
     case 'receiveSite':
       return action.site.queryKey === JSON.stringify(getSiteQuery(state))
-        ? setSources(state, { site: action.site })
+        ? receiveSite(state, action.site)
         : state;
   }
 }

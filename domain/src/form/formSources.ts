@@ -30,6 +30,8 @@ export interface FormTemplate
 export interface FormSources {
   /** The fields that the assessor typed or chose. */
   enteredNames: DerivableName[];
+  /** Entered fields of a stored record that may be the county's. The first lookup decides. */
+  unattributedNames?: ('postalCode' | 'structureValue')[];
   /** The county address that the assessor chose, or that is nearest to the device. */
   point: AddressPoint | null;
   template: FormTemplate | null;

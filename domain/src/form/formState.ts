@@ -112,6 +112,7 @@ function inferSources(
   return {
     ...sources,
     enteredNames: DERIVABLE_NAMES.filter(name => !isBlankInput(values[name]) && !isDerived[name]),
+    ...(!point && { unattributedNames: ['postalCode', 'structureValue'] }),
   };
 }
 
