@@ -1,5 +1,6 @@
 // The field names of FEMA's Individual Assistance survey, from a third party's transcription. It gives
 // the codes of the damage level and the dwelling type only; the other codes are our own.
+import { normalizeAddress } from '../addresses';
 import type { Assessment } from '../assessments/assessmentSchemas';
 import { ASSESSMENT_FIELDS } from '../assessments/fieldTable';
 import type { DisplayableFieldName } from '../form/fieldDisplay';
@@ -34,11 +35,19 @@ function createColumn(
 /** The owner of a second home also lives elsewhere, so that answer alone implies no renter. */
 function getTenure({ ownerOccupied, primaryResidence }: FemaRecord): string | null {
   if (ownerOccupied) return 'owner';
-  return ownerOccupied === false && primaryResidence !== false ? 'renter' : null;
+  return ownerOccupied === false && primaryResidence ? 'renter' : null;
 }
 
-function getUnitCount({ dwellingUnitCount, dwellingType }: FemaRecord): number | null {
-  return dwellingUnitCount ?? (dwellingType === 'multi_family' ? null : 1);
+/** A blank count is unknown only for a whole multi-family building. */
+function getUnitCount({
+  dwellingUnitCount,
+  dwellingType,
+  street,
+  unit,
+}: FemaRecord): number | null {
+  const isWholeBuilding =
+    dwellingType === 'multi_family' && normalizeAddress(street, unit).unitKey === '';
+  return dwellingUnitCount ?? (isWholeBuilding ? null : 1);
 }
 
 /** Every file has every column. A withheld or unknown value is empty. */

@@ -116,6 +116,16 @@ test('lists homes only, and leaves an unknown answer empty', async () => {
   ]);
 });
 
+test.each([
+  [{ ownerOccupied: false }, { owner_or_renter: '' }],
+  [{ dwellingType: 'multi_family', unit: 'Apt 2' }, { dwelling_units: '1' }],
+  [{ dwellingType: 'multi_family', street: '66 Prospect St #2' }, { dwelling_units: '1' }],
+] as const)('a home with only %j has %j', async (fields, expectedRow) => {
+  const other = await server.createOrganization();
+  await submitAssessment(other, fields);
+  expect(readCsv(await downloadExport(other, FEMA_QUERY))).toMatchObject([expectedRow]);
+});
+
 test('keeps every column without personal data, and empties the private ones', async () => {
   const [feature] = readFeatures(
     await downloadExport(organization, { ...FEMA_QUERY, format: 'geojson', personalData: false }),
