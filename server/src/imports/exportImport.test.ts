@@ -63,6 +63,17 @@ describe.each(['csv', 'xlsx'] as const)('an export as %s', format => {
   });
 });
 
+test('a row of an export that was copied to another address is a new property', async () => {
+  const target = await openEmptyIncident(organization);
+  await submitAssessment(target, { street: '1 Elm St' });
+  const row = readCsv(await downloadExport(target, { format: 'csv' }))[0]!;
+  const copiedRow = { ...row, 'Street address': '3 Elm St' };
+  const file = [Object.keys(row), Object.values(copiedRow), Object.values(row)];
+  expect((await importSpreadsheet(target, file)).skippedRows).toMatchObject([{ rowNumbers: [3] }]);
+  expect((await importSpreadsheet(target, file)).createdCount).toBe(0);
+  expect((await fetchTotals(target)).countedTotal).toBe(2);
+});
+
 test('an export of release 1.0.0 with uncounted visits and an unknown column gives the same totals', async () => {
   const target = await openEmptyIncident(organization);
   const records = readCsv(

@@ -1,4 +1,4 @@
-import type { ImportEntry } from '@aftermark/domain';
+import type { Assessment, ImportEntry, NormalizedAddress } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 
 interface ImportedRow {
@@ -11,9 +11,15 @@ interface ImportedRow {
 export interface ImportHistory {
   /** Without those that were undone. */
   importedRows: ImportedRow[];
-  importCount: number;
+  /** Oldest first. */
+  imports: { id: string; contentHash: string; isUndone: boolean }[];
   undoneCount: number;
 }
+
+type AddressKeys = Pick<NormalizedAddress, 'streetKey' | 'unitKey'>;
+
+type MissingRow = Pick<Assessment, 'id' | 'municipalityId' | 'structureType'> &
+  Pick<AddressKeys, 'streetKey'>;
 
 interface NewImport {
   incidentId: string;
@@ -30,8 +36,9 @@ export async function readImportHistory(
   database: Queryable,
   incidentId: string,
 ): Promise<ImportHistory> {
-  const { rows: imports } = await database.query<{ id: string; isUndone: boolean }>(
-    'SELECT id, is_undone AS "isUndone" FROM imports WHERE incident_id = $1',
+  const { rows: imports } = await database.query<ImportHistory['imports'][number]>(
+    `SELECT id, content_hash AS "contentHash", is_undone AS "isUndone"
+     FROM imports WHERE incident_id = $1 ORDER BY created_at, id`,
     [incidentId],
   );
   const { rows: importedRows } = await database.query<ImportedRow>(
@@ -41,22 +48,49 @@ export async function readImportHistory(
   );
   return {
     importedRows,
-    importCount: imports.length,
+    imports,
     undoneCount: imports.filter(({ isUndone }) => isUndone).length,
   };
 }
 
-/** Those of `ids` that are visits to a property of the incident. */
-export async function listVisitIds(
+/**
+ * The primary visit of each property that has a row without a unit or position in an import of the
+ * records `storedIds`, and none of those records. Ordered by row number.
+ */
+export async function listMissingRows(
+  database: Queryable,
+  storedIds: string[],
+): Promise<MissingRow[]> {
+  const { rows } = await database.query<MissingRow>(
+    `SELECT id, municipality_id AS "municipalityId", structure_type AS "structureType",
+       street_key AS "streetKey"
+     FROM assessments JOIN (
+       SELECT property_id AS id, min(row_number) AS row_number
+       FROM imported_rows JOIN assessments ON id = assessment_id
+       WHERE import_id IN (SELECT import_id FROM imported_rows WHERE assessment_id = ANY ($1))
+         AND unit_key = '' AND location_source = 'municipality_center'
+         AND property_id NOT IN (
+           SELECT property_id FROM assessments WHERE id = ANY ($1) AND property_id IS NOT NULL)
+       GROUP BY property_id
+     ) AS missing_rows USING (id)
+     ORDER BY row_number, id`,
+    [storedIds],
+  );
+  return rows;
+}
+
+/** The addresses of those of `ids` that are visits to a property of the incident, by id. */
+export async function findVisitAddresses(
   database: Queryable,
   incidentId: string,
   ids: string[],
-): Promise<Set<string>> {
-  const { rows } = await database.query<{ id: string }>(
-    'SELECT id FROM assessments WHERE id = ANY ($2) AND incident_id = $1 AND property_id IS NOT NULL',
+): Promise<Map<string, AddressKeys>> {
+  const { rows } = await database.query<AddressKeys & { id: string }>(
+    `SELECT id, street_key AS "streetKey", unit_key AS "unitKey" FROM assessments
+     WHERE id = ANY ($2) AND incident_id = $1 AND property_id IS NOT NULL`,
     [incidentId, ids],
   );
-  return new Set(rows.map(({ id }) => id));
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 /** The ids of all visits of the incident; `null` when it has more than `maxCount`. */

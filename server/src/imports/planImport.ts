@@ -1,6 +1,7 @@
 // The preview, the download of unreadable rows and the import itself all follow one plan, so they
 // cannot disagree. Planning stores nothing.
 import {
+  groupItems,
   idSchema,
   IMPORT_TARGET_DEFINITIONS,
   REQUIRED_CHOICE_TARGETS,
@@ -16,7 +17,8 @@ import { createPacer } from '../dataFiles/createPacer';
 import { createFieldError, type HttpError } from '../http/httpError';
 import { listMunicipalities } from '../municipalities/municipalityQueries';
 import { identifyRows, type IdentifiedRow } from './identifyRows';
-import { listVisitIds, readImportHistory } from './importQueries';
+import { findVisitAddresses, readImportHistory, type ImportHistory } from './importQueries';
+import { linkFormerRows } from './linkFormerRows';
 import { resolveNotation } from './notation';
 import { createRowParser, findSkippedValue } from './parseRow';
 import { computeHash, placeRows, type PlacedRow } from './placeRows';
@@ -64,6 +66,39 @@ function findRefusal(
 }
 
 /**
+ * The id of the incident's record that each of `rows` was exported from. A row that was copied and
+ * given another address repeats that id, and is not that record.
+ */
+async function findExportedIds(
+  pool: Pool,
+  incidentId: string,
+  rows: PlacedRow[],
+  idIndex: number,
+): Promise<Map<PlacedRow, string>> {
+  const rowsById = groupItems(rows, ({ row }) => idSchema.safeParse(row.cells[idIndex]).data ?? '');
+  const ids = [...rowsById.keys()].filter(Boolean);
+  const idsByRow = new Map<PlacedRow, string>();
+  for (const [id, { streetKey, unitKey }] of await findVisitAddresses(pool, incidentId, ids)) {
+    const copies = rowsById.get(id)!;
+    const original =
+      copies.find(({ site }) => site.streetKey === streetKey && site.unitKey === unitKey) ??
+      copies[0]!;
+    for (const row of copies) {
+      const { site } = row;
+      if (site.streetKey === original.site.streetKey && site.unitKey === original.site.unitKey)
+        idsByRow.set(row, id);
+    }
+  }
+  return idsByRow;
+}
+
+/** A resumed import keeps the count that it started with. */
+function countEarlierImports({ imports }: ImportHistory, contentHash: string): number {
+  const index = imports.findIndex(entry => !entry.isUndone && entry.contentHash === contentHash);
+  return index < 0 ? imports.length : index;
+}
+
+/**
  * A date stands for its noon in `timeZone`. An undated row gets the first moment of the incident,
  * so that it never displaces a field visit. Each earlier import adds a millisecond, so that a changed
  * row in a later version of a file displaces its former version.
@@ -74,14 +109,16 @@ function createVisitTimeResolver(
   importCount: number,
 ): (visitTime: string | null) => string {
   const formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+  const addImportOffset = (instant: string): string =>
+    new Date(Date.parse(instant) + importCount).toISOString();
   function toInstant(localTime: string): string {
     const offset = /GMT([+-]\d\d:\d\d)/.exec(formatter.format(new Date(`${localTime}Z`)))?.[1];
-    return new Date(Date.parse(localTime + (offset ?? 'Z')) + importCount).toISOString();
+    return addImportOffset(localTime + (offset ?? 'Z'));
   }
   const incidentStart = toInstant(`${startDate}T00:00`);
   return visitTime => {
     if (visitTime === null) return incidentStart;
-    return visitTime.includes('T') ? visitTime : toInstant(`${visitTime}T12:00`);
+    return visitTime.includes('T') ? addImportOffset(visitTime) : toInstant(`${visitTime}T12:00`);
   };
 }
 
@@ -117,28 +154,24 @@ export async function planImport(
   }
 
   const { exportIndexes } = mapping;
-  const readRecordId = ({ row }: PlacedRow): string =>
-    (exportIndexes && idSchema.safeParse(row.cells[exportIndexes.id!]).data) ?? '';
-  const visitIds = await listVisitIds(
-    pool,
-    incident.id,
-    placedRows.map(readRecordId).filter(Boolean),
-  );
+  const exportedIds =
+    exportIndexes && (await findExportedIds(pool, incident.id, placedRows, exportIndexes.id!));
   const history = await readImportHistory(pool, incident.id);
-  const identifiedRows = identifyRows(placedRows, history, row =>
-    [readRecordId(row)].find(id => visitIds.has(id)),
-  );
+  const identifiedRows = identifyRows(placedRows, history, row => exportedIds?.get(row));
   const sameAddress = options.sameAddress ?? (exportIndexes ? 'separate' : undefined);
   const related = await relateRows(identifiedRows, sameAddress, createPacer(pool, 0));
+  await linkFormerRows(pool, identifiedRows, related.newRows);
   const questions = notation.questions.concat((!exportIndexes && related.question) || []);
-  const resolveVisitTime = createVisitTimeResolver(incident, options.timeZone, history.importCount);
+  const contentHash = computeHash(placedRows.map(row => row.cellHash));
+  const importCount = countEarlierImports(history, contentHash);
+  const resolveVisitTime = createVisitTimeResolver(incident, options.timeZone, importCount);
   return {
     incident,
     sheet,
     mapping,
     questions,
     refusal: findRefusal(mapping, questions, options),
-    contentHash: computeHash(placedRows.map(row => row.cellHash)),
+    contentHash,
     newRows: related.newRows.map(row =>
       Object.assign(row, { visitedAt: resolveVisitTime(row.visitTime) }),
     ),

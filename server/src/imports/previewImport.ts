@@ -123,8 +123,12 @@ async function listNewProperties(
     matchedProfiles.map(({ record }) => record.id),
   );
   const storedPropertyIds = new Set([...storedById.keys()].map(id => outcomes.get(id)?.propertyId));
+  const newIds = new Set(newRows.map(({ id }) => id));
   return newRows.filter(
-    ({ id }) => (outcomes.get(id)?.propertyId ?? id) === id && !storedPropertyIds.has(id),
+    ({ id, fields }) =>
+      (outcomes.get(id)?.propertyId ?? id) === id &&
+      !storedPropertyIds.has(id) &&
+      newIds.has(fields.confirmedSameId ?? id),
   );
 }
 
