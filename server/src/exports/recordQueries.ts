@@ -55,8 +55,8 @@ const IS_HOME = `assessments.structure_type = 'residential'
 
 /** As the leading columns of a wide row, the keys take half as long to sort. */
 const SORT_COLUMNS =
-  'municipalities.name AS municipality_name, address_sort_key AS address_key, arrival_order AS tie_breaker';
-const ROW_ORDER = 'ORDER BY municipality_name, address_key, tie_breaker';
+  'municipalities.name AS municipality_name, municipalities.county, address_sort_key AS address_key, arrival_order AS tie_breaker';
+const ROW_ORDER = 'ORDER BY municipality_name, county, address_key, tie_breaker';
 
 /** Every other field is in `RowConstants`, or is a column. */
 const FIELD_EXPRESSIONS: Partial<Record<keyof ExportRow, string>> = {
@@ -99,7 +99,7 @@ export async function buildRecordQuery(
     expressions: Object.fromEntries(fields.map(field => [field, getExpression(field)])),
     // The subquery sorts first, so that the expressions are evaluated while earlier rows are encoded.
     source: `FROM (
-      SELECT ${SORT_COLUMNS}, assessments.*, users.display_name AS assessor_name, municipalities.county
+      SELECT ${SORT_COLUMNS}, assessments.*, users.display_name AS assessor_name
       FROM ${RELATIONS[selection.relationName]}
       LEFT JOIN users ON users.id = assessments.assessor_id
       LEFT JOIN municipalities ON municipalities.id = assessments.municipality_id

@@ -193,3 +193,28 @@ test('a repeated request for one number issues one report', async () => {
   });
   expect(reports).toMatchObject([{ id, number: 1, changes: null }]);
 });
+
+test('municipalities of one name stay apart in the street sheet and in an export', async () => {
+  const organization = await server.createOrganization();
+  const { admin, municipality } = organization;
+  const namesake = await admin.client.createMunicipality({
+    body: { ...municipality, county: 'Orange County' },
+  });
+  for (const [index, { id }] of [municipality, namesake, municipality].entries())
+    await submitAssessment(organization, { municipalityId: id, street: `${index + 1} Elm St` });
+
+  const workbook = await readWorkbook(
+    await downloadReport(organization, await issueReport(organization), 'xlsx'),
+  );
+  expect(
+    getSheetRows(workbook, 'Street sheet')
+      .slice(1)
+      .map(([name]) => name),
+  ).toEqual([
+    'Barre city (Orange County)',
+    'Barre city (Washington County)',
+    'Barre city (Washington County)',
+  ]);
+  const rows = readCsv(await downloadExport(organization, { format: 'csv' }));
+  expect(rows.map(row => row['Street address'])).toEqual(['2 Elm St', '1 Elm St', '3 Elm St']);
+});

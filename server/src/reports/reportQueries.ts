@@ -12,6 +12,7 @@ import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import type { StreetRecord } from '../exports/pdf/writeStreetSheet';
 import type { SpoolQuery } from '../exports/rowSpool';
+import { QUALIFIED_NAME } from '../municipalities/municipalityQueries';
 import { buildGroupSelect, getInsuranceColumn } from '../overview/recordGroupQueries';
 import { buildLegacyLayout } from './buildLegacyLayout';
 import type { IssuedReport, ReportLayout } from './reportLayout';
@@ -45,7 +46,7 @@ export async function snapshotRecords(
          postal_code, structure_type, dwelling_type, designation, water_depth_inches, insurance,
          estimated_loss)
        SELECT $2, row_number() OVER (ORDER BY address_sort_key, arrival_order), municipality_id,
-         municipalities.name, street, unit, postal_code, structure_type, dwelling_type, designation,
+         ${QUALIFIED_NAME}, street, unit, postal_code, structure_type, dwelling_type, designation,
          water_depth_inches, ${getInsuranceColumn(incident)}, estimated_loss
        FROM properties JOIN municipalities ON municipalities.id = properties.municipality_id
        WHERE incident_id = $1 AND is_counted
