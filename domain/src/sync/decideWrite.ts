@@ -65,6 +65,11 @@ function isBaseVersionLost(
   return stored.isDeleted || (write.version > stored.assessment.version && events.length > 0);
 }
 
+function hasFieldChanges(write: AssessmentWrite, current: Assessment): boolean {
+  const fields = normalizeFields(keepOmittedFields(write, current));
+  return JSON.stringify(fields) !== JSON.stringify(normalizeFields(current));
+}
+
 function findTransitionError(
   transitions: Transition[],
   targetStatus: AssessmentStatus,
@@ -244,6 +249,14 @@ export function decideWrite(
       return createConflict('This assessment has changed since you edited it.', stored.assessment);
     }
   }
+  // A property takes only the photos of a superseded record, so changed fields would go unseen.
+  if (
+    current?.supersededById &&
+    !isRecovery &&
+    toStatus !== 'draft' &&
+    hasFieldChanges(write, current)
+  )
+    return createConflict('A correction has replaced this assessment.', current);
 
   if (isRecovery) {
     // The newest event stands for the lost ones, and keeps the stored history continuous.

@@ -30,9 +30,9 @@ export function getAssessmentPermissions(
   };
 }
 
-/** False when keeping this phone's version of a conflict would undo a review. */
+/** False when keeping this phone's version of a conflict would undo a review or ignore a correction. */
 export function canKeepLocalVersion({ status, serverAssessment }: LocalAssessment): boolean {
-  if (!serverAssessment) return false;
+  if (!serverAssessment || serverAssessment.supersededById) return false;
   return (
     isEditableStatus(serverAssessment.status) || isAuthorTransitionAllowed(serverAssessment, status)
   );

@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import {
+  createRevision,
+  fetchAssessment,
+  sendWrite,
+} from '../../../test/support/api/assessmentWrites';
 import { test as baseTest } from '../../../test/support/phone/phoneFixtures';
 import {
   attachPhoto,
@@ -160,3 +165,35 @@ test('the local version does not list a photo whose file the other phone removed
     photos: [],
   });
 });
+
+test.for([
+  [{ specialNeeds: true, specialNeedsCategories: ['oxygen'] }, 'conflict'],
+  [{}, 'synced'],
+])(
+  'a resubmission with a photo and %j after a correction by the office ends as %s',
+  async ([changes, syncState], { phone, organization }) => {
+    const { id, fields } = await submitAndSync(phone, organization);
+    const original = await fetchAssessment(organization.admin, { id });
+    await reviewRecord(organization, id, 'return');
+    await phone.runSync();
+    await sendWrite(
+      organization.admin,
+      createRevision(original, { id: randomUUID(), version: 0, supersedesId: id }),
+    );
+    const photo = await attachPhoto(phone, id);
+    await phone.submitAssessment({ ...fields, ...changes }, id);
+    await phone.runSync();
+
+    expect(await phone.findAssessment(id)).toMatchObject({ ...changes, syncState });
+    if (syncState === 'conflict')
+      await expect(resolveConflict(phone.context, { id, choice: 'local' })).rejects.toThrow(
+        'can’t replace',
+      );
+    await resolveConflict(phone.context, { id, choice: 'server' });
+    expect(await phone.findAssessment(id)).toMatchObject({
+      specialNeeds: false,
+      syncState: 'synced',
+    });
+    expect(await findPhoto(phone.context.database, photo.id)).toMatchObject({ id: photo.id });
+  },
+);

@@ -108,7 +108,7 @@ it.each([1, 2, 3, 4, 5, 6])(
       }
       const statusEvents = createTransitions(record.status, 'submitted');
       return createRevision(record, {
-        ...createRandomFields(),
+        ...(!record.supersededById && createRandomFields()),
         ...(record.supersedesId && { incidentId: record.incidentId }),
         status: 'submitted',
         statusEvents,

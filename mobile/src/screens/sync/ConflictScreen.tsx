@@ -39,6 +39,8 @@ type Choice = keyof typeof CHOICE_TEXTS;
 function describeReview({ isDeletionRefused, serverAssessment }: LocalAssessment): string {
   if (isDeletionRefused)
     return 'You deleted this assessment, but the server has a reviewed version, which stays and counts. If it should not count, ask a reviewer to exclude it.';
+  if (serverAssessment?.supersededById)
+    return 'A correction replaced this assessment before your change arrived. If it lacks what you found, assess the property again.';
   return serverAssessment?.status === 'approved'
     ? 'A reviewer approved the server’s version before your change arrived, so it stays. To change it, ask an administrator to reopen it.'
     : 'This assessment has been reviewed, so it can no longer be withdrawn. The server’s version stays.';
