@@ -17,7 +17,7 @@ export function ActionMenu({ label, variant, children }: ActionMenuProps): React
           <IoEllipsisHorizontal />
         </ActionIcon>
       </Menu.Target>
-      <Menu.Dropdown miw={220}>{children}</Menu.Dropdown>
+      <Menu.Dropdown>{children}</Menu.Dropdown>
     </Menu>
   );
 }

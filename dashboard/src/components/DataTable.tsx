@@ -1,5 +1,14 @@
 import { Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
-import type { ComponentProps, Key, ReactNode } from 'react';
+import { useElementSize, useMergedRef } from '@mantine/hooks';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type Key,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { IoArrowDown, IoArrowUp, IoSwapVertical } from 'react-icons/io5';
 import classes from './DataTable.module.css';
 import { EmptyState } from './EmptyState';
@@ -63,6 +72,21 @@ function HeaderCell<Row>({
   );
 }
 
+/** An overflow is remembered until the width changes, so that the layout that avoids it stays. */
+function useOverflowDetection(): { ref: Ref<HTMLDivElement>; hasOverflowed: boolean } {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const { ref: sizeRef, width } = useElementSize();
+  const [overflowedWidth, setOverflowedWidth] = useState<number>();
+  const hasOverflowed = width === overflowedWidth;
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- Any render can widen the content.
+  useLayoutEffect(() => {
+    const element = elementRef.current;
+    if (element && element.scrollWidth > element.clientWidth) setOverflowedWidth(width);
+  });
+  return { ref: useMergedRef(elementRef, sizeRef), hasOverflowed };
+}
+
+/** A table that does not fit its container stacks the cells of each row. */
 export function DataTable<Row extends object>({
   label,
   columns,
@@ -70,9 +94,17 @@ export function DataTable<Row extends object>({
   getRowKey = (row, index) => ('id' in row ? String(row.id) : index),
   emptyState,
 }: DataTableProps<Row>): ReactNode {
+  const { ref, hasOverflowed } = useOverflowDetection();
   if (emptyState && rows.length === 0) return <EmptyState {...emptyState} />;
   return (
-    <div className={classes.scrollContainer} role="group" aria-label={label} tabIndex={0}>
+    <div
+      ref={ref}
+      className={classes.scrollContainer}
+      data-stacked={hasOverflowed || undefined}
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+    >
       <Table aria-label={label} highlightOnHover>
         <Table.Thead bg="transparent">
           <Table.Tr>
@@ -84,11 +116,18 @@ export function DataTable<Row extends object>({
         <Table.Tbody>
           {rows.map((row, index) => (
             <Table.Tr key={getRowKey(row, index)} pos="relative">
-              {columns.map(({ header, align, visibleFrom, renderCell }) => (
-                <Table.Td key={header} ta={align} visibleFrom={visibleFrom}>
-                  {renderCell(row)}
-                </Table.Td>
-              ))}
+              {columns.map(
+                ({ header, isHeaderHidden, align, visibleFrom, renderCell }, columnIndex) => (
+                  <Table.Td
+                    key={header}
+                    className={classes.cell}
+                    mod={{ align, label: columnIndex > 0 && !isHeaderHidden && header }}
+                    visibleFrom={visibleFrom}
+                  >
+                    {renderCell(row)}
+                  </Table.Td>
+                ),
+              )}
             </Table.Tr>
           ))}
         </Table.Tbody>

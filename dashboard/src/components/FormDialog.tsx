@@ -1,6 +1,6 @@
 import { ApiError } from '@aftermark/api-client';
 import type { ConfirmationText } from '@aftermark/domain';
-import { Button, Group, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import {
   useForm,
@@ -11,7 +11,7 @@ import {
 } from 'react-hook-form';
 import { getErrorMessage } from '../api/feedback';
 import type { Tone } from '../theme/mantineTheme';
-import { Dialog } from './Dialog';
+import { Dialog, DialogActions } from './Dialog';
 import { Notice } from './Notice';
 
 interface FormDialogProps<Input extends FieldValues, Output> {
@@ -35,6 +35,11 @@ export function getFieldProps<Input extends FieldValues, Output>(
   name: Path<Input>,
 ): UseFormRegisterReturn & { error: string | undefined } {
   return { ...form.register(name), error: form.getFieldState(name, form.formState).error?.message };
+}
+
+/** The submit button is in view even when the end of a long form, with its messages, is not. */
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
 }
 
 /** A modal form that is open while it is mounted. */
@@ -82,14 +87,18 @@ export function FormDialog<Input extends FieldValues, Output>({
         <Stack>
           {children}
           {question && (
-            <div role="alert">
+            <div role="alert" ref={scrollIntoView}>
               <Notice tone="warning" title={question.title}>
                 {question.message}
               </Notice>
             </div>
           )}
-          {errors.root && <Notice tone="error">{errors.root.message}</Notice>}
-          <Group justify="flex-end" gap="xs" mt="xs">
+          {errors.root && (
+            <div ref={scrollIntoView}>
+              <Notice tone="error">{errors.root.message}</Notice>
+            </div>
+          )}
+          <DialogActions>
             <Button variant="default" onClick={onClose}>
               Cancel
             </Button>
@@ -103,7 +112,7 @@ export function FormDialog<Input extends FieldValues, Output>({
             >
               {question ? `${submitLabel} anyway` : submitLabel}
             </Button>
-          </Group>
+          </DialogActions>
         </Stack>
       </form>
     </Dialog>

@@ -10,6 +10,12 @@
   color: inherit;
   text-decoration: none;
 
+  @media (width < 16em) {
+    & > svg {
+      display: none;
+    }
+  }
+
   &:hover {
     border-color: var(--color-accent);
   }

@@ -21,7 +21,7 @@ export function SearchInput({ placeholder, value, onChange }: SearchInputProps):
       type="search"
       aria-label="Search"
       placeholder={placeholder}
-      w={{ base: '13rem', md: '20rem' }}
+      w={{ base: 'min(14rem, 75vw)', md: '20rem' }}
       maxLength={LIMITS.searchLength}
       leftSection={<IoSearchOutline size={18} />}
       value={typedText ?? value}

@@ -72,7 +72,7 @@ export function MultipleDesignationFilter({
           {summary}
         </Input>
       </Menu.Target>
-      <Menu.Dropdown miw={200}>
+      <Menu.Dropdown>
         <Menu.CheckboxGroup
           value={selectedNames}
           onChange={names =>

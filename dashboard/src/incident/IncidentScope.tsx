@@ -9,8 +9,8 @@ import { NotFoundPage } from '../shell/MessagePage';
 import { Page } from '../shell/Page';
 import { IncidentContext, useSelectedIncident } from './IncidentContext';
 
-const SetupChecklist = lazy(async () => ({
-  default: (await import('../pages/setup/SetupChecklist')).SetupChecklist,
+const WelcomePanels = lazy(async () => ({
+  default: (await import('../pages/setup/WelcomePanels')).WelcomePanels,
 }));
 
 function NoIncidentsPage(): ReactNode {
@@ -19,7 +19,7 @@ function NoIncidentsPage(): ReactNode {
     <Page title="Welcome to Aftermark">
       {user.role === 'admin' ? (
         <Suspense>
-          <SetupChecklist />
+          <WelcomePanels />
         </Suspense>
       ) : (
         <Panel>

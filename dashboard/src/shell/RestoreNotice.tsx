@@ -5,7 +5,7 @@ import { IoTimeOutline } from 'react-icons/io5';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { ConfirmDialog } from '../components/FormDialog';
-import { Dialog } from '../components/Dialog';
+import { Dialog, DialogActions } from '../components/Dialog';
 import { Notice } from '../components/Notice';
 import { useSession } from '../session/SessionContext';
 
@@ -48,9 +48,11 @@ function RedoDialog({
             </List.Item>
           ))}
         </List>
-        <Button variant="default" ml="auto" onClick={onClose}>
-          Done
-        </Button>
+        <DialogActions>
+          <Button variant="default" onClick={onClose}>
+            Done
+          </Button>
+        </DialogActions>
       </Stack>
     </Dialog>
   );

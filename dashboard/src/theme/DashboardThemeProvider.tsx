@@ -1,6 +1,7 @@
 import '@mantine/core/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './global.css';
+import './largeText.css';
 import { LIGHT_PALETTE } from '@aftermark/domain';
 import { MantineProvider, stylesToString } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';

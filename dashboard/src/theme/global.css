@@ -37,7 +37,12 @@ svg {
   border-color: var(--color-input-border);
 }
 
-.mantine-InputWrapper-label {
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
+.mantine-InputWrapper-label,
+.mantine-InputWrapper-description {
   margin-bottom: var(--mantine-spacing-xxs);
 }
 
@@ -56,6 +61,11 @@ svg {
   overflow: visible;
 }
 
+.mantine-Menu-dropdown {
+  min-width: min(12rem, 90vw);
+  max-width: min(24rem, 96vw);
+}
+
 .mantine-Menu-item {
   min-height: var(--target-size);
   font-size: var(--mantine-font-size-md);
@@ -67,6 +77,7 @@ svg {
 
 .mantine-Modal-content {
   border: var(--border);
+  overflow-wrap: break-word;
 }
 
 .mantine-Modal-title {
@@ -77,6 +88,7 @@ svg {
 }
 
 .mantine-SegmentedControl-root {
+  flex-wrap: wrap;
   padding: 0;
   border: 1px solid var(--color-input-border);
   background: var(--color-page);
@@ -95,7 +107,8 @@ svg {
   align-items: center;
   height: 100%;
   min-height: var(--target-size);
-  padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
+  padding: var(--mantine-spacing-xs)
+    clamp(var(--mantine-spacing-xs), 2vw, var(--mantine-spacing-md));
   border-radius: 0;
   color: var(--color-muted-text);
   font-size: var(--mantine-font-size-md);
@@ -130,12 +143,6 @@ svg {
   }
 }
 
-.mantine-Tabs-list {
-  flex-wrap: nowrap;
-  overflow-x: auto;
-  scrollbar-width: none;
-}
-
 .mantine-Tabs-tab {
   padding-inline: clamp(var(--mantine-spacing-xs), 2vw, var(--mantine-spacing-md));
   outline-offset: -2px;
@@ -143,6 +150,16 @@ svg {
   color: var(--color-muted-text);
   font-size: var(--mantine-font-size-md);
   font-weight: 600;
+
+  /* Each line of wrapped tabs is a complete bar. */
+  @media (width < 36em) {
+    flex-grow: 1;
+    white-space: normal;
+
+    &:not([data-active]) {
+      border-color: var(--color-border);
+    }
+  }
 
   &[data-active] {
     color: var(--color-accent);

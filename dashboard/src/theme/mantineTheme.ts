@@ -127,7 +127,7 @@ export const MANTINE_THEME = createTheme({
       defaultProps: {
         centered: true,
         radius: 'lg',
-        padding: 'lg',
+        padding: 'clamp(var(--mantine-spacing-md), 5vw, var(--mantine-spacing-lg))',
         closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
       },
     },

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import {
   formatAddress,
+  formatByteCount,
   formatCount,
   formatDate,
   formatDateTime,
@@ -10,6 +11,10 @@ import {
   formatPhoneNumber,
   formatElapsedTime,
 } from './format';
+
+it('formatByteCount shows only an empty file as 0 KB', () => {
+  expect([0, 90, 1_600].map(formatByteCount)).toEqual(['0 KB', '1 KB', '2 KB']);
+});
 
 it.each([
   [0, '$0'],

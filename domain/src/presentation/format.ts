@@ -97,7 +97,7 @@ export function formatElapsedTime(timestamp: string, nowMs: number): string {
 
 /** "840 KB", "12.5 MB", "3.1 GB", in the decimal units that phones show. */
 export function formatByteCount(byteCount: number): string {
-  if (byteCount < 999_500) return `${Math.round(byteCount / 1e3)} KB`;
+  if (byteCount < 999_500) return `${byteCount && Math.max(1, Math.round(byteCount / 1e3))} KB`;
   return byteCount < 999_950_000
     ? `${(byteCount / 1e6).toFixed(1)} MB`
     : `${(byteCount / 1e9).toFixed(1)} GB`;

@@ -47,6 +47,13 @@ test('fits each page on a small phone and requests nothing from another origin',
     expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(
       PHONE_VIEWPORT.width,
     );
+    const listScrollingParts = () =>
+      page
+        .locator('[role=tablist], [role=group]:has(> table)')
+        .evaluateAll(parts =>
+          parts.filter(part => part.scrollWidth > part.clientWidth).map(part => part.textContent),
+        );
+    await expect.poll(listScrollingParts, name).toEqual([]);
   }
   expect([...origins]).toEqual([server.url]);
 });

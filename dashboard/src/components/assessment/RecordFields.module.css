@@ -13,6 +13,10 @@
   gap: var(--mantine-spacing-xxs) var(--mantine-spacing-sm);
   margin: var(--mantine-spacing-xs) 0 0;
 
+  @media (width < 16em) {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
   & dt {
     color: var(--color-muted-text);
   }

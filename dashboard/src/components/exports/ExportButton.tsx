@@ -118,7 +118,7 @@ function ExportDialog({ filters: listFilters, onClose }: ExportDialogProps): Rea
       onClose={onClose}
     >
       <Stack gap="xs">
-        <SimpleGrid cols={2} spacing="xs" role="group" aria-label="Filters">
+        <SimpleGrid minColWidth="min(100%, 11rem)" spacing="xs" role="group" aria-label="Filters">
           <MunicipalityFilter filters={filters} onChange={changeFilters} />
           <AreaFilter filters={filters} onChange={changeFilters} />
           <MultipleDesignationFilter filters={filters} onChange={changeFilters} />

@@ -17,6 +17,18 @@
     outline: 2px solid var(--color-accent);
   }
 
+  & .map :global(.leaflet-tooltip) {
+    border: var(--border);
+    border-radius: var(--mantine-radius-sm);
+    background: var(--color-page);
+    box-shadow: none;
+    color: var(--color-text);
+
+    &::before {
+      display: none;
+    }
+  }
+
   & .map :global(.leaflet-bar) {
     margin: var(--mantine-spacing-sm);
     overflow: hidden;

@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import { DARK_PALETTE, getMapColors, type Bounds, type MapColors } from '@aftermark/domain';
-import { createSafeContext } from '@mantine/core';
+import { createSafeContext, rem } from '@mantine/core';
 import { clamp, useReducedMotion } from '@mantine/hooks';
 import { Map as LeafletMap, type Layer } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -106,7 +106,7 @@ export function MapFrame({ label, initialBounds, minHeight, children }: MapFrame
   }, []);
 
   return (
-    <div className={classes.frame} style={{ minHeight, background: land }}>
+    <div className={classes.frame} style={{ minHeight: rem(minHeight), background: land }}>
       <div ref={containerRef} className={classes.map} role="application" aria-label={label} />
       {mapState && <MapContext value={mapState}>{children}</MapContext>}
     </div>

@@ -18,6 +18,12 @@
   font-size: var(--mantine-font-size-xs);
   pointer-events: none;
 
+  @media (width < 16em) {
+    bottom: 2rem;
+    left: var(--mantine-spacing-sm);
+    max-width: none;
+  }
+
   @media (min-width: 48em) {
     &[data-two-rows] {
       display: grid;

@@ -111,23 +111,20 @@ export function PhotoViewer({
             {isAttachment(photo) && ` · ${describeAddition(photo)}`}
           </Caption>
         </Box>
+        {isAttachment(photo) && (
+          <Group gap="xs">
+            <Button variant="default" onClick={() => onAction({ kind: 'move', attachment: photo })}>
+              Move
+            </Button>
+            <Button
+              variant="default"
+              onClick={() => onAction({ kind: 'remove', attachment: photo })}
+            >
+              Remove
+            </Button>
+          </Group>
+        )}
         <Group gap="xs">
-          {isAttachment(photo) && (
-            <>
-              <Button
-                variant="default"
-                onClick={() => onAction({ kind: 'move', attachment: photo })}
-              >
-                Move
-              </Button>
-              <Button
-                variant="default"
-                onClick={() => onAction({ kind: 'remove', attachment: photo })}
-              >
-                Remove
-              </Button>
-            </>
-          )}
           <ActionIcon
             aria-label={isZoomed ? 'Zoom out' : 'Zoom in'}
             onClick={() => setIsZoomed(!isZoomed)}

@@ -19,7 +19,7 @@ import { AddressBadges } from './AddressBadges';
 function AddressDetails({ address }: { address: ListedAddress }): ReactNode {
   const { status, outcome, outcomeNote, recordedAt, recordedByName, hasDisagreement } = address;
   return (
-    <Stack gap={2} miw="12rem" style={{ overflowWrap: 'anywhere' }}>
+    <Stack gap={2} miw="min(10rem, 60vw)" style={{ overflowWrap: 'anywhere' }}>
       {address.lastVisitedAt && <Caption>Assessed {formatDateTime(address.lastVisitedAt)}</Caption>}
       {outcome && (
         <Text size="sm" c={hasDisagreement ? 'warning' : 'dimmed'}>
@@ -60,7 +60,7 @@ export function AddressTable({ addresses }: { addresses: ListedAddress[] }): Rea
       width: '24%',
       renderCell: address => (
         <>
-          <Text fw={600} miw="8rem">
+          <Text fw={600}>
             {address.propertyId ? (
               <TextLink to={getPageUrl(`/properties/${address.propertyId}`)}>
                 {formatAddress(address)}

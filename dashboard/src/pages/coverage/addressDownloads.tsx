@@ -45,7 +45,7 @@ export function PrintSheetsButton({ areas }: { areas: AreaCoverage[] }): ReactNo
           Print street sheets
         </Button>
       </Menu.Target>
-      <Menu.Dropdown miw={220} maw={320} mah="60vh" style={{ overflowY: 'auto' }}>
+      <Menu.Dropdown mah="60vh" style={{ overflowY: 'auto' }}>
         {options.map(option => (
           <Menu.Item
             key={option.id}
@@ -77,7 +77,7 @@ export function ExportAddressesButton({
           Export
         </Button>
       </Menu.Target>
-      <Menu.Dropdown miw={220}>
+      <Menu.Dropdown>
         <Menu.Item onClick={() => downloadAddresses('xlsx', filters)}>Excel workbook</Menu.Item>
         <Menu.Item onClick={() => downloadAddresses('csv', filters)}>CSV</Menu.Item>
         <Menu.Item

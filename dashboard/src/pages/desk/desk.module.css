@@ -3,7 +3,7 @@
     grid-template-columns: minmax(0, 1fr) clamp(20rem, 31%, 28rem);
 
     &[data-narrow-first] {
-      grid-template-columns: clamp(20rem, 34%, 28rem) minmax(0, 1fr);
+      grid-template-columns: clamp(18rem, 30%, 28rem) minmax(0, 1fr);
     }
   }
 }
@@ -15,8 +15,12 @@
 
 .fields {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: minmax(0, 1fr);
   gap: var(--mantine-spacing-sm);
+
+  @media (min-width: 24em) {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
 
   @media (min-width: 62em) {
     grid-template-columns: repeat(4, minmax(0, 1fr));
@@ -34,7 +38,9 @@
 }
 
 .wideField {
-  grid-column: span 2;
+  @media (min-width: 24em) {
+    grid-column: span 2;
+  }
 }
 
 .fullField {
@@ -61,6 +67,7 @@
 }
 
 .findings {
+  container-type: inline-size;
   display: flex;
   flex-wrap: wrap;
   gap: var(--mantine-spacing-xs);
@@ -79,6 +86,17 @@
   border-radius: var(--mantine-radius-md);
   background: var(--color-page);
   font-weight: 600;
+
+  /* Options that need several lines fill them equally. */
+  @container (width < 45rem) {
+    .findings:has(> :nth-child(6)) > & {
+      min-width: 30%;
+    }
+  }
+
+  @container (width < 28rem) {
+    flex-basis: max(40%, 6rem);
+  }
 
   &:has([aria-invalid='true']) {
     border-color: var(--color-error);

@@ -1,6 +1,6 @@
 .card {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(max(13rem, 40%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(clamp(40%, 13rem, 100%), 1fr));
   align-items: center;
   gap: var(--mantine-spacing-xs) var(--mantine-spacing-md);
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);

@@ -12,10 +12,6 @@
 .target {
   padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
   border-bottom: var(--border);
-
-  & select {
-    text-overflow: ellipsis;
-  }
 }
 
 .source {
@@ -44,7 +40,15 @@
 .value {
   display: grid;
   align-items: center;
-  gap: var(--mantine-spacing-sm);
+  gap: var(--mantine-spacing-xxs) var(--mantine-spacing-sm);
   grid-template-columns: minmax(0, 1fr) auto minmax(8rem, 38%);
   padding: var(--mantine-spacing-xxs) 0;
+
+  @media (width < 30em) {
+    grid-template-columns: minmax(0, 1fr) auto;
+
+    & > :last-child {
+      grid-column: 1 / -1;
+    }
+  }
 }

@@ -28,7 +28,7 @@ function BreakdownRow({ label, count, total, tone, to }: BreakdownRowProps): Rea
   return (
     <TextLink to={to} display="block" py="xxs">
       <Group gap="sm" wrap="nowrap">
-        <Text flex="0 0 9.5rem">{label}</Text>
+        <Text w="9.5rem">{label}</Text>
         <Progress flex={1} value={(100 * count) / total} color={tone} aria-hidden />
         <Text fw={600} miw="3rem" ta="right">
           {formatInteger(count)}

@@ -11,6 +11,11 @@
     }
   }
 
+  @media (width < 16em) {
+    display: flex;
+    flex-direction: column;
+  }
+
   @media (min-width: 36em) {
     grid-template-columns: repeat(4, 1fr);
   }

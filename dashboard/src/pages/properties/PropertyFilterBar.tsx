@@ -4,8 +4,9 @@ import {
   STRUCTURE_TYPE_SHORT_LABELS,
   type AssessmentFilters,
 } from '@aftermark/domain';
-import { SimpleGrid } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Button, SimpleGrid } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { IoChevronDown, IoChevronUp } from 'react-icons/io5';
 import { useApiQuery } from '../../api/useApiQuery';
 import { FilterSelect } from '../../components/FilterSelect';
 import {
@@ -44,53 +45,75 @@ function getScope({
 export function PropertyFilterBar({ filters, onChange }: PropertyFilterBarProps): ReactNode {
   const params = { id: useIncident().id };
   const assessors = useApiQuery('listAssessors', { params }).data?.assessors ?? [];
+  const activeCount = Object.entries(filters).filter(
+    ([name, value]) => name !== 'search' && value !== undefined,
+  ).length;
+  // In one column, the filters would push the list off the first screen.
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <SimpleGrid cols={{ base: 2, xs: 3, lg: 5 }} spacing="xs" role="group" aria-label="Filters">
-      <MunicipalityFilter filters={filters} onChange={onChange} />
-      <AreaFilter filters={filters} onChange={onChange} />
-      <MultipleDesignationFilter filters={filters} onChange={onChange} />
-      <DamagePercentFilter filters={filters} onChange={onChange} />
-      <FilterSelect
-        label="Structure type"
-        anyLabel="Any type"
-        labelsByValue={STRUCTURE_TYPE_SHORT_LABELS}
-        value={filters.structureType}
-        onChange={structureType => onChange({ structureType })}
-      />
-      <FilterSelect
-        label="Status"
-        anyLabel="Any status"
-        labelsByValue={SUBMITTED_STATUS_LABELS}
-        value={filters.status}
-        onChange={status => onChange({ status })}
-      />
-      <FilterSelect
-        label="Assessor"
-        anyLabel="Any assessor"
-        labelsByValue={Object.fromEntries(assessors.map(user => [user.id, user.displayName]))}
-        value={filters.assessorId}
-        onChange={assessorId => onChange({ assessorId })}
-      />
-      <FilterSelect
-        label="Flag"
-        anyLabel="Any flag"
-        labelsByValue={FLAG_LABELS}
-        value={filters.flag}
-        onChange={flag => onChange({ flag })}
-      />
-      <FilterSelect
-        label="Show"
-        anyLabel="All properties"
-        labelsByValue={SCOPE_LABELS}
-        value={getScope(filters)}
-        onChange={scope =>
-          onChange({
-            counted: undefined,
-            reviewable: undefined,
-            ...(scope && SCOPE_FILTERS[scope]),
-          })
-        }
-      />
-    </SimpleGrid>
+    <>
+      <Button
+        variant="default"
+        hiddenFrom="xs"
+        rightSection={isExpanded ? <IoChevronUp /> : <IoChevronDown />}
+        aria-expanded={isExpanded}
+        onClick={() => setIsExpanded(!isExpanded)}
+      >
+        Filters{activeCount > 0 && ` (${activeCount})`}
+      </Button>
+      <SimpleGrid
+        visibleFrom={isExpanded ? undefined : 'xs'}
+        minColWidth="min(100%, 11rem)"
+        spacing="xs"
+        role="group"
+        aria-label="Filters"
+      >
+        <MunicipalityFilter filters={filters} onChange={onChange} />
+        <AreaFilter filters={filters} onChange={onChange} />
+        <MultipleDesignationFilter filters={filters} onChange={onChange} />
+        <DamagePercentFilter filters={filters} onChange={onChange} />
+        <FilterSelect
+          label="Structure type"
+          anyLabel="Any type"
+          labelsByValue={STRUCTURE_TYPE_SHORT_LABELS}
+          value={filters.structureType}
+          onChange={structureType => onChange({ structureType })}
+        />
+        <FilterSelect
+          label="Status"
+          anyLabel="Any status"
+          labelsByValue={SUBMITTED_STATUS_LABELS}
+          value={filters.status}
+          onChange={status => onChange({ status })}
+        />
+        <FilterSelect
+          label="Assessor"
+          anyLabel="Any assessor"
+          labelsByValue={Object.fromEntries(assessors.map(user => [user.id, user.displayName]))}
+          value={filters.assessorId}
+          onChange={assessorId => onChange({ assessorId })}
+        />
+        <FilterSelect
+          label="Flag"
+          anyLabel="Any flag"
+          labelsByValue={FLAG_LABELS}
+          value={filters.flag}
+          onChange={flag => onChange({ flag })}
+        />
+        <FilterSelect
+          label="Show"
+          anyLabel="All properties"
+          labelsByValue={SCOPE_LABELS}
+          value={getScope(filters)}
+          onChange={scope =>
+            onChange({
+              counted: undefined,
+              reviewable: undefined,
+              ...(scope && SCOPE_FILTERS[scope]),
+            })
+          }
+        />
+      </SimpleGrid>
+    </>
   );
 }

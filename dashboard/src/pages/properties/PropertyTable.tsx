@@ -102,6 +102,7 @@ export function PropertyTable({
     },
     {
       header: 'Status',
+      width: '22%',
       visibleFrom: 'xs',
       renderCell: assessment => (
         <Group gap="xxs">

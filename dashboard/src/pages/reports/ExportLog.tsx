@@ -33,7 +33,7 @@ function FileCell({
     ...getFilterLabels(filters ?? {}),
   ];
   return (
-    <Box miw="13rem">
+    <Box style={{ overflowWrap: 'anywhere' }}>
       <CaptionedText caption={details.join(' · ')}>{fileName}</CaptionedText>
     </Box>
   );

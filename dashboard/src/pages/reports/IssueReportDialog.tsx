@@ -139,7 +139,6 @@ export function IssueReportDialog({
         <strong>{formatCount(totals.public_infrastructure, 'public site')}</strong>, prepared by{' '}
         {user.displayName}. An issued report never changes; later work goes into the next one.
       </Text>
-      <IssueWarnings preview={preview} />
       {hasQuestion && (
         <TextInput
           data-autofocus
@@ -154,6 +153,7 @@ export function IssueReportDialog({
           {...getFieldProps(form, 'lastSentNumber')}
         />
       )}
+      <IssueWarnings preview={preview} />
       <Textarea
         data-autofocus={!hasQuestion || undefined}
         label="Situation (optional)"

@@ -1,4 +1,4 @@
-import { SimpleGrid } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import {
   IoBusinessOutline,
@@ -13,8 +13,8 @@ import { LinkRow } from '../../components/LinkRow';
 import { Panel } from '../../components/Panel';
 import { usePageUrl } from '../../hooks/usePageUrl';
 
-/** The steps of a new organization, for an admin. Renders nothing once all are complete. */
-export function SetupChecklist(): ReactNode {
+/** The next step of a new organization, for an admin. Renders nothing once all are complete. */
+export function SetupChecklist({ showsAllSteps }: { showsAllSteps?: boolean }): ReactNode {
   const getPageUrl = usePageUrl();
   const municipalities = useApiQuery('listMunicipalities', {}).data?.municipalities;
   const addressSummary = useApiQuery('getAddressSummary', {}).data;
@@ -53,7 +53,9 @@ export function SetupChecklist(): ReactNode {
     },
   ];
   const completeCount = steps.filter(step => step.isComplete).length;
-  if (completeCount === steps.length) return null;
+  const nextStep = steps.find(step => !step.isComplete);
+  if (!nextStep) return null;
+  const visibleSteps = showsAllSteps ? steps : [{ ...nextStep, title: `Next: ${nextStep.title}` }];
 
   return (
     <Panel
@@ -64,8 +66,8 @@ export function SetupChecklist(): ReactNode {
         </Caption>
       }
     >
-      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xs">
-        {steps.map(({ isComplete, ...step }) =>
+      <Stack gap="xs">
+        {visibleSteps.map(({ isComplete, ...step }) =>
           isComplete ? (
             <LinkRow
               key={step.title}
@@ -78,7 +80,7 @@ export function SetupChecklist(): ReactNode {
             <LinkRow key={step.title} {...step} tone="accent" />
           ),
         )}
-      </SimpleGrid>
+      </Stack>
     </Panel>
   );
 }

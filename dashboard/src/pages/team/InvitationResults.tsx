@@ -7,7 +7,7 @@ import {
 import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Caption } from '../../components/Caption';
-import { Dialog } from '../../components/Dialog';
+import { Dialog, DialogActions } from '../../components/Dialog';
 import { Panel } from '../../components/Panel';
 import { useMembersQuery } from '../../hooks/useMembersQuery';
 
@@ -52,7 +52,7 @@ export function InvitationResults({
             ))}
           </Stack>
         </Panel>
-        <Group justify="flex-end" gap="xs">
+        <DialogActions>
           {invalidEntries.length > 0 && (
             <Button variant="default" onClick={() => onCorrect(invalidEntries)}>
               Correct {formatCount(invalidEntries.length, 'entry', 'entries')}
@@ -61,7 +61,7 @@ export function InvitationResults({
           <Button data-autofocus onClick={onClose}>
             Done
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Dialog>
   );

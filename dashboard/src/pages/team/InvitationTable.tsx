@@ -74,7 +74,7 @@ export function InvitationTable({
       header: 'E-mail',
       width: '30%',
       renderCell: ({ email, invitationFailure }) => (
-        <Box style={{ overflowWrap: 'anywhere' }}>
+        <Box miw="min(12rem, 55vw)" style={{ overflowWrap: 'anywhere' }}>
           <Text fw={600}>{email}</Text>
           {invitationFailure && <Caption>{invitationFailure}</Caption>}
         </Box>

@@ -25,6 +25,9 @@ const TEXT_PROPS_BY_KIND: Partial<Record<FieldKind, ComponentProps<typeof TextIn
   money: { inputMode: 'decimal', leftSection: '$' },
 };
 
+const NARROW_LABEL_LENGTH = 20;
+const NARROW_OPTION_LENGTH = 13;
+
 interface FieldInputProps {
   editor: EntryEditor;
   name: VisibleFieldName;
@@ -35,6 +38,17 @@ interface FieldInputProps {
 function listOptions(name: VisibleFieldName): Option<string>[] {
   const options = createOptions(ASSESSMENT_FIELDS[name].options ?? BOOLEAN_LABELS);
   return EMPTY_FIELDS[name] === null ? [{ value: '', label: '—' }, ...options] : options;
+}
+
+/** Whether the label, an option or a usual value needs more than one column. */
+function isWideField(name: VisibleFieldName): boolean {
+  const { kind, label, options = {} } = ASSESSMENT_FIELDS[name];
+  return (
+    name.endsWith('Name') ||
+    kind === 'email' ||
+    label.length > NARROW_LABEL_LENGTH ||
+    Object.values(options).some(option => option.length > NARROW_OPTION_LENGTH)
+  );
 }
 
 /** The control that the field table's entry for `name` calls for. */
@@ -74,10 +88,12 @@ export function FieldInput({ editor, name, isPrefilled }: FieldInputProps): Reac
       />
     );
   }
+  const className = isWideField(name) ? classes.wideField : undefined;
   if (kind === 'choice' || kind === 'boolean') {
     return (
       <NativeSelect
         {...props}
+        className={className}
         data={listOptions(name)}
         value={String(value ?? '')}
         onChange={({ currentTarget: { value: text } }) =>
@@ -97,7 +113,7 @@ export function FieldInput({ editor, name, isPrefilled }: FieldInputProps): Reac
   const isComputed = name === 'estimatedLoss' && fields.lossSource === 'computed';
   const countyValue = name === 'structureValue' ? findCountyValueOffer(draft.form) : null;
   return (
-    <div className={name.endsWith('Name') || kind === 'email' ? classes.wideField : undefined}>
+    <div className={className}>
       <TextInput
         {...textProps}
         {...TEXT_PROPS_BY_KIND[kind]}

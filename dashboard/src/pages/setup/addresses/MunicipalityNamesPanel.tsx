@@ -30,7 +30,7 @@ function MunicipalitySelect({
   return (
     <NativeSelect
       aria-label={`Municipality for ${name}`}
-      miw={150}
+      miw="min(10rem, 60vw)"
       data={options}
       value={municipalityId ?? ''}
       onChange={event =>

@@ -5,9 +5,9 @@ import {
   listImportWarnings,
   type AddressImportReport,
 } from '@aftermark/domain';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Dialog } from '../../../components/Dialog';
+import { Dialog, DialogActions } from '../../../components/Dialog';
 import { ignoreRepeatClicks } from '../../../components/ignoreRepeatClicks';
 import { Notice } from '../../../components/Notice';
 
@@ -44,7 +44,7 @@ export function RemovalDialog({
           only part of the county.
         </Text>
         {warnings.length > 0 && <Notice tone="warning">{warnings.join('\n')}</Notice>}
-        <Group justify="flex-end" gap="xs" mt="xs">
+        <DialogActions>
           <Button variant="default" onClick={onClose} data-autofocus>
             Cancel
           </Button>
@@ -54,7 +54,7 @@ export function RemovalDialog({
           <Button color="error" onClick={ignoreRepeatClicks(onRemove)}>
             {removal}
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Dialog>
   );
