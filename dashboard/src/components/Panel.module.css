@@ -7,6 +7,10 @@
   border-radius: var(--mantine-radius-md);
   background: var(--color-card);
 
+  @media (width < 16em) {
+    overflow-wrap: anywhere;
+  }
+
   &[data-flush] {
     padding: 0;
   }

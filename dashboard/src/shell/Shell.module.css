@@ -30,5 +30,6 @@
   .brandName {
     width: 0;
     overflow: hidden;
+    white-space: nowrap;
   }
 }

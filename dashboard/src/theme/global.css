@@ -61,6 +61,12 @@ svg {
   overflow: visible;
 }
 
+.mantine-Chip-label {
+  @media (width < 24em) {
+    padding-inline: var(--mantine-spacing-sm);
+  }
+}
+
 .mantine-Menu-dropdown {
   min-width: min(12rem, 90vw);
   max-width: min(24rem, 96vw);
@@ -163,18 +169,6 @@ svg {
 
   &[data-active] {
     color: var(--color-accent);
-  }
-}
-
-/* A phone with text at 200%: padding gives way to the text, and a button's label wraps. */
-@media (width < 16em) {
-  :root:root {
-    --mantine-spacing-md: var(--mantine-spacing-xs);
-    --mantine-spacing-lg: var(--mantine-spacing-xs);
-  }
-
-  .mantine-Button-label {
-    white-space: normal;
   }
 }
 

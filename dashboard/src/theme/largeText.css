@@ -25,11 +25,20 @@
   }
 
   .mantine-Button-root {
+    align-content: center;
     min-height: var(--target-size);
   }
 
   .mantine-Button-section[data-position='left'] {
     display: none;
+  }
+
+  .mantine-Modal-header {
+    position: static;
+  }
+
+  .mantine-ChartLegend-legend {
+    flex-wrap: wrap;
   }
 
   .mantine-Button-label,

@@ -24,7 +24,7 @@ body {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 14vw);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
@@ -43,7 +43,7 @@ footer {
 
 .card {
   width: 100%;
-  max-width: 420px;
+  max-width: 26.25rem;
   overflow: hidden;
   border: 1px solid var(--border);
   border-radius: 16px;
@@ -275,7 +275,7 @@ input[aria-invalid='true'] {
   font-weight: 600;
 }
 
-@media (max-width: 480px) {
+@media (max-width: 30em) {
   body {
     justify-content: space-between;
     padding-top: 0;

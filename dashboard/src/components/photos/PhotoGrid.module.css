@@ -3,7 +3,7 @@
   gap: var(--mantine-spacing-xs);
 
   &[data-layout='row'] {
-    grid: auto / auto-flow max(9rem, 45%);
+    grid: auto / auto-flow clamp(45%, 9rem, 80%);
     overflow-x: auto;
   }
 

@@ -48,8 +48,8 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
   const [dialog, setDialog] = useState<'assign' | 'delete' | null>(null);
   return (
     <article className={classes.areaRow} aria-label={name} aria-current={isSelected}>
-      <Group gap="xs" wrap="nowrap" mb="xxs" mr={-12}>
-        <Box flex={1}>
+      <Group gap="xs" wrap="nowrap" mb="xxs" mr="-sm">
+        <Box flex="1 1 5rem">
           <TextLink
             to={getPageUrl('/coverage', isSelected ? {} : { areaId })}
             isStretched

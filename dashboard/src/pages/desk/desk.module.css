@@ -54,6 +54,10 @@
   margin-block: calc(-1 * var(--mantine-spacing-xs));
   padding-block: var(--mantine-spacing-xs);
   background: var(--color-page);
+
+  @media (height < 24em) {
+    position: static;
+  }
 }
 
 .key {
@@ -96,6 +100,8 @@
 
   @container (width < 28rem) {
     flex-basis: max(40%, 6rem);
+    gap: var(--mantine-spacing-xxs);
+    padding-inline: var(--mantine-spacing-xxs);
   }
 
   &:has([aria-invalid='true']) {

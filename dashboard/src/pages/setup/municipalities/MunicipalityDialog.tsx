@@ -49,7 +49,7 @@ export function MunicipalityDialog({
     >
       <TextInput data-autofocus label="Name" autoComplete="off" {...getFieldProps(form, 'name')} />
       <TextInput label="County" {...getFieldProps(form, 'county')} />
-      <SimpleGrid cols={2}>
+      <SimpleGrid minColWidth="6rem" autoFlow="auto-fit">
         <TextInput label="Latitude" {...getFieldProps(form, 'lat')} />
         <TextInput label="Longitude" {...getFieldProps(form, 'lng')} />
       </SimpleGrid>
