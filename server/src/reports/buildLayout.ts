@@ -87,7 +87,6 @@ function buildFirstPage(report: Report, map: ReportMap | null): LayoutBlock[] {
   const contact = getCallbackContact(report);
   const [day, year, time] = formatZonedTime(report.issuedAt, report.timeZone).split(', ');
   const missingWork = describeMissingWork(report.unsentWork);
-  const lostReports = describeLostReports(report);
   const figures: LayoutBlock = { kind: 'figures', figures: listKeyFigures(report, jurisdiction) };
   const blocks: LayoutBlock[] = [
     ...buildHeaderBlocks(report, {
@@ -102,7 +101,6 @@ function buildFirstPage(report: Report, map: ReportMap | null): LayoutBlock[] {
     },
   ];
   if (missingWork) blocks.push({ kind: 'notice', title: UNSENT_WORK_TITLE, text: missingWork });
-  if (lostReports) blocks.push({ kind: 'notice', title: LOST_REPORTS_TITLE, text: lostReports });
   if (narrative) blocks.push({ kind: 'paragraphs', title: NARRATIVE_TITLE, text: narrative });
   return blocks;
 }
@@ -128,7 +126,11 @@ function buildSections(report: Report, map: ReportMap | null): LayoutSection[] {
   const { jurisdiction, municipalities } = report;
   const blocks = buildFirstPage(report, map);
   const tableBlocks = buildTableBlocks(report, jurisdiction);
-  if (tableBlocks.length > 0) blocks.push({ kind: 'endOfFirstPage' }, ...tableBlocks);
+  const lostReports = describeLostReports(report);
+  if (tableBlocks.length > 0) blocks.push({ kind: 'endOfFirstPage' });
+  // The first page has no room for a second notice beside the longest narrative.
+  if (lostReports) blocks.push({ kind: 'notice', title: LOST_REPORTS_TITLE, text: lostReports });
+  blocks.push(...tableBlocks);
   return [
     { name: jurisdiction.name, blocks },
     ...municipalities.map(area => {
