@@ -37,8 +37,8 @@
     position: static;
   }
 
-  .mantine-ChartLegend-legend {
-    flex-wrap: wrap;
+  .mantine-List-root {
+    padding-inline-start: 1.25rem;
   }
 
   .mantine-Button-label,

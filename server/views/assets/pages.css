@@ -54,7 +54,7 @@ footer {
   position: relative;
   display: flex;
   align-items: center;
-  height: 120px;
+  height: 7.5rem;
   padding: 0 32px;
   border-bottom: 1px solid var(--border);
   background: var(--inset);

@@ -49,7 +49,7 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
   return (
     <article className={classes.areaRow} aria-label={name} aria-current={isSelected}>
       <Group gap="xs" wrap="nowrap" mb="xxs" mr="-sm">
-        <Box flex="1 1 5rem">
+        <Box flex={1} className={classes.areaName}>
           <TextLink
             to={getPageUrl('/coverage', isSelected ? {} : { areaId })}
             isStretched
@@ -72,7 +72,7 @@ function AreaRow({ area, isSelected, onEdit }: AreaRowProps): ReactNode {
           </Button>
         )}
         {addressCount > 0 && (
-          <Text fw={700} mr={-8}>
+          <Text fw={700} mr="-xs">
             {formatVisitedPercent(area)}
           </Text>
         )}

@@ -26,6 +26,7 @@ export function ProgressChart({ hourlyCounts, height }: ProgressChartProps): Rea
       curveType="linear"
       withDots={false}
       withLegend
+      styles={{ legend: { flexWrap: 'wrap' } }}
       maxBarWidth={24}
       tickLine="none"
       strokeDasharray={0}
