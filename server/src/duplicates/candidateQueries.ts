@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE } from '@aftermark/domain';
+import { isPropertyVisit, METERS_PER_DEGREE } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
 import { toAnyOperand } from '../database/preparedPlans';
 import { IS_OWN_PHOTO } from '../photos/photoSql';
@@ -7,7 +7,7 @@ import { listKeyLookups } from './lookupKeys';
 
 export interface CandidateSearch {
   incidentId: string;
-  /** Finds all `likely` matches of each. */
+  /** Finds all `likely` matches of each. A draft or an excluded record has none. */
   subjects: Candidate[];
   /**
    * The number of earlier `possible` matches to find for each grid cell and photo. `null` finds all
@@ -80,6 +80,7 @@ export async function findCandidates(
   const isExhaustive = possibleMatchLimit === null;
   // The records on one road share a lookup that returns them all, so it runs once.
   const lookups = subjects
+    .filter(subject => isPropertyVisit(subject.record))
     .flatMap(subject => createLookups(subject, possibleMatchLimit))
     .map(lookup => JSON.stringify(lookup));
   const { rows } = await transaction.query<CandidateRow>({

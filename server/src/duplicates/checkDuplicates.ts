@@ -95,7 +95,12 @@ async function findAffectedRows(
 ): Promise<CandidateRow[]> {
   if (editedStates.length === 0) return [];
   const { candidatesById, rowsById, loadCandidates } = createCandidateSet(changes);
-  await loadCandidates(editedStates, null);
+  // A record that is no longer a visit affects only those flagged against it, which need no lookup.
+  const subjects = editedStates.map(state => {
+    const current = changes.changesById.get(state.record.id)?.current;
+    return current && !isEligible(current) ? current : state;
+  });
+  await loadCandidates(subjects, null);
   const findEditedMatches = createMatchFinder(editedStates);
   const isAffected = ({ id, arrivalOrder }: CandidateRow): boolean =>
     findEditedMatches(candidatesById.get(id)!).some(
