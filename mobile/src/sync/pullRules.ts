@@ -57,7 +57,8 @@ export function reconcileAbsentRecord(
   const isDeletionLost =
     (isRestored || remote.status !== 'draft') &&
     isOwnRecord(remote, user) &&
-    isKnownRevision(remote, deletedEventIds);
+    // A draft that an earlier restore lost was stored again without its events.
+    (isKnownRevision(remote, deletedEventIds) || (isRestored && remote.statusEvents.length === 0));
   return acceptServerVersion(remote, user, isDeletionLost ? AWAITING_DELETE_REQUEST : undefined);
 }
 

@@ -196,8 +196,12 @@ export async function pushAssessments(cycle: CycleContext): Promise<ApiError | u
   const pendingIds = new Set(await listPendingIds(cycle.database));
   if (pendingIds.size === 0) return undefined;
   const errors = await pushRecords(cycle, [...pendingIds]);
-  // A conflict can queue a recovered correction.
-  const newIds = (await listPendingIds(cycle.database)).filter(id => !pendingIds.has(id));
+  // After a restore, a conflict can queue a correction or another revision.
+  const newIds = (await findAssessments(cycle.database, await listPendingIds(cycle.database)))
+    .filter(
+      local => !pendingIds.has(local.id) || !(local.mutationId || isReadyForDeleteRequest(local)),
+    )
+    .map(local => local.id);
   errors.push(...(await pushRecords(cycle, newIds)));
   return errors[0];
 }

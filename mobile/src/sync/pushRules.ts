@@ -24,7 +24,7 @@ import {
   keepLocalVersion,
   type Reconciliation,
 } from './reconciliation';
-import { buildRecoveredCorrection } from './recoveredCorrection';
+import { buildRecoveredCorrection, hasLostHistory } from './recoveredCorrection';
 import {
   AWAITING_DELETE_REQUEST,
   changeStatus,
@@ -191,6 +191,10 @@ function reconcileConflict(
     const assessment = toLocalAssessment(remote, user);
     return { action: 'replace', assessment, serverPhotos: remote.photos, correction };
   }
+  // An outdated phone has resent an earlier revision. A higher version marks this one as lost too.
+  const canReplace = remote.status === 'draft' || isAuthorTransitionAllowed(remote, local.status);
+  if (canReplace && local.version <= remote.version && hasLostHistory(local, remote))
+    return keepLocalVersion(queueAssessment({ ...local, version: remote.version + 1 }));
   return storeConflict(local, remote);
 }
 

@@ -12,7 +12,7 @@ import type { LocalAssessment } from '../types/assessments';
 import { createLocalDraft, listEventIds } from './revisions';
 
 /** Whether `local` continues the history of `remote`, through events that the server once had. */
-function hasLostHistory(local: LocalAssessment, remote: Assessment): boolean {
+export function hasLostHistory(local: LocalAssessment, remote: Assessment): boolean {
   const localIds = listEventIds(local);
   const remainingIds = [...listEventIds(remote), ...local.unsentEventIds];
   return (

@@ -324,3 +324,21 @@ test('after pg_restore, a move and a review, the loss total is what it was', asy
 
   expect(await fetchTotals()).toMatchObject(expectedTotals);
 });
+
+test("a lost revision replaces the earlier one that the user's outdated phone has resent", async () => {
+  const { api, organization, phone, startPhone } = await startWithFakeApi();
+  const restoreBackup = api.createBackup();
+  const { id, fields } = await submitAndSync(phone, organization);
+  await reviewRecord(organization, id, 'return');
+  await syncPhones(phone);
+  const outdatedPhone = await startPhone();
+  await phone.submitAssessment({ ...fields, designation: 'major' }, id);
+  await syncPhones(phone);
+  restoreBackup();
+
+  await syncPhones(outdatedPhone, phone);
+
+  expect(await fetchAssessment(organization.reviewer, { id })).toMatchObject({
+    designation: 'major',
+  });
+});

@@ -179,3 +179,21 @@ test('a lost withdrawal of an edited draft is repeated, or a conflict after a re
     waterDepthInches: 18,
   });
 });
+
+test('the deletion of a draft that an earlier restore left without events is repeated', async () => {
+  const { api, organization, phone } = await startWithFakeApi();
+  const restoreEmptyBackup = api.createBackup();
+  const { id, fields } = await submitAndSync(phone, organization);
+  await withdrawAssessment(phone.context, id);
+  await syncPhones(phone);
+  restoreEmptyBackup();
+  await syncPhones(phone);
+  const restoreBackup = api.createBackup();
+  await phone.submitAssessment(fields, id);
+  await withdrawAndDelete(phone, id);
+  restoreBackup();
+
+  await syncPhones(phone);
+
+  await expectDeleted(id, phone);
+});
