@@ -230,7 +230,7 @@ function addGroup(figures: Figures, group: RecordGroup): void {
   addOverviewFigures(figures, group);
   if (!group.isCounted) {
     totals.excluded += group.excludedCount;
-    totals.duplicates += recordCount - group.excludedCount;
+    totals.duplicates += group.reviewableCount;
     return;
   }
 

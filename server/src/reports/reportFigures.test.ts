@@ -197,6 +197,18 @@ test('data quality counts what is left out or incomplete', async () => {
   });
 });
 
+test('an original that a correction replaced is not reported as a duplicate', async () => {
+  const survey = await createSurvey([{ street: '1 Elm St' }]);
+  await sendWrites(survey.admin, [
+    createWrite(survey, { street: '1 Elm St', supersedesId: survey.records[0]!.id }),
+  ]);
+
+  expect((await survey.getPreview()).jurisdiction.totals).toMatchObject({
+    unreviewed: 1,
+    duplicates: 0,
+  });
+});
+
 test('undecided duplicates are listed while their designations differ', async () => {
   const { reviewer, records, getPreview } = await createSurvey([
     { street: '1 Elm St', designation: 'minor', visitedAt: '2024-07-11T12:00:00Z' },
