@@ -71,6 +71,8 @@ test.each([
   ],
   [{ 'Utilities disrupted': 'gas; Electric' }, {}, { utilities: ['electric', 'gas'] }],
   [{ 'Special needs': 'Yes' }, {}, { specialNeeds: true, specialNeedsCategories: ['other'] }],
+  [{ 'Special needs note': 'No.' }, {}, { specialNeeds: false, specialNeedsNote: null }],
+  [{ 'Special needs note': 'No power for oxygen' }, {}, { specialNeeds: true }],
   [{ Inspector: 'Grace Okafor' }, {}, { source: { observerName: 'Grace Okafor' } }],
   [
     { Damage: 'Red tag' },

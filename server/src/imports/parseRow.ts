@@ -10,6 +10,7 @@ import {
   LIMITS,
   parseVisitDate,
   parseVisitInstant,
+  proposeOption,
   SKIP_REASON_LABELS,
   splitAddressLine,
   STATUS_LABELS,
@@ -198,6 +199,9 @@ export function createRowParser(
       ? postalCode
       : (parsePostalCode(postalCode) ?? postalCode.replace(/^0+$/, ''));
     values.municipalityId = readOption('municipality');
+    // A note that only says "No" reports no need.
+    if (!isExport && proposeOption('specialNeeds', values.specialNeedsNote ?? '') === 'no')
+      values.specialNeedsNote = emptyValues.specialNeedsNote;
     // A reported need is not dropped for lack of a column, or of a category.
     values.specialNeeds ||= Boolean(values.specialNeedsCategories[0] ?? values.specialNeedsNote);
     if (values.specialNeeds && !values.specialNeedsCategories[0])
