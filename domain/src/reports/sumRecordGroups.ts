@@ -82,7 +82,11 @@ export interface Figures extends Omit<ReportArea, 'name' | 'changes' | 'previous
   /** The figures that a report does not store. */
   overview: Pick<
     IncidentSummary,
-    WorkCountName | 'countByStatus' | 'outstandingPhotoAssessmentCount' | 'bounds'
+    | WorkCountName
+    | 'countByStatus'
+    | 'uncountedTotal'
+    | 'outstandingPhotoAssessmentCount'
+    | 'bounds'
   >;
 }
 
@@ -130,6 +134,7 @@ function createFigures(): Figures {
     overview: {
       ...createCounts(WORK_COUNT_NAMES),
       countByStatus: createCounts(SUBMITTED_STATUSES),
+      uncountedTotal: 0,
       outstandingPhotoAssessmentCount: 0,
       bounds: null,
     },
@@ -205,7 +210,10 @@ function mergeBounds(left: Bounds | null, right: Bounds): Bounds {
 function addOverviewFigures({ overview }: Figures, group: RecordGroup): void {
   for (const name of WORK_COUNT_NAMES) overview[name] += group[name];
   if (group.status !== 'draft') overview.countByStatus[group.status] += group.reviewableCount;
-  if (!group.isCounted) return;
+  if (!group.isCounted) {
+    overview.uncountedTotal += group.recordCount;
+    return;
+  }
   overview.outstandingPhotoAssessmentCount += group.outstandingPhotoRecordCount;
   overview.bounds = mergeBounds(overview.bounds, group);
 }

@@ -65,7 +65,6 @@ export async function getIncidentSummary(
     ...toCountedTotals(figures),
     ...figures.overview,
     excludedCount: totals.excluded,
-    uncountedTotal: totals.excluded + totals.duplicates,
     countsByGroup: figures.breakdown.countsByGroup,
     addressToVerifyCount: totals.addressesToVerify,
     outstandingPhotoCount: totals.outstandingPhotos,
