@@ -1,9 +1,12 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppText } from './AppText';
 import { Toolbar } from './Layout';
 import { Dialog, OverlayProvider } from './Overlay';
+
+// The dialog's animation would otherwise outlast the test environment.
+jest.useFakeTimers();
 
 test('the text of a dialog scales without a limit, also when a toolbar renders it', () => {
   render(
