@@ -8,10 +8,9 @@ import { queryAssessments } from './assessmentRepository';
 import { IS_UNSETTLED } from './photoRepository';
 import { readState, writeState } from './stateRepository';
 
-/** An unsent record that does not await deletion. */
-const IS_UNSENT_RECORD = 'unsent_reason IS NOT NULL AND +incident_id IS NOT NULL';
-
-export const ORPHANED_ASSESSMENT_IDS = `SELECT id FROM assessments WHERE ${IS_UNSENT_RECORD}
+/** A record that awaits deletion has no `incident_id`. Without the index, Home takes 18 ms instead of 3. */
+export const ORPHANED_ASSESSMENT_IDS = `SELECT id FROM assessments INDEXED BY assessments_unsent
+  WHERE unsent_reason IS NOT NULL AND incident_id IS NOT NULL
   AND (incident_id NOT IN (SELECT id FROM incidents)
     OR municipality_id IS NOT NULL AND municipality_id NOT IN (SELECT id FROM municipalities))`;
 
