@@ -295,7 +295,7 @@ export class CardSession {
     );
   }
 
-  /** For a change that answers no input. React renders a transition in short tasks. */
+  /** For a change that no user input caused. React renders a transition in short tasks. */
   #publishInBackground(): void {
     startTransition(() => this.#publishState());
   }
