@@ -196,10 +196,11 @@ export async function listImportedIds(database: Queryable, importId: string): Pr
 
 /** Returns `ids` and the ids of their corrections. */
 export async function addCorrectionIds(database: Queryable, ids: string[]): Promise<string[]> {
+  // With a join in the recursive term, the planner scans the whole table for each call.
   const { rows } = await database.query<{ id: string }>(
     `WITH RECURSIVE records (id) AS (
        SELECT unnest($1::uuid[])
-       UNION SELECT assessments.id FROM records JOIN assessments ON supersedes_id = records.id
+       UNION SELECT unnest(ARRAY(SELECT id FROM assessments WHERE supersedes_id = records.id)) FROM records
      )
      SELECT id FROM records`,
     [ids],
