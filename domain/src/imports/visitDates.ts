@@ -1,3 +1,4 @@
+import { formatDate } from '../presentation/format';
 import { dateSchema, timestampSchema } from '../primitives';
 
 export const DATE_ORDERS = ['month_first', 'day_first'] as const;
@@ -51,4 +52,16 @@ export function parseVisitInstant(text: string, isUtc: boolean): string | null {
     ? text.replace(/^(\d{4})[/-](\d\d)[/-](\d\d)[ T]([\d:.]+)$/, '$1-$2-$3T$4Z')
     : text;
   return timestampSchema.safeParse(isoText).success ? new Date(isoText).toISOString() : null;
+}
+
+/** The rule for a date that was typed on a paper sheet or in a spreadsheet. All dates are ISO 8601. */
+export function findVisitDateError(
+  visitDate: string,
+  incidentStartDate: string,
+  currentDate: string,
+): string | null {
+  if (visitDate > currentDate) return 'This date is in the future.';
+  return visitDate < incidentStartDate
+    ? `The incident began on ${formatDate(incidentStartDate)}.`
+    : null;
 }

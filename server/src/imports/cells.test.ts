@@ -112,12 +112,21 @@ test.each([
   [{ Date: '2/30/2024' }, 'Enter a date with its year'],
   [{ Date: 45484 }, 'Enter a date with its year'],
   [{ Date: '7/14/2072' }, 'This date is in the future.'],
+  [{ Date: '7/14/2023' }, 'Date of the visit “7/14/2023”: The incident began on Jul 10, 2024.'],
   [{ Lat: 44.2, Long: 72.5 }, 'Longitude has no minus sign.'],
   [{ Phone: '555-0142' }, 'with the area code'],
 ])('%j is unreadable', async (row, message) => {
   expect((await previewSpreadsheet(organization, createSheet([{}, row]))).skippedRows).toEqual([
     { reason: 'unreadable', message: expect.stringContaining(message), count: 1, rowNumbers: [3] },
   ]);
+});
+
+test('the incident’s first day begins in the time zone of the import', async () => {
+  const dates = ['July 10, 2024', '2024-07-10T04:00:00Z', '2024-07-10T03:59:00Z'];
+  const sheet = createSheet(dates.map(date => ({ Date: date })));
+  expect(
+    await previewSpreadsheet(organization, sheet, { timeZone: 'America/New_York' }),
+  ).toMatchObject({ newCount: 2, skippedRows: [{ reason: 'unreadable', rowNumbers: [4] }] });
 });
 
 test('unreadable rows download with their number and cause, and import once corrected', async () => {

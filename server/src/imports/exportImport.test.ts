@@ -63,6 +63,16 @@ describe.each(['csv', 'xlsx'] as const)('an export as %s', format => {
   });
 });
 
+test('an export imports whole into an incident that starts after its visits', async () => {
+  const body = { name: 'Exercise', hazardType: 'flood', startDate: '2072-07-10' } as const;
+  const target = {
+    ...organization,
+    incident: await organization.admin.client.createIncident({ body }),
+  };
+  const file = await downloadExport(organization, { format: 'csv' });
+  expect(await importSpreadsheet(target, file)).toMatchObject({ createdCount: 7, skippedRows: [] });
+});
+
 test('a row of an export that was copied to another address is a new property', async () => {
   const target = await openEmptyIncident(organization);
   await submitAssessment(target, { street: '1 Elm St' });

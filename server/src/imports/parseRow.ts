@@ -3,7 +3,7 @@ import {
   BLANK_OPTION,
   createEmptyFields,
   createPin,
-  DAY_MS,
+  findVisitDateError,
   IMPORT_FIELD_TARGETS,
   IMPORT_TARGET_DEFINITIONS,
   INCHES_PER_FOOT,
@@ -19,6 +19,7 @@ import {
   type AssessmentFormValues,
   type ImportFieldTarget,
   type ImportTarget,
+  type Incident,
   type Pin,
 } from '@aftermark/domain';
 import {
@@ -91,13 +92,16 @@ function toFormInput(
 }
 
 export function createRowParser(
-  incidentId: string,
+  { id: incidentId, startDate }: Incident,
   { sources, exportIndexes }: ResolvedMapping,
   notation: Notation,
+  timeZone: string,
 ): (row: SheetRow) => ParsedRow | SkippedRow {
   const emptyValues = toFormValues({ fields: createEmptyFields(incidentId), invalidInputs: {} });
   const fieldTargets = IMPORT_FIELD_TARGETS.filter(target => sources.has(target));
   const isExport = exportIndexes !== null;
+  const isoDateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
+  const currentDate = isoDateFormat.format(Date.now());
 
   return row => {
     const errors: string[] = [];
@@ -182,8 +186,11 @@ export function createRowParser(
       const time = parseVisitInstant(text, isExport) ?? parseVisitDate(text, notation.dateOrder);
       if (time === null)
         return addError('visitedAt', 'Enter a date with its year, like 7/14/2024.');
-      const isFuture = Date.parse(time) > Date.now() + DAY_MS;
-      return isFuture ? addError('visitedAt', 'This date is in the future.') : time;
+      const date = time.includes('T') ? isoDateFormat.format(Date.parse(time)) : time;
+      // Nobody typed an export's times, so they are kept in an incident with a later start.
+      if (isExport && date <= currentDate) return time;
+      const message = findVisitDateError(date, startDate, currentDate);
+      return message ? addError('visitedAt', message) : time;
     }
 
     // An unquoted delimiter has shifted the later cells into other columns.

@@ -145,7 +145,7 @@ export async function planImport(
 
   const rows = removeSkippedRows(sheet.rows.map(row => findSkippedValue(row, mapping) ?? row));
   const notation = resolveNotation(rows, mapping, options);
-  const parseRow = createRowParser(incident.id, mapping, notation);
+  const parseRow = createRowParser(incident, mapping, notation, options.timeZone);
   const placement = { database: pool, organizationId, municipalities, mapping };
   const placedRows: PlacedRow[] = [];
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {

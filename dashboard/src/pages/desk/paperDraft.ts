@@ -2,7 +2,7 @@ import {
   assessmentFormSchema,
   createFormState,
   dateSchema,
-  formatDate,
+  findVisitDateError,
   getFieldErrors,
   getVisitTimeOfDate,
   joinDetails,
@@ -72,8 +72,10 @@ function createSheetSchema({ startDate }: Incident): z.ZodObject {
       .string()
       .min(1, 'Enter the date of the visit.')
       .pipe(dateSchema)
-      .refine(date => date <= getCurrentDate(), 'This date is in the future.')
-      .refine(date => date >= startDate, `The incident began on ${formatDate(startDate)}.`),
+      .superRefine((date, context) => {
+        const message = findVisitDateError(date, startDate, getCurrentDate());
+        if (message) context.addIssue(message);
+      }),
     observerName: recordSourceSchema.shape.observerName,
   });
 }
