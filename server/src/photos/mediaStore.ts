@@ -50,15 +50,15 @@ type ErrorListener = (error: unknown) => void;
 type TemporaryFileWriter = (temporaryPath: string) => Promise<void>;
 
 /**
- * The file name is the content's hash, so a stored file never changes. One directory per day lets
- * concurrent uploads share a directory flush.
+ * The file name has the content's hash, so a stored file never changes, and the author, whom a
+ * restored database may not know. One directory per day lets concurrent uploads share a flush.
  */
 export function buildRemoteKey(
   organizationId: string,
-  sha256: string,
+  { sha256, authorId }: { sha256: string; authorId: string },
   uploadDay = new Date().toISOString().slice(0, 10),
 ): string {
-  return `${organizationId}/${uploadDay}/${sha256}.jpg`;
+  return `${organizationId}/${uploadDay}/${sha256}.${authorId}.jpg`;
 }
 
 function ignoreMissingPath(error: NodeJS.ErrnoException): null {

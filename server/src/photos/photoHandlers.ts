@@ -49,7 +49,7 @@ export function createPhotoHandlers(
       assertCanUpload(photo, user);
 
       // A repeated upload is stored again, which also restores a file that a backup lacked.
-      const remoteKey = photo.remoteKey ?? buildRemoteKey(user.orgId, photo.sha256);
+      const remoteKey = photo.remoteKey ?? buildRemoteKey(user.orgId, photo);
       await mediaStore.storePhoto(remoteKey, async temporaryPath => {
         const file = await receiveUpload(request, temporaryPath);
         if (file.sha256 !== photo.sha256) {
@@ -84,7 +84,7 @@ export function createPhotoHandlers(
       if (!bytes) throw new HttpError('not_found', 'This photo is damaged and has no thumbnail.');
       // `no-cache` makes a browser revalidate, so a cached photo still needs a valid session.
       response.set('Cache-Control', 'private, no-cache');
-      // After a restore the hash gives access to the file, so a thumbnail has Express's own ETag.
+      // A teammate's summary does not include the hash, so a thumbnail has Express's own ETag.
       if (!isThumbnail) response.set('ETag', `"${photo.sha256}"`);
       response.type('image/jpeg').send(bytes);
     },

@@ -1,6 +1,6 @@
 // A restore loses the receipts of files that the media directory still has. A photo gets such a file
-// by its hash, which the API reveals only to users who may download the file. It never gets another
-// organization's file, or one that only other members' photos have.
+// only if its own author uploaded it. A hash alone grants nothing, because a member can know one
+// without access to the file: from an earlier role, or from a thumbnail's ETag in release 1.0.0.
 import { HOUR_MS, splitIntoChunks, type Restore } from '@aftermark/domain';
 import type { Pool } from 'pg';
 import type { Queryable } from '../database/pool';
@@ -20,6 +20,7 @@ export interface RelinkScope {
 }
 
 interface UnreceivedPhoto extends Omit<PhotoReceipt, 'remoteKey'> {
+  authorId: string;
   /** The key of a received photo with the same author and hash. */
   ownRemoteKey: string | null;
 }
@@ -34,13 +35,10 @@ async function listUnreceivedPhotos(
          coalesce(added_by_id, assessor_id) AS author_id
        FROM photos JOIN assessments ON assessments.id = assessment_id WHERE org_id = $1
      )
-     SELECT id AS "photoId", sha256, own_key AS "ownRemoteKey"
-     FROM authored_photos AS photo, LATERAL (
-       SELECT count(*) AS copy_count,
-         min(remote_key) FILTER (WHERE author_id = photo.author_id) AS own_key
-       FROM authored_photos WHERE sha256 = photo.sha256 AND remote_key IS NOT NULL
-     ) AS copies
-     WHERE change_sequence > $2 AND remote_key IS NULL AND (copy_count = 0 OR own_key IS NOT NULL)`,
+     SELECT id AS "photoId", sha256, author_id AS "authorId",
+       (SELECT min(remote_key) FROM authored_photos
+        WHERE sha256 = photo.sha256 AND author_id = photo.author_id) AS "ownRemoteKey"
+     FROM authored_photos AS photo WHERE change_sequence > $2 AND remote_key IS NULL`,
     [organizationId, afterSequence],
   );
   return rows;
@@ -72,8 +70,10 @@ export async function relinkPhotos(
 
   const days = await listLostDays(mediaStore, scope);
   const receipts: PhotoReceipt[] = [];
-  for (const { photoId, sha256, ownRemoteKey } of photos) {
-    const candidateKeys = days.map(day => buildRemoteKey(organizationId, sha256, day));
+  for (const { photoId, sha256, authorId, ownRemoteKey } of photos) {
+    const candidateKeys = days.map(day =>
+      buildRemoteKey(organizationId, { sha256, authorId }, day),
+    );
     if (ownRemoteKey) candidateKeys.unshift(ownRemoteKey);
     const index = (await Promise.all(candidateKeys.map(mediaStore.hasPhoto))).indexOf(true);
     if (index >= 0) receipts.push({ photoId, sha256, remoteKey: candidateKeys[index]! });

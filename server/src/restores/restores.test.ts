@@ -214,10 +214,11 @@ test("a hash gives no access to another organization's or another member's photo
   await restoreBackup();
   await sendWrite(otherOrganization.assessor, foreignClaim!);
   await waitForPhotos(otherOrganization.assessor, foreignClaim!, 1);
-  await sendWrite(assessor, createRevision(assessment, { version: 0 }));
-  await waitForPhotos(assessor, assessment, 1);
+  // The claim arrives first, while no record names the file's author.
   await sendWrite(teammate, teamClaim!);
   await waitForPhotos(teammate, teamClaim!, 1);
+  await sendWrite(assessor, createRevision(assessment, { version: 0 }));
+  await waitForPhotos(assessor, assessment, 1);
 
   for (const [index, claim] of [foreignClaim!, teamClaim!].entries()) {
     const { photos } = await fetchAssessment(claimants[index]!.assessor, claim);
