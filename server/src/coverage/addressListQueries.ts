@@ -12,6 +12,7 @@ import { addParameter } from '../assessments/assessmentFilterSql';
 import { formatTimestamp } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import { decodeCursor, encodeCursor } from '../http/pageCursor';
+import { selectQualifiedName } from '../municipalities/municipalityQueries';
 import {
   buildAddressSource,
   loadStateParameters,
@@ -35,7 +36,7 @@ export const ADDRESS_EXPRESSIONS: Record<keyof ExportedAddress, string> = {
   street: 'street',
   unit: 'unit',
   postalCode: 'postal_code',
-  municipalityName: '(SELECT name FROM municipalities WHERE id = municipality_id::uuid)',
+  municipalityName: selectQualifiedName('$2', 'municipality_id'),
   lat: 'lat',
   lng: 'lng',
   areaId: 'area_id',
@@ -55,7 +56,7 @@ export const ADDRESS_EXPRESSIONS: Record<keyof ExportedAddress, string> = {
 };
 
 export const ADDRESS_ORDER = `
-  array_position(ARRAY(SELECT id::text FROM municipalities WHERE org_id = $2 ORDER BY name), municipality_id),
+  array_position(ARRAY(SELECT id::text FROM municipalities WHERE org_id = $2 ORDER BY name, county), municipality_id),
   ${STREET_NAME_KEY}, substring(street_key FROM '\\d+')::numeric, street_key,
   length(unit_key), unit_key, address_point_id, property_id`;
 

@@ -44,6 +44,7 @@ const LAYOUT_SUBJECTS = { fema_ia: 'homes for FEMA', packet: 'evidence packet' }
 const PACKET_FIELDS = [
   'photos',
   'municipalityId',
+  'municipalityLabel',
   'visitedAt',
   'createdAt',
   'source',
@@ -73,7 +74,8 @@ function listRowFields(
   if (layout === 'fema_ia') return FEMA_SOURCE_FIELDS;
   const fields = columns.map(column => column.field);
   if (layout === 'packet') return [...fields, ...PACKET_FIELDS];
-  return format === 'zip' ? [...fields, 'photos'] : fields;
+  if (format === 'zip') return [...fields, 'municipalityLabel', 'photos'];
+  return format === 'pdf' ? [...fields, 'municipalityLabel'] : fields;
 }
 
 function getFileName(

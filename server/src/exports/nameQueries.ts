@@ -5,7 +5,7 @@ import {
   type Organization,
 } from '@aftermark/domain';
 import type { Queryable } from '../database/pool';
-import { listMunicipalities } from '../municipalities/municipalityQueries';
+import { listMunicipalities, QUALIFIED_NAME } from '../municipalities/municipalityQueries';
 import { toCountyKey } from '../places/placeKeys';
 
 /** Beyond this distance, a county of the same name is taken for another state's. */
@@ -17,7 +17,7 @@ export async function findFilterNames(
   { municipalityId, areaId, assessorId }: AssessmentFilters,
 ): Promise<FilterNames> {
   const { rows } = await database.query<FilterNames>(
-    `SELECT (SELECT name FROM municipalities WHERE org_id = $1 AND id = $2) AS municipality,
+    `SELECT (SELECT ${QUALIFIED_NAME} FROM municipalities WHERE org_id = $1 AND id = $2) AS municipality,
        (SELECT name FROM survey_areas WHERE org_id = $1 AND id = $3) AS area,
        (SELECT display_name FROM users WHERE org_id = $1 AND id = $4) AS assessor`,
     [organizationId, municipalityId, areaId, assessorId],

@@ -1,6 +1,7 @@
 import {
   listPropertyContacts,
   listRecordPhotos,
+  qualifyMunicipalityNames,
   type Assessment,
   type ExportSize,
   type PropertyExportRecord,
@@ -19,7 +20,7 @@ import {
 import { readAssessment } from '../assessments/assessmentQueries';
 import { formatTimestamp, toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
-import { listMunicipalities } from '../municipalities/municipalityQueries';
+import { listMunicipalities, selectQualifiedName } from '../municipalities/municipalityQueries';
 import { ATTACHMENT_COLUMNS, PHOTO_ORDER, PROPERTY_SCOPE } from '../photos/photoSql';
 import { readGroupState } from '../properties/groupQueries';
 import type { SheetRecord } from './formats/propertySheet';
@@ -32,6 +33,8 @@ export interface ExportRow
     Pick<Assessment, 'visitedAt' | 'createdAt' | 'source' | 'supersedesId'> {
   /** An own photo has no `addedById`, and `null` in the other properties of an attachment. */
   photos: RecordPhoto[];
+  /** `municipalityName`, with the county when another municipality has that name. */
+  municipalityLabel: string | null;
 }
 
 export type ExportRows = RowSpool<ExportRow>;
@@ -93,6 +96,8 @@ export async function buildRecordQuery(
     if (field === 'incidentName') return `${addParameter(values, incidentName)}::text`;
     if (field === 'state')
       return `${addParameter(values, statesByMunicipalityId)}::jsonb ->> municipality_id::text`;
+    if (field === 'municipalityLabel')
+      return selectQualifiedName(addParameter(values, selection.reader.orgId), 'municipality_id');
     return FIELD_EXPRESSIONS[field] ?? toColumnName(field);
   }
   return {
@@ -133,7 +138,9 @@ export async function readSheetRecord(
     visit.propertyId && selectRelation(reader, {}) === 'properties'
       ? (await readGroupState(transaction, visitId, reader)).group
       : { ...visit, photos: listRecordPhotos(visit), visits: [visit], contacts: [] };
-  const municipalities = await listMunicipalities(transaction, reader.orgId);
+  const municipalities = qualifyMunicipalityNames(
+    await listMunicipalities(transaction, reader.orgId),
+  );
   const fieldContactCount = listPropertyContacts({ ...record, otherContacts: [] }).length;
   return {
     ...record,

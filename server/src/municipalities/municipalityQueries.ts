@@ -11,6 +11,12 @@ export const QUALIFIED_NAME = `municipalities.name || CASE WHEN EXISTS (
       AND other.id <> municipalities.id AND lower(other.name) = lower(municipalities.name)
   ) THEN ' (' || municipalities.county || ')' ELSE '' END`;
 
+/** The `QUALIFIED_NAME` of `idExpression`. A statement computes each name once, not for each row. */
+export function selectQualifiedName(organizationParameter: string, idExpression: string): string {
+  return `(SELECT jsonb_object_agg(id, ${QUALIFIED_NAME}) FROM municipalities
+    WHERE org_id = ${organizationParameter}) ->> ${idExpression}::text`;
+}
+
 export async function listMunicipalities(
   database: Queryable,
   organizationId: string,

@@ -12,7 +12,7 @@ import { toColumnName } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 import type { StreetRecord } from '../exports/pdf/writeStreetSheet';
 import type { SpoolQuery } from '../exports/rowSpool';
-import { QUALIFIED_NAME } from '../municipalities/municipalityQueries';
+import { selectQualifiedName } from '../municipalities/municipalityQueries';
 import { buildGroupSelect, getInsuranceColumn } from '../overview/recordGroupQueries';
 import { buildLegacyLayout } from './buildLegacyLayout';
 import type { IssuedReport, ReportLayout } from './reportLayout';
@@ -21,8 +21,7 @@ export interface ReportRow extends StreetRecord {
   insurance: InsuranceAnswer;
 }
 
-const ROW_FIELD_NAMES: (keyof ReportRow)[] = [
-  'municipalityName',
+const ROW_FIELD_NAMES: Exclude<keyof ReportRow, 'municipalityLabel'>[] = [
   'street',
   'unit',
   'postalCode',
@@ -46,12 +45,11 @@ export async function snapshotRecords(
          postal_code, structure_type, dwelling_type, designation, water_depth_inches, insurance,
          estimated_loss)
        SELECT $2, row_number() OVER (ORDER BY address_sort_key, arrival_order), municipality_id,
-         ${QUALIFIED_NAME}, street, unit, postal_code, structure_type, dwelling_type, designation,
-         water_depth_inches, ${getInsuranceColumn(incident)}, estimated_loss
-       FROM properties JOIN municipalities ON municipalities.id = properties.municipality_id
-       WHERE incident_id = $1 AND is_counted
+         ${selectQualifiedName('$3', 'municipality_id')}, street, unit, postal_code, structure_type,
+         dwelling_type, designation, water_depth_inches, ${getInsuranceColumn(incident)}, estimated_loss
+       FROM properties WHERE incident_id = $1 AND is_counted
      ) ${buildGroupSelect(incident)}`,
-    [incident.id, reportId],
+    [incident.id, reportId, incident.orgId],
   );
   return rows;
 }
@@ -127,7 +125,10 @@ export async function listReports(
 /** Selects the street sheet in the order of the report's municipalities. */
 export function buildReportRowQuery(report: StoredReport): SpoolQuery {
   return {
-    expressions: createKeyedRecord(ROW_FIELD_NAMES, toColumnName),
+    expressions: {
+      municipalityLabel: 'municipality_name',
+      ...createKeyedRecord(ROW_FIELD_NAMES, toColumnName),
+    },
     source: `FROM report_rows WHERE report_id = $1
       ORDER BY array_position($2::uuid[], municipality_id), row_index`,
     values: [report.id, report.municipalities.map(({ id }) => id)],

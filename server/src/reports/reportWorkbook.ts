@@ -16,7 +16,7 @@ export async function* renderReportWorkbook(
   yield* writer.addRecordSheet<ReportRow>(
     'Street sheet',
     [
-      { header: 'Municipality', type: 'text', getCell: row => row.municipalityName },
+      { header: 'Municipality', type: 'text', getCell: row => row.municipalityLabel },
       ...STREET_SHEET_COLUMNS,
     ],
     rows.readBatches(),

@@ -96,7 +96,7 @@ export async function* renderEvidencePacket(
       const address = formatAddress(row);
       writer.addPage();
       writer.sectionName = `${row.propertyNumber}. ${address}`;
-      writer.document.outline.addItem(`${writer.sectionName}, ${row.municipalityName}`);
+      writer.document.outline.addItem(`${writer.sectionName}, ${row.municipalityLabel}`);
       yield* writer.flushPages();
       writeTitle(writer, `Property ${row.propertyNumber} of ${records.rowCount}`, address);
       writePropertyFacts(writer, { ...EMPTY_FIELDS, ...row }, context);

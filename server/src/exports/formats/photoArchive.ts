@@ -33,7 +33,7 @@ async function* listPhotos(records: ExportRows): AsyncGenerator<ArchivedPhoto[]>
   const photoCountsByPrefix = new Map<string, number>();
   function listRecordPhotos(record: ExportRow): ArchivedPhoto[] {
     if (record.photos.length === 0) return [];
-    const prefix = `${toFileName(record.municipalityName ?? '')}/${toFileName(formatAddress(record))}`;
+    const prefix = `${toFileName(record.municipalityLabel ?? '')}/${toFileName(formatAddress(record))}`;
     const previousCount = photoCountsByPrefix.get(prefix.toLowerCase()) ?? 0;
     photoCountsByPrefix.set(prefix.toLowerCase(), previousCount + record.photos.length);
     return record.photos.map((photo, index) => ({

@@ -24,7 +24,6 @@ import {
 
 export type StreetRecord = Pick<
   ExportRecord,
-  | 'municipalityName'
   | 'street'
   | 'unit'
   | 'postalCode'
@@ -33,7 +32,10 @@ export type StreetRecord = Pick<
   | 'designation'
   | 'waterDepthInches'
   | 'estimatedLoss'
->;
+> & {
+  /** Unique among the organization's municipalities, which a name alone is not. */
+  municipalityLabel: string | null;
+};
 
 /** `width` is relative to the other columns. */
 export interface StreetColumn<Source> extends RecordColumn<Source>, SizedColumn {
@@ -100,7 +102,7 @@ export async function* writeStreetSheet<Source extends StreetRecord>(
 
   for await (const batch of batches) {
     for (const source of batch) {
-      const name = source.municipalityName ?? 'No municipality';
+      const name = source.municipalityLabel ?? 'No municipality';
       const isNewGroup = name !== group?.name;
       if (!group || isNewGroup)
         group = { name, heading: layOutFullRow(writer, { text: name, style: TEXT_STYLES.strong }) };
