@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import {
   createPhotoEntry,
   createRevision,
+  createWrite,
   sendReview,
   sendWrite,
   submitAssessment,
@@ -190,6 +191,40 @@ describeContract(createOrganization => {
       teamAssessments: [],
     });
   });
+
+  it('omits own records of held sequences, until they change again', async () => {
+    const { assessor, reviewer, admin, incident } = organization;
+    const { cursor } = await pullAllChanges(assessor, undefined, { scope: 'own' });
+    const body = { assessments: [createWrite(organization), createWrite(organization)] };
+    const [first, second] = (await assessor.client.saveAssessments({ body })).results;
+    const teamRecord = await sendWrite(admin, createWrite(organization));
+    const approved = await sendReview(reviewer, second!.assessment!, 'approve');
+    const heldSequences = `${first!.changeSequence}-${second!.changeSequence}`;
+
+    const ownPage = await pullAllChanges(assessor, cursor, { scope: 'own', heldSequences });
+    const incidentPage = await pullAllChanges(assessor, cursor, {
+      scope: 'summaries',
+      incidentId: incident.id,
+      heldSequences: ownPage.heldSequences!.join('-'),
+    });
+    const firstPage = await pullAllChanges(assessor, undefined, { scope: 'own', heldSequences });
+
+    expect(ownPage.assessments).toEqual([approved]);
+    expect(incidentPage).toMatchObject({
+      assessments: [],
+      teamAssessments: [{ id: teamRecord.id }],
+    });
+    expect(firstPage.assessments).toEqual([first!.assessment, approved]);
+  });
+
+  it.each(['3', '5-3', '1-2,', Array(51).fill('1-1').join()])(
+    'refuses malformed held sequences %#',
+    async heldSequences => {
+      await expect(
+        pullAllChanges(organization.assessor, undefined, { scope: 'own', heldSequences }),
+      ).rejects.toMatchObject({ fieldErrors: { heldSequences: expect.any(String) } });
+    },
+  );
 
   it('refuses `scope=summaries` without an incident', async () => {
     await expect(

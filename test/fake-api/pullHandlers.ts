@@ -36,7 +36,11 @@ function listChanges(state: FakeState, { after, filter }: ChangeRange): Change[]
   }: Change): boolean => {
     if (!filter) return true;
     const isRecent = UNFINISHED_STATUSES.includes(status) || sequence > filter.historySequence;
-    if (assessorId === filter.assessorId && isRecent && !isImported) return true;
+    if (assessorId === filter.assessorId && !isImported) {
+      if (filter.heldSequences.some(([first, last]) => first <= sequence && sequence <= last))
+        return false;
+      if (isRecent) return true;
+    }
     return (
       filter.incidentId !== null && (incidentId === filter.incidentId || state.movedIds.has(id))
     );
@@ -80,6 +84,7 @@ export function createPullHandlers(state: FakeState, pageSize: number): FakeHand
           state.changeLog.includes(id, afterSequence),
         ),
       ),
+    getGeodataVersion: async () => `${state.epoch}:${state.addressPoints.length}`,
   };
   return {
     async pullChanges({ user, query }) {

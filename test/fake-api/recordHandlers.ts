@@ -18,15 +18,15 @@ import { listStoredPhotos } from './photoHandlers';
 
 export function createRecordHandlers(state: FakeState): FakeHandlers {
   function applyDecision(decision: ChangeDecision): ChangeDecision {
-    if (decision.outcome === 'changed') {
-      const { id, incidentId } = decision.record.assessment;
-      const previous = state.records.get(id)?.assessment;
-      if (previous && previous.incidentId !== incidentId) state.movedIds.add(id);
-      state.records.set(id, decision.record);
-      state.changeLog.push(id);
-      regroupRecords(state);
-    }
-    return decision;
+    if (decision.outcome !== 'changed') return decision;
+    const { id, incidentId } = decision.record.assessment;
+    const previous = state.records.get(id)?.assessment;
+    if (previous && previous.incidentId !== incidentId) state.movedIds.add(id);
+    state.records.set(id, decision.record);
+    state.changeLog.push(id);
+    regroupRecords(state);
+    const exclusiveSequence = state.changeLog.lastIndexOf(id) + 1;
+    return { ...decision, record: { ...decision.record, exclusiveSequence } };
   }
 
   function commitDecision(decision: ChangeDecision): Assessment {

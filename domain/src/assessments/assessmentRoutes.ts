@@ -47,6 +47,8 @@ export const writeResultSchema = errorResponseSchema.partial().extend({
   assessment: assessmentSchema.optional(),
   /** Set when the write is a replay and the record has been deleted since. */
   isDeleted: z.boolean().optional(),
+  /** For a pull's `heldSequences`. Absent in a replay, and when another record shares it. */
+  changeSequence: z.int().optional(),
 });
 export type WriteResult = z.output<typeof writeResultSchema>;
 

@@ -13,8 +13,8 @@ export function toWriteResult(id: string, decision: ChangeDecision): WriteResult
     const { response } = decision;
     return { id, statusCode: STATUS_CODE_BY_ERROR_CODE[response.error.code], ...response };
   }
-  const { assessment, isDeleted } = decision.record;
-  return { id, statusCode: 200, assessment, isDeleted: isDeleted || undefined };
+  const { assessment, isDeleted, exclusiveSequence: changeSequence } = decision.record;
+  return { id, statusCode: 200, assessment, isDeleted: isDeleted || undefined, changeSequence };
 }
 
 function refuseItem(item: unknown, error: z.ZodError): WriteResult {

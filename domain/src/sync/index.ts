@@ -6,6 +6,7 @@ export * from './decideGroup';
 export * from './decideWrite';
 export * from './recovery';
 export * from './referenceEntities';
+export * from './sequenceRanges';
 export * from './storedAssessment';
 export * from './syncRoutes';
 export * from './versionSkew';

@@ -13,6 +13,8 @@ export interface StoredAssessment {
   mutationIds: string[];
   /** The mutation that produced `assessment.version`; `null` after a review or a deletion. */
   versionMutationId: string | null;
+  /** The change sequence that saving the record gave to it and to no other record. */
+  exclusiveSequence?: number;
 }
 
 export type Actor = Pick<User, 'id' | 'orgId' | 'role' | 'displayName'>;

@@ -12,6 +12,7 @@ import {
   type ReferenceName,
   type ReferenceSchema,
 } from './referenceEntities';
+import { sequenceRangeListSchema, sequenceRangeSchema } from './sequenceRanges';
 
 /** The Socket.IO event that tells a client to pull. It has no payload. */
 export const CHANGES_EVENT = 'changes';
@@ -30,6 +31,8 @@ const pullQuerySchema = z
      * other users' are summaries for every role.
      */
     scope: z.enum(['own', 'unfinished', 'summaries']),
+    /** With `scope`, omits the own records of these change sequences, unless the pull starts or restarts. */
+    heldSequences: sequenceRangeListSchema,
   })
   .partial()
   .refine(({ scope, incidentId }) => !scope || (scope === 'summaries') === Boolean(incidentId), {
@@ -62,6 +65,10 @@ export const syncPageSchema = z.object({
   hasMore: z.boolean(),
   /** Present with `incidentId` while `hasMore` is true. */
   progress: z.object({ loadedCount: z.int(), totalCount: z.int() }).optional(),
+  /** With `scope`: the sequences whose own records the client holds after this page. */
+  heldSequences: sequenceRangeSchema.optional(),
+  /** With `scope` but no `incidentId`. Changes with the address points and the base map files. */
+  geodataVersion: z.string().optional(),
   /** Set when `since` had another database epoch or role: this page begins a complete pull. */
   restartReason: z.enum(['epoch', 'role']).nullable(),
 });

@@ -1,15 +1,24 @@
-import type { FollowUpEntryPage, FollowUpList } from '@aftermark/domain';
+import {
+  mergeSequenceRanges,
+  type FollowUpEntryPage,
+  type FollowUpList,
+  type SequenceRange,
+} from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import { queryRecords } from '../database/queryRecords';
 import type { AddressDownloadState } from '../types/addresses';
 import type { UploadOutage } from '../types/photos';
 import type { LicenseCache } from '../types/session';
-import type { IncidentPull } from '../types/sync';
+import type { GeodataName, IncidentPull } from '../types/sync';
 
 interface StoredState {
   addressDownload: AddressDownloadState;
   uploadOutage: UploadOutage | null;
   deviceId: string;
+  /** The server's last `geodataVersion`, and the downloads that have ended since. */
+  geodata: { version: string; completeNames: GeodataName[] };
+  /** The change sequences whose own records have been applied since the last complete pull began. */
+  heldSequences: SequenceRange[];
   incidentPulls: Record<string, IncidentPull>;
   lastSyncAt: string;
   licenseCache: LicenseCache;
@@ -61,6 +70,18 @@ export async function saveIncidentPull(
   const pulls = await readState(transaction, 'incidentPulls');
   await writeState(transaction, 'incidentPulls', { ...pulls, [incidentId]: pull });
   transaction.markChanged('IncidentPulls');
+}
+
+export async function listHeldSequences(reader: SqlReader): Promise<SequenceRange[]> {
+  return (await readState(reader, 'heldSequences')) ?? [];
+}
+
+export async function addHeldSequences(
+  transaction: Transaction,
+  ranges: readonly SequenceRange[],
+): Promise<void> {
+  const heldRanges = await listHeldSequences(transaction);
+  await writeState(transaction, 'heldSequences', mergeSequenceRanges([...heldRanges, ...ranges]));
 }
 
 export async function getDatabaseSizeBytes(reader: SqlReader): Promise<number> {

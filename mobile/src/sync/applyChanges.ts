@@ -6,6 +6,7 @@ import {
   type Assessment,
   type SyncPage,
   type User,
+  type WriteResult,
 } from '@aftermark/domain';
 import type { SqlReader, Transaction } from '../database/Database';
 import type { SummaryInput } from '../database/teamSummaryRows';
@@ -14,6 +15,7 @@ import { noteRecordChanges } from '../repositories/attachmentSyncRepository';
 import { saveLostNames } from '../repositories/lostReferenceRepository';
 import { moveRecordsToCache, trimRecordCache } from '../repositories/recordCacheRepository';
 import { deleteReferenceRows, saveReferenceChanges } from '../repositories/referenceRepository';
+import { addHeldSequences } from '../repositories/stateRepository';
 import {
   advanceTeamSummaries,
   deleteTeamSummaries,
@@ -28,6 +30,12 @@ import {
   reconcileServerRecord,
 } from './pullRules';
 import { applyReconciliations } from './reconciliation';
+
+interface RecordChanges {
+  assessments: readonly Assessment[];
+  summaries?: readonly SummaryInput[];
+  deletedAssessmentIds?: readonly string[];
+}
 
 async function findAssessmentsById(
   reader: SqlReader,
@@ -77,6 +85,49 @@ export async function reconcileUnconfirmedRows(
   await deleteReferenceRows(transaction, ids);
 }
 
+/** Updates the team summaries and the attachment queue. Call it before the records are stored. */
+async function updateDerivedRows(
+  transaction: Transaction,
+  { assessments, summaries = [], deletedAssessmentIds = [] }: RecordChanges,
+  user: User,
+  incidentId: string | null,
+): Promise<void> {
+  await noteRecordChanges(transaction, [
+    ...summaries,
+    ...assessments.map(record => ({
+      id: record.id,
+      incidentId: record.incidentId,
+      attachmentCount: record.status === 'draft' ? null : record.attachments.length,
+    })),
+    ...deletedAssessmentIds.map(id => ({ id, incidentId, attachmentCount: null })),
+  ]);
+  await saveTeamSummaries(transaction, [...summaries, ...toQueueSummaries(assessments, user)]);
+  const draftIds = assessments.filter(({ status }) => status === 'draft').map(({ id }) => id);
+  await deleteTeamSummaries(transaction, [...deletedAssessmentIds, ...draftIds], incidentId);
+}
+
+/**
+ * Does what a pull of the records in `results` would do besides storing them, so that pulls can
+ * omit them. Call it before they replace the local ones.
+ */
+export async function markResultsHeld(
+  transaction: Transaction,
+  results: readonly Required<Pick<WriteResult, 'assessment' | 'changeSequence'>>[],
+  user: User,
+): Promise<void> {
+  if (results.length === 0) return;
+  const assessments = results.map(result => result.assessment);
+  await confirmRows(
+    transaction,
+    assessments.map(({ id }) => id),
+  );
+  await updateDerivedRows(transaction, { assessments }, user, null);
+  await addHeldSequences(
+    transaction,
+    results.map(({ changeSequence }) => [changeSequence, changeSequence]),
+  );
+}
+
 /** `incidentId` is that of the request for `page`. */
 export async function applyPage(
   transaction: Transaction,
@@ -95,23 +146,13 @@ export async function applyPage(
   const summaries = [...page.teamAssessments, ...page.reviewSummaries];
 
   await saveReferenceChanges(transaction, page);
-  await noteRecordChanges(transaction, [
-    ...summaries,
-    ...page.assessments.map(record => ({
-      id: record.id,
-      incidentId: record.incidentId,
-      attachmentCount: record.status === 'draft' ? null : record.attachments.length,
-    })),
-    ...page.deletedAssessmentIds.map(id => ({ id, incidentId, attachmentCount: null })),
-  ]);
-  await saveTeamSummaries(transaction, [...summaries, ...toQueueSummaries(page.assessments, user)]);
+  await updateDerivedRows(transaction, { ...page, summaries }, user, incidentId);
   // The user's imported records arrive only as summaries. Release 1.0.0 stored them as own.
   const importedIds = summaries
     .filter(({ assessorId }) => assessorId === user.id)
     .map(({ id }) => id);
   await moveRecordsToCache(transaction, importedIds);
-  const draftIds = page.assessments.filter(({ status }) => status === 'draft').map(({ id }) => id);
-  await deleteTeamSummaries(transaction, [...page.deletedAssessmentIds, ...draftIds], incidentId);
+  if (page.heldSequences) await addHeldSequences(transaction, [page.heldSequences]);
   await applyReconciliations(transaction, [
     ...page.assessments.map(remote => {
       const local = localsById.get(remote.id);

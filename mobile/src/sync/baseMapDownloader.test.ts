@@ -29,6 +29,17 @@ async function listStoredNames() {
   return [...new Set(names)].sort();
 }
 
+it('requests neither addresses nor map files while they are unchanged', async () => {
+  await importFeatures(organization, 'roads.geojson', [ROAD]);
+  await phone.runSync();
+  phone.network.sentRoutes = [];
+
+  expect(await phone.runSync()).toBeNull();
+
+  expect(await listStoredNames()).toEqual(['Canal St']);
+  expect(phone.network.sentRoutes.join()).not.toMatch(/\/addresses|\/base-map/);
+});
+
 it('keeps the old roads while their replacement downloads, and resumes after an interruption', async () => {
   await importFeatures(organization, 'roads.geojson', [ROAD]);
   expect(await phone.runSync()).toBeNull();

@@ -1,12 +1,14 @@
 // A base map file never changes, so its id and a tile key are a complete cursor, also after a
 // restore of the server. A replaced file stays until every listed file is complete.
 import { deleteFiles, listFileDownloads, saveTilePage } from '../repositories/baseMapRepository';
+import { isGeodataComplete, markGeodataComplete } from '../repositories/geodataRepository';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 import { toNullIfNotFound } from './serverErrors';
 
 /** Downloads and stores one page of tiles. Returns true when more may remain. */
 export async function downloadNextTilePage(cycle: CycleContext): Promise<boolean> {
   const { api, database } = cycle;
+  if (await isGeodataComplete(database, 'baseMap')) return false;
   // A 1.0.0 server has no base map.
   const list = await cycle.sendRequest(api.listBaseMapFiles).catch(toNullIfNotFound);
   if (!list) return false;
@@ -14,10 +16,10 @@ export async function downloadNextTilePage(cycle: CycleContext): Promise<boolean
   const file = list.files.find(({ id }) => !downloadsById.get(id)?.isComplete);
   if (!file) {
     for (const { id } of list.files) downloadsById.delete(id);
-    if (downloadsById.size > 0)
-      await database.runTransaction(transaction =>
-        deleteFiles(transaction, [...downloadsById.keys()]),
-      );
+    await database.runTransaction(async transaction => {
+      if (downloadsById.size > 0) await deleteFiles(transaction, [...downloadsById.keys()]);
+      await markGeodataComplete(transaction, 'baseMap');
+    });
     return false;
   }
 

@@ -1,14 +1,23 @@
 // The phone runs two pulls, each with its own cursor: one for reference entities and own records, and
 // one for the active incident. Only the first handles a restore or a change of role. A page and its
-// cursor commit together, so an interrupted pull skips nothing.
-import { OVERSIGHT_ROLES, PULL_FORMAT, type PullQuery, type SyncPage } from '@aftermark/domain';
+// cursor commit together, so an interrupted pull skips nothing. Each request names the change sequences
+// whose own records the phone holds, so that one arrives with its write's response or in one pull only.
+import {
+  formatSequenceRanges,
+  OVERSIGHT_ROLES,
+  PULL_FORMAT,
+  type PullQuery,
+  type SyncPage,
+} from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { hasOwnAssessments } from '../repositories/assessmentRepository';
 import { restartAttachmentSync } from '../repositories/attachmentSyncRepository';
+import { saveGeodataVersion } from '../repositories/geodataRepository';
 import { restartOutcomeSync } from '../repositories/outcomeRepository';
 import { resetCachedVersions } from '../repositories/recordCacheRepository';
 import {
   findIncidentPull,
+  listHeldSequences,
   readState,
   saveIncidentPull,
   writeState,
@@ -22,7 +31,12 @@ import { markRowsUnconfirmed } from '../repositories/unconfirmedRowRepository';
 import { applyPage, reconcileUnconfirmedRows } from './applyChanges';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 
-function requestPage(cycle: CycleContext, query: PullQuery): Promise<SyncPage> {
+async function requestPage(
+  cycle: CycleContext,
+  selection: Omit<PullQuery, 'heldSequences'>,
+): Promise<SyncPage> {
+  const heldSequences = formatSequenceRanges(await listHeldSequences(cycle.database));
+  const query = { ...selection, heldSequences };
   return cycle.sendRequest(
     options => cycle.api.pullChanges({ query, ...options }),
     TRANSFER_TIMEOUT_MS,
@@ -49,8 +63,10 @@ async function pullOwnPage(cycle: CycleContext, since?: string): Promise<boolean
     if (isFirstPage) {
       if (!OVERSIGHT_ROLES.includes(user.role)) await deleteReviewData(transaction);
       await restartIncidentPulls(transaction);
+      await writeState(transaction, 'heldSequences', []);
       await writeState(transaction, 'pullFormat', PULL_FORMAT);
     }
+    if (page.geodataVersion) await saveGeodataVersion(transaction, page.geodataVersion);
     await applyPage(transaction, page, user, null);
     if (!page.hasMore) await reconcileUnconfirmedRows(transaction, user);
     await writeState(transaction, 'pullCursor', page.cursor);

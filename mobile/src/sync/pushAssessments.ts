@@ -15,6 +15,7 @@ import {
 } from '../repositories/assessmentRepository';
 import { listPhotos } from '../repositories/photoRepository';
 import type { LocalAssessment } from '../types/assessments';
+import { markResultsHeld } from './applyChanges';
 import { TRANSFER_TIMEOUT_MS, type CycleContext } from './CycleContext';
 import {
   isReadyForDeleteRequest,
@@ -68,12 +69,18 @@ async function saveResults(
   const { user } = cycle.getSession();
   await cycle.database.runTransaction(async transaction => {
     const assessments = await findAssessments(transaction, [...resultsById.keys()]);
-    await applyReconciliations(
-      transaction,
-      assessments.map(local =>
-        reconcileWriteResult(local, writesById.get(local.id)!, resultsById.get(local.id)!, user),
-      ),
+    const reconciliations = assessments.map(local =>
+      reconcileWriteResult(local, writesById.get(local.id)!, resultsById.get(local.id)!, user),
     );
+    const heldResults = reconciliations.flatMap(reconciliation => {
+      const result =
+        reconciliation.action === 'replace' && resultsById.get(reconciliation.assessment.id);
+      if (!result || !('statusCode' in result)) return [];
+      const { assessment, changeSequence } = result;
+      return assessment && changeSequence ? { assessment, changeSequence } : [];
+    });
+    await markResultsHeld(transaction, heldResults, user);
+    await applyReconciliations(transaction, reconciliations);
   });
 }
 

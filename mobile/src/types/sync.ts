@@ -70,3 +70,5 @@ export interface LostReference {
 export interface ReferenceReplacement extends Pick<LostReference, 'id' | 'fieldName'> {
   replacementId: string;
 }
+
+export type GeodataName = 'addresses' | 'baseMap';

@@ -59,7 +59,8 @@ export function resolveCursor(
     'since',
   );
   const [pullKey = '', historySequence = 0, counts] = scopedElements;
-  if (isRestoredSince(head, epoch, Math.max(referenceSequence, sequence)))
+  const heldSequences = query.heldSequences?.flat() ?? [];
+  if (isRestoredSince(head, epoch, Math.max(referenceSequence, sequence, ...heldSequences)))
     return { ...start, restartReason: 'epoch' };
   if (role !== currentRole) return { ...start, restartReason: 'role' };
   if (pullKey !== getPullKey(query)) return { ...start, referenceSequence };

@@ -8,6 +8,7 @@ import {
   type Assessment,
   type PullQuery,
   type ReferenceName,
+  type SequenceRange,
   type StoredReference,
   type SyncPage,
 } from '@aftermark/domain';
@@ -33,6 +34,8 @@ export interface ChangeFilter {
   assessorId: string;
   historySequence: number;
   incidentId: string | null;
+  /** Excludes the records of `assessorId` that have these sequences, unless they are imported. */
+  heldSequences: SequenceRange[];
 }
 
 export interface ChangeRange {
@@ -60,6 +63,7 @@ export interface PullSource {
     lastSequence: number,
   ): Promise<Map<string, string>>;
   listReferenceChanges(afterSequence: number): Promise<Record<ReferenceName, StoredReference[]>>;
+  getGeodataVersion(): Promise<string>;
 }
 
 /** Returns `null` for a deletion, which is how other users receive a withdrawal or a move. */
@@ -125,9 +129,17 @@ export async function readSyncPage(
   const { lastSequence } = head;
   const { restartReason, ...state } = resolveCursor(query, head, reader.role);
   const { position, historySequence } = state;
+  const isContinued = query.scope && query.since !== undefined && !restartReason;
+  const heldSequences = (isContinued && query.heldSequences) || [];
   const filter = getPullKey(query)
-    ? { assessorId: reader.id, historySequence, incidentId: query.incidentId ?? null }
+    ? {
+        assessorId: reader.id,
+        historySequence,
+        incidentId: query.incidentId ?? null,
+        heldSequences,
+      }
     : null;
+  const isOwnOnly = filter !== null && filter.incidentId === null;
   const range = { after: position, lastSequence, filter };
 
   async function advanceProgress(changeCount: number): Promise<SyncPage['progress']> {
@@ -154,17 +166,21 @@ export async function readSyncPage(
       historySequence,
       progress,
     });
+    // The next page may have more records of the last change's sequence.
+    const completeSequence = hasMore ? changes.at(-1)!.sequence - 1 : lastSequence;
+    const hasHeldSequences = query.scope && !isIdle && completeSequence > historySequence;
     const page: Omit<SyncPage, RecordListName | 'deletedAssessmentIds'> = {
       ...partitionReferenceChanges(referenceRows, reader),
       cursor,
       hasMore,
       restartReason,
       progress,
+      heldSequences: hasHeldSequences ? [historySequence + 1, completeSequence] : undefined,
+      geodataVersion: isOwnOnly ? await source.getGeodataVersion() : undefined,
     };
     return { cursor, hasMore, body: new SerializedJson(lists, page) };
   }
 
-  const isOwnOnly = filter !== null && filter.incidentId === null;
   const isFarBehind = lastSequence - position.sequence > source.pageSize;
   return isFarBehind && !isOwnOnly ? source.runBulkRead(readPage) : readPage();
 }

@@ -57,6 +57,17 @@ async function listReferenceChanges(
   return rows[0];
 }
 
+async function getGeodataVersion(database: Queryable, organizationId: string): Promise<string> {
+  const { rows } = await database.query<{ version: string }>({
+    name: 'get-geodata-version',
+    text: `SELECT left(md5(concat_ws(':', get_database_epoch(),
+             (SELECT last_sequence FROM address_sets WHERE org_id = $1),
+             ARRAY(SELECT id FROM base_map_files WHERE org_id = $1 ORDER BY id))), 12) AS version`,
+    values: [organizationId],
+  });
+  return rows[0]!.version;
+}
+
 /** `isImportedRecord` in SQL. */
 const IS_IMPORTED = `(source -> 'rowNumber' IS NOT NULL AND supersedes_id IS NULL AND status <> 'draft')`;
 
@@ -72,11 +83,15 @@ function selectChanges(
       (${bindValue(after.sequence)}, ${bindValue(after.arrivalOrder ?? Number.MAX_SAFE_INTEGER)})
     AND change_sequence <= ${bindValue(lastSequence)}`;
   if (!filter) return source;
-  const isOwn = `assessor_id = ${bindValue(filter.assessorId)} AND NOT ${IS_IMPORTED} AND
+  const isOwn = `assessor_id = ${bindValue(filter.assessorId)} AND NOT ${IS_IMPORTED}`;
+  const isOwnChange = `${isOwn} AND
     (status = ANY (${bindValue(UNFINISHED_STATUSES)}) OR change_sequence > ${bindValue(filter.historySequence)})`;
-  return filter.incidentId
-    ? `${source} AND (incident_id = ${bindValue(filter.incidentId)} OR has_moved OR ${isOwn})`
-    : `${source} AND ${isOwn}`;
+  const isSelected = filter.incidentId
+    ? `incident_id = ${bindValue(filter.incidentId)} OR has_moved OR ${isOwnChange}`
+    : isOwnChange;
+  const heldRanges = `{${filter.heldSequences.map(range => `[${range.join()}]`).join()}}`;
+  return `${source} AND (${isSelected})
+    AND NOT (${isOwn} AND change_sequence <@ ${bindValue(heldRanges)}::int8multirange)`;
 }
 
 async function serializeRecords(
@@ -125,6 +140,7 @@ export function createPullSource(
     },
     serializeRecords: (...parameters) => serializeRecords(database, ...parameters),
     listReferenceChanges: sequence => listReferenceChanges(database, organizationId, sequence),
+    getGeodataVersion: () => getGeodataVersion(database, organizationId),
   };
 }
 

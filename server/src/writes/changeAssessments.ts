@@ -82,6 +82,10 @@ async function saveRecords(
     rows.filter(row => isStored(row.assessment.id)),
   );
   await updateOutcomes(transaction, check.affectedOutcomes, firstSequence);
+  for (const [index, record] of records.entries()) {
+    if (index > 0 || check.affectedOutcomes.size === 0)
+      record.exclusiveSequence = firstSequence + index;
+  }
   await saveMergedProperties(transaction, [...check.mergedPropertyIds]);
 }
 
