@@ -50,37 +50,33 @@ async function saveRecords(
   const check = await checkDuplicates(transaction, changes);
   await saveFormerProperties(transaction, check.formerIdsByPropertyId.values(), firstSequence);
 
-  const rows = records.map(
-    ({ assessment, isDeleted, mutationIds, versionMutationId }, index): AssessmentRow => {
-      const candidate = changes[index]!.current;
-      const { isLikelyDuplicate, isMerged, clusterId, ...exposedOutcome } =
-        check.changedOutcomes.get(assessment.id)!;
-      return {
-        assessment: Object.assign(assessment, exposedOutcome),
-        internal: {
-          isDeleted,
-          mutationIds,
-          versionMutationId,
-          isLikelyDuplicate,
-          isMerged,
-          clusterId,
-          arrivalOrder: candidate.record.arrivalOrder,
-          changeSequence: firstSequence + index,
-          searchText: buildSearchText(assessment),
-          ...getLookupKeys(candidate),
-        },
-      };
-    },
-  );
-  const isStored = (id: string): boolean => previousById.has(id);
-  await insertAssessments(
-    transaction,
-    rows.filter(row => !isStored(row.assessment.id)),
-  );
-  await updateAssessments(
-    transaction,
-    rows.filter(row => isStored(row.assessment.id)),
-  );
+  function createRow(index: number): AssessmentRow {
+    const { assessment, isDeleted, mutationIds, versionMutationId } = records[index]!;
+    const candidate = candidates[index]!;
+    const { isLikelyDuplicate, isMerged, clusterId, ...exposedOutcome } = check.changedOutcomes.get(
+      assessment.id,
+    )!;
+    return {
+      assessment: Object.assign(assessment, exposedOutcome),
+      internal: {
+        isDeleted,
+        mutationIds,
+        versionMutationId,
+        isLikelyDuplicate,
+        isMerged,
+        clusterId,
+        arrivalOrder: candidate.record.arrivalOrder,
+        changeSequence: firstSequence + index,
+        searchText: buildSearchText(assessment),
+        ...getLookupKeys(candidate),
+      },
+    };
+  }
+  const indexes = [...records.keys()];
+  const newIndexes = indexes.filter(index => !changes[index]!.previous);
+  const storedIndexes = indexes.filter(index => changes[index]!.previous);
+  await insertAssessments(transaction, newIndexes, createRow);
+  await updateAssessments(transaction, storedIndexes.map(createRow));
   await updateOutcomes(transaction, check.affectedOutcomes, firstSequence);
   for (const [index, record] of records.entries()) {
     if (index > 0 || check.affectedOutcomes.size === 0)

@@ -6,6 +6,7 @@ import {
 } from '@aftermark/domain';
 import { STORED_PROPERTY_NAMES } from '../assessments/recordJson';
 import { serializeColumns, toColumnName } from '../database/columnNames';
+import { copyRows } from '../database/copyRows';
 import type { Queryable } from '../database/pool';
 import { LOOKUP_KEY_NAMES, type LookupKeys } from '../duplicates/lookupKeys';
 
@@ -45,19 +46,23 @@ function serializeRows(rows: AssessmentRow[]): string {
   );
 }
 
-const INSERT_QUERY =
-  'INSERT INTO assessments SELECT * FROM json_populate_recordset(NULL::assessments, $1)';
+/** The other arrays are PostgreSQL arrays. */
+const JSON_NAMES = new Set<keyof Assessment>(['statusEvents', 'exclusionEvents', 'source']);
 
-export async function insertAssessments(
+function listValues({ assessment, internal }: AssessmentRow): unknown[] {
+  return STORED_PROPERTY_NAMES.map((name): unknown =>
+    JSON_NAMES.has(name) ? JSON.stringify(assessment[name]) : assessment[name],
+  ).concat(INTERNAL_NAMES.map(name => internal[name]));
+}
+
+/** Calls `createRow` while PostgreSQL stores the rows of the earlier `items`. */
+export function insertAssessments<Item>(
   transaction: Queryable,
-  rows: AssessmentRow[],
+  items: Item[],
+  createRow: (item: Item) => AssessmentRow,
 ): Promise<void> {
-  if (rows.length === 0) return;
-  await transaction.query({
-    name: 'insert-assessments',
-    text: INSERT_QUERY,
-    values: [serializeRows(rows)],
-  });
+  const target = { tableName: 'assessments', columnNames: COLUMN_NAMES };
+  return copyRows(transaction, target, items, item => listValues(createRow(item)));
 }
 
 export async function updateAssessments(
@@ -67,7 +72,8 @@ export async function updateAssessments(
   if (rows.length === 0) return;
   await transaction.query({
     name: 'update-assessments',
-    text: `${INSERT_QUERY} ON CONFLICT (id) DO UPDATE
+    text: `INSERT INTO assessments SELECT * FROM json_populate_recordset(NULL::assessments, $1)
+           ON CONFLICT (id) DO UPDATE
            SET ${COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join(', ')},
              has_moved = assessments.has_moved OR assessments.incident_id <> excluded.incident_id`,
     values: [serializeRows(rows)],
@@ -79,26 +85,29 @@ export async function deletePhotos(transaction: Queryable, photoIds: string[]): 
   await transaction.query('DELETE FROM photos WHERE id = ANY ($1)', [photoIds]);
 }
 
-export async function insertPhotos(
-  transaction: Queryable,
-  assessments: Assessment[],
-): Promise<void> {
-  const photos = assessments.flatMap(assessment =>
-    assessment.photos.map((photo, listIndex) => ({
-      ...photo,
-      takenAt: getCaptureTime(photo),
-      assessmentId: assessment.id,
-      listIndex,
-    })),
+const PHOTO_NAMES = [
+  'id',
+  'sha256',
+  'widthPx',
+  'heightPx',
+  'caption',
+  'lat',
+  'lng',
+  'remoteKey',
+] as const;
+const PHOTO_TARGET = {
+  tableName: 'photos',
+  columnNames: ['assessment_id', 'list_index', 'taken_at', ...PHOTO_NAMES.map(toColumnName)],
+};
+
+export function insertPhotos(transaction: Queryable, assessments: Assessment[]): Promise<void> {
+  const entries = assessments.flatMap(({ id, photos }) =>
+    photos.map((photo, listIndex) => ({ assessmentId: id, listIndex, photo })),
   );
-  if (photos.length === 0) return;
-  await transaction.query({
-    name: 'insert-photos',
-    text: `INSERT INTO photos (id, assessment_id, list_index, sha256, taken_at, width_px, height_px,
-             caption, lat, lng, remote_key)
-           SELECT * FROM json_to_recordset($1) AS photo (id uuid, "assessmentId" uuid, "listIndex" int,
-             sha256 text, "takenAt" timestamptz, "widthPx" int, "heightPx" int,
-             caption text, lat float8, lng float8, "remoteKey" text)`,
-    values: [JSON.stringify(photos)],
-  });
+  return copyRows(transaction, PHOTO_TARGET, entries, ({ assessmentId, listIndex, photo }) => [
+    assessmentId,
+    listIndex,
+    getCaptureTime(photo),
+    ...PHOTO_NAMES.map(name => photo[name]),
+  ]);
 }
