@@ -6,7 +6,7 @@ ALTER TABLE assessments
   DROP COLUMN unit_hash,
   DROP COLUMN house_number_hash,
   -- See server/src/duplicates/lookupKeys.ts.
-  ADD COLUMN match_keys text[] COLLATE "C",
+  ADD COLUMN match_keys integer[],
   -- The county's point with the record's address. No foreign key: an import may remove the point
   -- before the record is linked again.
   ADD COLUMN linked_point_id bigint;

@@ -29,47 +29,49 @@ const DISTANCE_M = `${METERS_PER_DEGREE} * (
   point((lng + 360) * cosd("pinLat"), lat + 360) <-> point(("pinLng" + 360) * cosd("pinLat"), "pinLat" + 360)
 )`;
 
+// PostgreSQL estimates one row for each IS NULL filter on `lookups`. With its default of 100, the
+// cost grows so fast with the table that it plans every call, which takes twice as long as to run it.
 const CANDIDATE_QUERY = `
-  WITH candidate_ids AS (
+  WITH lookups AS (
+    SELECT * FROM json_to_recordset($1) AS lookup (keys int[], "photoHashes" text[], "unitKey" text,
+      "pinLat" float8, "pinLng" float8, "radiusM" float8, "arrivalLimit" bigint, "rowLimit" int)
+  ), candidate_ids AS (
     SELECT unnest($2::uuid[]) AS id
     UNION ALL SELECT id FROM assessments WHERE duplicate_of_id = ${toAnyOperand('$3::uuid[]')}
     UNION ALL SELECT id FROM assessments WHERE confirmed_same_id = ${toAnyOperand('$5::uuid[]')}
     UNION ALL SELECT id FROM assessments WHERE supersedes_id = ${toAnyOperand('$5::uuid[]')}
     UNION ALL SELECT id FROM assessments WHERE cluster_id = ${toAnyOperand('$5::uuid[]')}
-    UNION ALL SELECT id
-    FROM json_to_recordset($1) AS lookup (keys text[], "photoHashes" text[], "unitKey" text,
-      "pinLat" float8, "pinLng" float8, "radiusM" float8, "arrivalLimit" bigint, "rowLimit" int),
-    LATERAL (
-      (SELECT id FROM assessments
-       WHERE match_keys && keys
-         AND (unit_key = "unitKey" AND arrival_order < "arrivalLimit") IS NOT FALSE
-         AND ("radiusM" IS NULL OR location_source = 'municipality_center'
-           OR ${DISTANCE_M} <= "radiusM" + ${DISTANCE_TOLERANCE_M})
-       LIMIT "rowLimit" * cardinality(keys))
-      UNION ALL
-      (SELECT assessment_id FROM photos
-       WHERE "photoHashes" <> '{}' AND sha256 = ANY ("photoHashes") AND ${IS_OWN_PHOTO} AND (
-         SELECT incident_id = $4 AND match_keys IS NOT NULL AND arrival_order < "arrivalLimit"
-         FROM assessments WHERE id = assessment_id
-       ) IS NOT FALSE
-       LIMIT "rowLimit" * cardinality("photoHashes"))
-    ) AS matches
+    UNION ALL SELECT id FROM lookups, LATERAL (
+      SELECT id FROM assessments
+      WHERE match_keys && keys
+        AND (incident_id = $4 AND unit_key = "unitKey" AND arrival_order < "arrivalLimit") IS NOT FALSE
+        AND ("radiusM" IS NULL OR location_source = 'municipality_center'
+          OR ${DISTANCE_M} <= "radiusM" + ${DISTANCE_TOLERANCE_M})
+      LIMIT "rowLimit" * cardinality(keys)
+    ) AS matches WHERE "photoHashes" IS NULL
+    UNION ALL SELECT assessment_id FROM lookups, LATERAL (
+      SELECT assessment_id FROM photos
+      WHERE sha256 = ANY ("photoHashes") AND ${IS_OWN_PHOTO} AND (
+        SELECT incident_id = $4 AND match_keys IS NOT NULL AND arrival_order < "arrivalLimit"
+        FROM assessments WHERE id = assessment_id
+      ) IS NOT FALSE
+      LIMIT "rowLimit" * cardinality("photoHashes")
+    ) AS matches WHERE keys IS NULL
   )
   SELECT ${CANDIDATE_COLUMNS}
   FROM assessments WHERE id = ANY (ARRAY(SELECT id FROM candidate_ids))`;
 
 function createLookups(subject: Candidate, rowLimit: number | null): object[] {
   const { position, record } = subject;
-  const possibleMatchFilter = {
-    photoHashes: record.photoHashes,
-    ...(rowLimit !== null && { rowLimit, arrivalLimit: record.arrivalOrder }),
-  };
-  return listKeyLookups(subject).map(({ keys, unitKey, radiusM, isPossibleOnly }) => ({
+  const { photoHashes, arrivalOrder } = record;
+  const limits = rowLimit === null ? null : { rowLimit, arrivalLimit: arrivalOrder };
+  const lookups = listKeyLookups(subject).map(({ keys, unitKey, radiusM, isPossibleOnly }) => ({
     keys,
     unitKey,
     ...(position && radiusM && { radiusM, pinLat: position.lat, pinLng: position.lng }),
-    ...(isPossibleOnly && possibleMatchFilter),
+    ...(isPossibleOnly && limits),
   }));
+  return photoHashes?.length ? [...lookups, { photoHashes, ...limits }] : lookups;
 }
 
 /** Returns the stored records that may match a subject. The matcher decides which do. */
