@@ -29,9 +29,9 @@ function buildStreetKey(houseNumber: string | null, street: StreetName): string 
   return `${numberText} ${formatStreetKey(street)}`.trim();
 }
 
-function parseStreetLine(line: string): StreetLine {
-  const split = splitHouseNumber(reorderLine(foldText(line)));
-  const [firstPhrase = [], ...trailingPhrases] = removeLocality(split.remainder)
+/** Parses what follows the house number. */
+function parseRemainder(remainder: string): Pick<StreetLine, 'street' | 'unitText'> {
+  const [firstPhrase = [], ...trailingPhrases] = removeLocality(remainder)
     .split(',')
     .map(splitWords);
   const { streetWords, unitWords } = splitUnit(correctRouteType(firstPhrase));
@@ -42,13 +42,16 @@ function parseStreetLine(line: string): StreetLine {
     else if (index === 0 && words[0] === 'JR') streetWords.push(...words);
     else unitWords.push(...findUnitWords(words));
   });
-  const street = parseStreetName(streetWords);
-  return {
-    houseNumber: split.houseNumber,
-    street,
-    streetKey: buildStreetKey(split.houseNumber, street),
-    unitText: unitWords.join(' '),
-  };
+  return { street: parseStreetName(streetWords), unitText: unitWords.join(' ') };
+}
+
+/** The houses of one street share a result. */
+const getRemainder = memoizeByText((remainder: string) => remainder, parseRemainder);
+
+function parseStreetLine(line: string): StreetLine {
+  const { houseNumber, remainder } = splitHouseNumber(reorderLine(foldText(line)));
+  const { street, unitText } = getRemainder(remainder);
+  return { houseNumber, street, streetKey: buildStreetKey(houseNumber, street), unitText };
 }
 
 const getStreetLine = memoizeByText((line: string) => line, parseStreetLine);
