@@ -2,6 +2,10 @@ export function toColumnName(propertyName: string): string {
   return propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+export function toPropertyName(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
 /** A select list that returns the columns of `tableName` under their camelCase `propertyNames`. */
 export function selectProperties(tableName: string, propertyNames: readonly string[]): string {
   return propertyNames.map(name => `${tableName}.${toColumnName(name)} AS "${name}"`).join(', ');

@@ -10,13 +10,7 @@ import { getLookupKeys } from '../duplicates/lookupKeys';
 import { discardPhotoFiles } from '../photos/discardedFiles';
 import { saveFormerProperties, saveMergedProperties } from '../properties/mergedProperties';
 import type { ServerContext } from '../serverContext';
-import {
-  deletePhotos,
-  insertAssessments,
-  insertPhotos,
-  updateAssessments,
-  type AssessmentRow,
-} from './saveQueries';
+import { deletePhotos, insertPhotos, saveAssessmentRows, type AssessmentRow } from './saveQueries';
 
 export type WriteContext = Pick<ServerContext, 'pool' | 'notifyChanges'>;
 
@@ -32,6 +26,7 @@ async function saveRecords(
     const previous = previousById.get(assessment.id);
     const arrivalOrder = previous?.arrivalOrder ?? firstSequence + index;
     return {
+      index,
       current: createCandidate(assessment, arrivalOrder),
       previous: previous && {
         ...createCandidate(previous.assessment, arrivalOrder),
@@ -50,33 +45,26 @@ async function saveRecords(
   const check = await checkDuplicates(transaction, changes);
   await saveFormerProperties(transaction, check.formerIdsByPropertyId.values(), firstSequence);
 
-  function createRow(index: number): AssessmentRow {
+  await saveAssessmentRows(transaction, changes, ({ index, current }): AssessmentRow => {
     const { assessment, isDeleted, mutationIds, versionMutationId } = records[index]!;
-    const candidate = candidates[index]!;
-    const { isLikelyDuplicate, isMerged, clusterId, ...exposedOutcome } = check.changedOutcomes.get(
-      assessment.id,
-    )!;
-    return {
-      assessment: Object.assign(assessment, exposedOutcome),
-      internal: {
+    const outcome = check.changedOutcomes.get(assessment.id)!;
+    const { isLikelyDuplicate, isMerged, clusterId, ...exposedOutcome } = outcome;
+    return [
+      Object.assign(assessment, exposedOutcome),
+      {
         isDeleted,
         mutationIds,
         versionMutationId,
         isLikelyDuplicate,
         isMerged,
         clusterId,
-        arrivalOrder: candidate.record.arrivalOrder,
+        arrivalOrder: current.record.arrivalOrder,
         changeSequence: firstSequence + index,
         searchText: buildSearchText(assessment),
-        ...getLookupKeys(candidate),
+        ...getLookupKeys(current),
       },
-    };
-  }
-  const indexes = [...records.keys()];
-  const newIndexes = indexes.filter(index => !changes[index]!.previous);
-  const storedIndexes = indexes.filter(index => changes[index]!.previous);
-  await insertAssessments(transaction, newIndexes, createRow);
-  await updateAssessments(transaction, storedIndexes.map(createRow));
+    ];
+  });
   await updateOutcomes(transaction, check.affectedOutcomes, firstSequence);
   for (const [index, record] of records.entries()) {
     if (index > 0 || check.affectedOutcomes.size === 0)

@@ -5,8 +5,8 @@ import {
   type StoredAssessment,
 } from '@aftermark/domain';
 import { STORED_PROPERTY_NAMES } from '../assessments/recordJson';
-import { serializeColumns, toColumnName } from '../database/columnNames';
-import { copyRows } from '../database/copyRows';
+import { toColumnName } from '../database/columnNames';
+import { insertRows, type InsertStatement } from '../database/insertRows';
 import type { Queryable } from '../database/pool';
 import { LOOKUP_KEY_NAMES, type LookupKeys } from '../duplicates/lookupKeys';
 
@@ -15,10 +15,7 @@ type InternalColumns = Omit<StoredAssessment, 'assessment'> &
   Omit<DuplicateOutcome, keyof Assessment> &
   LookupKeys & { arrivalOrder: number; changeSequence: number; searchText: string };
 
-export interface AssessmentRow {
-  assessment: Assessment;
-  internal: InternalColumns;
-}
+export type AssessmentRow = [Assessment, InternalColumns];
 
 const INTERNAL_NAMES: (keyof InternalColumns)[] = [
   'isDeleted',
@@ -32,52 +29,31 @@ const INTERNAL_NAMES: (keyof InternalColumns)[] = [
   'searchText',
   ...LOOKUP_KEY_NAMES,
 ];
-const PROPERTY_NAMES = [...STORED_PROPERTY_NAMES, ...INTERNAL_NAMES];
-const COLUMN_NAMES = PROPERTY_NAMES.map(toColumnName);
+const COLUMN_NAMES = [...STORED_PROPERTY_NAMES, ...INTERNAL_NAMES].map(toColumnName);
 
-function serializeRows(rows: AssessmentRow[]): string {
-  return serializeColumns<AssessmentRow, string>(
-    rows,
-    PROPERTY_NAMES,
-    ({ assessment, internal }, name) =>
-      name in internal
-        ? internal[name as keyof InternalColumns]
-        : assessment[name as keyof Assessment],
-  );
-}
+const INSERT_ASSESSMENTS: InsertStatement = {
+  name: 'insert-assessments',
+  tableName: 'assessments',
+};
+const UPDATE_ASSESSMENTS: InsertStatement = {
+  name: 'update-assessments',
+  tableName: 'assessments',
+  conflictClause: `ON CONFLICT (id) DO UPDATE
+    SET ${COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join(', ')},
+      has_moved = assessments.has_moved OR assessments.incident_id <> excluded.incident_id`,
+};
+const INSERT_PHOTOS: InsertStatement = { name: 'insert-photos', tableName: 'photos' };
 
-/** The other arrays are PostgreSQL arrays. */
-const JSON_NAMES = new Set<keyof Assessment>(['statusEvents', 'exclusionEvents', 'source']);
-
-function listValues({ assessment, internal }: AssessmentRow): unknown[] {
-  return STORED_PROPERTY_NAMES.map((name): unknown =>
-    JSON_NAMES.has(name) ? JSON.stringify(assessment[name]) : assessment[name],
-  ).concat(INTERNAL_NAMES.map(name => internal[name]));
-}
-
-/** Calls `createRow` while PostgreSQL stores the rows of the earlier `items`. */
-export function insertAssessments<Item>(
+/** Inserts the `changes` that have no `previous` state, then updates the others. */
+export async function saveAssessmentRows<Change extends { previous: unknown }>(
   transaction: Queryable,
-  items: Item[],
-  createRow: (item: Item) => AssessmentRow,
+  changes: Change[],
+  createRow: (change: Change) => AssessmentRow,
 ): Promise<void> {
-  const target = { tableName: 'assessments', columnNames: COLUMN_NAMES };
-  return copyRows(transaction, target, items, item => listValues(createRow(item)));
-}
-
-export async function updateAssessments(
-  transaction: Queryable,
-  rows: AssessmentRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  await transaction.query({
-    name: 'update-assessments',
-    text: `INSERT INTO assessments SELECT * FROM json_populate_recordset(NULL::assessments, $1)
-           ON CONFLICT (id) DO UPDATE
-           SET ${COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join(', ')},
-             has_moved = assessments.has_moved OR assessments.incident_id <> excluded.incident_id`,
-    values: [serializeRows(rows)],
-  });
+  const newChanges = changes.filter(change => !change.previous);
+  const storedChanges = changes.filter(change => change.previous);
+  await insertRows(transaction, INSERT_ASSESSMENTS, newChanges, createRow);
+  await insertRows(transaction, UPDATE_ASSESSMENTS, storedChanges, createRow);
 }
 
 export async function deletePhotos(transaction: Queryable, photoIds: string[]): Promise<void> {
@@ -85,29 +61,12 @@ export async function deletePhotos(transaction: Queryable, photoIds: string[]): 
   await transaction.query('DELETE FROM photos WHERE id = ANY ($1)', [photoIds]);
 }
 
-const PHOTO_NAMES = [
-  'id',
-  'sha256',
-  'widthPx',
-  'heightPx',
-  'caption',
-  'lat',
-  'lng',
-  'remoteKey',
-] as const;
-const PHOTO_TARGET = {
-  tableName: 'photos',
-  columnNames: ['assessment_id', 'list_index', 'taken_at', ...PHOTO_NAMES.map(toColumnName)],
-};
-
 export function insertPhotos(transaction: Queryable, assessments: Assessment[]): Promise<void> {
   const entries = assessments.flatMap(({ id, photos }) =>
     photos.map((photo, listIndex) => ({ assessmentId: id, listIndex, photo })),
   );
-  return copyRows(transaction, PHOTO_TARGET, entries, ({ assessmentId, listIndex, photo }) => [
-    assessmentId,
-    listIndex,
-    getCaptureTime(photo),
-    ...PHOTO_NAMES.map(name => photo[name]),
+  return insertRows(transaction, INSERT_PHOTOS, entries, ({ assessmentId, listIndex, photo }) => [
+    photo,
+    { assessmentId, listIndex, takenAt: getCaptureTime(photo) },
   ]);
 }
