@@ -1,5 +1,12 @@
+import type { Assessment } from '@aftermark/domain';
 import { getStreetPosition, importRows } from '../support/api/addressFiles';
-import { fetchAssessment, sendReview, submitAssessment } from '../support/api/assessmentWrites';
+import {
+  createRevision,
+  fetchAssessment,
+  sendReview,
+  sendWrite,
+  submitAssessment,
+} from '../support/api/assessmentWrites';
 import { listAddresses } from '../support/api/coverage';
 import type { TestOrganization } from '../support/server/testServer';
 import { expectNoSeriousViolations } from './support/accessibility';
@@ -20,12 +27,18 @@ import {
   submitAssessmentForm,
 } from './support/form';
 import { getButton } from './support/locators';
+import { setControls } from './support/phone';
 import { test } from './support/street';
 
 const HOUSE = { street: '52 Canal St', contactName: 'Ray Lund', ...getStreetPosition(0) };
 
 async function submitReviewedRecord(organization: TestOrganization, action: 'approve' | 'return') {
   return sendReview(organization.reviewer, await submitAssessment(organization, HOUSE), action);
+}
+
+function resubmitRecord({ assessor }: TestOrganization, record: Assessment) {
+  const changes = { status: 'submitted', designation: 'destroyed', waterDepthInches: 48 } as const;
+  return sendWrite(assessor, createRevision(record, changes));
 }
 
 test('a departed member’s returned record is corrected, approved and counted once', async ({
@@ -114,6 +127,65 @@ test('a correction says when a colleague’s arrives first, and can be discarded
   await page.getByRole('link', { name: 'Add a correction' }).click();
   await expect(page.getByLabel('Estimated loss')).toBeEmpty();
   await waitForRecords(2);
+});
+
+test('a correction that is sent again after a resubmission keeps its input, and asks first', async ({
+  organization,
+  openDashboard,
+  waitForRecords,
+}) => {
+  const original = await submitReviewedRecord(organization, 'return');
+  const page = await openDashboard(organization.admin, `properties/${original.id}`);
+  await page.getByRole('link', { name: 'Add a correction' }).click();
+  await page.getByLabel('Estimated loss').fill('9000');
+  await page.route('**/assessments/*', route => route.abort());
+  await getButton(page, 'Submit correction').click();
+  await expect(getButton(page, 'Send again')).toBeVisible();
+  await page.unroute('**/assessments/*');
+  await resubmitRecord(organization, original);
+
+  await getButton(page, 'Send again').click();
+
+  const { displayName } = organization.assessor.user;
+  await expect(page.getByText(`${displayName} has resubmitted`)).toBeVisible();
+  await getButton(page, 'Keep my values').click();
+  await getButton(page, 'Submit correction').click();
+  expect(await waitForRecords(2)).toMatchObject([
+    { designation: 'destroyed', isCounted: false },
+    { designation: 'minor', estimatedLoss: 900_000, isCounted: true },
+  ]);
+});
+
+test('a phone’s correction shows a resubmission that arrived first, and keeps its input', async ({
+  organization,
+  openPhone,
+  waitForRecords,
+}) => {
+  const original = await submitReviewedRecord(organization, 'approve');
+  const phone = await openPhone(organization.assessor);
+  await getAssessmentCard(phone, HOUSE.street).click();
+  await setControls(phone, { network: 'offline' });
+  await getButton(phone, 'Add a correction').click();
+  await chooseDesignation(phone, 'Affected');
+  await submitAssessmentForm(phone);
+  await getVisibleText(phone, '1 waiting to sync').click();
+  await resubmitRecord(organization, await sendReview(organization.admin, original, 'reopen'));
+  await setControls(phone, { network: 'wifi' });
+
+  await getVisibleText(phone, /has resubmitted the assessment/).click();
+  await getButton(phone, 'Edit draft').click();
+  await expect(getButton(phone, 'Edit draft')).toBeHidden();
+  const designationRow = phone.getByRole('group', { name: 'Damage designation' });
+  await expect(designationRow).toContainText(/Destroyed\s*Affected/);
+  await expectNoSeriousViolations(phone);
+  await chooseDesignation(phone, 'Major');
+  await expect(designationRow).toContainText(/Destroyed\s*Major/);
+  await submitAssessmentForm(phone);
+
+  expect(await waitForRecords(2)).toMatchObject([
+    { designation: 'destroyed', isCounted: false },
+    { designation: 'major', isCounted: true },
+  ]);
 });
 
 test('an assessor corrects an approved record on the phone, and the reviewer sees the change', async ({

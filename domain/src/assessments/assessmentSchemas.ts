@@ -75,6 +75,8 @@ const writePropertiesSchema = assessmentFieldsSchema.extend({
   visitedAt: defaultToNull(timestampSchema),
   /** The visit that this record corrects. Read until the first submission. */
   supersedesId: defaultToNull(idSchema),
+  /** The last submission event of that record as the user saw it. Without the property, no check. */
+  baseSubmissionId: idSchema.nullish(),
   /** Read until the first submission. A correction inherits its original's. */
   source: recordSourceSchema.nullish(),
   /** The client has applied `clearStaleAnswers`, so a repeated answer is for the new address. */
@@ -206,6 +208,8 @@ export const errorResponseSchema = z.object({
   error: errorDetailSchema,
   /** Present with `version_conflict`. */
   currentAssessment: assessmentSchema.optional(),
+  /** The record that a correction with an outdated `baseSubmissionId` may name and replace instead. */
+  latestRevision: assessmentSchema.optional(),
 });
 
 export type ErrorResponse = z.output<typeof errorResponseSchema>;

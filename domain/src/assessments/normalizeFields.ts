@@ -49,3 +49,8 @@ export function normalizeFields(fields: Partial<AssessmentFields>): AssessmentFi
   }
   return Object.assign(normalizedFields, resolveLoss(normalizedFields));
 }
+
+/** Equal for two inputs exactly when their stored fields are equal. */
+export function serializeFields(fields: Partial<AssessmentFields>): string {
+  return JSON.stringify(normalizeFields(fields));
+}

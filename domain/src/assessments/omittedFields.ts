@@ -3,6 +3,7 @@
 import type { z } from 'zod';
 import { assessmentFieldsSchema, type AssessmentFields } from './assessmentFields';
 import { listFieldNames, type FieldNameWith } from './fieldTable';
+import { serializeFields } from './normalizeFields';
 
 type OmittableName = FieldNameWith<{ since: string }>;
 type FieldShape = typeof assessmentFieldsSchema.shape;
@@ -27,6 +28,14 @@ export function keepOmittedFields(
       write.contactPhone === current.contactPhone ? current.contactPhoneExtension : null,
     ...write,
   };
+}
+
+/** Whether storing `write` would change a field of `current`. */
+export function hasFieldChanges(
+  write: Partial<AssessmentFields>,
+  current: AssessmentFields,
+): boolean {
+  return serializeFields(keepOmittedFields(write, current)) !== serializeFields(current);
 }
 
 /**

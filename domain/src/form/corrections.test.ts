@@ -1,11 +1,7 @@
 import { expect, it } from 'vitest';
 import { createVisit } from '../../../test/support/data/visits';
-import {
-  canCorrectAssessment,
-  findLatestRevision,
-  listCorrectedVisits,
-  listCurrentVisits,
-} from './corrections';
+import { findLatestRevision } from '../properties/selectPrimaryVisit';
+import { canCorrectAssessment, listCorrectedVisits, listCurrentVisits } from './corrections';
 
 it.each([
   ['admin', false, {}, true],

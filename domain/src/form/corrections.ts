@@ -42,16 +42,6 @@ export function listCurrentVisits<Visit extends Assessment>(visits: readonly Vis
   );
 }
 
-/** The record that a correction of `visit` is copied from, so that it undoes no earlier one. */
-export function findLatestRevision(visit: Assessment, visits: readonly Assessment[]): Assessment {
-  const getRootId = (revision: Assessment): string =>
-    (listCorrectedVisits(revision, visits).at(-1) ?? revision).id;
-  const currentRevisions = visits.filter(
-    other => !other.supersededById && getRootId(other) === getRootId(visit),
-  );
-  return currentRevisions.find(isUnapprovedCorrection) ?? currentRevisions[0] ?? visit;
-}
-
 export function listChangedFields(
   original: DisplayableFields,
   correction: DisplayableFields,

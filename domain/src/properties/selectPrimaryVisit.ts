@@ -48,8 +48,8 @@ export function isMergedRecord(
   return record.visitCount > 1 || Boolean(record.supersedesId ?? record.supersededById);
 }
 
-interface Revision {
-  visit: VisitState;
+interface Revision<Visit = VisitState> {
+  visit: Visit;
   originalId: string;
   /** The number of corrections from the original to `visit`. */
   depth: number;
@@ -57,7 +57,10 @@ interface Revision {
   correctedAt: string;
 }
 
-function traceRevision(visit: VisitState, visitsById: ReadonlyMap<string, VisitState>): Revision {
+function traceRevision<Visit extends VisitState>(
+  visit: Visit,
+  visitsById: ReadonlyMap<string, VisitState>,
+): Revision<Visit> {
   const revision = { visit, originalId: visit.id, depth: 0, correctedAt: '' };
   let ancestor: VisitState | undefined = visit;
   // The bound on `depth` ends a cycle.
@@ -68,6 +71,29 @@ function traceRevision(visit: VisitState, visitsById: ReadonlyMap<string, VisitS
     ancestor = visitsById.get(ancestor.supersedesId);
   }
   return revision;
+}
+
+/** The latest first. */
+function compareRevisions(left: Revision, right: Revision): number {
+  return (
+    compareText(right.correctedAt, left.correctedAt) ||
+    right.depth - left.depth ||
+    compareText(right.visit.id, left.visit.id)
+  );
+}
+
+/** The record that a correction of `visit` is copied from, so that it undoes no earlier one. */
+export function findLatestRevision<Visit extends VisitState>(
+  visit: Visit,
+  visits: readonly Visit[],
+): Visit {
+  const visitsById = new Map([...visits, visit].map(other => [other.id, other]));
+  const { originalId } = traceRevision(visit, visitsById);
+  const revisions = [...visitsById.values()]
+    .filter(other => other === visit || isPropertyVisit(other))
+    .map(other => traceRevision(other, visitsById))
+    .filter(revision => revision.originalId === originalId);
+  return revisions.sort(compareRevisions)[0]!.visit;
 }
 
 /**
@@ -81,12 +107,7 @@ export function findReplacements(visits: readonly VisitState[]): Map<string, str
   const latestFirst = visits
     .filter(isPropertyVisit)
     .map(visit => traceRevision(visit, visitsById))
-    .sort(
-      (left, right) =>
-        compareText(right.correctedAt, left.correctedAt) ||
-        right.depth - left.depth ||
-        compareText(right.visit.id, left.visit.id),
-    );
+    .sort(compareRevisions);
   const successorsByOriginalId = new Map<string, VisitState>();
   for (const { visit, originalId } of latestFirst) {
     const successor = successorsByOriginalId.get(originalId);

@@ -1,12 +1,13 @@
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { normalizeFields } from '../assessments/normalizeFields';
-import { keepOmittedFields } from '../assessments/omittedFields';
+import { hasFieldChanges, keepOmittedFields } from '../assessments/omittedFields';
 import { isAuthorTransitionAllowed, isEditableStatus } from '../assessments/statusRules';
 import { clearStaleAnswers } from '../duplicates/duplicateAnswers';
 import type { AssessmentStatus } from '../enumValues';
 import { REVIEWER_ONLY_MESSAGE } from '../form/statusEventMessages';
 import { LIMITS } from '../limits';
 import type { Photo } from '../photos/photoSchemas';
+import { checkCorrection, checkCorrectionBase } from './checkCorrection';
 import {
   ASSESSMENT_NOT_FOUND,
   createConflict,
@@ -19,7 +20,7 @@ import {
   type StoredAssessment,
   type Transition,
 } from './storedAssessment';
-import { checkCorrection, normalizeTimestamp, omitOthersPhotos, resolveVisit } from './visitRules';
+import { normalizeTimestamp, omitOthersPhotos, resolveVisit } from './visitRules';
 
 export interface WriteRequest {
   id: string;
@@ -31,7 +32,7 @@ export interface WriteReferences {
   incidentIds: ReadonlySet<string>;
   municipalityIds: ReadonlySet<string>;
   assessmentIdsByPhotoId: ReadonlyMap<string, string>;
-  /** Includes the record that `supersedesId` names, of any organization. */
+  /** Includes the record that `supersedesId` names, of any organization, and its visit's revisions. */
   recordsById: ReadonlyMap<string, StoredAssessment>;
 }
 
@@ -63,11 +64,6 @@ function isBaseVersionLost(
 ): boolean {
   if (!stored) return write.version > 0;
   return stored.isDeleted || (write.version > stored.assessment.version && events.length > 0);
-}
-
-function hasFieldChanges(write: AssessmentWrite, current: Assessment): boolean {
-  const fields = normalizeFields(keepOmittedFields(write, current));
-  return JSON.stringify(fields) !== JSON.stringify(normalizeFields(current));
 }
 
 function findTransitionError(
@@ -278,9 +274,19 @@ export function decideWrite(
     id: request.id,
     write: omitOthersPhotos(ownWrite, current, original?.assessment),
   };
+  const replacesOriginal =
+    original && !isRestored && fromStatus === 'draft' && toStatus !== 'draft';
   return (
     checkReferences(ownRequest, references) ??
-    checkCorrection(write, current, original, context.actor) ?? {
+    checkCorrection(write, current, original, context.actor) ??
+    (replacesOriginal
+      ? checkCorrectionBase(
+          write,
+          { current, original: original.assessment },
+          references.recordsById,
+          context.actor,
+        )
+      : null) ?? {
       outcome: 'changed',
       record: applyWrite(ownRequest, stored, original?.assessment, transitions, context),
     }

@@ -1,4 +1,5 @@
 export * from './batchWrites';
+export * from './checkCorrection';
 export * from './createThrottle';
 export * from './decideAttachments';
 export * from './decideChange';

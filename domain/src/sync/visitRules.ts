@@ -3,14 +3,7 @@
 import { clampValue } from '../arithmetic';
 import type { Assessment, AssessmentWrite } from '../assessments/assessmentSchemas';
 import { listRecordPhotos } from '../photos/recordPhotos';
-import {
-  decideRead,
-  refuseField,
-  type Actor,
-  type Refusal,
-  type StoredAssessment,
-  type Transition,
-} from './storedAssessment';
+import type { Transition } from './storedAssessment';
 
 const EARLIEST_TIME_MS = Date.UTC(1000, 0);
 const LATEST_TIME_MS = Date.UTC(3000, 0) - 1;
@@ -18,33 +11,6 @@ const LATEST_TIME_MS = Date.UTC(3000, 0) - 1;
 /** Converts to UTC. The bounds keep a time whose offset crosses them valid for `timestampSchema`. */
 export function normalizeTimestamp(timestamp: string, latestTimeMs = LATEST_TIME_MS): string {
   return new Date(clampValue(Date.parse(timestamp), EARLIEST_TIME_MS, latestTimeMs)).toISOString();
-}
-
-/** Refuses a new correction unless `actor` may replace `original`, the record that it names. */
-export function checkCorrection(
-  write: AssessmentWrite,
-  current: Assessment | undefined,
-  original: StoredAssessment | undefined,
-  actor: Actor,
-): Refusal | null {
-  let incidentId = current?.supersedesId ? current.incidentId : write.incidentId;
-  if (write.supersedesId !== null && !current?.submittedAt) {
-    // Of the roles that write records, only the creator and an admin may read the original.
-    const access = decideRead(original, actor);
-    if (access.outcome === 'refused' && access.response.error.code === 'forbidden') {
-      const message = 'Only an administrator can correct someone else’s assessment.';
-      return refuseField('supersedesId', message, 'forbidden');
-    }
-    // A phone retries on `not_found`, because after a restore the original can still arrive.
-    if (original?.assessment.orgId !== actor.orgId)
-      return refuseField('supersedesId', 'The assessment to correct does not exist.', 'not_found');
-    if (access.outcome === 'refused' || access.record.assessment.status === 'draft')
-      return refuseField('supersedesId', 'The assessment to correct has been withdrawn.');
-    incidentId = access.record.assessment.incidentId;
-  }
-  return write.incidentId === incidentId
-    ? null
-    : refuseField('incidentId', 'A correction stays in the incident of the original.');
 }
 
 /**

@@ -1,15 +1,14 @@
 import type { ApiErrorCode } from '@aftermark/api-client';
 import {
+  hasFieldChanges,
   isAuthorTransitionAllowed,
   isKnownRevision,
-  keepOmittedFields,
   LIMITS,
   normalizeFields,
   omitEmptyNewerFields,
   photoSchema,
   writeResultSchema,
   type Assessment,
-  type AssessmentFields,
   type AssessmentWrite,
   type ErrorDetail,
   type PhotoEntry,
@@ -87,6 +86,7 @@ export function toQueuedWrite(
     status: assessment.status,
     visitedAt: assessment.visitedAt,
     supersedesId: assessment.supersedesId,
+    baseSubmissionId: assessment.supersedesId ? (assessment.baseSubmissionId ?? null) : undefined,
     source: assessment.source,
     hasCurrentAnswers: true,
     createdAt: assessment.createdAt,
@@ -102,14 +102,14 @@ export function toQueuedWrite(
   return omitEmptyNewerFields({ ...write, hasCurrentAnswers: write.confirmedSameId !== null });
 }
 
-function serializeContent(fields: AssessmentFields, photos: readonly PhotoEntry[]): string {
-  return JSON.stringify([normalizeFields(fields), photos.map(({ id, caption }) => [id, caption])]);
+function serializePhotos(photos: readonly PhotoEntry[]): string {
+  return JSON.stringify(photos.map(({ id, caption }) => [id, caption]));
 }
 
 function hasSameContent(write: QueuedWrite, remote: Assessment): boolean {
   return (
-    serializeContent(keepOmittedFields(write, remote), write.photos) ===
-    serializeContent(remote, remote.photos)
+    !hasFieldChanges(write, remote) &&
+    serializePhotos(write.photos) === serializePhotos(remote.photos)
   );
 }
 
@@ -153,12 +153,16 @@ function acknowledgeEarlierRevision(local: LocalAssessment, remote: Assessment):
 }
 
 /** Makes the record editable: a refused submission gets its earlier status and loses its event. */
-function storeRefusal(local: LocalAssessment, error: ErrorDetail): LocalAssessment {
+function storeRefusal(
+  local: LocalAssessment,
+  error: ErrorDetail,
+  latestRevision?: Assessment,
+): LocalAssessment {
   const refused: LocalAssessment = {
     ...startRevision(local),
     isOriginalMissing: undefined,
     syncState: 'local',
-    refusal: { message: error.message, fieldErrors: error.fieldErrors ?? {} },
+    refusal: { message: error.message, fieldErrors: error.fieldErrors ?? {}, latestRevision },
   };
   const submission = local.statusEvents.at(-1);
   if (submission?.toStatus !== 'submitted') return refused;
@@ -251,5 +255,5 @@ export function reconcileWriteResult(
     return local.isOriginalMissing
       ? IGNORE
       : keepLocalVersion({ ...local, isOriginalMissing: true });
-  return keepLocalVersion(storeRefusal(local, error));
+  return keepLocalVersion(storeRefusal(local, error, result.latestRevision));
 }

@@ -15,6 +15,8 @@ import type { PhotoSummary } from './photos';
 export interface PushRefusal {
   message: string;
   fieldErrors: FieldErrors;
+  /** The revision that a correction would have replaced without its author having seen it. */
+  latestRevision?: Assessment;
 }
 
 /** What the phone stores about a record in addition to the server's fields. */
@@ -35,6 +37,8 @@ export interface LocalMetadata {
   /** Never sent. Absent until a form has saved the record, like `saveCount`. */
   formSources?: FormSources;
   saveCount?: number;
+  /** In an unacknowledged correction, the last submission event of its original that the user saw. */
+  baseSubmissionId?: string;
   refusal: PushRefusal | null;
   /** The event of the submission that `refusal` undid, until the next edit. */
   refusedSubmission?: StatusEvent;

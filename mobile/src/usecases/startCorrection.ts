@@ -1,4 +1,9 @@
-import { canCorrectAssessment, createCorrectionState, normalizeFields } from '@aftermark/domain';
+import {
+  canCorrectAssessment,
+  createCorrectionState,
+  getCorrectionBase,
+  normalizeFields,
+} from '@aftermark/domain';
 import { findOwnCorrection, saveAssessments } from '../repositories/assessmentRepository';
 import { listMunicipalities } from '../repositories/referenceRepository';
 import type { LocalAssessment } from '../types/assessments';
@@ -25,7 +30,7 @@ export function startCorrection(
     );
     const correction = {
       ...(await findOrBuildDraft(context, transaction, input)),
-      supersedesId: original.id,
+      ...getCorrectionBase(original),
       visitedAt: original.visitedAt,
       source: original.source,
       formSources: createCorrectionState(original, municipality).sources,

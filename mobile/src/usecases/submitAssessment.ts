@@ -1,5 +1,7 @@
 import {
+  getCorrectionBase,
   getFieldErrors,
+  hasFieldChanges,
   normalizeFields,
   submissionFieldsSchema,
   type AssessmentFields,
@@ -29,11 +31,14 @@ export async function storeSubmission(
 ): Promise<void> {
   const fields = validateFields(input.fields);
   const assessment = await findOrBuildDraft(context, transaction, input);
-  const isRepeat =
-    assessment.status === 'submitted' &&
-    JSON.stringify(normalizeFields(assessment)) === JSON.stringify(fields);
-  if (isRepeat) return;
-  const editedRecord = { ...requireEditable(context, assessment), ...fields, invalidInputs: {} };
+  if (assessment.status === 'submitted' && !hasFieldChanges(fields, assessment)) return;
+  const shownRevision = input.initialAssessment?.refusal?.latestRevision;
+  const editedRecord = {
+    ...requireEditable(context, assessment),
+    ...(shownRevision && getCorrectionBase(shownRevision)),
+    ...fields,
+    invalidInputs: {},
+  };
   await saveAssessments(transaction, [
     queueAssessment(changeStatus(context, editedRecord, 'submitted')),
   ]);

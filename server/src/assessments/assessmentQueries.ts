@@ -55,6 +55,26 @@ export async function findAssessments(
   );
 }
 
+/** The records of `ids`, with their originals and all corrections of those. */
+export async function findRevisions(
+  database: Queryable,
+  ids: string[],
+): Promise<Map<string, AssessmentRecord>> {
+  if (ids.length === 0) return new Map();
+  const { rows } = await database.query<{ id: string }>(
+    `WITH RECURSIVE revisions AS (
+       SELECT id, supersedes_id FROM assessments WHERE id = ANY ($1)
+       UNION SELECT other.id, other.supersedes_id FROM revisions JOIN assessments AS other
+         ON other.id = revisions.supersedes_id OR other.supersedes_id = revisions.id
+     ) SELECT id FROM revisions`,
+    [ids],
+  );
+  return findAssessments(
+    database,
+    rows.map(row => row.id),
+  );
+}
+
 /** Throws `not_found` or `forbidden` unless `reader` may read the whole record. */
 export async function readAssessment(
   database: Queryable,

@@ -20,11 +20,8 @@ export function assertAccepted<
   Decision extends ChangeDecision | GroupChange | { outcome: 'accepted' },
 >(decision: Decision): asserts decision is Exclude<Decision, Refusal> {
   if (decision.outcome !== 'refused') return;
-  const { error, currentAssessment } = decision.response;
-  throw new HttpError(error.code, error.message, {
-    fieldErrors: error.fieldErrors,
-    currentAssessment,
-  });
+  const { error, ...records } = decision.response;
+  throw new HttpError(error.code, error.message, { fieldErrors: error.fieldErrors, ...records });
 }
 
 /** Returns the record of `decision`, or throws its refusal. */

@@ -1,7 +1,6 @@
 import {
   getFieldErrors,
   STATUS_CODE_BY_ERROR_CODE,
-  type Assessment,
   type ErrorCode,
   type ErrorResponse,
   type FieldErrors,
@@ -40,9 +39,8 @@ interface LibraryError {
   severity?: string;
 }
 
-interface HttpErrorDetails {
+interface HttpErrorDetails extends Omit<ErrorResponse, 'error'> {
   fieldErrors?: FieldErrors;
-  currentAssessment?: Assessment;
 }
 
 /** An error whose message is sent to the client, which may show it to the user. */
@@ -60,8 +58,8 @@ export class HttpError extends Error {
   }
 
   toResponseBody(): ErrorResponse {
-    const { fieldErrors, currentAssessment } = this.details;
-    return { error: { code: this.code, message: this.message, fieldErrors }, currentAssessment };
+    const { fieldErrors, ...records } = this.details;
+    return { error: { code: this.code, message: this.message, fieldErrors }, ...records };
   }
 }
 

@@ -1,5 +1,5 @@
 import { decideWrite, type Actor, type ChangeDecision, type WriteRequest } from '@aftermark/domain';
-import { findWriteReferences } from '../assessments/assessmentQueries';
+import { findRevisions, findWriteReferences } from '../assessments/assessmentQueries';
 import { createChangeContext } from '../assessments/decisions';
 import { createGroupCommitQueue } from '../database/groupCommit';
 import type { ServerContext } from '../serverContext';
@@ -23,8 +23,10 @@ function commitWrites(
   );
   const writes = queuedWrites.map(({ request }) => request.write);
   return changeAssessments(context, organizationId, ids, async (storedById, transaction) => {
+    const originalIds = writes.flatMap(write => write.supersedesId ?? []);
+    const revisionsById = await findRevisions(transaction, originalIds);
     // Each write sees the result of the earlier ones, as if it had its own transaction.
-    const recordsById = new Map(storedById);
+    const recordsById = new Map([...revisionsById, ...storedById]);
     const references = {
       ...(await findWriteReferences(transaction, organizationId, writes)),
       recordsById,

@@ -27,6 +27,7 @@ const COLUMNS: Column<FieldComparison>[] = [
   },
   {
     header: 'After',
+    width: '35%',
     renderCell: ({ rightValue }) => (
       <Text fw={600} style={WRAPPING}>
         {rightValue ?? NOT_RECORDED_LABEL}

@@ -4,10 +4,11 @@ import {
   findLatestRevision,
   formatAddress,
   formatVisitTime,
+  getCorrectionBase,
   getObserverName,
   idSchema,
   isPropertyVisit,
-  normalizeFields,
+  serializeFields,
   type Assessment,
   type FieldErrors,
   type Municipality,
@@ -44,10 +45,6 @@ interface CorrectionFormProps {
   visitId: string;
   original: Assessment;
   municipalities: Municipality[];
-}
-
-function serializeFields(fields: Parameters<typeof normalizeFields>[0]): string {
-  return JSON.stringify(normalizeFields(fields));
 }
 
 /** Only a returned record is worth a correction without changes: it goes back to review. */
@@ -90,7 +87,7 @@ function CorrectionForm({ visitId, original, municipalities }: CorrectionFormPro
     createRequest: ({ form }) =>
       createSubmissionRequest({
         ...assessmentFormSchema.parse(form.values),
-        supersedesId: original.id,
+        ...getCorrectionBase(original),
       }),
     async onSaved() {
       showSuccess('The correction is waiting for review.');

@@ -1,7 +1,14 @@
-import { isRecoveredCorrection } from '@aftermark/domain';
+import { isRecoveredCorrection, type AssessmentFields } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import type { LocalAssessment } from '../../types/assessments';
 import { Notice } from '../ui';
+import { LatestRevisionNotice } from './LatestRevisionNotice';
+
+interface CorrectionNoticesProps {
+  assessment: LocalAssessment;
+  /** The values of its open form. */
+  fields?: AssessmentFields;
+}
 
 export function describeRefusal({
   message,
@@ -11,7 +18,10 @@ export function describeRefusal({
 }
 
 /** What the reviewer or the server asked the assessor to correct, or why sync made a correction. */
-export function CorrectionNotices({ assessment }: { assessment: LocalAssessment }): ReactNode {
+export function CorrectionNotices({
+  assessment,
+  fields = assessment,
+}: CorrectionNoticesProps): ReactNode {
   const { status, reviewComment, refusal } = assessment;
   return (
     <>
@@ -22,7 +32,14 @@ export function CorrectionNotices({ assessment }: { assessment: LocalAssessment 
           message="The server went back to an older, approved version, so this newer one became its correction."
         />
       )}
-      {refusal && (
+      {refusal?.latestRevision && (
+        <LatestRevisionNotice
+          message={refusal.message}
+          latestRevision={refusal.latestRevision}
+          correction={fields}
+        />
+      )}
+      {refusal && !refusal.latestRevision && (
         <Notice
           tone="error"
           title="Not accepted by the server"

@@ -76,7 +76,7 @@ function FullRecord({
       )}
       <CountingNotice assessment={assessment} />
       <CorrectionNotices assessment={assessment} />
-      {assessment.supersedesId && (
+      {assessment.supersedesId && !assessment.refusal?.latestRevision && (
         <CorrectionChanges correction={assessment} originalId={assessment.supersedesId} />
       )}
       <PhotoStrip assessmentId={assessment.id} />

@@ -111,7 +111,9 @@ export function AssessmentForm({ title, initialForm }: AssessmentFormProps): Rea
     <FormEditorContext value={editor}>
       <SectionNavigationContext value={navigation}>
         <FormLayout title={originalId ? 'Correction' : title}>
-          {storedAssessment && <CorrectionNotices assessment={storedAssessment} />}
+          {storedAssessment && (
+            <CorrectionNotices assessment={storedAssessment} fields={editor.fields} />
+          )}
           <LocationSection />
           <StructureSection />
           <DamageSection />
@@ -120,7 +122,9 @@ export function AssessmentForm({ title, initialForm }: AssessmentFormProps): Rea
           <ContactSection />
           <SpecialNeedsSection />
           <PhotosFormSection />
-          {originalId && <CorrectionChanges correction={editor.fields} originalId={originalId} />}
+          {originalId && !storedAssessment.refusal?.latestRevision && (
+            <CorrectionChanges correction={editor.fields} originalId={originalId} />
+          )}
         </FormLayout>
         <UnsavedChangesGuard />
       </SectionNavigationContext>

@@ -55,5 +55,5 @@ export async function sendEntryRequest(
 export function isFinalRefusal(error: unknown, isRetry: boolean): boolean {
   if (!(error instanceof ApiError)) return false;
   const isClientError = error.statusCode >= 400 && error.statusCode < 500;
-  return isRetry ? [404, 422].includes(error.statusCode) : isClientError;
+  return isRetry ? [404, 409, 422].includes(error.statusCode) : isClientError;
 }
