@@ -24,12 +24,12 @@ import {
 import { clearUnconfirmedRows, confirmRows } from '../repositories/unconfirmedRowRepository';
 import type { LocalAssessment } from '../types/assessments';
 import {
-  reconcileAbsentRecord,
   reconcileRestoredRecord,
   reconcileServerDeletion,
   reconcileServerRecord,
 } from './pullRules';
-import { applyReconciliations } from './reconciliation';
+import { acceptServerVersion, applyReconciliations } from './reconciliation';
+import { recoverLostDeletion } from './restoreRules';
 
 interface RecordChanges {
   assessments: readonly Assessment[];
@@ -157,7 +157,10 @@ export async function applyPage(
     ...page.assessments.map(remote => {
       const local = localsById.get(remote.id);
       const isRestored = restoredIds.has(remote.id);
-      if (!local) return reconcileAbsentRecord(remote, { deletedEventIds, isRestored }, user);
+      if (!local) {
+        const recovery = recoverLostDeletion(remote, { deletedEventIds, isRestored }, user);
+        return recovery ?? acceptServerVersion(remote, user);
+      }
       return isRestored
         ? reconcileRestoredRecord(local, remote, user)
         : reconcileServerRecord(local, remote, user);

@@ -21,13 +21,13 @@ import {
   isReadyForDeleteRequest,
   isTransientError,
   partialResultsSchema,
-  reconcileRefusedDeletion,
   reconcileWriteResult,
   toQueuedWrite,
   type PartialResult,
   type QueuedWrite,
 } from './pushRules';
-import { applyReconciliations, type Reconciliation } from './reconciliation';
+import { acceptServerVersion, applyReconciliations, type Reconciliation } from './reconciliation';
+import { recoverLostWithdrawal } from './restoreRules';
 import { isServerOutdated } from './serverErrors';
 
 /** At 3 bytes per character, below the 1 MB that reverse proxies commonly allow for a body. */
@@ -152,7 +152,9 @@ async function requestDeletion(
     if (!(error instanceof ApiError) || isTransientError(error)) throw error;
     if (error.code !== 'not_found') {
       const remote = await sendRequest(options => api.getAssessment({ params, ...options }));
-      return reconcileRefusedDeletion(cycle, local, remote);
+      const recovery = recoverLostWithdrawal(cycle, local, remote);
+      // Otherwise another phone has submitted the record, which is shown again.
+      return recovery ?? acceptServerVersion(remote, cycle.getSession().user);
     }
   }
   return { action: 'delete', id: local.id };

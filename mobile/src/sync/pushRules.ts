@@ -1,8 +1,6 @@
 import type { ApiErrorCode } from '@aftermark/api-client';
 import {
   hasFieldChanges,
-  isAuthorTransitionAllowed,
-  isKnownRevision,
   LIMITS,
   normalizeFields,
   omitEmptyNewerFields,
@@ -21,19 +19,11 @@ import {
   acceptServerVersion,
   IGNORE,
   keepLocalVersion,
+  storeConflict,
   type Reconciliation,
 } from './reconciliation';
-import { buildRecoveredCorrection, hasLostHistory } from './recoveredCorrection';
-import {
-  AWAITING_DELETE_REQUEST,
-  changeStatus,
-  hasUnacknowledgedMutation,
-  listEventIds,
-  queueAssessment,
-  startRevision,
-  toLocalAssessment,
-} from './revisions';
-import type { SyncContext } from './SyncContext';
+import { recoverFromConflict, recoverFromMissingOriginal } from './restoreRules';
+import { AWAITING_DELETE_REQUEST, hasUnacknowledgedMutation, startRevision } from './revisions';
 
 export type QueuedWrite = AssessmentWrite & { id: string };
 
@@ -106,13 +96,6 @@ function serializePhotos(photos: readonly PhotoEntry[]): string {
   return JSON.stringify(photos.map(({ id, caption }) => [id, caption]));
 }
 
-function hasSameContent(write: QueuedWrite, remote: Assessment): boolean {
-  return (
-    !hasFieldChanges(write, remote) &&
-    serializePhotos(write.photos) === serializePhotos(remote.photos)
-  );
-}
-
 function getAcknowledgedState(
   { isDeleted, invalidInputs }: LocalAssessment,
   { status }: Pick<Assessment, 'status'>,
@@ -175,59 +158,20 @@ function storeRefusal(
   };
 }
 
-/** The original is unknown, or it is withdrawn although the server once accepted this correction. */
-function isOriginalMissing({ version }: LocalAssessment, error: ErrorDetail): boolean {
-  return (
-    error.fieldErrors?.supersedesId !== undefined && (error.code === 'not_found' || version > 0)
-  );
-}
-
 function reconcileConflict(
   local: LocalAssessment,
   write: QueuedWrite,
   remote: Assessment,
   user: User,
 ): Reconciliation {
-  const correction = buildRecoveredCorrection(local, remote, user);
-  if ((correction || write.status === remote.status) && hasSameContent(write, remote))
+  const hasSameContent =
+    !hasFieldChanges(write, remote) &&
+    serializePhotos(write.photos) === serializePhotos(remote.photos);
+  if (hasSameContent && write.status === remote.status)
     return acknowledgeRevision(local, remote, user);
-  if (correction) {
-    const assessment = toLocalAssessment(remote, user);
-    return { action: 'replace', assessment, serverPhotos: remote.photos, correction };
-  }
-  // An outdated phone has resent an earlier revision. A higher version marks this one as lost too.
-  const canReplace = remote.status === 'draft' || isAuthorTransitionAllowed(remote, local.status);
-  if (canReplace && local.version <= remote.version && hasLostHistory(local, remote))
-    return keepLocalVersion(queueAssessment({ ...local, version: remote.version + 1 }));
-  return storeConflict(local, remote);
-}
-
-function storeConflict(local: LocalAssessment, serverAssessment: Assessment): Reconciliation {
-  const deletion = local.isDeleted && { isDeleted: false, isDeletionRefused: true };
-  return keepLocalVersion(
-    { ...local, ...deletion, syncState: 'conflict', serverAssessment },
-    serverAssessment.photos,
+  return (
+    recoverFromConflict(local, remote, { hasSameContent }, user) ?? storeConflict(local, remote)
   );
-}
-
-/**
- * `remote` is not a draft, so the server refused to delete it. Another phone's submission is shown
- * again. A known revision means that a restore lost the withdrawal, which is repeated.
- */
-export function reconcileRefusedDeletion(
-  context: SyncContext,
-  local: LocalAssessment,
-  remote: Assessment,
-): Reconciliation {
-  const { user } = context.getSession();
-  if (!isKnownRevision(remote, listEventIds(local))) return acceptServerVersion(remote, user);
-  // The local history stays, so that the deletion covers each revision that the restore lost.
-  const { statusEvents } = local;
-  const restored = { ...toLocalAssessment(remote, user), statusEvents, isDeleted: true };
-  const withdrawn = changeStatus(context, restored, 'draft');
-  return isAuthorTransitionAllowed(remote, 'draft')
-    ? keepLocalVersion(queueAssessment(withdrawn), remote.photos)
-    : storeConflict(withdrawn, remote);
 }
 
 /** `local` is the record as stored when `result`, the response to `write`, arrives. */
@@ -251,9 +195,8 @@ export function reconcileWriteResult(
 
   if (!error || isTransientError(error)) return IGNORE;
   if (local.isDeleted) return keepLocalVersion({ ...local, ...AWAITING_DELETE_REQUEST });
-  if (local.status === 'submitted' && isOriginalMissing(local, error))
-    return local.isOriginalMissing
-      ? IGNORE
-      : keepLocalVersion({ ...local, isOriginalMissing: true });
-  return keepLocalVersion(storeRefusal(local, error, result.latestRevision));
+  return (
+    recoverFromMissingOriginal(local, error) ??
+    keepLocalVersion(storeRefusal(local, error, result.latestRevision))
+  );
 }

@@ -42,6 +42,17 @@ export function keepLocalVersion(
   return { action: 'keep', assessment, serverPhotos };
 }
 
+export function storeConflict(
+  local: LocalAssessment,
+  serverAssessment: Assessment,
+): Reconciliation {
+  const deletion = local.isDeleted && { isDeleted: false, isDeletionRefused: true };
+  return keepLocalVersion(
+    { ...local, ...deletion, syncState: 'conflict', serverAssessment },
+    serverAssessment.photos,
+  );
+}
+
 /** A pulled copy of `correction` is queued too, because the replay's response lists its photos. */
 async function storeCorrection(
   transaction: Transaction,
