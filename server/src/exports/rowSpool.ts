@@ -42,7 +42,7 @@ export interface RowSpool<Row> {
 async function* streamBatches(
   pool: Pool,
   { expressions, source, values }: SpoolQuery,
-): AsyncGenerator<[json: string][]> {
+): AsyncGenerator<string[]> {
   const text = `SELECT json_build_array(${Object.values(expressions).join()})::text ${source}`;
   const client = await pool.connect();
   let isCursorOpen = true;
@@ -52,7 +52,7 @@ async function* streamBatches(
       // PostgreSQL produces the next batch while the caller encodes this one.
       const nextBatch = cursor.read(ROWS_PER_BATCH);
       nextBatch.catch(() => {});
-      yield batch;
+      yield batch.map(([json]) => json);
       batch = await nextBatch;
     }
     isCursorOpen = false;
@@ -83,7 +83,7 @@ export async function createSpool<Row>(
 ): Promise<Spool> {
   const fieldNames = Object.keys(query.expressions);
   const decodeRows = createDecoder<Row>(fieldNames);
-  async function encodeBatch(batch: [json: string][]): Promise<Buffer> {
+  async function encodeBatch(batch: string[]): Promise<Buffer> {
     if (!encodeRows) return Buffer.from(`[${batch.join()}]`);
     const buffers: Buffer[] = [];
     for (const slice of splitIntoChunks(batch, ROWS_PER_SLICE)) {
@@ -100,13 +100,15 @@ export async function createSpool<Row>(
   try {
     // Without a name, the file disappears with its descriptor, also when the process is killed.
     await unlink(filePath);
+    let chunk: Buffer = Buffer.alloc(0);
     for await (const batch of streamBatches(pool, query)) {
-      const chunk = await encodeBatch(batch);
-      await file.writeFile(chunk);
+      // The previous chunk is written while this batch is encoded.
+      [, chunk] = await Promise.all([file.writeFile(chunk), encodeBatch(batch)]);
       chunkOffsets.push(chunkOffsets.at(-1)! + chunk.length);
       rowCount += batch.length;
       await yieldToRequests();
     }
+    await file.writeFile(chunk);
   } catch (error) {
     await file.close();
     throw error;
