@@ -48,8 +48,8 @@ export async function findAssessments(
     values: [ids],
   });
   return new Map(
-    rows.map(({ requiredJson, optionalJson, ...state }) => {
-      const assessment = parseRecord({ requiredJson, optionalJson });
+    rows.map(({ recordJson, ...state }) => {
+      const assessment = parseRecord({ recordJson });
       return [assessment.id, { ...state, assessment }];
     }),
   );

@@ -1,26 +1,25 @@
 import {
-  checkedAssessmentSchema,
   DESIGNATIONS,
   timestampSchema,
   type Actor,
   type AssessmentSortKey,
   type ListQuery,
 } from '@aftermark/domain';
+import type { Pool } from 'pg';
 import { z } from 'zod';
 import type { Queryable } from '../database/pool';
+import { runWithCurrentPlans } from '../database/preparedPlans';
+import { readInSnapshot } from '../database/transaction';
 import { decodeCursor, splitPage } from '../http/pageCursor';
 import { SerializedJson } from '../http/sendJson';
 import { requireIncident } from '../incidents/incidentQueries';
-import { PROPERTY_SCOPE } from '../photos/photoSql';
 import {
   addParameter,
   buildFilterCondition,
   RELATIONS,
   type RelationName,
 } from './assessmentFilterSql';
-import { selectRecordJson, toRecordJson, type RecordJsonRow } from './recordJson';
-
-const LIST_COLUMNS = selectRecordJson(checkedAssessmentSchema, PROPERTY_SCOPE);
+import { serializeRecords } from './serializeRecords';
 
 /** Keeps the cursor of the longest address within `LIMITS.cursorLength`. */
 const ADDRESS_PREFIX_LENGTH = 150;
@@ -39,17 +38,31 @@ const SORTS: Record<AssessmentSortKey, { expression: string; valueSchema: z.ZodT
   estimatedLoss: { expression: 'coalesce(estimated_loss, -1)', valueSchema: z.int() },
 };
 
-/** One page of a list, with its records under `listName`, and the cursor of the next. */
-export async function listAssessments(
-  database: Queryable,
+interface PageRow {
+  id: string;
+  sequence: number;
+  sortValue: unknown;
+  arrivalOrder: number;
+}
+
+interface Page {
+  /** The JSON of each record. */
+  items: string[];
+  cursor: string | null;
+}
+
+/** Returns `null` when a record has changed after its selection, and so may no longer be readable. */
+async function readPage(
+  connection: Queryable,
   relationName: RelationName,
   reader: Actor,
   { sort, order, limit, cursor, ...filters }: ListQuery,
-  listName: 'assessments' | 'properties',
-): Promise<SerializedJson> {
+): Promise<Page | null> {
   const { expression, valueSchema } = SORTS[sort];
   const values: unknown[] = [limit + 1];
-  const conditions = [await buildFilterCondition(database, relationName, reader, filters, values)];
+  const conditions = [
+    await buildFilterCondition(connection, relationName, reader, filters, values),
+  ];
   if (cursor) {
     const positionSchema = z.tuple([z.literal(sort), z.literal(order), valueSchema, z.int()]);
     const [, , ...lastRow] = decodeCursor(positionSchema, cursor);
@@ -59,27 +72,40 @@ export async function listAssessments(
     );
   }
 
-  const ordering = `ORDER BY sort_value ${order}, arrival_order ${order} LIMIT $1`;
-  const selectPage = (condition = 'true'): string =>
-    `(SELECT *, ${expression} AS sort_value FROM ${RELATIONS[relationName]}
-      WHERE ${[...conditions, condition].join(' AND ')} ${ordering}) AS assessments`;
+  const ordering = `ORDER BY "sortValue" ${order}, "arrivalOrder" ${order} LIMIT $1`;
+  const selection = `SELECT id, change_sequence AS sequence, ${expression} AS "sortValue",
+      arrival_order AS "arrivalOrder"
+    FROM ${RELATIONS[relationName]} WHERE ${conditions.join(' AND ')}`;
   // The list index starts with the incident, so a list across incidents merges one page of each.
-  const source = filters.incidentId
-    ? selectPage()
-    : `incidents, LATERAL ${selectPage('incident_id = incidents.id')}
-       WHERE incidents.org_id = ${addParameter(values, reader.orgId)}`;
-  const { rows } = await database.query<
-    RecordJsonRow & { sortValue: unknown; arrivalOrder: number }
-  >(
-    `SELECT ${LIST_COLUMNS}, sort_value AS "sortValue", arrival_order AS "arrivalOrder"
-     FROM ${source} ${ordering}`,
-    values,
-  );
+  const text = filters.incidentId
+    ? `${selection} ${ordering}`
+    : `SELECT page.* FROM incidents, LATERAL (${selection} AND incident_id = incidents.id ${ordering}) AS page
+       WHERE incidents.org_id = ${addParameter(values, reader.orgId)} ${ordering}`;
+
+  const { rows } = await connection.query<PageRow>(text, values);
   const page = splitPage(rows, limit, row => [sort, order, row.sortValue, row.arrivalOrder]);
   if (rows.length === 0 && filters.incidentId)
-    await requireIncident(database, reader.orgId, filters.incidentId);
-  return new SerializedJson(
-    { [listName]: page.pageRows.map(toRecordJson) },
-    { cursor: page.cursor },
-  );
+    await requireIncident(connection, reader.orgId, filters.incidentId);
+  const ids = page.pageRows.map(({ id }) => id);
+  const lastSequence = Math.max(0, ...rows.map(({ sequence }) => sequence));
+  const format = { name: relationName, isChecked: true };
+  const jsonById = await serializeRecords(connection, format, ids, lastSequence);
+  if (jsonById.size < ids.length) return null;
+  return { items: ids.map(id => jsonById.get(id)!), cursor: page.cursor };
+}
+
+/** One page of a list, with its records under `listName`, and the cursor of the next. */
+export async function listAssessments(
+  pool: Pool,
+  relationName: RelationName,
+  reader: Actor,
+  query: ListQuery,
+  listName: 'assessments' | 'properties',
+): Promise<SerializedJson> {
+  const readListPage = (connection: Queryable): Promise<Page | null> =>
+    readPage(connection, relationName, reader, query);
+  // A snapshot takes three more round trips, so only a read that overlapped a write repeats in one.
+  const { items, cursor } =
+    (await runWithCurrentPlans(pool, readListPage)) ?? (await readInSnapshot(pool, readListPage))!;
+  return new SerializedJson({ [listName]: items }, { cursor });
 }

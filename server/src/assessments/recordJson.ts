@@ -1,6 +1,11 @@
 // PostgreSQL serializes every record that the server reads. A list or a pull sends that JSON as it
 // is: parsing the columns into objects, only to serialize them again, would delay the writes.
-import { assessmentSchema, type CheckedAssessment, type ReviewSummary } from '@aftermark/domain';
+import {
+  assessmentSchema,
+  splitIntoChunks,
+  type CheckedAssessment,
+  type ReviewSummary,
+} from '@aftermark/domain';
 import { z } from 'zod';
 import { formatTimestamp, toColumnName } from '../database/columnNames';
 import {
@@ -24,9 +29,13 @@ type DerivedName = Exclude<
 >;
 
 export interface RecordJsonRow {
-  requiredJson: string;
-  /** The optional properties that have a value, each after a comma. `row_to_json` omits no null. */
-  optionalJson: string;
+  recordJson: string;
+}
+
+interface RecordJsonOptions {
+  scope?: PhotoScope;
+  /** An SQL condition without which the checks of `CheckedAssessment` are skipped. */
+  isChecked?: string;
 }
 
 const HAS_OTHER_VISIT_PHOTO = `assessments.is_merged AND EXISTS (
@@ -34,7 +43,10 @@ const HAS_OTHER_VISIT_PHOTO = `assessments.is_merged AND EXISTS (
   WHERE merged_properties.id = assessments.property_id
     AND photos.assessment_id <> assessments.id AND photos.remote_key IS NOT NULL)`;
 
-function getDerivedExpressions(scope: PhotoScope): Record<string, string> {
+function getDerivedExpressions({
+  scope = VISIT_SCOPE,
+  isChecked = 'true',
+}: RecordJsonOptions): Record<string, string> {
   const photos = `photos WHERE ${scope.condition}`;
   return {
     assessorName: '(SELECT display_name FROM users WHERE users.id = assessments.assessor_id)',
@@ -44,31 +56,32 @@ function getDerivedExpressions(scope: PhotoScope): Record<string, string> {
     attachmentCount: `(SELECT count(*) FROM ${photos} AND ${IS_ATTACHMENT})`,
     receivedPhotoCount: `(SELECT count(remote_key) FROM ${photos})`,
     coverPhotoId: COVER_PHOTO_ID,
-    isAddressUnmatched: `nullif(${IS_ADDRESS_UNMATCHED}, false)`,
-    hasOtherVisitPhoto: `nullif(${HAS_OTHER_VISIT_PHOTO}, false)`,
+    isAddressUnmatched: `nullif(${isChecked} AND ${IS_ADDRESS_UNMATCHED}, false)`,
+    hasOtherVisitPhoto: `nullif(${isChecked} AND ${HAS_OTHER_VISIT_PHOTO}, false)`,
   } satisfies Record<DerivedName, string>;
 }
 
-/** A select list on `assessments` whose rows are `RecordJsonRow` objects with the properties of `schema`. */
-export function selectRecordJson({ shape }: z.ZodObject, scope = VISIT_SCOPE): string {
-  const derivedExpressions = getDerivedExpressions(scope);
-  const requiredColumns: string[] = [];
-  const optionalProperties = ["''"];
-  for (const [name, type] of Object.entries(shape)) {
+/** A function takes at most 100 arguments, and a property needs up to two. */
+const PROPERTIES_PER_CONCAT = 50;
+
+/**
+ * A select list on `assessments` whose rows are `RecordJsonRow` objects with the properties of
+ * `schema`, of which the first must be required. An optional property without a value is omitted.
+ */
+export function selectRecordJson({ shape }: z.ZodObject, options: RecordJsonOptions = {}): string {
+  const derivedExpressions = getDerivedExpressions(options);
+  const properties = Object.entries(shape).map(([name, type], index) => {
+    const key = `'${index === 0 ? '{' : ','}"${name}":'`;
     const column = derivedExpressions[name] ?? `assessments.${toColumnName(name)}`;
-    const value = name.endsWith('At') ? formatTimestamp(column) : column;
-    if (type instanceof z.ZodOptional)
-      optionalProperties.push(`',"${name}":' || to_json(${value})`);
-    else requiredColumns.push(`${value} AS "${name}"`);
-  }
-  return `(SELECT row_to_json(record)::text FROM (SELECT ${requiredColumns.join()}) AS record) AS "requiredJson",
-    concat(${optionalProperties.join()}) AS "optionalJson"`;
+    const json = `to_json(${name.endsWith('At') ? formatTimestamp(column) : column})`;
+    return type instanceof z.ZodOptional
+      ? `${key} || ${json}`
+      : `${key}, coalesce(${json}, 'null')`;
+  });
+  const chunks = splitIntoChunks([...properties, `'}'`], PROPERTIES_PER_CONCAT);
+  return `${chunks.map(chunk => `concat(${chunk.join()})`).join(' || ')} AS "recordJson"`;
 }
 
-export function toRecordJson({ requiredJson, optionalJson }: RecordJsonRow): string {
-  return optionalJson ? `${requiredJson.slice(0, -1)}${optionalJson}}` : requiredJson;
-}
-
-export function parseRecord(row: RecordJsonRow): CheckedAssessment {
-  return JSON.parse(toRecordJson(row));
+export function parseRecord({ recordJson }: RecordJsonRow): CheckedAssessment {
+  return JSON.parse(recordJson);
 }

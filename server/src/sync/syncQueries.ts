@@ -1,21 +1,19 @@
 import {
   REFERENCE_ENTITIES,
   REFERENCE_NAMES,
-  reviewSummarySchema,
   splitIntoChunks,
-  teamAssessmentSchema,
   UNFINISHED_STATUSES,
   type ReferenceName,
   type StoredReference,
   type UnfinishedCounts,
 } from '@aftermark/domain';
+import type { Pool } from 'pg';
 import { addParameter, IS_REVIEWABLE } from '../assessments/assessmentFilterSql';
-import { ASSESSMENT_COLUMNS } from '../assessments/assessmentQueries';
-import { selectRecordJson, toRecordJson, type RecordJsonRow } from '../assessments/recordJson';
+import { serializeRecords, type RecordFormat } from '../assessments/serializeRecords';
 import { PULLED_AREA_COLUMNS } from '../coverage/areaQueries';
 import { PULLED_REQUEST_COLUMNS } from '../coverage/visitRequestQueries';
 import type { Queryable } from '../database/pool';
-import { toAnyOperand } from '../database/preparedPlans';
+import { runWithCurrentPlans } from '../database/preparedPlans';
 import { INCIDENT_COLUMNS } from '../incidents/incidentQueries';
 import { MUNICIPALITY_COLUMNS } from '../municipalities/municipalityQueries';
 import type { Change, ChangeRange, PullSource, RecordListName } from './readSyncPage';
@@ -23,12 +21,6 @@ import type { Change, ChangeRange, PullSource, RecordListName } from './readSync
 export const RECORDS_PER_PULL = 500;
 /** A full page of whole records is serialized on two connections at once. */
 const WHOLE_RECORDS_PER_QUERY = 250;
-
-const RECORD_COLUMNS: Record<RecordListName, string> = {
-  assessments: ASSESSMENT_COLUMNS,
-  teamAssessments: selectRecordJson(teamAssessmentSchema),
-  reviewSummaries: selectRecordJson(reviewSummarySchema),
-};
 
 const REFERENCE_COLUMNS: Record<ReferenceName, string> = {
   municipalities: MUNICIPALITY_COLUMNS,
@@ -94,25 +86,26 @@ function selectChanges(
     AND NOT (${isOwn} AND change_sequence <@ ${bindValue(heldRanges)}::int8multirange)`;
 }
 
-async function serializeRecords(
-  database: Queryable,
+async function serializeList(
+  pool: Pool,
   listName: RecordListName,
   ids: string[],
   lastSequence: number,
 ): Promise<Map<string, string>> {
-  const text = `SELECT id, ${RECORD_COLUMNS[listName]} FROM assessments
-    WHERE id = ${toAnyOperand('$1::uuid[]')} AND change_sequence <= $2`;
-  const chunkSize = listName === 'assessments' ? WHOLE_RECORDS_PER_QUERY : RECORDS_PER_PULL;
-  const results = await Promise.all(
-    splitIntoChunks(ids, chunkSize).map(chunk =>
-      database.query<RecordJsonRow & { id: string }>(text, [chunk, lastSequence]),
+  const isWhole = listName === 'assessments';
+  const format: RecordFormat = isWhole ? { name: 'visits', isChecked: false } : { name: listName };
+  const jsonMaps = await Promise.all(
+    splitIntoChunks(ids, isWhole ? WHOLE_RECORDS_PER_QUERY : RECORDS_PER_PULL).map(chunk =>
+      runWithCurrentPlans(pool, connection =>
+        serializeRecords(connection, format, chunk, lastSequence),
+      ),
     ),
   );
-  return new Map(results.flatMap(({ rows }) => rows.map(row => [row.id, toRecordJson(row)])));
+  return new Map(jsonMaps.flatMap(jsonById => [...jsonById]));
 }
 
 export function createPullSource(
-  database: Queryable,
+  pool: Pool,
   organizationId: string,
   runBulkRead: PullSource['runBulkRead'],
 ): PullSource {
@@ -123,7 +116,7 @@ export function createPullSource(
       const values = [limit];
       // With a limit that it cannot see, the planner reads in index order even without statistics:
       // 0.4 ms against 25 ms at 20,000 records.
-      const { rows } = await database.query<Change>(
+      const { rows } = await pool.query<Change>(
         `SELECT id, incident_id AS "incidentId", assessor_id AS "assessorId", status,
            is_deleted AS "isDeleted", change_sequence AS sequence, arrival_order AS "arrivalOrder",
            ${IS_IMPORTED} AS "isImported"
@@ -136,11 +129,11 @@ export function createPullSource(
     async countChanges(range) {
       const values: unknown[] = [];
       const text = `SELECT count(*) FROM ${selectChanges(organizationId, range, values)}`;
-      return (await database.query<{ count: number }>(text, values)).rows[0]!.count;
+      return (await pool.query<{ count: number }>(text, values)).rows[0]!.count;
     },
-    serializeRecords: (...parameters) => serializeRecords(database, ...parameters),
-    listReferenceChanges: sequence => listReferenceChanges(database, organizationId, sequence),
-    getGeodataVersion: () => getGeodataVersion(database, organizationId),
+    serializeRecords: (...parameters) => serializeList(pool, ...parameters),
+    listReferenceChanges: sequence => listReferenceChanges(pool, organizationId, sequence),
+    getGeodataVersion: () => getGeodataVersion(pool, organizationId),
   };
 }
 
