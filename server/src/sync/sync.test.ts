@@ -103,6 +103,28 @@ it('does not send a prefetched page after its record was withdrawn', async () =>
   });
 });
 
+it('sends a prefetched page in an encoding that its own request accepts', async () => {
+  const { assessor, reviewer } = organization;
+  const writes = Array.from({ length: RECORDS_PER_PULL + 1 }, () => createWrite(organization));
+  const lastRecord = (await sendWrites(assessor, writes)).at(-1)!;
+  const fetchPage = (query: string, encoding: string) =>
+    fetch(`${server.url}/sync${query}`, {
+      headers: { Authorization: `Bearer ${reviewer.token}`, 'Accept-Encoding': encoding },
+    });
+
+  for (const [firstEncoding, nextEncoding] of [
+    ['gzip', 'gzip'],
+    ['br', 'br'],
+    ['gzip', 'identity'],
+  ] as const) {
+    const { cursor } = (await (await fetchPage('', firstEncoding)).json()) as { cursor: string };
+    const response = await fetchPage(`?since=${cursor}`, nextEncoding);
+    expect(response.headers.get('content-encoding') ?? 'identity').toBe(nextEncoding);
+    expect(response.headers.get('vary')).toBe('Accept-Encoding');
+    expect(await response.json()).toMatchObject({ assessments: [lastRecord] });
+  }
+});
+
 it("reports the progress of an incident's pull", async () => {
   const totalCount = RECORDS_PER_PULL + 10;
   const writes = Array.from({ length: totalCount }, () => createWrite(organization));
