@@ -65,7 +65,9 @@ export function listBuildingPoints(
 ): PointProfile[] {
   if (site.houseNumber === null) return [];
   const addressPoints = points.filter(point => hasSameStreetKey(site, point));
-  return rankPoints(site, addressPoints).flatMap(({ point, isLocal }) => (isLocal ? [point] : []));
+  return rankPoints(site, addressPoints)
+    .filter(({ isLocal }) => isLocal)
+    .map(({ point }) => point);
 }
 
 /**
