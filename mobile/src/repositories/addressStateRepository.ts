@@ -12,25 +12,16 @@ import {
   normalizeAddress,
   type AddressPoint,
   type NormalizedAddress,
-  type SearchKeys,
   type StoredAddressPoint,
   type VisitRequest,
 } from '@aftermark/domain';
 import type { SqlReader } from '../database/Database';
 import { JSON_VALUES, queryRecords } from '../database/queryRecords';
 import type { AddressRecord, StreetAddress } from '../types/streets';
+import { listRecordsAtAddresses, type CoverageRecord } from './addressRecordRepository';
 import { listPointsAtAddresses, resolveMunicipalities } from './addressRepository';
-import { listCandidates, toAddressVisit, type LocalCandidate } from './duplicateRepository';
+import { toAddressVisit } from './duplicateRepository';
 import { listOutcomes } from './outcomeRepository';
-
-const NO_KEYS: SearchKeys = {
-  streetKeys: [],
-  cellKeys: [],
-  numberKeys: [],
-  municipalNumberKeys: [],
-  addressPointIds: [],
-  photoHashes: [],
-};
 
 /** What separates two streets of one name: the town, or the ZIP code in a list without towns. */
 export const LOCALITY_SQL = "coalesce(municipality_name, postal_code, '')";
@@ -41,35 +32,11 @@ export function getStreetId(point: StoredAddressPoint, address: NormalizedAddres
   return JSON.stringify([getNameKey(address), locality, getStreetNameKey(address)]);
 }
 
-/** The records at `addresses`, and the primary visits of their properties. */
-async function listRecords(
-  reader: SqlReader,
-  incidentId: string,
-  addresses: readonly NormalizedAddress[],
-): Promise<LocalCandidate[]> {
-  const streetKeys = [...new Set(addresses.map(address => address.streetKey))];
-  const records = await listCandidates(reader, incidentId, [{ ...NO_KEYS, streetKeys }]);
-  const ids = new Set(records.map(record => record.id));
-  const primaryIds = records.flatMap(({ propertyId }) =>
-    propertyId && !ids.has(propertyId) ? propertyId : [],
-  );
-  if (primaryIds.length > 0)
-    records.push(...(await listCandidates(reader, incidentId, [], primaryIds)));
-  // The server has yet to group an unsent record, so its assessor's answer stands in.
-  for (const record of records) {
-    if (!('syncState' in record) || record.syncState === 'synced' || record.propertyId) continue;
-    const earlier = records.find(({ id }) => id === record.confirmedSameId);
-    if (earlier?.isCounted) record.propertyId = earlier.id;
-    else record.isCounted = record.status !== 'draft' && !record.exclusionReason;
-  }
-  return records;
-}
-
 /** The drafts and further visits at each point, which `locateProperties` does not report. */
 function locateOtherRecords(
   points: readonly AddressPoint[],
-  records: readonly LocalCandidate[],
-): Map<string, LocalCandidate[]> {
+  records: readonly CoverageRecord[],
+): Map<string, CoverageRecord[]> {
   const otherRecords = records.filter(
     ({ id, status, propertyId, supersededById }) =>
       status === 'draft' || (propertyId !== null && propertyId !== id && !supersededById),
@@ -79,7 +46,7 @@ function locateOtherRecords(
   return groupItems(otherRecords, record => String(findLinkedPointId(createMatchProfile(record))));
 }
 
-function toAddressRecord(record: LocalCandidate): AddressRecord {
+function toAddressRecord(record: CoverageRecord): AddressRecord {
   return Object.assign(toAddressVisit(record), { unit: record.unit, isCounted: record.isCounted });
 }
 
@@ -93,10 +60,10 @@ export async function loadAddressStates(
     .map(point => ({ point, address: normalizeAddress(point.street, point.unit) }))
     .filter(({ address }) => hasHouseNumber(address));
   const pointIds = entries.map(({ point }) => point.addressPointId);
-  const records = await listRecords(
+  const records = await listRecordsAtAddresses(
     reader,
     incidentId,
-    entries.map(({ address }) => address),
+    entries.map(({ address }) => address.streetKey),
   );
   // A record may belong to a unit that is not in `storedPoints`, or to the same address in another town.
   const linkablePoints = await listPointsAtAddresses(
@@ -133,12 +100,15 @@ export async function loadAddressStates(
       outcomesByPointId.get(addressPointId) ?? [],
       requestsByPointId.get(addressPointId) ?? [],
     );
-    const recordIds = [property, ...properties, ...otherRecords].flatMap(item => item?.id ?? []);
+    const otherVisits = otherRecords.filter(record => record.status !== 'draft');
+    const primaryVisits = [...new Set(property ? [property, ...properties] : [])].map(
+      ({ id }) => visitsById.get(id)!,
+    );
     return {
       point,
       streetId: getStreetId(entries[index]!.point, entries[index]!.address),
       status,
-      records: [...new Set(recordIds)].flatMap(id => visitsById.get(id) ?? []).map(toAddressRecord),
+      records: [...primaryVisits, ...otherVisits].map(toAddressRecord),
       draftId: otherRecords.find(record => record.status === 'draft')?.id ?? null,
       latestOutcome,
       openRequests,

@@ -3,6 +3,7 @@
 // changes one of its inputs, so no writer has to know of the cache, and no read sees a stale row.
 import { normalizeAddress } from '@aftermark/domain';
 import type { Database, Transaction } from '../database/Database';
+import { queryRecords } from '../database/queryRecords';
 import { hashMatchKey } from '../database/teamSummaryRows';
 import { findLastTeammateVisit } from '../rules/streetRules';
 import type { SqlValue } from '../services/SqlDriver';
@@ -74,11 +75,19 @@ async function createCache(transaction: Transaction): Promise<void> {
   if (tables.length === 0) for (const sql of CACHE_SCHEMA) await transaction.execute(sql);
 }
 
+/** Skips those of `candidateIds` that a concurrent query has cached. */
 async function cacheStatuses(
   transaction: Transaction,
   { incidentId, userId }: StatusScope,
-  pointIds: number[],
+  candidateIds: number[],
 ): Promise<void> {
+  const [pointIds = []] = await queryRecords<number[]>(
+    transaction,
+    `SELECT json_group_array(value) AS record FROM json_each(?)
+    WHERE NOT EXISTS (SELECT 1 FROM address_statuses WHERE point_id = value AND incident_id = ?)`,
+    [JSON.stringify(candidateIds), incidentId],
+  );
+  if (pointIds.length === 0) return;
   const points = await listPointsById(transaction, pointIds);
   const rowsById = new Map<number, unknown[]>(pointIds.map(id => [id, [id]]));
   for (const address of await loadAddressStates(transaction, incidentId, points)) {
@@ -96,11 +105,12 @@ async function cacheStatuses(
       findLastTeammateVisit(address, userId),
     );
   }
+  // Without MATERIALIZED, `json_each` would serialize a row again for each of its columns.
   await transaction.execute(
-    `REPLACE INTO address_statuses
+    `WITH items AS MATERIALIZED (SELECT value FROM json_each(?)) INSERT INTO address_statuses
     SELECT value ->> 0, ?, ${[1, 2, 3, 4, 5, 6, 7, 8, 9].map(index => `value ->> ${index}`).join()}
-    FROM json_each(?)`,
-    [incidentId, JSON.stringify([...rowsById.values()])],
+    FROM items`,
+    [JSON.stringify([...rowsById.values()]), incidentId],
   );
 }
 

@@ -10,6 +10,7 @@ import { hashMatchKey } from '../database/teamSummaryRows';
 import type { AddressVisit, ExistingAssessment } from '../types/addresses';
 import type { LocalAssessment } from '../types/assessments';
 import { queryAssessments } from './assessmentRepository';
+import type { CoverageRecord } from './addressRecordRepository';
 import { createPointProfiles, listPointsAtAddresses } from './addressRepository';
 import { selectPhotoSummary, toPhotoSummary, type PhotoSummaryRow } from './photoRepository';
 import { selectMunicipalityName } from './referenceRepository';
@@ -85,7 +86,7 @@ export async function findSharedPhotoHashes(
   return new Map(rows.map(row => [row.id, row.sha256]));
 }
 
-export function toAddressVisit(record: LocalCandidate): AddressVisit {
+export function toAddressVisit(record: CoverageRecord): AddressVisit {
   const { id, designation, status, assessorName } = record;
   const isLocal = 'syncState' in record;
   return {

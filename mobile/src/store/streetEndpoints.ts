@@ -69,4 +69,5 @@ export const {
   useDismissRefusedOutcomesMutation,
   useListAreasQuery,
   useReassignAreaMutation,
+  usePrefetch: useStreetPrefetch,
 } = streetApi;

@@ -3,9 +3,11 @@ import { ActiveIncidentGate } from '../../components/incidents/ActiveIncidentGat
 import type { TabScreenProps } from '../../types/navigation';
 import { CaptureActions } from './CaptureActions';
 import { OwnAssessmentList } from './OwnAssessmentList';
+import { useAreaPrefetch } from './useAreaPrefetch';
 
 export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>): ReactNode {
   const submittedAssessmentId = route.params?.submittedAssessmentId;
+  useAreaPrefetch();
   return (
     <ActiveIncidentGate title="Home">
       {incident => (
