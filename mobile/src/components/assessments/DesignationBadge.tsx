@@ -6,8 +6,8 @@ import {
 } from '@aftermark/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, SPACING, useAppTheme } from '../../theme';
-import { AppText, Row } from '../ui';
+import { BORDER_WIDTHS, OPACITIES, RADII, SIZES, useAppTheme } from '../../theme';
+import { BadgeFrame } from '../ui';
 
 interface DesignationBadgeProps {
   designation: Designation;
@@ -25,7 +25,11 @@ export function DesignationBadge({ designation, isLabelHidden }: DesignationBadg
   const { background, text } = DESIGNATION_COLORS[designation];
   const severityIndex = DESIGNATIONS.indexOf(designation);
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: background }]}>
+    <BadgeFrame
+      label={isLabelHidden ? undefined : DESIGNATION_LABELS[designation]}
+      textColor={text}
+      style={[styles.badge, { backgroundColor: background }]}
+    >
       <View style={styles.bars}>
         {DESIGNATIONS.map((barDesignation, index) => (
           <View
@@ -38,22 +42,12 @@ export function DesignationBadge({ designation, isLabelHidden }: DesignationBadg
           />
         ))}
       </View>
-      {!isLabelHidden && (
-        <AppText variant="smallStrong" style={{ color: text }}>
-          {DESIGNATION_LABELS[designation]}
-        </AppText>
-      )}
-    </Row>
+    </BadgeFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    minHeight: SIZES.badge,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.badge,
-  },
+  badge: { borderRadius: RADII.badge },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: BORDER_WIDTHS.thin },
   bar: { width: SIZES.severityBar, borderRadius: BORDER_WIDTHS.thin },
   emptyBar: { opacity: OPACITIES.faint },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { BORDER_WIDTHS, RADII, SIZES, SPACING, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,24 +11,42 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
-  const { text, background, border } = useAppTheme().tones[tone];
+interface BadgeFrameProps {
+  label: string | undefined;
+  textColor: string;
+  style: StyleProp<ViewStyle>;
+  /** The graphic before the label. */
+  children: ReactNode;
+}
+
+/** The size and text style that all badges share. */
+export function BadgeFrame({ label, textColor, style, children }: BadgeFrameProps): ReactNode {
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: background, borderColor: border }]}>
-      {icon && <Icon name={icon} size="xs" style={{ color: text }} />}
-      <AppText variant="smallStrong" style={{ color: text }}>
-        {label}
-      </AppText>
+    <Row gap="xs" style={[styles.frame, style]}>
+      {children}
+      {label !== undefined && (
+        <AppText variant="smallStrong" style={{ color: textColor }}>
+          {label}
+        </AppText>
+      )}
     </Row>
   );
 }
 
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+  const { text, background, border } = useAppTheme().tones[tone];
+  return (
+    <BadgeFrame
+      label={label}
+      textColor={text}
+      style={[styles.outlined, { backgroundColor: background, borderColor: border }]}
+    >
+      {icon && <Icon name={icon} size="xs" style={{ color: text }} />}
+    </BadgeFrame>
+  );
+}
+
 const styles = StyleSheet.create({
-  badge: {
-    minHeight: SIZES.badge,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
-    borderWidth: BORDER_WIDTHS.thin,
-    borderRadius: RADII.dialog,
-  },
+  frame: { minHeight: SIZES.badge, maxWidth: '100%', paddingHorizontal: SPACING.sm },
+  outlined: { borderWidth: BORDER_WIDTHS.thin, borderRadius: RADII.dialog },
 });
