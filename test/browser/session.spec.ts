@@ -130,6 +130,8 @@ test('a database that does not open gives a recoverable error and loses nothing'
   });
   await phone.reload();
   await expect(getVisibleText(phone, 'Your saved work could not be opened')).toBeVisible();
+  await getButton(phone, 'Retry').click();
+  await expect(phone.getByRole('alert')).toHaveText('It still could not be opened.');
   await expectNoSeriousViolations(phone);
 
   await phone.evaluate(entry => localStorage.setItem(...entry), keychainEntry);

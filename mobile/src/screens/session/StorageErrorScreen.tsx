@@ -1,14 +1,28 @@
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Notice, Screen } from '../../components/ui';
+import { AppText, Button, EmptyState, Notice, Screen } from '../../components/ui';
 import { useRetryStorageMutation } from '../../store/sessionEndpoints';
 
 export function StorageErrorScreen(): ReactNode {
-  const [retryStorage, { isLoading }] = useRetryStorageMutation();
+  const [retryStorage, { isLoading, isUninitialized }] = useRetryStorageMutation();
+  // A successful retry unmounts this screen.
+  const hasRetryFailed = !isUninitialized && !isLoading;
   return (
     <Screen
       offlineMessage={null}
       footer={
-        <Button label="Retry" icon="refresh" isLoading={isLoading} onPress={() => retryStorage()} />
+        <>
+          {hasRetryFailed && (
+            <AppText role="alert" variant="captionStrong" color="error" isCentered>
+              It still could not be opened.
+            </AppText>
+          )}
+          <Button
+            label="Retry"
+            icon="refresh"
+            isLoading={isLoading}
+            onPress={() => retryStorage()}
+          />
+        </>
       }
     >
       <EmptyState
