@@ -67,6 +67,38 @@ test('the list of Home begins within the first screen, also offline and after a 
   await expect(firstCard.getByText('52 Canal St')).toBeInViewport({ ratio: 1 });
 });
 
+test('at 200% text, the lists of Home and the queue begin within the first screen', async ({
+  organization,
+  openPhone,
+  openPhoneOnStreet,
+}) => {
+  await submitAssessment(organization, { street: '7 Quarry Rd' });
+  const phone = await openPhoneOnStreet(SMALL_PHONE);
+  await setControls(phone, LARGE_TEXT.controls);
+  await disconnectPhone(phone);
+  await expect(getButton(phone, 'New assessment')).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleText(phone, '7 Quarry Rd')).toBeInViewport({ ratio: 1 });
+  await getButton(phone, 'Show more').click();
+  await expect(getVisibleText(phone, 'Addresses ready offline')).toBeVisible();
+  await expect(getButton(phone, 'Match photos')).toBeVisible();
+  await expect(phone.getByText('0 Affected · 1 Minor · 0 Major · 0 Destroyed')).toBeVisible();
+
+  const reviewerPhone = await openPhone(
+    organization.reviewer,
+    LARGE_TEXT.controls,
+    SMALL_PHONE.context,
+  );
+  await expect(getButton(reviewerPhone, 'Show counts')).toBeVisible();
+  await expect(getVisibleText(reviewerPhone, '7 Quarry Rd')).toBeInViewport({ ratio: 1 });
+  await getButton(reviewerPhone, 'Show counts').click();
+  await expect(reviewerPhone.getByRole('group', { name: 'Residential: 1' })).toBeVisible();
+});
+
+test('at 200% text, Sign in is within the first screen', async ({ openPhone }) => {
+  const phone = await openPhone(null, LARGE_TEXT.controls, SMALL_PHONE.context);
+  await expect(getButton(phone.getByRole('toolbar'), 'Sign in')).toBeInViewport({ ratio: 1 });
+});
+
 test('at 200% text, the title of a sheet scrolls away to leave room above a keyboard', async ({
   openPhoneOnStreet,
 }) => {
@@ -87,7 +119,8 @@ test('at 200% text, the form keeps the open section and its error in view', asyn
   openPhoneOnStreet,
 }) => {
   await submitAssessment(organization, { street: '52 Canal St' });
-  const phone = await openPhoneOnStreet({ ...SMALL_PHONE, ...LARGE_TEXT });
+  const phone = await openPhoneOnStreet(SMALL_PHONE);
+  await setControls(phone, LARGE_TEXT.controls);
   await openNewAssessment(phone);
   await getButton(phone, 'Use my location').click();
   await expect(getVisibleText(phone, 'Already assessed')).toBeVisible();

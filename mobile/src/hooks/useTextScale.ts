@@ -19,3 +19,9 @@ export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < SIZES.shortScreenHeight;
 }
+
+/** True when only about 20 lines of text fit, as on a small phone with large text. */
+export function useIsVeryShortScreen(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SIZES.veryShortScreenHeight;
+}

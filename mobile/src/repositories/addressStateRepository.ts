@@ -101,8 +101,8 @@ export async function loadAddressStates(
       requestsByPointId.get(addressPointId) ?? [],
     );
     const otherVisits = otherRecords.filter(record => record.status !== 'draft');
-    const primaryVisits = [...new Set(property ? [property, ...properties] : [])].map(
-      ({ id }) => visitsById.get(id)!,
+    const primaryVisits = [...new Set(property ? [property, ...properties] : [])].map(({ id }) =>
+      visitsById.get(id)!,
     );
     return {
       point,

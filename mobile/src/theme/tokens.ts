@@ -38,6 +38,7 @@ export const SIZES = {
   photoPreviewHeight: 160,
   narrowScreenWidth: 360,
   shortScreenHeight: 640,
+  veryShortScreenHeight: 420,
   minHalfWidth: 120,
   maxDialogWidth: 420,
   maxContentWidth: 720,

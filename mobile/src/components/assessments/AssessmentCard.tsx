@@ -40,7 +40,7 @@ export function AssessmentCard({
     <Card stripeColor={useDesignationColor(designation)} onPress={onPress}>
       {isLargeText && address}
       <Row gap="md">
-        <PhotoThumbnail photo={coverPhoto} />
+        {(coverPhoto || !isLargeText) && <PhotoThumbnail photo={coverPhoto} />}
         <Column gap="xs" isFlexible>
           <Column>
             {!isLargeText && address}

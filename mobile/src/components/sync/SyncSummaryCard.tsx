@@ -16,7 +16,12 @@ const STATE_ICONS: Record<SyncSummary['state'], { icon: IconName; tone: Tone }> 
 
 const UNKNOWN_SUMMARY: SyncSummary = { state: 'paused', title: 'Sync status', description: '' };
 
-export function SyncSummaryCard({ onPress }: { onPress?: () => void }): ReactNode {
+interface SyncSummaryCardProps {
+  isDescriptionHidden?: boolean;
+  onPress?: () => void;
+}
+
+export function SyncSummaryCard({ isDescriptionHidden, onPress }: SyncSummaryCardProps): ReactNode {
   const status = useSyncStatus();
   const nowMs = useNowMs();
   const { data: counts } = useGetUnsentCountsQuery();
@@ -24,12 +29,13 @@ export function SyncSummaryCard({ onPress }: { onPress?: () => void }): ReactNod
     ? summarizeSync(status, counts, nowMs)
     : UNKNOWN_SUMMARY;
   const isSending = status.isSyncing && status.isOnline && state === 'waiting';
+  const caption = isSending ? 'Sending now…' : description;
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
         {...STATE_ICONS[state]}
         title={title}
-        description={isSending ? 'Sending now…' : description}
+        description={isDescriptionHidden ? undefined : caption}
         hasChevron={Boolean(onPress)}
       />
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { SIZES, SPACING, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -22,8 +23,9 @@ interface ErrorStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap="lg" style={styles.container}>
+    <Column gap="lg" style={[styles.container, !isLargeText && styles.padded]}>
       <IconCircle icon={icon} tone={tone} isLarge />
       <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>
@@ -64,8 +66,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: '100%',
     maxWidth: SIZES.maxDialogWidth,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xxl,
+    paddingVertical: SPACING.sm,
   },
+  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
   text: { alignSelf: 'stretch' },
 });

@@ -69,7 +69,13 @@ function Overlay({
       >
         {title}
       </AppText>
-      <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+      <IconButton
+        icon="close"
+        label="Close"
+        color="mutedText"
+        onPress={onClose}
+        style={styles.closeButton}
+      />
     </Row>
   );
   return (
@@ -147,6 +153,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     borderRadius: RADII.dialog,
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
+  closeButton: { alignSelf: 'flex-start' },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
 }));

@@ -7,6 +7,7 @@ export * from './CardList';
 export * from './Chip';
 export * from './ChoiceRow';
 export * from './ConfirmDialog';
+export * from './Disclosure';
 export { DoubleTapProvider } from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './ExpandableList';

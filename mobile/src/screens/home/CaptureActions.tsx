@@ -1,15 +1,13 @@
 import type { Incident } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ClosedIncidentCard } from '../../components/incidents/ClosedIncidentCard';
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
 import { UpdateNotice } from '../../components/sync/UpdateNotice';
-import { Button, Notice, Row } from '../../components/ui';
+import { Button, Notice } from '../../components/ui';
+import { useIsVeryShortScreen } from '../../hooks/useTextScale';
 import { useLicenseState } from '../../store/hooks';
-import { SPACING } from '../../theme';
-import { OfflineReadiness } from './OfflineReadiness';
 import { SubmissionCard } from './SubmissionCard';
 
 export interface CaptureActionsProps {
@@ -24,10 +22,14 @@ export function CaptureActions({
   onDismissSubmission,
 }: CaptureActionsProps): ReactNode {
   const navigation = useNavigation();
+  const isVeryShort = useIsVeryShortScreen();
   const canCapture = useLicenseState() !== 'expired' && incident.open;
   return (
     <>
-      <SyncSummaryCard onPress={() => navigation.navigate('SyncStatus')} />
+      <SyncSummaryCard
+        isDescriptionHidden={isVeryShort}
+        onPress={() => navigation.navigate('SyncStatus')}
+      />
       <LicenseNotice />
       <UpdateNotice />
       {!incident.open && (
@@ -55,22 +57,7 @@ export function CaptureActions({
         isDisabled={!canCapture}
         onPress={() => navigation.navigate('AssessmentForm')}
       />
-      <Row isWrapping style={styles.secondaryRow}>
-        <OfflineReadiness incidentId={incident.id} />
-        <Button
-          label="Match photos"
-          icon="images-outline"
-          variant="text"
-          onPress={() => navigation.navigate('MatchPhotos')}
-          style={styles.matchButton}
-        />
-      </Row>
       <ClosedIncidentCard kind="finish" />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  secondaryRow: { rowGap: 0, marginVertical: -SPACING.sm },
-  matchButton: { paddingHorizontal: 0 },
-});

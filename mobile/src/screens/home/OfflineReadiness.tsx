@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DownloadProgress } from '../../components/sync/DownloadProgress';
 import { Caption, Icon, Row } from '../../components/ui';
 import { useGetAddressAvailabilityQuery } from '../../store/addressEndpoints';
 import { getDownloadPercent } from '../../sync/pullChanges';
-import { SPACING } from '../../theme';
+
+interface OfflineReadinessProps {
+  incidentId: string;
+  /** Renders nothing once the downloads have finished. */
+  isCompletionHidden?: boolean;
+}
 
 /** How much of what the duplicate check needs is on this phone. */
-export function OfflineReadiness({ incidentId }: { incidentId: string }): ReactNode {
+export function OfflineReadiness({
+  incidentId,
+  isCompletionHidden,
+}: OfflineReadinessProps): ReactNode {
   const { data: addresses } = useGetAddressAvailabilityQuery();
   if (!addresses) return null;
   const hasList = addresses.state !== 'none';
@@ -16,12 +23,12 @@ export function OfflineReadiness({ incidentId }: { incidentId: string }): ReactN
       ? 100
       : getDownloadPercent(addresses.downloadedCount, addresses.totalCount);
   return (
-    <View style={styles.container}>
-      <DownloadProgress
-        incidentId={incidentId}
-        otherDownload={hasList ? { label: 'Addresses', percent } : undefined}
-        consequence="Duplicate warnings are incomplete"
-      >
+    <DownloadProgress
+      incidentId={incidentId}
+      otherDownload={hasList ? { label: 'Addresses', percent } : undefined}
+      consequence="Duplicate warnings are incomplete"
+    >
+      {!isCompletionHidden && (
         <Row gap="xs">
           <Icon
             name={hasList ? 'checkmark-circle' : 'information-circle-outline'}
@@ -30,11 +37,7 @@ export function OfflineReadiness({ incidentId }: { incidentId: string }): ReactN
           />
           <Caption>{hasList ? 'Addresses ready offline' : 'No county address list'}</Caption>
         </Row>
-      </DownloadProgress>
-    </View>
+      )}
+    </DownloadProgress>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },
-});

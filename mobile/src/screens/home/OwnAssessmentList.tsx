@@ -1,39 +1,22 @@
 import {
-  DESIGNATION_LABELS,
-  DESIGNATIONS,
   formatInteger,
-  insertNoBreakSpaces,
-  joinDetails,
   STATUS_LABELS,
   type AssessmentStatus,
   type Incident,
 } from '@aftermark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import {
-  AssessmentSearchBar,
-  DesignationTiles,
-  SearchButton,
-  ShareListButton,
-} from '../../components/assessments';
+import { AssessmentSearchBar, SearchButton, ShareListButton } from '../../components/assessments';
 import { QueryFallback } from '../../components/QueryFallback';
-import {
-  AppText,
-  CardList,
-  Chip,
-  ChipRow,
-  EmptyState,
-  PageTitle,
-  Screen,
-} from '../../components/ui';
+import { CardList, Chip, ChipRow, EmptyState, PageTitle, Screen } from '../../components/ui';
 import { usePullToSync } from '../../hooks/useManualSync';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useIsShortScreen } from '../../hooks/useTextScale';
 import {
   useGetOwnAssessmentCountsQuery,
   useListOwnAssessmentsInfiniteQuery,
 } from '../../store/assessmentEndpoints';
 import type { ListCounts } from '../../types/assessments';
+import { HomeDetails } from './HomeDetails';
 import { OwnAssessmentCard } from './OwnAssessmentCard';
 
 interface OwnAssessmentListProps {
@@ -74,19 +57,6 @@ function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactNode
   );
 }
 
-/** On a short screen, tiles would push the list out of view. */
-function DesignationCounts({ counts }: { counts: ListCounts['countByDesignation'] }): ReactNode {
-  if (!useIsShortScreen()) return <DesignationTiles counts={counts} />;
-  const labels = DESIGNATIONS.map(name =>
-    insertNoBreakSpaces(`${formatInteger(counts[name])} ${DESIGNATION_LABELS[name]}`),
-  );
-  return (
-    <AppText variant="smallStrong" color="mutedText">
-      {joinDetails(labels)}
-    </AppText>
-  );
-}
-
 export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNowMs();
@@ -123,7 +93,7 @@ export function OwnAssessmentList({ incident, children }: OwnAssessmentListProps
         }
       />
       {children}
-      {hasAssessments && <DesignationCounts counts={counts.countByDesignation} />}
+      <HomeDetails incidentId={incident.id} counts={hasAssessments ? counts : undefined} />
     </>
   );
 

@@ -14,11 +14,11 @@ import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { DownloadProgress } from '../../components/sync/DownloadProgress';
 import { UpdateNotice } from '../../components/sync/UpdateNotice';
-import { CardList, Chip, EmptyState, PageTitle, Screen } from '../../components/ui';
+import { CardList, Chip, Disclosure, EmptyState, PageTitle, Screen } from '../../components/ui';
 import { useActiveIncident } from '../../hooks/useActiveIncident';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePullToSync } from '../../hooks/useManualSync';
-import { useIsShortScreen } from '../../hooks/useTextScale';
+import { useIsShortScreen, useIsVeryShortScreen } from '../../hooks/useTextScale';
 import { useGetTeamPercentQuery } from '../../store/incidentEndpoints';
 import {
   useGetReviewQueueCountsQuery,
@@ -36,6 +36,7 @@ const SEARCH_DELAY_MS = 150;
 function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
+  const isVeryShortScreen = useIsVeryShortScreen();
   const refreshProps = usePullToSync();
   const [filters, setFilters] = useState<QueueFilters>({});
   const [search, setSearch] = useState<string>();
@@ -85,8 +86,16 @@ function ReviewQueue({ incident }: { incident: Incident }): ReactNode {
       <UpdateNotice />
       <ClosedIncidentCard kind="review" />
       <UrgentFollowUpCard incidentId={incident.id} />
-      {counts && <DesignationTiles counts={counts.countByDesignation} isLarge={!isShortScreen} />}
-      {counts && <StructureTypeCounts counts={counts.countByStructureType} />}
+      {counts && (
+        <Disclosure
+          expandLabel="Show counts"
+          collapseLabel="Hide counts"
+          isCollapsible={isVeryShortScreen}
+        >
+          <DesignationTiles counts={counts.countByDesignation} isLarge={!isShortScreen} />
+          <StructureTypeCounts counts={counts.countByStructureType} />
+        </Disclosure>
+      )}
     </>
   );
   const header = (

@@ -13,6 +13,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useConnectionState } from '../../hooks/useConnectionState';
+import { useIsVeryShortScreen } from '../../hooks/useTextScale';
 import { getErrorMessage } from '../../store/appError';
 import { usePreferences } from '../../store/hooks';
 import { useSignInMutation } from '../../store/sessionEndpoints';
@@ -23,10 +24,15 @@ export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode
   const [signIn, { isLoading, error }] = useSignInMutation();
   // The banner of `Screen` follows the sync coordinator, which does not run without a session.
   const isOffline = useConnectionState()?.isConnected === false;
+  const isVeryShort = useIsVeryShortScreen();
+  const signInButton = (
+    <Button label="Sign in" icon="log-in" isLoading={isLoading} onPress={() => signIn()} />
+  );
   return (
     <Screen
       offlineMessage={null}
       header={isOffline && <OfflineBanner message="Offline. Signing in needs a connection." />}
+      footer={isVeryShort && signInButton}
     >
       <Column gap="lg" style={styles.content}>
         <Column gap="md" style={styles.brand}>
@@ -34,9 +40,11 @@ export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode
           <AppText role="heading" variant="display">
             Aftermark
           </AppText>
-          <AppText variant="large" color="mutedText" isCentered>
-            Damage assessment that works without a&nbsp;signal.
-          </AppText>
+          {!isVeryShort && (
+            <AppText variant="large" color="mutedText" isCentered>
+              Damage assessment that works without a&nbsp;signal.
+            </AppText>
+          )}
         </Column>
         {wasRevoked && !error && (
           <Notice
@@ -48,7 +56,7 @@ export function SignInScreen({ wasRevoked }: { wasRevoked: boolean }): ReactNode
         {error && <Notice tone="error" title="Sign-in failed" message={getErrorMessage(error)} />}
         <Card style={styles.card}>
           <LicenseRow organization={lastOrganization} />
-          <Button label="Sign in" icon="log-in" isLoading={isLoading} onPress={() => signIn()} />
+          {!isVeryShort && signInButton}
         </Card>
         <Caption isCentered>
           {isLoading
