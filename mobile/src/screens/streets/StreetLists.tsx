@@ -6,9 +6,18 @@ import { AssessmentSearchBar, SearchButton } from '../../components/assessments'
 import { LicenseNotice } from '../../components/license/LicenseNotice';
 import { PreciseLocationNotice } from '../../components/PreciseLocation';
 import { QueryFallback } from '../../components/QueryFallback';
-import { CardList, Chip, ChipRow, EmptyState, PageTitle, Screen } from '../../components/ui';
+import {
+  CardList,
+  Chip,
+  ChipRow,
+  Disclosure,
+  EmptyState,
+  PageTitle,
+  Screen,
+} from '../../components/ui';
 import { usePullToSync } from '../../hooks/useManualSync';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useIsVeryShortScreen } from '../../hooks/useTextScale';
 import { useListMunicipalitiesQuery } from '../../store/referenceEndpoints';
 import {
   useListAreaStreetsQuery,
@@ -53,6 +62,7 @@ const EMPTY_STATES: Record<ListName, ComponentProps<typeof EmptyState>> = {
 export function StreetLists({ incident }: { incident: Incident }): ReactNode {
   const navigation = useNavigation();
   const refreshProps = usePullToSync();
+  const isVeryShortScreen = useIsVeryShortScreen();
   const actions = useAddressActions(incident);
   const { fix, isApproximate, requestFix } = useOwnPosition();
   const { data: municipalities } = useListMunicipalitiesQuery();
@@ -126,7 +136,13 @@ export function StreetLists({ incident }: { incident: Incident }): ReactNode {
       />
       <LicenseNotice />
       {defaultList === 'area' && areaQuery.data && (
-        <AreaCard {...areaQuery.data} userId={actions.viewer.userId} />
+        <Disclosure
+          expandLabel="Show progress"
+          collapseLabel="Hide progress"
+          isCollapsible={isVeryShortScreen}
+        >
+          <AreaCard {...areaQuery.data} userId={actions.viewer.userId} />
+        </Disclosure>
       )}
       <ChipRow role="radiogroup" label="Streets to list">
         {(['area', 'nearby', 'requests'] as const).map(name => (
