@@ -129,6 +129,33 @@ test('the progress of an area follows every kind of change', async ({ organizati
   await expectAfterSync({ addressCount: 3, unvisitedCount: 1 });
 });
 
+test('concurrent first reads of a long street count each address once', async ({
+  organization,
+  streets,
+}) => {
+  const { phone, incidentId } = streets;
+  const rows = Array.from({ length: 600 }, (_, index) => ({
+    street: `${index + 1} Long Rd`,
+    eastM: index,
+    town: 'Barre city',
+  }));
+  await importRows(organization, [...STREET_ROWS, ...rows]);
+  await submitAssessment(
+    { ...organization, assessor: organization.admin },
+    { street: '300 Long Rd', ...getStreetPosition(299) },
+  );
+  await phone.runSync();
+
+  const query = { incidentId, position: null, text: 'Long' };
+  const results = await Promise.all([
+    searchStreets(phone.context, query),
+    searchStreets(phone.context, query),
+  ]);
+
+  const expected = [{ addressCount: 600, damagedCount: 1, unvisitedCount: 599 }];
+  expect(results).toMatchObject([expected, expected]);
+});
+
 test('"Mark the rest" skips a record, a draft, an outcome and a visit request', async ({
   organization,
   streets: { phone, getPointIds, markAddresses, readStatuses },
