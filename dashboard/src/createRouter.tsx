@@ -24,7 +24,7 @@ function PageGuard({ page }: { page: PageDefinition }): ReactNode {
       <MessagePage
         pageTitle="Administrators only"
         icon={IoLockClosedOutline}
-        title="Your role can't open this page"
+        title="Your role can’t open this page"
         description="Ask an administrator to make the change for you."
       />
     );
@@ -45,7 +45,7 @@ function PageErrorBoundary(): ReactNode {
       pageTitle="Something went wrong"
       icon={IoAlertCircleOutline}
       tone="error"
-      title="This page didn't open"
+      title="This page didn’t open"
       description="Check your connection and reload. Saved work is not affected."
       action={<Button onClick={() => window.location.reload()}>Reload</Button>}
     />

@@ -11,7 +11,7 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return Object.values(error.fieldErrors ?? {})[0] ?? error.message;
   return error instanceof NetworkError
-    ? "The server didn't answer. Check your connection and try again."
+    ? 'The server didn’t answer. Check your connection and try again.'
     : 'Something went wrong. Try again.';
 }
 

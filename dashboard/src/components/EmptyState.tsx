@@ -27,7 +27,7 @@ export function EmptyState({
       title={title}
       description={description}
       px="md"
-      py={48}
+      py="calc(3 * var(--mantine-spacing-md))"
       vars={() => ({ root: { '--empty-state-indicator-size': '2rem' } })}
     >
       {action && <MantineEmptyState.Actions>{action}</MantineEmptyState.Actions>}

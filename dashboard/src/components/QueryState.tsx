@@ -27,7 +27,7 @@ function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown
       <EmptyState
         icon={IoAlertCircleOutline}
         tone="error"
-        title="This didn't load"
+        title="This didn’t load"
         description={getErrorMessage(error)}
         action={
           !hasErrorCode(error, 'update_required') && (
@@ -59,7 +59,7 @@ export function QueryState<Data>({
     <>
       {query.isError && !isOffline && (
         <Notice tone="warning" action={<RetryButton onRetry={query.refetch} />}>
-          The latest changes didn't load, so this may be out of date.
+          The latest changes didn’t load, so this may be out of date.
         </Notice>
       )}
       {children(query.data)}

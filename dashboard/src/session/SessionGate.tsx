@@ -69,7 +69,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   }
   if (!session) {
     return error ? (
-      <GateScreen title="Aftermark didn't load" description={getErrorMessage(error)}>
+      <GateScreen title="Aftermark didn’t load" description={getErrorMessage(error)}>
         {retryButton}
       </GateScreen>
     ) : (
@@ -82,7 +82,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     return (
       <GateScreen
         title="Use the phone app"
-        description={`The dashboard is for reviewers and administrators. You're signed in as ${session.user.displayName}, an assessor.`}
+        description={`The dashboard is for reviewers and administrators. You’re signed in as ${session.user.displayName}, an assessor.`}
       >
         {signOutButton}
       </GateScreen>

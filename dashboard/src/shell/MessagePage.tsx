@@ -32,7 +32,7 @@ export function NotFoundPage({ subject = 'Page' }: { subject?: string }): ReactN
     <MessagePage
       pageTitle={`${subject} not found`}
       icon={IoCompassOutline}
-      title="There's nothing at this link"
+      title="There’s nothing at this link"
       description="It may be mistyped or out of date, or it may belong to another organization."
     />
   );

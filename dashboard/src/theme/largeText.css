@@ -35,6 +35,14 @@
 
   .mantine-Modal-header {
     position: static;
+    align-items: start;
+  }
+
+  .mantine-Modal-close {
+    width: 44px;
+    min-width: 44px;
+    height: 44px;
+    min-height: 44px;
   }
 
   .mantine-List-root {

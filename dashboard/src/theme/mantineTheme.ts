@@ -116,7 +116,7 @@ export const MANTINE_THEME = createTheme({
     },
   },
   components: {
-    ActionIcon: { defaultProps: { size: 44, variant: 'default' } },
+    ActionIcon: { defaultProps: { size: 'var(--target-size)', variant: 'default' } },
     Badge: { defaultProps: { variant: 'light' } },
     Button: { defaultProps: { size: 'md', variant: 'filled' } },
     Checkbox: { defaultProps: { radius: 'sm', iconColor: getCssColor('onAccent') } },

@@ -111,7 +111,7 @@ test('a lost response creates one area, with the content of the last save', asyn
   await page.getByRole('button', { name: 'Remove Elm St' }).waitFor();
   await page.route('**/areas', route => route.fetch().then(() => route.abort()));
   await page.getByRole('button', { name: 'Save area' }).click();
-  await expect(page.getByRole('alert')).toContainText("The server didn't answer");
+  await expect(page.getByRole('alert')).toContainText('The server didn’t answer');
 
   await page.unrouteAll();
   await page.getByRole('textbox', { name: 'Name' }).fill('Uptown');

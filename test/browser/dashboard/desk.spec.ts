@@ -263,7 +263,7 @@ test('a reviewer turns a call into one visit request, and withdraws it', async (
   await page.getByLabel('Note').fill('Ray Lund, 555-0177: water in the furnace');
   await dropResponses(page, /\/visit-requests$/, 2);
   await page.keyboard.press('Control+Enter');
-  await expect(page.getByRole('alert')).toContainText("The server didn't answer");
+  await expect(page.getByRole('alert')).toContainText('The server didn’t answer');
   await getButton(page, 'Request a visit').click();
   await expect(page.getByLabel('Note')).toBeEmpty();
   expect(await listAddresses(organization, { flag: 'visit_request' })).toMatchObject([

@@ -149,7 +149,7 @@ test('questions a date in 2072, and opens one incident after a lost response', a
 
   await dropNextResponse(page, '**/incidents');
   await getButton(page, 'Save anyway').click();
-  await expect(page.getByText("The server didn't answer")).toBeVisible();
+  await expect(page.getByText('The server didn’t answer')).toBeVisible();
   await getButton(page, 'Save anyway').click();
 
   await expect(page.getByText('Incident saved.')).toBeVisible();

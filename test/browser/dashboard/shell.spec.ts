@@ -86,7 +86,7 @@ test('shows a failed request as an error with Retry, not as an empty list', asyn
     route => route.abort(),
   );
   await page.goto('/dashboard/properties');
-  await expect(page.getByRole('alert')).toContainText("The server didn't answer");
+  await expect(page.getByRole('alert')).toContainText('The server didn’t answer');
 
   await page.unrouteAll();
   await getButton(page, 'Retry').click();

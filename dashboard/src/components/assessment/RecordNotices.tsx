@@ -23,7 +23,7 @@ export function ReturnNotice({ assessment }: RecordNoticesProps): ReactNode {
     <Notice
       tone={isReturned ? 'warning' : 'info'}
       icon={IoArrowUndoOutline}
-      title={isReturned ? "Reviewer's comment:" : 'Resubmitted after this comment:'}
+      title={isReturned ? 'Reviewer’s comment:' : 'Resubmitted after this comment:'}
     >
       {comment}
     </Notice>

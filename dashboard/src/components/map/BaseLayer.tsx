@@ -53,7 +53,7 @@ export function BaseLayer(): ReactNode {
       <ScaleBar />
       {isError && (
         <Button size="compact-sm" variant="default" onClick={() => refetch()}>
-          Streets didn't load. Try again
+          Streets didn’t load. Try again
         </Button>
       )}
     </Group>

@@ -30,9 +30,9 @@ export function AttachmentDialog({
   const removal = useApiMutation('removeAttachment', {
     isIdempotent: true,
     hasInlineError: true,
-    getSuccessMessage: () => 'Photo removed',
+    getSuccessMessage: () => 'Photo removed.',
   });
-  const preview = <PhotoImage photo={attachment} size="full" fit="contain" h={200} bdrs="md" />;
+  const preview = <PhotoImage photo={attachment} size="full" fit="contain" h="30vh" bdrs="md" />;
 
   return kind === 'remove' ? (
     <ConfirmDialog
@@ -55,7 +55,7 @@ export function AttachmentDialog({
         // `useApiMutation` reports a failure, and the dialog stays open.
         move.mutateAsync({ params, body }).then(
           () => {
-            showSuccess(`Photo moved to ${formatAddress(visit)}`);
+            showSuccess(`Photo moved to ${formatAddress(visit)}.`);
             onClose();
           },
           () => undefined,

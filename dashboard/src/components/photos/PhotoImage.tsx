@@ -44,7 +44,7 @@ export function PhotoImage({
 
   const isUploading = photo?.remoteKey === null;
   const Icon = isUploading ? IoCloudUploadOutline : IoImageOutline;
-  const missingLabel = photo ? "Didn't load" : 'No photos';
+  const missingLabel = photo ? 'Didn’t load' : 'No photos';
   return (
     <Center bg={getCssColor('inset')} c="dimmed" {...boxProps}>
       <Center display="grid" style={{ justifyItems: 'center' }}>

@@ -1,6 +1,7 @@
 .content {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-template: max-content 1fr / minmax(0, 1fr);
+  border: none;
   color: var(--color-text);
   color-scheme: dark;
 }
@@ -15,13 +16,12 @@
 
 .body {
   display: grid;
-  flex: 1;
-  grid-template: minmax(0, 1fr) auto / minmax(0, 1fr);
+  grid-template: minmax(40dvh, 1fr) auto / minmax(0, 1fr);
   gap: var(--mantine-spacing-sm);
-  min-height: 0;
 }
 
 .viewport {
+  contain: size;
   overflow: auto;
   cursor: zoom-in;
 

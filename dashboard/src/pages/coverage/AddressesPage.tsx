@@ -43,7 +43,7 @@ const FLAG_EXPLANATIONS: Record<AddressFlag, string> = {
   disagreement:
     'These addresses still count as damaged. If the assessment is wrong, open the property and exclude it. If you are unsure, request a visit.',
   unlisted:
-    "These properties are in the damage totals but not in the coverage, because the county's list lacks their address.",
+    'These properties are in the damage totals but not in the coverage, because the county’s list lacks their address.',
 };
 
 export function AddressesPage(): ReactNode {

@@ -139,7 +139,7 @@ function StatusLayer({ bounds, areaId, isInteractive }: CoverageMapProps): React
   if (cellsQuery.isError) {
     return (
       <Group className={classes.callout} gap="xs" role="alert">
-        The addresses on the map didn't update.
+        The addresses on the map didn’t update.
         <RetryButton onRetry={cellsQuery.refetch} />
       </Group>
     );

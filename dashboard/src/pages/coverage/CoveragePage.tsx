@@ -89,8 +89,8 @@ function MissingAddressList({ isAdmin }: { isAdmin: boolean }): ReactNode {
     <Panel>
       <EmptyState
         icon={IoMapOutline}
-        title="Coverage needs the county's addresses"
-        description={`The county's address points are the list of what there is to visit. ${isAdmin ? 'Import them once, for every incident.' : 'Ask your administrator to import them.'}`}
+        title="Coverage needs the county’s addresses"
+        description={`The county’s address points are the list of what there is to visit. ${isAdmin ? 'Import them once, for every incident.' : 'Ask your administrator to import them.'}`}
         action={
           isAdmin && (
             <Button component={Link} to={getPageUrl('/setup', { tab: 'addresses' })}>

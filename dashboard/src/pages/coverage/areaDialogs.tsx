@@ -33,7 +33,7 @@ export function AssignDialog({ area, onClose }: AreaDialogProps): ReactNode {
       {!form.formState.isSubmitting && <AreaChangeNotice area={area} seenVersion={seenVersion} />}
       <AssigneeField value={field.value} onChange={field.onChange} />
       <Caption>
-        Their phones list the area's streets after the next sync. Anyone can still assess anywhere.
+        Their phones list the area’s streets after the next sync. Anyone can still assess anywhere.
       </Caption>
     </FormDialog>
   );

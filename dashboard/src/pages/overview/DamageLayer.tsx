@@ -102,7 +102,7 @@ export function DamageLayer(): ReactNode {
   if (isError) {
     return (
       <Group className={classes.callout} gap="xs" role="alert">
-        The map didn't update.
+        The map didn’t update.
         <RetryButton onRetry={refetch} />
       </Group>
     );

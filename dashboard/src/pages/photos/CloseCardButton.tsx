@@ -1,8 +1,8 @@
 import { formatCount } from '@aftermark/domain';
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Dialog } from '../../components/Dialog';
+import { Dialog, DialogActions } from '../../components/Dialog';
 import type { Card } from './card/useCard';
 
 /** Asks before matched photos are abandoned, by this button or by leaving the page. */
@@ -24,18 +24,20 @@ export function CloseCardButton({ card, onClose }: { card: Card; onClose: () => 
       </Button>
       {(isAsking || blocker.state === 'blocked') && (
         <Dialog title="Discard these matches?" onClose={keepCard}>
-          <Text>
-            {formatCount(readyCount, 'matched photo is', 'matched photos are')} not attached yet.
-            The files stay on the card.
-          </Text>
-          <Group justify="flex-end" gap="xs" mt="lg">
-            <Button variant="default" onClick={keepCard}>
-              Keep working
-            </Button>
-            <Button color="error" onClick={() => (blocker.proceed ?? onClose)()}>
-              Discard
-            </Button>
-          </Group>
+          <Stack>
+            <Text>
+              {formatCount(readyCount, 'matched photo is', 'matched photos are')} not attached yet.
+              The files stay on the card.
+            </Text>
+            <DialogActions>
+              <Button variant="default" onClick={keepCard}>
+                Keep working
+              </Button>
+              <Button color="error" onClick={() => (blocker.proceed ?? onClose)()}>
+                Discard
+              </Button>
+            </DialogActions>
+          </Stack>
         </Dialog>
       )}
     </>

@@ -68,7 +68,7 @@ function LicensePanel(): ReactNode {
       </Group>
       <Text c="dimmed" mt="md" maw="42rem">
         Whoever runs your Aftermark server renews the license. If it expires, this dashboard closes
-        and phones can't start new assessments. Nothing is deleted, and unsent work uploads after
+        and phones can’t start new assessments. Nothing is deleted, and unsent work uploads after
         the renewal.
       </Text>
     </Panel>

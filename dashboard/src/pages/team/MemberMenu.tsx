@@ -51,7 +51,7 @@ function RoleDialog({ member, onClose }: MemberDialogProps): ReactNode {
       <RoleField value={role} onChange={setRole} />
       {unsentWork && !AUTHOR_ROLES.includes(role) && (
         <Notice tone="warning">
-          Their phone still has unsent work ({unsentWork}), which a reviewer can't send.
+          Their phone still has unsent work ({unsentWork}), which a reviewer can’t send.
         </Notice>
       )}
       {role !== currentRole && !AUTHOR_ROLES.includes(role) && <ReturnedRecords member={member} />}

@@ -52,7 +52,7 @@ export function AddressImportPanel(): ReactNode {
               <EmptyState
                 icon={IoLocationOutline}
                 title="No addresses yet"
-                description="Ask your GIS or 911 office for the county's address points: a zipped shapefile or geodatabase, a GeoPackage, a workbook, CSV or GeoJSON. With them, phones find the right address without a signal."
+                description="Ask your GIS or 911 office for the county’s address points: a zipped shapefile or geodatabase, a GeoPackage, a workbook, CSV or GeoJSON. With them, phones find the right address without a signal."
                 action={fileButton}
               />
             ) : (

@@ -43,7 +43,7 @@ function TigerInstructions(): ReactNode {
           ))}
         </List>
         <Text c="dimmed">
-          Your GIS or 911 office's road centerlines and water are usually newer, and work too: a
+          Your GIS or 911 office’s road centerlines and water are usually newer, and work too: a
           zipped shapefile or file geodatabase, a GeoPackage or GeoJSON. New roads replace the
           earlier roads of the same area.
         </Text>

@@ -101,7 +101,7 @@ export function MunicipalitiesPanel(): ReactNode {
                 icon: IoBusinessOutline,
                 title: 'No municipalities yet',
                 description:
-                  "Import your county's list from the Census, or add them one at a time.",
+                  'Import your county’s list from the Census, or add them one at a time.',
               }}
             />
             {isCreating && (

@@ -1,12 +1,12 @@
 import { formatCount, LIMITS, type Place, type PlaceResult } from '@aftermark/domain';
-import { Button, Checkbox, Group, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Checkbox, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { getErrorMessage } from '../../../api/feedback';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Dialog } from '../../../components/Dialog';
+import { Dialog, DialogActions } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { QueryState } from '../../../components/QueryState';
@@ -59,7 +59,7 @@ function PlaceSelection({
         </Checkbox.Group>
       </Panel>
       {error && <Notice tone="error">{getErrorMessage(error)}</Notice>}
-      <Group justify="space-between">
+      <DialogActions>
         <Button
           variant="default"
           disabled={selection.length === newPlaces.length}
@@ -72,9 +72,12 @@ function PlaceSelection({
           loading={isPending}
           onClick={() => mutate({ body: { places: selection } })}
         >
-          Add {formatCount(selection.length, 'municipality', 'municipalities')}
+          Add{' '}
+          {selection.length > 0
+            ? formatCount(selection.length, 'municipality', 'municipalities')
+            : 'municipalities'}
         </Button>
-      </Group>
+      </DialogActions>
     </>
   );
 }
@@ -104,7 +107,7 @@ export function PlaceImportDialog(props: PlaceImportDialogProps): ReactNode {
               return isImported ? (
                 <Text c="dimmed">No place matches. Check the spelling, or add the state.</Text>
               ) : (
-                <Notice tone="info" title="The Census list isn't on this server yet.">
+                <Notice tone="info" title="The Census list isn’t on this server yet.">
                   Ask whoever runs the server to import it. Until then, use Add municipality.
                 </Notice>
               );
