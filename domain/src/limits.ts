@@ -54,6 +54,7 @@ export const LIMITS = {
   importRows: 50_000,
   importFileBytes: 64 * 1024 ** 2,
   importValuesPerColumn: 100,
+  importRowsPerTable: 200,
   unpackedArchiveBytes: 2 * 1024 ** 3,
   archiveEntries: 10_000,
   fileOpeningSeconds: 120,

@@ -2,16 +2,18 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import type { AssessmentStatus } from '../enumValues';
 import { LIMITS } from '../limits';
-import { createOptionalTextSchema, optionalNameSchema } from '../primitives';
+import { createOptionalTextSchema, idSchema, optionalNameSchema } from '../primitives';
 
 /** The origin of a record that was not made on site. Its `visitedAt` stands for a date only. */
 export const recordSourceSchema = z.object({
   kind: z.enum(['paper', 'spreadsheet']),
   /** Who saw the property, where the sheet says. They need no account. */
   observerName: createOptionalTextSchema(LIMITS.nameLength),
-  /** The next two are set by a spreadsheet import. */
+  /** The next three are set by a spreadsheet import. */
   fileName: optionalNameSchema,
   rowNumber: z.int32().min(1).optional(),
+  /** The record that a changed row replaced. */
+  replacedId: idSchema.optional(),
 });
 export type RecordSource = z.output<typeof recordSourceSchema>;
 
@@ -34,10 +36,14 @@ interface RecordOrigin {
 
 /**
  * An import can hold thousands of records, so its admin's phone treats them as a teammate's: it
- * holds their summaries, and Home does not list them.
+ * holds their summaries, and Home does not list them. A user's correction inherits its `source`.
  */
 export function isImportedRecord({ source, supersedesId, status }: RecordOrigin): boolean {
-  return source?.rowNumber !== undefined && supersedesId === null && status !== 'draft';
+  return (
+    source?.rowNumber !== undefined &&
+    supersedesId === (source.replacedId ?? null) &&
+    status !== 'draft'
+  );
 }
 
 /** Whether the phone of `user` holds `record` as its own. */

@@ -40,6 +40,8 @@ const importAnswersSchema = z
     dateOrder: z.enum(DATE_ORDERS),
     percentScale: z.enum(['fraction', 'percent']),
     depthUnit: z.enum(['inches', 'feet']),
+    similarRows: z.enum(['changed', 'new']),
+    missingRows: z.enum(['keep', 'exclude']),
   })
   .partial();
 export type ImportAnswers = z.output<typeof importAnswersSchema>;
@@ -52,6 +54,18 @@ const importOptionsSchema = importAnswersSchema.extend({
   encoding: optionalNameSchema,
   /** The zone of the file's dates and of the incident's start. */
   timeZone: timeZoneSchema,
+  similarRowExceptions: z
+    .string()
+    .regex(/^\d+(,\d+)*$/, 'Expected row numbers, such as 4,17.')
+    .transform(text => text.split(',').map(Number))
+    .optional()
+    .describe('The numbers of the rows that get the other answer than `similarRows`.'),
+  seenImportCount: z.coerce
+    .number<number>()
+    .int()
+    .min(0)
+    .optional()
+    .describe('The preview’s `importCount`. A change to the rows of a later import gets a 409.'),
   mapping: jsonTextSchema
     .pipe(importMappingSchema)
     .optional()
@@ -96,6 +110,30 @@ const sampleRowSchema = z.object({
 });
 export type ImportSampleRow = z.output<typeof sampleRowSchema>;
 
+/** A row of an earlier import. `id` and `state` are those of its record. */
+export const formerImportRowSchema = sampleRowSchema
+  .pick({ rowNumber: true, street: true, unit: true, structureType: true, designation: true })
+  .extend({
+    id: idSchema,
+    fileName: z.string().nullable(),
+    state: z.enum(['approved', 'corrected', 'excluded']).nullable(),
+  });
+export type FormerImportRow = z.output<typeof formerImportRowSchema>;
+
+const rowPairSchema = sampleRowSchema.pick({ rowNumber: true, street: true, unit: true }).extend({
+  formerRow: formerImportRowSchema,
+  /** Whether `similarRows` decides that the row replaces `formerRow`. */
+  isUncertain: z.boolean(),
+  changes: z.array(
+    z.object({
+      label: z.string(),
+      formerValue: z.string().nullable(),
+      value: z.string().nullable(),
+    }),
+  ),
+});
+export type ImportRowPair = z.output<typeof rowPairSchema>;
+
 const sheetPreviewSchema = z.object({
   rowCount: z.int(),
   headers: z.array(z.string()),
@@ -109,6 +147,17 @@ const sheetPreviewSchema = z.object({
   newCount: z.int(),
   /** The rows that would be a further visit to a property. */
   matchedCount: z.int(),
+  /** The rows that would replace their former version. */
+  changedCount: z.int(),
+  /** Those rows, and the ones that resemble an earlier row but were answered as new. */
+  pairCount: z.int(),
+  /** The first of them, starting with the uncertain ones. */
+  rowPairs: z.array(rowPairSchema),
+  /** The rows of the file's earlier versions that it drops or skips, and the first of them. */
+  missingCount: z.int(),
+  missingRows: z.array(formerImportRowSchema),
+  /** The value for `seenImportCount`. */
+  importCount: z.int(),
   /** The rows that would be placed at their municipality's center. */
   unplacedCount: z.int(),
   sampleRows: z.array(sampleRowSchema),
@@ -120,6 +169,8 @@ const importResultSchema = z.object({
   id: idSchema,
   /** The records that this request has created. */
   createdCount: z.int(),
+  /** The rows of earlier versions that it has excluded. */
+  removedCount: z.int(),
   skippedRows: z.array(skippedRowGroupSchema),
 });
 export type ImportResult = z.output<typeof importResultSchema>;
@@ -132,7 +183,8 @@ const importEntrySchema = z.object({
   /** `interrupted` is resumed by sending the file again, and `partly_undone` by another undo. */
   state: z.enum(['running', 'interrupted', 'finished', 'partly_undone', 'undone']),
   createdCount: z.int(),
-  /** The rows that remain to be stored. */
+  removedCount: z.int(),
+  /** The rows that remain to be stored or excluded. */
   pendingCount: z.int(),
 });
 export type ImportEntry = z.output<typeof importEntrySchema>;
@@ -150,7 +202,7 @@ export const importRoutes = {
     ...UPLOAD_ROUTE,
     path: '/incidents/:id/imports',
     summary:
-      'Import the rows of a CSV file or workbook as records. Rows that were imported before are skipped',
+      'Import the rows of a CSV file or workbook as records. A row that was imported before is skipped, and a changed one replaces its former version',
     response: importResultSchema,
   },
   previewSpreadsheet: {
@@ -180,7 +232,8 @@ export const importRoutes = {
   undoImport: {
     method: 'post',
     path: '/imports/:id/undo',
-    summary: 'Exclude the records of an import, and their corrections, as `wrong_incident`',
+    summary:
+      'Exclude the records of an import, and their corrections, as `wrong_incident`, and restore the rows that it replaced or excluded',
     access: ADMIN_ROLES,
     params: idParamsSchema,
     response: idParamsSchema,

@@ -46,6 +46,7 @@ export const IMPORT_TARGETS = [
   ...IMPORT_FIELD_TARGETS,
   'visitedAt' as const,
   'observerName' as const,
+  'rowId' as const,
 ];
 export type ImportTarget = (typeof IMPORT_TARGETS)[number];
 
@@ -77,6 +78,7 @@ export const IMPORT_TARGET_DEFINITIONS = {
   municipality: { kind: 'choice', label: 'Municipality' },
   visitedAt: { kind: 'date', label: 'Date of the visit' },
   observerName: { kind: 'text', label: 'Seen by' },
+  rowId: { kind: 'text', label: 'Row ID' },
 } as Record<ImportTarget, ImportTargetDefinition>;
 
 /** The option of a value whose rows are not imported, such as "No Damage". */

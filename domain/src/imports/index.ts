@@ -1,4 +1,5 @@
 export * from './importRoutes';
 export * from './importTargets';
 export * from './proposeOption';
+export * from './rowVersions';
 export * from './visitDates';

@@ -2,6 +2,7 @@ export * from './groupDecision';
 export * from './groupDuplicates';
 export * from './groupState';
 export * from './mergeVisits';
+export * from './partition';
 export * from './propertyRoutes';
 export * from './propertySchemas';
 export * from './selectPrimaryVisit';

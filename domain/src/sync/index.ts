@@ -11,3 +11,4 @@ export * from './sequenceRanges';
 export * from './storedAssessment';
 export * from './syncRoutes';
 export * from './versionSkew';
+export { normalizeTimestamp } from './visitRules';

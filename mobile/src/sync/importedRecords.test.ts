@@ -29,6 +29,7 @@ test('an admin’s phone holds their imported records as a teammate’s', async 
   const visit = await submitAssessment({ ...organization, assessor: admin });
   const phone = await createPhone({ member: admin });
   await importSpreadsheet(organization, createSheet(Array(40).fill({})));
+  await importSpreadsheet(organization, createSheet([{}, ...Array(39).fill({ Damage: 'Major' })]));
   expect(await phone.runSync()).toBeNull();
 
   const { database } = phone.context;

@@ -52,6 +52,7 @@ describe.each(['csv', 'xlsx'] as const)('an export as %s', format => {
     expect(await importSpreadsheet(target, file)).toEqual({
       id: expect.any(String),
       createdCount: 7,
+      removedCount: 0,
       skippedRows: [],
     });
     expect(await readProperties(target)).toEqual(await readProperties(organization));

@@ -1,29 +1,42 @@
-// No row is imported twice. Each stored row stands for one row of the file, so identical rows stay
-// as many as the file has. A new row's id follows from its values, so that two requests that run
-// at once create the same records and need no lock.
+// No row is imported twice. Each current row stands for one row of the file, so identical rows stay
+// as many as the file has, and a row that returns to a replaced value is a change. A new row's id
+// follows from its values, so that two requests that run at once create the same records.
 import { groupItems } from '@aftermark/domain';
 import { v5 as createNameBasedId } from 'uuid';
-import type { ImportHistory } from './importQueries';
+import type { ImportedRow } from './importedRowQueries';
 import type { PlacedRow } from './placeRows';
 
 export interface IdentifiedRow extends PlacedRow {
   id: string;
   isStored: boolean;
+  /** The current row that has the same values. */
+  importedRow: ImportedRow | undefined;
 }
+
+/** The most specific first, so that one of several identical rows keeps its own record. */
+const IDENTITY_KEYS: ((row: PlacedRow | ImportedRow) => string)[] = [
+  row => row.cellHash,
+  row => `${row.valueHash} ${row.rowId}`,
+  row => row.valueHash,
+];
 
 /** `findExportedId` returns the id of the incident's record that a row was exported from. */
 export function identifyRows(
   rows: PlacedRow[],
-  { importedRows, undoneCount }: ImportHistory,
+  importedRows: ImportedRow[],
+  undoneCount: number,
   findExportedId: (row: PlacedRow) => string | undefined,
 ): IdentifiedRow[] {
   const storedIds = rows.map(findExportedId);
   const claimedIds = new Set(storedIds);
-  for (const hashName of ['cellHash', 'valueHash'] as const) {
-    const unclaimedRows = importedRows.filter(({ id }) => !claimedIds.has(id));
-    const rowsByHash = groupItems(unclaimedRows, row => row[hashName]);
+  const claimedRows: (ImportedRow | undefined)[] = [];
+  for (const getKey of IDENTITY_KEYS) {
+    const unclaimedRows = importedRows.filter(row => row.isCurrent && !claimedIds.has(row.id));
+    const rowsByKey = groupItems(unclaimedRows, getKey);
     rows.forEach((row, index) => {
-      storedIds[index] ??= rowsByHash.get(row[hashName])?.pop()?.id;
+      if (storedIds[index]) return;
+      claimedRows[index] = rowsByKey.get(getKey(row))?.pop();
+      storedIds[index] = claimedRows[index]?.id;
       claimedIds.add(storedIds[index]);
     });
   }
@@ -41,6 +54,10 @@ export function identifyRows(
   }
   return rows.map((row, index) => {
     const storedId = storedIds[index];
-    return Object.assign(row, { id: storedId ?? createId(row), isStored: storedId !== undefined });
+    return Object.assign(row, {
+      id: storedId ?? createId(row),
+      isStored: storedId !== undefined,
+      importedRow: claimedRows[index],
+    });
   });
 }

@@ -12,8 +12,9 @@ import { planImport, type ImportPlan } from './planImport';
 import { previewImport } from './previewImport';
 import { countKnownHeaders } from './proposeColumns';
 import { readSheet, SIZE_LIMIT_MESSAGE } from './readSheet';
-import { runImport, undoImport } from './runImport';
+import { runImport } from './runImport';
 import { encodeUnreadableRows } from './skippedRows';
+import { undoImport } from './undoImport';
 
 type UploadRequest = Pick<
   RouteRequest<'importSpreadsheet'>,
@@ -45,12 +46,7 @@ export function createImportHandlers(context: ServerContext): HandlersFor<typeof
 
   return {
     importSpreadsheet: async input =>
-      runImport(
-        context,
-        input.session.user,
-        await planUpload(input),
-        input.query.fileName || undefined,
-      ),
+      runImport(context, input.session.user, await planUpload(input)),
 
     async previewSpreadsheet(input) {
       const { layer } = input.query;

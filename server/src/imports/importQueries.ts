@@ -1,80 +1,51 @@
-import type { Assessment, ImportEntry, NormalizedAddress } from '@aftermark/domain';
+import type { ImportEntry, NormalizedAddress } from '@aftermark/domain';
+import { selectProperties } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
+import type { ImportedRow } from './importedRowQueries';
 
-interface ImportedRow {
-  /** The id of its record. */
+export interface StoredImport {
   id: string;
-  cellHash: string;
-  valueHash: string;
+  fileName: string | null;
+  /** Of the file's readable rows, stored or not. */
+  contentHash: string;
+  /** The imports whose list it continues. */
+  earlierIds: string[];
+  /** Whether it replaces or removes rows of those. */
+  isRevision: boolean;
+  isUndone: boolean;
+  isFinished: boolean;
+  /** False when it had nothing to store or remove. */
+  hasRows: boolean;
 }
 
-export interface ImportHistory {
-  /** Without those that were undone. */
-  importedRows: ImportedRow[];
-  /** Oldest first. */
-  imports: { id: string; contentHash: string; isUndone: boolean }[];
-  undoneCount: number;
+export type NewImport = Omit<StoredImport, 'isUndone' | 'isFinished' | 'hasRows'>;
+
+export interface Progress {
+  createdRows?: (Omit<ImportedRow, 'importId' | 'isCurrent'> & {
+    row: { rowNumber: number };
+    formerId: string | null;
+  })[];
+  removedCount?: number;
+  pendingCount: number;
 }
 
 type AddressKeys = Pick<NormalizedAddress, 'streetKey' | 'unitKey'>;
 
-type MissingRow = Pick<Assessment, 'id' | 'municipalityId' | 'structureType'> &
-  Pick<AddressKeys, 'streetKey'>;
-
-interface NewImport {
-  incidentId: string;
-  userId: string;
-  fileName: string | null;
-  contentHash: string;
-  pendingCount: number;
-}
-
+const HAS_ROWS = 'created_count + removed_count + pending_count > 0';
 /** A running import commits several times a second. */
 const PROGRESS_TIMEOUT = "interval '20 seconds'";
 
-export async function readImportHistory(
+/** Oldest first. */
+export async function listStoredImports(
   database: Queryable,
   incidentId: string,
-): Promise<ImportHistory> {
-  const { rows: imports } = await database.query<ImportHistory['imports'][number]>(
-    `SELECT id, content_hash AS "contentHash", is_undone AS "isUndone"
+): Promise<StoredImport[]> {
+  const names = ['id', 'fileName', 'contentHash', 'earlierIds', 'isRevision', 'isUndone'];
+  const { rows } = await database.query<StoredImport>(
+    `SELECT ${selectProperties('imports', names)}, ${HAS_ROWS} AS "hasRows",
+       pending_count = 0 AS "isFinished"
      FROM imports WHERE incident_id = $1 ORDER BY created_at, id`,
     [incidentId],
-  );
-  const { rows: importedRows } = await database.query<ImportedRow>(
-    `SELECT assessment_id AS id, cell_hash AS "cellHash", value_hash AS "valueHash"
-     FROM imported_rows WHERE import_id = ANY ($1)`,
-    [imports.map(({ id }) => id)],
-  );
-  return {
-    importedRows,
-    imports,
-    undoneCount: imports.filter(({ isUndone }) => isUndone).length,
-  };
-}
-
-/**
- * The primary visit of each property that has a row without a unit or position in an import of the
- * records `storedIds`, and none of those records. Ordered by row number.
- */
-export async function listMissingRows(
-  database: Queryable,
-  storedIds: string[],
-): Promise<MissingRow[]> {
-  const { rows } = await database.query<MissingRow>(
-    `SELECT id, municipality_id AS "municipalityId", structure_type AS "structureType",
-       street_key AS "streetKey"
-     FROM assessments JOIN (
-       SELECT property_id AS id, min(row_number) AS row_number
-       FROM imported_rows JOIN assessments ON id = assessment_id
-       WHERE import_id IN (SELECT import_id FROM imported_rows WHERE assessment_id = ANY ($1))
-         AND unit_key = '' AND location_source = 'municipality_center'
-         AND property_id NOT IN (
-           SELECT property_id FROM assessments WHERE id = ANY ($1) AND property_id IS NOT NULL)
-       GROUP BY property_id
-     ) AS missing_rows USING (id)
-     ORDER BY row_number, id`,
-    [storedIds],
   );
   return rows;
 }
@@ -106,46 +77,54 @@ export async function listAllVisitIds(
   return rows.length > maxCount ? null : rows.map(({ id }) => id);
 }
 
-/** Returns the id of a new import, or of the one with the same content, which then resumes. */
+/** Stores a new import, or resumes the one that has its id. */
 export async function startImport(
   database: Queryable,
-  { incidentId, userId, fileName, contentHash, pendingCount }: NewImport,
-): Promise<string> {
-  const { rows } = await database.query<{ id: string }>(
-    `INSERT INTO imports (incident_id, user_id, file_name, content_hash, pending_count)
-     VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (incident_id, content_hash) WHERE NOT is_undone
-       DO UPDATE SET pending_count = $5, updated_at = now()
-     RETURNING id`,
-    [incidentId, userId, fileName, contentHash, pendingCount],
+  { id, fileName, contentHash, earlierIds, isRevision }: NewImport,
+  {
+    incidentId,
+    userId,
+    pendingCount,
+  }: { incidentId: string; userId: string; pendingCount: number },
+): Promise<void> {
+  await database.query(
+    `INSERT INTO imports
+       (id, incident_id, user_id, file_name, content_hash, earlier_ids, is_revision, pending_count)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (id) DO UPDATE SET earlier_ids = ARRAY(SELECT DISTINCT unnest(imports.earlier_ids || $6)),
+       is_revision = imports.is_revision OR $7, pending_count = $8, updated_at = now()`,
+    [id, incidentId, userId, fileName, contentHash, earlierIds, isRevision, pendingCount],
   );
-  return rows[0]!.id;
 }
 
 /** Returns false, and stores nothing, when the import has been undone. */
 export async function saveProgress(
   transaction: Queryable,
   importId: string,
-  rows: (ImportedRow & { row: { rowNumber: number } })[],
-  pendingCount: number,
+  { createdRows = [], removedCount = 0, pendingCount }: Progress,
 ): Promise<boolean> {
   const { rowCount } = await transaction.query(
     `WITH import AS (
-       UPDATE imports SET created_count = created_count + cardinality($3::uuid[]),
-         pending_count = least(pending_count, $2), updated_at = now()
+       UPDATE imports SET created_count = created_count + cardinality($4::uuid[]),
+         removed_count = removed_count + $3, pending_count = least(pending_count, $2), updated_at = now()
        WHERE id = $1 AND NOT is_undone RETURNING id
      ), inserted AS (
-       INSERT INTO imported_rows (import_id, assessment_id, row_number, cell_hash, value_hash)
-       SELECT * FROM import, unnest($3::uuid[], $4::int[], $5::text[], $6::text[])
+       INSERT INTO imported_rows
+         (import_id, assessment_id, row_number, cell_hash, value_hash, row_id, former_id)
+       SELECT * FROM import,
+         unnest($4::uuid[], $5::int[], $6::text[], $7::text[], $8::text[], $9::uuid[])
      )
      SELECT FROM import`,
     [
       importId,
       pendingCount,
-      rows.map(({ id }) => id),
-      rows.map(({ row }) => row.rowNumber),
-      rows.map(({ cellHash }) => cellHash),
-      rows.map(({ valueHash }) => valueHash),
+      removedCount,
+      createdRows.map(({ id }) => id),
+      createdRows.map(({ row }) => row.rowNumber),
+      createdRows.map(({ cellHash }) => cellHash),
+      createdRows.map(({ valueHash }) => valueHash),
+      createdRows.map(({ rowId }) => rowId),
+      createdRows.map(({ formerId }) => formerId),
     ],
   );
   return rowCount === 1;
@@ -154,9 +133,12 @@ export async function saveProgress(
 export async function listImports(database: Queryable, incidentId: string): Promise<ImportEntry[]> {
   const { rows } = await database.query<ImportEntry>(
     `SELECT imports.id, file_name AS "fileName", display_name AS "userName",
-       imports.created_at AS "createdAt", created_count AS "createdCount", pending_count AS "pendingCount",
+       imports.created_at AS "createdAt", created_count AS "createdCount",
+       removed_count AS "removedCount", pending_count AS "pendingCount",
        CASE
-         WHEN is_undone AND EXISTS (SELECT FROM imported_rows WHERE import_id = imports.id)
+         WHEN is_undone AND EXISTS (
+           SELECT FROM imported_rows WHERE import_id = imports.id
+           UNION ALL SELECT FROM imported_rows WHERE removed_by_id = imports.id)
            THEN 'partly_undone'
          WHEN is_undone THEN 'undone'
          WHEN pending_count = 0 THEN 'finished'
@@ -164,50 +146,27 @@ export async function listImports(database: Queryable, incidentId: string): Prom
          ELSE 'interrupted'
        END AS state
      FROM imports JOIN users ON users.id = user_id
-     WHERE incident_id = $1 AND created_count + pending_count > 0
+     WHERE incident_id = $1 AND ${HAS_ROWS}
      ORDER BY imports.created_at DESC`,
     [incidentId],
   );
   return rows;
 }
 
-/** Also stops a running import. Returns false when the organization has no import `importId`. */
-export async function markImportUndone(
+/** Returns `undefined` when the organization has no import `importId`. */
+export async function findImportIncidentId(
   database: Queryable,
   organizationId: string,
   importId: string,
-): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `UPDATE imports SET is_undone = true
-     WHERE id = $2 AND incident_id IN (SELECT id FROM incidents WHERE org_id = $1)`,
+): Promise<string | undefined> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM incidents WHERE org_id = $1 AND id = (SELECT incident_id FROM imports WHERE id = $2)',
     [organizationId, importId],
   );
-  return rowCount === 1;
+  return rows[0]?.id;
 }
 
-/** The ids of the records that no undo has reached, the last row's first. */
-export async function listImportedIds(database: Queryable, importId: string): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    'SELECT assessment_id AS id FROM imported_rows WHERE import_id = $1 ORDER BY row_number DESC',
-    [importId],
-  );
-  return rows.map(({ id }) => id);
-}
-
-/** Returns `ids` and the ids of their corrections. */
-export async function addCorrectionIds(database: Queryable, ids: string[]): Promise<string[]> {
-  // With a join in the recursive term, the planner scans the whole table for each call.
-  const { rows } = await database.query<{ id: string }>(
-    `WITH RECURSIVE records (id) AS (
-       SELECT unnest($1::uuid[])
-       UNION SELECT unnest(ARRAY(SELECT id FROM assessments WHERE supersedes_id = records.id)) FROM records
-     )
-     SELECT id FROM records`,
-    [ids],
-  );
-  return rows.map(({ id }) => id);
-}
-
-export async function deleteImportedRows(transaction: Queryable, ids: string[]): Promise<void> {
-  await transaction.query('DELETE FROM imported_rows WHERE assessment_id = ANY ($1)', [ids]);
+/** Also stops a running import. */
+export async function markImportUndone(database: Queryable, importId: string): Promise<void> {
+  await database.query('UPDATE imports SET is_undone = true WHERE id = $1', [importId]);
 }

@@ -36,6 +36,7 @@ import { BARE_NUMBER, isFraction, type Notation } from './notation';
 import type { SheetRow } from './readSheet';
 import { listSkippingTargets, type ResolvedMapping } from './resolveMapping';
 import { describeCell, markUnreadable, type SkippedRow } from './skippedRows';
+import { createLocalDateFormatter } from './visitTimes';
 
 export interface ParsedRow {
   row: SheetRow;
@@ -43,6 +44,8 @@ export interface ParsedRow {
   /** An ISO 8601 date or instant; `null` in an undated row. */
   visitTime: string | null;
   observerName: string | null;
+  /** The text of the file's own ID column. */
+  rowId: string | null;
 }
 
 /** Returns why `row` is left out on purpose, or `null`. */
@@ -91,25 +94,47 @@ function toFormInput(
   }
 }
 
+function createCellReader(row: SheetRow, { sources }: ResolvedMapping): CellReader {
+  return column => {
+    const text = toCellText(sources.get(column as ImportTarget)?.readText(row));
+    return column === 'streetType' && /^other$/i.test(text) ? '' : text;
+  };
+}
+
+export function readAddress(
+  row: SheetRow,
+  mapping: ResolvedMapping,
+): { street: string; unit: string } {
+  if (mapping.exportIndexes) {
+    const readText = (target: ImportTarget): string =>
+      mapping.sources.get(target)?.readText(row) ?? '';
+    return { street: readText('fullAddress'), unit: readText('unit') };
+  }
+  const readCell = createCellReader(row, mapping);
+  const [line, unitText] = [composeAddressLine(readCell), composeUnit(readCell)];
+  if (line.length > LIMITS.streetLength || unitText.length > LIMITS.unitLength)
+    return { street: line, unit: unitText };
+  const { street, unit } = splitAddressLine(line, unitText);
+  return { street: toTitleCase(street), unit: toTitleCase(unit) };
+}
+
 export function createRowParser(
   { id: incidentId, startDate }: Incident,
-  { sources, exportIndexes }: ResolvedMapping,
+  mapping: ResolvedMapping,
   notation: Notation,
   timeZone: string,
 ): (row: SheetRow) => ParsedRow | SkippedRow {
+  const { sources, exportIndexes } = mapping;
   const emptyValues = toFormValues({ fields: createEmptyFields(incidentId), invalidInputs: {} });
   const fieldTargets = IMPORT_FIELD_TARGETS.filter(target => sources.has(target));
   const isExport = exportIndexes !== null;
-  const isoDateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
-  const currentDate = isoDateFormat.format(Date.now());
+  const formatLocalDate = createLocalDateFormatter(timeZone);
+  const currentDate = formatLocalDate(new Date().toISOString());
 
   return row => {
     const errors: string[] = [];
     const readText = (target: ImportTarget): string => sources.get(target)?.readText(row) ?? '';
-    const readCell: CellReader = column => {
-      const text = toCellText(readText(column as ImportTarget));
-      return column === 'streetType' && /^other$/i.test(text) ? '' : text;
-    };
+    const readCell = createCellReader(row, mapping);
 
     function addError(target: ImportTarget, message: string): null {
       errors.push(`${describeCell(target, readText(target))}: ${message}`);
@@ -156,15 +181,6 @@ export function createRowParser(
       }
     }
 
-    function readAddress(): { street: string; unit: string } {
-      if (isExport) return { street: readText('fullAddress'), unit: readText('unit') };
-      const [line, unitText] = [composeAddressLine(readCell), composeUnit(readCell)];
-      if (line.length > LIMITS.streetLength || unitText.length > LIMITS.unitLength)
-        return { street: line, unit: unitText };
-      const { street, unit } = splitAddressLine(line, unitText);
-      return { street: toTitleCase(street), unit: toTitleCase(unit) };
-    }
-
     function readPin({ locationSource, locationAccuracyM }: AssessmentFormValues): Pin | null {
       const position = readPosition(readCell);
       if (position === 'no_position') return null;
@@ -186,7 +202,7 @@ export function createRowParser(
       const time = parseVisitInstant(text, isExport) ?? parseVisitDate(text, notation.dateOrder);
       if (time === null)
         return addError('visitedAt', 'Enter a date with its year, like 7/14/2024.');
-      const date = time.includes('T') ? isoDateFormat.format(Date.parse(time)) : time;
+      const date = time.includes('T') ? formatLocalDate(time) : time;
       // Nobody typed an export's times, so they are kept in an incident with a later start.
       if (isExport && date <= currentDate) return time;
       const message = findVisitDateError(date, startDate, currentDate);
@@ -200,7 +216,7 @@ export function createRowParser(
     const values = { ...emptyValues };
     for (const target of fieldTargets)
       (values as Record<string, unknown>)[target] = readField(target) ?? emptyValues[target];
-    Object.assign(values, readAddress(), readPin(values));
+    Object.assign(values, readAddress(row, mapping), readPin(values));
     const postalCode = readCell('postalCode');
     values.postalCode = /^\d{5}\D\d{4}$/.test(postalCode)
       ? postalCode
@@ -217,6 +233,8 @@ export function createRowParser(
     const [visitTime, observerName] = [readVisitTime(), readFreeText('observerName')];
     if (observerName && observerName.length > LIMITS.nameLength)
       addError('observerName', `Use at most ${LIMITS.nameLength} characters.`);
-    return errors[0] ? markUnreadable(row, errors[0]) : { row, values, visitTime, observerName };
+    if (errors[0]) return markUnreadable(row, errors[0]);
+    const rowId = toPlainInteger(toCellText(readText('rowId'))).slice(0, LIMITS.nameLength) || null;
+    return { row, values, visitTime, observerName, rowId };
   };
 }

@@ -91,7 +91,7 @@ function findNamesake(
 }
 
 function validateRow(
-  { row, values, visitTime, observerName }: ParsedRow,
+  { row, values, visitTime, observerName, rowId }: ParsedRow,
   { sources }: ResolvedMapping,
   { position }: SiteProfile,
   findLinkedPointId: PointLinker,
@@ -123,6 +123,7 @@ function validateRow(
     row,
     visitTime,
     observerName,
+    rowId,
     fields,
     site,
     linkedPointId: findLinkedPointId(site),

@@ -4,43 +4,57 @@ import {
   groupItems,
   idSchema,
   IMPORT_TARGET_DEFINITIONS,
+  LIMITS,
   REQUIRED_CHOICE_TARGETS,
   splitIntoChunks,
   STREET_TARGETS,
   type ImportOptions,
   type ImportQuestion,
   type Incident,
+  type Municipality,
 } from '@aftermark/domain';
 import type { Pool } from 'pg';
 import { loadMunicipalityResolver } from '../addresses/municipalityNameQueries';
 import { createPacer } from '../dataFiles/createPacer';
-import { createFieldError, type HttpError } from '../http/httpError';
+import { createFieldError, HttpError } from '../http/httpError';
 import { listMunicipalities } from '../municipalities/municipalityQueries';
+import { compareVersions, type VersionComparison } from './compareVersions';
 import { identifyRows, type IdentifiedRow } from './identifyRows';
-import { findVisitAddresses, readImportHistory, type ImportHistory } from './importQueries';
-import { linkFormerRows } from './linkFormerRows';
+import { listImportedRows, type FormerRow } from './importedRowQueries';
+import { readImportHistory, resolveImport, type ImportHistory } from './importHistory';
+import { findVisitAddresses, type NewImport } from './importQueries';
 import { resolveNotation } from './notation';
-import { createRowParser, findSkippedValue } from './parseRow';
+import { createRowParser, findSkippedValue, readAddress } from './parseRow';
 import { computeHash, placeRows, type PlacedRow } from './placeRows';
 import type { Sheet } from './readSheet';
 import { relateRows } from './relateRows';
 import { resolveMapping, type ResolvedMapping } from './resolveMapping';
 import type { SkippedRow } from './skippedRows';
+import { createVisitTimeResolver } from './visitTimes';
 
 export interface PlannedRow extends IdentifiedRow {
   visitedAt: string;
+  /** The imported record that it replaces. */
+  formerId: string | null;
 }
 
 export interface ImportPlan {
   incident: Incident;
+  municipalities: Municipality[];
+  timeZone: string;
   sheet: Sheet;
   mapping: ResolvedMapping;
   questions: ImportQuestion[];
   /** Why the plan must not be carried out. */
   refusal: HttpError | null;
-  /** Of the readable rows, stored or not. */
-  contentHash: string;
+  entry: NewImport;
+  /** The incident's stored imports. */
+  importCount: number;
+  comparison: VersionComparison;
+  /** The rows to store, changed ones included. */
   newRows: PlannedRow[];
+  /** The records of earlier imports to exclude. */
+  removedIds: string[];
   skippedRows: SkippedRow[];
 }
 
@@ -92,34 +106,21 @@ async function findExportedIds(
   return idsByRow;
 }
 
-/** A resumed import keeps the count that it started with. */
-function countEarlierImports({ imports }: ImportHistory, contentHash: string): number {
-  const index = imports.findIndex(entry => !entry.isUndone && entry.contentHash === contentHash);
-  return index < 0 ? imports.length : index;
+/** The admin's answers cover only the rows of the imports that their preview has compared. */
+function findConflict(
+  { imports }: ImportHistory,
+  formerRows: FormerRow[],
+  seenImportCount = imports.length,
+): HttpError | null {
+  const unseenIds = new Set(imports.slice(seenImportCount).map(({ id }) => id));
+  return formerRows.some(({ importId }) => unseenIds.has(importId)) ? createConflictError() : null;
 }
 
-/**
- * A date stands for its noon in `timeZone`. An undated row gets the first moment of the incident,
- * so that it never displaces a field visit. Each earlier import adds a millisecond, so that a changed
- * row in a later version of a file displaces its former version.
- */
-function createVisitTimeResolver(
-  { startDate }: Incident,
-  timeZone: string,
-  importCount: number,
-): (visitTime: string | null) => string {
-  const formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
-  const addImportOffset = (instant: string): string =>
-    new Date(Date.parse(instant) + importCount).toISOString();
-  function toInstant(localTime: string): string {
-    const offset = /GMT([+-]\d\d:\d\d)/.exec(formatter.format(new Date(`${localTime}Z`)))?.[1];
-    return addImportOffset(localTime + (offset ?? 'Z'));
-  }
-  const incidentStart = toInstant(`${startDate}T00:00`);
-  return visitTime => {
-    if (visitTime === null) return incidentStart;
-    return visitTime.includes('T') ? addImportOffset(visitTime) : toInstant(`${visitTime}T12:00`);
-  };
+export function createConflictError(): HttpError {
+  return new HttpError(
+    'version_conflict',
+    'Another import has changed this list meanwhile. Check the preview, and import again.',
+  );
 }
 
 export async function planImport(
@@ -157,24 +158,56 @@ export async function planImport(
   const exportedIds =
     exportIndexes && (await findExportedIds(pool, incident.id, placedRows, exportIndexes.id!));
   const history = await readImportHistory(pool, incident.id);
-  const identifiedRows = identifyRows(placedRows, history, row => exportedIds?.get(row));
-  const sameAddress = options.sameAddress ?? (exportIndexes ? 'separate' : undefined);
-  const related = await relateRows(identifiedRows, sameAddress, createPacer(pool, 0));
-  await linkFormerRows(pool, identifiedRows, related.newRows);
-  const questions = notation.questions.concat((!exportIndexes && related.question) || []);
+  const { imports } = history;
   const contentHash = computeHash(placedRows.map(row => row.cellHash));
-  const importCount = countEarlierImports(history, contentHash);
-  const resolveVisitTime = createVisitTimeResolver(incident, options.timeZone, importCount);
+  const { id, index } = resolveImport(history, incident.id, contentHash);
+  const importedRows = await listImportedRows(
+    pool,
+    imports.map(({ id }) => id),
+  );
+  const undoneCount = imports.filter(({ isUndone }) => isUndone).length;
+  const readableRows = identifyRows(placedRows, importedRows, undoneCount, row =>
+    exportedIds?.get(row),
+  );
+  const sameAddress = options.sameAddress ?? (exportIndexes ? 'separate' : undefined);
+  const related = await relateRows(readableRows, sameAddress, createPacer(pool, 0));
+  const allSkippedRows = skippedRows.concat(related.skippedRows);
+  const unreadableStreets = allSkippedRows
+    .filter(({ reason }) => reason === 'unreadable')
+    .map(({ row }) => readAddress(row, mapping).street.slice(0, LIMITS.streetLength));
+  const file = { importId: id, readableRows, newRows: related.newRows, unreadableStreets };
+  const comparison = await compareVersions(pool, history, importedRows, file, options);
+
+  const { pairsById, earlierIds } = comparison;
+  const removedRows = options.missingRows === 'exclude' ? comparison.missingRows : [];
+  const revisedRows = [...pairsById.values()]
+    .flatMap(({ isChange, formerRow }) => (isChange ? formerRow : []))
+    .concat(removedRows);
+  const questions = notation.questions.concat(
+    (!exportIndexes && related.question) || [],
+    comparison.questions,
+  );
+  const resolveVisitTime = createVisitTimeResolver(incident, options.timeZone, index);
+  const fileName = options.fileName || null;
   return {
     incident,
+    municipalities,
+    timeZone: options.timeZone,
     sheet,
     mapping,
     questions,
-    refusal: findRefusal(mapping, questions, options),
-    contentHash,
-    newRows: related.newRows.map(row =>
-      Object.assign(row, { visitedAt: resolveVisitTime(row.visitTime) }),
-    ),
-    skippedRows: skippedRows.concat(related.skippedRows),
+    refusal:
+      findRefusal(mapping, questions, options) ??
+      findConflict(history, revisedRows, options.seenImportCount),
+    entry: { id, fileName, contentHash, earlierIds, isRevision: revisedRows.length > 0 },
+    importCount: imports.length,
+    comparison,
+    newRows: related.newRows.map(row => {
+      const pair = pairsById.get(row.id);
+      const formerId = pair?.isChange ? pair.formerRow.id : null;
+      return Object.assign(row, { formerId, visitedAt: resolveVisitTime(row.visitTime) });
+    }),
+    removedIds: removedRows.map(row => row.id),
+    skippedRows: allSkippedRows,
   };
 }

@@ -17,6 +17,7 @@ import { findCandidates } from '../duplicates/candidateQueries';
 import { createLikelyMatchFinder } from './createLikelyMatchFinder';
 import { listAllVisitIds } from './importQueries';
 import type { ImportPlan, PlannedRow } from './planImport';
+import { previewChanges } from './previewChanges';
 import type { SheetRow } from './readSheet';
 import { listSkippingTargets, type TargetSource } from './resolveMapping';
 import { groupSkippedRows } from './skippedRows';
@@ -56,12 +57,12 @@ function describeTargets({ sheet, mapping }: ImportPlan): MappedTarget[] {
 }
 
 function createRowCandidate(row: PlannedRow, index: number): Candidate {
-  const { id, fields, visitedAt, linkedPointId } = row;
+  const { id, fields, visitedAt, linkedPointId, formerId } = row;
   const record = {
     id,
     linkedPointId,
     visitedAt,
-    createdAt: visitedAt,
+    createdAt: new Date().toISOString(),
     arrivalOrder: FIRST_ARRIVAL_ORDER + index,
     incidentId: fields.incidentId,
     structureType: fields.structureType,
@@ -71,7 +72,7 @@ function createRowCandidate(row: PlannedRow, index: number): Candidate {
     confirmedSeparateIds: fields.confirmedSeparateIds,
     status: 'submitted' as const,
     exclusionReason: null,
-    supersedesId: null,
+    supersedesId: formerId,
     duplicateOfId: null,
   };
   return { ...row.site, record: Object.assign(record, getLocationFields(fields)) };
@@ -109,20 +110,27 @@ async function listNewProperties(
   const profiles = [...storedById.values(), ...candidates].sort(
     (left, right) => left.record.arrivalOrder - right.record.arrivalOrder,
   );
-  // Grouping cannot pause, so it gets only the rows that have a match.
+  // Grouping cannot pause, so it gets only the records that have a match, and their corrections.
   const findMatches = createLikelyMatchFinder(profiles);
   const yieldToRequests = createPacer(pool, 0);
   const matchedProfiles: Candidate[] = [];
+  const matchedIds = new Set<string | null>();
   for (const profile of profiles) {
     await yieldToRequests();
-    if (findMatches(profile).length > 0) matchedProfiles.push(profile);
+    if (matchedIds.has(profile.record.supersedesId) || findMatches(profile).length > 0) {
+      matchedProfiles.push(profile);
+      matchedIds.add(profile.record.id);
+    }
   }
   const outcomes = groupDuplicates(
     matchedProfiles,
     [],
     matchedProfiles.map(({ record }) => record.id),
   );
-  const storedPropertyIds = new Set([...storedById.keys()].map(id => outcomes.get(id)?.propertyId));
+  const changedIds = newRows.flatMap(({ id, formerId }) => (formerId ? id : []));
+  const storedPropertyIds = new Set(
+    [...storedById.keys(), ...changedIds].map(id => outcomes.get(id)?.propertyId ?? id),
+  );
   const newIds = new Set(newRows.map(({ id }) => id));
   return newRows.filter(
     ({ id, fields }) =>
@@ -135,6 +143,7 @@ async function listNewProperties(
 export async function previewImport(pool: Pool, plan: ImportPlan): Promise<SheetPreview> {
   const { sheet, newRows } = plan;
   const newProperties = await listNewProperties(pool, plan);
+  const changes = await previewChanges(pool, plan);
   const newCountByDesignation = createKeyedRecord(DESIGNATIONS, (): number => 0);
   for (const { fields } of newProperties) newCountByDesignation[fields.designation]++;
   return {
@@ -145,7 +154,9 @@ export async function previewImport(pool: Pool, plan: ImportPlan): Promise<Sheet
     problem: plan.refusal?.message ?? null,
     newCountByDesignation,
     newCount: newProperties.length,
-    matchedCount: newRows.length - newProperties.length,
+    matchedCount: newRows.length - newProperties.length - changes.changedCount,
+    ...changes,
+    importCount: plan.importCount,
     unplacedCount: newRows.filter(({ fields }) => fields.addressStatus === 'to_verify').length,
     sampleRows: newRows.slice(0, SAMPLE_ROW_COUNT).map(({ row, fields, visitTime, visitedAt }) => ({
       rowNumber: row.rowNumber,

@@ -39,6 +39,8 @@ const HEADER_ALIASES: Partial<Record<ImportTarget, string>> = {
   visitedAt:
     '(visit|inspection|assessment|survey)?date|date(of(the)?)?(visit(ed)?|inspect(ed|ion)|assess(ed|ment))|visited(at|on)?',
   observerName: '(inspector|assessor|observer|surveyor)(name)?|(seen|inspected|assessed)by',
+  rowId:
+    '(global|structure)?id|(record|report)(id|no|number)|(case|ticket|ref|reference)(id|no|number)?',
 };
 
 /** "Damage (%)" gives "damagepercent", and "* Estimated loss ($)" gives "estimatedloss". */
@@ -54,6 +56,7 @@ const HEADER_PATTERNS = [
   ...IMPORT_FIELD_TARGETS,
   'visitedAt' as const,
   'observerName' as const,
+  'rowId' as const,
 ].map(target => {
   const field = IMPORT_FIELD_TARGETS.find(name => name === target);
   const { label = '', header = '' } = field ? ASSESSMENT_FIELDS[field] : {};
@@ -97,6 +100,7 @@ export function mapExportColumns(indexes: ExportIndexes): TargetIndexes {
     longitude: indexes.lng,
     visitedAt: indexes.submittedAt,
     observerName: indexes.assessorName,
+    rowId: indexes.id,
   };
 }
 

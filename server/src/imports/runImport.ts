@@ -1,34 +1,36 @@
-// An import and its undo take the write path of phones, in transactions as small as a phone's batch,
-// so that phones' writes alternate with them. Each transaction also records its rows, so a repeated
-// request completes an interrupted one.
+// An import takes the write path of phones, in transactions as small as a phone's batch, so that
+// phones' writes alternate with them. Each transaction also records its rows, so a repeated request
+// completes an interrupted one.
 import {
   decideExclusion,
   decideWrite,
   LIMITS,
+  normalizeTimestamp,
   splitIntoChunks,
   type Actor,
+  type ChangeContext,
+  type ChangeDecision,
   type ImportResult,
+  type WriteReferences,
   type WriteRequest,
 } from '@aftermark/domain';
 import { findWriteReferences } from '../assessments/assessmentQueries';
 import { assertAccepted, createChangeContext } from '../assessments/decisions';
+import type { Queryable } from '../database/pool';
 import { HttpError } from '../http/httpError';
 import { changeAssessments, type WriteContext } from '../writes/changeAssessments';
-import {
-  addCorrectionIds,
-  deleteImportedRows,
-  listImportedIds,
-  markImportUndone,
-  saveProgress,
-  startImport,
-} from './importQueries';
-import type { ImportPlan, PlannedRow } from './planImport';
+import { countCurrentRows, listRevisions, markRowsRemoved } from './importedRowQueries';
+import { saveProgress, startImport, type Progress } from './importQueries';
+import { createConflictError, type ImportPlan, type PlannedRow } from './planImport';
 import { groupSkippedRows, markImported, markUnreadable, type SkippedRow } from './skippedRows';
 
-const ROWS_PER_TRANSACTION = LIMITS.assessmentsPerBatch;
+export const ROWS_PER_TRANSACTION = LIMITS.assessmentsPerBatch;
+/** Release 1.0.0 phones refuse a reason that they do not know, so imports have none of their own. */
+export const IMPORT_EXCLUSION = { reason: 'wrong_incident' } as const;
 
 function createWriteRequest(
   { id, fields, visitedAt, observerName, row }: PlannedRow,
+  supersedesId: string | null,
   fileName: string | undefined,
 ): WriteRequest {
   return {
@@ -40,7 +42,7 @@ function createWriteRequest(
       version: 0,
       status: 'submitted',
       visitedAt,
-      supersedesId: null,
+      supersedesId,
       source: { kind: 'spreadsheet', observerName, fileName, rowNumber: row.rowNumber },
       hasCurrentAnswers: null,
       createdAt: null,
@@ -52,42 +54,75 @@ function createWriteRequest(
   };
 }
 
+/**
+ * A changed row is a correction of the record `supersedesId`. Unlike a user's correction, it has its
+ * own date and source, and keeps an exclusion of any reason.
+ */
+function decideRow(
+  request: WriteRequest,
+  references: WriteReferences,
+  context: ChangeContext,
+): ChangeDecision {
+  const decision = decideWrite(request, undefined, references, context);
+  assertAccepted(decision);
+  const { supersedesId, visitedAt, source } = request.write;
+  if (supersedesId) {
+    Object.assign(decision.record.assessment, {
+      visitedAt: normalizeTimestamp(visitedAt!, Date.parse(context.now)),
+      source: { ...source, replacedId: supersedesId },
+      exclusionReason: references.recordsById.get(supersedesId)!.assessment.exclusionReason,
+    });
+  }
+  return decision;
+}
+
 export async function runImport(
   context: WriteContext,
   actor: Actor,
-  { incident, refusal, contentHash, newRows, skippedRows }: ImportPlan,
-  fileName: string | undefined,
+  { incident, refusal, entry, newRows, removedIds, skippedRows }: ImportPlan,
 ): Promise<ImportResult> {
   if (refusal) throw refusal;
-  const importId = await startImport(context.pool, {
+  const { id: importId, fileName } = entry;
+  let remainingCount = newRows.length + removedIds.length;
+  await startImport(context.pool, entry, {
     incidentId: incident.id,
     userId: actor.id,
-    fileName: fileName ?? null,
-    contentHash,
-    pendingCount: newRows.length,
+    pendingCount: remainingCount,
   });
+
+  async function recordProgress(transaction: Queryable, progress: Progress): Promise<void> {
+    if (!(await saveProgress(transaction, importId, progress)))
+      throw new HttpError('version_conflict', 'This import was undone before it finished.');
+  }
 
   /** Returns those of `rows` that a concurrent request has stored. */
   async function commitRows(rows: PlannedRow[], pendingCount: number): Promise<PlannedRow[]> {
+    const revisions = await listRevisions(
+      context.pool,
+      rows.flatMap(row => row.formerId ?? []),
+    );
+    const findOriginalId = ({ formerId }: PlannedRow): string | null =>
+      revisions.find(({ importedId, isStanding }) => importedId === formerId && isStanding)?.id ??
+      formerId;
     let storedRows: PlannedRow[] = [];
-    const ids = rows.map(({ id }) => id);
+    const ids = rows.map(({ id }) => id).concat(rows.flatMap(row => findOriginalId(row) ?? []));
     await changeAssessments(context, actor.orgId, ids, async (recordsById, transaction) => {
       storedRows = rows.filter(({ id }) => recordsById.has(id));
-      const unstoredRows = rows.filter(({ id }) => !recordsById.has(id));
-      if (!(await saveProgress(transaction, importId, unstoredRows, pendingCount)))
-        throw new HttpError('version_conflict', 'This import was undone before it finished.');
-      const requests = unstoredRows.map(row => createWriteRequest(row, fileName));
+      const createdRows = rows.filter(({ id }) => !recordsById.has(id));
+      const formerIds = createdRows.flatMap(row => row.formerId ?? []);
+      if ((await countCurrentRows(transaction, formerIds)) < formerIds.length)
+        throw createConflictError();
+      await recordProgress(transaction, { createdRows, pendingCount });
+      const requests = createdRows.map(row =>
+        createWriteRequest(row, findOriginalId(row), fileName ?? undefined),
+      );
       const writes = requests.map(({ write }) => write);
       const references = {
         ...(await findWriteReferences(transaction, actor.orgId, writes)),
         recordsById,
       };
       const changeContext = createChangeContext(actor);
-      return requests.map(request => {
-        const decision = decideWrite(request, undefined, references, changeContext);
-        assertAccepted(decision);
-        return decision;
-      });
+      return requests.map(request => decideRow(request, references, changeContext));
     });
     return storedRows;
   }
@@ -101,42 +136,45 @@ export async function runImport(
       if (rows.length === 1) return [markUnreadable(rows[0]!.row, error.message)];
       const results: SkippedRow[] = [];
       for (const row of rows) results.push(...(await saveRows([row], pendingCount + rows.length)));
-      await saveProgress(context.pool, importId, [], pendingCount);
+      await saveProgress(context.pool, importId, { pendingCount });
       return results;
     }
   }
 
+  /** Excludes each row's former versions and corrections too. Returns the number of rows. */
+  async function removeRows(importedIds: string[], pendingCount: number): Promise<number> {
+    const revisions = await listRevisions(context.pool, importedIds);
+    const ids = revisions.map(({ id }) => id);
+    let markedIds: string[] = [];
+    await changeAssessments(context, actor.orgId, ids, async (recordsById, transaction) => {
+      markedIds = await markRowsRemoved(transaction, importId, importedIds);
+      await recordProgress(transaction, { removedCount: markedIds.length, pendingCount });
+      // An undo recognizes these exclusions by the id of their event.
+      const changeContext = { ...createChangeContext(actor), createId: () => importId };
+      return revisions
+        .flatMap(({ id, importedId }) =>
+          markedIds.includes(importedId) ? recordsById.get(id)! : [],
+        )
+        .filter(({ assessment }) => assessment.exclusionReason === null)
+        .map(record => decideExclusion(IMPORT_EXCLUSION, record, changeContext));
+    });
+    return markedIds.length;
+  }
+
   const unsavedRows: SkippedRow[] = [];
-  const pendingRows = [...newRows];
-  while (pendingRows.length > 0) {
-    const rows = pendingRows.splice(0, ROWS_PER_TRANSACTION);
-    unsavedRows.push(...(await saveRows(rows, pendingRows.length)));
+  for (const rows of splitIntoChunks(newRows, ROWS_PER_TRANSACTION)) {
+    remainingCount -= rows.length;
+    unsavedRows.push(...(await saveRows(rows, remainingCount)));
+  }
+  let removedCount = 0;
+  for (const ids of splitIntoChunks(removedIds, ROWS_PER_TRANSACTION)) {
+    remainingCount -= ids.length;
+    removedCount += await removeRows(ids, remainingCount);
   }
   return {
     id: importId,
     createdCount: newRows.length - unsavedRows.length,
+    removedCount,
     skippedRows: groupSkippedRows(skippedRows.concat(unsavedRows)),
   };
-}
-
-/** Excludes the last rows first, because a duplicate flag names an earlier record. */
-export async function undoImport(
-  context: WriteContext,
-  actor: Actor,
-  importId: string,
-): Promise<void> {
-  if (!(await markImportUndone(context.pool, actor.orgId, importId)))
-    throw new HttpError('not_found');
-  const importedIds = await listImportedIds(context.pool, importId);
-  for (const chunk of splitIntoChunks(importedIds, ROWS_PER_TRANSACTION)) {
-    const ids = await addCorrectionIds(context.pool, chunk);
-    await changeAssessments(context, actor.orgId, ids, async (recordsById, transaction) => {
-      await deleteImportedRows(transaction, ids);
-      const changeContext = createChangeContext(actor);
-      // Release 1.0.0 phones refuse a reason that they do not know, so an undo has none of its own.
-      return ids.map(id =>
-        decideExclusion({ reason: 'wrong_incident' }, recordsById.get(id), changeContext),
-      );
-    });
-  }
 }

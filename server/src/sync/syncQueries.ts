@@ -61,7 +61,8 @@ async function getGeodataVersion(database: Queryable, organizationId: string): P
 }
 
 /** `isImportedRecord` in SQL. */
-const IS_IMPORTED = `(source -> 'rowNumber' IS NOT NULL AND supersedes_id IS NULL AND status <> 'draft')`;
+const IS_IMPORTED = `(source -> 'rowNumber' IS NOT NULL AND status <> 'draft'
+  AND supersedes_id::text IS NOT DISTINCT FROM source ->> 'replacedId')`;
 
 /** Uses only columns of `assessments_pull_index`. Its parameters are appended to `values`. */
 function selectChanges(

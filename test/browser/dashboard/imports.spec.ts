@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test';
 import { stringify } from 'csv-stringify/sync';
 import { submitAssessment } from '../../support/api/assessmentWrites';
 import { readCsv } from '../../support/api/exportFiles';
-import { createSheet, listImportedRecords } from '../../support/api/spreadsheets';
+import {
+  createSheet,
+  importSpreadsheet,
+  listImportedRecords,
+} from '../../support/api/spreadsheets';
 import { getTestDataPath, hasTestData } from '../../support/data/testData';
 import { expectAccessible, fetchSummary, getBodyRows } from '../support/dashboard';
 import { downloadFile } from '../support/downloads';
@@ -87,6 +91,63 @@ test('an admin maps a town’s list, imports it through a lost response, and und
     `/dashboard/properties/visits/${(await listImportedRecords(organization))[1]!.id}`,
   );
   await expect(page.getByText('From a spreadsheet (barre.csv, row 3)').first()).toBeVisible();
+});
+
+test('an admin decides on the changed and dropped rows of a list’s second version', async ({
+  organization,
+  openDashboard,
+}) => {
+  test.slow();
+  const road = { Address: 'Hill Rd', 'Structure type': 'Road' };
+  const firstRows = [{}, {}, {}, { ...road, Loss: 4000 }, {}];
+  await importSpreadsheet(organization, createSheet(firstRows), { fileName: 'monday.csv' });
+  const page = await openDashboard(organization.admin, 'desk/imports');
+  const secondRows = [
+    {},
+    { Damage: 'Major' },
+    { 'Structure type': 'Business' },
+    { ...road, Loss: 9000 },
+  ];
+  await chooseFile(page, Buffer.from(stringify(createSheet(secondRows))));
+
+  const preview = page.getByRole('region', { name: 'Preview' });
+  const droppedRows = getBodyRows(page, 'Earlier rows that this file drops');
+  await expect(getBodyRows(page, 'Changed and similar rows')).toHaveText([
+    /3 Elm St.*Residential → Business.*Needs an answer/,
+    /Hill Rd.*row 5 of monday\.csv.*\$4,000 → \$9,000.*Needs an answer/,
+    /2 Elm St.*Minor → Major.*Changed/,
+  ]);
+  await expect(preview.getByRole('button', { name: 'Import' })).toBeDisabled();
+  await page.getByRole('radio', { name: 'Changed rows' }).check();
+  await page.getByRole('radio', { name: 'Exclude' }).check();
+  await selectOption(page, 'Answer for row 5', 'New');
+  await expect(droppedRows).toHaveText([/Hill Rd/, /5 Elm St/]);
+  await selectOption(page, 'Answer for row 5', 'Changed');
+  await expect(droppedRows).toHaveText([/5 Elm St/]);
+  await expectAccessible(page);
+
+  await importSpreadsheet(organization, createSheet([...firstRows, {}]), {
+    fileName: 'tuesday.csv',
+  });
+  await page.getByRole('button', { name: 'Import 3 rows, exclude 1' }).click();
+  await expect(preview.getByRole('alert')).toContainText('Another import has changed this list');
+  await expect(droppedRows).toHaveText([/5 Elm St/, /6 Elm St/]);
+  await importRows(page, 'Import 3 rows, exclude 2');
+  expect(await fetchSummary(organization)).toMatchObject({
+    countedTotal: 4,
+    countByDesignation: { major: 1 },
+    estimatedLossTotal: 900_000,
+  });
+
+  await page.getByRole('button', { name: 'Undo monday.csv' }).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('button', { name: 'Undo import' }).click();
+  await expect(dialog).toContainText('First undo the later version of this list, barre.csv.');
+  await dialog.getByRole('button', { name: 'Cancel' }).click();
+
+  await chooseFile(page, Buffer.from(stringify(createSheet([{}]))));
+  await expect(droppedRows).toHaveCount(3);
+  await expect(page.getByRole('radio', { name: 'Exclude' })).not.toBeChecked();
 });
 
 test.describe('published damage lists', () => {

@@ -1,5 +1,5 @@
 import { ApiError } from '@aftermark/api-client';
-import { formatCount, type ImportEntry, type ImportResult } from '@aftermark/domain';
+import { formatCount, formatInteger, type ImportEntry, type ImportResult } from '@aftermark/domain';
 import {
   Button,
   Fieldset,
@@ -20,8 +20,10 @@ import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { RetryButton } from '../../components/QueryState';
 import layout from '../../theme/layout.module.css';
+import { ChangedRowsPanel } from './ChangedRowsPanel';
 import { ColumnsPanel } from './ColumnsPanel';
 import classes from './ImportsPage.module.css';
+import { MissingRowsPanel } from './MissingRowsPanel';
 import { PreviewCounts } from './PreviewCounts';
 import { QuestionsPanel } from './QuestionsPanel';
 import { SampleRowsPanel } from './SampleRowsPanel';
@@ -67,7 +69,20 @@ export function ImportForm({
   const { error } = previewQuery;
   const needsEncoding =
     options.encoding ?? (error instanceof ApiError && error.fieldErrors?.encoding);
-  const recordCount = sheet ? sheet.newCount + sheet.matchedCount : 0;
+  const recordCount = sheet ? sheet.newCount + sheet.matchedCount + sheet.changedCount : 0;
+  const removedCount = sheet && options.missingRows === 'exclude' ? sheet.missingCount : 0;
+
+  function submitImport(seenImportCount: number): void {
+    mutation.mutate(
+      { ...upload, query: { ...upload.query, seenImportCount } },
+      {
+        onSuccess: onImported,
+        onError(importError) {
+          if (hasErrorCode(importError, 'version_conflict')) void previewQuery.refetch();
+        },
+      },
+    );
+  }
 
   return (
     <Fieldset variant="unstyled" disabled={mutation.isPending} miw={0} mx={0}>
@@ -104,7 +119,7 @@ export function ImportForm({
                 onChange={encoding => setOptions({ layer: options.layer, encoding })}
               />
             )}
-            {Object.keys(options).length > 0 && (
+            {Object.values(options).some(Boolean) && (
               <Button variant="subtle" color="accent" onClick={() => setOptions({})}>
                 Reset choices
               </Button>
@@ -135,8 +150,20 @@ export function ImportForm({
               <QuestionsPanel
                 questions={sheet.questions}
                 answers={options}
-                onChange={answers => setOptions({ ...options, ...answers })}
+                onChange={answers =>
+                  setOptions({
+                    ...options,
+                    ...answers,
+                    ...(answers.similarRows && { similarRowExceptions: undefined }),
+                  })
+                }
               />
+              <ChangedRowsPanel
+                sheet={sheet}
+                options={options}
+                onChange={similarRowExceptions => setOptions({ ...options, similarRowExceptions })}
+              />
+              <MissingRowsPanel sheet={sheet} />
               <ColumnsPanel
                 sheet={sheet}
                 mapping={options.mapping ?? {}}
@@ -153,7 +180,7 @@ export function ImportForm({
                 }
               >
                 <Stack>
-                  <PreviewCounts sheet={sheet} />
+                  <PreviewCounts sheet={sheet} removedCount={removedCount} />
                   {sheet.problem && (
                     <Notice tone="warning">
                       {sheet.questions.some(({ message }) => message === sheet.problem)
@@ -170,11 +197,15 @@ export function ImportForm({
                   <Button
                     loading={mutation.isPending}
                     disabled={
-                      isUpdating || error !== null || sheet.problem !== null || recordCount === 0
+                      isUpdating ||
+                      error !== null ||
+                      sheet.problem !== null ||
+                      recordCount + removedCount === 0
                     }
-                    onClick={() => mutation.mutate(upload, { onSuccess: onImported })}
+                    onClick={() => submitImport(sheet.importCount)}
                   >
                     Import {formatCount(recordCount, 'row')}
+                    {removedCount > 0 && `, exclude ${formatInteger(removedCount)}`}
                   </Button>
                 </Stack>
               </Panel>

@@ -36,6 +36,8 @@ export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode 
           <Text fw={600}>{getFileLabel(entry)}</Text>
           <Caption>
             {entry.userName} · {formatDateTime(entry.createdAt)}
+            {entry.removedCount > 0 &&
+              ` · Excluded ${formatCount(entry.removedCount, 'earlier row')}`}
           </Caption>
         </>
       ),
@@ -91,8 +93,9 @@ export function ImportTable({ entries }: { entries: ImportEntry[] }): ReactNode 
           <Text>
             This takes {formatCount(selectedEntry.createdCount, 'record')} from{' '}
             <strong>{getFileLabel(selectedEntry)}</strong> out of every total, also those that have
-            been approved or corrected. They stay readable, excluded as “Wrong incident”. Field
-            visits are not affected, and you can import the file again.
+            been approved or corrected. They stay readable, excluded as “Wrong incident”. Earlier
+            rows that it replaced or excluded count again. Field visits are not affected, and you
+            can import the file again.
           </Text>
         </ConfirmDialog>
       )}

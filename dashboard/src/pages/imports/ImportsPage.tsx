@@ -53,6 +53,7 @@ function ImportWorkspace(): ReactNode {
 
   // After a lost response, the entry also counts the records of the first request.
   const importedEntry = entries.find(({ id }) => id === outcome?.result.id);
+  const removedCount = importedEntry?.removedCount ?? 0;
   const fileButton = (
     <ChooseFileButton onChange={setFile} inputProps={{ 'aria-label': 'Spreadsheet file' }}>
       Choose spreadsheet
@@ -83,6 +84,7 @@ function ImportWorkspace(): ReactNode {
               'record',
             )}{' '}
             from {outcome.upload.query?.fileName}.
+            {removedCount > 0 && ` Excluded ${formatCount(removedCount, 'earlier row')}.`}
           </Notice>
           <SkippedRowsPanel groups={outcome.result.skippedRows} upload={outcome.upload} />
         </>

@@ -31,7 +31,13 @@ function CountLine({
   );
 }
 
-export function PreviewCounts({ sheet }: { sheet: SheetPreview }): ReactNode {
+interface PreviewCountsProps {
+  sheet: SheetPreview;
+  /** The earlier rows that the import would exclude. */
+  removedCount: number;
+}
+
+export function PreviewCounts({ sheet, removedCount }: PreviewCountsProps): ReactNode {
   const countRows = (...reasons: SkippedRowGroup['reason'][]): number =>
     sheet.skippedRows.reduce(
       (sum, { reason, count }) => sum + (reasons.includes(reason) ? count : 0),
@@ -55,9 +61,23 @@ export function PreviewCounts({ sheet }: { sheet: SheetPreview }): ReactNode {
       <Divider my="xxs" />
       <Eyebrow>Other rows</Eyebrow>
       <CountLine label="Match a property" count={sheet.matchedCount} />
+      {sheet.pairCount > 0 && (
+        <CountLine label="Replace an earlier row" count={sheet.changedCount} />
+      )}
       <CountLine label="Imported before" count={countRows('already_imported')} />
       <CountLine label="Skipped" count={countRows('skipped_value', 'repeated')} />
       <CountLine label="Can’t be read" count={countRows('unreadable')} tone="error" />
+      {sheet.missingCount > 0 && (
+        <>
+          <Divider my="xxs" />
+          <Eyebrow>Dropped rows</Eyebrow>
+          <CountLine
+            label={removedCount > 0 ? 'Will be excluded' : 'Still count'}
+            count={sheet.missingCount}
+            tone="warning"
+          />
+        </>
+      )}
       {sheet.matchedCount > 0 && (
         <Caption>
           A row that matches a property becomes another visit to it, and is not counted twice.

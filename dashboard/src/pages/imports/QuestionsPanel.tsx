@@ -25,6 +25,14 @@ const ANSWER_TEXTS: {
     inches: ['Inches', '3 is 3 inches.'],
     feet: ['Feet', '3 is 36 inches.'],
   },
+  similarRows: {
+    changed: ['Changed rows', 'Each replaces the earlier row. You can make exceptions below.'],
+    new: ['New rows', 'Each is another structure or visit, and gets the duplicate check.'],
+  },
+  missingRows: {
+    keep: ['Keep counting', 'This file is only a part of the list.'],
+    exclude: ['Exclude', 'This file is the whole list. Field visits still count.'],
+  },
 };
 
 interface QuestionsPanelProps {

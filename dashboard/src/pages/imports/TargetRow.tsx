@@ -10,11 +10,12 @@ import {
   type MappedTarget,
   type TargetMapping,
 } from '@aftermark/domain';
-import { Button, NativeSelect, Text, TextInput, type ComboboxItem } from '@mantine/core';
+import { NativeSelect, Text, TextInput, type ComboboxItem } from '@mantine/core';
 import { useId, useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { Caption } from '../../components/Caption';
 import classes from './ImportsPage.module.css';
+import { ShowMoreButton } from './ShowMoreButton';
 
 /** A header is trimmed, so none equals this. */
 const CONSTANT_SOURCE = ' ';
@@ -88,17 +89,11 @@ function ValueList({
           </div>
         );
       })}
-      {visibleValues.length < values.length && (
-        <Button
-          variant="subtle"
-          color="accent"
-          size="compact-sm"
-          my="xxs"
-          onClick={() => setIsExpanded(true)}
-        >
-          Show {formatCount(values.length - visibleValues.length, 'more value')}
-        </Button>
-      )}
+      <ShowMoreButton
+        hiddenCount={values.length - visibleValues.length}
+        noun="value"
+        onClick={() => setIsExpanded(true)}
+      />
     </div>
   );
 }
