@@ -216,6 +216,8 @@ test('a separate unit at the same address needs a label that no record has', asy
   await submitButton.click();
 
   await expect(getAssessmentCard(phone.getByRole('dialog'), '52 Canal Street, #2')).toBeVisible();
+  // The form behind the sheet must not describe #2 as another unit, even briefly.
+  expect(await phone.getByRole('button', { name: 'Submit as a separate' }).count()).toBe(0);
   await getButton(phone, 'This is a separate unit').click();
   await getTextField(phone, 'Unit label').fill('Unit 2');
   await submitButton.click();

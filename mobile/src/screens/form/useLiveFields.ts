@@ -6,8 +6,6 @@ import {
 } from '@aftermark/domain';
 import { useSyncExternalStore } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { DURATIONS_MS } from '../../theme';
 import { useEditorContext } from './FormContext';
 
 /** The form's current state. The caller re-renders on each keystroke. */
@@ -21,12 +19,4 @@ export function useLiveFields(names: readonly VisibleFieldName[]): AssessmentFie
   const { form } = useEditorContext();
   useWatch({ control: form.control, name: names, exact: true });
   return toDraftContent(form.getValues()).fields;
-}
-
-/** The form's current values, with the street and unit as of the last pause in typing. */
-export function useDebouncedAddress(): AssessmentFields {
-  const fields = useLiveFields(['street', 'unit']);
-  const street = useDebouncedValue(fields.street, DURATIONS_MS.typingPause);
-  const unit = useDebouncedValue(fields.unit, DURATIONS_MS.typingPause);
-  return { ...fields, street, unit };
 }
