@@ -12,10 +12,12 @@ import type { StreetName } from './streetName';
  */
 export type StreetRelation = 'similar' | 'distinct' | 'unrelated';
 
+function hasRouteSystem({ routeSystem }: StreetName): boolean {
+  return routeSystem !== undefined && routeSystem !== 'unspecified';
+}
+
 export function hasOtherRouteSystem(left: StreetName, right: StreetName): boolean {
-  const isSpecified = ({ routeSystem }: StreetName): boolean =>
-    routeSystem !== undefined && routeSystem !== 'unspecified';
-  return left.routeSystem !== right.routeSystem && isSpecified(left) && isSpecified(right);
+  return left.routeSystem !== right.routeSystem && hasRouteSystem(left) && hasRouteSystem(right);
 }
 
 /** The numbers and letters that enumerate streets: "5" of "5th St", "B" of "Avenue B". */

@@ -26,10 +26,17 @@ import { listOutcomes } from './outcomeRepository';
 /** What separates two streets of one name: the town, or the ZIP code in a list without towns. */
 export const LOCALITY_SQL = "coalesce(municipality_name, postal_code, '')";
 
+/** The points of a street share one parsed `street`, and usually one locality. */
+const lastIdsByStreet = new WeakMap<object, { locality: string; streetId: string }>();
+
 /** A JSON array whose first two elements are the point's `name_key` and `LOCALITY_SQL`. */
 export function getStreetId(point: StoredAddressPoint, address: NormalizedAddress): string {
   const locality = point.municipalityName ?? point.postalCode ?? '';
-  return JSON.stringify([getNameKey(address), locality, getStreetNameKey(address)]);
+  const cached = lastIdsByStreet.get(address.street);
+  if (cached?.locality === locality) return cached.streetId;
+  const streetId = JSON.stringify([getNameKey(address), locality, getStreetNameKey(address)]);
+  lastIdsByStreet.set(address.street, { locality, streetId });
+  return streetId;
 }
 
 /** The drafts and further visits at each point, which `locateProperties` does not report. */

@@ -20,7 +20,7 @@ export interface StatusScope {
 }
 
 /** Other queries and writes get their turn between two transactions. */
-const POINTS_PER_TRANSACTION = 250;
+const POINTS_PER_TRANSACTION = 150;
 
 const POINT_CONDITION = 'point_id = ROW.address_point_id';
 /** For each table, the cached rows that a change to its `ROW` invalidates. */
@@ -55,7 +55,8 @@ const CACHE_SCHEMA = [
     PRIMARY KEY (point_id, incident_id)
   ) WITHOUT ROWID`,
   ...['street_key', 'street_hash', 'record_id'].map(
-    column => `CREATE INDEX address_statuses_by_${column} ON address_statuses (${column})`,
+    column => `CREATE INDEX address_statuses_by_${column} ON address_statuses (${column})
+      WHERE ${column} IS NOT NULL`,
   ),
   ...Object.entries(STALE_CONDITIONS).flatMap(([table, condition]) =>
     Object.entries(ROWS_BY_EVENT).map(([event, rows]) => {
