@@ -13,6 +13,8 @@ CREATE TABLE restores (
   detected_at timestamptz(3) NOT NULL DEFAULT now(),
   -- The organization's incidents in the backup.
   incident_ids uuid[] NOT NULL,
+  -- The received_at, by record id, of each submission that a phone could not delete again.
+  lost_deletions jsonb NOT NULL DEFAULT '{}',
   dismissed_by uuid REFERENCES users
 );
 CREATE INDEX restores_organization_index ON restores (org_id, detected_at);

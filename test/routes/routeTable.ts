@@ -372,6 +372,10 @@ export const ROUTE_TABLE: { [Name in RouteName]: RouteRow<RequestInput<Name>> } 
   },
 
   listRestoreNotices: { allowed: OVERSIGHT, createInput: createEmptyInput },
+  reportLostDeletion: {
+    allowed: AUTHORS,
+    createInput: async fixture => toIdParams(await createWithdrawnDraft(fixture)),
+  },
   dismissRestoreNotice: { allowed: ADMINS, createInput: createRestoreParams },
 };
 

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../components/FormDialog';
 import { Dialog, DialogActions } from '../components/Dialog';
 import { Notice } from '../components/Notice';
 import { useSession } from '../session/SessionContext';
+import { LostDeletionNotice } from './LostDeletionNotice';
 
 const DETAILS_BY_STEP = {
   Team: 'Repeat deactivations and role changes first: those members have their old access again. Invite missing members at the same e-mail address. Old passwords work again.',
@@ -61,7 +62,7 @@ function RedoDialog({
 /** Its wording also holds after a failover or a move, which the server cannot tell from a restore. */
 export function RestoreNotice(): ReactNode {
   const { user } = useSession();
-  const restores = useApiQuery('listRestoreNotices', {}).data?.restores ?? [];
+  const { restores = [], lostDeletions = [] } = useApiQuery('listRestoreNotices', {}).data ?? {};
   const { mutateAsync } = useApiMutation('dismissRestoreNotice', {
     hasInlineError: true,
     isIdempotent: true,
@@ -94,6 +95,7 @@ export function RestoreNotice(): ReactNode {
         Work saved {describePeriods(restores)} may be missing, which can change the totals. Redo any
         missing deactivations, reviews, exclusions, duplicate decisions and desk entries.
       </Notice>
+      {lostDeletions.length > 0 && <LostDeletionNotice records={lostDeletions} />}
       {isListOpen && <RedoDialog restores={restores} onClose={() => setIsListOpen(false)} />}
       {dismissedId && (
         <ConfirmDialog
@@ -102,7 +104,10 @@ export function RestoreNotice(): ReactNode {
           onSubmit={() => mutateAsync({ params: { id: dismissedId } })}
           onClose={() => setDismissedId(undefined)}
         >
-          <Text>Dismiss it once the missing work is redone. It will not come back.</Text>
+          <Text>
+            Dismiss it once the missing work is redone. It returns only if a phone finds that a
+            deleted assessment came back.
+          </Text>
         </ConfirmDialog>
       )}
     </>

@@ -28,7 +28,7 @@ import {
 } from './pushRules';
 import { acceptServerVersion, applyReconciliations, type Reconciliation } from './reconciliation';
 import { recoverLostWithdrawal } from './restoreRules';
-import { isServerOutdated } from './serverErrors';
+import { isServerOutdated, toNullIfNotFound } from './serverErrors';
 
 /** At 3 bytes per character, below the 1 MB that reverse proxies commonly allow for a body. */
 const MAX_BATCH_CHARACTERS = 320_000;
@@ -153,7 +153,13 @@ async function requestDeletion(
     if (error.code !== 'not_found') {
       const remote = await sendRequest(options => api.getAssessment({ params, ...options }));
       const recovery = recoverLostWithdrawal(cycle, local, remote);
-      // Otherwise another phone has submitted the record, which is shown again.
+      if (recovery?.action === 'keep' && recovery.assessment.isDeletionRefused) {
+        // Only a reviewer can take it out of the totals now. A 1.0.0 server lacks the route.
+        await sendRequest(options => api.reportLostDeletion({ params, ...options })).catch(
+          toNullIfNotFound,
+        );
+      }
+      // Without `recovery`, another phone has submitted the record, which is shown again.
       return recovery ?? acceptServerVersion(remote, cycle.getSession().user);
     }
   }

@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { fetchAssessment } from '../../../test/support/api/assessmentWrites';
+import {
+  createRevision,
+  fetchAssessment,
+  sendWrite,
+} from '../../../test/support/api/assessmentWrites';
 import {
   reconnectPhone,
   reviewRecord,
@@ -138,6 +142,42 @@ test('a review of the restored record stands, and is shown once as a conflict', 
   api.createBackup()();
   await syncPhones(phone);
   expect(await phone.findAssessment(id)).toMatchObject({ syncState: 'synced', status: 'approved' });
+});
+
+test('reviewers are told of a deletion that a review overtook, until it is excluded or resubmitted', async () => {
+  const { organization, createBackup, phone } = await startWithServer();
+  const { admin, assessor, reviewer } = organization;
+  const approved = await submitAndSync(phone, organization, { street: '1 Elm St' });
+  const returned = await submitAndSync(phone, organization, { street: '2 Elm St' });
+  const unreviewed = await submitAndSync(phone, organization);
+  const restoreServer = await createBackup();
+  for (const { id } of [approved, returned, unreviewed]) await withdrawAndDelete(phone, id);
+  await restoreServer();
+  await reviewRecord(organization, approved.id, 'approve');
+  const returnedRecord = await reviewRecord(organization, returned.id, 'return');
+  const { restores } = await admin.client.listRestoreNotices();
+  const dismissNotice = () =>
+    admin.client.dismissRestoreNotice({ params: { id: restores[0]!.id } });
+  const params = { id: approved.id };
+  await dismissNotice();
+  await admin.client.reportLostDeletion({ params });
+  expect((await reviewer.client.listRestoreNotices()).restores).toEqual([]);
+
+  await syncPhones(phone);
+  expect(await reviewer.client.listRestoreNotices()).toMatchObject({
+    restores,
+    lostDeletions: [
+      { id: approved.id, assessorName: assessor.user.displayName },
+      { id: returned.id },
+    ],
+  });
+
+  await reviewer.client.setExclusion({ params, body: { reason: 'practice' } });
+  await sendWrite(assessor, createRevision(returnedRecord, { status: 'submitted' }));
+  expect((await reviewer.client.listRestoreNotices()).lostDeletions).toEqual([]);
+  await dismissNotice();
+  await assessor.client.reportLostDeletion({ params: { id: returned.id } });
+  expect((await reviewer.client.listRestoreNotices()).restores).toEqual([]);
 });
 
 test('a second restore that loses that review repeats the deletion', async () => {

@@ -1,8 +1,14 @@
 import type { restoreRoutes } from '@aftermark/domain';
+import { readAssessment } from '../assessments/assessmentQueries';
 import { HttpError } from '../http/httpError';
 import type { HandlersFor } from '../http/routeHandlers';
 import type { ServerContext } from '../serverContext';
-import { dismissRestores, listUndismissedRestores } from './restoreQueries';
+import {
+  dismissRestores,
+  listLostDeletions,
+  listUndismissedRestores,
+  saveLostDeletion,
+} from './restoreQueries';
 
 export function createRestoreHandlers({
   pool,
@@ -10,7 +16,15 @@ export function createRestoreHandlers({
 }: ServerContext): HandlersFor<typeof restoreRoutes> {
   return {
     async listRestoreNotices({ session: { user } }) {
-      return { restores: await listUndismissedRestores(pool, user.orgId) };
+      const restores = await listUndismissedRestores(pool, user.orgId);
+      const lostDeletions = restores.length > 0 ? await listLostDeletions(pool, user.orgId) : [];
+      return { restores, lostDeletions };
+    },
+
+    async reportLostDeletion({ session: { user }, params }) {
+      await readAssessment(pool, params.id, user);
+      if (await saveLostDeletion(pool, user, params.id)) notifyChanges(user.orgId);
+      return {};
     },
 
     async dismissRestoreNotice({ session: { user }, params }) {

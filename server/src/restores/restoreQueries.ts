@@ -1,6 +1,7 @@
 // A backup holds the last heartbeat before it. A heartbeat that finds another epoch in that row has
 // found a restore, and the time up to which its data is complete.
-import type { Incident, Restore, User } from '@aftermark/domain';
+import type { Incident, LostDeletion, Restore, User } from '@aftermark/domain';
+import { IS_REVIEWABLE } from '../assessments/assessmentFilterSql';
 import type { Queryable } from '../database/pool';
 
 const RESTORE_COLUMNS = 'id, complete_until AS "completeUntil", detected_at AS "detectedAt"';
@@ -32,6 +33,44 @@ export async function listUndismissedRestores(
   const { rows } = await database.query<Restore>(
     `SELECT ${RESTORE_COLUMNS} FROM restores WHERE org_id = $1 AND dismissed_by IS NULL
      ORDER BY detected_at`,
+    [organizationId],
+  );
+  return rows;
+}
+
+/**
+ * Adds the reviewed record `id` of `user` to the latest restore, and shows its notice again. Returns
+ * false for a repeat, for any other record, and when there was no restore.
+ */
+export async function saveLostDeletion(
+  database: Queryable,
+  user: User,
+  id: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `UPDATE restores SET dismissed_by = NULL,
+       lost_deletions = lost_deletions || jsonb_build_object(assessments.id, received_at)
+     FROM assessments
+     WHERE assessments.id = $3 AND assessor_id = $2 AND reviewer_id IS NOT NULL
+       AND restores.id = (SELECT id FROM restores WHERE org_id = $1 ORDER BY detected_at DESC LIMIT 1)
+       AND ${IS_REVIEWABLE} AND NOT lost_deletions ? assessments.id::text`,
+    [user.orgId, user.id, id],
+  );
+  return rowCount !== 0;
+}
+
+/** Those of the undismissed restores that have not been excluded, corrected or resubmitted since. */
+export async function listLostDeletions(
+  database: Queryable,
+  organizationId: string,
+): Promise<LostDeletion[]> {
+  const { rows } = await database.query<LostDeletion>(
+    `SELECT DISTINCT assessments.id, incident_id AS "incidentId", street, unit,
+       (SELECT display_name FROM users WHERE users.id = assessor_id) AS "assessorName"
+     FROM restores CROSS JOIN jsonb_each_text(lost_deletions) AS entry
+     JOIN assessments ON assessments.id = entry.key::uuid AND received_at = entry.value::timestamptz
+     WHERE restores.org_id = $1 AND dismissed_by IS NULL AND ${IS_REVIEWABLE}
+     ORDER BY street, unit`,
     [organizationId],
   );
   return rows;

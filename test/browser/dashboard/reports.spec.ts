@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { submitAssessment } from '../../support/api/assessmentWrites';
+import { sendReview, submitAssessment } from '../../support/api/assessmentWrites';
 import { issueReport, readCsv, readPdfText, readSheetRecords } from '../../support/api/exportFiles';
 import { createCompleteOverrides } from '../../support/data/completeFields';
 import {
   expectAccessible,
   getBodyRows,
   getSidebarLink,
+  selectMenuItem,
   submitLikelyPair,
   waitForLiveConnection,
 } from '../support/dashboard';
@@ -118,6 +119,32 @@ test('after a restore, shows a notice until it is dismissed, and asks for the la
   await page.getByLabel('Last report number sent').fill('2');
   await getButton(page, 'Issue report 3').click();
   await expect(getBodyRows(page, 'Issued reports')).toHaveText([/Report 3/]);
+});
+
+test('after a restore, lists a deleted record that was approved, until it is excluded', async ({
+  server,
+  organization,
+  openDashboard,
+}) => {
+  const { id, assessor, reviewer } = organization;
+  const record = await submitAssessment(organization, { street: '7 Elm St' });
+  await server.pool.query(
+    `INSERT INTO restores (org_id, complete_until, incident_ids) VALUES ($1, now(), '{}')`,
+    [id],
+  );
+  await sendReview(reviewer, record, 'approve');
+  const page = await openDashboard(reviewer, 'reports');
+  await waitForLiveConnection(page);
+
+  await assessor.client.reportLostDeletion({ params: { id: record.id } });
+
+  await getButton(page, 'Show the list').click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText(`7 Elm St, deleted by ${assessor.user.displayName}`);
+  await dialog.getByRole('link', { name: '7 Elm St' }).click();
+  await selectMenuItem(page, 'More actions', 'Exclude: Practice record');
+  await expect(page.getByText('Left out of the totals: Practice record')).toBeVisible();
+  await expect(page.getByText('1 deleted assessment came back.')).toBeHidden();
 });
 
 test('warns of unsent work, and prints the narrative and the callback contact', async ({

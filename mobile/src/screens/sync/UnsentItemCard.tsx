@@ -44,7 +44,13 @@ const REASON_ROWS: Record<UnsentReason, { icon: IconName; tone: Tone; descriptio
 const MISSING_ORIGINAL_MESSAGE =
   'This correction waits for its original, which the server lost in a restore. It is sent by itself once the original’s phone has synced.';
 
-function describeItem({ reason, refusal, isOriginalMissing }: UnsentItem): string {
+function describeItem({
+  reason,
+  refusal,
+  isOriginalMissing,
+  isDeletionRefused,
+}: UnsentItem): string {
+  if (isDeletionRefused) return 'You deleted this assessment, but the server still has it.';
   if (isOriginalMissing) return MISSING_ORIGINAL_MESSAGE;
   const { description } = REASON_ROWS[reason];
   return refusal ? `${description} ${describeRefusal(refusal)}` : description;
