@@ -5,7 +5,8 @@ import { createPool } from './pool';
 import { runInTransaction } from './transaction';
 
 const STATEMENT = { name: 'insert-items', tableName: 'items' };
-const IDS = Array.from({ length: 175 }, (_, index) => index);
+/** Enough for several statements. */
+const IDS = Array.from({ length: 12_000 }, (_, index) => index);
 
 const database = await createTestDatabase();
 const pool = createPool({ databaseUrl: database.url, size: 1 });
@@ -37,6 +38,7 @@ it('stores the syntax of row and array literals as text', async () => {
     '',
     'a\tb\r\nc',
     'a\n',
+    ')\n\n(',
     'NULL',
     'null',
     '{"a",b}',

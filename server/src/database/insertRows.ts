@@ -1,12 +1,13 @@
 // PostgreSQL parses row literals in half the time of JSON objects. COPY is no option under the change
 // counter's lock: no timeout of PostgreSQL 15 ends a COPY whose client hangs.
-import { splitIntoChunks } from '@aftermark/domain';
 import { types } from 'pg';
 import { toPropertyName } from './columnNames';
 import type { Queryable } from './pool';
 
 /** Node computes the rows of the next statement while PostgreSQL runs one. */
-const ROWS_PER_STATEMENT = 50;
+const CHARACTERS_PER_STATEMENT = 60_000;
+/** No row contains it, because a backslash precedes each line feed. An array would be quoted again. */
+const ROW_SEPARATOR = '\n\n';
 const JSON_TYPE_IDS: number[] = [types.builtins.JSON, types.builtins.JSONB];
 
 interface Column {
@@ -42,7 +43,7 @@ async function listColumns(connection: Queryable, tableName: string): Promise<Co
 function formatElement(value: unknown): string {
   if (Array.isArray(value)) return formatElement(`{${value.map(formatElement).join()}}`);
   if (typeof value !== 'string' || /^(?!null$)[\w:.-]+$/i.test(value)) return `${value}`;
-  return `"${value.replace(/["\\]/g, '\\$&')}"`;
+  return `"${value.replace(/["\\\n]/g, '\\$&')}"`;
 }
 
 function formatRow(columns: Column[], [entity, overrides]: RowParts): string {
@@ -56,6 +57,20 @@ function formatRow(columns: Column[], [entity, overrides]: RowParts): string {
   return `(${elements.join()})`;
 }
 
+function* formatChunks<Item>(
+  items: readonly Item[],
+  formatItem: (item: Item) => string,
+): Generator<string> {
+  let chunk = '';
+  for (const item of items) {
+    chunk += (chunk && ROW_SEPARATOR) + formatItem(item);
+    if (chunk.length < CHARACTERS_PER_STATEMENT) continue;
+    yield chunk;
+    chunk = '';
+  }
+  if (chunk) yield chunk;
+}
+
 /** Inserts a row for each of `items`, in order. A column without a value is NULL, not its default. */
 export async function insertRows<Item>(
   transaction: Queryable,
@@ -65,13 +80,13 @@ export async function insertRows<Item>(
 ): Promise<void> {
   if (items.length === 0) return;
   const columns = await listColumns(transaction, tableName);
-  const text = `INSERT INTO ${tableName} SELECT * FROM unnest($1::${tableName}[]) ${conflictClause}`;
+  const text = `INSERT INTO ${tableName}
+    SELECT * FROM unnest(string_to_array($1, $2)::${tableName}[]) ${conflictClause}`;
   let pendingInsert: Promise<unknown> | undefined;
   try {
-    for (const chunk of splitIntoChunks(items, ROWS_PER_STATEMENT)) {
-      const rows = chunk.map(item => formatRow(columns, createRow(item)));
+    for (const rows of formatChunks(items, item => formatRow(columns, createRow(item)))) {
       await pendingInsert;
-      pendingInsert = transaction.query({ name, text, values: [rows] });
+      pendingInsert = transaction.query({ name, text, values: [rows, ROW_SEPARATOR] });
     }
   } finally {
     await pendingInsert;
