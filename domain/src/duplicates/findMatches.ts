@@ -56,26 +56,39 @@ export function findMatches<Source extends MatchRecord>(
 export function createMatchFinder<Source extends MatchRecord>(
   profiles: readonly MatchProfile<Source>[],
 ): (profile: MatchProfile, searchKeys?: SearchKeys) => RecordMatch<Source>[] {
-  // One map serves all kinds of key: a collision only adds a candidate that the matcher rejects.
-  const profilesByKey = new Map<string | number, MatchProfile<Source>[]>();
+  type ProfileIndex = Map<string | number, MatchProfile<Source>[]>;
+  // One map serves most kinds of key: a collision only adds a candidate that the matcher rejects.
+  const profilesByKey: ProfileIndex = new Map();
+  // In that map, these would give each record the house with its number on every street.
+  const profilesByMunicipalNumber: ProfileIndex = new Map();
+
+  function addProfile(
+    index: ProfileIndex,
+    key: string | number | null,
+    profile: MatchProfile<Source>,
+  ): void {
+    if (key === null) return;
+    const bucket = index.get(key);
+    if (bucket) bucket.push(profile);
+    else index.set(key, [profile]);
+  }
   for (const profile of profiles) {
     const { streetKey, cellKey, numberKey, municipalNumberKey } = getMatchKeys(profile);
     const { addressPointId, photoHashes = [] } = profile.record;
-    const keys = [streetKey, cellKey, numberKey, municipalNumberKey, addressPointId];
-    for (const key of keys.concat(photoHashes)) {
-      if (key === null) continue;
-      const bucket = profilesByKey.get(key);
-      if (bucket) bucket.push(profile);
-      else profilesByKey.set(key, [profile]);
-    }
+    for (const key of [streetKey, cellKey, numberKey, addressPointId, ...photoHashes])
+      addProfile(profilesByKey, key, profile);
+    addProfile(profilesByMunicipalNumber, municipalNumberKey, profile);
   }
 
   return (profile, searchKeys = getSearchKeys(profile)) => {
+    const { municipalNumberKeys, ...otherKeys } = searchKeys;
     const candidates = new Set<MatchProfile<Source>>();
-    for (const keys of Object.values(searchKeys) as SearchKeys[keyof SearchKeys][]) {
-      for (const key of keys)
-        profilesByKey.get(key)?.forEach(candidate => candidates.add(candidate));
+    const addCandidate = candidates.add.bind(candidates);
+    for (const keys of Object.values(otherKeys)) {
+      for (const key of keys) profilesByKey.get(key)?.forEach(addCandidate);
     }
+    for (const key of municipalNumberKeys)
+      profilesByMunicipalNumber.get(key)?.forEach(addCandidate);
     return collectMatches(profile, candidates);
   };
 }

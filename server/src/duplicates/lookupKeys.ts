@@ -50,10 +50,16 @@ function scopeKeys({ record }: Candidate, keys: Key[], unitKey?: string): number
   return keys.filter(key => key !== null).map(key => crc32(`${key}`, scope) | 0);
 }
 
+/** Unmarked, a lookup of `numberKeys` would read the house with that number on every street. */
+function markMunicipalKey(key: string | null): Key {
+  return key && `@${key}`;
+}
+
 export function getLookupKeys(candidate: Candidate): LookupKeys {
   const { streetKey, unitKey, cellKey, numberKey, municipalNumberKey } = getMatchKeys(candidate);
   const { record, houseNumber } = candidate;
-  const siteKeys = houseNumber === null ? [cellKey] : [numberKey, municipalNumberKey];
+  const siteKeys =
+    houseNumber === null ? [cellKey] : [numberKey, markMunicipalKey(municipalNumberKey)];
   const matchKeys = [
     ...scopeKeys(candidate, [streetKey, record.addressPointId, ...siteKeys], unitKey),
     ...scopeKeys(candidate, [cellKey]),
@@ -68,7 +74,9 @@ export function getLookupKeys(candidate: Candidate): LookupKeys {
 }
 
 export function listKeyLookups(subject: Candidate): KeyLookup[] {
-  const { streetKeys, addressPointIds, numberKeys, cellKeys } = getSearchKeys(subject);
+  const { streetKeys, addressPointIds, numberKeys, municipalNumberKeys, cellKeys } =
+    getSearchKeys(subject);
+  const siteKeys = [...numberKeys, ...municipalNumberKeys.map(markMunicipalKey), ...cellKeys];
   const { unitKey, houseNumber } = subject;
   const moved = moveUnitLetter(subject);
   const scopeToUnit = (keys: Key[]): number[] =>
@@ -76,7 +84,7 @@ export function listKeyLookups(subject: Candidate): KeyLookup[] {
   const nearby = { keys: scopeKeys(subject, cellKeys), radiusM: SAME_POSITION_RADIUS_M };
   return [
     { keys: scopeToUnit([...streetKeys, ...addressPointIds]) },
-    { keys: scopeToUnit([...numberKeys, ...cellKeys]), radiusM: SIMILAR_ADDRESS_RADIUS_M },
+    { keys: scopeToUnit(siteKeys), radiusM: SIMILAR_ADDRESS_RADIUS_M },
     ...(houseNumber === null ? [{ ...nearby, unitKey }] : []),
     { ...nearby, isPossibleOnly: true },
   ];
