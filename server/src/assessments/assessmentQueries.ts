@@ -124,10 +124,11 @@ export async function updateAssessmentColumns<Name extends string>(
 ): Promise<void> {
   if (changes.length === 0) return;
   const assignments = propertyNames.map(toColumnName).map(name => `${name} = changes.${name}`);
+  // The LIMIT tells the planner the row count, so that a few changes do not scan the table.
   await transaction.query(
     `UPDATE assessments SET ${assignments.join(', ')}
-     FROM json_populate_recordset(NULL::assessments, $1) AS changes
-     WHERE assessments.id = changes.id AND assessments.id = ANY ($2)`,
-    [serializeColumns(changes, ['id', ...propertyNames]), changes.map(change => change.id)],
+     FROM (SELECT * FROM json_populate_recordset(NULL::assessments, $1) LIMIT $2) AS changes
+     WHERE assessments.id = changes.id`,
+    [serializeColumns(changes, ['id', ...propertyNames]), changes.length],
   );
 }

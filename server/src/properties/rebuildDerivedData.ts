@@ -32,22 +32,17 @@ import { createPropertiesView, saveMergedProperties } from './mergedProperties';
 
 const ROWS_PER_STATEMENT = 2_000;
 
-const SEARCHED_COLUMNS = selectProperties('assessments', [
-  ...['id', 'searchText', 'street', 'unit', 'postalCode'],
-  ...['contactName', 'contactPhone', 'secondContactName', 'secondContactPhone'],
-]);
+const KEY_NAMES = [...LOOKUP_KEY_NAMES, 'searchText'] as const;
 
-async function rebuildRecordSearchTexts(transaction: Queryable, incidentId: string): Promise<void> {
-  const { rows } = await transaction.query<SearchableFields & { id: string; searchText: string }>(
-    `SELECT ${SEARCHED_COLUMNS} FROM assessments WHERE incident_id = $1`,
-    [incidentId],
-  );
-  const changes = rows
-    .map(row => ({ id: row.id, searchText: buildSearchText(row) }))
-    .filter((change, index) => change.searchText !== rows[index]!.searchText);
-  for (const chunk of splitIntoChunks(changes, ROWS_PER_STATEMENT))
-    await updateAssessmentColumns(transaction, chunk, ['searchText']);
-}
+type RecordRow = CandidateRow &
+  LookupKeys &
+  SearchableFields & { orgId: string; searchText: string };
+
+const RECORD_COLUMNS = `${CANDIDATE_COLUMNS}, ${selectProperties('assessments', [
+  ...KEY_NAMES,
+  ...['orgId', 'postalCode'],
+  ...['contactName', 'contactPhone', 'secondContactName', 'secondContactPhone'],
+])}`;
 
 async function rebuildMunicipalitySearchTexts(transaction: Queryable): Promise<void> {
   const { rows } = await transaction.query<{ id: string; name: string }>(
@@ -66,14 +61,14 @@ export async function rebuildIncident(
   incidentId: string,
   changeSequence: number,
 ): Promise<void> {
-  const { rows } = await transaction.query<CandidateRow & LookupKeys & { orgId: string }>(
-    `SELECT ${CANDIDATE_COLUMNS}, ${selectProperties('assessments', ['orgId', ...LOOKUP_KEY_NAMES])}
-     FROM assessments WHERE incident_id = $1 ORDER BY arrival_order`,
+  const { rows } = await transaction.query<RecordRow>(
+    `SELECT ${RECORD_COLUMNS} FROM assessments WHERE incident_id = $1 ORDER BY arrival_order`,
     [incidentId],
   );
   if (!rows[0]) return;
-  await rebuildRecordSearchTexts(transaction, incidentId);
-  const candidates = rows.map(row => createMatchProfile({ ...row }));
+  const candidates = rows.map(row =>
+    createMatchProfile({ ...row, searchText: buildSearchText(row) }),
+  );
   const findLinkedPointId = await loadPointLinker(transaction, rows[0].orgId, candidates);
   for (const candidate of candidates) candidate.record.linkedPointId = findLinkedPointId(candidate);
   const decisions = await listDecisions(
@@ -86,8 +81,9 @@ export async function rebuildIncident(
   );
 
   const keyChanges = candidates.flatMap((candidate, index) => {
-    const [row, keys] = [rows[index]!, getLookupKeys(candidate)];
-    const isCurrent = LOOKUP_KEY_NAMES.every(name => isDeepStrictEqual(row[name], keys[name]));
+    const row = rows[index]!;
+    const keys = { searchText: candidate.record.searchText, ...getLookupKeys(candidate) };
+    const isCurrent = KEY_NAMES.every(name => isDeepStrictEqual(row[name], keys[name]));
     return isCurrent ? [] : { id: row.id, ...keys };
   });
   const outcomeChanges = rows
@@ -98,7 +94,7 @@ export async function rebuildIncident(
     .map(([id]) => id);
 
   for (const chunk of splitIntoChunks(keyChanges, ROWS_PER_STATEMENT))
-    await updateAssessmentColumns(transaction, chunk, LOOKUP_KEY_NAMES);
+    await updateAssessmentColumns(transaction, chunk, KEY_NAMES);
   for (const chunk of splitIntoChunks(outcomeChanges, ROWS_PER_STATEMENT))
     await updateOutcomes(transaction, chunk, changeSequence);
   for (const chunk of splitIntoChunks(mergedIds, ROWS_PER_STATEMENT))
