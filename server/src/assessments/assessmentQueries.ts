@@ -55,6 +55,17 @@ export async function findAssessments(
   );
 }
 
+// With a join in its recursive term, the planner scans all assessments for each call of a query.
+export const CORRECTION_IDS = 'ARRAY(SELECT id FROM assessments WHERE supersedes_id = records.id)';
+
+/** Defines `records`, which pairs each `start_id` of `$1` with itself, its originals and their corrections. */
+export const WITH_REVISIONS = `WITH RECURSIVE records (id, start_id) AS (
+  SELECT id, id FROM unnest($1::uuid[]) AS id
+  UNION SELECT unnest(${CORRECTION_IDS} || ARRAY(
+    SELECT supersedes_id FROM assessments WHERE id = records.id AND supersedes_id IS NOT NULL
+  )), start_id FROM records
+)`;
+
 /** The records of `ids`, with their originals and all corrections of those. */
 export async function findRevisions(
   database: Queryable,
@@ -62,11 +73,7 @@ export async function findRevisions(
 ): Promise<Map<string, AssessmentRecord>> {
   if (ids.length === 0) return new Map();
   const { rows } = await database.query<{ id: string }>(
-    `WITH RECURSIVE revisions AS (
-       SELECT id, supersedes_id FROM assessments WHERE id = ANY ($1)
-       UNION SELECT other.id, other.supersedes_id FROM revisions JOIN assessments AS other
-         ON other.id = revisions.supersedes_id OR other.supersedes_id = revisions.id
-     ) SELECT id FROM revisions`,
+    `${WITH_REVISIONS} SELECT id FROM records`,
     [ids],
   );
   return findAssessments(

@@ -1,6 +1,7 @@
 // `imported_rows` ties each record to the row that it came from. A row is current until a later
 // version of its list replaces or removes it.
 import type { AssessmentFields, FormerImportRow, MatchRecord } from '@aftermark/domain';
+import { CORRECTION_IDS, WITH_REVISIONS } from '../assessments/assessmentQueries';
 import { selectProperties } from '../database/columnNames';
 import type { Queryable } from '../database/pool';
 
@@ -48,9 +49,6 @@ export interface Revision {
 
 const IS_CURRENT = `(removed_by_id IS NULL AND NOT EXISTS (
   SELECT FROM imported_rows AS later WHERE later.former_id = imported_rows.assessment_id))`;
-
-// With a join in its recursive term, the planner scans all assessments for each call of a query.
-const CORRECTION_IDS = 'ARRAY(SELECT id FROM assessments WHERE supersedes_id = records.id)';
 
 export async function listImportedRows(
   database: Queryable,
@@ -139,14 +137,9 @@ export async function listRevisions(
 ): Promise<Revision[]> {
   if (importedIds.length === 0) return [];
   const { rows } = await database.query<Revision>(
-    `WITH RECURSIVE records (id, "importedId") AS (
-       SELECT id, id FROM unnest($1::uuid[]) AS id
-       UNION SELECT
-         unnest(${CORRECTION_IDS} || ARRAY(SELECT supersedes_id FROM assessments WHERE id = records.id)),
-         "importedId"
-       FROM records
-     )
-     SELECT id, "importedId", property_id IS NOT NULL AND superseded_by_id IS NULL AS "isStanding"
+    `${WITH_REVISIONS}
+     SELECT id, start_id AS "importedId",
+       property_id IS NOT NULL AND superseded_by_id IS NULL AS "isStanding"
      FROM records JOIN assessments USING (id)
      WHERE assessments.id = ANY (ARRAY(SELECT id FROM records)) ORDER BY arrival_order DESC`,
     [importedIds],
