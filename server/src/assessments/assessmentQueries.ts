@@ -61,8 +61,8 @@ export const CORRECTION_IDS = 'ARRAY(SELECT id FROM assessments WHERE supersedes
 /** Defines `records`, which pairs each `start_id` of `$1` with itself, its originals and their corrections. */
 export const WITH_REVISIONS = `WITH RECURSIVE records (id, start_id) AS (
   SELECT id, id FROM unnest($1::uuid[]) AS id
-  UNION SELECT unnest(${CORRECTION_IDS} || ARRAY(
-    SELECT supersedes_id FROM assessments WHERE id = records.id AND supersedes_id IS NOT NULL
+  UNION SELECT unnest(${CORRECTION_IDS} || array_remove(
+    ARRAY(SELECT supersedes_id FROM assessments WHERE id = records.id), NULL
   )), start_id FROM records
 )`;
 
