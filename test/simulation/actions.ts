@@ -74,16 +74,18 @@ async function saveRevision(
 
 async function addPhoto(step: StepContext, id: string, fields: AssessmentFields): Promise<void> {
   const revision = await saveRevision(step, id, fields, false);
+  function recordPhoto(photoId: string): void {
+    revision.photoIds.push(photoId);
+    step.phone.capturedPhotoIds.add(photoId);
+  }
   try {
-    await attachPhoto(step.phone.app, id);
+    // A record that is already queued is sent with the photo before the phone is idle.
+    recordPhoto((await attachPhoto(step.phone.app, id)).id);
   } finally {
     // The process can die after the commit, so the phone is asked whether the photo was added.
     await step.waitForPhone();
     const storedIds = await listPhotoIds(step.phone.app, id);
-    for (const photoId of storedIds.slice(revision.photoIds.length)) {
-      revision.photoIds.push(photoId);
-      step.phone.capturedPhotoIds.add(photoId);
-    }
+    for (const photoId of storedIds.slice(revision.photoIds.length)) recordPhoto(photoId);
   }
 }
 
